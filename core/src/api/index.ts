@@ -1,0 +1,44 @@
+import type { InferType } from 'yup';
+import { shape, text, textThat } from '../validation';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+/** The query fields of every paged list. */
+export const pageFields = {
+  cursor: text(4000),
+  limit: textThat(
+    (value) => /^[1-9]\d*$/.test(value) && Number(value) <= MAX_PAGE_SIZE,
+    `Enter a number from 1 to ${MAX_PAGE_SIZE}.`,
+  ),
+};
+
+export const pageQuerySchema = shape(pageFields);
+export type PageQuery = InferType<typeof pageQuerySchema>;
+
+export interface ErrorBody {
+  code: string;
+  message: string;
+  /** A message for each form field at fault. */
+  fields?: Record<string, string>;
+  [detail: string]: unknown;
+}
+
+/**
+ * What the server sends over the socket, by event name. Each domain adds its own events by
+ * declaration merging.
+ */
+export interface ServerEvents {
+  /** Cached data under this query key is out of date. */
+  stale: { key: string[] };
+  /** A refusal of a client's event. */
+  error: ErrorBody & { event?: string; clientId?: string };
+}
+
+/** The socket's close code once its session has ended. */
+export const SESSION_ENDED_CLOSE_CODE = 4401;

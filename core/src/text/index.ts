@@ -1,0 +1,22 @@
+/** Folds case, accents and width in any script, so that a search is a plain substring match. */
+export const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/[ßςøłđ]/g, (letter) => UNDECOMPOSED[letter] ?? letter)
+    .normalize('NFC');
+
+const UNDECOMPOSED: Record<string, string> = { ß: 'ss', ς: 'σ', ø: 'o', ł: 'l', đ: 'd' };
+
+/** E-mail addresses and workspace codes ignore letter case and outer spaces. */
+export const canonical = (typed: string) => typed.trim().toLowerCase();
+
+export const plural = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Shortens text without cutting a character in half. */
+export function excerpt(text: string, length: number): string {
+  const characters = Array.from(text.replace(/\s+/g, ' ').trim());
+  return characters.slice(0, length).join('') + (characters.length > length ? '…' : '');
+}

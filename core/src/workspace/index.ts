@@ -1,0 +1,58 @@
+import type { InferType } from 'yup';
+import {
+  decimal,
+  filledText,
+  flag,
+  listOf,
+  shape,
+  text,
+  textThat,
+  timeZone,
+  wholeNumber,
+} from '../validation';
+
+export const workSiteSchema = shape({
+  name: text(100),
+  lat: decimal(-90, 90).required(),
+  lng: decimal(-180, 180).required(),
+  /** In metres. */
+  radius: wholeNumber(10, 100_000).required(),
+});
+export type WorkSite = InferType<typeof workSiteSchema>;
+
+export interface Workspace {
+  id: string;
+  name: string;
+  /** What people type to sign in. */
+  code: string;
+  mfaRequired: boolean;
+  ownMobileEditable: boolean;
+  workSites: WorkSite[];
+  payDay: number;
+  /** Days of the week; 0 is Sunday. */
+  workingDays: number[];
+  timeZone: string;
+  country: string | null;
+  currency: string | null;
+}
+
+export const companyName = () => filledText(100);
+
+export const countryCode = () =>
+  textThat((code) => /^[A-Z]{2}$/.test(code), 'Enter a two-letter country code, such as DE.');
+
+export const currencyCode = () =>
+  textThat((code) => /^[A-Z]{3}$/.test(code), 'Enter a three-letter currency code, such as EUR.');
+
+export const workspaceChangesSchema = shape({
+  name: companyName(),
+  mfaRequired: flag(),
+  ownMobileEditable: flag(),
+  workSites: listOf(workSiteSchema, 100),
+  payDay: wholeNumber(1, 28),
+  workingDays: listOf(wholeNumber(0, 6).required(), 7).min(1),
+  timeZone: timeZone(),
+  country: countryCode().nullable(),
+  currency: currencyCode().nullable(),
+});
+export type WorkspaceChanges = InferType<typeof workspaceChangesSchema>;

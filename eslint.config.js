@@ -1,0 +1,80 @@
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['{app,core,server}/src/**/*.{ts,tsx}', 'scripts/**/*.ts'];
+
+const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const outside = (...folders) => ({
+  regex: `(^|/)(${folders.join('|')})(/|$)`,
+  message: 'Imports point one way: app → core ← server, and features → platform.',
+});
+
+const missingInHermes = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({ property })),
+  ...['RelativeTimeFormat', 'PluralRules', 'Segmenter', 'ListFormat', 'DisplayNames'].map(
+    (property) => ({
+      object: 'Intl',
+      property,
+    }),
+  ),
+].map((rule) => ({ ...rule, message: 'Hermes, the engine on phones, lacks this.' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist', '.cache', '**/.expo', 'app/android', 'app/ios', 'test-results']),
+  typescript.configs.recommended,
+  { files: ['app/**', 'core/**'], extends: [expo] },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: SOURCE,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+      // Features add their tables, events and screens by declaration merging.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      // The compiler checks these, and faster.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['app/src/**', 'core/src/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-globals': ['error', 'Temporal', 'Iterator'],
+    },
+  },
+  { files: ['app/src/**'], rules: forbidImports(outside('server')) },
+  { files: ['core/src/**'], rules: forbidImports(outside('app', 'server', 'node:.*')) },
+  { files: ['server/src/platform/**'], rules: forbidImports(outside('app', 'features')) },
+  {
+    files: ['server/src/features/*/*.ts'],
+    rules: forbidImports({ regex: '^\\.\\./\\w+/', message: 'Use the other feature’s index.' }),
+  },
+  {
+    files: ['app/{__tests__,__mocks__}/**', 'app/*.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  prettier,
+);
