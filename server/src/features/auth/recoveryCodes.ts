@@ -1,0 +1,40 @@
+import { inGroupsOfFour } from '@groupware/core/auth';
+import { Secret } from 'otpauth';
+import { hashToken } from '../../platform/ids';
+import type { Work } from '../../platform/work';
+import type { Verdict } from './factors';
+
+const CODE_COUNT = 10;
+/** 120 bits, which is 24 base32 characters. */
+const CODE_BYTES = 15;
+
+export async function replaceRecoveryCodes({ db }: Work, userId: string): Promise<string[]> {
+  const codes = Array.from({ length: CODE_COUNT }, () => new Secret({ size: CODE_BYTES }).base32);
+  await db.deleteFrom('recoveryCodes').where('userId', '=', userId).execute();
+  await db
+    .insertInto('recoveryCodes')
+    .values(codes.map((code) => ({ userId, codeHash: hashToken(code), used: 0 })))
+    .execute();
+  return codes.map((code) => inGroupsOfFour(code, '-'));
+}
+
+export async function spendRecoveryCode(
+  { db }: Work,
+  userId: string,
+  code: string,
+): Promise<Verdict> {
+  const key = { userId, codeHash: hashToken(code) };
+  const stored = await db
+    .selectFrom('recoveryCodes')
+    .select('used')
+    .where((row) => row.and(key))
+    .executeTakeFirst();
+  if (!stored) return 'wrong';
+  if (stored.used) return 'used';
+  await db
+    .updateTable('recoveryCodes')
+    .set({ used: 1 })
+    .where((row) => row.and(key))
+    .execute();
+  return 'right';
+}

@@ -1,0 +1,56 @@
+import type { Department, User } from '@groupware/core/people';
+import type { Migrations } from '../../platform/database/migrations';
+
+export interface UserRow extends User {
+  /** The folded name, which lists are ordered by. */
+  sortName: string;
+  /** Everything that people search matches, folded. */
+  searchText: string;
+  /** Someone who has left keeps their row, so that their records keep a name. */
+  exitedAt: number | null;
+}
+
+declare module '../../platform/database' {
+  interface Tables {
+    users: UserRow;
+    departments: Department;
+  }
+}
+
+export const migrations: Migrations = {
+  async '020-people'(schema) {
+    await schema.createTable('departments', {
+      id: 'text primary key',
+      workspaceId: 'text not null references workspaces',
+      name: 'text not null',
+      parentId: 'text references departments',
+    });
+    await schema.createIndex('departments', ['workspaceId', 'name', 'id']);
+    await schema.createTable('users', {
+      id: 'text primary key',
+      workspaceId: 'text not null references workspaces',
+      name: 'text not null',
+      email: 'text not null',
+      mobile: 'text',
+      extension: 'text',
+      departmentId: 'text references departments',
+      position: 'text',
+      duties: 'text',
+      role: 'text not null',
+      status: 'text not null',
+      managerId: 'text references users',
+      mfaMethod: 'text not null',
+      quietFrom: 'text',
+      quietTo: 'text',
+      timeZone: 'text not null',
+      sortName: 'text not null',
+      searchText: 'text not null',
+      exitedAt: 'bigint',
+    });
+    await schema.createIndex('users', ['workspaceId', 'email'], { unique: true });
+    await schema.createIndex('users', ['workspaceId', 'sortName', 'id']);
+    await schema.createIndex('users', ['workspaceId', 'role']);
+    await schema.createIndex('users', ['departmentId', 'sortName', 'id']);
+    await schema.createIndex('users', ['managerId']);
+  },
+};

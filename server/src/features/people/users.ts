@@ -1,0 +1,68 @@
+import type { User } from '@groupware/core/people';
+import { canonical, fold } from '@groupware/core/text';
+import { defineEvent } from '../../platform/events';
+import { newId } from '../../platform/ids';
+import { invalidField } from '../../platform/errors';
+import { markStale } from '../../platform/sockets/signals';
+import type { Actor, Work } from '../../platform/work';
+import { getUser } from './directory';
+
+export const userJoined = defineEvent<{ user: User }>('user.joined');
+
+/** `by` is absent when the server made the change by itself. */
+export const userChanged = defineEvent<{ before: User; after: User; by?: Actor }>('user.changed');
+
+/** `successorId` takes over what waited on them: their manager; with none, HR, then an admin. */
+export const userExited = defineEvent<{ user: User; successorId: string }>('user.exited');
+
+type NewUser = Pick<User, 'workspaceId' | 'name' | 'email' | 'role' | 'departmentId' | 'timeZone'>;
+export type UserChanges = Partial<Omit<User, 'id' | 'workspaceId'>>;
+
+const tidy = (user: User): User => ({
+  ...user,
+  name: user.name.trim(),
+  email: canonical(user.email),
+});
+
+const searchColumns = ({ name, email, position, duties, mobile, extension }: User) => ({
+  sortName: fold(name),
+  searchText: fold([name, email, position, duties, mobile, extension].join('\n')),
+});
+
+export async function createUser(work: Work, details: NewUser): Promise<User> {
+  const user = tidy({
+    ...details,
+    id: newId(),
+    mobile: null,
+    extension: null,
+    position: null,
+    duties: null,
+    status: 'available',
+    managerId: null,
+    mfaMethod: 'none',
+    quietFrom: null,
+    quietTo: null,
+  });
+  const created = await work.db
+    .insertInto('users')
+    .values({ ...user, ...searchColumns(user) })
+    .onConflict((taken) => taken.columns(['workspaceId', 'email']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw invalidField('email', 'Someone in this workspace has this e-mail address.');
+  await work.emit(userJoined, { user });
+  return user;
+}
+
+/** The one way in which a user changes. The caller has checked that the change is allowed. */
+export async function changeUser(work: Work & { actor?: Actor }, id: string, changes: UserChanges) {
+  const row = work.db.updateTable('users').where('id', '=', id);
+  // Holds the row, so that two changes at once both stand.
+  await row.set({ id }).execute();
+  const before = await getUser(work, id);
+  const after = tidy({ ...before, ...changes });
+  await row.set({ ...after, ...searchColumns(after) }).execute();
+  await work.emit(userChanged, { before, after, by: work.actor });
+  markStale(work, [id], 'me');
+  return after;
+}

@@ -1,0 +1,16 @@
+import type { Feature } from '../../platform/feature';
+import { routes } from './routes';
+import { migrations } from './tables';
+
+export const workspace: Feature = { migrations, routes };
+
+export {
+  createWorkspace,
+  findWorkspaceByCode,
+  getWorkspace,
+  isSignupOpen,
+  lockWorkspace,
+  signupClosed,
+  workspaceChanged,
+  workspaceCreated,
+} from './workspaces';

@@ -1,0 +1,113 @@
+import { randomInt } from 'node:crypto';
+import { canonical, fold } from '@groupware/core/text';
+import type { Workspace, WorkspaceChanges, WorkSite } from '@groupware/core/workspace';
+import { bit } from '../../platform/database';
+import { ApiError } from '../../platform/errors';
+import { defineEvent } from '../../platform/events';
+import { newId } from '../../platform/ids';
+import type { Acting, Actor, Scope, Work } from '../../platform/work';
+import type { WorkspaceRow } from './tables';
+
+export const workspaceCreated = defineEvent<{ workspace: Workspace }>('workspace.created');
+
+export const workspaceChanged = defineEvent<{ before: Workspace; after: Workspace; by: Actor }>(
+  'workspace.changed',
+);
+
+const DEFAULTS = {
+  mfaRequired: false,
+  ownMobileEditable: false,
+  workSites: [],
+  payDay: 25,
+  workingDays: [1, 2, 3, 4, 5],
+};
+
+const fromRow = ({ isFirst: _, ...row }: WorkspaceRow): Workspace => ({
+  ...row,
+  mfaRequired: row.mfaRequired === 1,
+  ownMobileEditable: row.ownMobileEditable === 1,
+  workSites: JSON.parse(row.workSites) as WorkSite[],
+  workingDays: JSON.parse(row.workingDays) as number[],
+});
+
+const toRow = (workspace: Workspace) => ({
+  ...workspace,
+  name: workspace.name.trim(),
+  mfaRequired: bit(workspace.mfaRequired),
+  ownMobileEditable: bit(workspace.ownMobileEditable),
+  workSites: JSON.stringify(workspace.workSites),
+  workingDays: JSON.stringify([...new Set(workspace.workingDays)].sort()),
+});
+
+export async function getWorkspace({ db }: Scope, id: string): Promise<Workspace> {
+  const query = db.selectFrom('workspaces').selectAll().where('id', '=', id);
+  return fromRow(await query.executeTakeFirstOrThrow());
+}
+
+/** Reads a workspace and holds its row, so that workspace-wide rules are checked one at a time. */
+export async function lockWorkspace({ db }: Work, id: string): Promise<Workspace> {
+  const query = db.updateTable('workspaces').set({ id }).where('id', '=', id).returningAll();
+  return fromRow(await query.executeTakeFirstOrThrow());
+}
+
+export async function findWorkspaceByCode({ db }: Scope, code: string) {
+  const query = db.selectFrom('workspaces').selectAll().where('code', '=', canonical(code));
+  const row = await query.executeTakeFirst();
+  return row && fromRow(row);
+}
+
+const hasWorkspace = async ({ db }: Scope) =>
+  Boolean(await db.selectFrom('workspaces').select('id').limit(1).executeTakeFirst());
+
+export const isSignupOpen = async (scope: Scope) =>
+  scope.platform.settings.workspaceSignup === 'open' || !(await hasWorkspace(scope));
+
+export const signupClosed = () =>
+  new ApiError(
+    403,
+    'signup_closed',
+    'This server already has its workspace. Ask your administrator for an invite, or start the ' +
+      'server with WORKSPACE_SIGNUP=open to allow more.',
+  );
+
+export async function createWorkspace(
+  work: Work,
+  details: Pick<Workspace, 'name' | 'timeZone' | 'country' | 'currency'>,
+): Promise<Workspace> {
+  const stem =
+    fold(details.name)
+      .match(/[a-z0-9]+/)?.[0]
+      .slice(0, 16) ?? 'team';
+  for (;;) {
+    const isFirst = (await hasWorkspace(work)) ? null : 1;
+    if (!isFirst && work.platform.settings.workspaceSignup !== 'open') throw signupClosed();
+    const workspace = { ...DEFAULTS, ...details, id: newId(), code: `${stem}-${randomSuffix()}` };
+    const row = await work.db
+      .insertInto('workspaces')
+      .values({ ...toRow(workspace), isFirst })
+      .onConflict((taken) => taken.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!row) continue;
+    await work.emit(workspaceCreated, { workspace: fromRow(row) });
+    return fromRow(row);
+  }
+}
+
+/** No letters or digits that are mistaken for each other when read aloud or typed. */
+const SUFFIX_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
+const randomSuffix = () =>
+  Array.from({ length: 4 }, () => SUFFIX_ALPHABET[randomInt(SUFFIX_ALPHABET.length)]).join('');
+
+export async function changeWorkspace(work: Acting<Work>, changes: WorkspaceChanges) {
+  const before = await lockWorkspace(work, work.actor.workspaceId);
+  const row = await work.db
+    .updateTable('workspaces')
+    .set(toRow({ ...before, ...changes }))
+    .where('id', '=', before.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const after = fromRow(row);
+  await work.emit(workspaceChanged, { before, after, by: work.actor });
+  return after;
+}

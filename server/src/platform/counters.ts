@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+import type { Scope } from './work';
+
+/**
+ * Adds to a counter that all processes share, in one atomic statement. It starts again from zero
+ * `windowMs` after its first hit.
+ */
+export function countHits({ db, now }: Scope, key: string, windowMs: number, hits = 1) {
+  const expired = sql`counters."expiresAt" <= ${now}`;
+  return db
+    .insertInto('counters')
+    .values({ key, count: hits, expiresAt: now + windowMs })
+    .onConflict((existing) =>
+      existing.column('key').doUpdateSet({
+        count: sql`case when ${expired} then 0 else counters.count end + excluded.count`,
+        expiresAt: sql`case when ${expired} then excluded."expiresAt" else counters."expiresAt" end`,
+      }),
+    )
+    .returning(['count', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,24 @@
+import type { Scope, Work } from './work';
+
+export interface Handler<Context> {
+  name: string;
+  handle(context: Context, payload: unknown): unknown;
+}
+
+interface Topic<Context, Payload> {
+  name: string;
+  on(handle: (context: Context, payload: Payload) => unknown): Handler<Context>;
+}
+
+const topic = <Context, Payload>(name: string): Topic<Context, Payload> => ({
+  name,
+  on: (handle) => ({ name, handle }),
+});
+
+/** Something that other features react to, inside the transaction that caused it. */
+export type DomainEvent<Payload> = Topic<Work, Payload>;
+export const defineEvent = <Payload>(name: string): DomainEvent<Payload> => topic(name);
+
+/** Ids that every server process hears after the commit, to tell the sockets that it holds. */
+export type Signal<Payload> = Topic<Scope, Payload>;
+export const defineSignal = <Payload>(name: string): Signal<Payload> => topic(name);

@@ -1,0 +1,93 @@
+import { fastify } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError, notFound } from '../errors';
+import type { Platform } from '../platform';
+import { refuseUnstorable, validate } from '../validate';
+import { scopeOf } from '../work';
+import type { Actor } from '../work';
+import { authenticate, authorize } from './access';
+import { errorAnswer } from './errorAnswer';
+import { openApiDocument } from './openApi';
+import { publicRoute } from './route';
+import type { Route } from './route';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor?: Actor;
+  }
+}
+
+export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
+  const sendError = (error: unknown, _: FastifyRequest, reply: FastifyReply) => {
+    const { status, body } = errorAnswer(error, platform.log);
+    if (body.retryAfterSeconds) void reply.header('retry-after', body.retryAfterSeconds);
+    void reply.code(status).type('application/json').send(body);
+  };
+  const { trustProxy } = platform.settings;
+  const http = fastify({ bodyLimit: MAX_JSON_BYTES, trustProxy, frameworkErrors: sendError });
+
+  http.decorateRequest('actor');
+  http.setErrorHandler(sendError);
+  http.setNotFoundHandler(() => Promise.reject(notFound('address')));
+  http.addHook('onRequest', (_, reply, done) => {
+    void reply.headers(API_HEADERS);
+    done();
+  });
+  acceptBodies(http);
+
+  const routes: Route[] = [
+    ...featureRoutes,
+    publicRoute('GET /health', { summary: 'Answers 200 once ready' }, async ({ db }) => {
+      await db.selectFrom('jobs').select('key').limit(1).execute();
+      return { status: 'ok' };
+    }),
+    publicRoute('GET /openapi.json', { summary: 'This document' }, () => openApiDocument(routes)),
+  ];
+  for (const route of routes) mountRoute(http, platform, route);
+  return http;
+}
+
+function acceptBodies(http: FastifyInstance) {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.removeAllContentTypeParsers();
+  // Many clients label a POST as JSON even when it has no body.
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+}
+
+function mountRoute(http: FastifyInstance, platform: Platform, route: Route) {
+  http.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.maxBytes,
+    // Before the body is read, so that a stranger cannot make the server buffer one.
+    async onRequest(request) {
+      if (route.isPublic) return;
+      const scope = scopeOf(platform);
+      request.actor = await authenticate(scope, request.headers.authorization);
+      authorize(scope, request.actor, route);
+    },
+    async handler(request, reply) {
+      refuseUnstorable(request.params);
+      if (route.body && Buffer.isBuffer(request.body)) {
+        throw new ApiError(400, 'bad_request', 'The body is not JSON.');
+      }
+      const input = {
+        params: request.params as Record<string, string>,
+        query: route.query && validate(route.query, { ...(request.query as object) }),
+        body: route.body && validate(route.body, request.body ?? {}),
+        request,
+        reply,
+      };
+      if (route.creates) void reply.code(201);
+      return (await route.run({ ...scopeOf(platform), actor: request.actor }, input)) ?? {};
+    },
+  });
+}

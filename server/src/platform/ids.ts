@@ -1,0 +1,11 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { v7 } from 'uuid';
+
+/** Ids sort in order of creation, so "newest first" needs no second column. */
+export const newId = (): string => v7();
+
+/** 256 random bits, for anything that grants access. */
+export const newToken = () => randomBytes(32).toString('base64url');
+
+/** How a token is stored: it is too random to guess, so a plain hash is enough. */
+export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');

@@ -1,0 +1,88 @@
+import { mkdir } from 'node:fs/promises';
+import { pino } from 'pino';
+import type { DestinationStream, Logger } from 'pino';
+import { localBus } from './bus';
+import type { Bus } from './bus';
+import { postgresBus } from './bus/postgresBus';
+import type { Clock } from './clock';
+import { systemClock } from './clock';
+import { openDatabase } from './database';
+import type { Db } from './database';
+import { migrate } from './database/migrations';
+import type { Migrations } from './database/migrations';
+import { blameSetting } from './errors';
+import type { Handler } from './events';
+import type { Authenticator, Feature } from './feature';
+import { RateLimiter } from './http/rateLimiter';
+import { loadSecrets } from './secrets';
+import type { Secrets } from './secrets';
+import type { Settings } from './settings';
+import { SocketHub } from './sockets/hub';
+import { platformMigrations } from './tables';
+import type { Work } from './work';
+
+/** What one server process shares among its features. */
+export interface Platform {
+  settings: Settings;
+  /** The base of links that are sent to people. */
+  publicUrl: string;
+  db: Db;
+  clock: Clock;
+  log: Logger;
+  secrets: Secrets;
+  bus: Bus;
+  sockets: SocketHub;
+  rateLimiter: RateLimiter;
+  authenticator: Authenticator;
+  listeners: Handler<Work>[];
+}
+
+export interface PlatformOptions {
+  settings: Settings;
+  features: Feature[];
+  authenticator: Authenticator;
+  clock?: Clock;
+  logTo?: DestinationStream;
+}
+
+/** Opens the data folder and the database, and brings the schema up to date. */
+export async function openPlatform(options: PlatformOptions): Promise<Platform> {
+  const { settings, features, authenticator, clock = systemClock, logTo } = options;
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch(blameSetting('DATA_DIR'));
+  const db = openDatabase(settings);
+  try {
+    const migrations = features.reduce<Migrations>(
+      (all, feature) => ({ ...all, ...feature.migrations }),
+      platformMigrations,
+    );
+    await migrate(db, migrations).catch(
+      blameSetting(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'),
+    );
+    const stored = await Promise.all(features.map(async (feature) => feature.storedSecret?.(db)));
+    return {
+      settings,
+      publicUrl: settings.publicUrl ?? listeningUrl(settings.host, settings.port),
+      db,
+      clock,
+      // A database error's detail can quote a row, so only these parts of an error are logged.
+      log: pino({ level: settings.logLevel, serializers: { err: (e: Error) => e.stack } }, logTo),
+      secrets: loadSecrets(settings.dataDir, stored.find(Boolean)),
+      bus: settings.databaseUrl ? postgresBus(settings.databaseUrl) : localBus(),
+      sockets: new SocketHub(),
+      rateLimiter: new RateLimiter(settings.rateLimit),
+      authenticator,
+      listeners: features.flatMap((feature) => feature.listeners ?? []),
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+export async function closePlatform({ bus, db }: Platform) {
+  await bus.close();
+  await db.destroy();
+}
+
+export const listeningUrl = (host: string, port: number) =>
+  `http://${host.includes(':') ? `[${host}]` : host}:${port}`;

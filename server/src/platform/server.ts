@@ -1,0 +1,88 @@
+import type { AddressInfo } from 'node:net';
+import type { BusMessage } from './bus';
+import { blameSetting } from './errors';
+import type { Feature } from './feature';
+import { createHttpServer } from './http/httpServer';
+import { serveWebApp } from './http/webApp';
+import { JobRunner } from './jobs/runner';
+import { scheduleSweep, sweep } from './jobs/sweep';
+import { closePlatform, listeningUrl, openPlatform } from './platform';
+import type { Platform, PlatformOptions } from './platform';
+import { mountSockets } from './sockets/endpoint';
+import { socketReceivers } from './sockets/signals';
+import { scopeOf, transact } from './work';
+
+export interface ServerOptions extends PlatformOptions {
+  /** The folder of the web export; without it, only the API is served. */
+  webRoot?: string;
+}
+
+export interface RunningServer {
+  url: string;
+  platform: Platform;
+  jobs: JobRunner;
+  /** Finishes the requests and jobs under way, then lets go of the database. */
+  stop(): Promise<void>;
+}
+
+export async function runServer(options: ServerOptions): Promise<RunningServer> {
+  const platform = await openPlatform(options);
+  try {
+    return await serve(platform, options);
+  } catch (error) {
+    await closePlatform(platform);
+    throw error;
+  }
+}
+
+async function serve(platform: Platform, { features, settings, webRoot }: ServerOptions) {
+  const all = <Part>(part: (feature: Feature) => Part[] | undefined) =>
+    features.flatMap((feature) => part(feature) ?? []);
+
+  const http = createHttpServer(
+    platform,
+    all(({ routes }) => routes),
+  );
+  await mountSockets(
+    http,
+    platform,
+    all(({ socketEvents }) => socketEvents),
+  );
+  for (const feature of features) await feature.mount?.(http, platform);
+  if (webRoot) await http.register(serveWebApp, { root: webRoot });
+
+  const receivers = [...socketReceivers, ...all((feature) => feature.receivers)];
+  const deliver = async ({ name, payload }: BusMessage) => {
+    for (const receiver of receivers) {
+      if (receiver.name === name) await receiver.handle(scopeOf(platform), payload);
+    }
+  };
+  // One at a time, so that clients hear of changes in the order in which they were committed.
+  let deliveries = Promise.resolve();
+  await platform.bus.subscribe({
+    receive(messages) {
+      for (const message of messages) {
+        deliveries = deliveries
+          .then(() => deliver(message))
+          .catch((err: unknown) => platform.log.error({ err }, 'A signal was not delivered'));
+      }
+    },
+    missed: () => platform.sockets.restartAll(),
+  });
+
+  await transact(platform, (work) => scheduleSweep(work, work.now));
+  await http
+    .listen({ host: settings.host, port: settings.port })
+    .catch(blameSetting('HOST or PORT'));
+  const url = listeningUrl(settings.host, (http.server.address() as AddressInfo).port);
+  platform.publicUrl = settings.publicUrl ?? url;
+  const jobs = new JobRunner(platform, [sweep, ...all((feature) => feature.jobs)]);
+  jobs.start();
+
+  async function stop() {
+    await Promise.all([http.close(), jobs.stop()]);
+    await deliveries;
+    await closePlatform(platform);
+  }
+  return { url, platform, jobs, stop };
+}

@@ -1,0 +1,69 @@
+import { isIP } from 'node:net';
+import { resolve } from 'node:path';
+import { choice, text, textThat } from '@groupware/core/validation';
+import { object, ValidationError } from 'yup';
+import { StartupError } from './errors';
+
+const numberUpTo = (max: number) =>
+  textThat(
+    (value) => /^\d+$/.test(value) && Number(value) <= max,
+    `Use a number from 0 to ${max}.`,
+  );
+
+const url = (...protocols: string[]) =>
+  textThat(
+    (value) => URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1)),
+    `Use an address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}.`,
+    2000,
+  );
+
+function isProxyAddress(entry: string) {
+  const [address = '', bits = '1'] = entry.trim().split('/');
+  const version = isIP(address);
+  if (version === 0) return ['loopback', 'linklocal', 'uniquelocal'].includes(entry.trim());
+  return /^[1-9]\d*$/.test(bits) && Number(bits) <= (version === 4 ? 32 : 128);
+}
+
+const environmentSchema = object({
+  HOST: text(255).default('127.0.0.1'),
+  PORT: numberUpTo(65_535).default('4000'),
+  DATA_DIR: text(4000).default('./data'),
+  DATABASE_URL: url('postgres', 'postgresql'),
+  PUBLIC_URL: url('http', 'https'),
+  WORKSPACE_SIGNUP: choice(['first', 'open']).default('first'),
+  RATE_LIMIT: numberUpTo(10_000_000).default('1200'),
+  TRUST_PROXY: textThat(
+    (list) => list.split(',').every(isProxyAddress),
+    'Use addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/8.',
+    4000,
+  ),
+  LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('warn'),
+});
+
+export type Environment = Record<string, string | undefined>;
+export type Settings = ReturnType<typeof readSettings>;
+
+export function readSettings(environment: Environment) {
+  const values = validate(environment);
+  return {
+    host: values.HOST,
+    port: Number(values.PORT),
+    dataDir: resolve(values.DATA_DIR),
+    databaseUrl: values.DATABASE_URL,
+    publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
+    workspaceSignup: values.WORKSPACE_SIGNUP,
+    rateLimit: Number(values.RATE_LIMIT),
+    trustProxy: values.TRUST_PROXY,
+    logLevel: values.LOG_LEVEL,
+  };
+}
+
+function validate(environment: Environment) {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  try {
+    return environmentSchema.validateSync(Object.fromEntries(given), { stripUnknown: true });
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    throw new StartupError(`The setting ${error.path} is not valid. ${error.message}`);
+  }
+}

@@ -1,0 +1,63 @@
+import type { User } from '@groupware/core/people';
+import type { Db } from './database';
+import type { DomainEvent, Signal } from './events';
+import type { BusMessage } from './bus';
+import type { Platform } from './platform';
+
+/** The signed-in user behind a request. */
+export interface Actor extends User {
+  sessionId: string;
+  /** When this session last proved who it is. */
+  authenticatedAt: number;
+}
+
+/** What reading needs. Inside a transaction, `db` is that transaction. */
+export interface Scope {
+  db: Db;
+  now: number;
+  platform: Platform;
+}
+
+/** One transaction. Nothing slow belongs inside: hash and send before or after it. */
+export interface Work extends Scope {
+  /** Runs other features' listeners in this transaction; any of them may refuse by throwing. */
+  emit<Payload>(event: DomainEvent<Payload>, payload: Payload): Promise<void>;
+  /** Tells every server process, once this transaction has committed. */
+  broadcast<Payload>(signal: Signal<Payload>, payload: Payload): void;
+  afterCommit(callback: () => void): void;
+}
+
+export type Acting<Context> = Context & { actor: Actor };
+
+export const scopeOf = (platform: Platform): Scope => ({
+  db: platform.db,
+  now: platform.clock.now(),
+  platform,
+});
+
+export async function transact<Result>(
+  platform: Platform,
+  task: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  const messages: BusMessage[] = [];
+  const callbacks: (() => void)[] = [];
+  const result = await platform.db.transaction().execute(async (db) => {
+    const work: Work = {
+      db,
+      now: platform.clock.now(),
+      platform,
+      async emit(event, payload) {
+        for (const listener of platform.listeners) {
+          if (listener.name === event.name) await listener.handle(work, payload);
+        }
+      },
+      broadcast: ({ name }, payload) => messages.push({ name, payload }),
+      afterCommit: (callback) => callbacks.push(callback),
+    };
+    const outcome = await task(work);
+    if (messages.length > 0) await platform.bus.publish(work, messages);
+    return outcome;
+  });
+  for (const callback of callbacks) callback();
+  return result;
+}
