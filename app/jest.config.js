@@ -1,0 +1,20 @@
+const expo = (platform) => {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|@shopify|@native-html|i18n-js|make-plural|country-to-currency|otpauth|@noble))',
+    ],
+  };
+};
+
+module.exports = {
+  projects: [expo('ios'), expo('android')],
+  globalSetup: '<rootDir>/__tests__/support/startServer.js',
+  globalTeardown: '<rootDir>/__tests__/support/stopServer.js',
+  testTimeout: 90_000,
+};

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#1D1283" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #1d1283;
+      }
+      #root {
+        display: flex;
+        max-width: 720px;
+        margin: auto;
+      }
+      /* A covered screen keeps its size: without one, FlashList mounts every row. */
+      [aria-hidden='true']:has([data-testid='screen']) {
+        display: flex !important;
+        visibility: hidden;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Groupware needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

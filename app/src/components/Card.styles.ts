@@ -1,0 +1,29 @@
+import { themedStyles } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
+
+export const useStyles = themedStyles((colors) => ({
+  card: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  padded: { padding: space.lg, gap: space.sm },
+  divider: { height: 1, marginLeft: space.lg, backgroundColor: colors.border },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  rowAction: { paddingRight: space.sm },
+  rowValue: { maxWidth: '50%', textAlign: 'right' },
+  toggle: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
+  toggleOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.card },
+  notice: { padding: space.md, borderRadius: radius.control },
+}));

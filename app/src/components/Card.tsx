@@ -1,0 +1,50 @@
+import { Children, Fragment } from 'react';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useStyles } from './Card.styles';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends PropsWithChildren {
+  onPress?: () => unknown;
+  /** No padding, for rows that bring their own. */
+  flush?: boolean;
+}
+
+export function Card({ onPress, flush, children }: Props) {
+  const styles = useStyles();
+  const style = [styles.card, !flush && styles.padded];
+  if (!onPress) return <View style={style}>{children}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={style}>
+      {children}
+    </Touchable>
+  );
+}
+
+export const SectionTitle = ({ children }: { children: string }) => (
+  <Text role="heading" variant="label" color="muted">
+    {children}
+  </Text>
+);
+
+/** A titled card of `ListRow`s with a line between them. */
+export function Section({ title, children }: PropsWithChildren<{ title?: string }>) {
+  const styles = useStyles();
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
+  return (
+    <Column gap="sm">
+      {title !== undefined && <SectionTitle>{title}</SectionTitle>}
+      <Card flush>
+        {rows.map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <View style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { use } from 'react';
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useIsOffline } from '../api/connection';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { t } from '../i18n';
+import { space } from '../styles/tokens';
+import { useStyles } from './Page.styles';
+import { Text } from './Text';
+
+/** Wraps every screen, through the navigator: it makes room for the keyboard. */
+export function ScreenFrame({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView
+      testID="screen"
+      behavior="padding"
+      keyboardVerticalOffset={use(HeaderHeightContext)}
+      style={styles.page}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function OfflineBanner() {
+  const styles = useStyles();
+  if (!useIsOffline()) return null;
+  return (
+    <View role="status" style={styles.banner}>
+      <Text variant="caption" color="warning" centered>
+        {t('common.offlineBanner')}
+      </Text>
+    </View>
+  );
+}
+
+/** The scrolling body of a screen that is not a list. */
+export function Page({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const paddingBottom = useBottomInset() + space.xl;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { itemsOf } from '../api/paged';
+import type { Paged } from '../api/paged';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { space } from '../styles/tokens';
+import { Column } from './Layout';
+import { CardSkeleton, EmptyState, ErrorState, isWithdrawn, Skeletons } from './States';
+import type { EmptyStateProps } from './States';
+
+/** Lets the last row scroll clear of the create button. */
+const END_ROOM = 96;
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<Paged<Item>>;
+  /** `previous` is the item above, for lists that show a heading where a group starts. */
+  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  empty: EmptyStateProps;
+  skeleton?: ReactNode;
+  header?: ReactNode;
+}
+
+/** A cursor-paged list, with its loading, empty and error states and pull to refresh. */
+export function PagedList<Item extends { id: string }>(props: Props<Item>) {
+  const { query, renderItem, empty, skeleton = <CardSkeleton />, header } = props;
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchNextPageError } =
+    query;
+  const [pulled, setPulled] = useState(false);
+  const withdrawn = isWithdrawn(error);
+  const items = useMemo(() => (withdrawn ? [] : itemsOf(data)), [data, withdrawn]);
+  const paddingBottom = useBottomInset() + END_ROOM;
+
+  const whenEmpty = () => {
+    if (data && !withdrawn) return <EmptyState {...empty} />;
+    return error ? <ErrorState error={error} retry={refetch} /> : <Skeletons of={skeleton} />;
+  };
+  const whenMore = () =>
+    isFetchNextPageError ? (
+      <ErrorState error={error} retry={fetchNextPage} />
+    ) : (
+      <View>{skeleton}</View>
+    );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: space.sm }}>{renderItem(item, items[index - 1])}</View>
+      )}
+      ListHeaderComponent={
+        <Column gap="lg" style={{ paddingBottom: header ? space.md : 0 }}>
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={whenEmpty()}
+      ListFooterComponent={hasNextPage && !withdrawn ? whenMore() : null}
+      onEndReachedThreshold={2}
+      onEndReached={() => {
+        if (hasNextPage && !isFetchNextPageError) void loadMore();
+      }}
+      refreshing={pulled}
+      onRefresh={() => {
+        setPulled(true);
+        void refetch().finally(() => setPulled(false));
+      }}
+      // New rows at the top must come into view, not push in above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom }}
+    />
+  );
+
+  /** Waits for a refresh that is under way, which fetching a page would otherwise cancel. */
+  async function loadMore() {
+    if (isFetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
+}

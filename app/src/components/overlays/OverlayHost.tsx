@@ -1,0 +1,27 @@
+import { Fragment, useId, useLayoutEffect } from 'react';
+import { dismissOverlays, useOverlays } from './overlayStore';
+import { ToastHost } from './ToastHost';
+
+export function OverlayHost() {
+  const id = useId();
+  useLayoutEffect(() => {
+    useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => {
+      const { hosts } = useOverlays.getState();
+      dismissOverlays(hosts.indexOf(id));
+      useOverlays.setState({ hosts: hosts.filter((host) => host !== id) });
+    };
+  }, [id]);
+
+  const { hosts, overlays } = useOverlays();
+  return (
+    <>
+      {overlays
+        .filter(({ depth }) => hosts[depth] === id)
+        .map((overlay) => (
+          <Fragment key={overlay.id}>{overlay.element}</Fragment>
+        ))}
+      {hosts.at(-1) === id && <ToastHost />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
+import { space } from '../../styles/tokens';
+import { IconButton } from '../Button';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { OverlayHost } from './OverlayHost';
+import { useStyles } from './overlays.styles';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => unknown;
+  /** Buttons that stay in view under the body. */
+  footer?: ReactNode;
+  /** The body is a list that scrolls by itself. */
+  holdsList?: boolean;
+}
+
+/** A bottom sheet. Open one with `present`. */
+export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + space.lg;
+  const close = () => onClose();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={close}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[styles.sheet, holdsList && styles.tall, { paddingBottom }]}>
+          <Row style={styles.heading}>
+            <Text role="heading" variant="heading" grow numberOfLines={2}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={close} />
+          </Row>
+          {holdsList ? (
+            <Column grow>{children}</Column>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      <OverlayHost />
+    </Modal>
+  );
+}

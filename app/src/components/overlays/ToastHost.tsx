@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { darkPalette } from '../../styles/palettes';
+import { PaletteOverride } from '../../styles/theme';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { useStyles } from './overlays.styles';
+import { hideToast, useToast } from './toast';
+
+/** Above the tab bar and the create button. */
+const CLEARANCE = 88;
+
+const config = { app: () => <ToastBody /> };
+
+export function ToastHost() {
+  const bottomOffset = useSafeAreaInsets().bottom + CLEARANCE;
+  const { toast } = useToast();
+  useEffect(() => {
+    if (toast) Toast.show({ type: 'app', position: 'bottom', autoHide: false, bottomOffset });
+  }, [toast, bottomOffset]);
+  return toast && <Toast config={config} />;
+}
+
+function ToastBody() {
+  const styles = useStyles();
+  const { toast } = useToast();
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+  return (
+    <PaletteOverride value={darkPalette}>
+      <View role={isError ? 'alert' : 'status'} style={styles.toast}>
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'danger' : 'success'}
+        />
+        <Text variant="small" grow style={styles.toastText}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            kind="plain"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </PaletteOverride>
+  );
+}

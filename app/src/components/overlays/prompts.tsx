@@ -1,0 +1,96 @@
+import { t } from '../../i18n';
+import { Button } from '../Button';
+import { Section } from '../Card';
+import type { IconName } from '../Icon';
+import { Row } from '../Layout';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { present } from './overlayStore';
+import { Sheet } from './Sheet';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  destructive?: boolean;
+}
+
+export async function confirm({ title, message, confirmLabel, destructive }: Question) {
+  const answer = await present<true>((close) => (
+    <Sheet
+      title={title}
+      onClose={close}
+      footer={
+        <Row>
+          <Button grow kind="secondary" label={t('common.cancel')} onPress={close} />
+          <Button
+            grow
+            kind={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => close(true)}
+          />
+        </Row>
+      }
+    >
+      {message !== undefined && <Text color="muted">{message}</Text>}
+    </Sheet>
+  ));
+  return answer === true;
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  icon?: IconName;
+}
+
+/** Resolves to the option that was tapped. */
+export const chooseOne = <Value,>(title: string, options: Option<Value>[], current?: Value) =>
+  present<Option<Value>>((close) => (
+    <Sheet title={title} onClose={close}>
+      <Section>
+        {options.map((option, index) => (
+          <ListRow
+            key={index}
+            title={option.label}
+            subtitle={option.hint}
+            icon={option.icon}
+            checked={option.value === current}
+            onPress={() => close(option)}
+          />
+        ))}
+      </Section>
+    </Sheet>
+  ));
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  destructive?: boolean;
+  run: () => unknown;
+}
+
+/** A sheet of actions. `false` entries are left out, so that each can have its condition. */
+export async function showMenu(title: string, items: (MenuItem | false)[]) {
+  const chosen = await present<MenuItem>((close) => (
+    <Sheet title={title} onClose={close}>
+      <Section>
+        {items.map(
+          (item) =>
+            item && (
+              <ListRow
+                key={item.label}
+                title={item.label}
+                icon={item.icon}
+                color={item.destructive ? 'danger' : undefined}
+                trailing={null}
+                onPress={() => close(item)}
+              />
+            ),
+        )}
+      </Section>
+    </Sheet>
+  ));
+  await chosen?.run();
+}

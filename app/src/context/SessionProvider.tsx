@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { PropsWithChildren } from 'react';
+import { endOwnSession } from '../api/auth';
+import { useConnection } from '../api/connection';
+import { meQuery } from '../api/people';
+import { workspaceQuery } from '../api/workspace';
+import { dismissOverlays } from '../components/overlays/overlayStore';
+import { wipeUnsentWork } from '../helpers/storage';
+import { forgetSession, restoreSession, saveSession, saveToken } from './savedSession';
+import { SessionContext } from './session';
+import type { Session } from './session';
+
+export function SessionProvider({ children }: PropsWithChildren) {
+  const [{ identity, landing }, setState] = useState<Pick<Session, 'identity' | 'landing'>>({
+    identity: undefined,
+  });
+
+  const deferredLink = useRef('/');
+  const deferLink = useCallback((path: string) => void (deferredLink.current = path), []);
+
+  useEffect(() => {
+    restoreSession().then(
+      (restored) => setState({ identity: restored }),
+      () => setState({ identity: null }),
+    );
+    return useConnection.subscribe(({ token }, previous) => {
+      if (token === previous.token || !previous.token) return;
+      if (token) return void saveToken(token);
+      dismissOverlays();
+      setState({ identity: null, landing: '/' });
+      void forgetSession();
+    });
+  }, []);
+
+  // The identity saved at sign-in serves until the server, or the cache, has a newer one.
+  const enabled = Boolean(identity);
+  const user = useQuery({ ...meQuery, enabled }).data ?? identity?.user;
+  const workspace = useQuery({ ...workspaceQuery, enabled }).data ?? identity?.workspace;
+
+  const session = useMemo<Session>(
+    () => ({
+      identity: identity && user && workspace && { user, workspace },
+      landing,
+      deferLink,
+      async begin(signedIn, next = deferredLink.current) {
+        deferLink('/');
+        await saveSession(signedIn);
+        setState({ identity: signedIn, landing: next });
+      },
+      async signOut(next = '/') {
+        // Offline, the server's side of the session is left to expire.
+        endOwnSession().catch(() => undefined);
+        useConnection.setState({ token: null });
+        setState({ identity: null, landing: next });
+        await wipeUnsentWork();
+      },
+    }),
+    [identity, user, workspace, landing, deferLink],
+  );
+
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

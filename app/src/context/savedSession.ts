@@ -1,0 +1,41 @@
+import type { SignedIn } from '@groupware/core/auth';
+import { restoreServer, useConnection } from '../api/connection';
+import { openDeviceCache, wipeDeviceCache } from '../api/deviceCache';
+import { stored, wipeUnsentWork } from '../helpers/storage';
+import { vault } from '../helpers/vault';
+import type { Identity } from './session';
+
+const TOKEN_KEY = 'session-token';
+const savedIdentity = stored<Identity>('identity');
+
+/** What the sign-in form starts with. */
+export const lastSignIn = stored<{ workspaceCode: string; email: string }>('lastSignIn');
+
+export const saveToken = (token: string) => vault.write(TOKEN_KEY, token);
+
+export async function restoreSession(): Promise<Identity | null> {
+  const [token, identity] = await Promise.all([
+    vault.read(TOKEN_KEY),
+    savedIdentity.read(),
+    restoreServer(),
+  ]);
+  if (!token || !identity) return null;
+  await openDeviceCache(identity.user.id);
+  useConnection.setState({ token });
+  return identity;
+}
+
+export async function saveSession({ token, user, workspace }: SignedIn) {
+  await Promise.all([wipeDeviceCache(), wipeUnsentWork({ exceptOf: user.id })]);
+  await Promise.all([
+    saveToken(token),
+    savedIdentity.write({ user, workspace }),
+    lastSignIn.write({ workspaceCode: workspace.code, email: user.email }),
+    openDeviceCache(user.id),
+  ]);
+  useConnection.setState({ token });
+}
+
+export async function forgetSession() {
+  await Promise.all([vault.remove(TOKEN_KEY), savedIdentity.remove(), wipeDeviceCache()]);
+}

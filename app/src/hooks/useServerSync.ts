@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { changeOwnProfile } from '../api/people';
+import { refresh } from '../api/queryClient';
+import { socket } from '../api/socket';
+import { useIdentity } from '../context/session';
+import { deviceTimeZone } from '../helpers/region';
+import { useLiveEvent } from './useLiveEvent';
+
+/** Keeps the socket up and the cache fresh, and the user's time zone equal to the phone's. */
+export function useServerSync() {
+  useEffect(() => socket.start(), []);
+  useLiveEvent('open', () => refresh());
+  useLiveEvent('stale', ({ key }) => refresh(...key));
+  useLiveEvent('notification.new', () => refresh('notifications'));
+
+  // On connecting, not on every change: two devices in two zones must not take turns for ever.
+  const { user } = useIdentity();
+  useLiveEvent('open', async () => {
+    const timeZone = deviceTimeZone();
+    if (timeZone !== user.timeZone) await changeOwnProfile({ timeZone }).catch(() => undefined);
+  });
+}

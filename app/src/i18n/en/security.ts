@@ -1,0 +1,28 @@
+export const security = {
+  methods: { none: 'Off', sms: 'SMS', email: 'E-mail', totp: 'Authenticator' },
+  setUpTitle: 'Set up an authenticator',
+  setUpIntro: 'An authenticator app gives you a new six-digit code every 30 seconds.',
+  replaceIntro: 'Your present authenticator keeps working until you confirm the new one.',
+  setUp: 'Set up authenticator',
+  scanPrompt: 'Scan this with your authenticator app, or add the key on this phone.',
+  qrCode: 'QR code for your authenticator app',
+  copyKey: 'Copy key',
+  openAuthenticator: 'Open authenticator app',
+  noAuthenticator: 'No authenticator app is installed. Install one, or copy the key.',
+  recoveryTitle: 'Save your recovery codes',
+  recoveryIntro: 'Each one signs you in once if you lose your phone. They are shown only now.',
+  copyCodes: 'Copy codes',
+  savedCodes: 'I have saved them',
+  enrolled: 'Second factor is on',
+  title: 'Security',
+  requireFactor: 'Require a second factor',
+  withoutFactor: {
+    zero: 'Everyone has a second factor.',
+    one: '1 person has no second factor yet.',
+    other: '%{count} people have no second factor yet.',
+  },
+  requireTitle: 'Require a second factor?',
+  requireMessage:
+    'Everyone who signed in with only a password is signed out, and sets one up at their next sign-in.',
+  require: 'Require',
+};

@@ -1,0 +1,23 @@
+export const todos = {
+  title: 'To-dos',
+  tileNote: 'Mine and my team’s',
+  tabs: { mine: 'Mine', assigned: 'Assigned by me', done: 'Done' },
+  sections: {
+    overdue: 'Overdue',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    thisWeek: 'This week',
+    later: 'Later',
+    noDate: 'No date',
+  },
+  priorities: { urgent: 'Urgent', high: 'High', medium: 'Medium', low: 'Low' },
+  new: 'New to-do',
+  add: 'Add a to-do',
+  edit: 'Edit to-do',
+  titleField: 'Title',
+  assignee: 'Assignee',
+  due: 'Due',
+  priority: 'Priority',
+  finish: 'Done: %{title}',
+  from: 'From %{name}',
+};

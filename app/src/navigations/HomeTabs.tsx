@@ -1,0 +1,87 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { OfflineBanner, ScreenFrame } from '../components/Page';
+import { EmptyState } from '../components/States';
+import { t } from '../i18n';
+import { MoreTab } from '../screens/More/MoreTab';
+import { NotificationBell } from '../screens/Notifications/NotificationBell';
+import { ServicesTab } from '../screens/Services/ServicesTab';
+import { usePalette } from '../styles/theme';
+import { space, typography } from '../styles/tokens';
+import type { Screens } from './screens';
+import { headerOptions } from './ScreenStack';
+
+const EmptyTab = () => <EmptyState />;
+
+const TABS = [
+  { name: 'Chat', icon: 'chatbubbles', component: EmptyTab },
+  { name: 'Feed', icon: 'newspaper', component: EmptyTab },
+  { name: 'Calendar', icon: 'calendar', component: EmptyTab },
+  { name: 'Services', icon: 'grid', component: ServicesTab },
+  { name: 'More', icon: 'ellipsis-horizontal-circle', component: MoreTab },
+] as const;
+
+const TAB_BAR_HEIGHT = 58;
+
+type TabParams = Record<(typeof TABS)[number]['name'], undefined>;
+
+declare module './screens' {
+  interface ScreenParams {
+    Home: NavigatorScreenParams<TabParams> | undefined;
+  }
+}
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function HomeTabs() {
+  const colors = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        ...headerOptions(colors),
+        headerTitleAlign: 'left',
+        headerRight: () => <NotificationBell />,
+        headerRightContainerStyle: { paddingRight: space.sm },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.caption,
+        tabBarInactiveTintColor: colors.muted,
+      }}
+      screenLayout={({ children }) => (
+        <ScreenFrame>
+          <OfflineBanner />
+          {children}
+        </ScreenFrame>
+      )}
+    >
+      {TABS.map(({ name, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`home.tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? 'accent' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export const homeScreens: Screens = {
+  Home: { component: HomeTabs, path: '', title: 'common.appName', headerless: true },
+};
+
+export const homeLinks = {
+  Home: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
+};

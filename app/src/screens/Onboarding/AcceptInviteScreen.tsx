@@ -1,0 +1,95 @@
+import type { InvitePreview } from '@groupware/core/onboarding';
+import { acceptInviteSchema } from '@groupware/core/onboarding';
+import { useQuery } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { parseServerUrl, switchServer, useConnection } from '../../api/connection';
+import { acceptInvite, invitePreviewQuery } from '../../api/onboarding';
+import { BrandPage } from '../../components/BrandPage';
+import { Button } from '../../components/Button';
+import { Submit } from '../../components/form/Submit';
+import { PasswordField, TextField } from '../../components/form/TextFields';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Loaded } from '../../components/States';
+import { WorkspaceAddress } from '../../components/WorkspaceAddress';
+import { isPhoneBrowser, servedFrom } from '../../helpers/host';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { useAdmission } from '../SignIn/useAdmission';
+import { invitePath } from './invitePath';
+
+export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInvite'>) {
+  const { token = '', server = '' } = route.params ?? {};
+  const serverUrl = useConnection((connection) => connection.serverUrl);
+  const linkedServer = servedFrom ?? parseServerUrl(server) ?? serverUrl;
+  // Nothing goes to a server that a link names until the user has agreed to it.
+  const agreed = linkedServer === serverUrl;
+  const preview = useQuery({ ...invitePreviewQuery(token), enabled: agreed });
+  const leave = (
+    <Button
+      kind="plain"
+      label={t('onboarding.backToSignIn')}
+      onPress={() => navigation.popTo('SignIn')}
+    />
+  );
+
+  if (agreed && preview.data) return <JoinPage token={token} invite={preview.data} leave={leave} />;
+  return (
+    <BrandPage title={t('onboarding.acceptTitle')}>
+      {agreed ? (
+        <Loaded query={preview}>{() => null}</Loaded>
+      ) : (
+        <>
+          <Notice tone="accent">{t('onboarding.otherServer', { server: linkedServer })}</Notice>
+          <Button label={t('onboarding.useServer')} onPress={() => switchServer(linkedServer)} />
+        </>
+      )}
+      {leave}
+    </BrandPage>
+  );
+}
+
+function JoinPage({
+  token,
+  invite,
+  leave,
+}: {
+  token: string;
+  invite: InvitePreview;
+  leave: ReactElement;
+}) {
+  const { admit, secondStep } = useAdmission('/welcome');
+  const form = useServerForm({
+    schema: acceptInviteSchema,
+    defaultValues: { token, name: '', password: '' },
+    send: (details) => admit(() => acceptInvite(details)),
+  });
+  const openInApp = () => openURL(`groupware:/${invitePath({ token, server: servedFrom ?? '' })}`);
+
+  return (
+    secondStep ?? (
+      <BrandPage
+        title={t('onboarding.join', { company: invite.companyName })}
+        intro={t('onboarding.invitedAs', { email: invite.email })}
+      >
+        {isPhoneBrowser && (
+          <Button
+            kind="secondary"
+            icon="open-outline"
+            label={t('onboarding.openInApp')}
+            onPress={openInApp}
+          />
+        )}
+        <Column gap="md">
+          <TextField form={form} name="name" label={t('onboarding.yourName')} autoComplete="name" />
+          <PasswordField form={form} name="password" label={t('signIn.password')} isNew />
+          <Submit form={form} label={t('onboarding.acceptTitle')} />
+        </Column>
+        <WorkspaceAddress code={invite.workspaceCode} />
+        {leave}
+      </BrandPage>
+    )
+  );
+}

@@ -1,0 +1,58 @@
+import { newWorkspaceSchema } from '@groupware/core/onboarding';
+import { useQuery } from '@tanstack/react-query';
+import { useConnection } from '../../api/connection';
+import { createWorkspace, signupQuery } from '../../api/onboarding';
+import { BrandPage } from '../../components/BrandPage';
+import { Button } from '../../components/Button';
+import { RegionFields } from '../../components/form/RegionFields';
+import { Submit } from '../../components/form/Submit';
+import { EMAIL_INPUT, PasswordField, TextField } from '../../components/form/TextFields';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { useSession } from '../../context/session';
+import { deviceRegion } from '../../helpers/region';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+
+export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspace'>) {
+  const { begin } = useSession();
+  const signup = useQuery(signupQuery(useConnection((connection) => connection.serverUrl)));
+  const closed = signup.data?.open === false;
+  const form = useServerForm({
+    schema: newWorkspaceSchema,
+    defaultValues: { companyName: '', name: '', email: '', password: '', ...deviceRegion() },
+    send: createWorkspace,
+    onSaved: (signedIn) => begin(signedIn, '/invites'),
+  });
+
+  return (
+    <BrandPage
+      title={t('onboarding.createTitle')}
+      intro={closed ? undefined : t('onboarding.createIntro')}
+    >
+      {closed ? (
+        <Notice tone="accent">{t('onboarding.signupClosed')}</Notice>
+      ) : (
+        <Column gap="md">
+          <TextField
+            form={form}
+            name="companyName"
+            label={t('onboarding.companyName')}
+            autoComplete="organization"
+          />
+          <TextField form={form} name="name" label={t('onboarding.yourName')} autoComplete="name" />
+          <TextField form={form} name="email" label={t('signIn.email')} {...EMAIL_INPUT} />
+          <PasswordField form={form} name="password" label={t('signIn.password')} isNew />
+          <RegionFields form={form} />
+          <Submit form={form} label={t('onboarding.createTitle')} />
+        </Column>
+      )}
+      <Button
+        kind="plain"
+        label={t('onboarding.backToSignIn')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
+    </BrandPage>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Invite } from '@groupware/core/onboarding';
+import { ROLES } from '@groupware/core/people';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { createInvites, invitesQuery } from '../../api/onboarding';
+import { Chip } from '../../components/Badges';
+import { HeaderButton, IconButton } from '../../components/Button';
+import { Card, SectionTitle } from '../../components/Card';
+import { copyText } from '../../components/CopyRow';
+import { ChipsField } from '../../components/form/ChoiceFields';
+import { DepartmentField } from '../../components/form/DepartmentField';
+import { Submit } from '../../components/form/Submit';
+import { EMAIL_INPUT, TextField } from '../../components/form/TextFields';
+import { ListRow } from '../../components/ListRow';
+import { showToast } from '../../components/overlays/toast';
+import { PagedList } from '../../components/PagedList';
+import { WorkspaceAddress } from '../../components/WorkspaceAddress';
+import { useIdentity } from '../../context/session';
+import { useHeader } from '../../hooks/useHeader';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { inviteFormSchema, splitAddresses } from './inviteForm';
+
+const STATUS_TONES = { pending: 'warning', accepted: 'success', expired: 'muted' } as const;
+
+export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
+  const { workspace } = useIdentity();
+  const query = useInfiniteQuery(invitesQuery);
+  useHeader({
+    actions: <HeaderButton icon="checkmark" label={t('common.done')} onPress={navigation.goBack} />,
+  });
+  return (
+    <PagedList
+      query={query}
+      header={
+        <>
+          <WorkspaceAddress code={workspace.code} />
+          <InviteForm />
+          <SectionTitle>{t('onboarding.invites')}</SectionTitle>
+        </>
+      }
+      empty={{ icon: 'mail-outline', hint: t('onboarding.noInvitesHint') }}
+      renderItem={(invite) => <InviteRow {...invite} />}
+    />
+  );
+}
+
+function InviteForm() {
+  const form = useServerForm({
+    schema: inviteFormSchema,
+    defaultValues: { emails: '', role: 'employee', departmentId: null },
+    send: ({ emails, ...rest }, key) =>
+      createInvites({ ...rest, emails: splitAddresses(emails) }, key),
+    refreshes: ['invites'],
+    onSaved({ items }) {
+      form.resetField('emails');
+      showToast(t('onboarding.invited', { count: items.length }));
+    },
+  });
+  const roles = ROLES.map((role) => ({ value: role, label: t(`people.roles.${role}`) }));
+  return (
+    <>
+      <TextField
+        form={form}
+        name="emails"
+        label={t('onboarding.emails')}
+        hint={t('onboarding.emailsHint')}
+        multiline
+        {...EMAIL_INPUT}
+      />
+      <ChipsField form={form} name="role" label={t('people.role')} options={roles} />
+      <DepartmentField form={form} name="departmentId" label={t('people.department')} />
+      <Submit form={form} label={t('onboarding.sendInvites')} />
+    </>
+  );
+}
+
+function InviteRow({ email, role, status, link }: Invite) {
+  return (
+    <Card flush>
+      <ListRow
+        title={email}
+        subtitle={t(`people.roles.${role}`)}
+        trailing={<Chip tone={STATUS_TONES[status]} label={t(`onboarding.status.${status}`)} />}
+        action={
+          link && (
+            <IconButton
+              icon="link"
+              color="accent"
+              label={t('onboarding.copyLink', { email })}
+              onPress={() => copyText(link)}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}

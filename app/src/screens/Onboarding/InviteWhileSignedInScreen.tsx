@@ -1,0 +1,23 @@
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { useIdentity, useSession } from '../../context/session';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { invitePath } from './invitePath';
+
+export function InviteWhileSignedInScreen({ route, navigation }: ScreenProps<'AcceptInvite'>) {
+  const { user } = useIdentity();
+  const { signOut } = useSession();
+  return (
+    <Page>
+      <Notice>{t('onboarding.alreadySignedIn', { email: user.email })}</Notice>
+      <Button label={t('onboarding.staySignedIn')} onPress={navigation.goBack} />
+      <Button
+        kind="secondary"
+        label={t('onboarding.signOutToAccept')}
+        onPress={() => signOut(invitePath(route.params ?? {}))}
+      />
+    </Page>
+  );
+}

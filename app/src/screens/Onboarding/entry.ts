@@ -1,0 +1,27 @@
+import type { Screens } from '../../navigations/screens';
+import { AcceptInviteScreen } from './AcceptInviteScreen';
+import { CreateWorkspaceScreen } from './CreateWorkspaceScreen';
+
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    CreateWorkspace: undefined;
+    /** `server` is set by "Open in the app". */
+    AcceptInvite: { token?: string; server?: string } | undefined;
+  }
+}
+
+/** The ways into a workspace, for someone who is signed out. */
+export const onboardingEntryScreens: Screens = {
+  CreateWorkspace: {
+    component: CreateWorkspaceScreen,
+    path: 'create',
+    title: 'onboarding.createTitle',
+    headerless: true,
+  },
+  AcceptInvite: {
+    component: AcceptInviteScreen,
+    path: 'invite',
+    title: 'onboarding.acceptTitle',
+    headerless: true,
+  },
+};

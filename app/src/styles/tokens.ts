@@ -1,0 +1,19 @@
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
+export type Space = keyof typeof space;
+
+export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
+
+/** The smallest side of anything that can be tapped. */
+export const TOUCH_TARGET = 44;
+
+export const typography = {
+  display: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },
+  headline: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  small: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+} as const;
