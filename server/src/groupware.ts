@@ -1,8 +1,21 @@
+import { appointments } from './features/appointments';
+import { approvals } from './features/approvals';
+import { attendance } from './features/attendance';
 import { auth, authenticator } from './features/auth';
+import { calendar } from './features/calendar';
+import { chat } from './features/chat';
+import { feed } from './features/feed';
+import { files } from './features/files';
+import { leave } from './features/leave';
+import { mail } from './features/mail';
+import { meetings } from './features/meetings';
 import { notifications } from './features/notifications';
 import { onboarding } from './features/onboarding';
+import { payroll } from './features/payroll';
 import { people } from './features/people';
+import { todoTransfer } from './features/todoTransfer';
 import { todos } from './features/todos';
+import { workdays } from './features/workdays';
 import { workspace } from './features/workspace';
 import { runServer } from './platform/server';
 import type { ServerOptions } from './platform/server';
@@ -10,7 +23,27 @@ import type { ServerOptions } from './platform/server';
 /** The product: the platform knows nothing of it but this. */
 export const groupware = {
   authenticator,
-  features: [workspace, people, notifications, auth, onboarding, todos],
+  features: [
+    workspace,
+    people,
+    notifications,
+    auth,
+    onboarding,
+    todos,
+    workdays,
+    files,
+    todoTransfer,
+    chat,
+    meetings,
+    feed,
+    calendar,
+    mail,
+    approvals,
+    attendance,
+    leave,
+    appointments,
+    payroll,
+  ],
 };
 
 export const startGroupware = (options: Omit<ServerOptions, keyof typeof groupware>) =>

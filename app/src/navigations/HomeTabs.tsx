@@ -3,8 +3,10 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { OfflineBanner, ScreenFrame } from '../components/Page';
-import { EmptyState } from '../components/States';
 import { t } from '../i18n';
+import { CalendarTab } from '../screens/Calendar/CalendarTab';
+import { ChatTab } from '../screens/Chat/ChatTab';
+import { FeedTab } from '../screens/Feed/FeedTab';
 import { MoreTab } from '../screens/More/MoreTab';
 import { NotificationBell } from '../screens/Notifications/NotificationBell';
 import { ServicesTab } from '../screens/Services/ServicesTab';
@@ -13,12 +15,10 @@ import { space, typography } from '../styles/tokens';
 import type { Screens } from './screens';
 import { headerOptions } from './ScreenStack';
 
-const EmptyTab = () => <EmptyState />;
-
 const TABS = [
-  { name: 'Chat', icon: 'chatbubbles', component: EmptyTab },
-  { name: 'Feed', icon: 'newspaper', component: EmptyTab },
-  { name: 'Calendar', icon: 'calendar', component: EmptyTab },
+  { name: 'Chat', icon: 'chatbubbles', component: ChatTab },
+  { name: 'Feed', icon: 'newspaper', component: FeedTab },
+  { name: 'Calendar', icon: 'calendar', component: CalendarTab },
   { name: 'Services', icon: 'grid', component: ServicesTab },
   { name: 'More', icon: 'ellipsis-horizontal-circle', component: MoreTab },
 ] as const;

@@ -1,21 +1,63 @@
 import { OfflineBanner } from '../components/Page';
 import { useServerSync } from '../hooks/useServerSync';
+import { appointmentScreens } from '../screens/Appointments';
+import { approvalScreens } from '../screens/Approvals';
+import { attendanceScreens } from '../screens/Attendance';
+import { calendarScreens } from '../screens/Calendar';
+import { chatScreens } from '../screens/Chat';
+import { ChatBridge } from '../screens/Chat/ChatBridge';
+import { driveScreens } from '../screens/Drive';
+import { feedScreens } from '../screens/Feed';
+import { leaveScreens } from '../screens/Leave';
+import { mailScreens } from '../screens/Mail';
+import { meetingScreens } from '../screens/Meeting';
 import { notificationScreens } from '../screens/Notifications';
+import { PushBridge } from '../screens/Notifications/PushBridge';
 import { onboardingScreens } from '../screens/Onboarding';
+import { payrollScreens } from '../screens/Payroll';
+import { peopleScreens } from '../screens/People';
 import { securityScreens } from '../screens/Security';
+import { SecurityBridge } from '../screens/Security/SecurityBridge';
+import { settingsScreens } from '../screens/Settings';
+import { todoTransferScreens } from '../screens/TodoTransfer';
 import { todoScreens } from '../screens/Todos';
+import { TodosBridge } from '../screens/Todos/TodosBridge';
+import { workdayScreens } from '../screens/Workdays';
 import { homeLinks, homeScreens } from './HomeTabs';
 import { ScreenStack } from './ScreenStack';
 
 const screens = {
   ...homeScreens,
+  ...appointmentScreens,
+  ...approvalScreens,
+  ...attendanceScreens,
+  ...calendarScreens,
+  ...chatScreens,
+  ...driveScreens,
+  ...feedScreens,
+  ...leaveScreens,
+  ...mailScreens,
+  ...meetingScreens,
   ...notificationScreens,
   ...onboardingScreens,
+  ...payrollScreens,
+  ...peopleScreens,
   ...securityScreens,
+  ...settingsScreens,
+  ...todoTransferScreens,
   ...todoScreens,
+  ...workdayScreens,
 };
 
+/** A bridge draws nothing: it runs its feature's background work while someone is signed in. */
 export function SignedInStack() {
   useServerSync();
-  return <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<OfflineBanner />} />;
+  return (
+    <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<OfflineBanner />}>
+      <SecurityBridge />
+      <PushBridge />
+      <TodosBridge />
+      <ChatBridge />
+    </ScreenStack>
+  );
 }

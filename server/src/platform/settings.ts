@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
-import { choice, text, textThat } from '@groupware/core/validation';
-import { object, ValidationError } from 'yup';
+import { choice, email, listOf, text, textThat } from '@groupware/core/validation';
+import { mixed, object, ValidationError } from 'yup';
 import { StartupError } from './errors';
 
 const numberUpTo = (max: number) =>
@@ -24,6 +24,19 @@ function isProxyAddress(entry: string) {
   return /^[1-9]\d*$/.test(bits) && Number(bits) <= (version === 4 ? 32 : 128);
 }
 
+function parseIceServers(json: string) {
+  try {
+    const server = object({
+      urls: mixed<string | string[]>().required(),
+      username: text(500),
+      credential: text(500),
+    });
+    return listOf(server, 20).required().validateSync(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
+
 const environmentSchema = object({
   HOST: text(255).default('127.0.0.1'),
   PORT: numberUpTo(65_535).default('4000'),
@@ -37,6 +50,12 @@ const environmentSchema = object({
     'Use addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/8.',
     4000,
   ),
+  USER_MAIL_FROM: email(),
+  ICE_SERVERS: textThat(
+    (json) => parseIceServers(json) !== null,
+    'Use a JSON list, such as [{"urls":"stun:stun.example.com"}].',
+    10_000,
+  ).default('[]'),
   LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 
@@ -54,6 +73,8 @@ export function readSettings(environment: Environment) {
     workspaceSignup: values.WORKSPACE_SIGNUP,
     rateLimit: Number(values.RATE_LIMIT),
     trustProxy: values.TRUST_PROXY,
+    userMailFrom: values.USER_MAIL_FROM,
+    iceServers: parseIceServers(values.ICE_SERVERS) ?? [],
     logLevel: values.LOG_LEVEL,
   };
 }

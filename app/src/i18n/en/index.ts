@@ -1,10 +1,47 @@
+import { appointments } from './appointments';
+import { approvals } from './approvals';
+import { attendance } from './attendance';
+import { calendar } from './calendar';
+import { chat } from './chat';
 import { common } from './common';
+import { feed } from './feed';
+import { files } from './files';
 import { home } from './home';
+import { leave } from './leave';
+import { mail } from './mail';
+import { meetings } from './meetings';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
+import { payroll } from './payroll';
 import { people } from './people';
 import { security } from './security';
+import { settings } from './settings';
 import { signIn } from './signIn';
+import { todoTransfer } from './todoTransfer';
 import { todos } from './todos';
+import { workdays } from './workdays';
 
-export const en = { common, home, notifications, onboarding, people, security, signIn, todos };
+export const en = {
+  appointments,
+  approvals,
+  attendance,
+  calendar,
+  chat,
+  common,
+  feed,
+  files,
+  home,
+  leave,
+  mail,
+  meetings,
+  notifications,
+  onboarding,
+  payroll,
+  people,
+  security,
+  settings,
+  signIn,
+  todoTransfer,
+  todos,
+  workdays,
+};

@@ -1,24 +1,21 @@
+import { isStaff } from '@groupware/core/people';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar } from '../../components/Badges';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { confirm } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
-import { useIdentity, useSession } from '../../context/session';
+import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
+import { QuietHoursRow } from '../Notifications/QuietHoursRow';
+import { AccountSection } from '../Security/AccountSection';
+import { SignOutRow } from '../Security/SignOutRow';
+import { HolidaysRow } from '../Workdays/HolidaysRow';
 
 export function MoreTab() {
   const { navigate } = useNavigation();
   const { user, workspace } = useIdentity();
-  const { signOut } = useSession();
   const isAdmin = user.role === 'admin';
-
-  async function askToSignOut() {
-    const question = { title: t('home.signOutTitle'), message: t('home.signOutMessage') };
-    if (await confirm({ ...question, confirmLabel: t('home.signOut'), destructive: true }))
-      await signOut();
-  }
 
   return (
     <Page>
@@ -29,14 +26,10 @@ export function MoreTab() {
           leading={<Avatar name={user.name} size={48} />}
         />
       </Section>
-      <Section title={t('home.account')}>
-        <ListRow
-          icon="key-outline"
-          title={t('signIn.secondFactor')}
-          value={t(`security.methods.${user.mfaMethod}`)}
-          onPress={() => navigate('MyFactors')}
-        />
+      <Section>
+        <QuietHoursRow />
       </Section>
+      <AccountSection />
       <Section title={t('home.administration')}>
         {isAdmin && (
           <ListRow
@@ -52,16 +45,11 @@ export function MoreTab() {
             onPress={() => navigate('Security')}
           />
         )}
+        {isStaff(user.role) && <HolidaysRow />}
       </Section>
       <WorkspaceAddress code={workspace.code} />
       <Section>
-        <ListRow
-          icon="log-out-outline"
-          color="danger"
-          title={t('home.signOut')}
-          trailing={null}
-          onPress={askToSignOut}
-        />
+        <SignOutRow />
       </Section>
     </Page>
   );

@@ -1,0 +1,3 @@
+import type { Screens } from '../../navigations/screens';
+
+export const calendarScreens: Screens = {};
