@@ -16,6 +16,8 @@ import type { Authenticator, Feature } from './feature';
 import { RateLimiter } from './http/rateLimiter';
 import { loadSecrets } from './secrets';
 import type { Secrets } from './secrets';
+import { openSenders } from './senders';
+import type { Senders } from './senders';
 import type { Settings } from './settings';
 import { SocketHub } from './sockets/hub';
 import { platformMigrations } from './tables';
@@ -30,6 +32,7 @@ export interface Platform {
   clock: Clock;
   log: Logger;
   secrets: Secrets;
+  senders: Senders;
   bus: Bus;
   sockets: SocketHub;
   rateLimiter: RateLimiter;
@@ -67,6 +70,7 @@ export async function openPlatform(options: PlatformOptions): Promise<Platform> 
       // A database error's detail can quote a row, so only these parts of an error are logged.
       log: pino({ level: settings.logLevel, serializers: { err: (e: Error) => e.stack } }, logTo),
       secrets: loadSecrets(settings.dataDir, stored.find(Boolean)),
+      senders: openSenders(settings),
       bus: settings.databaseUrl ? postgresBus(settings.databaseUrl) : localBus(),
       sockets: new SocketHub(),
       rateLimiter: new RateLimiter(settings.rateLimit),

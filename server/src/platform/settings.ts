@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
-import { choice, email, listOf, text, textThat } from '@groupware/core/validation';
+import { choice, email, isEmail, listOf, text, textThat } from '@groupware/core/validation';
 import { mixed, object, ValidationError } from 'yup';
 import { StartupError } from './errors';
 
@@ -37,6 +37,15 @@ function parseIceServers(json: string) {
   }
 }
 
+const isMailbox = (from: string) => isEmail(/<([^<>]+)>\s*$/.exec(from)?.[1] ?? from);
+
+const hasNoLogin = (address = '') => !URL.canParse(address) || new URL(address).username === '';
+
+function parseHeader(line = ''): [string, string] | undefined {
+  const [, name, value] = /^([\w-]+): *([ -~]+)$/.exec(line) ?? [];
+  return name && value ? [name, value] : undefined;
+}
+
 const environmentSchema = object({
   HOST: text(255).default('127.0.0.1'),
   PORT: numberUpTo(65_535).default('4000'),
@@ -50,6 +59,22 @@ const environmentSchema = object({
     'Use addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/8.',
     4000,
   ),
+  SMTP_URL: url('smtp', 'smtps'),
+  MAIL_FROM: textThat(isMailbox, 'Use an address, such as Groupware <no-reply@example.com>.'),
+  SMS_URL: url('http', 'https').test({
+    message: 'Put the user name and password in SMS_HEADER, or in the query.',
+    test: hasNoLogin,
+  }),
+  SMS_FORMAT: choice(['json', 'form', 'query']).default('json'),
+  SMS_TO_FIELD: text(100).default('to'),
+  SMS_TEXT_FIELD: text(100).default('text'),
+  SMS_HEADER: textThat(
+    (line) => parseHeader(line) !== undefined,
+    'Use one header, such as Authorization: Bearer abc.',
+    4000,
+  ),
+  SMS_DAILY_PER_NUMBER: numberUpTo(1_000_000).default('30'),
+  SMS_DAILY_PER_WORKSPACE: numberUpTo(1_000_000).default('2000'),
   USER_MAIL_FROM: email(),
   ICE_SERVERS: textThat(
     (json) => parseIceServers(json) !== null,
@@ -73,9 +98,32 @@ export function readSettings(environment: Environment) {
     workspaceSignup: values.WORKSPACE_SIGNUP,
     rateLimit: Number(values.RATE_LIMIT),
     trustProxy: values.TRUST_PROXY,
+    smtp: smtpSettings(values),
+    sms: smsSettings(values),
     userMailFrom: values.USER_MAIL_FROM,
     iceServers: parseIceServers(values.ICE_SERVERS) ?? [],
     logLevel: values.LOG_LEVEL,
+  };
+}
+
+type Values = ReturnType<typeof validate>;
+
+function smtpSettings({ SMTP_URL, MAIL_FROM, PUBLIC_URL = 'http://localhost' }: Values) {
+  if (!SMTP_URL) return undefined;
+  const from = MAIL_FROM ?? `Groupware <no-reply@${new URL(PUBLIC_URL).hostname}>`;
+  return { url: SMTP_URL, from };
+}
+
+function smsSettings(values: Values) {
+  if (!values.SMS_URL) return undefined;
+  return {
+    url: values.SMS_URL,
+    format: values.SMS_FORMAT,
+    toField: values.SMS_TO_FIELD,
+    textField: values.SMS_TEXT_FIELD,
+    header: parseHeader(values.SMS_HEADER),
+    dailyPerNumber: Number(values.SMS_DAILY_PER_NUMBER),
+    dailyPerWorkspace: Number(values.SMS_DAILY_PER_WORKSPACE),
   };
 }
 
