@@ -33,6 +33,13 @@ export interface Person extends PersonRef {
   managerId: string | null;
 }
 
+/** A person with the names that their profile shows. */
+export interface Profile extends Person {
+  departmentName: string | null;
+  manager: PersonRef | null;
+  hasLeft: boolean;
+}
+
 /** What people see of themselves. */
 export interface User extends Person {
   workspaceId: string;
@@ -49,7 +56,21 @@ export interface Department {
   parentId: string | null;
 }
 
+export interface DepartmentListing extends Department {
+  /** Its own people, without those of the departments under it. */
+  headcount: number;
+}
+
 export const personName = () => filledText(100);
+
+export const positionTitle = () => text(100);
+
+const mobileNumber = () =>
+  textThat(
+    (number) => number.trim() === '' || /^\s*\(?\+?([\s()./-]*\d){3,}[\s)]*$/.test(number),
+    'Enter a phone number, such as +44 7700 900123.',
+    30,
+  );
 
 const quietTime = () =>
   textThat((time) => isTimeOfDay(time) && time.endsWith('0'), 'Choose a time in 10-minute steps.');
@@ -57,14 +78,42 @@ const quietTime = () =>
 export const ownProfileSchema = shape({
   name: personName(),
   status: choice(USER_STATUSES),
+  mobile: mobileNumber().nullable(),
   quietFrom: quietTime().nullable(),
   quietTo: quietTime().nullable(),
   timeZone: timeZone(),
 });
 export type OwnProfileChanges = InferType<typeof ownProfileSchema>;
 
-export const peopleQuerySchema = shape({ ...pageFields, q: text(100), departmentId: id() });
+export const personChangesSchema = shape({
+  name: personName(),
+  mobile: mobileNumber().nullable(),
+  extension: text(20).nullable(),
+  departmentId: id().nullable(),
+  position: positionTitle().nullable(),
+  duties: text(500).nullable(),
+  managerId: id().nullable(),
+  role: choice(ROLES),
+});
+export type PersonChanges = InferType<typeof personChangesSchema>;
+
+export const SEARCH_FIELDS = ['name', 'department', 'duties', 'mobile', 'extension'] as const;
+export type SearchField = (typeof SEARCH_FIELDS)[number];
+
+export const peopleQuerySchema = shape({
+  ...pageFields,
+  q: text(100),
+  /** Narrows `q` to one field. */
+  field: choice(SEARCH_FIELDS),
+  departmentId: id(),
+  managerId: id(),
+  /** `former` lists those who have left, for HR and admins. */
+  view: choice(['present', 'former']),
+});
 export type PeopleQuery = InferType<typeof peopleQuerySchema>;
+
+export const departmentChangesSchema = shape({ name: filledText(100), parentId: id().nullable() });
+export type DepartmentChanges = InferType<typeof departmentChangesSchema>;
 
 export const newDepartmentSchema = shape({
   name: filledText(100).required(),

@@ -1,3 +1,15 @@
 import type { Feature } from '../../platform/feature';
+import { applyJob, followWorkspaceZone } from './applying';
+import { routes } from './routes';
+import { migrations } from './tables';
+import { keepAwaitedDepartment } from './writing';
 
-export const appointments: Feature = {};
+export const appointments: Feature = {
+  migrations,
+  routes,
+  jobs: [applyJob],
+  listeners: [followWorkspaceZone, keepAwaitedDepartment],
+};
+
+export { employedIn } from './employment';
+export type { Employment } from './employment';

@@ -1,31 +1,117 @@
 import type { PageQuery } from '@groupware/core/api';
-import type { Department, NewDepartment } from '@groupware/core/people';
-import { paginate } from '../../platform/database/paging';
-import { invalidField } from '../../platform/errors';
+import type {
+  Department,
+  DepartmentChanges,
+  DepartmentListing,
+  NewDepartment,
+} from '@groupware/core/people';
+import { fold } from '@groupware/core/text';
+import { mapPage, paginate } from '../../platform/database/paging';
+import { invalidField, notFound, refused } from '../../platform/errors';
+import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
+import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
+import { lockWorkspace } from '../workspace';
+import { activeUsers } from './directory';
 
-const ownDepartments = ({ db, actor }: Acting<Scope>) =>
-  db.selectFrom('departments').selectAll().where('workspaceId', '=', actor.workspaceId);
+export const departmentDeleted = defineEvent<{ department: Department }>('department.deleted');
 
-export const listDepartments = (scope: Acting<Scope>, page: PageQuery) =>
-  paginate(scope, ownDepartments(scope), { by: ['name', 'id'] }, page);
+const departments = ({ db }: Scope) =>
+  db
+    .selectFrom('departments')
+    .select(['id', 'workspaceId', 'name', 'parentId'])
+    .where('deletedAt', 'is', null);
+
+const ownDepartments = (scope: Acting<Scope>) =>
+  departments(scope).where('workspaceId', '=', scope.actor.workspaceId);
+
+/** By an id from our own records. */
+export const findDepartment = (scope: Scope, id: string) =>
+  departments(scope).where('id', '=', id).executeTakeFirst();
+
+export async function listDepartments(scope: Acting<Scope>, query: PageQuery) {
+  const listing = ownDepartments(scope).select((department) => [
+    'sortName',
+    department
+      .selectFrom('users')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .whereRef('users.departmentId', '=', 'departments.id')
+      .where('exitedAt', 'is', null)
+      .$asScalar()
+      .as('headcount'),
+  ]);
+  const page = await paginate(scope, listing, { by: ['sortName', 'id'] }, query);
+  return mapPage(page, ({ sortName: _, ...department }): DepartmentListing => department);
+}
 
 /** Checks an id that a caller sent in `field`. */
-export async function requireDepartment(scope: Acting<Scope>, id: string, field: string) {
-  const department = await ownDepartments(scope).where('id', '=', id).executeTakeFirst();
-  if (!department) throw invalidField(field, 'This department is not in your workspace.');
+export const requireDepartment = (scope: Acting<Scope>, id: string, field: string) =>
+  ownDepartments(scope)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() =>
+      invalidField(field, 'This department is not in your workspace.'),
+    );
+
+/** Loads the names for a page of records in one query; deleted departments keep theirs. */
+export async function loadDepartmentNames({ db }: Scope, ids: (string | null)[]) {
+  const wanted = [...new Set(ids.filter((id) => id !== null))];
+  const query = db.selectFrom('departments').select(['id', 'name']).where('id', 'in', wanted);
+  const found = wanted.length > 0 ? await query.execute() : [];
+  const names = new Map<string | null, string>(found.map(({ id, name }) => [id, name]));
+  return (id: string | null) => names.get(id) ?? null;
+}
+
+export async function createDepartment(work: Acting<Work>, details: NewDepartment) {
+  const { id: workspaceId } = await lockWorkspace(work, work.actor.workspaceId);
+  return save(work, { id: newId(), workspaceId, parentId: null, ...details });
+}
+
+export async function changeDepartment(work: Acting<Work>, id: string, changes: DepartmentChanges) {
+  return save(work, { ...(await holdDepartment(work, id)), ...changes });
+}
+
+export async function deleteDepartment(work: Acting<Work>, id: string) {
+  const { db, now } = work;
+  const department = await holdDepartment(work, id);
+  const member = await activeUsers(db).where('departmentId', '=', id).limit(1).executeTakeFirst();
+  const child = await ownDepartments(work).where('parentId', '=', id).limit(1).executeTakeFirst();
+  if (member || child) {
+    throw refused('department_in_use', 'Move its people and sub-departments elsewhere first.');
+  }
+  await work.emit(departmentDeleted, { department });
+  await db
+    .updateTable('users')
+    .set({ departmentId: null })
+    .where('departmentId', '=', id)
+    .execute();
+  await db.updateTable('departments').set({ deletedAt: now }).where('id', '=', id).execute();
+  markStale(work, [work.actor.id], 'departments');
   return department;
 }
 
-export async function createDepartment(work: Acting<Work>, { name, parentId }: NewDepartment) {
-  if (parentId) await requireDepartment(work, parentId, 'parentId');
-  const department: Department = {
-    id: newId(),
-    workspaceId: work.actor.workspaceId,
-    name: name.trim(),
-    parentId: parentId ?? null,
-  };
-  await work.db.insertInto('departments').values(department).execute();
+/** The tree changes under the workspace's lock, so that two moves at once cannot form a loop. */
+async function holdDepartment(work: Acting<Work>, id: string) {
+  await lockWorkspace(work, work.actor.workspaceId);
+  return ownDepartments(work)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('department'));
+}
+
+async function save(work: Acting<Work>, details: Department): Promise<Department> {
+  const department = { ...details, name: details.name.trim() };
+  for (let above = department.parentId; above;) {
+    if (above === department.id) {
+      throw invalidField('parentId', 'A department cannot sit inside itself.', 'department_loop');
+    }
+    above = (await requireDepartment(work, above, 'parentId')).parentId;
+  }
+  const row = { ...department, sortName: fold(department.name) };
+  await work.db
+    .insertInto('departments')
+    .values(row)
+    .onConflict((existing) => existing.column('id').doUpdateSet(row))
+    .execute();
+  markStale(work, [work.actor.id], 'departments');
   return department;
 }

@@ -1,12 +1,11 @@
-import type { PeopleQuery, Person, PersonRef, Role, User } from '@groupware/core/people';
+import type { PersonRef, Role, User } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
-import { containsWords, inBatches } from '../../platform/database';
+import { inBatches } from '../../platform/database';
 import type { Db } from '../../platform/database';
-import { mapPage, paginate } from '../../platform/database/paging';
-import { invalidField, notFound } from '../../platform/errors';
+import { invalidField } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 
-const PERSON_COLUMNS = [
+export const PERSON_COLUMNS = [
   'users.id',
   'users.name',
   'users.email',
@@ -45,6 +44,10 @@ export async function getUsers({ db }: Scope, ids: Iterable<string>): Promise<Us
   }
   return users;
 }
+
+/** A workspace's people by name, with those who have left. */
+export const everyoneEver = ({ db }: Scope, workspaceId: string): Promise<User[]> =>
+  everyUser(db).where('workspaceId', '=', workspaceId).orderBy('sortName').orderBy('id').execute();
 
 export const findUserByEmail = ({ db }: Scope, workspaceId: string, email: string) =>
   activeUsers(db)
@@ -87,23 +90,4 @@ export async function loadNames({ db }: Scope, ids: Iterable<string>) {
     for (const person of await query.execute()) people.set(person.id, person);
   }
   return (id: string): PersonRef => people.get(id) ?? { id, name: '' };
-}
-
-export const findPerson = ({ db, actor }: Acting<Scope>, id: string): Promise<Person> =>
-  db
-    .selectFrom('users')
-    .select(PERSON_COLUMNS)
-    .where((user) => user.and({ id, workspaceId: actor.workspaceId }))
-    .executeTakeFirstOrThrow(() => notFound('person'));
-
-export async function listPeople(scope: Acting<Scope>, query: PeopleQuery) {
-  let people = scope.db
-    .selectFrom('users')
-    .select([...PERSON_COLUMNS, 'sortName'])
-    .where('workspaceId', '=', scope.actor.workspaceId)
-    .where('exitedAt', 'is', null);
-  if (query.departmentId) people = people.where('departmentId', '=', query.departmentId);
-  if (query.q) people = people.where(containsWords('searchText', query.q));
-  const page = await paginate(scope, people, { by: ['sortName', 'id'] }, query);
-  return mapPage(page, ({ sortName: _, ...person }): Person => person);
 }

@@ -4,9 +4,14 @@ import { migrations } from './tables';
 
 export const people: Feature = { migrations, routes };
 
-export { requireDepartment } from './departments';
+export { departmentDeleted, loadDepartmentNames, requireDepartment } from './departments';
+export { exitUser, reinstateUser } from './exits';
+export type { Handover } from './exits';
+export { findStandIn, isLastAdmin } from './hierarchy';
+export { findProfile } from './profiles';
 export {
   activeUsers,
+  everyoneEver,
   findUserByEmail,
   getUser,
   getUsers,
@@ -15,4 +20,11 @@ export {
   requireColleagues,
   usersWithRole,
 } from './directory';
-export { changeUser, createUser, userChanged, userExited, userJoined } from './users';
+export {
+  changeUser,
+  createUser,
+  trimmedOrNull,
+  userChanged,
+  userExited,
+  userJoined,
+} from './users';

@@ -1,15 +1,22 @@
 import { pageQuerySchema } from '@groupware/core/api';
 import type { User } from '@groupware/core/people';
 import {
+  departmentChangesSchema,
   newDepartmentSchema,
   ownProfileSchema,
   peopleQuerySchema,
+  personChangesSchema,
   STAFF_ROLES,
 } from '@groupware/core/people';
 import { route, writeRoute } from '../../platform/http/route';
-import { createDepartment, listDepartments } from './departments';
-import { findPerson, listPeople } from './directory';
-import { changeUser } from './users';
+import {
+  changeDepartment,
+  createDepartment,
+  deleteDepartment,
+  listDepartments,
+} from './departments';
+import { changeOwnProfile, changePerson, findProfile } from './profiles';
+import { listPeople } from './search';
 
 export const routes = [
   route('GET /me', { summary: 'The signed-in user' }, ({ actor }): User => {
@@ -20,7 +27,7 @@ export const routes = [
   writeRoute(
     'PATCH /me',
     { summary: 'Change my profile', body: ownProfileSchema },
-    (work, { body }) => changeUser(work, work.actor.id, body),
+    (work, { body }) => changeOwnProfile(work, body),
   ),
 
   route(
@@ -30,7 +37,17 @@ export const routes = [
   ),
 
   route('GET /people/:id', { summary: 'A colleague’s profile' }, (scope, { params }) =>
-    findPerson(scope, params.id),
+    findProfile(scope, params.id),
+  ),
+
+  writeRoute(
+    'PATCH /people/:id',
+    {
+      summary: 'Change a colleague’s profile, manager or role',
+      roles: STAFF_ROLES,
+      body: personChangesSchema,
+    },
+    (work, { params, body }) => changePerson(work, params.id, body),
   ),
 
   route(
@@ -43,5 +60,17 @@ export const routes = [
     'POST /departments',
     { summary: 'Add a department', roles: STAFF_ROLES, body: newDepartmentSchema, creates: true },
     (work, { body }) => createDepartment(work, body),
+  ),
+
+  writeRoute(
+    'PATCH /departments/:id',
+    { summary: 'Rename or move a department', roles: STAFF_ROLES, body: departmentChangesSchema },
+    (work, { params, body }) => changeDepartment(work, params.id, body),
+  ),
+
+  writeRoute(
+    'DELETE /departments/:id',
+    { summary: 'Delete an empty department', roles: STAFF_ROLES },
+    (work, { params }) => deleteDepartment(work, params.id),
   ),
 ];

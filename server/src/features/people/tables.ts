@@ -6,14 +6,25 @@ export interface UserRow extends User {
   sortName: string;
   /** Everything that people search matches, folded. */
   searchText: string;
+  /** These three are for a search in one field. */
+  searchDuties: string;
+  searchMobile: string;
+  searchExtension: string;
   /** Someone who has left keeps their row, so that their records keep a name. */
   exitedAt: number | null;
+}
+
+export interface DepartmentRow extends Department {
+  /** The folded name. */
+  sortName: string;
+  /** A deleted department keeps its row, so that appointments keep its name. */
+  deletedAt: number | null;
 }
 
 declare module '../../platform/database' {
   interface Tables {
     users: UserRow;
-    departments: Department;
+    departments: DepartmentRow;
   }
 }
 
@@ -24,8 +35,10 @@ export const migrations: Migrations = {
       workspaceId: 'text not null references workspaces',
       name: 'text not null',
       parentId: 'text references departments',
+      sortName: 'text not null',
+      deletedAt: 'bigint',
     });
-    await schema.createIndex('departments', ['workspaceId', 'name', 'id']);
+    await schema.createIndex('departments', ['workspaceId', 'sortName', 'id']);
     await schema.createTable('users', {
       id: 'text primary key',
       workspaceId: 'text not null references workspaces',
@@ -45,12 +58,15 @@ export const migrations: Migrations = {
       timeZone: 'text not null',
       sortName: 'text not null',
       searchText: 'text not null',
+      searchDuties: 'text not null',
+      searchMobile: 'text not null',
+      searchExtension: 'text not null',
       exitedAt: 'bigint',
     });
     await schema.createIndex('users', ['workspaceId', 'email'], { unique: true });
     await schema.createIndex('users', ['workspaceId', 'sortName', 'id']);
     await schema.createIndex('users', ['workspaceId', 'role']);
     await schema.createIndex('users', ['departmentId', 'sortName', 'id']);
-    await schema.createIndex('users', ['managerId']);
+    await schema.createIndex('users', ['managerId', 'sortName', 'id']);
   },
 };

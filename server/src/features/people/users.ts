@@ -1,11 +1,13 @@
 import type { User } from '@groupware/core/people';
-import { canonical, fold } from '@groupware/core/text';
+import { canonical } from '@groupware/core/text';
 import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
 import { invalidField } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Actor, Work } from '../../platform/work';
+import { findDepartment } from './departments';
 import { getUser } from './directory';
+import { searchColumns } from './search';
 
 export const userJoined = defineEvent<{ user: User }>('user.joined');
 
@@ -18,20 +20,24 @@ export const userExited = defineEvent<{ user: User; successorId: string }>('user
 type NewUser = Pick<User, 'workspaceId' | 'name' | 'email' | 'role' | 'departmentId' | 'timeZone'>;
 export type UserChanges = Partial<Omit<User, 'id' | 'workspaceId'>>;
 
+export const trimmedOrNull = (typed: string | null | undefined) => typed?.trim() || null;
+
 const tidy = (user: User): User => ({
   ...user,
   name: user.name.trim(),
   email: canonical(user.email),
-});
-
-const searchColumns = ({ name, email, position, duties, mobile, extension }: User) => ({
-  sortName: fold(name),
-  searchText: fold([name, email, position, duties, mobile, extension].join('\n')),
+  mobile: trimmedOrNull(user.mobile),
+  extension: trimmedOrNull(user.extension),
+  position: trimmedOrNull(user.position),
+  duties: trimmedOrNull(user.duties),
 });
 
 export async function createUser(work: Work, details: NewUser): Promise<User> {
+  // An invite may outlive its department.
+  const department = details.departmentId && (await findDepartment(work, details.departmentId));
   const user = tidy({
     ...details,
+    departmentId: department ? department.id : null,
     id: newId(),
     mobile: null,
     extension: null,
@@ -64,5 +70,6 @@ export async function changeUser(work: Work & { actor?: Actor }, id: string, cha
   await row.set({ ...after, ...searchColumns(after) }).execute();
   await work.emit(userChanged, { before, after, by: work.actor });
   markStale(work, [id], 'me');
+  markStale(work, [id, work.actor?.id ?? id], 'people');
   return after;
 }

@@ -1,0 +1,26 @@
+import { SECOND } from '@groupware/core/time';
+import * as Location from 'expo-location';
+
+const PATIENCE_MS = 10 * SECOND;
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+/** Where the phone is now. Null if the user refuses, location is off or no fix comes in time. */
+export async function readPosition(): Promise<Position | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    if (!(await Location.requestForegroundPermissionsAsync()).granted) return null;
+    const fix = await Promise.race([
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      new Promise<null>((resolve) => (timer = setTimeout(resolve, PATIENCE_MS, null))),
+    ]);
+    return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
+  } catch {
+    return null;
+  } finally {
+    clearTimeout(timer);
+  }
+}

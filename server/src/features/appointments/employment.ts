@@ -1,0 +1,50 @@
+import type { User } from '@groupware/core/people';
+import type { Day } from '@groupware/core/time';
+import { addDays } from '@groupware/core/time';
+import type { Scope } from '../../platform/work';
+import { everyoneEver } from '../people';
+import { standingAppointments } from './reading';
+import type { AppointmentRow } from './tables';
+
+export interface Employment {
+  user: User;
+  /** Their first day, if it is in the month. */
+  hiredOn: Day | null;
+  /** Their last working day, if it is in the month. */
+  lastDay: Day | null;
+}
+
+/**
+ * Everyone employed on any day of a month (`YYYY-MM`), by name, leavers included. Joining the
+ * workspace is not being hired: without a hire appointment, someone has always been employed.
+ */
+export async function employedIn(scope: Scope, workspaceId: string, month: string) {
+  const turns = await standingAppointments(scope)
+    .where('workspaceId', '=', workspaceId)
+    .where('kind', 'in', ['hire', 'exit'])
+    .execute();
+  const byUser = new Map<string, AppointmentRow[]>();
+  for (const turn of turns) byUser.set(turn.userId, [...(byUser.get(turn.userId) ?? []), turn]);
+
+  const inMonth = (day: Day | undefined) => (day?.startsWith(month) ? day : null);
+  return (await everyoneEver(scope, workspaceId)).flatMap((user): Employment[] => {
+    const spells = spellsOf(byUser.get(user.id) ?? []).filter(
+      ({ first, last }) => (!first || first <= `${month}-31`) && (!last || last >= `${month}-01`),
+    );
+    if (spells.length === 0) return [];
+    const hiredOn = spells.map(({ first }) => inMonth(first)).find(Boolean) ?? null;
+    const lastDay = spells.map(({ last }) => inMonth(last)).find(Boolean) ?? null;
+    return [{ user, hiredOn, lastDay }];
+  });
+}
+
+/** Unbroken stretches of employment, from someone's hires and exits in order. */
+function spellsOf(turns: AppointmentRow[]) {
+  const spells: { first?: Day; last?: Day }[] = turns[0]?.kind === 'hire' ? [] : [{}];
+  for (const { kind, effective } of turns) {
+    const current = spells.at(-1);
+    if (kind === 'hire') spells.push({ first: effective });
+    else if (current) current.last = addDays(effective, -1);
+  }
+  return spells;
+}

@@ -1,0 +1,70 @@
+import { ApiError, invalidField, refused } from '../../platform/errors';
+import type { Acting, Work } from '../../platform/work';
+import { findProfile, requireDepartment, usersWithRole } from '../people';
+import { standingAppointments } from './reading';
+import type { AppointmentRow } from './tables';
+
+/** `history` is the person's standing appointments, in order. */
+export async function checkAppointment(
+  work: Acting<Work>,
+  row: AppointmentRow,
+  history: AppointmentRow[],
+) {
+  const person = await findProfile(work, row.userId).catch((error: unknown) => {
+    if (!(error instanceof ApiError)) throw error;
+    throw invalidField('userId', 'This person is not in your workspace.');
+  });
+  if (person.hasLeft && row.kind !== 'hire') {
+    throw invalidField('userId', `${person.name} has left the company.`, 'has_left');
+  }
+  if (row.newDepartmentId) await requireDepartment(work, row.newDepartmentId, 'newDepartmentId');
+  if (row.kind === 'transfer' && !row.newDepartmentId && !row.newPosition) {
+    throw invalidField('newDepartmentId', 'Choose the new department.');
+  }
+  if (row.kind === 'promotion' && !row.newPosition) {
+    throw invalidField('newPosition', 'Enter the new position.');
+  }
+  if (row.kind !== 'exit') return;
+  checkExitDay(row, history);
+  if (person.role === 'admin') await requireStayingAdmin(work, row);
+}
+
+function checkExitDay(exit: AppointmentRow, history: AppointmentRow[]) {
+  const latest = history.filter(({ kind }) => kind === 'hire' || kind === 'exit').at(-1);
+  if (latest?.kind === 'exit') {
+    throw invalidField('userId', 'This person already has an exit. Cancel that one first.');
+  }
+  if (latest && exit.effective <= latest.effective) {
+    const message = `Their last working day cannot be before their first, ${latest.effective}.`;
+    throw invalidField('effective', message);
+  }
+}
+
+async function requireStayingAdmin(work: Work, { workspaceId, userId }: AppointmentRow) {
+  const exits = await standingAppointments(work)
+    .where((row) => row.and({ workspaceId, kind: 'exit', state: 'scheduled' }))
+    .execute();
+  const leaving = new Set([userId, ...exits.map((exit) => exit.userId)]);
+  const admins = await usersWithRole(work, workspaceId, 'admin');
+  if (admins.some(({ id }) => !leaving.has(id))) return;
+  const message = 'The last admin cannot leave. Make someone else an admin first.';
+  throw invalidField('userId', message, 'last_admin');
+}
+
+/** A stretch of employment has one first day, so a second hire within it corrects the first. */
+export function hireReplacedBy(row: AppointmentRow, history: AppointmentRow[]) {
+  if (row.kind !== 'hire') return undefined;
+  const exitsBy = ({ effective }: AppointmentRow) =>
+    history.filter((other) => other.kind === 'exit' && other.effective <= effective).length;
+  return history.find((other) => other.kind === 'hire' && exitsBy(other) === exitsBy(row));
+}
+
+/** Undoing such an exit would leave two first days in one stretch of employment. */
+export function refuseIfHiredAgain(row: AppointmentRow, history: AppointmentRow[]) {
+  const rehire = history.find(
+    ({ kind, effective }) => kind === 'hire' && effective >= row.effective,
+  );
+  if (row.kind === 'exit' && rehire) {
+    throw refused('hired_again', `This person is hired again from ${rehire.effective}.`);
+  }
+}

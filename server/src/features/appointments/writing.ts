@@ -1,0 +1,73 @@
+import type { NewAppointment } from '@groupware/core/appointments';
+import { refused } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import type { Acting, Work } from '../../platform/work';
+import { departmentDeleted, reinstateUser, trimmedOrNull } from '../people';
+import type { Handover } from '../people';
+import { lockWorkspace } from '../workspace';
+import { applyDue, applyJob, schedule } from './applying';
+import { findAppointment, historyOf, standingAppointments } from './reading';
+import { checkAppointment, hireReplacedBy, refuseIfHiredAgain } from './rules';
+import { markAppointmentsStale, setState, tellPerson } from './states';
+import type { AppointmentRow } from './tables';
+
+export async function createAppointment(work: Acting<Work>, details: NewAppointment) {
+  const workspace = await lockWorkspace(work, work.actor.workspaceId);
+  const row: AppointmentRow = {
+    newDepartmentId: null,
+    ...details,
+    newPosition: trimmedOrNull(details.newPosition),
+    id: newId(),
+    workspaceId: workspace.id,
+    state: 'scheduled',
+    handover: '[]',
+  };
+  const history = await historyOf(work, row.userId);
+  await checkAppointment(work, row, history);
+  const replaced = hireReplacedBy(row, history);
+  if (replaced) await setState(work, replaced, 'cancelled');
+
+  await work.db.insertInto('appointments').values(row).execute();
+  await tellPerson(work, row, 'was recorded');
+  await markAppointmentsStale(work, row);
+  await schedule(work, workspace, [row]);
+  await applyDue(work, workspace, row.userId);
+  return findAppointment(work, row.id);
+}
+
+export async function cancelAppointment(work: Acting<Work>, id: string) {
+  const row = await holdAppointment(work, id);
+  if (row.state !== 'scheduled') {
+    throw refused('not_scheduled', 'Only an appointment that is still to come can be cancelled.');
+  }
+  await applyJob.cancel(work, id);
+  await tellPerson(work, row, 'was cancelled');
+  return setState(work, row, 'cancelled');
+}
+
+export async function reverseExit(work: Acting<Work>, id: string) {
+  const row = await holdAppointment(work, id);
+  if (row.kind !== 'exit' || row.state !== 'applied') {
+    throw refused('not_reversible', 'Only an exit that has taken effect can be reversed.');
+  }
+  await reinstateUser(work, row.userId, JSON.parse(row.handover) as Handover);
+  await tellPerson(work, row, 'was reversed');
+  return setState(work, row, 'reversed');
+}
+
+async function holdAppointment(work: Acting<Work>, id: string) {
+  await lockWorkspace(work, work.actor.workspaceId);
+  const row = await findAppointment(work, id);
+  refuseIfHiredAgain(row, await historyOf(work, row.userId));
+  return row;
+}
+
+export const keepAwaitedDepartment = departmentDeleted.on(async (work, { department }) => {
+  const awaited = await standingAppointments(work)
+    .where((row) => row.and({ workspaceId: department.workspaceId, state: 'scheduled' }))
+    .where('newDepartmentId', '=', department.id)
+    .executeTakeFirst();
+  if (!awaited) return;
+  const message = `Someone moves here on ${awaited.effective}. Cancel that appointment first.`;
+  throw refused('department_in_use', message);
+});

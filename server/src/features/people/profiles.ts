@@ -1,0 +1,70 @@
+import type { OwnProfileChanges, PersonChanges, Profile, Role } from '@groupware/core/people';
+import { isStaff } from '@groupware/core/people';
+import { forbidden, invalidField, notFound, refused } from '../../platform/errors';
+import { requireFreshSignIn } from '../../platform/http/access';
+import type { Acting, Scope, Work } from '../../platform/work';
+import { getWorkspace, lockWorkspace } from '../workspace';
+import { requireDepartment } from './departments';
+import { getUser, PERSON_COLUMNS, requireColleagues } from './directory';
+import { chainOfCommand, isLastAdmin } from './hierarchy';
+import { changeUser, trimmedOrNull } from './users';
+
+/** Finds someone who has left too, since old messages and documents lead to them. */
+export async function findProfile({ db, actor }: Acting<Scope>, id: string): Promise<Profile> {
+  const { exitedAt, managerName, ...person } = await db
+    .selectFrom('users')
+    .leftJoin('departments', 'departments.id', 'users.departmentId')
+    .leftJoin('users as manager', 'manager.id', 'users.managerId')
+    .select(PERSON_COLUMNS)
+    .select(['users.exitedAt', 'departments.name as departmentName', 'manager.name as managerName'])
+    .where('users.id', '=', id)
+    .where('users.workspaceId', '=', actor.workspaceId)
+    .executeTakeFirstOrThrow(() => notFound('person'));
+  const hasLeft = exitedAt !== null;
+  return {
+    ...person,
+    mobile: hasLeft && !isStaff(actor.role) ? null : person.mobile,
+    manager: person.managerId && managerName ? { id: person.managerId, name: managerName } : null,
+    hasLeft,
+  };
+}
+
+export async function changeOwnProfile(work: Acting<Work>, changes: OwnProfileChanges) {
+  const { actor } = work;
+  if (changes.mobile !== undefined && trimmedOrNull(changes.mobile) !== actor.mobile) {
+    const { ownMobileEditable } = await getWorkspace(work, actor.workspaceId);
+    if (!ownMobileEditable) throw forbidden('Ask HR or an admin to change your mobile number.');
+  }
+  return changeUser(work, actor.id, changes);
+}
+
+export async function changePerson(work: Acting<Work>, id: string, changes: PersonChanges) {
+  // The last admin and reporting loops are rules about the whole workspace.
+  await lockWorkspace(work, work.actor.workspaceId);
+  const person = await findProfile(work, id);
+  if (person.hasLeft) throw refused('has_left', `${person.name} has left the company.`);
+  const { role, managerId, departmentId } = changes;
+  if (role) await checkRole(work, id, role);
+  if (managerId) await checkManager(work, id, managerId);
+  if (departmentId) await requireDepartment(work, departmentId, 'departmentId');
+  await changeUser(work, id, changes);
+  return findProfile(work, id);
+}
+
+async function checkRole(work: Acting<Work>, id: string, role: Role) {
+  if (work.actor.role !== 'admin') throw forbidden('Only an admin can change a role.');
+  const user = await getUser(work, id);
+  if (role === user.role) return;
+  requireFreshSignIn(work);
+  if (await isLastAdmin(work, user)) {
+    throw invalidField('role', 'Make someone else an admin first.', 'last_admin');
+  }
+}
+
+async function checkManager(work: Acting<Work>, id: string, managerId: string) {
+  await requireColleagues(work, [managerId], 'managerId');
+  if ((await chainOfCommand(work, managerId)).has(id)) {
+    const message = 'Nobody can report to themselves, or to someone under them.';
+    throw invalidField('managerId', message, 'manager_loop');
+  }
+}

@@ -1,0 +1,58 @@
+import type { PeopleQuery, Person, SearchField, User } from '@groupware/core/people';
+import { isStaff } from '@groupware/core/people';
+import { fold } from '@groupware/core/text';
+import type { ExpressionBuilder } from 'kysely';
+import { containsWords } from '../../platform/database';
+import type { Tables } from '../../platform/database';
+import { mapPage, paginate } from '../../platform/database/paging';
+import { forbidden } from '../../platform/errors';
+import type { Acting, Scope } from '../../platform/work';
+import { PERSON_COLUMNS } from './directory';
+
+const digitsOf = (number: string) => number.replace(/\D/g, '');
+const looksDialled = (word: string) => /^[\d+()./-]+$/.test(word) && /\d/.test(word);
+
+export const searchColumns = ({ name, email, position, duties, mobile, extension }: User) => ({
+  sortName: fold(name),
+  searchText: fold([name, email, position, duties, extension].join('\n')),
+  searchDuties: fold([position, duties].join('\n')),
+  searchMobile: digitsOf(mobile ?? ''),
+  searchExtension: fold(extension ?? ''),
+});
+
+function matchesWord({ actor }: Acting<Scope>, word: string, field: SearchField | undefined) {
+  return (user: ExpressionBuilder<Tables, 'users'>) => {
+    const matchingDepartments = user
+      .selectFrom('departments')
+      .select('departments.id')
+      .where('departments.workspaceId', '=', actor.workspaceId)
+      .where(containsWords('departments.sortName', word));
+    const byField = {
+      name: containsWords('sortName', word),
+      department: user('departmentId', 'in', matchingDepartments),
+      duties: containsWords('searchDuties', word),
+      // People space and punctuate one number in many ways, so only its digits count.
+      mobile: looksDialled(word) ? containsWords('searchMobile', digitsOf(word)) : user.or([]),
+      extension: containsWords('searchExtension', word),
+    };
+    if (field) return byField[field];
+    return user.or([containsWords('searchText', word), byField.department, byField.mobile]);
+  };
+}
+
+export async function listPeople(scope: Acting<Scope>, query: PeopleQuery) {
+  const { q = '', field, departmentId, managerId, view } = query;
+  if (view === 'former' && !isStaff(scope.actor.role)) throw forbidden();
+  let people = scope.db
+    .selectFrom('users')
+    .select([...PERSON_COLUMNS, 'sortName'])
+    .where('workspaceId', '=', scope.actor.workspaceId)
+    .where('exitedAt', view === 'former' ? 'is not' : 'is', null);
+  if (departmentId) people = people.where('departmentId', '=', departmentId);
+  if (managerId) people = people.where('managerId', '=', managerId);
+  for (const word of fold(q).match(/\S+/g) ?? []) {
+    people = people.where(matchesWord(scope, word, field));
+  }
+  const page = await paginate(scope, people, { by: ['sortName', 'id'] }, query);
+  return mapPage(page, ({ sortName: _, ...person }): Person => person);
+}
