@@ -1,16 +1,98 @@
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import type { DatabaseConnection, SqliteDialectConfig } from 'kysely';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, Dialect, Driver, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { GroupCommit } from './groupCommit';
 
 export const SQLITE_FILE = 'groupware.db';
 
-class ImmediateDriver extends SqliteDriver {
-  // A deferred transaction fails with BUSY, instead of waiting, when another process writes first.
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+/** One handle on the file, with its prepared statements. */
+class Handle {
+  readonly database: Database.Database;
+  private readonly statements: LRUCache<string, Database.Statement>;
+
+  constructor(path: string) {
+    const database = (this.database = new Database(path));
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    database.pragma('foreign_keys = ON');
+    database.pragma('cache_size = -8000');
+    this.statements = new LRUCache({
+      // Sized by their text, since a statement that inserts 500 rows is as heavy as 500 small ones.
+      maxSize: 250_000,
+      maxEntrySize: 100_000,
+      sizeCalculation: (_, sql) => sql.length,
+      memoMethod: (sql) => database.prepare(sql),
+    });
   }
+
+  prepare(sql: string) {
+    return this.statements.memo(sql);
+  }
+
+  execute<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
+    const statement = this.prepare(sql);
+    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+}
+
+/** Reads outside a transaction use a handle of their own, so they see only what is on disk. */
+class Connection implements DatabaseConnection {
+  transaction?: Awaited<ReturnType<GroupCommit['begin']>>;
+
+  constructor(
+    private readonly reader: Handle,
+    private readonly writer: Handle,
+    private readonly commits: GroupCommit,
+  ) {}
+
+  async executeQuery<Row>(query: CompiledQuery) {
+    if (this.transaction) return this.writer.execute<Row>(query);
+    if (this.reader.prepare(query.sql).readonly) return this.reader.execute<Row>(query);
+    await this.begin();
+    try {
+      const result = this.writer.execute<Row>(query);
+      await this.end('commit');
+      return result;
+    } finally {
+      await this.end('rollback');
+    }
+  }
+
+  streamQuery(): never {
+    throw new Error('Queries are paged, never streamed');
+  }
+
+  async begin() {
+    this.transaction = await this.commits.begin();
+  }
+
+  async end(how: 'commit' | 'rollback') {
+    const { transaction } = this;
+    this.transaction = undefined;
+    await transaction?.[how]();
+  }
+}
+
+function sqliteDriver(path: string): Driver {
+  const writer = new Handle(path);
+  const reader = new Handle(path);
+  const commits = new GroupCommit(writer.database, (sql) => writer.prepare(sql).run());
+  return {
+    init: () => Promise.resolve(),
+    acquireConnection: () => Promise.resolve(new Connection(reader, writer, commits)),
+    releaseConnection: () => Promise.resolve(),
+    beginTransaction: (connection: Connection) => connection.begin(),
+    commitTransaction: (connection: Connection) => connection.end('commit'),
+    rollbackTransaction: (connection: Connection) => connection.end('rollback'),
+    async destroy() {
+      await commits.idle();
+      reader.database.close();
+      writer.database.close();
+    },
+  };
 }
 
 class TransactionalDdlAdapter extends SqliteAdapter {
@@ -20,30 +102,9 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-class DurableSqliteDialect extends SqliteDialect {
-  constructor(private readonly config: SqliteDialectConfig) {
-    super(config);
-  }
-
-  override createDriver() {
-    return new ImmediateDriver(this.config);
-  }
-
-  override createAdapter() {
-    return new TransactionalDdlAdapter();
-  }
-}
-
-export function sqliteDialect(dataDir: string) {
-  const database = new Database(join(dataDir, SQLITE_FILE));
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  const statements = new LRUCache<string, Database.Statement>({
-    max: 500,
-    memoMethod: (source) => database.prepare(source),
-  });
-  return new DurableSqliteDialect({
-    database: { prepare: (source) => statements.memo(source), close: () => database.close() },
-  });
-}
+export const sqliteDialect = (dataDir: string): Dialect => ({
+  createDriver: () => sqliteDriver(join(dataDir, SQLITE_FILE)),
+  createAdapter: () => new TransactionalDdlAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+});
