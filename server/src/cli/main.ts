@@ -1,10 +1,13 @@
 import { StartupError } from '../platform/errors';
 import { readSettings } from '../platform/settings';
 import type { Settings } from '../platform/settings';
+import { backup, restore } from './backup';
 import { serve } from './serve';
 
 const commands = new Map<string, (settings: Settings, args: string[]) => Promise<void>>([
   ['serve', serve],
+  ['backup', backup],
+  ['restore', restore],
 ]);
 
 const [name = 'serve', ...args] = process.argv.slice(2);

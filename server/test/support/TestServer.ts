@@ -39,7 +39,7 @@ export class TestServer {
       RATE_LIMIT: '0',
       ...env,
     };
-    return new TestServer(environment, { clock, webRoot }).listen();
+    return new this(environment, { clock, webRoot }).listen();
   }
 
   async listen() {
@@ -73,7 +73,10 @@ export class TestServer {
 
   /** A second server on the same database and folder. */
   async peer() {
-    const peer = await new TestServer({ ...this.environment, PORT: '0' }, this.options).listen();
+    const peer = await new this.constructor(
+      { ...this.environment, PORT: '0' },
+      this.options,
+    ).listen();
     this.peers.push(peer);
     return peer;
   }
