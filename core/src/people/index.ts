@@ -33,10 +33,7 @@ export interface Person extends PersonRef {
   managerId: string | null;
 }
 
-/** A person with the names that their profile shows. */
 export interface Profile extends Person {
-  departmentName: string | null;
-  manager: PersonRef | null;
   hasLeft: boolean;
 }
 

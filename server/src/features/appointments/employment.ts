@@ -2,7 +2,7 @@ import type { User } from '@groupware/core/people';
 import type { Day } from '@groupware/core/time';
 import { addDays } from '@groupware/core/time';
 import type { Scope } from '../../platform/work';
-import { everyoneEver } from '../people';
+import { everyUser } from '../people';
 import { standingAppointments } from './reading';
 import type { AppointmentRow } from './tables';
 
@@ -27,7 +27,12 @@ export async function employedIn(scope: Scope, workspaceId: string, month: strin
   for (const turn of turns) byUser.set(turn.userId, [...(byUser.get(turn.userId) ?? []), turn]);
 
   const inMonth = (day: Day | undefined) => (day?.startsWith(month) ? day : null);
-  return (await everyoneEver(scope, workspaceId)).flatMap((user): Employment[] => {
+  const everyone = await everyUser(scope.db)
+    .where('workspaceId', '=', workspaceId)
+    .orderBy('sortName')
+    .orderBy('id')
+    .execute();
+  return everyone.flatMap((user): Employment[] => {
     const spells = spellsOf(byUser.get(user.id) ?? []).filter(
       ({ first, last }) => (!first || first <= `${month}-31`) && (!last || last >= `${month}-01`),
     );

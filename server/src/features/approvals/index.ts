@@ -1,3 +1,6 @@
 import type { Feature } from '../../platform/feature';
+import { passOnSteps } from './review';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const approvals: Feature = {};
+export const approvals: Feature = { migrations, routes, listeners: [passOnSteps] };

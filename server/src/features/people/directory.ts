@@ -28,7 +28,8 @@ const USER_COLUMNS = [
   'users.timeZone',
 ] as const;
 
-const everyUser = (db: Db) => db.selectFrom('users').select(USER_COLUMNS);
+/** Those who have left too. */
+export const everyUser = (db: Db) => db.selectFrom('users').select(USER_COLUMNS);
 
 /** Everyone who has not left, for other features to narrow or join to their own tables. */
 export const activeUsers = (db: Db) => everyUser(db).where('users.exitedAt', 'is', null);
@@ -44,10 +45,6 @@ export async function getUsers({ db }: Scope, ids: Iterable<string>): Promise<Us
   }
   return users;
 }
-
-/** A workspace's people by name, with those who have left. */
-export const everyoneEver = ({ db }: Scope, workspaceId: string): Promise<User[]> =>
-  everyUser(db).where('workspaceId', '=', workspaceId).orderBy('sortName').orderBy('id').execute();
 
 export const findUserByEmail = ({ db }: Scope, workspaceId: string, email: string) =>
   activeUsers(db)

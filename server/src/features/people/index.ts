@@ -8,10 +8,11 @@ export { departmentDeleted, loadDepartmentNames, requireDepartment } from './dep
 export { exitUser, reinstateUser } from './exits';
 export type { Handover } from './exits';
 export { findStandIn, isLastAdmin } from './hierarchy';
+export { findOverseen, overseersOf } from './oversight';
 export { findProfile } from './profiles';
 export {
   activeUsers,
-  everyoneEver,
+  everyUser,
   findUserByEmail,
   getUser,
   getUsers,

@@ -11,22 +11,13 @@ import { changeUser, trimmedOrNull } from './users';
 
 /** Finds someone who has left too, since old messages and documents lead to them. */
 export async function findProfile({ db, actor }: Acting<Scope>, id: string): Promise<Profile> {
-  const { exitedAt, managerName, ...person } = await db
+  const { exitedAt, ...person } = await db
     .selectFrom('users')
-    .leftJoin('departments', 'departments.id', 'users.departmentId')
-    .leftJoin('users as manager', 'manager.id', 'users.managerId')
-    .select(PERSON_COLUMNS)
-    .select(['users.exitedAt', 'departments.name as departmentName', 'manager.name as managerName'])
-    .where('users.id', '=', id)
-    .where('users.workspaceId', '=', actor.workspaceId)
+    .select([...PERSON_COLUMNS, 'exitedAt'])
+    .where((user) => user.and({ id, workspaceId: actor.workspaceId }))
     .executeTakeFirstOrThrow(() => notFound('person'));
   const hasLeft = exitedAt !== null;
-  return {
-    ...person,
-    mobile: hasLeft && !isStaff(actor.role) ? null : person.mobile,
-    manager: person.managerId && managerName ? { id: person.managerId, name: managerName } : null,
-    hasLeft,
-  };
+  return { ...person, hasLeft, mobile: hasLeft && !isStaff(actor.role) ? null : person.mobile };
 }
 
 export async function changeOwnProfile(work: Acting<Work>, changes: OwnProfileChanges) {

@@ -1,4 +1,4 @@
-import type { PeopleQuery, Person, SearchField, User } from '@groupware/core/people';
+import type { PeopleQuery, Profile, SearchField, User } from '@groupware/core/people';
 import { isStaff } from '@groupware/core/people';
 import { fold } from '@groupware/core/text';
 import type { ExpressionBuilder } from 'kysely';
@@ -42,17 +42,18 @@ function matchesWord({ actor }: Acting<Scope>, word: string, field: SearchField 
 
 export async function listPeople(scope: Acting<Scope>, query: PeopleQuery) {
   const { q = '', field, departmentId, managerId, view } = query;
-  if (view === 'former' && !isStaff(scope.actor.role)) throw forbidden();
+  const hasLeft = view === 'former';
+  if (hasLeft && !isStaff(scope.actor.role)) throw forbidden();
   let people = scope.db
     .selectFrom('users')
     .select([...PERSON_COLUMNS, 'sortName'])
     .where('workspaceId', '=', scope.actor.workspaceId)
-    .where('exitedAt', view === 'former' ? 'is not' : 'is', null);
+    .where('exitedAt', hasLeft ? 'is not' : 'is', null);
   if (departmentId) people = people.where('departmentId', '=', departmentId);
   if (managerId) people = people.where('managerId', '=', managerId);
   for (const word of fold(q).match(/\S+/g) ?? []) {
     people = people.where(matchesWord(scope, word, field));
   }
   const page = await paginate(scope, people, { by: ['sortName', 'id'] }, query);
-  return mapPage(page, ({ sortName: _, ...person }): Person => person);
+  return mapPage(page, ({ sortName: _, ...person }): Profile => ({ ...person, hasLeft }));
 }

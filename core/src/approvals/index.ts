@@ -1,0 +1,70 @@
+import type { InferType } from 'yup';
+import { pageFields } from '../api';
+import type { PersonRef } from '../people';
+import type { Instant } from '../time';
+import { choice, filledText, id, listOf, shape, text } from '../validation';
+
+export type ApprovalState = 'draft' | 'in_review' | 'approved' | 'rejected' | 'withdrawn';
+
+export interface ApprovalStep {
+  approverId: string;
+  approver: PersonRef;
+  decision: 'pending' | 'approved' | 'rejected';
+  comment: string | null;
+  at: Instant | null;
+}
+
+export interface ApprovalDoc {
+  id: string;
+  authorId: string;
+  author: PersonRef;
+  title: string;
+  body: string;
+  steps: ApprovalStep[];
+  state: ApprovalState;
+  createdAt: Instant;
+  submittedAt: Instant | null;
+}
+
+interface Progress<Step> {
+  state: ApprovalState;
+  steps: Step[];
+}
+
+/** The step whose turn it is. */
+export const currentStep = <Step extends Pick<ApprovalStep, 'decision'>>(doc: Progress<Step>) =>
+  doc.state === 'in_review' ? doc.steps.find(({ decision }) => decision === 'pending') : undefined;
+
+export const isWithdrawable = ({ state, steps }: Progress<Pick<ApprovalStep, 'decision'>>) =>
+  state === 'in_review' && steps[0]?.decision === 'pending';
+
+const documentFields = {
+  title: filledText(200),
+  body: text(10_000),
+  /** In the order in which they decide. */
+  approverIds: listOf(id().required(), 10).test({
+    message: 'Name each approver once.',
+    test: (ids) => !Array.isArray(ids) || new Set(ids).size === ids.length,
+  }),
+};
+
+export const newApprovalSchema = shape({
+  ...documentFields,
+  title: documentFields.title.required(),
+});
+export type NewApproval = InferType<typeof newApprovalSchema>;
+
+export const approvalChangesSchema = shape(documentFields);
+export type ApprovalChanges = InferType<typeof approvalChangesSchema>;
+
+export const approvalDecisionSchema = shape({
+  decision: choice(['approved', 'rejected']).required(),
+  comment: text(1000).nullable(),
+});
+export type ApprovalDecision = InferType<typeof approvalDecisionSchema>;
+
+export const APPROVAL_VIEWS = ['waiting', 'mine', 'decided'] as const;
+export type ApprovalView = (typeof APPROVAL_VIEWS)[number];
+
+export const approvalQuerySchema = shape({ ...pageFields, view: choice(APPROVAL_VIEWS) });
+export type ApprovalQuery = InferType<typeof approvalQuerySchema>;

@@ -1,0 +1,66 @@
+import type { ApprovalDecision } from '@groupware/core/approvals';
+import { currentStep, isWithdrawable } from '@groupware/core/approvals';
+import { conflict, forbidden, refused } from '../../platform/errors';
+import type { Acting, Work } from '../../platform/work';
+import { findStandIn, getUser, trimmedOrNull, userExited } from '../people';
+import { holdOwnDoc } from './drafts';
+import { findDoc } from './reading';
+import { loadDoc, lockDoc, notifyAbout, saveDoc } from './store';
+
+export async function decide(
+  work: Acting<Work>,
+  id: string,
+  { decision, comment }: ApprovalDecision,
+) {
+  const { actor, now } = work;
+  await lockDoc(work, id);
+  const doc = await findDoc(work, id);
+  const step = currentStep(doc);
+  const mine = doc.steps.filter(({ approverId }) => approverId === actor.id);
+  if (mine.length === 0) throw forbidden('Only its approvers decide a document.');
+  if (!step) throw conflict('This document is not in review.');
+  if (!mine.includes(step)) {
+    const stillToCome = mine.some((own) => own.decision === 'pending');
+    throw stillToCome
+      ? forbidden('It is not your turn yet.')
+      : conflict('You have decided already.');
+  }
+
+  Object.assign(step, { decision, comment: trimmedOrNull(comment), at: now });
+  if (decision === 'approved' && currentStep(doc)) return saveDoc(work, doc);
+  const title = `${actor.name} ${decision} your document`;
+  await notifyAbout(work, doc, doc.authorId, { kind: 'approval_decided', title });
+  return saveDoc(work, { ...doc, state: decision });
+}
+
+export async function withdraw(work: Acting<Work>, id: string) {
+  const doc = await holdOwnDoc(work, id);
+  if (!isWithdrawable(doc)) {
+    const message = 'A document can be withdrawn only while its first step is pending.';
+    throw refused('not_withdrawable', message);
+  }
+  return saveDoc(work, { ...doc, state: 'withdrawn' });
+}
+
+export const passOnSteps = userExited.on(async (work, { user, successorId }) => {
+  const open = await work.db
+    .selectFrom('approvalSteps')
+    .innerJoin('approvals', 'approvals.id', 'approvalSteps.approvalId')
+    .select('approvals.id')
+    .distinct()
+    .where((step) => step.and({ approverId: user.id, decision: 'pending' }))
+    .where('state', 'in', ['draft', 'in_review'])
+    .execute();
+  // The successor must not decide what they wrote, unless nobody stands in for them.
+  const deputy = await findStandIn(work, await getUser(work, successorId));
+  for (const { id } of open) {
+    await lockDoc(work, id);
+    const doc = await loadDoc(work, id);
+    if (!doc) continue;
+    const approverId = doc.authorId === successorId && deputy ? deputy.id : successorId;
+    const steps = doc.steps.map((step) =>
+      step.approverId === user.id && step.decision === 'pending' ? { ...step, approverId } : step,
+    );
+    await saveDoc(work, { ...doc, steps });
+  }
+});
