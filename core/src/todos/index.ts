@@ -1,3 +1,6 @@
+export * from './entries';
+export * from './listing';
 export * from './records';
+export * from './repeatRule';
 export * from './schemas';
 export * from './sections';

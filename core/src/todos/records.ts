@@ -8,23 +8,127 @@ export type TodoStatus = (typeof TODO_STATUSES)[number];
 export const PRIORITIES = ['urgent', 'high', 'medium', 'low'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
+export const REPEAT_BASES = ['due', 'done'] as const;
+export const NON_WORKING_DAY_CHOICES = ['keep', 'skip', 'before', 'after'] as const;
+
+export const TODO_LIMITS = {
+  title: 500,
+  notes: 20_000,
+  steps: 100,
+  labels: 20,
+  label: 50,
+  comment: 20_000,
+  reason: 1000,
+  bulk: 500,
+  remindBeforeMin: 60 * 24 * 365,
+  trashDays: 30,
+} as const;
+
+export interface Repeat {
+  /** An iCalendar rule, such as `FREQ=WEEKLY;BYDAY=MO`. */
+  rule: string;
+  /** Which day the next one is counted from. */
+  from: (typeof REPEAT_BASES)[number];
+  nonWorkingDay: (typeof NON_WORKING_DAY_CHOICES)[number];
+}
+
+export interface Step {
+  id: string;
+  title: string;
+  done: boolean;
+}
+
+/** A request for more time. */
+export interface Extension {
+  id: string;
+  todoId: string;
+  due: Day;
+  reason: string;
+  state: 'pending' | 'approved' | 'rejected' | 'withdrawn';
+}
+
+export interface TodoPermissions {
+  /** Change any field, or delete it. */
+  edit: boolean;
+  /** Finish and reopen it, work on its steps, comment and set its reminder. */
+  work: boolean;
+  handBack: boolean;
+  askForTime: boolean;
+  /** Approve or decline its open request for more time. */
+  decide: boolean;
+  restore: boolean;
+}
+
 export interface Todo {
   id: string;
   title: string;
+  notes: string | null;
   assigneeId: string;
   assignee: PersonRef;
   creatorId: string;
   creator: PersonRef;
   status: TodoStatus;
   priority: Priority | null;
+  labels: string[];
+  steps: Step[];
   due: Day | null;
   dueTime: TimeOfDay | null;
   timeZone: string;
   /** The moment that `due` and `dueTime` name; null without a time. */
   dueAt: Instant | null;
   overdue: boolean;
+  /** When it turns overdue, so that a device can tell without asking again. */
+  overdueAt: Instant | null;
+  /** The day it had before more time was granted. */
+  originalDue: Day | null;
+  /** The request for more time that waits for an answer. */
+  extension: Extension | null;
+  repeat: Repeat | null;
+  /** The to-do that finishing this one opened. */
+  nextId: string | null;
+  remindBeforeMin: number | null;
+  blocked: boolean;
+  /** What the latest progress update says that it waits for. */
+  blockedBy: string | null;
+  commentCount: number;
   createdAt: Instant;
   doneAt: Instant | null;
+  deletedAt: Instant | null;
+  /** Grows with every change, so that a late answer never replaces a newer one. */
+  version: number;
   /** What the caller may do with it. */
-  can: { edit: boolean };
+  can: TodoPermissions;
+}
+
+export interface TodoCounts {
+  today: number;
+  overdue: number;
+}
+
+/** What someone has open of the to-dos that the caller gave them. */
+export interface Workload extends PersonRef {
+  open: number;
+  overdue: number;
+  blocked: number;
+}
+
+export interface UpcomingReminder {
+  todoId: string;
+  title: string;
+  at: Instant;
+}
+
+export interface BulkResult {
+  items: Todo[];
+  /** Those left as they were, because only their creator may make this change. */
+  refused: Todo[];
+}
+
+declare module '../api' {
+  interface ServerEvents {
+    /** The new state of to-dos; `goneIds` are no longer the receiver's to see. */
+    'todos.changed': { todos: Todo[]; goneIds: string[] };
+    /** Too many changed to send them all: load the lists again. */
+    'todos.reload': Record<string, never>;
+  }
 }

@@ -1,55 +1,60 @@
-import { toInstant, toInstantOrNull } from '@groupware/core/time';
-import type { Todo, TodoQuery } from '@groupware/core/todos';
+import { toInstant } from '@groupware/core/time';
+import type { TodoQuery } from '@groupware/core/todos';
+import { sql } from 'kysely';
+import type { SqlBool } from 'kysely';
+import { containsWords } from '../../platform/database';
 import { paginate } from '../../platform/database/paging';
-import { notFound } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
-import { loadNames } from '../people';
-import type { TodoRow } from './tables';
+import { presentTodos } from './presenting';
+import { labelKey, PERSONAL, UNGROUPED } from './schedule';
+import { fromRow, selectTodos } from './stored';
+import { trashCutoff } from './trash';
 
-/** A to-do exists for its creator and its assignee, and for nobody else. */
-export const findTodo = ({ db, actor }: Acting<Scope>, id: string) =>
-  db
-    .selectFrom('todos')
-    .selectAll()
-    .where('id', '=', id)
-    .where((todo) => todo.or({ creatorId: actor.id, assigneeId: actor.id }))
-    .executeTakeFirstOrThrow(() => notFound('to-do'));
-
-export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
-  const { view = 'mine', status = 'open' } = query;
-  const me = scope.actor.id;
-  const all = scope.db.selectFrom('todos').selectAll().where('status', '=', status);
-  const todos =
-    view === 'mine'
-      ? all.where('assigneeId', '=', me)
-      : all.where('creatorId', '=', me).where('assigneeId', '!=', me);
-  const by =
-    view === 'assigned' && status === 'open' ? ['assigneeId', 'sortKey', 'id'] : ['sortKey', 'id'];
-  const page = await paginate(
-    scope,
-    todos,
-    { by, direction: status === 'done' ? 'desc' : 'asc' },
-    query,
-  );
-  return { ...page, items: page.items.map(await presenter(scope, page.items)) };
+function inView({ db, actor, now }: Acting<Scope>, { view = 'mine', status = 'open' }: TodoQuery) {
+  const todos = selectTodos(db).select(['groupKey', 'sortKey']);
+  if (view === 'mine') {
+    return todos.where((todo) => todo.and({ assigneeId: actor.id, shelf: status }));
+  }
+  const created = todos.where('creatorId', '=', actor.id);
+  if (view === 'trash') {
+    return created
+      .where((todo) => todo.and({ shelf: 'trash', groupKey: UNGROUPED }))
+      .where('sortKey', '>', toInstant(trashCutoff(now)));
+  }
+  const given = created.where('groupKey', '>', PERSONAL);
+  return view === 'requests'
+    ? given.where('shelf', '=', 'open').where('extension', 'is not', null)
+    : given.where('shelf', '=', status);
 }
 
-export const presentTodo = async (scope: Acting<Scope>, row: TodoRow) =>
-  (await presenter(scope, [row]))(row);
+function hasLabel(label: string) {
+  const key = labelKey(label.trim());
+  return sql<SqlBool>`replace("labelKeys", ${key}, '') <> "labelKeys"`;
+}
 
-async function presenter(scope: Acting<Scope>, rows: TodoRow[]) {
-  const nameOf = await loadNames(
-    scope,
-    rows.flatMap((row) => [row.creatorId, row.assigneeId]),
-  );
-  return ({ overdueAt, sortKey: _, ...row }: TodoRow): Todo => ({
-    ...row,
-    assignee: nameOf(row.assigneeId),
-    creator: nameOf(row.creatorId),
-    dueAt: toInstantOrNull(row.dueAt),
-    overdue: row.status === 'open' && overdueAt !== null && overdueAt <= scope.now,
-    createdAt: toInstant(row.createdAt),
-    doneAt: toInstantOrNull(row.doneAt),
-    can: { edit: row.creatorId === scope.actor.id },
-  });
+export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
+  const { view = 'mine', status, q, label, priority, assigneeId } = query;
+  let todos = inView(scope, query);
+  if (assigneeId) todos = todos.where('assigneeId', '=', assigneeId);
+  if (priority) todos = todos.where('priority', '=', priority);
+  if (label) todos = todos.where(hasLabel(label));
+  if (q) todos = todos.where(containsWords('searchText', q));
+
+  const isGiven = view === 'assigned' || view === 'requests';
+  const by = isGiven ? ['groupKey', 'sortKey', 'id'] : ['sortKey', 'id'];
+  const direction = view === 'trash' || status === 'done' ? 'desc' : 'asc';
+  const page = await paginate(scope, todos, { by, direction }, query);
+  return { ...page, items: await presentTodos(scope, page.items.map(fromRow)) };
+}
+
+/** Every to-do that is the caller's to do: the open ones in list order, then the done ones. */
+export async function allMyTodos(scope: Acting<Scope>) {
+  const rows = await selectTodos(scope.db)
+    .where('assigneeId', '=', scope.actor.id)
+    .where('shelf', 'in', ['open', 'done'])
+    .orderBy('shelf', 'desc')
+    .orderBy('sortKey')
+    .orderBy('id')
+    .execute();
+  return presentTodos(scope, rows.map(fromRow));
 }

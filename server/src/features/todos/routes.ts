@@ -1,7 +1,20 @@
-import { newTodoSchema, todoChangesSchema, todoQuerySchema } from '@groupware/core/todos';
+import {
+  bulkChangeSchema,
+  newTodoSchema,
+  todoChangesSchema,
+  todoQuerySchema,
+} from '@groupware/core/todos';
 import { route, writeRoute } from '../../platform/http/route';
-import { findTodo, listTodos, presentTodo } from './reading';
+import { changeMany, moveOverdueToToday } from './bulk';
+import { presentTodo } from './presenting';
+import { listTodos } from './reading';
+import { upcomingReminders } from './reminders';
+import { findTodo } from './stored';
+import { countDue, listLabels, listWorkloads } from './summaries';
+import { deleteTodo, emptyTrash, restoreTodo } from './trash';
 import { changeTodo, createTodo } from './writing';
+
+const whole = async <Item>(items: Promise<Item[]>) => ({ items: await items, nextCursor: null });
 
 export const routes = [
   route(
@@ -10,11 +23,39 @@ export const routes = [
     (scope, { query }) => listTodos(scope, query),
   ),
 
+  route('GET /todos/counts', { summary: 'How many are due today, and overdue' }, countDue),
+
+  route('GET /todos/workloads', { summary: 'Counts of what I gave each person' }, (scope) =>
+    whole(listWorkloads(scope)),
+  ),
+
+  route('GET /todos/labels', { summary: 'The labels on my to-dos' }, (scope) =>
+    whole(listLabels(scope)),
+  ),
+
+  route('GET /todos/reminders', { summary: 'My next 50 reminders' }, (scope) =>
+    whole(upcomingReminders(scope)),
+  ),
+
   writeRoute(
     'POST /todos',
     { summary: 'Add a to-do', body: newTodoSchema, creates: true },
     async (work, { body }) => presentTodo(work, await createTodo(work, body)),
   ),
+
+  writeRoute(
+    'POST /todos/bulk',
+    { summary: 'Finish, reopen, move, assign, delete or restore many', body: bulkChangeSchema },
+    (work, { body }) => changeMany(work, body),
+  ),
+
+  writeRoute(
+    'POST /todos/move-overdue',
+    { summary: 'Move my overdue to-dos to today' },
+    moveOverdueToToday,
+  ),
+
+  writeRoute('DELETE /todos/trash', { summary: 'Empty my trash' }, emptyTrash),
 
   route('GET /todos/:id', { summary: 'One to-do' }, async (scope, { params }) =>
     presentTodo(scope, await findTodo(scope, params.id)),
@@ -24,5 +65,17 @@ export const routes = [
     'PATCH /todos/:id',
     { summary: 'Change, finish or reopen a to-do', body: todoChangesSchema },
     async (work, { params, body }) => presentTodo(work, await changeTodo(work, params.id, body)),
+  ),
+
+  writeRoute(
+    'DELETE /todos/:id',
+    { summary: 'Move a to-do to the trash' },
+    async (work, { params }) => presentTodo(work, await deleteTodo(work, params.id)),
+  ),
+
+  writeRoute(
+    'POST /todos/:id/restore',
+    { summary: 'Bring a to-do back from the trash' },
+    async (work, { params }) => presentTodo(work, await restoreTodo(work, params.id)),
   ),
 ];

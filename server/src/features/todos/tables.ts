@@ -1,4 +1,6 @@
+import type { Day, TimeOfDay } from '@groupware/core/time';
 import type { Priority, TodoStatus } from '@groupware/core/todos';
+import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 
 export interface TodoRow {
@@ -6,22 +8,54 @@ export interface TodoRow {
   creatorId: string;
   assigneeId: string;
   title: string;
+  notes: string | null;
   status: TodoStatus;
   priority: Priority | null;
-  due: string | null;
-  dueTime: string | null;
+  due: Day | null;
+  dueTime: TimeOfDay | null;
   timeZone: string;
+  originalDue: Day | null;
+  nextId: string | null;
+  remindBeforeMin: number | null;
+  /** Until someone chooses, the reminder comes and goes with the time. */
+  reminderChosen: Bit;
+  blockedBy: string | null;
+  commentCount: number;
   createdAt: number;
   doneAt: number | null;
-  /** These three follow from the rest and the assignee's zone: see `schedule.ts`. */
+  deletedAt: number | null;
+  version: number;
+
+  // JSON. The row is held for every write, so two changes to one list both stand.
+  labels: string;
+  steps: string;
+  series: string | null;
+  extension: string | null;
+
+  // These follow from the rest and the assignee's zone: see `schedule.ts`.
   dueAt: number | null;
   overdueAt: number | null;
+  remindAt: number | null;
+  shelf: TodoStatus | 'trash';
+  groupKey: string;
   sortKey: string;
+  labelKeys: string;
+  searchText: string;
+}
+
+export interface EntryRow {
+  id: string;
+  todoId: string;
+  authorId: string;
+  /** JSON. */
+  content: string;
+  createdAt: number;
 }
 
 declare module '../../platform/database' {
   interface Tables {
     todos: TodoRow;
+    todoEntries: EntryRow;
   }
 }
 
@@ -31,19 +65,49 @@ export const migrations: Migrations = {
       id: 'text primary key',
       creatorId: 'text not null references users',
       assigneeId: 'text not null references users',
-      title: 'text not null',
       status: 'text not null',
       priority: 'text',
       due: 'text',
       dueTime: 'text',
       timeZone: 'text not null',
+      originalDue: 'text',
+      nextId: 'text',
+      remindBeforeMin: 'bigint',
+      reminderChosen: 'smallint not null',
+      blockedBy: 'text',
+      commentCount: 'bigint not null',
       createdAt: 'bigint not null',
       doneAt: 'bigint',
+      deletedAt: 'bigint',
+      version: 'bigint not null',
       dueAt: 'bigint',
       overdueAt: 'bigint',
+      remindAt: 'bigint',
+      shelf: 'text not null',
+      groupKey: 'text not null',
       sortKey: 'text not null',
+      series: 'text',
+      extension: 'text',
+      labels: 'text not null',
+      labelKeys: 'text not null',
+      // Long values last, so that counting and filtering need not read past them.
+      title: 'text not null',
+      searchText: 'text not null',
+      steps: 'text not null',
+      notes: 'text',
     });
-    await schema.createIndex('todos', ['assigneeId', 'status', 'sortKey', 'id']);
-    await schema.createIndex('todos', ['creatorId', 'status', 'assigneeId', 'sortKey', 'id']);
+    await schema.createIndex('todos', ['assigneeId', 'shelf', 'sortKey', 'id']);
+    await schema.createIndex('todos', ['creatorId', 'shelf', 'groupKey', 'sortKey', 'id']);
+    await schema.createIndex('todos', ['assigneeId', 'remindAt']);
+    await schema.createIndex('todos', ['deletedAt']);
+
+    await schema.createTable('todoEntries', {
+      id: 'text primary key',
+      todoId: 'text not null references todos on delete cascade',
+      authorId: 'text not null references users',
+      content: 'text not null',
+      createdAt: 'bigint not null',
+    });
+    await schema.createIndex('todoEntries', ['todoId', 'id']);
   },
 };

@@ -1,85 +1,56 @@
 import type { NewTodo, TodoChanges } from '@groupware/core/todos';
-import { forbidden, invalidField } from '../../platform/errors';
-import { newId } from '../../platform/ids';
-import { markStale } from '../../platform/sockets/signals';
+import { conflict, forbidden } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
-import { requireColleague, userChanged } from '../people';
-import { findTodo } from './reading';
-import { scheduleOf } from './schedule';
-import type { TodoFacts } from './schedule';
-import type { TodoRow } from './tables';
+import { requireColleague } from '../people';
+import { editing } from './changes';
+import { commitOne } from './commit';
+import { applyEdits, blankTodo, differingFields, tidyEdits } from './edits';
+import type { Fields } from './edits';
+import { withStatus } from './finishing';
+import { presentTodo } from './presenting';
+import { holdTodo } from './stored';
+import type { StoredTodo } from './stored';
 
-export function createTodo(work: Acting<Work>, details: NewTodo) {
-  const { actor, now } = work;
-  return save(work, {
-    assigneeId: actor.id,
-    priority: null,
-    due: null,
-    dueTime: null,
-    timeZone: actor.timeZone,
-    ...details,
-    id: newId(),
-    creatorId: actor.id,
-    status: 'open',
-    createdAt: now,
-    doneAt: null,
-  });
+const ASSIGNEE_FIELDS: (keyof Fields)[] = ['steps', 'remindBeforeMin'];
+
+export function requireCreator({ actor }: Acting<Work>, todo: StoredTodo) {
+  if (todo.creatorId !== actor.id) throw forbidden('Only this to-do’s creator can do that.');
 }
 
-export async function changeTodo(
+export async function createTodo(work: Acting<Work>, details: NewTodo) {
+  if (details.assigneeId) await requireColleague(work, details.assigneeId, 'assigneeId');
+  const after = await applyEdits(work, blankTodo(work), tidyEdits(details, []));
+  return commitOne(work, { after, entries: [{ kind: 'created' }] });
+}
+
+export async function changeTodo(work: Acting<Work>, id: string, changes: TodoChanges) {
+  const { expected, status, ...given } = changes;
+  const before = await holdTodo(work, id);
+  const edits = tidyEdits(given, before.steps);
+  const edited = differingFields(before, edits);
+  if (edited.some((field) => !ASSIGNEE_FIELDS.includes(field))) requireCreator(work, before);
+  if (expected) await requireAsExpected(work, before, expected);
+
+  const assignee =
+    edits.assigneeId && edited.includes('assigneeId')
+      ? await requireColleague(work, edits.assigneeId, 'assigneeId')
+      : undefined;
+  const edit = await editing(work, before, edits, assignee);
+  const [change = edit, ...next] = status ? await withStatus(work, [edit], status) : [];
+  const isSame =
+    change.entries.length === 0 && change.after.reminderChosen === before.reminderChosen;
+  return isSame ? before : commitOne(work, change, ...next);
+}
+
+/** The refusal carries the to-do as it is now, so that the caller can show the other value. */
+async function requireAsExpected(
   work: Acting<Work>,
-  id: string,
-  { status, ...edits }: TodoChanges,
+  todo: StoredTodo,
+  { status = todo.status, ...seen }: NonNullable<TodoChanges['expected']>,
 ) {
-  // Holds the row, so that two changes at once both stand.
-  await work.db.updateTable('todos').set({ id }).where('id', '=', id).execute();
-  const before = await findTodo(work, id);
-  if (Object.keys(edits).length > 0 && before.creatorId !== work.actor.id) {
-    throw forbidden('Only the person who made this to-do can change that.');
-  }
-  const after = { ...before, ...(edits.due === null && { dueTime: null }), ...edits };
-  if (status && status !== before.status) {
-    after.status = status;
-    after.doneAt = status === 'done' ? work.now : null;
-  }
-  return save(work, after, before);
+  const changed: string[] = differingFields(todo, tidyEdits(seen, todo.steps));
+  if (status !== todo.status) changed.push('status');
+  if (changed.length === 0) return;
+  const current = await presentTodo(work, todo);
+  throw conflict('This to-do was changed while you were editing it.', { changed, current });
 }
-
-async function save(work: Acting<Work>, todo: TodoFacts, before?: TodoRow): Promise<TodoRow> {
-  if (todo.dueTime && !todo.due) throw invalidField('due', 'Choose a day for this time.');
-  const assignee = await requireColleague(work, todo.assigneeId, 'assigneeId');
-  const row = { ...todo, title: todo.title.trim(), ...scheduleOf(todo, assignee.timeZone) };
-  await (before
-    ? work.db.updateTable('todos').set(row).where('id', '=', row.id).execute()
-    : work.db.insertInto('todos').values(row).execute());
-
-  markStale(work, [row.creatorId, row.assigneeId, (before ?? row).assigneeId], 'todos');
-  if (row.assigneeId !== before?.assigneeId) {
-    await notify(work, [row.assigneeId], {
-      kind: 'todo_assigned',
-      refId: row.id,
-      title: `${work.actor.name} gave you a to-do`,
-      body: row.title,
-      link: '/todos',
-    });
-  }
-  return row;
-}
-
-/** A day ends where the assignee is, so their dated to-dos follow them to another zone. */
-export const followAssigneeZone = userChanged.on(async ({ db }, { before, after }) => {
-  if (before.timeZone === after.timeZone) return;
-  const dated = db
-    .selectFrom('todos')
-    .selectAll()
-    .where((todo) => todo.and({ assigneeId: after.id, status: 'open' }))
-    .where('due', 'is not', null);
-  for (const todo of await dated.execute()) {
-    await db
-      .updateTable('todos')
-      .set(scheduleOf(todo, after.timeZone))
-      .where('id', '=', todo.id)
-      .execute();
-  }
-});

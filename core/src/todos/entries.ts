@@ -1,0 +1,36 @@
+import type { PersonRef } from '../people';
+import type { Instant } from '../time';
+import type { Extension, Todo } from './records';
+
+type Shown = 'title' | 'due' | 'dueTime' | 'timeZone' | 'priority' | 'labels' | 'repeat';
+
+/** One field's change. Long fields say only that they changed. */
+export type FieldChange =
+  | { [Field in Shown]: { field: Field; from: Todo[Field]; to: Todo[Field] } }[Shown]
+  | { field: 'assigneeId'; from: string; to: string; toName: string }
+  | { field: 'notes' | 'steps' | 'remindBeforeMin' };
+
+export interface Progress {
+  done: string | null;
+  next: string | null;
+  blockedBy: string | null;
+}
+
+export type EntryContent =
+  | { kind: 'created' | 'repeated' | 'finished' | 'reopened' | 'deleted' | 'restored' }
+  | { kind: 'changed'; changes: FieldChange[] }
+  | { kind: 'step'; title: string; done: boolean }
+  | { kind: 'comment'; text: string; mentions: string[] }
+  | ({ kind: 'progress' } & Progress)
+  | { kind: 'handedBack'; reason: string }
+  | { kind: 'extension'; extension: Extension }
+  | { kind: 'authorLeft' };
+
+/** One line of a to-do's timeline. */
+export type TodoEntry = EntryContent & {
+  id: string;
+  todoId: string;
+  authorId: string;
+  author: PersonRef;
+  createdAt: Instant;
+};

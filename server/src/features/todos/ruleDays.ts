@@ -1,0 +1,40 @@
+import type { Day } from '@groupware/core/time';
+import { isDay } from '@groupware/core/time';
+import type { RuleParts } from '@groupware/core/todos';
+import { formatRule } from '@groupware/core/todos';
+import { RRuleTemporal } from 'rrule-temporal';
+
+/** Enough for 29 February under a daily rule; it also ends the search for a day that never comes. */
+const MAX_PERIODS = 1500;
+const SHORTEST_MONTH = 28;
+
+/** The days that a rule gives after a day, without regard to its end. */
+export function* ruleDays(rule: RuleParts, anchor: Day, after: Day): Generator<Day> {
+  const endless = { ...withShortMonths(rule, anchor), COUNT: undefined, UNTIL: undefined };
+  // Whole days in UTC, where clocks never change; a to-do keeps its own time and zone.
+  const rruleString = `DTSTART:${anchor.replaceAll('-', '')}T000000Z\nRRULE:${formatRule(endless)}`;
+  for (let day = dayAfter(rruleString, after); day; day = dayAfter(rruleString, day)) yield day;
+}
+
+function dayAfter(rruleString: string, day: Day): Day | undefined {
+  try {
+    const next = new RRuleTemporal({ rruleString, maxIterations: MAX_PERIODS }).next(new Date(day));
+    const found = next?.toPlainDate().toString();
+    return found && isDay(found) ? found : undefined;
+  } catch {
+    // The library throws where a rule has no further day.
+    return undefined;
+  }
+}
+
+/** iCalendar skips a month that lacks the day; people expect that month's last day. */
+function withShortMonths(rule: RuleParts, anchor: Day): RuleParts {
+  const isByMonth = rule.FREQ === 'MONTHLY' || rule.FREQ === 'YEARLY';
+  const monthDay = Number(rule.BYMONTHDAY ?? anchor.slice(8));
+  if (!isByMonth || rule.BYDAY || rule.BYSETPOS || !(monthDay > SHORTEST_MONTH)) return rule;
+  const BYMONTH =
+    rule.BYMONTH ?? (rule.FREQ === 'YEARLY' ? String(+anchor.slice(5, 7)) : undefined);
+  if (rule.FREQ === 'YEARLY' && BYMONTH?.includes(',')) return rule;
+  const candidates = [28, 29, 30, 31].filter((day) => day <= monthDay);
+  return { ...rule, BYMONTH, BYMONTHDAY: candidates.join(','), BYSETPOS: '-1' };
+}

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { inBatches } from '../../platform/database';
+import type { Db } from '../../platform/database';
+import { prepared } from '../../platform/database/prepared';
+import type { TodoRow } from './tables';
+
+const BATCH_SIZE = 200;
+
+type Column = keyof TodoRow;
+
+/** Takes the values of `size` rows, row after row. Building it costs more than running it. */
+const upsertOf = (size: number, columns: Column[]) =>
+  prepared((db, values: unknown[]) => {
+    const rows = Array.from({ length: size }, (_, row) => {
+      const cells = columns.map((column, index) => [column, values[row * columns.length + index]]);
+      return Object.fromEntries(cells) as TodoRow;
+    });
+    const updates = columns
+      .filter((column) => column !== 'id')
+      .map((column) => [column, sql.ref(`excluded.${column}`)] as const);
+    return db
+      .insertInto('todos')
+      .values(rows)
+      .onConflict((existing) => existing.column('id').doUpdateSet(Object.fromEntries(updates)));
+  });
+
+const bySize = new LRUCache<number, ReturnType<typeof upsertOf>>({ max: 8 });
+
+export async function upsertRows(db: Db, rows: TodoRow[]) {
+  const columns = Object.keys(rows[0] ?? {}).sort() as Column[];
+  for (const batch of inBatches(rows, BATCH_SIZE)) {
+    const upsert = bySize.get(batch.length) ?? upsertOf(batch.length, columns);
+    bySize.set(batch.length, upsert);
+    await upsert(
+      db,
+      batch.flatMap((row) => columns.map((column) => row[column])),
+    );
+  }
+}
