@@ -1,4 +1,7 @@
-import type { Instant } from '../time';
+import type { User } from '../people';
+import { quietTime } from '../people';
+import type { Instant, TimeOfDay } from '../time';
+import { shape } from '../validation';
 
 export interface Notification {
   id: string;
@@ -11,6 +14,21 @@ export interface Notification {
   link: string;
   read: boolean;
   createdAt: Instant;
+}
+
+export type QuietHours = Pick<User, 'quietFrom' | 'quietTo'>;
+
+export const quietHoursSchema = shape({
+  quietFrom: quietTime().required(),
+  quietTo: quietTime()
+    .required()
+    .when('quietFrom', ([from], to) => to.notOneOf([from], 'Choose a time other than the start.')),
+});
+
+/** Quiet hours include their start and not their end, and may cross midnight. */
+export function isQuietAt({ quietFrom: from, quietTo: to }: QuietHours, time: TimeOfDay) {
+  if (from === null || to === null) return false;
+  return from <= to ? from <= time && time < to : from <= time || time < to;
 }
 
 declare module '../api' {

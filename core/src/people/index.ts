@@ -69,7 +69,7 @@ const mobileNumber = () =>
     30,
   );
 
-const quietTime = () =>
+export const quietTime = () =>
   textThat((time) => isTimeOfDay(time) && time.endsWith('0'), 'Choose a time in 10-minute steps.');
 
 export const ownProfileSchema = shape({

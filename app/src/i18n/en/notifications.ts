@@ -8,4 +8,12 @@ export const notifications = {
   emptyHint: 'Mentions, reminders and requests arrive here.',
   markAllRead: 'Mark all as read',
   unread: 'New',
+  quietHours: 'Quiet hours',
+  quietHint: 'During these hours nothing rings. Notifications wait in the list.',
+  quietFrom: 'From',
+  quietTo: 'Until',
+  quietSpan: '%{from} – %{to}',
+  quietOff: 'Off',
+  quietTurnOff: 'Turn off quiet hours',
+  reminder: 'Reminder',
 };

@@ -1,3 +1,12 @@
 import type { Screens } from '../../navigations/screens';
+import { HolidaysScreen } from './HolidaysScreen';
 
-export const workdayScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    Holidays: undefined;
+  }
+}
+
+export const workdayScreens: Screens = {
+  Holidays: { component: HolidaysScreen, path: 'holidays', title: 'workdays.title' },
+};

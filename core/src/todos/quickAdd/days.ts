@@ -1,3 +1,4 @@
+import { addMonths, daysOfMonth, monthOf, yearOf } from '../../months';
 import type { Day } from '../../time';
 import { addDays, isDay, twoDigits, weekdayOf } from '../../time';
 import type { Parts, Phrase, QuickAddContext } from './types';
@@ -38,7 +39,7 @@ const dayFrom = (year: number | string, month: number, date: number): Day =>
 function namedDay({ year, month, date }: Parts, today: Day) {
   const inYear = (each: number | string) => dayFrom(each, monthNumber(month), Number(date));
   if (year) return inYear(year);
-  const thisYear = Number(today.slice(0, 4));
+  const thisYear = yearOf(today);
   const candidates = Array.from({ length: YEARS_AHEAD + 1 }, (_, step) => inYear(thisYear + step));
   return candidates.find((day) => day >= today && isDay(day));
 }
@@ -51,9 +52,9 @@ const weekdayFrom = (start: Day, word: string | undefined) =>
 
 /** A date that the month lacks becomes its last day. */
 function monthsLater(today: Day, count: number, date = Number(today.slice(8))): Day {
-  const [year, month] = [Number(today.slice(0, 4)), Number(today.slice(5, 7))];
-  const end = new Date(Date.UTC(year, month + count, 0));
-  return dayFrom(end.getUTCFullYear(), end.getUTCMonth() + 1, Math.min(date, end.getUTCDate()));
+  const { first, last } = daysOfMonth(addMonths(monthOf(today), count));
+  const day = addDays(first, date - 1);
+  return day < last ? day : last;
 }
 
 function daysAhead({ count, unit }: Parts, today: Day) {

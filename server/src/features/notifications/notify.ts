@@ -1,5 +1,5 @@
 import type { Notification } from '@groupware/core/notifications';
-import type { User } from '@groupware/core/people';
+import { isQuietAt } from '@groupware/core/notifications';
 import { excerpt } from '@groupware/core/text';
 import { toInstant } from '@groupware/core/time';
 import { wallClock } from '../../platform/clock';
@@ -58,15 +58,10 @@ export const deliverLive = created.on(async (scope, notifications) => {
     scope,
     rows.map(({ userId }) => userId),
   );
-  const quietIds = new Set(users.filter((user) => isQuiet(user, scope.now)).map(({ id }) => id));
+  const resting = users.filter((user) => isQuietAt(user, wallClock(scope.now, user.timeZone).time));
+  const quietIds = new Set(resting.map(({ id }) => id));
   for (const row of rows) {
     const quiet = quietIds.has(row.userId);
     sockets.send([row.userId], 'notification.new', { ...toNotification(row), quiet });
   }
 });
-
-function isQuiet({ quietFrom: from, quietTo: to, timeZone }: User, now: number) {
-  if (from === null || to === null) return false;
-  const { time } = wallClock(now, timeZone);
-  return from <= to ? from <= time && time < to : from <= time || time < to;
-}

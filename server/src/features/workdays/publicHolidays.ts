@@ -1,3 +1,4 @@
+import { yearOf } from '@groupware/core/months';
 import type { Day } from '@groupware/core/time';
 import { DAY, HOUR, toInstant } from '@groupware/core/time';
 import type Holidays from 'date-holidays';
@@ -13,7 +14,7 @@ export async function publicHolidaysOf(country: string | null) {
   // Its data is large, and a workspace with no country never needs it.
   const { default: Source } = await import('date-holidays');
   return (day: Day) => {
-    const year = Number(day.slice(0, 4));
+    const year = yearOf(day);
     const key = `${country} ${year}`;
     const names = years.get(key) ?? namesAround(new Source(country, { types: ['public'] }), year);
     years.set(key, names);

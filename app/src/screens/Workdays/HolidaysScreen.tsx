@@ -1,0 +1,81 @@
+import { yearOf } from '@groupware/core/months';
+import { isStaff } from '@groupware/core/people';
+import type { Holiday } from '@groupware/core/workdays';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { holidaysQuery } from '../../api/workdays';
+import { HeaderButton, IconButton } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { present } from '../../components/overlays/overlayStore';
+import { Page } from '../../components/Page';
+import { EmptyState, Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useIdentity } from '../../context/session';
+import { useHeader } from '../../hooks/useHeader';
+import { t } from '../../i18n';
+import { formatDay } from '../../i18n/format';
+import { HolidaySheet } from './HolidaySheet';
+import { WorkingDaysCard } from './WorkingDaysCard';
+
+export function HolidaysScreen() {
+  const { user, workspace } = useIdentity();
+  const [year, setYear] = useState(() => new Date().getFullYear());
+  const query = useQuery(holidaysQuery(year));
+  const mayEdit = isStaff(user.role);
+
+  async function edit(holiday?: Holiday) {
+    const saved = await present<Holiday>((close) => (
+      <HolidaySheet holiday={holiday} close={close} />
+    ));
+    if (saved) setYear(yearOf(saved.date));
+  }
+  const add = mayEdit ? { label: t('workdays.new'), onPress: () => edit() } : undefined;
+  useHeader({ actions: add && <HeaderButton icon="add" {...add} /> });
+
+  return (
+    <Page>
+      {user.role === 'admin' && <WorkingDaysCard />}
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label={t('workdays.previousYear')}
+          onPress={() => setYear(year - 1)}
+        />
+        <Text role="heading" variant="heading" centered grow>
+          {year}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('workdays.nextYear')}
+          onPress={() => setYear(year + 1)}
+        />
+      </Row>
+      <Loaded query={query}>
+        {(holidays) =>
+          holidays.length === 0 ? (
+            <EmptyState icon="sunny-outline" hint={t('workdays.emptyHint')} action={add} />
+          ) : (
+            <Section>
+              {holidays.map((holiday) => (
+                <ListRow
+                  key={holiday.id}
+                  title={holiday.name}
+                  subtitle={formatDay(holiday.date, holiday.date)}
+                  value={holiday.country === null ? t('workdays.own') : null}
+                  onPress={mayEdit ? () => edit(holiday) : undefined}
+                />
+              ))}
+            </Section>
+          )
+        }
+      </Loaded>
+      {workspace.country !== null && (
+        <Text variant="caption" color="muted" centered>
+          {t('workdays.credit')}
+        </Text>
+      )}
+    </Page>
+  );
+}

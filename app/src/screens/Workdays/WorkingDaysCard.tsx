@@ -1,0 +1,49 @@
+import { addDays, localDate } from '@groupware/core/time';
+import { changeWorkspace } from '../../api/workspace';
+import { ChoiceChip } from '../../components/Badges';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useIdentity } from '../../context/session';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { dateFormat } from '../../i18n/format';
+
+const A_SUNDAY = '2000-01-02';
+const shortWeekday = dateFormat({ weekday: 'short' });
+const WEEKDAY_NAMES = Array.from({ length: 7 }, (_, weekday) =>
+  shortWeekday.format(localDate(addDays(A_SUNDAY, weekday))),
+);
+
+export function WorkingDaysCard() {
+  const { workingDays } = useIdentity().workspace;
+  const save = useAction((days: number[]) => changeWorkspace({ workingDays: days }));
+
+  function toggle(weekday: number) {
+    // A second change would start from the week as it was before the first.
+    if (save.busy) return;
+    const others = workingDays.filter((each) => each !== weekday);
+    if (others.length > 0) save.run(workingDays.includes(weekday) ? others : [...others, weekday]);
+  }
+
+  return (
+    <Card>
+      <Text role="heading" variant="strong">
+        {t('workdays.workingDays')}
+      </Text>
+      <Row wrap style={{ rowGap: 0 }}>
+        {WEEKDAY_NAMES.map((name, weekday) => (
+          <ChoiceChip
+            key={weekday}
+            label={name}
+            chosen={workingDays.includes(weekday)}
+            onPress={() => toggle(weekday)}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" color="muted">
+        {t('workdays.workingDaysHint')}
+      </Text>
+    </Card>
+  );
+}
