@@ -39,7 +39,10 @@ function buildIfStale(name: string, inputs: string[], build: (outDir: string) =>
 
 buildIfStale('server', ['server/src'], (outdir) => {
   buildSync({
-    entryPoints: { main: 'server/src/cli/main.ts' },
+    entryPoints: {
+      main: 'server/src/cli/main.ts',
+      renderPreview: 'server/src/features/files/renderPreview.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

@@ -1,3 +1,12 @@
 import type { Screens } from '../../navigations/screens';
+import { FileScreen } from './FileScreen';
 
-export const driveScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    File: { id: string };
+  }
+}
+
+export const driveScreens: Screens = {
+  File: { component: FileScreen, path: 'files/:id', title: 'files.file' },
+};

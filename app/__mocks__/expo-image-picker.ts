@@ -1,0 +1,3 @@
+export { getDocumentAsync as launchImageLibraryAsync } from 'expo-document-picker';
+
+export const UIImagePickerPreferredAssetRepresentationMode = { Compatible: 'compatible' };

@@ -1,0 +1,35 @@
+import type { FieldValues } from 'react-hook-form';
+import { t } from '../../i18n';
+import { Button } from '../Button';
+import { Field, useField } from '../form/Field';
+import type { FieldProps } from '../form/Field';
+import { Column } from '../Layout';
+import { AttachmentTray } from './AttachmentTray';
+import { useAttachments } from './useAttachments';
+
+/** The form's value is a list of file ids; with `photo`, one image's id or null. */
+export function AttachmentsField<Values extends FieldValues>(
+  props: FieldProps<Values> & { photo?: boolean },
+) {
+  const { photo = false } = props;
+  const { value, setValue, frame } = useField<string[] | string, Values>(props);
+  const tray = useAttachments(
+    [value ?? []].flat(),
+    (ids) => setValue(photo ? (ids[0] ?? null) : ids),
+    { onePhoto: photo },
+  );
+
+  return (
+    <Field {...frame}>
+      <Column gap="sm">
+        <AttachmentTray tray={tray} />
+        <Button
+          kind="secondary"
+          icon={photo ? 'image-outline' : 'attach'}
+          label={t(photo ? 'files.choosePhoto' : 'files.attachFile')}
+          onPress={tray.pick}
+        />
+      </Column>
+    </Field>
+  );
+}

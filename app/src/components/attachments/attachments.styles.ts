@@ -1,0 +1,24 @@
+import { themedStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
+
+export const useStyles = themedStyles((colors) => ({
+  emblem: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  progress: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  picture: {
+    width: 220,
+    maxWidth: '100%',
+    height: 160,
+    alignItems: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.mutedFill,
+    overflow: 'hidden',
+  },
+  named: { minWidth: 220, maxWidth: '100%', flexGrow: 1 },
+}));

@@ -1,0 +1,3 @@
+import type { PdfViewProps } from './PdfView.types';
+
+export const PdfView = ({ fallback }: PdfViewProps) => fallback;

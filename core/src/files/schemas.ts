@@ -1,0 +1,45 @@
+import type { InferType } from 'yup';
+import { pageFields } from '../api';
+import { choice, filledText, id, listOf, shape, text, textThat } from '../validation';
+
+export const MAX_ATTACHMENTS = 20;
+
+export const attachmentIds = () => listOf(id().required(), MAX_ATTACHMENTS);
+
+const entryName = () =>
+  filledText(255).matches(/^[^/\\]*$/, 'A name cannot hold a slash or a backslash.');
+
+/** What an upload's `Upload-Metadata` may say. An `attachment` is not listed in Drive. */
+export const uploadMetadataSchema = shape({
+  filename: filledText(255).required(),
+  filetype: text(255),
+  folderId: id(),
+  purpose: choice(['drive', 'attachment']),
+  fingerprint: text(2000),
+});
+export type UploadMetadata = InferType<typeof uploadMetadataSchema>;
+
+export const fileChangesSchema = shape({
+  name: entryName(),
+  folderId: id().nullable(),
+  uploadState: choice(['failed']),
+});
+export type FileChanges = InferType<typeof fileChangesSchema>;
+
+export const folderChangesSchema = shape({ name: entryName(), parentId: id().nullable() });
+export type FolderChanges = InferType<typeof folderChangesSchema>;
+
+export const newFolderSchema = shape({ name: entryName().required(), parentId: id().nullable() });
+export type NewFolder = InferType<typeof newFolderSchema>;
+
+export const entryNameSchema = shape({ name: entryName().required() });
+
+export const driveQuerySchema = shape({ ...pageFields, folderId: id() });
+export type DriveQuery = InferType<typeof driveQuerySchema>;
+
+export const previewQuerySchema = shape({
+  page: textThat((value) => /^[1-9]\d{0,5}$/.test(value), 'Enter a page number, from 1.'),
+  size: choice(['small', 'large']),
+});
+
+export const downloadQuerySchema = shape({ ticket: text(500).required() });

@@ -1,0 +1,39 @@
+import { notFound, refused } from '../../platform/errors';
+import type { Acting, Scope } from '../../platform/work';
+import type { FileRow } from './tables';
+
+export type CanSee = (scope: Acting<Scope>, recordId: string) => Promise<boolean> | boolean;
+
+/** Who may see a record, by the kind of record that files are attached to. */
+export const viewers = new Map<string, CanSee>();
+
+export const findOwnFile = ({ db, actor }: Acting<Scope>, id: string) =>
+  db
+    .selectFrom('files')
+    .selectAll()
+    .where((file) => file.and({ id, ownerId: actor.id }))
+    .where('place', '!=', 'deleted')
+    .executeTakeFirstOrThrow(() => notFound('file'));
+
+/** A file exists for its owner, and for whoever may see something that it is attached to. */
+export async function findFile(scope: Acting<Scope>, id: string): Promise<FileRow> {
+  const { db, actor } = scope;
+  const file = await db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('file'));
+  if (file.ownerId === actor.id && file.place !== 'deleted') return file;
+
+  const uses = await db.selectFrom('attachments').selectAll().where('fileId', '=', id).execute();
+  for (const { kind, recordId } of uses) {
+    if (await viewers.get(kind)?.(scope, recordId)) return file;
+  }
+  throw notFound('file');
+}
+
+export async function findReadyFile(scope: Acting<Scope>, id: string) {
+  const file = await findFile(scope, id);
+  if (file.uploadState === 'ready') return file;
+  throw refused('upload_unfinished', 'This file has not finished uploading.');
+}

@@ -1,0 +1,25 @@
+import { defineSlowJob } from '../../platform/jobs/define';
+import type { Work } from '../../platform/work';
+import { removeContent } from './storage';
+
+export const discardIfUnused = defineSlowJob<string>('files.discard', async (scope, id) => {
+  const { db, platform } = scope;
+  await db
+    .deleteFrom('files')
+    .where('id', '=', id)
+    .where('place', '!=', 'drive')
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('attachments').select('fileId').where('fileId', '=', id))),
+    )
+    .execute();
+  // Asked again, so that a run that died after the delete is finished by the next.
+  const kept = await db.selectFrom('files').select('id').where('id', '=', id).executeTakeFirst();
+  if (!kept) await removeContent(platform, id);
+});
+
+/** Has these files removed at `runAt`, unless they are then in a Drive or attached to anything. */
+export const release = (work: Work, fileIds: string[], runAt = work.now) =>
+  discardIfUnused.schedule(
+    work,
+    ...[...new Set(fileIds)].map((id) => ({ id, runAt, payload: id })),
+  );

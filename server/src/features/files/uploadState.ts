@@ -1,0 +1,94 @@
+import { MAX_UPLOAD_FAILURES } from '@groupware/core/files';
+import type { UploadMetadata } from '@groupware/core/files';
+import { DAY, HOUR } from '@groupware/core/time';
+import { defineJob } from '../../platform/jobs/define';
+import type { Acting, Work } from '../../platform/work';
+import { notify } from '../notifications';
+import { release } from './cleanUp';
+import { holdDestination, markDriveStale } from './folders';
+import { nameColumns } from './tables';
+
+/** How long an upload may hear nothing from its device before it counts as failed. */
+const SILENCE_MS = HOUR;
+
+/** How long a file waits to be attached, perhaps in a draft on a phone. */
+const UNATTACHED_MS = 30 * DAY;
+
+export const failIfSilent = defineJob<string>('files.silent', markFailed);
+
+const expectMore = (work: Work, id: string) =>
+  failIfSilent.schedule(work, { id, runAt: work.now + SILENCE_MS, payload: id });
+
+export async function beginUpload(
+  work: Acting<Work>,
+  file: { id: string; size: number; mime: string },
+  { filename, folderId, purpose = 'drive', fingerprint }: UploadMetadata,
+) {
+  await work.db
+    .insertInto('files')
+    .values({
+      ...file,
+      ...nameColumns(filename.replace(/[/\\]/g, '_')),
+      ownerId: work.actor.id,
+      place: purpose,
+      folderId: await holdDestination(work, folderId, 'folderId'),
+      received: 0,
+      uploadState: 'uploading',
+      failures: 0,
+      fingerprint,
+      createdAt: work.now,
+    })
+    .execute();
+  await expectMore(work, file.id);
+  if (purpose === 'drive') markDriveStale(work, work.actor.id);
+  else await release(work, [file.id], work.now + UNATTACHED_MS);
+}
+
+/**
+ * Records bytes that are on disk, and whether their chunk arrived whole. Gives false if another
+ * request has taken the upload over.
+ */
+export async function recordChunk(
+  work: Work,
+  { id, writer, received, whole }: { id: string; writer: string; received: number; whole: boolean },
+) {
+  const file = await work.db
+    .updateTable('files')
+    .set((row) => ({ received, writer: null, failures: whole ? 0 : row('failures', '+', 1) }))
+    .where((row) => row.and({ id, writer }))
+    .returningAll()
+    .executeTakeFirst();
+  if (!file) return false;
+
+  const update = work.db.updateTable('files').where('id', '=', id);
+  if (received === file.size) {
+    await update.set({ uploadState: 'ready', fingerprint: null }).execute();
+    await failIfSilent.cancel(work, id);
+    markDriveStale(work, file.ownerId);
+  } else if (whole) {
+    await update.set({ uploadState: 'uploading' }).execute();
+    await expectMore(work, id);
+  } else if (file.failures >= MAX_UPLOAD_FAILURES) {
+    await markFailed(work, id);
+  }
+  return true;
+}
+
+export async function markFailed(work: Work, id: string) {
+  const file = await work.db
+    .updateTable('files')
+    .set({ uploadState: 'failed' })
+    .where((row) => row.and({ id, uploadState: 'uploading' }))
+    .returningAll()
+    .executeTakeFirst();
+  // An attachment's failure shows in the form that it was picked in, and nowhere else.
+  if (file?.place !== 'drive') return;
+  markDriveStale(work, file.ownerId);
+  await notify(work, [file.ownerId], {
+    kind: 'upload_failed',
+    refId: id,
+    title: 'An upload failed',
+    body: `Resume “${file.name}” in Drive.`,
+    link: file.folderId ? `/drive/${file.folderId}` : '/drive',
+  });
+}

@@ -1,0 +1,75 @@
+import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
+import { MAX_FILE_BYTES } from '@groupware/core/files';
+import type { Locker } from '@tus/server';
+import type { FastifyInstance } from 'fastify';
+import { ApiError } from '../../platform/errors';
+import type { RouteInput } from '../../platform/http/route';
+import { newId } from '../../platform/ids';
+import type { Acting, Scope } from '../../platform/work';
+
+const CHUNK_TYPE = 'application/offset+octet-stream';
+
+/** `UploadStore` settles races in the database. */
+const noLocker: Locker = { newLock: () => ({ lock: async () => {}, unlock: async () => {} }) };
+
+/** Leaves chunks unread for tus to stream, and cuts those under way when the server stops. */
+export function acceptChunks(http: FastifyInstance) {
+  const arriving = new Set<IncomingMessage>();
+  http.addContentTypeParser(CHUNK_TYPE, ({ raw }, _, done) => {
+    arriving.add(raw);
+    raw.once('close', () => arriving.delete(raw));
+    done(null);
+  });
+  http.addHook('preClose', (done) => {
+    for (const request of arriving) request.destroy();
+    done();
+  });
+}
+
+/** Answers one request of the tus protocol, with refusals in the API's own form. */
+export async function answerTus(scope: Acting<Scope>, { request, reply }: RouteInput) {
+  const [{ Server }, { UploadStore }] = await Promise.all([
+    import('@tus/server'),
+    import('./UploadStore'),
+  ]);
+  const tus = new Server({
+    path: '/files/uploads',
+    datastore: new UploadStore(scope),
+    locker: noLocker,
+    maxSize: MAX_FILE_BYTES,
+    relativeLocation: true,
+    namingFunction: newId,
+    allowedOrigins: () => false,
+    // What is not a refusal of the protocol's own goes to the API's error handler.
+    onResponseError: (_, error) => ('status_code' in error ? undefined : Promise.reject(error)),
+  });
+  const isChunk = request.method !== 'HEAD' && request.headers['content-type'] === CHUNK_TYPE;
+  void reply.header('tus-resumable', '1.0.0');
+  try {
+    const response = await tus.handleWeb(
+      new Request(scope.platform.publicUrl + request.url, {
+        method: request.method,
+        headers: Object.entries(request.headers).map(([name, value]) => [name, String(value)]),
+        body: isChunk ? Readable.toWeb(request.raw) : null,
+        duplex: 'half',
+      }),
+    );
+    if (!response.ok) throw await refusalOf(response);
+    return await reply.code(response.status).headers(Object.fromEntries(response.headers)).send();
+  } catch (error) {
+    // The rest of a refused chunk is never read, so its connection cannot serve again.
+    if (isChunk) void reply.header('connection', 'close');
+    throw error;
+  }
+}
+
+async function refusalOf(response: Response) {
+  const { status } = response;
+  if (status === 413) {
+    return new ApiError(413, 'too_large', 'A file can be at most 2 GB, and its declared length.');
+  }
+  const reason = (await response.text()).trim();
+  if (status === 409) return new ApiError(409, 'conflict', reason);
+  return new ApiError(status < 500 ? status : 400, 'bad_request', reason);
+}
