@@ -58,8 +58,8 @@ export async function mountSockets(
     }
   }
 
-  function serve(socket: WebSocket, { id: userId, sessionId }: Actor) {
-    const connection = { id: newId(), userId, sessionId, socket };
+  function serve(socket: WebSocket, { id: userId, workspaceId, sessionId }: Actor) {
+    const connection = { id: newId(), userId, workspaceId, sessionId, socket };
     platform.sockets.add(connection);
 
     // The session may have ended between the handshake and joining the hub.

@@ -9,6 +9,7 @@ const SERVICE_RESTART = 1012;
 export interface Connection {
   id: string;
   userId: string;
+  workspaceId: string;
   sessionId: string;
   socket: WebSocket;
 }
@@ -41,6 +42,12 @@ export class SocketHub {
 
   holds(userId: string) {
     return this.byUser.has(userId);
+  }
+
+  /** Those of a workspace who are connected here. */
+  usersOf(workspaceId: string) {
+    const connections = [...this.all()].filter((held) => held.workspaceId === workspaceId);
+    return [...new Set(connections.map(({ userId }) => userId))];
   }
 
   send<Name extends keyof ServerEvents>(userIds: string[], event: Name, data: ServerEvents[Name]) {

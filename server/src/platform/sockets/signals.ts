@@ -3,6 +3,8 @@ import type { Work } from '../work';
 
 const staleSignal = defineSignal<{ userIds: string[]; key: string[] }>('stale');
 
+const staleForAll = defineSignal<{ workspaceId: string; key: string[] }>('stale.workspace');
+
 export const sessionsEnded = defineSignal<{ sessionIds: string[] }>('sessions.ended');
 
 /** Tells these people's devices to fetch again whatever they cache under a query key. */
@@ -10,7 +12,15 @@ export function markStale(work: Work, userIds: Iterable<string>, ...key: string[
   work.broadcast(staleSignal, { userIds: [...new Set(userIds)], key });
 }
 
+/** The same for everyone in a workspace, without loading who they are. */
+export function markStaleForWorkspace(work: Work, workspaceId: string, ...key: string[]) {
+  work.broadcast(staleForAll, { workspaceId, key });
+}
+
 export const socketReceivers = [
+  staleForAll.on(({ platform: { sockets } }, { workspaceId, key }) =>
+    sockets.send(sockets.usersOf(workspaceId), 'stale', { key }),
+  ),
   staleSignal.on(({ platform }, { userIds, key }) =>
     platform.sockets.send(userIds, 'stale', { key }),
   ),
