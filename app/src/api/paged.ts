@@ -4,6 +4,7 @@ import { MINUTE } from '@groupware/core/time';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
 import { http } from './client';
+import { queryClient } from './queryClient';
 
 export type Paged<Item> = InfiniteData<Page<Item>>;
 
@@ -26,6 +27,13 @@ export const pagedQuery = <Item>(
 
 export const itemsOf = <Item>(data: Paged<Item> | undefined) =>
   data?.pages.flatMap((page) => page.items) ?? [];
+
+/** An item that a cached list under this key has shown, for its own screen to start from. */
+export const findListed = <Item extends { id: string }>(queryKey: string[], id: string) =>
+  queryClient
+    .getQueriesData<Paged<Item>>({ queryKey })
+    .flatMap(([, list]) => itemsOf(list))
+    .find((item) => item.id === id);
 
 /** Changes the items of a cached list in place, keeping its pages. */
 export const withItems = <Item>(data: Paged<Item> | undefined, change: (items: Item[]) => Item[]) =>

@@ -18,7 +18,8 @@ interface Props<Item> {
   query: UseInfiniteQueryResult<Paged<Item>>;
   /** `previous` is the item above, for lists that show a heading where a group starts. */
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
-  empty: EmptyStateProps;
+  /** Null draws nothing, for when the header has something to show. */
+  empty: EmptyStateProps | null;
   skeleton?: ReactNode;
   header?: ReactNode;
 }
@@ -34,7 +35,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const paddingBottom = useBottomInset() + END_ROOM;
 
   const whenEmpty = () => {
-    if (data && !withdrawn) return <EmptyState {...empty} />;
+    if (data && !withdrawn) return empty && <EmptyState {...empty} />;
     return error ? <ErrorState error={error} retry={refetch} /> : <Skeletons of={skeleton} />;
   };
   const whenMore = () =>

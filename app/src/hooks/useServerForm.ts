@@ -27,6 +27,8 @@ export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Va
   failure: string | null;
   /** The fields on the screen, each of which shows its own error. */
   shownFields: Set<string>;
+  /** By field, a reason why the form cannot be sent yet, such as an upload under way. */
+  holds: Map<string, string>;
   keepsDraft: boolean;
 }
 
@@ -39,6 +41,7 @@ export function useServerForm<Values extends FieldValues, Result>(
   const discardDraft = useDraft(form, options.draft);
   const [failure, setFailure] = useState<string | null>(null);
   const [shownFields] = useState(() => new Set<string>());
+  const [holds] = useState(() => new Map<string, string>());
   const attempt = useRef({ sending: false, payload: '', key: '' });
 
   function showErrors(fields: Record<string, string | undefined>, fallback: string) {
@@ -66,6 +69,8 @@ export function useServerForm<Values extends FieldValues, Result>(
   }
 
   function submit() {
+    const [reason] = holds.values();
+    if (reason) return setFailure(reason);
     if (attempt.current.sending) return;
     attempt.current.sending = true;
     setFailure(null);
@@ -78,7 +83,7 @@ export function useServerForm<Values extends FieldValues, Result>(
   }
 
   const busy = form.formState.isSubmitting;
-  return { ...form, submit, busy, failure, shownFields, keepsDraft: Boolean(options.draft) };
+  return { ...form, submit, busy, failure, shownFields, holds, keepsDraft: Boolean(options.draft) };
 }
 
 /** A field's message, or that of the first item at fault within it. */

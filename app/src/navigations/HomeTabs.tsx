@@ -64,6 +64,8 @@ function HomeTabs() {
           component={component}
           options={{
             title: t(`home.tabs.${name}`),
+            // Chat sets its own unread badge, so it is mounted whichever tab opens first.
+            lazy: name !== 'Chat',
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

@@ -37,7 +37,7 @@ export interface ServerEvents {
   /** Cached data under this query key is out of date. */
   stale: { key: string[] };
   /** A refusal of a client's event. */
-  error: ErrorBody & { event?: string; clientId?: string };
+  error: ErrorBody & { status: number; event?: string; clientId?: string };
 }
 
 /** The socket's close code once its session has ended. */

@@ -16,11 +16,13 @@ import { TextField } from './TextFields';
 const ADD_NEW = 'new';
 
 /** For HR and admins: a department, none, or one that is added on the spot. */
-export function DepartmentField<Values extends FieldValues>(props: FieldProps<Values>) {
+export function DepartmentField<Values extends FieldValues>(
+  props: FieldProps<Values> & { noneLabel?: string },
+) {
   const { value = null, setValue, frame } = useField<string, Values>(props);
   const departments = useQuery(departmentsQuery).data ?? [];
   const options = [
-    { value: null, label: t('people.noDepartment') },
+    { value: null, label: props.noneLabel ?? t('people.noDepartment') },
     ...departments.map(({ id, name }) => ({ value: id, label: name })),
     { value: ADD_NEW, label: t('people.newDepartment'), icon: 'add' as const },
   ];

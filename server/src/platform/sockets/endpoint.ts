@@ -53,8 +53,8 @@ export async function mountSockets(
       await event.run(scope, validate(event.schema, frame.data), connection);
     } catch (error) {
       const cause = { event: asText(frame.event), clientId: asText(frame.data?.clientId) };
-      const { body } = errorAnswer(error, platform.log);
-      sendFrame(connection.socket, encodeFrame('error', { ...body, ...cause }));
+      const { status, body } = errorAnswer(error, platform.log);
+      sendFrame(connection.socket, encodeFrame('error', { ...body, status, ...cause }));
     }
   }
 
