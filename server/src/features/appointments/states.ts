@@ -3,7 +3,7 @@ import { STAFF_ROLES } from '@groupware/core/people';
 import { markStale } from '../../platform/sockets/signals';
 import type { Work } from '../../platform/work';
 import { notify } from '../notifications';
-import { usersWithRole } from '../people';
+import { markOrgChartStale, usersWithRole } from '../people';
 import type { AppointmentRow } from './tables';
 
 const KIND_NAMES: Record<AppointmentKind, string> = {
@@ -24,12 +24,12 @@ export async function setState(work: Work, row: AppointmentRow, state: Appointme
     .where('id', '=', row.id)
     .execute();
   await markAppointmentsStale(work, row);
+  if (state !== 'cancelled') markOrgChartStale(work, row.workspaceId);
   return { ...row, state };
 }
 
 export async function markAppointmentsStale(work: Work, row: AppointmentRow) {
-  const watchers = [row.userId, ...(await staffIds(work, row))];
-  for (const key of ['appointments', 'people', 'departments']) markStale(work, watchers, key);
+  markStale(work, [row.userId, ...(await staffIds(work, row))], 'appointments');
 }
 
 export const tellPerson = (work: Work, row: AppointmentRow, what: string) =>

@@ -10,7 +10,7 @@ import { mapPage, paginate } from '../../platform/database/paging';
 import { invalidField, notFound, refused } from '../../platform/errors';
 import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
-import { markStale } from '../../platform/sockets/signals';
+import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { lockWorkspace } from '../workspace';
 import { activeUsers } from './directory';
@@ -86,7 +86,7 @@ export async function deleteDepartment(work: Acting<Work>, id: string) {
     .where('departmentId', '=', id)
     .execute();
   await db.updateTable('departments').set({ deletedAt: now }).where('id', '=', id).execute();
-  markStale(work, [work.actor.id], 'departments');
+  markStaleForWorkspace(work, department.workspaceId, 'departments');
   return department;
 }
 
@@ -112,6 +112,6 @@ async function save(work: Acting<Work>, details: Department): Promise<Department
     .values(row)
     .onConflict((existing) => existing.column('id').doUpdateSet(row))
     .execute();
-  markStale(work, [work.actor.id], 'departments');
+  markStaleForWorkspace(work, department.workspaceId, 'departments');
   return department;
 }

@@ -24,6 +24,7 @@ export {
 export {
   changeUser,
   createUser,
+  markOrgChartStale,
   trimmedOrNull,
   userChanged,
   userExited,

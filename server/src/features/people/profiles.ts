@@ -7,7 +7,7 @@ import { getWorkspace, lockWorkspace } from '../workspace';
 import { requireDepartment } from './departments';
 import { getUser, PERSON_COLUMNS, requireColleagues } from './directory';
 import { chainOfCommand, isLastAdmin } from './hierarchy';
-import { changeUser, trimmedOrNull } from './users';
+import { changeUser, markOrgChartStale, trimmedOrNull } from './users';
 
 /** Finds someone who has left too, since old messages and documents lead to them. */
 export async function findProfile({ db, actor }: Acting<Scope>, id: string): Promise<Profile> {
@@ -39,6 +39,7 @@ export async function changePerson(work: Acting<Work>, id: string, changes: Pers
   if (managerId) await checkManager(work, id, managerId);
   if (departmentId) await requireDepartment(work, departmentId, 'departmentId');
   await changeUser(work, id, changes);
+  markOrgChartStale(work, work.actor.workspaceId);
   return findProfile(work, id);
 }
 

@@ -3,7 +3,7 @@ import { canonical } from '@groupware/core/text';
 import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
 import { invalidField } from '../../platform/errors';
-import { markStale } from '../../platform/sockets/signals';
+import { markStale, markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Actor, Work } from '../../platform/work';
 import { findDepartment } from './departments';
 import { getUser } from './directory';
@@ -32,6 +32,12 @@ const tidy = (user: User): User => ({
   duties: trimmedOrNull(user.duties),
 });
 
+/** For a change that moves someone. A status changes too often to refetch everyone's lists. */
+export function markOrgChartStale(work: Work, workspaceId: string) {
+  markStaleForWorkspace(work, workspaceId, 'people', 'list');
+  markStaleForWorkspace(work, workspaceId, 'departments');
+}
+
 export async function createUser(work: Work, details: NewUser): Promise<User> {
   // An invite may outlive its department.
   const department = details.departmentId && (await findDepartment(work, details.departmentId));
@@ -57,6 +63,7 @@ export async function createUser(work: Work, details: NewUser): Promise<User> {
     .executeTakeFirst();
   if (!created) throw invalidField('email', 'Someone in this workspace has this e-mail address.');
   await work.emit(userJoined, { user });
+  markOrgChartStale(work, user.workspaceId);
   return user;
 }
 
@@ -70,6 +77,6 @@ export async function changeUser(work: Work & { actor?: Actor }, id: string, cha
   await row.set({ ...after, ...searchColumns(after) }).execute();
   await work.emit(userChanged, { before, after, by: work.actor });
   markStale(work, [id], 'me');
-  markStale(work, [id, work.actor?.id ?? id], 'people');
+  markStaleForWorkspace(work, after.workspaceId, 'people', 'one', id);
   return after;
 }

@@ -5,6 +5,7 @@ import { bit } from '../../platform/database';
 import { ApiError } from '../../platform/errors';
 import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
+import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Actor, Scope, Work } from '../../platform/work';
 import type { WorkspaceRow } from './tables';
 
@@ -109,5 +110,6 @@ export async function changeWorkspace(work: Acting<Work>, changes: WorkspaceChan
     .executeTakeFirstOrThrow();
   const after = fromRow(row);
   await work.emit(workspaceChanged, { before, after, by: work.actor });
+  markStaleForWorkspace(work, after.id, 'workspace');
   return after;
 }
