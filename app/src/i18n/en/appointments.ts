@@ -1,1 +1,38 @@
-export const appointments = {};
+export const appointments = {
+  title: 'Appointments',
+  mine: 'My appointments',
+  new: 'New appointment',
+  emptyHint: 'Hires, transfers, promotions and exits that HR records appear here.',
+  kinds: {
+    hire: 'Hire',
+    transfer: 'Transfer',
+    promotion: 'Promotion',
+    leave_of_absence: 'Leave of absence',
+    exit: 'Exit',
+  },
+  states: {
+    scheduled: 'Scheduled',
+    applied: 'In effect',
+    cancelled: 'Cancelled',
+    reversed: 'Reversed',
+  },
+  person: 'Person',
+  kind: 'Kind',
+  effective: 'Effective day',
+  lastDay: 'Last working day',
+  from: 'From %{day}',
+  until: 'Last working day %{day}',
+  newDepartment: 'New department',
+  newPosition: 'New position',
+  exitNote:
+    'After that day they cannot sign in, and their reports and approvals pass to their manager. If the day has passed, this happens now.',
+  unchanged: 'Unchanged',
+  record: 'Record',
+  cancel: 'Cancel appointment',
+  cancelled: 'Appointment cancelled',
+  reverse: 'Reverse exit',
+  reversed: 'Exit reversed',
+  reverseMessage:
+    'They can sign in again and get their reports back. Rooms, to-dos and approvals that were passed on stay where they are.',
+  cancelMessage: 'It will not take effect.',
+};

@@ -1,3 +1,32 @@
 import type { Screens } from '../../navigations/screens';
+import {
+  AllAppointmentsScreen,
+  MyAppointmentsScreen,
+  PersonAppointmentsScreen,
+} from './AppointmentScreens';
 
-export const appointmentScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    MyAppointments: undefined;
+    AllAppointments: undefined;
+    PersonAppointments: { id: string };
+  }
+}
+
+export const appointmentScreens: Screens = {
+  MyAppointments: {
+    component: MyAppointmentsScreen,
+    path: 'appointments',
+    title: 'appointments.mine',
+  },
+  AllAppointments: {
+    component: AllAppointmentsScreen,
+    path: 'appointments/all',
+    title: 'appointments.title',
+  },
+  PersonAppointments: {
+    component: PersonAppointmentsScreen,
+    path: 'people/:id/appointments',
+    title: 'appointments.title',
+  },
+};

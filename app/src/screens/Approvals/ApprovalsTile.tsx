@@ -1,1 +1,21 @@
-export const ApprovalsTile = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { waitingApprovalsQuery } from '../../api/approvals';
+import { ServiceTile } from '../../components/ServiceTile';
+import { t } from '../../i18n';
+import { useOtherRequestCount } from './OtherRequests';
+
+export function ApprovalsTile() {
+  const { navigate } = useNavigation();
+  const count = (useQuery(waitingApprovalsQuery).data?.count ?? 0) + useOtherRequestCount();
+  return (
+    <ServiceTile
+      title={t('approvals.title')}
+      note={count > 0 ? t('approvals.tileWaiting', { count }) : t('approvals.tileNote')}
+      noteTone={count > 0 ? 'warning' : undefined}
+      icon="document-text"
+      tone="warning"
+      onPress={() => navigate('Approvals')}
+    />
+  );
+}

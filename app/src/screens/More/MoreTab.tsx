@@ -10,12 +10,12 @@ import { t } from '../../i18n';
 import { QuietHoursRow } from '../Notifications/QuietHoursRow';
 import { AccountSection } from '../Security/AccountSection';
 import { SignOutRow } from '../Security/SignOutRow';
-import { HolidaysRow } from '../Workdays/HolidaysRow';
+import { Administration } from './Administration';
+import { StatusRow } from './StatusRow';
 
 export function MoreTab() {
   const { navigate } = useNavigation();
   const { user, workspace } = useIdentity();
-  const isAdmin = user.role === 'admin';
 
   return (
     <Page>
@@ -24,29 +24,20 @@ export function MoreTab() {
           title={user.name}
           subtitle={`${t(`people.roles.${user.role}`)} · ${workspace.name}`}
           leading={<Avatar name={user.name} size={48} />}
+          onPress={() => navigate('Person', { id: user.id })}
         />
       </Section>
       <Section>
+        <StatusRow />
         <QuietHoursRow />
+        <ListRow
+          icon="ribbon-outline"
+          title={t('appointments.mine')}
+          onPress={() => navigate('MyAppointments')}
+        />
       </Section>
       <AccountSection />
-      <Section title={t('home.administration')}>
-        {isAdmin && (
-          <ListRow
-            icon="person-add-outline"
-            title={t('onboarding.inviteTitle')}
-            onPress={() => navigate('InviteUsers')}
-          />
-        )}
-        {isAdmin && (
-          <ListRow
-            icon="shield-checkmark-outline"
-            title={t('security.title')}
-            onPress={() => navigate('Security')}
-          />
-        )}
-        {isStaff(user.role) && <HolidaysRow />}
-      </Section>
+      {isStaff(user.role) && <Administration isAdmin={user.role === 'admin'} />}
       <WorkspaceAddress code={workspace.code} />
       <Section>
         <SignOutRow />

@@ -1,3 +1,12 @@
 import type { Screens } from '../../navigations/screens';
+import { SettingsScreen } from './SettingsScreen';
 
-export const settingsScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    Settings: undefined;
+  }
+}
+
+export const settingsScreens: Screens = {
+  Settings: { component: SettingsScreen, path: 'settings', title: 'settings.title' },
+};

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { approvalQuery } from '../../api/approvals';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useIdentity } from '../../context/session';
+import type { ScreenProps } from '../../navigations/screens';
+import { ApproverLine } from './ApproverLine';
+import { AuthorActions } from './AuthorActions';
+import { DecisionButtons } from './DecisionButtons';
+import { Byline, StateChip } from './DocumentCard';
+
+export function ApprovalScreen({ route }: ScreenProps<'Approval'>) {
+  const { user } = useIdentity();
+  return (
+    <Page>
+      <Loaded query={useQuery(approvalQuery(route.params.id))}>
+        {(doc) => (
+          <>
+            <Card>
+              <Row>
+                <StateChip state={doc.state} />
+              </Row>
+              <Column gap="xxs">
+                <Text role="heading" variant="title">
+                  {doc.title}
+                </Text>
+                <Byline doc={doc} />
+              </Column>
+              {doc.body !== '' && <Text selectable>{doc.body}</Text>}
+            </Card>
+            <ApproverLine doc={doc} />
+            <DecisionButtons doc={doc} />
+            {doc.authorId === user.id && <AuthorActions doc={doc} />}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ApprovalDoc, NewApproval } from '@groupware/core/approvals';
+import { newApprovalSchema } from '@groupware/core/approvals';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { changeDraft, createDraft } from '../../api/approvals';
+import { itemsOf } from '../../api/paged';
+import { peopleQuery } from '../../api/people';
+import { PeopleField } from '../../components/form/PeopleFields';
+import { FormSheet } from '../../components/form/Submit';
+import { TextField } from '../../components/form/TextFields';
+import { useIdentity } from '../../context/session';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+
+export interface DraftSheetProps {
+  content: NewApproval;
+  /** The draft to change; without it, a new one is made. */
+  id?: string;
+  close: (saved?: ApprovalDoc) => void;
+}
+
+export function DraftSheet({ content, id, close }: DraftSheetProps) {
+  const { user } = useIdentity();
+  const worksAlone = itemsOf(useInfiniteQuery(peopleQuery({})).data).length === 1;
+  const form = useServerForm({
+    schema: newApprovalSchema,
+    defaultValues: content,
+    send: (values, key) => (id ? changeDraft(id, values) : createDraft(values, key)),
+    refreshes: ['approvals'],
+    onSaved: close,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t(id ? 'approvals.editDraft' : 'approvals.new')}
+      label={t('approvals.saveDraft')}
+      onClose={close}
+    >
+      <TextField form={form} name="title" label={t('approvals.titleField')} />
+      <TextField form={form} name="body" label={t('approvals.body')} multiline numberOfLines={6} />
+      <PeopleField
+        form={form}
+        name="approverIds"
+        label={t('approvals.approvers')}
+        hint={t('approvals.approversHint')}
+        excluded={worksAlone ? [] : [user.id]}
+      />
+    </FormSheet>
+  );
+}

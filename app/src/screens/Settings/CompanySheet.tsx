@@ -1,0 +1,31 @@
+import { workspaceChangesSchema } from '@groupware/core/workspace';
+import { changeWorkspace } from '../../api/workspace';
+import { NumberField } from '../../components/form/NumberField';
+import { RegionFields } from '../../components/form/RegionFields';
+import { FormSheet } from '../../components/form/Submit';
+import { TextField } from '../../components/form/TextFields';
+import { useIdentity } from '../../context/session';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+
+export function CompanySheet({ close }: { close: () => void }) {
+  const { name, payDay, timeZone, country, currency } = useIdentity().workspace;
+  const form = useServerForm({
+    schema: workspaceChangesSchema,
+    defaultValues: { name, payDay, timeZone, country, currency },
+    send: changeWorkspace,
+    onSaved: close,
+  });
+  return (
+    <FormSheet form={form} title={t('settings.editCompany')} onClose={close}>
+      <TextField form={form} name="name" label={t('onboarding.companyName')} />
+      <NumberField
+        form={form}
+        name="payDay"
+        label={t('settings.payDay')}
+        hint={t('settings.payDayHint')}
+      />
+      <RegionFields form={form} />
+    </FormSheet>
+  );
+}

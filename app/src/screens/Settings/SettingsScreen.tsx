@@ -1,0 +1,38 @@
+import { Section } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { present } from '../../components/overlays/overlayStore';
+import { Page } from '../../components/Page';
+import { EmptyState } from '../../components/States';
+import { useIdentity } from '../../context/session';
+import { t } from '../../i18n';
+import { CompanySheet } from './CompanySheet';
+import { WorkSites } from './WorkSites';
+
+export function SettingsScreen() {
+  const { user, workspace } = useIdentity();
+  if (user.role !== 'admin')
+    return <EmptyState icon="lock-closed-outline" title={t('settings.adminsOnly')} />;
+  return (
+    <Page>
+      <Section title={t('settings.company')}>
+        <ListRow title={t('onboarding.companyName')} value={workspace.name} />
+        <ListRow title={t('settings.payDay')} value={String(workspace.payDay)} />
+        {(['timeZone', 'country', 'currency'] as const).map((name) => (
+          <ListRow
+            key={name}
+            title={t(`onboarding.${name}`)}
+            value={workspace[name] ?? t('common.none')}
+          />
+        ))}
+        <ListRow
+          icon="create-outline"
+          color="accent"
+          title={t('settings.editCompany')}
+          trailing={null}
+          onPress={() => present((close) => <CompanySheet close={close} />)}
+        />
+      </Section>
+      <WorkSites sites={workspace.workSites} />
+    </Page>
+  );
+}
