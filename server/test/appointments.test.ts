@@ -176,7 +176,7 @@ describe('an exit', () => {
     const exit = await appoint(hana, 'exit', '2027-03-02');
     await appoint(hana, 'hire', '2027-03-10');
     expect(await admin.send('POST', `/appointments/${exit.id}/cancel`)).toMatchObject(
-      refusal(422, 'hired_again'),
+      refusal(422, 'followed'),
     );
     await runJobsAt('2027-03-05T00:00:00Z');
     await appoint(hana, 'hire', '2020-01-01');
@@ -187,6 +187,16 @@ describe('an exit', () => {
       position: null,
       role: 'employee',
     });
+  });
+
+  test('is never left following another exit', async () => {
+    const { admin, omar, appoint } = await office();
+    await appoint(omar, 'exit', '2027-02-01');
+    const rehire = await appoint(omar, 'hire', '2027-04-01');
+    const second = await appoint(omar, 'exit', '2027-06-01');
+    const cancel = ({ id }) => admin.send('POST', `/appointments/${id}/cancel`);
+    expect(await cancel(rehire)).toMatchObject(refusal(422, 'followed'));
+    expect([(await cancel(second)).status, (await cancel(rehire)).status]).toEqual([200, 200]);
   });
 
   test('of the last admin is refused, also when two are recorded at once', async () => {

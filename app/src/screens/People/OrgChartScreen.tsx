@@ -32,16 +32,18 @@ export function OrgChartScreen() {
           <>
             <Column gap="xs">
               <SearchBox search={search} label={t('people.searchPeople')} />
-              <Row wrap style={{ rowGap: 0 }}>
-                {SEARCH_FIELDS.map((name) => (
-                  <ChoiceChip
-                    key={name}
-                    label={t(`people.${name}`)}
-                    chosen={name === field}
-                    onPress={() => setField(name === field ? undefined : name)}
-                  />
-                ))}
-              </Row>
+              {q && (
+                <Row wrap style={{ rowGap: 0 }}>
+                  {SEARCH_FIELDS.map((name) => (
+                    <ChoiceChip
+                      key={name}
+                      label={t(`people.${name}`)}
+                      chosen={name === field}
+                      onPress={() => setField(name === field ? undefined : name)}
+                    />
+                  ))}
+                </Row>
+              )}
             </Column>
             {!q && <Subdepartments parentId={null} />}
           </>

@@ -10,12 +10,15 @@ import { useStack } from './useStack';
 export function PersonRow({ person }: { person: Profile }) {
   const stack = useStack();
   const department = useDepartmentTree().find(person.departmentId);
+  const isAsUsual = person.status === 'available';
   return (
     <ListRow
       title={person.name}
       subtitle={[person.position, department?.name].filter(Boolean).join(' · ') || person.email}
       leading={<Avatar name={person.name} />}
-      trailing={<StatusChip status={person.status} hasLeft={person.hasLeft} />}
+      trailing={
+        isAsUsual ? undefined : <StatusChip status={person.status} hasLeft={person.hasLeft} />
+      }
       onPress={() => stack.push('Person', { id: person.id })}
     />
   );

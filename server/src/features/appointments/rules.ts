@@ -4,6 +4,8 @@ import { findProfile, requireDepartment, usersWithRole } from '../people';
 import { standingAppointments } from './reading';
 import type { AppointmentRow } from './tables';
 
+const isTurn = ({ kind }: AppointmentRow) => kind === 'hire' || kind === 'exit';
+
 /** `history` is the person's standing appointments, in order. */
 export async function checkAppointment(
   work: Acting<Work>,
@@ -30,7 +32,7 @@ export async function checkAppointment(
 }
 
 function checkExitDay(exit: AppointmentRow, history: AppointmentRow[]) {
-  const latest = history.filter(({ kind }) => kind === 'hire' || kind === 'exit').at(-1);
+  const latest = history.filter(isTurn).at(-1);
   if (latest?.kind === 'exit') {
     throw invalidField('userId', 'This person already has an exit. Cancel that one first.');
   }
@@ -59,12 +61,11 @@ export function hireReplacedBy(row: AppointmentRow, history: AppointmentRow[]) {
   return history.find((other) => other.kind === 'hire' && exitsBy(other) === exitsBy(row));
 }
 
-/** Undoing such an exit would leave two first days in one stretch of employment. */
-export function refuseIfHiredAgain(row: AppointmentRow, history: AppointmentRow[]) {
-  const rehire = history.find(
-    ({ kind, effective }) => kind === 'hire' && effective >= row.effective,
-  );
-  if (row.kind === 'exit' && rehire) {
-    throw refused('hired_again', `This person is hired again from ${rehire.effective}.`);
-  }
+/** Hires and exits take turns, so they are undone from the latest back. A first hire is free. */
+export function requireUndoable(row: AppointmentRow, history: AppointmentRow[]) {
+  const turns = history.filter(isTurn);
+  const index = turns.findIndex(({ id }) => id === row.id);
+  const next = turns[index + 1];
+  if (index < 0 || !next || (index === 0 && row.kind === 'hire')) return;
+  throw refused('followed', `Their ${next.kind} from ${next.effective} depends on this one.`);
 }

@@ -7,7 +7,7 @@ import type { Handover } from '../people';
 import { lockWorkspace } from '../workspace';
 import { applyDue, applyJob, schedule } from './applying';
 import { findAppointment, historyOf, standingAppointments } from './reading';
-import { checkAppointment, hireReplacedBy, refuseIfHiredAgain } from './rules';
+import { checkAppointment, hireReplacedBy, requireUndoable } from './rules';
 import { markAppointmentsStale, setState, tellPerson } from './states';
 import type { AppointmentRow } from './tables';
 
@@ -58,7 +58,7 @@ export async function reverseExit(work: Acting<Work>, id: string) {
 async function holdAppointment(work: Acting<Work>, id: string) {
   await lockWorkspace(work, work.actor.workspaceId);
   const row = await findAppointment(work, id);
-  refuseIfHiredAgain(row, await historyOf(work, row.userId));
+  requireUndoable(row, await historyOf(work, row.userId));
   return row;
 }
 
