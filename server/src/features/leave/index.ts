@@ -1,3 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { listeners } from './rerouting';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const leave: Feature = {};
+export const leave: Feature = { migrations, routes, listeners };
+
+export { approvedAbsences, unpaidDaysIn } from './absences';

@@ -1,0 +1,28 @@
+import { HOUR, MINUTE } from '../time';
+import type { WorkSite } from '../workspace';
+
+/** How long after a clock-in its clock-out is still taken. */
+export const LONGEST_SHIFT_MS = 16 * HOUR;
+
+const EARTH_RADIUS_METRES = 6_371_000;
+
+interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const wholeMinutes = (fromMs: number, toMs: number) => Math.floor((toMs - fromMs) / MINUTE);
+
+const radians = (degrees: number) => (degrees * Math.PI) / 180;
+
+function metresBetween(a: Point, b: Point) {
+  const haversine =
+    Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** No position counts as outside. With no work site set, any position counts as inside. */
+export const isOutsideSite = (position: Point | null, sites: WorkSite[]) =>
+  position === null ||
+  (sites.length > 0 && sites.every((site) => metresBetween(position, site) > site.radius));

@@ -1,0 +1,26 @@
+import type { InferType } from 'yup';
+import { pageFields } from '../api';
+import { day, decimal, filledText, id, month, shape, timeOfDay } from '../validation';
+
+export const clockInSchema = shape({
+  lat: decimal(-90, 90).nullable(),
+  lng: decimal(-180, 180).nullable(),
+}).test({
+  message: 'Send both lat and lng, or neither.',
+  skipAbsent: true,
+  test: ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
+});
+export type ClockIn = InferType<typeof clockInSchema>;
+
+export const attendanceQuerySchema = shape({ ...pageFields, month: month(), userId: id() });
+export type AttendanceQuery = InferType<typeof attendanceQuerySchema>;
+
+/** Times are the workspace's. An `outTime` before `inTime` falls on the next day. */
+export const correctionSchema = shape({
+  userId: id().required(),
+  date: day().required(),
+  inTime: timeOfDay().required(),
+  outTime: timeOfDay().nullable(),
+  note: filledText(500).required(),
+});
+export type Correction = InferType<typeof correctionSchema>;

@@ -1,0 +1,4 @@
+export * from './calculation';
+export * from './currencies';
+export * from './records';
+export * from './schemas';

@@ -1,0 +1,41 @@
+import type { DayRange } from '@groupware/core/leave';
+import { countDays } from '@groupware/core/leave';
+import type { Month } from '@groupware/core/months';
+import { daysOfMonth, monthOf } from '@groupware/core/months';
+import type { Day } from '@groupware/core/time';
+import type { Scope } from '../../platform/work';
+import { leaveOf } from './tables';
+
+type Whose = { workspaceId: string } | { userId: string };
+
+const approvedLeave = ({ db }: Scope, whose: Whose, from: Day, to: Day) =>
+  db
+    .selectFrom('leaveRequests')
+    .where((request) => request.and({ ...whose, state: 'approved' }))
+    .where('end', '>=', from)
+    .where('start', '<=', to);
+
+/** Someone's approved leave that touches these days. It never tells the type or the reason. */
+export const approvedAbsences = (
+  scope: Scope,
+  userId: string,
+  from: Day,
+  to: Day,
+): Promise<DayRange[]> =>
+  approvedLeave(scope, { userId }, from, to).select(['start', 'end']).orderBy('end').execute();
+
+/** A month's approved unpaid days by user id, for a whole workspace or for one person in it. */
+export async function unpaidDaysIn(scope: Scope, whose: Whose, month: Month) {
+  const { first, last } = daysOfMonth(month);
+  const rows = await approvedLeave(scope, whose, first, last)
+    .select(['userId', 'type', 'halfDay', 'dates'])
+    .where('type', '=', 'unpaid')
+    .execute();
+  const totals = new Map<string, number>();
+  for (const row of rows) {
+    const { dates, halfDay } = leaveOf(row);
+    const inMonth = dates.filter((date) => monthOf(date) === month);
+    totals.set(row.userId, (totals.get(row.userId) ?? 0) + countDays(inMonth, halfDay));
+  }
+  return totals;
+}

@@ -1,0 +1,52 @@
+import type { User } from '@groupware/core/people';
+import { isStaff } from '@groupware/core/people';
+import { markStale } from '../../platform/sockets/signals';
+import type { Work } from '../../platform/work';
+import { findStandIn, getUsers, userChanged, userExited, userJoined } from '../people';
+import { askApprover } from './notices';
+
+/** Hands the pending requests that a change to `changed` may affect to whoever decides them now. */
+async function reroute(work: Work, changed: User) {
+  const affected = await work.db
+    .selectFrom('leaveRequests')
+    .select(['userId', 'approverId'])
+    .distinct()
+    .where((request) => request.and({ workspaceId: changed.workspaceId, state: 'pending' }))
+    .where((request) =>
+      request.or([
+        request('userId', '=', changed.id),
+        request('approverId', '=', changed.id),
+        request('approverId', '=', request.ref('userId')),
+      ]),
+    )
+    .execute();
+  const requesters = await getUsers(
+    work,
+    affected.map(({ userId }) => userId),
+  );
+  for (const requester of requesters) {
+    const approverId = ((await findStandIn(work, requester)) ?? requester).id;
+    const moved = await work.db
+      .updateTable('leaveRequests')
+      .set({ approverId })
+      .where((request) => request.and({ userId: requester.id, state: 'pending' }))
+      .where('approverId', '!=', approverId)
+      .returningAll()
+      .execute();
+    for (const row of moved) await askApprover(work, row, requester.name);
+    markStale(work, [requester.id, approverId], 'leave');
+  }
+  const formerApprovers = affected.map(({ approverId }) => approverId);
+  if (formerApprovers.length > 0) markStale(work, formerApprovers, 'leave');
+}
+
+export const listeners = [
+  userExited.on((work, { user }) => reroute(work, user)),
+  userJoined.on((work, { user }) => isStaff(user.role) && reroute(work, user)),
+  userChanged.on((work, { before, after }) => {
+    const moved = before.managerId !== after.managerId || before.role !== after.role;
+    // A leaver who is let back in shows only as a change of status.
+    const returned = before.status === 'offline' && after.status !== 'offline';
+    return (moved || (returned && isStaff(after.role))) && reroute(work, after);
+  }),
+];
