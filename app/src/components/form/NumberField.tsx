@@ -1,3 +1,5 @@
+import { readNumber, shiftPoint } from '@groupware/core/numbers';
+import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Field, useField } from './Field';
@@ -11,19 +13,16 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
   signed?: boolean;
 }
 
-/** Moves the decimal point in text, since multiplying would turn 19.99 into 1998.9999999999998. */
-function shift(value: number, exponent: number) {
-  const [digits, power] = value.toExponential().split('e');
-  return Number(`${digits}e${Number(power) + exponent}`);
+const DECIMAL_MARK = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+
+function parse(typed: string, exponent: number) {
+  if (typed.trim() === '') return null;
+  const value = readNumber(typed, DECIMAL_MARK);
+  return Number.isFinite(value) ? shiftPoint(value, exponent) : NaN;
 }
 
-/** Takes a point or a comma for decimals. "1,000" could be either, so it is refused as no number. */
-function parse(typed: string, exponent: number) {
-  const text = typed.normalize('NFKC').replace(/\s/g, '');
-  if (text === '') return null;
-  if (!/^-?(\d+[.,]?\d*|[.,]\d+)$/.test(text) || /^-?[1-9]\d{0,2},\d{3}$/.test(text)) return NaN;
-  return shift(Number(text.replace(',', '.')), exponent);
-}
+const show = (value: number | null, exponent: number) =>
+  value === null ? '' : String(shiftPoint(value, -exponent)).replace('.', DECIMAL_MARK);
 
 export function NumberField<Values extends FieldValues>({
   exponent = 0,
@@ -33,17 +32,14 @@ export function NumberField<Values extends FieldValues>({
   const { value = null, setValue, focusTarget, frame } = useField<number, Values>(props);
   const [typed, setTyped] = useState('');
   // What was typed stays, trailing point and all, until something else sets the value.
-  const text = Object.is(parse(typed, exponent), value)
-    ? typed
-    : value === null
-      ? ''
-      : String(shift(value, -exponent));
+  const text = Object.is(parse(typed, exponent), value) ? typed : show(value, exponent);
   return (
     <Field {...frame}>
       <Input
         ref={focusTarget}
         aria-label={props.label}
         invalid={Boolean(frame.error)}
+        // Android has no 'numbers-and-punctuation', and falls back to its full keyboard.
         keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
         onSubmitEditing={props.form.submit}
         value={text}

@@ -1,3 +1,19 @@
 import type { Screens } from '../../navigations/screens';
+import { AttendanceScreen, MyMonthScreen } from './AttendanceScreen';
+import { PersonAttendanceScreen } from './PersonAttendanceScreen';
 
-export const attendanceScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    Attendance: undefined;
+    AttendanceMonth: { month: string };
+    PersonAttendance: { userId: string; month?: string };
+  }
+}
+
+const title = 'attendance.title';
+
+export const attendanceScreens: Screens = {
+  Attendance: { component: AttendanceScreen, path: 'attendance', title },
+  AttendanceMonth: { component: MyMonthScreen, path: 'attendance/months/:month', title },
+  PersonAttendance: { component: PersonAttendanceScreen, path: 'attendance/people/:userId', title },
+};

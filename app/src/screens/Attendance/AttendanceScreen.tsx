@@ -1,0 +1,26 @@
+import { isStaff } from '@groupware/core/people';
+import { TopTabs } from '../../components/TopTabs';
+import { useIdentity } from '../../context/session';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { ClockCard } from './ClockCard';
+import { CompanyAttendance } from './CompanyAttendance';
+import { MonthList } from './MonthList';
+
+export function AttendanceScreen() {
+  const { user } = useIdentity();
+  const mine = <MonthList header={<ClockCard />} />;
+  if (!isStaff(user.role)) return mine;
+  return (
+    <TopTabs
+      tabs={[
+        { name: 'mine', title: t('attendance.tabs.mine'), content: mine },
+        { name: 'company', title: t('attendance.tabs.company'), content: <CompanyAttendance /> },
+      ]}
+    />
+  );
+}
+
+export const MyMonthScreen = ({ route: { params } }: ScreenProps<'AttendanceMonth'>) => (
+  <MonthList key={params.month} firstMonth={params.month} />
+);

@@ -1,0 +1,132 @@
+import type { AttendanceToday } from '@groupware/core/attendance';
+import { useQuery } from '@tanstack/react-query';
+import { ActivityIndicator } from 'react-native';
+import { clockIn, clockOut, watchedTodayQuery } from '../../api/attendance';
+import { Chip } from '../../components/Badges';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { confirm } from '../../components/overlays/prompts';
+import { Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIdentity } from '../../context/session';
+import { readPosition } from '../../helpers/location';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { formatDay, formatTimeOfDay } from '../../i18n/format';
+import { formatMinutes } from '../../i18n/quantities';
+import { usePalette } from '../../styles/theme';
+import { useStyles } from './ClockCard.styles';
+
+const STATE_TONES = { notIn: 'muted', working: 'success', done: 'info' } as const;
+
+export const ClockCard = () => (
+  <Loaded query={useQuery(watchedTodayQuery)}>{(today) => <Clock {...today} />}</Loaded>
+);
+
+function Clock({ date, record }: AttendanceToday) {
+  const { user, workspace } = useIdentity();
+  const refreshes = ['attendance'];
+  const arrive = useAction(async () => clockIn((await readPosition()) ?? {}), { refreshes });
+  const depart = useAction(clockOut, { refreshes });
+  const state = !record ? 'notIn' : record.clockOut ? 'done' : 'working';
+
+  async function askToClockOut() {
+    const question = {
+      title: t('attendance.confirmOutTitle'),
+      message: t('attendance.confirmOut'),
+      confirmLabel: t('attendance.clockOut'),
+    };
+    if (await confirm(question)) depart.run();
+  }
+
+  const { inTime, outTime, minutes = null } = record ?? {};
+  return (
+    <Card>
+      <Column gap="lg">
+        <Row justify="space-between">
+          <Text variant="heading">{formatDay(record?.date ?? date)}</Text>
+          <Chip tone={STATE_TONES[state]} label={t(`attendance.states.${state}`)} />
+        </Row>
+        <Row align="flex-start">
+          <Figure label={t('attendance.inAt')} value={inTime && formatTimeOfDay(inTime)} />
+          <Figure label={t('attendance.outAt')} value={outTime && formatTimeOfDay(outTime)} />
+          <Figure
+            label={t('attendance.worked')}
+            value={minutes === null ? null : formatMinutes(minutes)}
+          />
+        </Row>
+        <Row gap="md" align="stretch">
+          <ClockButton
+            label={t('attendance.clockIn')}
+            icon="log-in-outline"
+            ready={state === 'notIn'}
+            busy={arrive.busy}
+            onPress={() => arrive.run()}
+          />
+          <ClockButton
+            label={t('attendance.clockOut')}
+            icon="log-out-outline"
+            ready={state === 'working'}
+            busy={depart.busy}
+            onPress={askToClockOut}
+          />
+        </Row>
+        {record?.outsideSite && (
+          <Notice tone="warning">
+            {t(record.lat === null ? 'attendance.noPositionNote' : 'attendance.outsideNote')}
+          </Notice>
+        )}
+        {user.timeZone !== workspace.timeZone && (
+          <Text variant="caption" color="muted">
+            {t('attendance.zoneNote', { timeZone: workspace.timeZone })}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const Figure = ({ label, value }: { label: string; value: string | null | undefined }) => (
+  <Column grow>
+    <Text variant="caption" color="muted">
+      {label}
+    </Text>
+    <Text variant="strong">{value ?? '–'}</Text>
+  </Column>
+);
+
+interface ClockButtonProps {
+  label: string;
+  icon: IconName;
+  ready: boolean;
+  busy: boolean;
+  onPress: () => unknown;
+}
+
+function ClockButton({ label, icon, ready, busy, onPress }: ClockButtonProps) {
+  const styles = useStyles();
+  const colors = usePalette();
+  const color = ready ? 'onPrimary' : 'muted';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={!ready || busy}
+      onPress={() => onPress()}
+      style={[styles.button, !ready && styles.resting]}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        <Icon name={icon} size={32} color={color} />
+      )}
+      <Text variant="heading" color={color} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

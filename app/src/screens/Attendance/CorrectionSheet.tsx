@@ -1,0 +1,82 @@
+import type { AttendanceRecord } from '@groupware/core/attendance';
+import { correctionSchema } from '@groupware/core/attendance';
+import { correctDay, deleteAttendance } from '../../api/attendance';
+import { Button } from '../../components/Button';
+import { DateTimeField } from '../../components/form/ChoiceFields';
+import { FormSheet } from '../../components/form/Submit';
+import { TextField } from '../../components/form/TextFields';
+import { present } from '../../components/overlays/overlayStore';
+import { confirm } from '../../components/overlays/prompts';
+import { PersonHeading } from '../../components/PersonHeading';
+import { useIdentity } from '../../context/session';
+import { useAction } from '../../hooks/useAction';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import { formatDay } from '../../i18n/format';
+
+const refreshes = ['attendance', 'payroll'];
+
+/** Corrects a record, or without one adds a day. */
+export const openCorrection = (userId: string, record?: AttendanceRecord) =>
+  present((close) => <CorrectionSheet userId={userId} record={record} close={() => close()} />);
+
+interface Props {
+  userId: string;
+  record?: AttendanceRecord;
+  close: () => void;
+}
+
+function CorrectionSheet({ userId, record, close }: Props) {
+  const { timeZone } = useIdentity().workspace;
+  const { date, inTime, outTime = null } = record ?? {};
+  const form = useServerForm({
+    schema: correctionSchema,
+    defaultValues: { userId, date, inTime, outTime, note: '' },
+    send: correctDay,
+    refreshes,
+    onSaved: close,
+  });
+  const remove = useAction(deleteAttendance, { refreshes, onDone: close });
+
+  async function askToRemove(id: string) {
+    const question = { title: t('attendance.removeTitle'), confirmLabel: t('common.delete') };
+    if (await confirm({ ...question, destructive: true })) remove.run(id);
+  }
+
+  const title = date ? t('attendance.correct', { day: formatDay(date) }) : t('attendance.addDay');
+  return (
+    <FormSheet form={form} title={title} onClose={close}>
+      <PersonHeading userId={userId} />
+      {!record && <DateTimeField form={form} name="date" mode="date" label={t('attendance.day')} />}
+      <DateTimeField
+        form={form}
+        name="inTime"
+        mode="time"
+        label={t('attendance.inTime')}
+        hint={t('attendance.zoneNote', { timeZone })}
+      />
+      <DateTimeField
+        form={form}
+        name="outTime"
+        mode="time"
+        label={t('attendance.outTime')}
+        hint={t('attendance.outTimeHint')}
+        nullable
+      />
+      <TextField
+        form={form}
+        name="note"
+        label={t('attendance.note')}
+        hint={t('attendance.noteHint')}
+      />
+      {record && (
+        <Button
+          kind="danger"
+          label={t('attendance.remove')}
+          busy={remove.busy}
+          onPress={() => askToRemove(record.id)}
+        />
+      )}
+    </FormSheet>
+  );
+}

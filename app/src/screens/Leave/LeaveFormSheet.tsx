@@ -1,0 +1,57 @@
+import { LEAVE_TYPES, newLeaveRequestSchema } from '@groupware/core/leave';
+import { useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { requestLeave } from '../../api/leave';
+import { ChipsField, DateTimeField, SwitchField } from '../../components/form/ChoiceFields';
+import { FormSheet } from '../../components/form/Submit';
+import { TextField } from '../../components/form/TextFields';
+import { present } from '../../components/overlays/overlayStore';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import { currentDay } from '../../i18n/format';
+
+export const openLeaveForm = () => present((close) => <LeaveFormSheet close={() => close()} />);
+
+function LeaveFormSheet({ close }: { close: () => void }) {
+  const today = currentDay();
+  const form = useServerForm({
+    schema: newLeaveRequestSchema,
+    defaultValues: { type: 'annual', start: today, end: today, halfDay: false, reason: '' },
+    send: requestLeave,
+    refreshes: ['leave'],
+    onSaved: close,
+  });
+  const { control, getValues, setValue } = form;
+  const [type, start, halfDay] = useWatch({ control, name: ['type', 'start', 'halfDay'] });
+
+  // A one-day range moves as a whole, and a longer one never ends before it starts.
+  const lastStart = useRef(today);
+  useEffect(() => {
+    if (!start) return;
+    const end = getValues('end');
+    if (halfDay || end === lastStart.current || end < start) setValue('end', start);
+    lastStart.current = start;
+  }, [start, halfDay, getValues, setValue]);
+
+  const types = LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }));
+  return (
+    <FormSheet form={form} title={t('leave.request')} label={t('leave.send')} onClose={close}>
+      <ChipsField
+        form={form}
+        name="type"
+        label={t('leave.type')}
+        options={types}
+        hint={type === 'unpaid' ? t('leave.unpaidHint') : undefined}
+      />
+      <DateTimeField
+        form={form}
+        name="start"
+        mode="date"
+        label={t(halfDay ? 'leave.day' : 'leave.start')}
+      />
+      {!halfDay && <DateTimeField form={form} name="end" mode="date" label={t('leave.end')} />}
+      <SwitchField form={form} name="halfDay" label={t('leave.halfDay')} />
+      <TextField form={form} name="reason" label={t('leave.reason')} hint={t('leave.reasonHint')} />
+    </FormSheet>
+  );
+}

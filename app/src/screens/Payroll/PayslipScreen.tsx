@@ -1,0 +1,112 @@
+import type { Payslip } from '@groupware/core/payroll';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import {
+  discardDraft,
+  payslipQuery,
+  publishedPayslipQuery,
+  reopenPayslip,
+} from '../../api/payroll';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { confirm } from '../../components/overlays/prompts';
+import { Page } from '../../components/Page';
+import { EmptyState, Loaded } from '../../components/States';
+import { useIdentity } from '../../context/session';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { Breakdown } from './Breakdown';
+import { openBaseForm } from './PaySheets';
+
+export function PayslipScreen({ route }: ScreenProps<'Payslip'>) {
+  const isHr = useIdentity().user.role === 'hr';
+  const query = useQuery(payslipQuery(route.params.id));
+  return (
+    <Page>
+      <Loaded query={query}>
+        {(payslip) => (
+          <>
+            {payslip.flags.map((flag) => (
+              <Notice key={flag} tone="warning">
+                {t(`payroll.flags.${flag}`)}
+              </Notice>
+            ))}
+            <Breakdown payslip={payslip} />
+            {isHr && !payslip.replaced && <HrActions payslip={payslip} />}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+/** Where a notification leads: my payslip for a month, as it stands now. */
+export function MyPayslipScreen({ route }: ScreenProps<'MyPayslip'>) {
+  const query = useQuery(publishedPayslipQuery(useIdentity().user.id, route.params.month));
+  const none = <EmptyState icon="wallet-outline" hint={t('payroll.emptyHint')} />;
+  return (
+    <Page>
+      <Loaded query={query}>
+        {(payslip) => (payslip ? <Breakdown payslip={payslip} /> : none)}
+      </Loaded>
+    </Page>
+  );
+}
+
+function HrActions({ payslip }: { payslip: Payslip }) {
+  const { id, userId, month } = payslip;
+  const { navigate, dispatch, goBack } = useNavigation();
+  const refreshes = ['payroll'];
+  const discard = useAction(() => discardDraft(id), { refreshes, onDone: () => goBack() });
+  const reopen = useAction(() => reopenPayslip(id), {
+    refreshes,
+    onDone: (draft) => dispatch(StackActions.replace('Payslip', { id: draft.id })),
+  });
+
+  async function askToDiscard() {
+    const question = { title: t('payroll.discardTitle'), confirmLabel: t('common.discard') };
+    if (await confirm({ ...question, destructive: true })) discard.run();
+  }
+
+  async function askToReopen() {
+    const question = { title: t('payroll.reopenTitle'), message: t('payroll.reopenMessage') };
+    if (await confirm({ ...question, confirmLabel: t('payroll.reopen') })) reopen.run();
+  }
+
+  return (
+    <>
+      <Section>
+        <ListRow
+          icon="time-outline"
+          title={t('attendance.title')}
+          onPress={() => navigate('PersonAttendance', { userId, month })}
+        />
+      </Section>
+      {payslip.state === 'draft' ? (
+        <>
+          <Button
+            kind="secondary"
+            label={t('payroll.changeBase')}
+            onPress={() => openBaseForm(payslip)}
+          />
+          <Button
+            kind="danger"
+            label={t('payroll.discard')}
+            busy={discard.busy}
+            onPress={askToDiscard}
+          />
+        </>
+      ) : (
+        <Button
+          kind="secondary"
+          label={t('payroll.reopen')}
+          busy={reopen.busy}
+          onPress={askToReopen}
+        />
+      )}
+    </>
+  );
+}

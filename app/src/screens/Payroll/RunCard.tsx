@@ -1,0 +1,75 @@
+import type { PayrollRun } from '@groupware/core/payroll';
+import { payrollRunQuery, publishPayroll, runPayroll } from '../../api/payroll';
+import { queryClient } from '../../api/queryClient';
+import { Chip } from '../../components/Badges';
+import { Button } from '../../components/Button';
+import { Card, SectionTitle } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { confirm } from '../../components/overlays/prompts';
+import { Text } from '../../components/Text';
+import { useIdentity } from '../../context/session';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { formatInstant } from '../../i18n/format';
+import { formatMoney } from '../../i18n/quantities';
+
+/** Asks with the month as it stands now, since attendance may have moved while HR was reading. */
+async function publishIfConfirmed(month: string) {
+  const { drafts, flagged } = await queryClient.fetchQuery(payrollRunQuery(month));
+  const count = flagged.filter(({ state }) => state === 'draft').length;
+  const warning = count > 0 ? `${t('payroll.publishFlagged', { count })} ` : '';
+  const question = {
+    title: t('payroll.publishTitle', { count: drafts }),
+    message: warning + t('payroll.publishMessage'),
+    confirmLabel: t('payroll.publish'),
+  };
+  if (await confirm(question)) await publishPayroll(month);
+}
+
+export function RunCard({ run }: { run: PayrollRun }) {
+  const { month, ranAt, drafts, published, notYetRun } = run;
+  const { currency } = useIdentity().workspace;
+  const calculate = useAction(runPayroll, { refreshes: ['payroll'] });
+  const publish = useAction(publishIfConfirmed, { refreshes: ['payroll'] });
+  const runButton = { busy: calculate.busy, onPress: () => calculate.run(month) };
+
+  if (ranAt === null) {
+    return (
+      <Card>
+        <Text color="muted">{t('payroll.runHint')}</Text>
+        <Button label={t('payroll.run')} {...runButton} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <SectionTitle>{t('payroll.totalNet')}</SectionTitle>
+      <Text variant="display">{formatMoney(run.totalNet, currency)}</Text>
+      <Row wrap>
+        {drafts > 0 && <Chip tone="warning" label={t('payroll.drafts', { count: drafts })} />}
+        {published > 0 && (
+          <Chip tone="success" label={t('payroll.publishedCount', { count: published })} />
+        )}
+        <Text variant="caption" color="muted">
+          {t('payroll.ranAt', { when: formatInstant(ranAt) })}
+        </Text>
+      </Row>
+      {notYetRun > 0 && (
+        <Notice tone="warning">{t('payroll.notYetRun', { count: notYetRun })}</Notice>
+      )}
+      <Row>
+        <Button grow kind="secondary" label={t('payroll.runAgain')} {...runButton} />
+        {drafts > 0 && (
+          <Button
+            grow
+            label={t('payroll.publish')}
+            busy={publish.busy}
+            disabled={calculate.busy}
+            onPress={() => publish.run(month)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
