@@ -57,9 +57,9 @@ async function apply(work: Work, row: AppointmentRow, later: AppointmentRow[]) {
   if (!present) {
     if (later.some(({ kind }) => kind === 'exit')) return setState(work, row, 'applied');
     if (row.kind !== 'hire') return setState(work, row, 'cancelled');
-    await reinstateUser(work, user.id);
     // Only an admin gives roles, so someone who is hired again starts without their old one.
     await changeUser(work, user.id, { role: 'employee' });
+    await reinstateUser(work, user.id);
   }
   const departmentId = later.some((next) => next.newDepartmentId) ? null : row.newDepartmentId;
   const position = later.some((next) => next.newPosition) ? null : row.newPosition;

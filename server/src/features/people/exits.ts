@@ -2,7 +2,7 @@ import type { User } from '@groupware/core/people';
 import type { Work } from '../../platform/work';
 import { activeUsers, getUser } from './directory';
 import { chainOfCommand, findStandIn } from './hierarchy';
-import { changeUser, userExited } from './users';
+import { changeUser, userExited, userReturned } from './users';
 
 /** Whose manager an exit changed, and to whom, so that it can be undone. */
 export type Handover = { reportId: string; managerId: string | null }[];
@@ -35,7 +35,7 @@ export async function reinstateUser(work: Work, id: string, handover: Handover =
     ? await activeUsers(work.db).where('id', '=', managerId).executeTakeFirst()
     : undefined;
   await setExitedAt(work, id, null);
-  await changeUser(work, id, { status: 'available', managerId: manager?.id ?? null });
+  const user = await changeUser(work, id, { status: 'available', managerId: manager?.id ?? null });
 
   const above = await chainOfCommand(work, id);
   for (const moved of handover) {
@@ -44,4 +44,5 @@ export async function reinstateUser(work: Work, id: string, handover: Handover =
       await changeUser(work, report.id, { managerId: id });
     }
   }
+  await work.emit(userReturned, { user });
 }

@@ -29,4 +29,5 @@ export {
   userChanged,
   userExited,
   userJoined,
+  userReturned,
 } from './users';

@@ -17,6 +17,9 @@ export const userChanged = defineEvent<{ before: User; after: User; by?: Actor }
 /** `successorId` takes over what waited on them: their manager; with none, HR, then an admin. */
 export const userExited = defineEvent<{ user: User; successorId: string }>('user.exited');
 
+/** An exit was reversed, or a leaver was hired again. */
+export const userReturned = defineEvent<{ user: User }>('user.returned');
+
 type NewUser = Pick<User, 'workspaceId' | 'name' | 'email' | 'role' | 'departmentId' | 'timeZone'>;
 export type UserChanges = Partial<Omit<User, 'id' | 'workspaceId'>>;
 
