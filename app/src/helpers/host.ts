@@ -2,6 +2,6 @@
 export const servedFrom: string | null = null;
 
 /** The path under which the app's screens live. */
-export const basePath: string | undefined = undefined;
+export const basePath: string = '';
 
 export const isPhoneBrowser: boolean = false;

@@ -1,5 +1,5 @@
 export const servedFrom = location.origin;
 
-export const basePath = 'app';
+export const basePath = '/app';
 
 export const isPhoneBrowser = /Android|iPhone|iPad/.test(navigator.userAgent);

@@ -11,7 +11,7 @@ import { darkPalette } from '../styles/palettes';
 import type { Palette } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
 import { typography } from '../styles/tokens';
-import { linkConfig, LinkConfigContext, navigationRef } from './links';
+import { linkConfig, LinkConfigContext, navigationRef, stateAt } from './links';
 import type { LinkConfig } from './links';
 import type { ParamList, Screens } from './screens';
 
@@ -62,16 +62,15 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
   const [initialState] = useState(() =>
     landing === undefined
       ? undefined
-      : (getStateFromPath(landing, config) ?? { routes: [{ name: config.initialRouteName }] }),
+      : (stateAt(landing, config) ?? { routes: [{ name: config.initialRouteName }] }),
   );
   const linking = useMemo<LinkingOptions<ParamList>>(
     () => ({
       prefixes: ['groupware://'],
-      config: { ...config, path: basePath },
+      config,
       getStateFromPath(address) {
-        const path = basePath ? address.replace(`/${basePath}`, '') : address;
-        const state = getStateFromPath(path, config);
-        if (!state) onUnknownLink?.(path);
+        const state = getStateFromPath(address, config);
+        if (!state) onUnknownLink?.(address.slice(basePath.length));
         return state;
       },
     }),
