@@ -1,11 +1,4 @@
-import type {
-  DriveEntry,
-  FileChanges,
-  Folder,
-  FolderChanges,
-  NewFolder,
-  StoredFile,
-} from '@groupware/core/files';
+import type { DriveEntry, DriveQuery, Folder, NewFolder, StoredFile } from '@groupware/core/files';
 import { MINUTE } from '@groupware/core/time';
 import { queryOptions } from '@tanstack/react-query';
 import { shareDownload } from '../helpers/saveFile';
@@ -13,13 +6,14 @@ import { http, request } from './client';
 import { useConnection } from './connection';
 import { NOT_KEPT, pagedQuery } from './paged';
 
-export const driveQuery = (folderId: string | undefined) =>
-  pagedQuery<DriveEntry>(['drive', 'list'], '/files', { folderId });
+export const driveQuery = (filter: DriveQuery) =>
+  pagedQuery<DriveEntry>(['drive', 'list'], '/files', filter);
 
-export const folderQuery = (id: string) =>
+export const folderQuery = (id: string | undefined) =>
   queryOptions({
     queryKey: ['drive', 'folder', id],
     queryFn: () => http.get<Folder>(`/folders/${id}`),
+    enabled: id !== undefined,
   });
 
 export const fileQuery = (id: string) =>
@@ -36,18 +30,22 @@ export const pageCountQuery = (id: string) =>
     ...NOT_KEPT,
   });
 
-export const changeFile = (id: string, changes: FileChanges) =>
-  http.patch<StoredFile>(`/files/${id}`, changes);
+export const markUploadFailed = (id: string) =>
+  http.patch(`/files/${id}`, { uploadState: 'failed' });
 
 export const deleteFile = (id: string) => http.delete(`/files/${id}`);
 
 export const createFolder = (folder: NewFolder, key: string) =>
   http.post<Folder>('/folders', folder, key);
 
-export const changeFolder = (id: string, changes: FolderChanges) =>
-  http.patch<Folder>(`/folders/${id}`, changes);
+const pathOf = ({ kind, id }: DriveEntry) => `/${kind}s/${id}`;
 
-export const deleteFolder = (id: string) => http.delete(`/folders/${id}`);
+export const renameEntry = (entry: DriveEntry, name: string) => http.patch(pathOf(entry), { name });
+
+export const moveEntry = (entry: DriveEntry, folderId: string | null) =>
+  http.patch(pathOf(entry), entry.kind === 'file' ? { folderId } : { parentId: folderId });
+
+export const deleteEntry = (entry: DriveEntry) => http.delete(pathOf(entry));
 
 export async function downloadFile({ id, name, mime }: StoredFile) {
   const { url } = await http.post<{ url: string }>(`/files/${id}/address`);

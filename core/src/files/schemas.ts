@@ -34,7 +34,7 @@ export type NewFolder = InferType<typeof newFolderSchema>;
 
 export const entryNameSchema = shape({ name: entryName().required() });
 
-export const driveQuerySchema = shape({ ...pageFields, folderId: id() });
+export const driveQuerySchema = shape({ ...pageFields, folderId: id(), kind: choice(['folder']) });
 export type DriveQuery = InferType<typeof driveQuerySchema>;
 
 export const previewQuerySchema = shape({

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { t } from '../../i18n';
 import { Button } from '../Button';
@@ -11,13 +12,20 @@ import { useAttachments } from './useAttachments';
 export function AttachmentsField<Values extends FieldValues>(
   props: FieldProps<Values> & { photo?: boolean },
 ) {
-  const { photo = false } = props;
+  const { form, name, photo = false } = props;
   const { value, setValue, frame } = useField<string[] | string, Values>(props);
   const tray = useAttachments(
     [value ?? []].flat(),
     (ids) => setValue(photo ? (ids[0] ?? null) : ids),
     { onePhoto: photo },
   );
+
+  const { holds } = form;
+  useEffect(() => {
+    if (!tray.busy) return;
+    holds.set(name, t('files.waitForUploads'));
+    return () => void holds.delete(name);
+  }, [holds, name, tray.busy]);
 
   return (
     <Field {...frame}>

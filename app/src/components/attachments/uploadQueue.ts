@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { useConnection } from '../../api/connection';
 import { messageOf } from '../../api/errors';
-import { changeFile, deleteFile } from '../../api/files';
+import { deleteFile, markUploadFailed } from '../../api/files';
 import { sendFile } from '../../api/uploads';
 import type { Destination } from '../../api/uploads';
 import type { PickedFile } from '../../helpers/pickFiles';
@@ -73,7 +73,7 @@ async function run(upload: QueuedUpload) {
     startWaiting();
     showToast(t('files.failedNamed', { name: source.name, reason }), { isError: true });
     // If this is lost too, the server marks the file by itself after a silence.
-    if (fileId) await changeFile(fileId, { uploadState: 'failed' }).catch(() => undefined);
+    if (fileId) await markUploadFailed(fileId).catch(() => undefined);
   }
 }
 

@@ -2,7 +2,6 @@ export const files = {
   drive: 'Drive',
   file: 'File',
   tileNote: 'Your folders and files',
-  add: 'Upload or make a folder',
   addTitle: 'Add to Drive',
   upload: 'Upload a file',
   attach: 'Attach',
@@ -14,7 +13,10 @@ export const files = {
   resumeNamed: 'Resume %{name}',
   uploadingNamed: 'Uploading %{name}',
   progress: '%{sent} of %{size}',
-  unfinished: 'Unfinished: %{sent} of %{size}',
+  stopped: {
+    uploading: 'Unfinished, at %{sent} of %{size}',
+    failed: 'Upload failed at %{sent} of %{size}. Tap to resume.',
+  },
   failed: 'Upload failed. %{reason}',
   failedNamed: '“%{name}” was not uploaded. %{reason}',
   tooLarge: '“%{name}” is over 2 GB, the most that one file can be.',
@@ -31,7 +33,6 @@ export const files = {
   pageOf: 'Page %{page} of %{count}',
   previousPage: 'Previous page',
   nextPage: 'Next page',
-  folder: 'Folder',
   newFolder: 'New folder',
   name: 'Name',
   move: 'Move',
@@ -42,6 +43,8 @@ export const files = {
   moved: 'Moved',
   deleted: 'Deleted',
   deleteTitle: 'Delete “%{name}”?',
-  deleteFileMessage: 'This cannot be undone. Wherever it is attached, it stays.',
-  deleteFolderMessage: 'Everything in it is deleted too. This cannot be undone.',
+  deleteMessage: {
+    file: 'This cannot be undone. Wherever it is attached, it stays.',
+    folder: 'Everything in it is deleted too. This cannot be undone.',
+  },
 };

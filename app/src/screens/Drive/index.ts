@@ -1,12 +1,15 @@
 import type { Screens } from '../../navigations/screens';
+import { DriveScreen } from './DriveScreen';
 import { FileScreen } from './FileScreen';
 
 declare module '../../navigations/screens' {
   interface ScreenParams {
+    Drive: { folderId?: string } | undefined;
     File: { id: string };
   }
 }
 
 export const driveScreens: Screens = {
+  Drive: { component: DriveScreen, path: 'drive/:folderId?', title: 'files.drive' },
   File: { component: FileScreen, path: 'files/:id', title: 'files.file' },
 };

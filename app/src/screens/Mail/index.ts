@@ -1,3 +1,19 @@
 import type { Screens } from '../../navigations/screens';
+import { ComposeScreen } from './ComposeScreen';
+import { MailboxScreen } from './MailboxScreen';
+import { MessageScreen } from './MessageScreen';
 
-export const mailScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    Mailbox: undefined;
+    MailMessage: { id: string };
+    /** `id` is the draft to go on with, or the mail to answer. */
+    MailCompose: { mode: 'draft' | 'reply' | 'replyAll'; id: string } | undefined;
+  }
+}
+
+export const mailScreens: Screens = {
+  Mailbox: { component: MailboxScreen, path: 'mail', title: 'mail.title' },
+  MailCompose: { component: ComposeScreen, path: 'mail/compose', title: 'mail.new' },
+  MailMessage: { component: MessageScreen, path: 'mail/:id', title: 'mail.title' },
+};

@@ -16,20 +16,25 @@ export const findOwnFile = ({ db, actor }: Acting<Scope>, id: string) =>
     .executeTakeFirstOrThrow(() => notFound('file'));
 
 /** A file exists for its owner, and for whoever may see something that it is attached to. */
-export async function findFile(scope: Acting<Scope>, id: string): Promise<FileRow> {
+async function visibleFile(scope: Acting<Scope>, id: string): Promise<FileRow | undefined> {
   const { db, actor } = scope;
-  const file = await db
-    .selectFrom('files')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('file'));
-  if (file.ownerId === actor.id && file.place !== 'deleted') return file;
+  const file = await db.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirst();
+  if (file?.ownerId === actor.id && file.place !== 'deleted') return file;
 
   const uses = await db.selectFrom('attachments').selectAll().where('fileId', '=', id).execute();
   for (const { kind, recordId } of uses) {
     if (await viewers.get(kind)?.(scope, recordId)) return file;
   }
-  throw notFound('file');
+  return undefined;
+}
+
+export const canSeeFile = async (scope: Acting<Scope>, id: string) =>
+  (await visibleFile(scope, id)) !== undefined;
+
+export async function findFile(scope: Acting<Scope>, id: string) {
+  const file = await visibleFile(scope, id);
+  if (!file) throw notFound('file');
+  return file;
 }
 
 export async function findReadyFile(scope: Acting<Scope>, id: string) {

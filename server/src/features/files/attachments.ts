@@ -49,7 +49,11 @@ export function defineAttachments(kind: string, canSee: CanSee) {
   async function link({ db }: Work, recordId: string, files: StoredFile[]) {
     if (files.length === 0) return;
     const rows = files.map(({ id }, position) => ({ kind, recordId, fileId: id, position }));
-    await db.insertInto('attachments').values(rows).execute();
+    await db
+      .insertInto('attachments')
+      .values(rows)
+      .onConflict((linked) => linked.doNothing())
+      .execute();
   }
 
   /** Sets a record's files, and gives them. Those that other people attached stay. */

@@ -30,6 +30,7 @@ export async function listDrive(scope: Acting<Scope>, query: DriveQuery) {
     kind: 'folder',
     ...toFolder(row),
   }));
+  if (query.kind === 'folder') return folders;
   const room = Number(query.limit ?? DEFAULT_PAGE_SIZE) - folders.items.length;
   if (room === 0) return { ...folders, nextCursor: folders.nextCursor ?? AMONG_FILES };
   const files = await listFiles(scope, folderId, { limit: String(room) });

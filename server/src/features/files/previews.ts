@@ -26,7 +26,8 @@ export async function ensurePreview(scope: Scope, file: FileRow, page: number, s
     const source = contentPath(scope.platform, file.id);
     pageCount = await inTurn(path, async () => {
       const rendition = await render({ path: source, kind, page, pixels: PREVIEW_PIXELS[size] });
-      if (!rendition) return 0;
+      // Neither a cap, which load can trip, nor one bad page is held against the whole file.
+      if (!rendition || (rendition.pageCount === 0 && page > 1)) return 0;
       if (rendition.image && page <= rendition.pageCount) await store(path, rendition.image);
       await scope.db
         .updateTable('files')

@@ -16,15 +16,9 @@ import { toFile } from './tables';
 import { answerTus } from './uploads';
 
 const uploadRoutes = [
-  {
-    ...route('GET /files', { summary: 'What tus 1.0 extensions are served' }, answerTus),
-    method: 'OPTIONS',
-  },
+  route('OPTIONS /files', { summary: 'What tus 1.0 extensions are served' }, answerTus),
   route('POST /files', { summary: 'Start an upload, by tus 1.0', creates: true }, answerTus),
-  {
-    ...route('GET /files/uploads/:id', { summary: 'An upload’s offset, by tus 1.0' }, answerTus),
-    method: 'HEAD',
-  },
+  route('HEAD /files/uploads/:id', { summary: 'An upload’s offset, by tus 1.0' }, answerTus),
   route('PATCH /files/uploads/:id', { summary: 'Send a chunk, by tus 1.0' }, answerTus),
 ];
 

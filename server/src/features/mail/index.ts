@@ -1,3 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { deliverOutside } from './outside';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const mail: Feature = {};
+export const mail: Feature = { migrations, routes, jobs: [deliverOutside] };
+
+export { canSeeMail } from './reading';

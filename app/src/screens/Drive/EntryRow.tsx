@@ -1,0 +1,77 @@
+import type { DriveEntry, StoredFile } from '@groupware/core/files';
+import { useNavigation } from '@react-navigation/native';
+import { deleteEntry } from '../../api/files';
+import { Emblem, FileRow } from '../../components/attachments/FileRow';
+import { formatSize } from '../../components/attachments/formatSize';
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { confirm, showMenu } from '../../components/overlays/prompts';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { formatWhen } from '../../i18n/format';
+import { resumeFromSource } from './driveUploads';
+import { askWhereToMove } from './MoveSheet';
+import { askForName } from './NameSheet';
+import { useDownload } from './useDownload';
+
+export function EntryRow({ entry, openFolder }: { entry: DriveEntry; openFolder: () => void }) {
+  const { navigate } = useNavigation();
+  const showActions = useEntryMenu(entry);
+  const action = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('files.actionsFor', { name: entry.name })}
+      onPress={showActions}
+    />
+  );
+  if (entry.kind === 'folder') {
+    const emblem = <Emblem icon="folder" tone="warning" />;
+    return (
+      <Card flush>
+        <ListRow title={entry.name} leading={emblem} action={action} onPress={openFolder} />
+      </Card>
+    );
+  }
+  const isReady = entry.uploadState === 'ready';
+  return (
+    <FileRow
+      file={entry}
+      subtitle={statusOf(entry)}
+      color={entry.uploadState === 'failed' ? 'danger' : undefined}
+      action={action}
+      onPress={() => (isReady ? navigate('File', { id: entry.id }) : resumeFromSource(entry))}
+    />
+  );
+}
+
+function statusOf({ uploadState, size, received, createdAt }: StoredFile) {
+  if (uploadState === 'ready') return `${formatSize(size)} · ${formatWhen(createdAt)}`;
+  return t(`files.stopped.${uploadState}`, { sent: formatSize(received), size: formatSize(size) });
+}
+
+function useEntryMenu(entry: DriveEntry) {
+  const download = useDownload();
+  const remove = useAction(deleteEntry, { refreshes: ['drive'], success: t('files.deleted') });
+
+  async function askToDelete() {
+    const agreed = await confirm({
+      title: t('files.deleteTitle', { name: entry.name }),
+      message: t(`files.deleteMessage.${entry.kind}`),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed) remove.run(entry);
+  }
+
+  return () =>
+    showMenu(entry.name, [
+      entry.kind === 'file' &&
+        (entry.uploadState === 'ready'
+          ? { label: t('files.download'), icon: 'share-outline', run: () => download.run(entry) }
+          : { label: t('files.resume'), icon: 'refresh', run: () => resumeFromSource(entry) }),
+      { label: t('common.rename'), icon: 'pencil-outline', run: () => askForName(entry) },
+      { label: t('files.move'), icon: 'folder-open-outline', run: () => askWhereToMove(entry) },
+      { label: t('common.delete'), icon: 'trash-outline', destructive: true, run: askToDelete },
+    ]);
+}

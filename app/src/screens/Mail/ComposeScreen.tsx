@@ -1,0 +1,105 @@
+import { draftSchema } from '@groupware/core/mail';
+import type { MailDraft, MailMessage } from '@groupware/core/mail';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { mailQuery, saveDraft, sendMail } from '../../api/mail';
+import { AttachmentsField } from '../../components/attachments/AttachmentsField';
+import { Button, HeaderButton } from '../../components/Button';
+import { Submit } from '../../components/form/Submit';
+import { TextField } from '../../components/form/TextFields';
+import { showToast } from '../../components/overlays/toast';
+import { Page } from '../../components/Page';
+import { Loaded, Skeletons } from '../../components/States';
+import { useIdentity } from '../../context/session';
+import { useHeader } from '../../hooks/useHeader';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import type { ScreenParams, ScreenProps } from '../../navigations/screens';
+import { AddressField } from './AddressField';
+import { styles } from './ComposeScreen.styles';
+import { replyTo } from './replyTo';
+import { useMailActions } from './useMailActions';
+
+const BLANK = { to: [], cc: [], subject: '', body: '', attachmentIds: [] };
+
+export const ComposeScreen = ({ route: { params } }: ScreenProps<'MailCompose'>) => (
+  <Page>{params?.id ? <FromMail {...params} /> : <MailForm name="new" start={{}} />}</Page>
+);
+
+function FromMail({ mode, id }: NonNullable<ScreenParams['MailCompose']>) {
+  const { user } = useIdentity();
+  const query = useQuery({ ...mailQuery(id), refetchOnMount: 'always' });
+  useHeader({
+    title: t(mode === 'draft' ? 'mail.editDraft' : 'mail.reply'),
+    actions: mode === 'draft' && <TrashDraft id={id} />,
+  });
+  // A form starts only once, so it must not start from a draft that has since been changed.
+  if (!query.isFetchedAfterMount) return <Skeletons />;
+
+  const form = (mail: MailMessage) => {
+    const { to, cc, subject, body, attachmentIds } = mail;
+    const name = `${mode}/${id}`;
+    return mode === 'draft' ? (
+      <MailForm name={name} start={{ to, cc, subject, body, attachmentIds }} draftId={id} />
+    ) : (
+      <MailForm name={name} start={replyTo(mail, { me: user.email, toAll: mode === 'replyAll' })} />
+    );
+  };
+  return <Loaded query={query}>{form}</Loaded>;
+}
+
+function TrashDraft({ id }: { id: string }) {
+  const { trash } = useMailActions(useNavigation().goBack);
+  return <HeaderButton icon="trash-outline" label={t('mail.trash')} onPress={() => trash(id)} />;
+}
+
+interface Props {
+  /** What is typed stays on the device under this name. */
+  name: string;
+  start: MailDraft;
+  draftId?: string;
+}
+
+function MailForm({ name, start, draftId }: Props) {
+  const { goBack } = useNavigation();
+  const intent = useRef(sendMail);
+  // A draft may be unfinished, so it is the server that holds a mail to the rules for sending.
+  const form = useServerForm({
+    schema: draftSchema,
+    defaultValues: { ...BLANK, ...start },
+    send: (values, key) => intent.current(values, key, draftId),
+    refreshes: ['mail'],
+    draft: `mail/${name}`,
+    onSaved({ sentAt }) {
+      showToast(t(sentAt ? 'mail.sent' : 'mail.draftSaved'));
+      goBack();
+    },
+  });
+  function submitAs(action: typeof sendMail) {
+    intent.current = action;
+    form.submit();
+  }
+  return (
+    <>
+      <AddressField form={form} name="to" label={t('mail.to')} />
+      <AddressField form={form} name="cc" label={t('mail.cc')} />
+      <TextField
+        form={form}
+        name="subject"
+        label={t('mail.subject')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('body')}
+      />
+      <TextField form={form} name="body" label={t('mail.body')} multiline style={styles.body} />
+      <AttachmentsField form={form} name="attachmentIds" label={t('mail.attachments')} />
+      <Submit form={{ ...form, submit: () => submitAs(sendMail) }} label={t('mail.send')} />
+      <Button
+        kind="plain"
+        label={t('mail.saveDraft')}
+        disabled={form.busy}
+        onPress={() => submitAs(saveDraft)}
+      />
+    </>
+  );
+}

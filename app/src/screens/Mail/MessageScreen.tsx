@@ -1,0 +1,119 @@
+import type { MailMessage } from '@groupware/core/mail';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { mailQuery, markMailRead } from '../../api/mail';
+import { refresh } from '../../api/queryClient';
+import { AttachmentList } from '../../components/attachments/AttachmentList';
+import { Avatar } from '../../components/Badges';
+import { Button, HeaderButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useHeader } from '../../hooks/useHeader';
+import { t } from '../../i18n';
+import { formatInstant } from '../../i18n/format';
+import type { ScreenProps } from '../../navigations/screens';
+import { useMailActions } from './useMailActions';
+
+const listed = (addresses: string[]) => ({ addresses: addresses.join(', ') });
+
+export function MessageScreen({ route }: ScreenProps<'MailMessage'>) {
+  const { id } = route.params;
+  // Offline it stays unread, which needs no message.
+  useEffect(() => {
+    markMailRead(id, true).then(
+      () => refresh('mail'),
+      () => undefined,
+    );
+  }, [id]);
+  return (
+    <Page>
+      <Loaded query={useQuery(mailQuery(id))}>{(mail) => <Message mail={mail} />}</Loaded>
+    </Page>
+  );
+}
+
+function Message({ mail }: { mail: MailMessage }) {
+  const { to, cc, pending, undelivered } = mail;
+  useHeader({ actions: <Filing mail={mail} /> });
+  return (
+    <>
+      <Text role="heading" variant="title" selectable>
+        {mail.subject || t('mail.noSubject')}
+      </Text>
+      {undelivered.length > 0 && (
+        <Notice tone="danger">{t('mail.undeliveredTo', listed(undelivered))}</Notice>
+      )}
+      {pending.length > 0 && <Notice>{t('mail.sendingTo', listed(pending))}</Notice>}
+      <Card>
+        <Row gap="md">
+          <Avatar name={mail.fromName} />
+          <Column grow>
+            <Text variant="strong">{mail.fromName}</Text>
+            <Text variant="small" color="muted" selectable>
+              {mail.from}
+            </Text>
+          </Column>
+        </Row>
+        <Text variant="small" color="muted" selectable>
+          {[
+            t('mail.toLine', listed(to)),
+            ...(cc.length > 0 ? [t('mail.ccLine', listed(cc))] : []),
+            formatInstant(mail.updatedAt),
+          ].join('\n')}
+        </Text>
+        {mail.body !== '' && <Text selectable>{mail.body}</Text>}
+      </Card>
+      <AttachmentList files={mail.attachments} />
+      <Answers mail={mail} />
+    </>
+  );
+}
+
+function Filing({ mail: { id, folder } }: { mail: MailMessage }) {
+  const { goBack } = useNavigation();
+  const { trash, restore, erase, markUnread } = useMailActions(goBack);
+  if (folder === 'trash') {
+    return (
+      <>
+        <HeaderButton
+          icon="arrow-undo-circle-outline"
+          label={t('mail.restore')}
+          onPress={() => restore(id)}
+        />
+        <HeaderButton icon="trash" label={t('mail.erase')} onPress={() => erase(id)} />
+      </>
+    );
+  }
+  return (
+    <>
+      {folder === 'inbox' && (
+        <HeaderButton
+          icon="mail-unread-outline"
+          label={t('mail.markUnread')}
+          onPress={() => markUnread(id)}
+        />
+      )}
+      <HeaderButton icon="trash-outline" label={t('mail.trash')} onPress={() => trash(id)} />
+    </>
+  );
+}
+
+function Answers({ mail: { id, sentAt, to, cc } }: { mail: MailMessage }) {
+  const { navigate } = useNavigation();
+  const compose = (mode: 'draft' | 'reply' | 'replyAll') => () =>
+    navigate('MailCompose', { mode, id });
+  if (sentAt === null) return <Button label={t('mail.editDraft')} onPress={compose('draft')} />;
+  return (
+    <Row>
+      <Button grow icon="arrow-undo" label={t('mail.reply')} onPress={compose('reply')} />
+      {to.length + cc.length > 1 && (
+        <Button grow kind="secondary" label={t('mail.replyAll')} onPress={compose('replyAll')} />
+      )}
+    </Row>
+  );
+}

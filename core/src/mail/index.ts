@@ -1,0 +1,3 @@
+export * from './addresses';
+export * from './records';
+export * from './schemas';

@@ -1,0 +1,119 @@
+import { randomBytes } from 'node:crypto';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { makePdf, redPhoto } from '../server/test/support/documents';
+import { download, upload } from '../server/test/support/files';
+import { button, expect, fill, scene, sheet, test, text } from './support';
+import { chooseFile } from './support/files';
+
+const MB = 1024 ** 2;
+
+function saved(name, bytes) {
+  mkdirSync(test.info().outputDir, { recursive: true });
+  writeFileSync(test.info().outputPath(name), bytes);
+  return test.info().outputPath(name);
+}
+
+async function uploadFromDevice(page, path) {
+  await button(page, 'Add to Drive').click();
+  await chooseFile(page, path);
+}
+
+const pictureWidth = (page, name) =>
+  page.getByRole('img', { name, exact: true }).evaluate((image) => image.naturalWidth);
+
+test('check 12: a 50 MB PDF is uploaded to Drive, and opens as a preview', async ({
+  server,
+  phone,
+}) => {
+  const pdf = await makePdf({ pages: 10, noisePixels: 1325 });
+  expect(pdf.length).toBeGreaterThan(50 * MB);
+  const page = await phone((await server.company()).admin, '/services');
+  await button(page, /Drive/).click();
+  await expect(text(page, 'Nothing here yet')).toBeVisible();
+  await scene(page, 'drive-empty');
+
+  await uploadFromDevice(page, saved('Annual report.pdf', pdf));
+  await button(page, /Annual report\.pdf 50\.\d MB/).click({ timeout: 60_000 });
+  await expect.poll(() => pictureWidth(page, 'Page 1 of 10'), { timeout: 60_000 }).toBe(1200);
+  await scene(page, 'drive-pdf');
+  await button(page, 'Next page').click();
+  await expect.poll(() => pictureWidth(page, 'Page 2 of 10'), { timeout: 60_000 }).toBe(1200);
+
+  const arriving = page.waitForEvent('download');
+  await button(page, 'Download or share').click();
+  const copy = await arriving;
+  expect(copy.suggestedFilename()).toBe('Annual report.pdf');
+  expect(readFileSync(await copy.path()).equals(pdf)).toBe(true);
+});
+
+test('an upload fails after three tries, and resumes after the app and server restart', async ({
+  server,
+  phone,
+}) => {
+  const { admin } = await server.company();
+  const bytes = randomBytes(12 * MB);
+  const path = saved('Site survey.zip', bytes);
+  const page = await phone(admin, '/drive');
+  const offsets = [];
+  let isCut = true;
+  await page.route('**/files/uploads/*', (route) => {
+    const offset = route.request().headers()['upload-offset'];
+    if (offset) offsets.push(offset / MB);
+    return isCut && offset > 0 ? route.abort() : route.continue();
+  });
+  await uploadFromDevice(page, path);
+  await expect(page.getByRole('progressbar', { name: 'Uploading Site survey.zip' })).toBeVisible();
+  await expect(button(page, 'Resume Site survey.zip')).toBeVisible({ timeout: 30_000 });
+  await scene(page, 'drive-failed');
+  await expect.poll(() => admin.list('/files')).toMatchObject([{ uploadState: 'failed' }]);
+
+  isCut = false;
+  await server.restart();
+  await page.goto(`${server.url}/app/drive`);
+  await button(page, /Upload failed at 5 MB of 12 MB/).click();
+  await chooseFile(page, saved('Another.zip', 'other bytes'));
+  await expect(text(page, 'This is another file')).toBeVisible();
+  await button(page, /Upload failed/).click();
+  await chooseFile(page, path);
+  await expect(button(page, /Site survey\.zip 12 MB/)).toBeVisible();
+  expect(offsets).toEqual([0, 5, 5, 5, 5, 10]);
+  const [{ id }] = await admin.list('/files');
+  expect((await download(admin, id)).bytes.equals(bytes)).toBe(true);
+});
+
+test('files are filed in folders, renamed and deleted', async ({ server, phone }) => {
+  const { admin } = await server.company();
+  await upload(admin, '현장 사진.jpg', await redPhoto(900, 600).toBuffer());
+  await upload(admin, 'Budget for the second half of the year, with notes from the board.xlsx');
+  const page = await phone(admin, '/drive');
+  const act = async (name, action) => {
+    await button(page, `Actions for ${name}`).click();
+    await button(sheet(page), action).click();
+  };
+  await button(page, 'Add to Drive').click();
+  await button(page, 'New folder').click();
+  await fill(page, { Name: 'Projects' });
+  await button(page, 'Save').click();
+  await button(page, 'Budget').click();
+  await expect(text(page, 'No preview')).toBeVisible();
+  await scene(page, 'drive-no-preview');
+  await page.goBack();
+  await scene(page, 'drive-list');
+
+  await act('현장 사진.jpg', 'Move');
+  await button(sheet(page), 'Projects').click();
+  await scene(page, 'drive-move');
+  await button(page, 'Move to Projects').click();
+  await expect(text(page, 'Moved')).toBeVisible();
+  await button(page, 'Projects').click();
+  await act('현장 사진.jpg', 'Rename');
+  await fill(page, { Name: 'Site.jpg' });
+  await button(page, 'Save').click();
+  await button(page, 'Site.jpg').click();
+  await expect.poll(() => pictureWidth(page, 'Site.jpg')).toBe(900);
+  await page.goBack();
+  await act('Site.jpg', 'Delete');
+  await expect(text(page, 'Delete “Site.jpg”?')).toBeVisible();
+  await button(sheet(page), 'Delete').click();
+  await expect(text(page, 'Nothing here yet')).toBeVisible();
+});

@@ -1,0 +1,93 @@
+import { redPhoto } from '../server/test/support/documents';
+import { upload } from '../server/test/support/files';
+import { button, choice, expect, field, fill, scene, sheet, tab, test, text } from './support';
+import { chooseFile } from './support/files';
+
+test('a mail waits for its file, is saved as a draft, and is then sent', async ({
+  server,
+  phone,
+}) => {
+  const company = await server.company();
+  const ben = await company.hire('Ben Okafor');
+  const page = await phone(company.admin, '/mail');
+  await button(page, 'Write a mail').click();
+  await button(page, 'Send').click();
+  await expect(text(page, 'Add someone to send it to.')).toBeVisible();
+  await button(page, 'Add colleagues: To').click();
+  await choice(page, /Ben Okafor/).click();
+  await sheet(page).getByRole('button').last().click();
+  await expect(field(page, 'To')).toHaveValue(ben.email);
+  await fill(page, { Cc: 'olga@outside.test', Subject: 'Launch plan', Message: 'It is attached.' });
+
+  let letThrough;
+  const allowed = new Promise((resolve) => (letThrough = resolve));
+  await page.route('**/files/uploads/*', (route) => allowed.then(() => route.continue()));
+  await button(page, 'Attach a file').click();
+  await chooseFile(page, { name: 'Plan.txt', mimeType: 'text/plain', buffer: Buffer.from('Go') });
+  await expect(page.getByRole('progressbar', { name: 'Uploading Plan.txt' })).toBeVisible();
+  await button(page, 'Send').click();
+  await expect(text(page, 'Wait for the files to upload')).toBeVisible();
+  await scene(page, 'mail-compose');
+  letThrough();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await button(page, 'Send').click();
+  await expect(text(page, 'not set up to send mail outside')).toBeVisible();
+
+  await button(page, 'Save draft').click();
+  await tab(page, 'Drafts').click();
+  await button(page, /Launch plan/).click();
+  await fill(page, { Cc: '' });
+  await button(page, 'Send').click();
+  await expect(text(page, 'Sent').nth(1)).toBeVisible();
+  expect(await ben.list('/mail')).toMatchObject([
+    { subject: 'Launch plan', body: 'It is attached.', attachments: [{ name: 'Plan.txt' }] },
+  ]);
+  expect(await company.admin.list('/mail?folder=draft')).toEqual([]);
+});
+
+test('a mail arrives live, is answered to all, and goes to the trash and back', async ({
+  server,
+  phone,
+}) => {
+  const company = await server.company();
+  const [ada, ben, cy] = [
+    company.admin,
+    await company.hire('Ben Okafor'),
+    await company.hire('Cy Lee'),
+  ];
+  await cy.post('/mail', { to: [ben.email], subject: 'Lunch?', body: 'The usual place at noon.' });
+  const page = await phone(ben, '/mail');
+  await expect(text(page, 'Lunch?')).toBeVisible();
+  const attachmentIds = [
+    await upload(ada, 'Stand.jpg', await redPhoto(900, 600).toBuffer()),
+    await upload(ada, 'Floor plan.pdf'),
+  ];
+  const body = 'Hello both,\n\nWe have stand 14. Can you be there by eight?';
+  await ada.post('/mail', {
+    to: [ben.email],
+    cc: [cy.email],
+    subject: 'Trade fair',
+    body,
+    attachmentIds,
+  });
+  const card = button(page, /Trade fair.*2 files/);
+  await expect(card).toContainText('Unread');
+  await scene(page, 'mail-inbox');
+  await card.click();
+  await expect(button(page, 'Stand.jpg').locator('img')).toBeVisible();
+  await scene(page, 'mail-message');
+
+  await button(page, 'Reply all').click();
+  await expect(field(page, 'Message')).toHaveValue(/Ada Admin wrote:\n> Hello both,/);
+  await button(page, 'Send').click();
+  await button(page, 'Move to trash').click();
+  expect((await cy.list('/mail'))[0]).toMatchObject({
+    subject: 'Re: Trade fair',
+    to: [ada.email],
+    cc: [cy.email],
+  });
+  await expect(text(page, 'Moved to trash')).toBeVisible();
+  await expect(card).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(card).not.toContainText('Unread');
+});

@@ -1,0 +1,8 @@
+import { button, sheet } from '.';
+
+/** Presses "Choose a file" in the open sheet, and answers the browser's dialog. */
+export async function chooseFile(page, file) {
+  const dialog = page.waitForEvent('filechooser');
+  await button(sheet(page), 'Choose a file').click();
+  await (await dialog).setFiles(file);
+}

@@ -1,0 +1,72 @@
+import type { MailFolder } from '@groupware/core/mail';
+import type { Bit } from '../../platform/database';
+import type { Migrations } from '../../platform/database/migrations';
+
+/** What was written, stored once for all who hold it. Lists of addresses are JSON. */
+export interface MailRow {
+  id: string;
+  senderId: string;
+  from: string;
+  to: string;
+  cc: string;
+  subject: string;
+  body: string;
+  sentAt: number | null;
+  pending: string;
+  undelivered: string;
+}
+
+/** One person's hold on a mail. */
+export interface MailCopyRow {
+  mailId: string;
+  userId: string;
+  folder: MailFolder;
+  /** The folder that it returns to from the trash. */
+  home: Exclude<MailFolder, 'trash'>;
+  /** They sent it. A mail to oneself is in the inbox, and is listed under Sent by this. */
+  outgoing: Bit;
+  read: Bit;
+  updatedAt: number;
+}
+
+declare module '../../platform/database' {
+  interface Tables {
+    mails: MailRow;
+    mailCopies: MailCopyRow;
+  }
+}
+
+export const addressesIn = (column: string) => JSON.parse(column) as string[];
+
+export const migrations: Migrations = {
+  async '100-mail'(schema) {
+    await schema.createTable('mails', {
+      id: 'text primary key',
+      senderId: 'text not null references users',
+      from: 'text not null',
+      to: 'text not null',
+      cc: 'text not null',
+      subject: 'text not null',
+      body: 'text not null',
+      sentAt: 'bigint',
+      pending: 'text not null',
+      undelivered: 'text not null',
+    });
+    await schema.createTable(
+      'mailCopies',
+      {
+        mailId: 'text not null references mails',
+        userId: 'text not null references users',
+        folder: 'text not null',
+        home: 'text not null',
+        outgoing: 'smallint not null',
+        read: 'smallint not null',
+        updatedAt: 'bigint not null',
+      },
+      { primaryKey: ['mailId', 'userId'] },
+    );
+    await schema.createIndex('mailCopies', ['userId', 'folder', 'updatedAt', 'mailId']);
+    await schema.createIndex('mailCopies', ['userId', 'outgoing', 'updatedAt', 'mailId']);
+    await schema.createIndex('mailCopies', ['userId', 'folder', 'read']);
+  },
+};

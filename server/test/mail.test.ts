@@ -1,0 +1,199 @@
+import { randomBytes } from 'node:crypto';
+import { DAY, HOUR, MINUTE } from '@groupware/core/time';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { atOnce, ownServer, refusal, sharedServer } from './support';
+import { upload } from './support/files';
+import { startSenders } from './support/senders';
+
+const senders = await startSenders();
+const USER_MAIL_FROM = 'people@example.test';
+const server = await sharedServer({ ...senders.env, USER_MAIL_FROM });
+beforeEach(() => senders.mail.reset());
+afterAll(() => senders.stop());
+
+const OUTSIDER = 'olga@outside.test';
+const folder = (member, name) => member.list(`/mail?folder=${name}`);
+const subjects = async (member, name) => (await folder(member, name)).map(({ subject }) => subject);
+
+async function team(on = server) {
+  const company = await on.company();
+  const [ben, cy] = [await company.hire('Ben'), await company.hire('Cy')];
+  await on.runJobs();
+  senders.mail.reset();
+  return { company, ada: company.admin, ben, cy };
+}
+
+describe('between colleagues', () => {
+  test('mail lands once in each inbox, and never leaves the server', async () => {
+    const { ada, ben, cy } = await team();
+    const socket = await ben.connect();
+    const attachmentIds = [await upload(ada)];
+    const content = { subject: 'Launch', body: 'Friday at <b>9</b>', attachmentIds };
+    const to = [' BEN@example.test', ben.email];
+    const sent = await ada.post('/mail', { ...content, to, cc: [ben.email, cy.email] });
+
+    const mail = { ...content, id: sent.id, from: ada.email, to: [ben.email], cc: [cy.email] };
+    expect(await folder(ada, 'sent')).toMatchObject([{ ...mail, folder: 'sent', read: true }]);
+    expect(await folder(ada, 'inbox')).toEqual([]);
+    for (const reader of [ben, cy]) {
+      expect(await reader.list('/mail')).toMatchObject([
+        { ...mail, folder: 'inbox', read: false, sentAt: '2027-03-01T09:00:00.000Z' },
+      ]);
+    }
+    expect(await socket.next('notification.new')).toMatchObject({ link: `/mail/${sent.id}` });
+    await server.runJobs();
+    expect(senders.mail.messages).toEqual([]);
+  });
+
+  test('only those who hold a mail see it, even at the same address in another workspace', async () => {
+    const { ada, ben, cy } = await team();
+    const namesake = (await team()).cy;
+    const { id } = await ben.post('/mail', { to: [cy.email] });
+    for (const stranger of [ada, namesake]) {
+      expect(await folder(stranger, 'inbox')).toEqual([]);
+      expect(await stranger.send('GET', `/mail/${id}`)).toMatchObject(refusal(404));
+      expect(await stranger.send('DELETE', `/mail/${id}`)).toMatchObject(refusal(404));
+    }
+  });
+
+  test('reading, trashing and erasing touch one copy', async () => {
+    const { ada, ben } = await team();
+    await ada.post('/mail', { to: [ben.email], subject: 'First' });
+    const { id } = await ada.post('/mail', { to: [ben.email], subject: 'Second' });
+    await ben.patch(`/mail/${id}`, { read: true });
+    expect(await ben.get('/mail/unread')).toEqual({ count: 1 });
+    expect(await ben.send('DELETE', `/mail/trash/${id}`)).toMatchObject(refusal(422));
+    await ben.delete(`/mail/${id}`);
+    expect(await subjects(ben, 'trash')).toEqual(['Second']);
+    await ben.post(`/mail/${id}/restore`);
+    expect(await subjects(ben, 'inbox&limit=1')).toEqual(['Second', 'First']);
+    await ben.delete(`/mail/${id}`);
+    await ben.delete(`/mail/trash/${id}`);
+    expect(await subjects(ben, 'trash')).toEqual([]);
+    expect(await subjects(ada, 'sent')).toEqual(['Second', 'First']);
+  });
+
+  test('a mail to myself is in both Inbox and Sent', async () => {
+    const { admin } = await server.company();
+    await admin.post('/mail', { to: [admin.email], subject: 'Note' });
+    expect([await subjects(admin, 'inbox'), await subjects(admin, 'sent')]).toEqual([
+      ['Note'],
+      ['Note'],
+    ]);
+  });
+
+  test('a draft may be unfinished, is private, and is sent once', async () => {
+    const { ada, ben } = await team();
+    const { id } = await ada.post('/mail/drafts', { to: ['be'] });
+    await ada.put(`/mail/drafts/${id}`, { to: [ben.email], subject: 'Plan' });
+    expect(await subjects(ada, 'draft')).toEqual(['Plan']);
+    expect(await ben.send('GET', `/mail/${id}`)).toMatchObject(refusal(404));
+    const bad = await ada.send('POST', '/mail', { draftId: id, to: ['be'] });
+    expect(bad.body.fields).toHaveProperty(['to[0]']);
+
+    const mail = { draftId: id, to: [ben.email], subject: 'Plan' };
+    const answers = await atOnce(3, () => ada.send('POST', '/mail', mail));
+    expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+    for (const holder of [ada, ben]) {
+      expect(await holder.send('PUT', `/mail/drafts/${id}`, {})).toMatchObject(refusal(409));
+    }
+    expect([await subjects(ada, 'draft'), await subjects(ben, 'inbox')]).toEqual([[], ['Plan']]);
+  });
+});
+
+describe('to outside addresses', () => {
+  test('it leaves under the user’s name, from the users’ address, with replies to the user', async () => {
+    const { ada, ben } = await team();
+    const bytes = randomBytes(5000);
+    const attachmentIds = [await upload(ada, '계약서.pdf', bytes)];
+    const subject = 'Offer\r\nBcc: spy@outside.test';
+    const mail = { to: [OUTSIDER], cc: [ben.email], subject, body: 'Grüße', attachmentIds };
+    const { id, pending } = await ada.post('/mail', mail);
+    expect(pending).toEqual([OUTSIDER]);
+    await server.runJobs();
+
+    expect(senders.mail.messages).toMatchObject([
+      {
+        sender: USER_MAIL_FROM,
+        recipients: [OUTSIDER],
+        from: { value: [{ name: ada.name, address: USER_MAIL_FROM }] },
+        replyTo: { value: [{ address: ada.email }] },
+        cc: { text: ben.email },
+        subject: 'Offer Bcc: spy@outside.test',
+        text: 'Grüße',
+        attachments: [{ filename: '계약서.pdf', content: bytes }],
+      },
+    ]);
+    expect(await ada.get(`/mail/${id}`)).toMatchObject({ pending: [], undelivered: [] });
+    expect(await folder(ben, 'inbox')).toHaveLength(1);
+  });
+
+  test.each([
+    ['no SMTP_URL', { USER_MAIL_FROM }],
+    ['no USER_MAIL_FROM', senders.env],
+    ['the address that sends codes', { ...senders.env, USER_MAIL_FROM: 'No-Reply@example.test' }],
+  ])('with %s it is refused before anything is sent', async (_, env) => {
+    const { ada, ben } = await team(await ownServer(env));
+    const answer = await ada.send('POST', '/mail', { to: [ben.email, OUTSIDER] });
+    expect(answer).toMatchObject(refusal(422, 'outside_mail_off'));
+    expect([await folder(ben, 'inbox'), await folder(ada, 'sent')]).toEqual([[], []]);
+  });
+
+  test('a busy mail server is tried again, even if the sender has erased their copy', async () => {
+    const { ada } = await team();
+    senders.mail.mode = 'refuse';
+    const { id } = await ada.post('/mail', { to: [OUTSIDER], attachmentIds: [await upload(ada)] });
+    await server.runJobs();
+    await ada.delete(`/mail/${id}`);
+    await ada.delete(`/mail/trash/${id}`);
+    senders.mail.mode = 'accept';
+    server.clock.advance(MINUTE);
+    await server.runJobs();
+    expect(senders.mail.to(OUTSIDER)).toMatchObject([{ attachments: [{ filename: 'notes.txt' }] }]);
+    expect(await ada.list('/notifications')).toEqual([]);
+  });
+
+  test('the sender is told after six failed tries', async () => {
+    const { ada } = await team();
+    senders.mail.mode = 'refuse';
+    const { id } = await ada.post('/mail', { to: [OUTSIDER] });
+    for (let tries = 0; tries < 6; tries++) {
+      expect(await ada.list('/notifications')).toEqual([]);
+      await server.runJobs();
+      server.clock.advance(HOUR);
+    }
+    expect(await ada.list('/notifications')).toMatchObject([{ kind: 'mail_failed', refId: id }]);
+    expect(await ada.get(`/mail/${id}`)).toMatchObject({ pending: [], undelivered: [OUTSIDER] });
+  });
+
+  test.each([[[]], [[OUTSIDER]]])('an unknown mailbox fails at once, beside %j', async (others) => {
+    const { ada } = await team();
+    const { id } = await ada.post('/mail', { to: ['nobody@bounce.test', ...others] });
+    await server.runJobs();
+    expect((await ada.get(`/mail/${id}`)).undelivered).toEqual(['nobody@bounce.test']);
+    expect(await ada.list('/notifications')).toMatchObject([{ kind: 'mail_failed' }]);
+    expect(senders.mail.to(OUTSIDER)).toHaveLength(others.length);
+  });
+
+  test('files too large for a mail server are refused', async () => {
+    const { ada, ben } = await team();
+    const attachmentIds = [await upload(ada, 'big.bin', Buffer.alloc(19 * 1024 ** 2))];
+    const { body } = await ada.send('POST', '/mail', { to: [OUTSIDER], attachmentIds });
+    expect(body.fields.attachmentIds).toContain('18 MB');
+    expect((await ada.post('/mail', { to: [ben.email], attachmentIds })).folder).toBe('sent');
+  });
+
+  test('the daily cap holds under parallel sends, spares colleagues, and lifts', async () => {
+    const { ada, ben } = await team();
+    const to = Array.from({ length: 100 }, (_, index) => `person${index}@outside.test`);
+    const answers = await atOnce(4, () => ada.send('POST', '/mail', { to }));
+    expect(answers.map(({ body }) => body.code).filter(Boolean)).toEqual([
+      'daily_cap',
+      'daily_cap',
+    ]);
+    await ada.post('/mail', { to: [ben.email] });
+    server.clock.advance(DAY);
+    expect((await ada.send('POST', '/mail', { to })).status).toBe(201);
+    await server.runJobs();
+  });
+});
