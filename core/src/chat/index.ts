@@ -1,0 +1,4 @@
+export * from './links';
+export * from './records';
+export * from './rules';
+export * from './schemas';

@@ -1,0 +1,59 @@
+import { notFound } from '../../platform/errors';
+import type { Acting, Scope, Work } from '../../platform/work';
+import { defineAttachments } from '../files';
+import { parseRoom } from './tables';
+import type { StoredRoom } from './tables';
+
+/** A room exists for its members, and for nobody else. */
+export const myRooms = ({ db, actor }: Acting<Scope>) =>
+  db
+    .selectFrom('roomMembers')
+    .innerJoin('rooms', 'rooms.id', 'roomMembers.roomId')
+    .selectAll('rooms')
+    .select(['readSeq', 'sentSince'])
+    .where('userId', '=', actor.id);
+
+export const findRoom = async (scope: Acting<Scope>, id: string) =>
+  parseRoom(
+    await myRooms(scope)
+      .where('roomId', '=', id)
+      .executeTakeFirstOrThrow(() => notFound('room')),
+  );
+
+export type MyRoom = Awaited<ReturnType<typeof findRoom>>;
+
+/** Every change to a room or its messages starts here, so they happen one after another. */
+export async function holdRoom(work: Work & { actor: { id: string } }, id: string) {
+  const row = await work.db
+    .updateTable('rooms')
+    .set(({ ref }) => ({ lastSeq: ref('lastSeq') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  const room: StoredRoom | undefined = row && parseRoom(row);
+  if (!room?.memberIds.includes(work.actor.id)) throw notFound('room');
+  return room;
+}
+
+const visibleMessage = ({ db, actor }: Acting<Scope>, id: string) =>
+  db
+    .selectFrom('messages')
+    .innerJoin('roomMembers', 'roomMembers.roomId', 'messages.roomId')
+    .selectAll('messages')
+    .where((message) => message.and({ id, userId: actor.id, deleted: 0 }));
+
+/** True if the message is still there, in a room that the actor is a member of. */
+export const maySeeMessage = async (scope: Acting<Scope>, id: string) =>
+  (await visibleMessage(scope, id).executeTakeFirst()) !== undefined;
+
+/** A message that someone wrote, as it stands once its room is held. */
+export async function holdMessage(work: Acting<Work>, id: string, what = 'message') {
+  const find = () =>
+    visibleMessage(work, id)
+      .where('kind', '=', 'text')
+      .executeTakeFirstOrThrow(() => notFound(what));
+  const room = await holdRoom(work, (await find()).roomId);
+  return { room, message: await find() };
+}
+
+export const messageFiles = defineAttachments('message', maySeeMessage);

@@ -1,0 +1,70 @@
+import type { ReactionChange } from '@groupware/core/chat';
+import { forbidden } from '../../platform/errors';
+import { markStale } from '../../platform/sockets/signals';
+import type { Acting, Work } from '../../platform/work';
+import { holdMessage, messageFiles } from './access';
+import { tell } from './live';
+import { notifyMentioned, resolveMentions } from './mentions';
+import { presentMessage } from './messageViews';
+import { dropNotice } from './notices';
+import { withText } from './posting';
+import { mentionsOf, reactionsOf } from './tables';
+import type { MessageRow, StoredRoom } from './tables';
+
+interface Held {
+  room: StoredRoom;
+  message: MessageRow;
+}
+
+export async function editMessage(work: Acting<Work>, id: string, typed: string) {
+  const held = await holdOwnMessage(work, id);
+  const { room, message } = held;
+  const content = withText(typed, message);
+  const before = mentionsOf(message);
+  const mentions = await resolveMentions(work, room, content.text, before);
+  const added = mentions.filter((userId) => !before.includes(userId));
+  await notifyMentioned(work, room, { ...message, ...content }, added);
+  return save(work, held, { ...content, mentions: JSON.stringify(mentions), editedAt: work.now });
+}
+
+/** The row stays, empty, so that replies keep their place and a resend is still recognised. */
+export async function deleteMessage(work: Acting<Work>, id: string) {
+  const held = await holdOwnMessage(work, id);
+  await messageFiles.detach(work, [id]);
+  await dropNotice(work, held.room, id);
+  return save(work, held, {
+    deleted: 1,
+    text: '',
+    replyToId: null,
+    mentions: '[]',
+    reactions: '{}',
+    poll: null,
+    hasFiles: 0,
+    shared: 0,
+  });
+}
+
+export async function react(work: Acting<Work>, id: string, { emoji, on }: ReactionChange) {
+  const held = await holdMessage(work, id);
+  const reactions = reactionsOf(held.message);
+  const others = (reactions[emoji] ?? []).filter((userId) => userId !== work.actor.id);
+  reactions[emoji] = on ? [...others, work.actor.id] : others;
+  if (reactions[emoji].length === 0) delete reactions[emoji];
+  return save(work, held, { reactions: JSON.stringify(reactions) });
+}
+
+async function holdOwnMessage(work: Acting<Work>, id: string) {
+  const held = await holdMessage(work, id);
+  if (held.message.senderId !== work.actor.id) {
+    throw forbidden('Only the person who wrote a message can change it.');
+  }
+  return held;
+}
+
+async function save(work: Work, { room, message }: Held, changes: Partial<MessageRow>) {
+  await work.db.updateTable('messages').set(changes).where('id', '=', message.id).execute();
+  const changed = await presentMessage(work, { ...message, ...changes });
+  tell(work, room.memberIds, 'message.updated', changed);
+  if (room.noticeIds.includes(message.id)) markStale(work, room.memberIds, 'rooms', room.id);
+  return changed;
+}

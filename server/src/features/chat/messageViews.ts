@@ -1,0 +1,93 @@
+import { excerptOf, readersOf } from '@groupware/core/chat';
+import type { Message, MessageQuery } from '@groupware/core/chat';
+import type { PageQuery } from '@groupware/core/api';
+import type { PersonRef } from '@groupware/core/people';
+import { toInstant, toInstantOrNull } from '@groupware/core/time';
+import { paginate } from '../../platform/database/paging';
+import type { Acting, Scope } from '../../platform/work';
+import { loadNames } from '../people';
+import { findRoom, messageFiles } from './access';
+import { readPositions } from './readPositions';
+import { mentionsOf, pollOf, reactionsOf } from './tables';
+import type { MessageRow } from './tables';
+
+const LATEST_FIRST = { by: ['seq'], direction: 'desc' as const };
+
+export async function loadMessages({ db }: Scope, ids: (string | null)[]) {
+  const wanted = ids.filter((id) => id !== null);
+  if (wanted.length === 0) return new Map<string | null, MessageRow>();
+  const rows = await db.selectFrom('messages').selectAll().where('id', 'in', wanted).execute();
+  return new Map<string | null, MessageRow>(rows.map((row) => [row.id, row]));
+}
+
+type NameOf = (id: string) => PersonRef;
+
+const ownParts = (row: MessageRow, nameOf: NameOf) => ({
+  id: row.id,
+  seq: row.seq,
+  kind: row.kind,
+  sender: nameOf(row.senderId),
+  text: row.text,
+  poll: pollOf(row),
+  deleted: row.deleted === 1,
+  createdAt: toInstant(row.createdAt),
+});
+
+export const toExcerpt = (row: MessageRow | undefined, nameOf: NameOf) =>
+  row ? excerptOf(ownParts(row, nameOf)) : null;
+
+/** Loads what these messages refer to, in three queries at most, and gives their presenter. */
+export async function messagePresenter(scope: Scope, rows: MessageRow[]) {
+  const quoted = await loadMessages(
+    scope,
+    rows.map(({ replyToId }) => replyToId),
+  );
+  const nameOf = await loadNames(
+    scope,
+    [...rows, ...quoted.values()].map(({ senderId }) => senderId),
+  );
+  const withFiles = rows.filter(({ hasFiles }) => hasFiles).map(({ id }) => id);
+  const filesOf = await messageFiles.load(scope, withFiles);
+  return (row: MessageRow): Message => ({
+    ...ownParts(row, nameOf),
+    roomId: row.roomId,
+    clientId: row.clientId,
+    senderId: row.senderId,
+    replyToId: row.replyToId,
+    replyTo: toExcerpt(quoted.get(row.replyToId), nameOf),
+    mentions: mentionsOf(row),
+    attachmentIds: filesOf(row.id).map(({ id }) => id),
+    attachments: filesOf(row.id),
+    pollId: row.poll === null ? null : row.id,
+    reactions: reactionsOf(row),
+    editedAt: toInstantOrNull(row.editedAt),
+  });
+}
+
+export const presentMessage = async (scope: Scope, row: MessageRow) =>
+  (await messagePresenter(scope, [row]))(row);
+
+async function pageOfMessages(
+  scope: Acting<Scope>,
+  filter: Pick<MessageRow, 'roomId'> & Partial<MessageRow>,
+  query: PageQuery,
+) {
+  await findRoom(scope, filter.roomId);
+  const messages = scope.db
+    .selectFrom('messages')
+    .selectAll()
+    .where((message) => message.and(filter));
+  const page = await paginate(scope, messages, LATEST_FIRST, query);
+  return { ...page, items: page.items.map(await messagePresenter(scope, page.items)) };
+}
+
+export async function listMessages(scope: Acting<Scope>, roomId: string, query: MessageQuery) {
+  const page = await pageOfMessages(scope, { roomId }, query);
+  if (query.readBy === 'false') return page;
+  const members = await readPositions(scope, roomId);
+  for (const message of page.items) message.readBy = readersOf(message, members);
+  return page;
+}
+
+export const listShared = (scope: Acting<Scope>, roomId: string, query: PageQuery) =>
+  pageOfMessages(scope, { roomId, shared: 1 }, query);

@@ -1,0 +1,109 @@
+import { linksIn } from '@groupware/core/chat';
+import type { MessageKind, NewMessage } from '@groupware/core/chat';
+import { bit } from '../../platform/database';
+import { invalidField, refused } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import type { Acting, Work } from '../../platform/work';
+import { holdRoom, messageFiles } from './access';
+import { tell } from './live';
+import { notifyMentioned, resolveMentions } from './mentions';
+import { presentMessage } from './messageViews';
+import { newPoll } from './polls';
+import type { MessageRow, StoredRoom } from './tables';
+
+export async function sendMessage(work: Acting<Work>, details: NewMessage) {
+  const { clientId, roomId, replyToId = null, attachmentIds = [], poll } = details;
+  const room = await holdRoom(work, roomId);
+  if (await confirmIfStored(work, clientId)) return;
+  if (room.closed) throw refused('room_closed', 'This person has left the company.');
+  if (replyToId !== null) await requireInRoom(work, roomId, replyToId);
+
+  const id = newId();
+  const content = withText(details.text ?? '', {
+    hasFiles: bit(attachmentIds.length > 0),
+    poll: poll ? JSON.stringify({ id, roomId, ...newPoll(work, poll) }) : null,
+  });
+  const mentions = await resolveMentions(work, room, content.text, details.mentions);
+  if (content.hasFiles) await messageFiles.attach(work, id, attachmentIds);
+  const row = await append(work, room, {
+    ...content,
+    id,
+    clientId,
+    replyToId,
+    mentions: JSON.stringify(mentions),
+  });
+  await notifyMentioned(work, room, row, mentions);
+}
+
+/** Posts a line about what the actor did, in a room that this transaction holds. */
+export async function postLine(
+  work: Acting<Work>,
+  room: StoredRoom,
+  kind: Exclude<MessageKind, 'text'>,
+  deed: string,
+) {
+  await append(work, room, { kind, text: `${work.actor.name} ${deed}` });
+}
+
+/** The columns that follow from a message's text. It may be empty beside a file or a poll. */
+export function withText(typed: string, { hasFiles, poll }: Pick<MessageRow, 'hasFiles' | 'poll'>) {
+  const text = typed.trim();
+  if (text === '' && !hasFiles && !poll) throw invalidField('text', 'Write a message.');
+  return { text, hasFiles, poll, shared: hasFiles || bit(linksIn(text).length > 0) };
+}
+
+/** A resend stores nothing: its sender alone hears of the first copy again. */
+async function confirmIfStored(work: Acting<Work>, clientId: string) {
+  const stored = await work.db
+    .selectFrom('messages')
+    .selectAll()
+    .where((message) => message.and({ senderId: work.actor.id, clientId }))
+    .executeTakeFirst();
+  if (stored) tell(work, [work.actor.id], 'message.new', await presentMessage(work, stored));
+  return stored !== undefined;
+}
+
+const requireInRoom = ({ db }: Work, roomId: string, id: string) =>
+  db
+    .selectFrom('messages')
+    .select('id')
+    .where((message) => message.and({ id, roomId }))
+    .executeTakeFirstOrThrow(() => invalidField('replyToId', 'That message is not in this room.'));
+
+/** Writes three rows, however many members the room has. */
+async function append(work: Acting<Work>, room: StoredRoom, content: Partial<MessageRow>) {
+  const { db, actor } = work;
+  const row: MessageRow = {
+    id: newId(),
+    roomId: room.id,
+    seq: room.lastSeq + 1,
+    kind: 'text',
+    clientId: null,
+    senderId: actor.id,
+    text: '',
+    replyToId: null,
+    mentions: '[]',
+    reactions: '{}',
+    poll: null,
+    hasFiles: 0,
+    shared: 0,
+    deleted: 0,
+    createdAt: work.now,
+    editedAt: null,
+    ...content,
+  };
+  await db.insertInto('messages').values(row).execute();
+  await db
+    .updateTable('rooms')
+    .set({ lastSeq: row.seq, lastMessageId: row.id, activity: row.id })
+    .where('id', '=', room.id)
+    .execute();
+  await db
+    .updateTable('roomMembers')
+    .set((member) => ({ sentSince: member('sentSince', '+', 1) }))
+    .where((member) => member.and({ roomId: room.id, userId: actor.id }))
+    .execute();
+  const message = await presentMessage(work, row);
+  tell(work, room.memberIds, 'message.new', { ...message, readBy: [actor.id] });
+  return row;
+}

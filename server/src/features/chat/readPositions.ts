@@ -1,0 +1,39 @@
+import type { ReadMark } from '@groupware/core/chat';
+import { notFound } from '../../platform/errors';
+import type { Acting, Scope, Work } from '../../platform/work';
+import { holdRoom } from './access';
+import { tell } from './live';
+
+export const readPositions = ({ db }: Scope, roomId: string) =>
+  db
+    .selectFrom('roomMembers')
+    .select(['userId as id', 'readSeq'])
+    .where('roomId', '=', roomId)
+    .execute();
+
+/** Moves the actor's read position forward, and never back. */
+export async function markRead(work: Acting<Work>, { roomId, ...mark }: ReadMark) {
+  const { db, actor } = work;
+  const room = await holdRoom(work, roomId);
+  const messageId = mark.messageId ?? room.lastMessageId;
+  if (messageId === null) return;
+  const inRoom = db.selectFrom('messages').where('roomId', '=', roomId);
+  const { seq } = await inRoom
+    .select('seq')
+    .where('id', '=', messageId)
+    .executeTakeFirstOrThrow(() => notFound('message'));
+
+  const sentSince = inRoom
+    .select(({ fn }) =>
+      fn.countAll<number>().filterWhere('senderId', '=', actor.id).as('ownMessages'),
+    )
+    .where('seq', '>', seq);
+  const moved = await db
+    .updateTable('roomMembers')
+    .set({ readSeq: seq, sentSince })
+    .where((member) => member.and({ roomId, userId: actor.id }))
+    .where('readSeq', '<', seq)
+    .returning('userId')
+    .executeTakeFirst();
+  if (moved) tell(work, room.memberIds, 'message.read', { ...moved, roomId, messageId, seq });
+}
