@@ -1,1 +1,21 @@
-export const meetings = {};
+export const meetings = {
+  title: 'Meeting',
+  start: 'Start meeting',
+  join: 'Join meeting',
+  leave: 'Leave meeting',
+  camera: 'Camera',
+  mic: 'Microphone',
+  cameraOff: 'Camera off',
+  muted: 'Muted',
+  you: 'You',
+  alone: 'Waiting for others to join.',
+  states: { connecting: 'Connecting…', failed: 'Could not connect' },
+  cameraRefused: 'Groupware may not use the camera, so others will not see you.',
+  unavailable: {
+    camera: 'The camera cannot be used. Allow it in the settings, then join again.',
+    mic: 'The microphone cannot be used. Allow it in the settings, then join again.',
+  },
+  seatLost: 'You have left this meeting, or joined it on another device.',
+  samples: 'These people are samples. Real calls need a build with WebRTC, or HTTPS in a browser.',
+  sample: 'Sample %{number}',
+};

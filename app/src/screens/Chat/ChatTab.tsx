@@ -1,1 +1,72 @@
-export const ChatTab = () => null;
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { roomsQuery } from '../../api/chat';
+import { itemsOf } from '../../api/paged';
+import { CreateButton } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { t } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { showUnsentMenu } from './messageMenus';
+import { useUnsent } from './outbox';
+import { RoomCard } from './RoomCard';
+import { askForNewRoom } from './RoomSheets';
+import { describeUnsent } from './wording';
+
+export function ChatTab() {
+  const navigation = useNavigation();
+  const rooms = useInfiniteQuery(roomsQuery);
+  const refused = useUnsent().filter(({ refusal }) => refusal !== undefined);
+  useUnreadBadge(itemsOf(rooms.data).reduce((sum, room) => sum + room.unreadCount, 0));
+
+  async function startRoom() {
+    const room = await askForNewRoom();
+    if (room) navigation.navigate('Room', { id: room.id });
+  }
+
+  // Listed here too, since the room that refused a message may be gone.
+  const notSent = refused.length > 0 && (
+    <Section title={t('chat.notSent')}>
+      {refused.map((message) => (
+        <ListRow
+          key={message.clientId}
+          icon="alert-circle"
+          color="danger"
+          title={describeUnsent(message)}
+          subtitle={message.refusal}
+          onPress={() => showUnsentMenu(message)}
+        />
+      ))}
+    </Section>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={rooms}
+        header={notSent}
+        empty={{
+          icon: 'chatbubbles-outline',
+          hint: t('chat.emptyHint'),
+          action: { label: t('chat.startChat'), onPress: startRoom },
+        }}
+        renderItem={(room) => <RoomCard key={room.id} room={room} />}
+      />
+      <CreateButton label={t('chat.newRoom')} onPress={startRoom} />
+    </>
+  );
+}
+
+function useUnreadBadge(count: number) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    const options: BottomTabNavigationOptions = {
+      tabBarBadge: count > 0 ? formatCount(count, 99) : undefined,
+      tabBarAccessibilityLabel: count > 0 ? t('chat.tabUnread', { count }) : undefined,
+    };
+    navigation.setOptions(options);
+  }, [navigation, count]);
+}

@@ -1,0 +1,73 @@
+import type {
+  Message,
+  NewRoom,
+  Poll,
+  ReactionChange,
+  Room,
+  RoomChanges,
+  RoomDetail,
+} from '@groupware/core/chat';
+import { queryOptions } from '@tanstack/react-query';
+import { http } from './client';
+import { offlineError } from './errors';
+import { pagedQuery } from './paged';
+import { queryClient } from './queryClient';
+import { socket } from './socket';
+
+/** Live events patch these while the app runs, and may have been missed, so each visit asks again. */
+const LIVE = { staleTime: 0 };
+
+export const roomsQuery = { ...pagedQuery<Room>(['rooms', 'list'], '/rooms'), ...LIVE };
+
+export const roomQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['rooms', id],
+    queryFn: () => http.get<RoomDetail>(`/rooms/${id}`),
+    ...LIVE,
+  });
+
+export const messagesQuery = (roomId: string) => ({
+  ...pagedQuery<Message>(['messages', roomId], `/rooms/${roomId}/messages`, { readBy: false }),
+  ...LIVE,
+});
+
+export const roomShelfQuery = (roomId: string, shelf: 'notices' | 'shared') => ({
+  ...pagedQuery<Message>(['rooms', roomId, shelf], `/rooms/${roomId}/${shelf}`),
+  ...LIVE,
+});
+
+async function remember(answer: Promise<RoomDetail>) {
+  const room = await answer;
+  queryClient.setQueryData(roomQuery(room.id).queryKey, room);
+  return room;
+}
+
+export const createRoom = (room: NewRoom, key: string) => remember(http.post('/rooms', room, key));
+
+export const changeRoom = (id: string, changes: RoomChanges) =>
+  remember(http.patch(`/rooms/${id}`, changes));
+
+export const addMembers = (id: string, memberIds: string[]) =>
+  remember(http.post(`/rooms/${id}/members`, { memberIds }));
+
+export const leaveRoom = (id: string, quiet: boolean) => http.post(`/rooms/${id}/leave`, { quiet });
+
+export function setNotice(messageId: string, listed: boolean) {
+  const url = `/messages/${messageId}/notice`;
+  return remember(listed ? http.put(url, {}) : http.delete(url));
+}
+
+export const editMessage = (id: string, text: string) =>
+  http.patch<Message>(`/messages/${id}`, { text });
+
+export const deleteMessage = (id: string) => http.delete<Message>(`/messages/${id}`);
+
+export const react = (id: string, change: ReactionChange) =>
+  http.patch<Message>(`/messages/${id}/reactions`, change);
+
+export const closePoll = (id: string) => http.post<Poll>(`/polls/${id}/close`);
+
+export const vote = (pollId: string, optionIds: string[]) =>
+  socket.send('poll.vote', { pollId, optionIds })
+    ? Promise.resolve()
+    : Promise.reject(offlineError());

@@ -1,0 +1,33 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { roomShelfQuery, setNotice } from '../../api/chat';
+import { IconButton } from '../../components/Button';
+import { PagedList } from '../../components/PagedList';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { MessageContent } from './MessageContent';
+import { ShelfCard } from './ShelfCard';
+
+export function NoticesScreen({ route }: ScreenProps<'RoomNotices'>) {
+  const remove = useAction((id: string) => setNotice(id, false), { refreshes: ['rooms'] });
+  return (
+    <PagedList
+      query={useInfiniteQuery(roomShelfQuery(route.params.id, 'notices'))}
+      empty={{ icon: 'megaphone-outline', hint: t('chat.noticesHint') }}
+      renderItem={(message) => (
+        <ShelfCard
+          message={message}
+          action={
+            <IconButton
+              icon="close"
+              label={t('chat.removeNotice')}
+              onPress={() => remove.run(message.id)}
+            />
+          }
+        >
+          <MessageContent message={message} />
+        </ShelfCard>
+      )}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { isClosed } from '@groupware/core/chat';
+import type { Poll } from '@groupware/core/chat';
+import { SECOND } from '@groupware/core/time';
+import { useSyncExternalStore } from 'react';
+import { vote } from '../../api/chat';
+import { ProgressBar } from '../../components/Badges';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIdentity } from '../../context/session';
+import { t } from '../../i18n';
+import { formatInstant } from '../../i18n/format';
+import { useMessageAction } from './useMessageAction';
+
+function everySecond(check: () => void) {
+  const timer = setInterval(check, SECOND);
+  return () => clearInterval(timer);
+}
+
+const useIsClosed = (poll: Poll) =>
+  useSyncExternalStore(everySecond, () => isClosed(poll, Date.now()));
+
+export function PollCard({ poll }: { poll: Poll }) {
+  const { options, multi, closesAt } = poll;
+  const myId = useIdentity().user.id;
+  const run = useMessageAction();
+  const closed = useIsClosed(poll);
+  const voters = new Set(options.flatMap(({ votes }) => votes)).size;
+  const chosen = options.filter(({ votes }) => votes.includes(myId)).map(({ id }) => id);
+
+  function toggle(optionId: string) {
+    const kept = multi ? chosen.filter((id) => id !== optionId) : [];
+    run(() => vote(poll.id, chosen.includes(optionId) ? kept : [...kept, optionId]));
+  }
+
+  const rule = t(multi ? 'chat.chooseAny' : 'chat.chooseOne');
+  const deadline = closesAt && t('chat.closesAt', { when: formatInstant(closesAt) });
+  return (
+    <Column gap="xs">
+      <Text variant="strong">{poll.question}</Text>
+      <Text variant="caption" color="muted">
+        {closed ? t('chat.pollClosed') : [rule, deadline].filter(Boolean).join(' · ')}
+      </Text>
+      {options.map(({ id, label, votes }) => {
+        const checked = chosen.includes(id);
+        const count = t('chat.votes', { count: votes.length });
+        return (
+          <Touchable
+            key={id}
+            role="checkbox"
+            aria-label={`${label}, ${count}`}
+            aria-checked={checked}
+            disabled={closed}
+            onPress={() => toggle(id)}
+          >
+            <Column gap="xs">
+              <Row>
+                <Icon
+                  name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+                  color={checked ? 'accent' : 'outline'}
+                />
+                <Text grow>{label}</Text>
+                <Text variant="caption" color="muted">
+                  {count}
+                </Text>
+              </Row>
+              <ProgressBar label={label} fraction={votes.length / (voters || 1)} />
+            </Column>
+          </Touchable>
+        );
+      })}
+    </Column>
+  );
+}

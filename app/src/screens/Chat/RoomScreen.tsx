@@ -1,0 +1,37 @@
+import type { MessageExcerpt, RoomDetail } from '@groupware/core/chat';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { roomQuery } from '../../api/chat';
+import { Page } from '../../components/Page';
+import { isWithdrawn, Loaded } from '../../components/States';
+import { useHeader } from '../../hooks/useHeader';
+import type { ScreenProps } from '../../navigations/screens';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { NoticeBar } from './NoticeBar';
+import { RoomActions } from './RoomActions';
+import { TypingLine } from './TypingLine';
+
+export function RoomScreen({ route }: ScreenProps<'Room'>) {
+  const query = useQuery(roomQuery(route.params.id));
+  const room = isWithdrawn(query.error) ? undefined : query.data;
+  useHeader({ title: room?.title, actions: room && <RoomActions room={room} /> });
+  if (room) return <Conversation key={room.id} room={room} />;
+  return (
+    <Page>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Page>
+  );
+}
+
+function Conversation({ room }: { room: RoomDetail }) {
+  const [replyTo, setReplyTo] = useState<MessageExcerpt | null>(null);
+  return (
+    <>
+      {room.noticeIds.length > 0 && <NoticeBar roomId={room.id} />}
+      <MessageList room={room} onReply={setReplyTo} />
+      <TypingLine room={room} />
+      <Composer room={room} replyTo={replyTo} onReplyEnd={() => setReplyTo(null)} />
+    </>
+  );
+}

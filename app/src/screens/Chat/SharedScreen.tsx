@@ -1,0 +1,30 @@
+import { linksIn } from '@groupware/core/chat';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { roomShelfQuery } from '../../api/chat';
+import { AttachmentList } from '../../components/attachments/AttachmentList';
+import { Section } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { openWebLink } from './MessageContent';
+import { ShelfCard } from './ShelfCard';
+
+export function SharedScreen({ route }: ScreenProps<'RoomShared'>) {
+  return (
+    <PagedList
+      query={useInfiniteQuery(roomShelfQuery(route.params.id, 'shared'))}
+      empty={{ icon: 'link-outline', hint: t('chat.sharedHint') }}
+      renderItem={(message) => (
+        <ShelfCard message={message}>
+          <Section>
+            {linksIn(message.text).map((url) => (
+              <ListRow key={url} icon="link" title={url} onPress={() => openWebLink(url)} />
+            ))}
+          </Section>
+          <AttachmentList files={message.attachments} />
+        </ShelfCard>
+      )}
+    />
+  );
+}

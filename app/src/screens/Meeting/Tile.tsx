@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Avatar, Chip } from '../../components/Badges';
+import { Row } from '../../components/Layout';
+import { useIdentity } from '../../context/session';
+import { t } from '../../i18n';
+import { useStyles } from './Meeting.styles';
+import type { Participant } from './MeetingClient';
+
+type Props = PropsWithChildren<Pick<Participant, 'name' | 'isMe' | 'state' | 'camera' | 'mic'>>;
+
+/** One participant. Their picture is covered, not removed, since it also plays their sound. */
+export function Tile({ name, isMe, state, camera, mic, children }: Props) {
+  const styles = useStyles();
+  const { user } = useIdentity();
+  return (
+    <View role="group" aria-label={name} style={styles.tile}>
+      {children}
+      {!(camera && children && state === 'connected') && (
+        <View style={styles.cover}>
+          <Avatar name={isMe ? user.name : name} size={72} />
+        </View>
+      )}
+      <Row wrap gap="xs" style={styles.labels}>
+        <Chip label={name} />
+        {state !== 'connected' && (
+          <Chip
+            label={t(`meetings.states.${state}`)}
+            tone={state === 'failed' ? 'danger' : 'warning'}
+          />
+        )}
+        {!camera && <Chip icon="videocam-off" label={t('meetings.cameraOff')} />}
+        {!mic && <Chip icon="mic-off" label={t('meetings.muted')} tone="danger" />}
+      </Row>
+    </View>
+  );
+}

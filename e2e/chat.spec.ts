@@ -1,0 +1,201 @@
+import { connectedTeam, groupOf, heard, say, textsIn } from '../server/test/chat/talk';
+import { button, choice, expect, field, fill, scene, sheet, swipe, test, text } from './support';
+
+async function send(page, message) {
+  await field(page, 'Message').fill(message);
+  await button(page, 'Send').click();
+}
+
+async function fromMenu(page, opener, ...entries) {
+  await opener.click();
+  for (const entry of entries) await button(sheet(page), entry).click();
+}
+
+const bubble = (page, content) => page.getByTestId('messages').getByText(content, { exact: true });
+
+async function launchRoom(server) {
+  const [ada, ben] = await connectedTeam(server, 'Ben Okafor');
+  const room = await groupOf(ada, ben);
+  return { ada, ben, room, path: `/rooms/${room.id}` };
+}
+
+test('check 2: a named room, and a mention in it notifies', async ({ server, phone }) => {
+  const [ada, ben] = await connectedTeam(server, 'Ben Okafor');
+  const [a, b] = [await phone(ada), await phone(ben)];
+  await expect(text(a, 'Nothing here yet')).toBeVisible();
+  await scene(a, 'chat-empty');
+  await button(a, 'New room').click();
+  await button(a, 'Members').click();
+  await choice(a, 'Ben Okafor').click();
+  await sheet(a).getByRole('button').last().click();
+  await fill(a, { 'Room name': 'Launch' });
+  await scene(a, 'chat-new-room');
+  await button(a, 'Create').click();
+  await expect(a.getByRole('heading', { name: 'Launch' })).toBeVisible();
+  await a.goBack();
+
+  await button(b, 'Launch').click();
+  await send(b, '@Ada hi');
+  await expect(button(a, 'Launch')).toContainText('Ben Okafor: @Ada hi');
+  await expect(a.getByRole('img', { name: '1 unread' })).toBeVisible();
+  await expect(button(b, 'Message menu')).toHaveAccessibleName(/1 has not read it/);
+  await scene(a, 'chat-list');
+  await a.goto(`${server.url}/app/notifications`);
+  await button(a, 'Ben Okafor mentioned you in Launch').click();
+  await expect(bubble(a, '@Ada hi')).toBeVisible();
+  await expect(button(b, 'Message menu')).toHaveAccessibleName(/read by all/);
+});
+
+test('check 3: hand over, then leave quietly', async ({ server, phone }) => {
+  const { ada, ben, room, path } = await launchRoom(server);
+  const [a, b] = [await phone(ada, path), await phone(ben, path)];
+  await button(a, 'Room menu').click();
+  await scene(a, 'chat-room-menu');
+  await button(a, 'Hand over owner').click();
+  await choice(a, 'Ben Okafor').click();
+  await expect(text(a, 'The room has a new owner')).toBeVisible();
+  await fromMenu(a, button(a, 'Room menu'), 'Leave', 'Leave quietly');
+  await expect(button(a, 'Start a chat')).toBeVisible();
+
+  await expect.poll(async () => (await ben.get(path)).memberIds).toEqual([ben.id]);
+  await fromMenu(b, button(b, 'Room menu'), /^\d members?/);
+  await expect(sheet(b)).toContainText(/Ben Okafor\s*Owner/);
+  await expect(text(b, 'Write the first message.')).toBeVisible();
+  expect(await textsIn(ben, room)).toEqual([]);
+});
+
+test('check 4: two votes for option 1', async ({ server, phone }) => {
+  const { ada, ben, path } = await launchRoom(server);
+  const [a, b] = [await phone(ada, path), await phone(ben, path)];
+  await button(a, 'New poll').click();
+  await fill(a, { Question: 'Which day?', 'Option 1': 'Monday' });
+  await button(a, 'Send poll').click();
+  await expect(text(a, 'This is required.').first()).toBeVisible();
+  await scene(a, 'chat-poll-form');
+  await fill(a, { 'Option 2': 'Friday' });
+  await button(a, 'Send poll').click();
+  for (const page of [a, b]) await choice(page, 'Monday').click();
+  for (const page of [a, b]) {
+    await expect(choice(page, 'Monday, 2 votes')).toBeChecked();
+    await expect(choice(page, 'Friday, 0 votes')).toBeVisible();
+  }
+  await scene(b, 'chat-poll');
+});
+
+test('check 11: queued offline, kept through a reload, sent in order', async ({
+  server,
+  phone,
+}) => {
+  const { ada, ben, room, path } = await launchRoom(server);
+  const [a, b] = [await phone(ada), await phone(ben, path)];
+  let socketIsDown = false;
+  await a.routeWebSocket(/\/ws\?/, (ws) => (socketIsDown ? ws.close() : ws.connectToServer()));
+  await a.goto(`${server.url}/app${path}`);
+  await send(a, 'Before');
+  await expect(bubble(b, 'Before')).toBeVisible();
+  await expect(text(a, 'Sending')).toHaveCount(0);
+
+  socketIsDown = true;
+  await a.context().setOffline(true);
+  await expect(text(a, /^Offline/)).toBeVisible();
+  await send(a, 'First');
+  await send(a, 'Second');
+  await expect(text(a, 'Sending')).toHaveCount(2);
+  await scene(a, 'chat-sending');
+
+  // The page itself needs the network to load, so from here only the socket is cut.
+  await a.context().setOffline(false);
+  await a.reload();
+  await expect(text(a, 'Sending')).toHaveCount(2);
+  await say(ben, room, 'Meanwhile');
+  expect(await textsIn(ben, room)).toEqual(['Meanwhile', 'Before']);
+
+  socketIsDown = false;
+  await expect(bubble(b, 'Second')).toBeVisible();
+  await expect(bubble(a, 'Meanwhile')).toBeVisible();
+  await expect(text(a, 'Sending')).toHaveCount(0);
+  expect(await textsIn(ben, room)).toEqual(['Second', 'First', 'Meanwhile', 'Before']);
+});
+
+test('replies, reactions, mentions, files, notices and mending', async ({ server, phone }) => {
+  const { ada, ben, room, path } = await launchRoom(server);
+  const brief = 'The brief is at https://example.test/brief, please read it before Monday.';
+  await say(ben, room, brief);
+  const a = await phone(ada, path);
+  const menu = button(a, 'Message menu');
+  await fromMenu(a, menu, 'React', /👍/);
+  await expect(choice(a, '👍 1')).toBeChecked();
+  await fromMenu(a, menu, 'Add to notices');
+  await fromMenu(a, menu, 'Reply');
+  await field(a, 'Message').pressSequentially('Thanks @b');
+  await ben.socket.next('typing');
+  ben.socket.emitEvent('typing', { roomId: room.id });
+  await expect(text(a, 'Ben Okafor is typing…')).toBeVisible();
+  await scene(a, 'chat-composing');
+  await button(a, 'Ben Okafor').click();
+  const chooser = a.waitForEvent('filechooser');
+  await fromMenu(a, button(a, 'Attach a file'), 'Choose a file');
+  await (
+    await chooser
+  ).setFiles({ name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from('a') });
+  await expect(text(a, 'a.txt')).toBeVisible();
+  await button(a, 'Send').click();
+  expect(
+    await heard(ben.socket, 'message.new', ({ senderId }) => senderId === ada.id),
+  ).toMatchObject({
+    text: 'Thanks @Ben Okafor',
+    mentions: [ben.id],
+    replyTo: { text: brief },
+    attachments: [{ name: 'a.txt' }],
+  });
+
+  await send(a, 'Mondy');
+  await expect(menu).toHaveCount(3);
+  await fromMenu(a, bubble(a, 'Mondy'), 'Edit');
+  await fill(a, { Text: 'Monday' });
+  await button(a, 'Save').click();
+  await expect(text(a, 'Edited')).toBeVisible();
+  await scene(a, 'chat-room');
+  await fromMenu(a, bubble(a, 'Monday'), 'Delete', 'Delete');
+  await expect(bubble(a, 'Message deleted')).toBeVisible();
+
+  await fromMenu(a, button(a, 'Room menu'), 'Links and files');
+  await expect(button(a, 'https://example.test/brief')).toBeVisible();
+  await scene(a, 'chat-shared');
+  await a.goBack();
+  await button(a, 'Notices').click();
+  await scene(a, 'chat-notices');
+  await button(a, 'Remove from notices').click();
+  await expect(text(a, 'Nothing here yet')).toBeVisible();
+});
+
+test('a long room opens at its end and pages back; a swipe leaves it', async ({
+  server,
+  phone,
+}) => {
+  const { ada, ben, room } = await launchRoom(server);
+  for (let line = 1; line <= 120; line++) await say(ben, room, `Line ${line}`);
+  const a = await phone(ada, '/', { viewport: { width: 320, height: 640 } });
+  await button(a, 'Launch').click();
+  await expect(bubble(a, 'Line 120')).toBeInViewport();
+  await say(ben, room, 'Line 121');
+  await expect(bubble(a, 'Line 121')).toBeInViewport();
+
+  await a.mouse.move(160, 300);
+  const scrollUpTo = (line) =>
+    expect(async () => {
+      await a.mouse.wheel(0, -300);
+      await expect(bubble(a, line)).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+  await scrollUpTo('Line 60');
+  await scrollUpTo('Line 1');
+  await send(a, 'Caught up');
+  await expect(bubble(a, 'Caught up')).toBeInViewport();
+  await scene(a, 'chat-narrow');
+
+  await a.goBack();
+  await swipe(button(a, 'Launch'), -160);
+  await button(a, 'Leave and tell the room').click();
+  await expect(button(a, 'Start a chat')).toBeVisible();
+  expect((await textsIn(ben, room))[0]).toBe('Ada Admin left the room');
+});
