@@ -1,3 +1,5 @@
 import type { Feature } from '../../platform/feature';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const todoTransfer: Feature = {};
+export const todoTransfer: Feature = { migrations, routes };

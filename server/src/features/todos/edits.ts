@@ -61,7 +61,7 @@ export function tidyEdits(edits: TodoEdits, presentSteps: Step[]): Partial<Field
   const tidy = {
     ...edits,
     title: title?.trim(),
-    notes: notes?.trim() === '' ? null : notes,
+    notes: notes?.trim() === '' ? null : notes && notes.replace(/\r\n?/g, '\n'),
     labels: labels === undefined ? undefined : tidyLabels(labels ?? []),
     steps: steps === undefined ? undefined : tidySteps(steps ?? [], presentSteps),
     repeat: repeat && tidyRepeat(repeat),

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Day } from '@groupware/core/time';
 import type { NewTodo, Repeat, TodoStatus } from '@groupware/core/todos';
 import { inBatches } from '../../platform/database';
 import type { Acting, Scope } from '../../platform/work';
@@ -13,6 +14,8 @@ export interface ImportedTodo extends Omit<NewTodo, 'assigneeId'> {
   /** Epoch milliseconds; now, if a done one does not say. */
   doneAt?: number | null;
   comments?: string[];
+  /** The day that its repeat counts from, if that is not its due day. */
+  anchor?: Day;
 }
 
 /**
@@ -35,7 +38,7 @@ export async function preparePersonalTodos(scope: Acting<Scope>, imported: Impor
   }
 
   for (const batch of inBatches(imported)) {
-    for (const { status = 'open', doneAt, comments = [], ...details } of batch) {
+    for (const { status = 'open', doneAt, comments = [], anchor, ...details } of batch) {
       const { due, ...edits } = tidyEdits(details, []);
       const start = edits.repeat && !due ? await startOf(edits.repeat) : null;
       if (start === undefined) endedRepeats.push(todos.length);
@@ -45,6 +48,7 @@ export async function preparePersonalTodos(scope: Acting<Scope>, imported: Impor
         { ...blankTodo(scope), ...start },
         { ...edits, ...dating },
       );
+      if (todo.series && anchor) todo.series = { ...todo.series, anchor };
       const closed = { status, doneAt: status === 'done' ? (doneAt ?? scope.now) : null };
       const change: Change = {
         after: { ...todo, ...closed, commentCount: comments.length },

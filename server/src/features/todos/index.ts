@@ -19,3 +19,5 @@ export { store as addPersonalTodos } from './commit';
 export { preparePersonalTodos } from './importing';
 export type { ImportedTodo } from './importing';
 export { allMyTodos } from './reading';
+export type { ExportedTodo } from './reading';
+export { ruleDays, withShortMonths } from './ruleDays';

@@ -1,5 +1,6 @@
+import type { Day } from '@groupware/core/time';
 import { toInstant } from '@groupware/core/time';
-import type { TodoQuery } from '@groupware/core/todos';
+import type { Todo, TodoQuery } from '@groupware/core/todos';
 import { sql } from 'kysely';
 import type { SqlBool } from 'kysely';
 import { containsWords } from '../../platform/database';
@@ -47,8 +48,13 @@ export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
   return { ...page, items: await presentTodos(scope, page.items.map(fromRow)) };
 }
 
+export interface ExportedTodo extends Todo {
+  /** The day that its repeat counts from. */
+  anchor?: Day;
+}
+
 /** Every to-do that is the caller's to do: the open ones in list order, then the done ones. */
-export async function allMyTodos(scope: Acting<Scope>) {
+export async function allMyTodos(scope: Acting<Scope>): Promise<ExportedTodo[]> {
   const rows = await selectTodos(scope.db)
     .where('assigneeId', '=', scope.actor.id)
     .where('shelf', 'in', ['open', 'done'])
@@ -56,5 +62,7 @@ export async function allMyTodos(scope: Acting<Scope>) {
     .orderBy('sortKey')
     .orderBy('id')
     .execute();
-  return presentTodos(scope, rows.map(fromRow));
+  const stored = rows.map(fromRow);
+  const todos = await presentTodos(scope, stored);
+  return todos.map((todo, index) => Object.assign(todo, { anchor: stored[index]?.series?.anchor }));
 }

@@ -28,7 +28,7 @@ function dayAfter(rruleString: string, day: Day): Day | undefined {
 }
 
 /** iCalendar skips a month that lacks the day; people expect that month's last day. */
-function withShortMonths(rule: RuleParts, anchor: Day): RuleParts {
+export function withShortMonths(rule: RuleParts, anchor: Day): RuleParts {
   const isByMonth = rule.FREQ === 'MONTHLY' || rule.FREQ === 'YEARLY';
   const monthDay = Number(rule.BYMONTHDAY ?? anchor.slice(8));
   if (!isByMonth || rule.BYDAY || rule.BYSETPOS || !(monthDay > SHORTEST_MONTH)) return rule;

@@ -1,0 +1,90 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
+import { CsvError, parse } from 'csv-parse';
+import type { Options } from 'csv-parse';
+import { parse as parseAtOnce } from 'csv-parse/sync';
+import { refused } from '../../../platform/errors';
+import { tooManyRows } from '../draft';
+import { paced } from '../paced';
+import { findColumns } from './columns';
+
+/** The first is for a single column, in which a comma is part of a title. */
+const SEPARATORS = ['\0', ',', ';', '\t', '|'];
+const HEAD = { characters: 20_000, rows: 30 };
+const CHUNK_BYTES = 16 * 1024;
+/** Spreadsheets save rows of bare separators. They do not count as rows, up to this many. */
+const MAX_BLANK_ROWS = 100_000;
+
+const LENIENT: Options = {
+  record_delimiter: '\n',
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+};
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+
+const isFilled = (cell: string) => cell.trim() !== '';
+
+/** The header, and the rows under it that hold anything. */
+export async function readTable(text: string): Promise<{ header: string[]; rows: Row[] }> {
+  const { delimiter, header, headerRow } = findHeader(text);
+  const rows: Row[] = [];
+  let number = 0;
+
+  function onRecord(cells: string[]) {
+    // A header comes again where two files were joined, and a code fence with text from a chat.
+    const isData = cells.some(isFilled) && !['```', header.join()].includes(cells.join());
+    if (++number > headerRow && isData) rows.push({ number, cells });
+    if (rows.length > IMPORT_LIMITS.rows || number - rows.length > MAX_BLANK_ROWS)
+      throw tooManyRows();
+    return null;
+  }
+
+  try {
+    const parser = parse({ ...LENIENT, delimiter, on_record: onRecord });
+    await pipeline(Readable.from(paced(chunksOf(Buffer.from(text)))), parser.resume());
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const row = number + 1;
+    throw refused('unreadable', `Row ${row} has a quotation mark that is never closed.`, { row });
+  }
+  return { header, rows };
+}
+
+function* chunksOf(bytes: Buffer) {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    yield bytes.subarray(start, start + CHUNK_BYTES);
+  }
+}
+
+/** The separator and the row that give the most known headings, a title among them. */
+function findHeader(text: string) {
+  const head = text.slice(0, HEAD.characters);
+  const candidates = SEPARATORS.flatMap((delimiter) =>
+    parseAtOnce(head, { ...LENIENT, delimiter, to: HEAD.rows, skip_records_with_error: true })
+      .map((header, index) => ({
+        delimiter,
+        header,
+        headerRow: index + 1,
+        known: findColumns(header),
+      }))
+      .filter(({ known }) => known.title !== undefined),
+  );
+  const [best] = candidates.sort(
+    (a, b) =>
+      Object.keys(b.known).length - Object.keys(a.known).length ||
+      b.header.filter(isFilled).length - a.header.filter(isFilled).length ||
+      b.header.length - a.header.length,
+  );
+  if (best) return best;
+  throw refused(
+    'no_title_column',
+    'This is neither iCalendar nor a table with a title column. Name the column that holds the to-dos “Title”, in a row above them.',
+  );
+}

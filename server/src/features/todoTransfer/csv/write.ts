@@ -1,0 +1,36 @@
+import { stringify } from 'csv-stringify/sync';
+import { inBatches } from '../../../platform/database';
+import type { ExportedTodo } from '../../todos';
+import { paced } from '../paced';
+import { escapeFormula, writeLabels, writeSteps } from './cells';
+import { HEADINGS } from './columns';
+import type { ColumnName } from './columns';
+
+const COLUMNS = Object.entries(HEADINGS).map(([key, list]) => ({
+  key,
+  header: list.split(',')[0],
+}));
+
+const cellsOf = (todo: ExportedTodo): Partial<Record<ColumnName, unknown>> => ({
+  ...todo,
+  timeZone: todo.dueTime && todo.timeZone,
+  labels: writeLabels(todo.labels),
+  steps: writeSteps(todo.steps),
+  repeat: todo.repeat?.rule,
+  repeatFrom: todo.repeat?.from,
+  nonWorkingDay: todo.repeat?.nonWorkingDay,
+});
+
+export async function writeFile(todos: ExportedTodo[]): Promise<string> {
+  const options = {
+    columns: COLUMNS,
+    record_delimiter: 'windows',
+    // Also for a spreadsheet that splits at semicolons or tabs, and so would start a cell there.
+    quoted_match: /^\s|[;\t\n\r]/,
+    cast: { string: escapeFormula },
+  } as const;
+  // Excel reads a file as UTF-8 only if it starts with the byte-order mark.
+  let file = stringify([], { ...options, bom: true, header: true });
+  for await (const batch of paced(inBatches(todos))) file += stringify(batch.map(cellsOf), options);
+  return file;
+}

@@ -1,0 +1,89 @@
+import { excerpt } from '@groupware/core/text';
+import type { Day } from '@groupware/core/time';
+import { parseRule, TODO_LIMITS } from '@groupware/core/todos';
+import type { RepeatInput } from '@groupware/core/todos';
+import type { DateOrder, Skipped } from '@groupware/core/todos/transfer';
+import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
+import { refused } from '../../platform/errors';
+import type { ImportedTodo } from '../todos';
+
+/** Who imports, and what they have chosen. */
+export interface ReadContext {
+  today: Day;
+  timeZone: string;
+  dateOrder?: DateOrder;
+}
+
+export interface Reading {
+  drafts: Draft[];
+  ignoredColumns: string[];
+}
+
+export const tooManyRows = () =>
+  refused(
+    'too_many_rows',
+    `This file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Split it, and import each part.`,
+  );
+
+export const quoted = (value: string) => `“${excerpt(value.slice(0, 200), 60)}”`;
+
+/** One to-do as it is read from a file, with whatever of it cannot be added. */
+export class Draft {
+  readonly todo: ImportedTodo;
+  readonly leftOut: Skipped[] = [];
+  /** Why the whole row is not added. */
+  refusal?: string;
+  /** Its id in the account that exported it. */
+  sourceId?: string;
+  /** Set where its day depends on when it is read, as "tomorrow" does. */
+  dueWords?: string;
+
+  constructor(
+    readonly row: number,
+    title: string,
+    notes = '',
+  ) {
+    this.todo = { title: title.trim(), notes };
+  }
+
+  refuse(reason: string) {
+    this.refusal ??= reason;
+    return this;
+  }
+
+  leaveOut(field: string, reason: string, row = this.row) {
+    this.leftOut.push({ row, field, reason });
+  }
+
+  /** For a value that has no place as it is written. */
+  keepInNotes(field: string, value: string, fault: string) {
+    this.todo.notes = [this.todo.notes, `${field}: ${value}`].filter(Boolean).join('\n');
+    this.leaveOut(field, `${field} ${quoted(value)} ${fault}, so it is kept in the notes.`);
+  }
+
+  addLabels(labels: string[]) {
+    for (const label of labels.map((typed) => typed.trim()).filter(Boolean)) {
+      if (label.length <= TODO_LIMITS.label) (this.todo.labels ??= []).push(label);
+      else this.keepInNotes('Label', label, `has more than ${TODO_LIMITS.label} characters`);
+    }
+  }
+
+  addComment(text: string, row = this.row) {
+    if (text.length > TODO_LIMITS.comment) {
+      const limit = TODO_LIMITS.comment.toLocaleString('en');
+      this.leaveOut('Comment', `A comment has more than ${limit} characters.`, row);
+    } else if (text.trim()) (this.todo.comments ??= []).push(text.trim());
+  }
+
+  /** A step has only a title and a tick, so the rest of a sub-task becomes a comment. */
+  addStep(title: string, done: boolean, details: (string | null | undefined)[] = []) {
+    (this.todo.steps ??= []).push({ title, done });
+    const kept = details.filter((detail) => detail?.trim());
+    if (kept.length > 0) this.addComment([`${title}:`, ...kept].join('\n'));
+  }
+
+  setRepeat(repeat: RepeatInput) {
+    if (parseRule(repeat.rule)) this.todo.repeat = repeat;
+    else this.keepInNotes('Repeat', repeat.rule, 'is not a repeat that a to-do can follow');
+  }
+}

@@ -1,0 +1,44 @@
+import {
+  EXPORT_TYPES,
+  exportQuerySchema,
+  IMPORT_LIMITS,
+  importQuerySchema,
+} from '@groupware/core/todos/transfer';
+import { refused } from '../../platform/errors';
+import { route } from '../../platform/http/route';
+import { allMyTodos } from '../todos';
+
+// The readers and writers are loaded on first use: their libraries are large, and seldom needed.
+const WRITERS = { csv: () => import('./csv/write'), ics: () => import('./ics/write') };
+
+export const routes = [
+  route(
+    'POST /todos/import',
+    {
+      summary: 'Add the to-dos of a CSV or iCalendar file, or preview that',
+      query: importQuerySchema,
+      maxBytes: IMPORT_LIMITS.bytes,
+    },
+    async (scope, { query, request }) => {
+      const bytes = request.body ?? Buffer.alloc(0);
+      if (!Buffer.isBuffer(bytes)) {
+        throw refused('invalid', 'Send the file’s bytes as application/octet-stream.');
+      }
+      const { importFile } = await import('./importFile');
+      return importFile(scope, bytes, query);
+    },
+  ),
+
+  route(
+    'GET /todos/export',
+    { summary: 'My open and done to-dos as a file', query: exportQuerySchema },
+    async (scope, { query: { format = 'csv' }, reply }) => {
+      const { writeFile } = await WRITERS[format]();
+      const content = await writeFile(await allMyTodos(scope), scope.now);
+      void reply
+        .type(`${EXPORT_TYPES[format]}; charset=utf-8`)
+        .header('content-disposition', `attachment; filename="todos.${format}"`);
+      return content;
+    },
+  ),
+];
