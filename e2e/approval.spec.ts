@@ -47,3 +47,27 @@ test('check 7: a two-step approval rejected at step 1 never notifies step 2', as
   await tab(approver, 'Decided').click();
   await expect(button(approver, 'New laptop')).toContainText('Rejected');
 });
+
+test('a leave request waits beside documents, and counts on the tile', async ({
+  server,
+  phone,
+}) => {
+  const company = await server.company();
+  const { admin } = company;
+  const omar = await company.hire('Omar Haddad');
+  const year = new Date().getFullYear() + 1;
+  await omar.post('/leave/requests', {
+    type: 'annual',
+    start: `${year}-03-06`,
+    end: `${year}-03-10`,
+  });
+  const page = await phone(admin, '/services');
+  await button(page, /1 waiting for you/).click();
+  await expect(text(page, 'Omar Haddad')).toBeVisible();
+  await expect(text(page, 'Nothing here yet')).toBeHidden();
+
+  const { id } = await omar.post('/approvals', { title: 'New laptop', approverIds: [admin.id] });
+  await omar.post(`/approvals/${id}/submit`);
+  await expect(button(page, /Step 1 of 1/)).toBeVisible();
+  await scene(page, 'approvals-with-leave');
+});

@@ -41,7 +41,7 @@ export const people = {
   manager: 'Manager',
   reports: 'Direct reports',
   moreReports: 'Show more',
-  records: 'Records',
+  employment: 'Employment',
   roleHints: {
     employee: 'Chat, to-dos, requests and their own records',
     manager: 'An employee who leads others',

@@ -1,4 +1,6 @@
-/** What waits for a decision besides documents. Each feature draws and decides its own. */
-export const OtherRequests = () => null;
+import { useWaitingLeaveCount, WaitingLeave } from '../Leave/WaitingLeave';
 
-export const useOtherRequestCount = (): number => 0;
+/** What waits for a decision besides documents. Each feature draws and decides its own. */
+export const OtherRequests = () => <WaitingLeave />;
+
+export const useOtherRequestCount = () => useWaitingLeaveCount();

@@ -9,13 +9,14 @@ import { present } from '../../components/overlays/overlayStore';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
+import { WorkRecordRows } from '../../components/WorkRecordRows';
 import { useIdentity } from '../../context/session';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
+import { EmploymentSection } from './EmploymentSection';
 import { ContactSection, ReportsSection, WorkSection } from './ProfileSections';
 import { EmployeeSheet, OwnProfileSheet } from './ProfileSheets';
-import { RecordsSection } from './RecordsSection';
 import { StatusChip } from './StatusChip';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>) {
@@ -41,7 +42,8 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
             <Heading person={person} />
             <ContactSection person={person} />
             <WorkSection person={person} />
-            <RecordsSection person={person} />
+            <EmploymentSection person={person} />
+            <WorkRecordRows person={person} />
             <ReportsSection person={person} />
           </>
         )}

@@ -10,12 +10,12 @@ import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 
 /** What HR and admins keep about someone. */
-export function RecordsSection({ person }: { person: Profile }) {
+export function EmploymentSection({ person }: { person: Profile }) {
   const { navigate } = useNavigation();
   const { user } = useIdentity();
   if (!isStaff(user.role)) return null;
   return (
-    <Section title={t('people.records')}>
+    <Section title={t('people.employment')}>
       <RoleRow person={person} changeable={user.role === 'admin' && !person.hasLeft} />
       <ListRow
         icon="ribbon-outline"
