@@ -23,7 +23,7 @@ export function DecisionButtons({ doc }: { doc: ApprovalDoc }) {
   });
   return (
     <Row>
-      <Button grow kind="danger" {...choosing('rejected')} />
+      <Button grow kind="secondary" {...choosing('rejected')} />
       <Button grow {...choosing('approved')} />
     </Row>
   );

@@ -31,7 +31,11 @@ export async function loadDoc(scope: Scope, id: string): Promise<StoredDoc | und
 
 /** Holds a document's row, so that decisions, edits and a withdrawal happen one at a time. */
 export const lockDoc = ({ db }: Work, id: string) =>
-  db.updateTable('approvals').set({ id }).where('id', '=', id).execute();
+  db
+    .updateTable('approvals')
+    .set('state', ({ ref }) => ref('state'))
+    .where('id', '=', id)
+    .execute();
 
 /** A draft is its author's alone; once submitted, its approvers see it too. */
 export const readersOf = ({ authorId, state, steps }: StoredDoc) =>
@@ -49,14 +53,14 @@ export const notifyAbout = (
 export async function saveDoc(work: Work, changed: StoredDoc): Promise<StoredDoc> {
   const { db } = work;
   const doc = { ...changed, waitingOnId: currentStep(changed)?.approverId ?? null };
-  const { steps, ...row } = doc;
+  const { id, steps, ...columns } = doc;
   await db
     .insertInto('approvals')
-    .values(row)
-    .onConflict((existing) => existing.column('id').doUpdateSet(row))
+    .values({ id, ...columns })
+    .onConflict((existing) => existing.column('id').doUpdateSet(columns))
     .execute();
-  await db.deleteFrom('approvalSteps').where('approvalId', '=', doc.id).execute();
-  const stepRows = steps.map((step, position) => ({ ...step, position, approvalId: doc.id }));
+  await db.deleteFrom('approvalSteps').where('approvalId', '=', id).execute();
+  const stepRows = steps.map((step, position) => ({ ...step, position, approvalId: id }));
   if (stepRows.length > 0) await db.insertInto('approvalSteps').values(stepRows).execute();
 
   markStale(work, readersOf(doc), 'approvals');

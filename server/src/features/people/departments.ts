@@ -106,11 +106,11 @@ async function save(work: Acting<Work>, details: Department): Promise<Department
     }
     above = (await requireDepartment(work, above, 'parentId')).parentId;
   }
-  const row = { ...department, sortName: fold(department.name) };
+  const { id, ...columns } = { ...department, sortName: fold(department.name) };
   await work.db
     .insertInto('departments')
-    .values(row)
-    .onConflict((existing) => existing.column('id').doUpdateSet(row))
+    .values({ id, ...columns })
+    .onConflict((existing) => existing.column('id').doUpdateSet(columns))
     .execute();
   markStaleForWorkspace(work, department.workspaceId, 'departments');
   return department;

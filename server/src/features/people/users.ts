@@ -74,10 +74,12 @@ export async function createUser(work: Work, details: NewUser): Promise<User> {
 export async function changeUser(work: Work & { actor?: Actor }, id: string, changes: UserChanges) {
   const row = work.db.updateTable('users').where('id', '=', id);
   // Holds the row, so that two changes at once both stand.
-  await row.set({ id }).execute();
+  await row.set('status', ({ ref }) => ref('status')).execute();
   const before = await getUser(work, id);
   const after = tidy({ ...before, ...changes });
-  await row.set({ ...after, ...searchColumns(after) }).execute();
+  // Setting a key, even to itself, makes SQLite visit every row that refers to it.
+  const { id: _, ...details } = after;
+  await row.set({ ...details, ...searchColumns(after) }).execute();
   await work.emit(userChanged, { before, after, by: work.actor });
   markStale(work, [id], 'me');
   markStaleForWorkspace(work, after.workspaceId, 'people', 'one', id);

@@ -47,7 +47,11 @@ export async function getWorkspace({ db }: Scope, id: string): Promise<Workspace
 
 /** Reads a workspace and holds its row, so that workspace-wide rules are checked one at a time. */
 export async function lockWorkspace({ db }: Work, id: string): Promise<Workspace> {
-  const query = db.updateTable('workspaces').set({ id }).where('id', '=', id).returningAll();
+  const query = db
+    .updateTable('workspaces')
+    .set('payDay', ({ ref }) => ref('payDay'))
+    .where('id', '=', id)
+    .returningAll();
   return fromRow(await query.executeTakeFirstOrThrow());
 }
 
@@ -102,10 +106,11 @@ const randomSuffix = () =>
 
 export async function changeWorkspace(work: Acting<Work>, changes: WorkspaceChanges) {
   const before = await lockWorkspace(work, work.actor.workspaceId);
+  const { id, ...columns } = toRow({ ...before, ...changes });
   const row = await work.db
     .updateTable('workspaces')
-    .set(toRow({ ...before, ...changes }))
-    .where('id', '=', before.id)
+    .set(columns)
+    .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
   const after = fromRow(row);
