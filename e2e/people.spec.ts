@@ -45,6 +45,8 @@ test('HR builds the org chart, and a colleague finds someone in it', async ({ se
   await expect(text(page, 'Busy').last()).toBeVisible();
   await expect(button(page, 'Edit profile')).toBeHidden();
   await scene(page, 'profile');
+  await button(page, 'Message').click();
+  await expect.poll(() => lena.list('/rooms')).toMatchObject([{ type: 'direct' }]);
 });
 
 test('an exit signs the person out, and can be reversed', async ({ server, phone }) => {

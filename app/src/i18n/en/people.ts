@@ -28,6 +28,7 @@ export const people = {
   status: 'Status',
   statuses: { available: 'Available', busy: 'Busy', away: 'Away', offline: 'Offline' },
   hasLeft: 'Has left',
+  message: 'Message',
   contact: 'Contact',
   work: 'Work',
   name: 'Name',

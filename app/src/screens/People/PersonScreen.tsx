@@ -15,6 +15,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
 import { EmploymentSection } from './EmploymentSection';
+import { MessageButton } from './MessageButton';
 import { ContactSection, ReportsSection, WorkSection } from './ProfileSections';
 import { EmployeeSheet, OwnProfileSheet } from './ProfileSheets';
 import { StatusChip } from './StatusChip';
@@ -40,6 +41,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
         {(person) => (
           <>
             <Heading person={person} />
+            {person.id !== user.id && !person.hasLeft && <MessageButton personId={person.id} />}
             <ContactSection person={person} />
             <WorkSection person={person} />
             <EmploymentSection person={person} />
