@@ -1,3 +1,12 @@
 import type { Screens } from '../../navigations/screens';
+import { EventScreen } from './EventScreen';
 
-export const calendarScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    Event: { id: string };
+  }
+}
+
+export const calendarScreens: Screens = {
+  Event: { component: EventScreen, path: 'events/:id', title: 'calendar.event' },
+};

@@ -1,0 +1,67 @@
+import type { Bit } from '../../platform/database';
+import type { Migrations } from '../../platform/database/migrations';
+
+/** The end is excluded. An all-day event runs between midnights in UTC, which stand for its days. */
+export interface Span {
+  startsAt: number;
+  endsAt: number;
+}
+
+export interface EventRow extends Span {
+  id: string;
+  workspaceId: string;
+  ownerId: string;
+  title: string;
+  allDay: Bit;
+  place: string | null;
+  /** JSON. */
+  attendeeIds: string;
+  reminderMin: number | null;
+  workspaceWide: Bit;
+}
+
+/** Puts an event on one calendar, so that a month is read from that calendar's rows alone. */
+interface PlacementRow extends Span {
+  eventId: string;
+  /** A user's id, or the workspace's for an event that everyone sees. */
+  calendarId: string;
+}
+
+declare module '../../platform/database' {
+  interface Tables {
+    events: EventRow;
+    eventPlacements: PlacementRow;
+  }
+}
+
+export const migrations: Migrations = {
+  async '090-calendar'(schema) {
+    const span = { startsAt: 'bigint not null', endsAt: 'bigint not null' };
+    await schema.createTable('events', {
+      id: 'text primary key',
+      workspaceId: 'text not null references workspaces',
+      ownerId: 'text not null references users',
+      title: 'text not null',
+      ...span,
+      allDay: 'smallint not null',
+      place: 'text',
+      attendeeIds: 'text not null',
+      reminderMin: 'bigint',
+      workspaceWide: 'smallint not null',
+    });
+    await schema.createTable(
+      'eventPlacements',
+      {
+        eventId: 'text not null references events on delete cascade',
+        calendarId: 'text not null',
+        ...span,
+      },
+      { primaryKey: ['eventId', 'calendarId'] },
+    );
+    await schema.createIndex('eventPlacements', ['calendarId', 'endsAt', 'startsAt', 'eventId']);
+  },
+};
+
+export const attendeesOf = (event: EventRow) => JSON.parse(event.attendeeIds) as string[];
+
+export const participantsOf = (event: EventRow) => [event.ownerId, ...attendeesOf(event)];

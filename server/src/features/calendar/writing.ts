@@ -1,0 +1,121 @@
+import type { EventChanges, NewEvent } from '@groupware/core/calendar';
+import { bit } from '../../platform/database';
+import { forbidden } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import { markStale, markStaleForWorkspace } from '../../platform/sockets/signals';
+import type { Acting, Work } from '../../platform/work';
+import { requireColleagues, userExited } from '../people';
+import { placeReminder, reminder, tellAttendees } from './notices';
+import { findEvent } from './reading';
+import { spanOf, timesOf } from './span';
+import { attendeesOf, participantsOf } from './tables';
+import type { EventRow } from './tables';
+
+export async function createEvent(work: Acting<Work>, details: NewEvent) {
+  const { actor } = work;
+  const { allDay = false, start, end, reminderMin = null, workspaceWide = false } = details;
+  return save(work, {
+    id: newId(),
+    workspaceId: actor.workspaceId,
+    ownerId: actor.id,
+    title: details.title,
+    allDay: bit(allDay),
+    ...spanOf({ allDay, start, end }, actor.timeZone),
+    place: details.place ?? null,
+    attendeeIds: await checkAttendees(work, details.attendeeIds ?? []),
+    reminderMin,
+    workspaceWide: bit(workspaceWide),
+  });
+}
+
+export async function changeEvent(work: Acting<Work>, id: string, changes: EventChanges) {
+  const before = await holdOwnEvent(work, id);
+  const { title, place, reminderMin, workspaceWide } = { ...before, ...changes };
+  const after = { ...before, title, place, reminderMin, workspaceWide: bit(!!workspaceWide) };
+  if (changes.attendeeIds) {
+    after.attendeeIds = await checkAttendees(work, changes.attendeeIds, attendeesOf(before));
+  }
+  if ('start' in changes || 'end' in changes || 'allDay' in changes) {
+    const times = { ...timesOf(before), ...changes };
+    Object.assign(after, spanOf(times, work.actor.timeZone), { allDay: bit(times.allDay) });
+  }
+  return save(work, after, before);
+}
+
+export async function cancelEvent(work: Acting<Work>, id: string) {
+  const event = await holdOwnEvent(work, id);
+  await work.db.deleteFrom('events').where('id', '=', id).execute();
+  await reminder.cancel(work, id);
+  await tellAttendees(work, event);
+  refreshCalendars(work, event);
+  return event;
+}
+
+/** What a leaver planned passes to its first attendee, so that someone can still move it. */
+export const releaseLeaver = userExited.on(async (work, { user, successorId }) => {
+  const upcoming = work.db
+    .selectFrom('eventPlacements')
+    .select('eventId')
+    .where('calendarId', '=', user.id)
+    .where('endsAt', '>', work.now);
+  const held = work.db
+    .updateTable('events')
+    .set({ workspaceId: user.workspaceId })
+    .where('id', 'in', upcoming)
+    .returningAll();
+  for (const event of await held.execute()) {
+    const [heir, ...attendeeIds] = participantsOf(event).filter((id) => id !== user.id);
+    const ownerId = heir ?? (event.workspaceWide ? successorId : undefined);
+    await (ownerId
+      ? store(work, { ...event, ownerId, attendeeIds: JSON.stringify(attendeeIds) }, event)
+      : reminder.cancel(work, event.id));
+  }
+});
+
+async function holdOwnEvent(work: Acting<Work>, id: string) {
+  await work.db.updateTable('events').set({ id }).where('id', '=', id).execute();
+  const event = await findEvent(work, id);
+  if (event.ownerId !== work.actor.id) throw forbidden('Only its owner can change this event.');
+  return event;
+}
+
+/** Those who are on it already may have left since; they stay on a past event. */
+async function checkAttendees(work: Acting<Work>, ids: string[], present: string[] = []) {
+  const others = [...new Set(ids)].filter((id) => id !== work.actor.id);
+  const added = others.filter((id) => !present.includes(id));
+  await requireColleagues(work, added, 'attendeeIds');
+  return JSON.stringify(others);
+}
+
+async function save(work: Acting<Work>, draft: EventRow, before?: EventRow) {
+  const event = { ...draft, title: draft.title.trim(), place: draft.place?.trim() || null };
+  await store(work, event, before);
+  await placeReminder(work, event, before);
+  await tellAttendees(work, before, event);
+  return event;
+}
+
+async function store(work: Work, event: EventRow, before?: EventRow) {
+  const { db } = work;
+  const { id: eventId, startsAt, endsAt } = event;
+  if (before) {
+    await db.updateTable('events').set(event).where('id', '=', eventId).execute();
+    await db.deleteFrom('eventPlacements').where('eventId', '=', eventId).execute();
+  } else {
+    await db.insertInto('events').values(event).execute();
+  }
+  const calendarIds = participantsOf(event).concat(event.workspaceWide ? [event.workspaceId] : []);
+  await db
+    .insertInto('eventPlacements')
+    .values(calendarIds.map((calendarId) => ({ eventId, calendarId, startsAt, endsAt })))
+    .execute();
+  refreshCalendars(work, event, before);
+}
+
+function refreshCalendars(work: Work, event: EventRow, before = event) {
+  if (event.workspaceWide || before.workspaceWide) {
+    markStaleForWorkspace(work, event.workspaceId, 'events');
+  } else {
+    markStale(work, [event, before].flatMap(participantsOf), 'events');
+  }
+}
