@@ -1,0 +1,3 @@
+export * from './markup';
+export * from './records';
+export * from './schemas';

@@ -1,0 +1,42 @@
+import type { PostCounts } from '@groupware/core/feed';
+import { defineSignal } from '../../platform/events';
+import type { Scope, Work } from '../../platform/work';
+import { membersAmong } from './access';
+
+// These name a community and not its members, so a write costs the same at any size.
+const outdated = defineSignal<{ communityId: string; key: string[] }>('feed.outdated');
+const counted = defineSignal<{ communityId: string; counts: PostCounts }>('feed.counted');
+
+export const markStaleForMembers = (work: Work, communityId: string, ...key: string[]) =>
+  work.broadcast(outdated, { communityId, key });
+
+/** Moves a post's count by one, and tells open feeds. */
+export async function recount(
+  work: Work,
+  postId: string,
+  column: 'likeCount' | 'commentCount',
+  change: 1 | -1,
+  like?: PostCounts['like'],
+) {
+  const { communityId, ...counts } = await work.db
+    .updateTable('posts')
+    .set(column, (post) => post(column, '+', change))
+    .where('id', '=', postId)
+    .returning(['id', 'communityId', 'likeCount', 'commentCount'])
+    .executeTakeFirstOrThrow();
+  work.broadcast(counted, { communityId, counts: { ...counts, like } });
+}
+
+function connectedMembers(scope: Scope, communityId: string) {
+  const userIds = Array.from(scope.platform.sockets.all(), ({ userId }) => userId);
+  return membersAmong(scope, communityId, userIds);
+}
+
+export const receivers = [
+  outdated.on(async (scope, { communityId, key }) =>
+    scope.platform.sockets.send(await connectedMembers(scope, communityId), 'stale', { key }),
+  ),
+  counted.on(async (scope, { communityId, counts }) =>
+    scope.platform.sockets.send(await connectedMembers(scope, communityId), 'post.counted', counts),
+  ),
+];
