@@ -126,10 +126,13 @@ describe('rule 25: import', () => {
     await admin.delete(`/todos/${second.id}`);
     server.clock.set('2027-03-02T09:00:00Z');
     const longer = await sendFile(admin, `${file}task,New,1,\n`);
-    expect(longer.body).toMatchObject({ added: 1, alreadyHere: 2 });
+    expect(longer.body).toMatchObject({ added: 1, skipped: [{ alreadyHere: true }, { row: 3 }] });
 
     await admin.delete('/todos/trash');
-    expect((await sendFile(admin, file)).body).toMatchObject({ added: 1, alreadyHere: 1 });
+    expect((await sendFile(admin, file)).body).toMatchObject({
+      added: 1,
+      skipped: [{ alreadyHere: true }],
+    });
   });
 
   test.each([

@@ -1,6 +1,7 @@
 import { addMonths, daysOfMonth, monthOf, yearOf } from '../../months';
 import type { Day } from '../../time';
 import { addDays, isDay, twoDigits, weekdayOf } from '../../time';
+import { WEEKDAY_CODES } from '../repeatRule';
 import type { Parts, Phrase, QuickAddContext } from './types';
 import {
   COUNT,
@@ -10,7 +11,6 @@ import {
   monthNumber,
   ORDINAL,
   WEEKDAY,
-  WEEKDAY_CODES,
   weekdayCode,
   whole,
 } from './vocabulary';
@@ -48,7 +48,10 @@ function namedDay({ year, month, date }: Parts, today: Day) {
 const nextMonday = (today: Day) => addDays(today, 7 - ((weekdayOf(today) + 6) % 7));
 
 const weekdayFrom = (start: Day, word: string | undefined) =>
-  addDays(start, (WEEKDAY_CODES.indexOf(weekdayCode(word)) - weekdayOf(start) + 7) % 7);
+  addDays(
+    start,
+    (WEEKDAY_CODES.findIndex((code) => code === weekdayCode(word)) - weekdayOf(start) + 7) % 7,
+  );
 
 /** A date that the month lacks becomes its last day. */
 function monthsLater(today: Day, count: number, date = Number(today.slice(8))): Day {

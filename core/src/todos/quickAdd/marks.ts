@@ -1,6 +1,6 @@
 import { findMentions } from '../../mentions';
 import { fold } from '../../text';
-import { PRIORITIES } from '../records';
+import { PRIORITIES, TODO_LIMITS } from '../records';
 import type { Phrase } from './types';
 import { whole } from './vocabulary';
 
@@ -26,7 +26,8 @@ export const MARK_PHRASES: Phrase[] = [
       const known = labels.find((label) => fold(label) === fold(name));
       if (known) return { labels: [known] };
       // "#123" is a ticket or a room.
-      return /^[^\d\s#][^\s#]*$/.test(name) ? { labels: [name] } : undefined;
+      const isLabel = /^[^\d\s#][^\s#]*$/.test(name) && name.length <= TODO_LIMITS.label;
+      return isLabel ? { labels: [name] } : undefined;
     },
   },
   {

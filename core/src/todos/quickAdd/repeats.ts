@@ -1,4 +1,5 @@
 import { isDay, twoDigits } from '../../time';
+import { WEEKDAY_CODES } from '../repeatRule';
 import { readDay } from './days';
 import type { Parts, Phrase, QuickAddFields } from './types';
 import {
@@ -9,7 +10,6 @@ import {
   monthNumber,
   ORDINAL,
   WEEKDAY,
-  WEEKDAY_CODES,
   weekdayCode,
   whole,
 } from './vocabulary';

@@ -11,8 +11,6 @@ export const ORDINAL = '(?:st|nd|rd|th)';
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 export const COUNT = `(?:[1-9]\\d{0,2}|an?|${NUMBER_WORDS.join('|')})`;
 
-/** Two-letter codes of iCalendar, from Sunday on. */
-export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 export const weekdayCode = (word = '') => word.slice(0, 2).toUpperCase();

@@ -28,6 +28,8 @@ export interface Skipped {
   reason: string;
   /** Set where only this value was left out, and the rest of the row is added. */
   field?: string;
+  /** Set where nothing is wrong with the row, but it was imported or exported before. */
+  alreadyHere?: true;
 }
 
 /** How a file's bytes were read. A refusal of what the file holds has this too. */
@@ -53,8 +55,6 @@ export interface ImportResult extends FileText {
   /** In a preview, how many would be added. */
   added: number;
   skipped: Skipped[];
-  /** How many of the skipped rows are skipped because they are here already. */
-  alreadyHere: number;
   /** Columns that hold values and have no place in a to-do. */
   ignoredColumns: string[];
   /** The first of those that are added. */

@@ -36,23 +36,20 @@ export async function importFile(
   const additions = preview === 'true' ? prepared : await add(scope, prepared);
 
   const added = new Set(additions.map(({ draft }) => draft));
-  const skippedOf = (draft: Draft): Skipped[] =>
-    added.has(draft)
-      ? draft.leftOut
-      : [
-          {
-            row: draft.row,
-            reason: draft.refusal ?? 'It is already in your to-dos or your trash.',
-          },
-        ];
   return {
     added: added.size,
-    skipped: drafts.flatMap(skippedOf).sort((a, b) => a.row - b.row),
-    alreadyHere: valid.length - added.size,
+    skipped: drafts
+      .flatMap((draft) => (added.has(draft) ? draft.leftOut : whyNotAdded(draft)))
+      .sort((a, b) => a.row - b.row),
     sample: additions.slice(0, SAMPLE_SIZE).map(toPreview),
     ...file,
   };
 }
+
+const whyNotAdded = ({ row, refusal }: Draft): Skipped =>
+  refusal
+    ? { row, reason: refusal }
+    : { row, reason: 'It is already in your to-dos or your trash.', alreadyHere: true };
 
 async function prepare(scope: Acting<Scope>, drafts: Draft[]): Promise<Addition[]> {
   const fresh = await findNew(scope, drafts);

@@ -2,9 +2,8 @@ import type { Day } from '@groupware/core/time';
 import { addDays, isDay } from '@groupware/core/time';
 import type { Holiday, HolidayChanges, NewHoliday } from '@groupware/core/workdays';
 import { invalidField, notFound } from '../../platform/errors';
-import { markStale } from '../../platform/sockets/signals';
+import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { activeUsers } from '../people';
 import { lockWorkspace, workspaceChanged } from '../workspace';
 import { workingCalendar } from './calendar';
 import { publicHolidaysOf } from './publicHolidays';
@@ -42,23 +41,14 @@ export async function removeHoliday(work: Acting<Work>, id: string) {
   return holiday;
 }
 
-export const announceNewCountry = workspaceChanged.on(async (work, { before, after }) => {
-  if (before.country !== after.country) await markHolidaysStale(work, after.id);
+export const announceNewCountry = workspaceChanged.on((work, { before, after }) => {
+  if (before.country !== after.country) markStaleForWorkspace(work, after.id, 'holidays');
 });
-
-async function markHolidaysStale(work: Work, workspaceId: string) {
-  const everyone = await activeUsers(work.db).where('workspaceId', '=', workspaceId).execute();
-  markStale(
-    work,
-    everyone.map(({ id }) => id),
-    'holidays',
-  );
-}
 
 /** Holds the workspace, so that two changes cannot both find a day free. */
 async function beginChange(work: Acting<Work>) {
   const workspace = await lockWorkspace(work, work.actor.workspaceId);
-  await markHolidaysStale(work, workspace.id);
+  markStaleForWorkspace(work, workspace.id, 'holidays');
   return workspace;
 }
 
