@@ -46,7 +46,11 @@ export function useServerForm<Values extends FieldValues, Result>(
 
   function showErrors(fields: Record<string, string | undefined>, fallback: string) {
     const inline = Object.entries(fields)
-      .map(([path, message]) => ({ name: path.replace(/\[\d+\]$/, ''), message }))
+      .flatMap(([path, message]) => {
+        // `options[1]` belongs to the field `options.1`, or to one field for the whole list.
+        const names = [path.replace(/\[(\d+)\]/g, '.$1'), path.replace(/\[\d+\]$/, '')];
+        return names.map((name) => ({ name, message }));
+      })
       .filter(({ name }) => shownFields.has(name));
     for (const { name, message } of inline) form.setError(name as Path<Values>, { message });
     if (inline.length === 0) setFailure(fallback);
@@ -77,7 +81,8 @@ export function useServerForm<Values extends FieldValues, Result>(
     void form
       .handleSubmit(save, (errors) => {
         const [name, error] = Object.entries(errors)[0] ?? [];
-        if (name && !shownFields.has(name)) setFailure(firstMessage(error) ?? null);
+        const isShown = [...shownFields].some((shown) => shown.split('.')[0] === name);
+        if (name && !isShown) setFailure(firstMessage(error) ?? null);
       })()
       .finally(() => (attempt.current.sending = false));
   }

@@ -11,7 +11,6 @@ const DEADLOCK = '40P01';
 export function errorAnswer(error: unknown, log: Logger): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, code = '', message = '' } = error as Partial<KnownFailure>;
-  if (statusCode === 413) return new ApiError(413, 'too_large', 'This is too large to send.');
   if (statusCode < 500) {
     // The parser's own message can quote the body, password and all.
     const unreadable = code.startsWith('FST_ERR_CTP') || error instanceof SyntaxError;

@@ -1,4 +1,4 @@
-import { fastify } from 'fastify';
+import { errorCodes, fastify } from 'fastify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, notFound } from '../errors';
 import type { Platform } from '../platform';
@@ -21,8 +21,10 @@ declare module 'fastify' {
 }
 
 export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
-  const sendError = (error: unknown, _: FastifyRequest, reply: FastifyReply) => {
-    const { status, body } = errorAnswer(error, platform.log);
+  const sendError = (error: unknown, request: FastifyRequest, reply: FastifyReply) => {
+    const isTooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
+    const cause = isTooLarge ? tooLarge(request.routeOptions.bodyLimit) : error;
+    const { status, body } = errorAnswer(cause, platform.log);
     if (body.retryAfterSeconds) void reply.header('retry-after', body.retryAfterSeconds);
     void reply.code(status).type('application/json').send(body);
   };
@@ -49,6 +51,9 @@ export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
   for (const route of routes) mountRoute(http, platform, route);
   return http;
 }
+
+const tooLarge = (limit: number) =>
+  new ApiError(413, 'too_large', `This is over the limit of ${Math.round(limit / 2 ** 20)} MB.`);
 
 function acceptBodies(http: FastifyInstance) {
   const parseJson = http.getDefaultJsonParser('error', 'error');
