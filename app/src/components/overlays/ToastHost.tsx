@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { darkPalette } from '../../styles/palettes';
 import { PaletteOverride } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -16,8 +17,8 @@ const CLEARANCE = 88;
 const config = { app: () => <ToastBody /> };
 
 export function ToastHost() {
-  const bottomOffset = useSafeAreaInsets().bottom + CLEARANCE;
-  const { toast } = useToast();
+  const { toast, raisedBy } = useToast();
+  const bottomOffset = useSafeAreaInsets().bottom + Math.max(CLEARANCE, raisedBy + space.sm);
   useEffect(() => {
     if (toast) Toast.show({ type: 'app', position: 'bottom', autoHide: false, bottomOffset });
   }, [toast, bottomOffset]);

@@ -12,7 +12,13 @@ const BRIEF_MS = 3000;
 const LONG_MS = 6000;
 
 /** Kept outside the tree, so that a toast outlives the sheet that raised it. */
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToast = create<{ toast: Toast | null; raisedBy: number }>(() => ({
+  toast: null,
+  raisedBy: 0,
+}));
+
+/** Keeps toasts clear of a bar of this height at the foot of the screen; 0 lowers them again. */
+export const raiseToasts = (raisedBy: number) => useToast.setState({ raisedBy });
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
