@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Tone } from '../styles/palettes';
@@ -9,6 +10,10 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { HoldTabs } from './TopTabs';
+
+/** How far a row must travel to act: further than a scrolling thumb drifts. */
+const THRESHOLD = 72;
 
 export interface SwipeAction {
   label: string;
@@ -30,18 +35,27 @@ interface Props extends PropsWithChildren {
  */
 export function SwipeRow({ start, end, children }: Props) {
   const row = useRef<SwipeableMethods>(null);
+  const holdTabs = use(HoldTabs);
+  const letGo = () => holdTabs(false);
+  // A row that goes from under the finger hears no end of the touch.
+  useEffect(() => () => holdTabs(false), [holdTabs]);
   return (
-    <Swipeable
-      ref={row}
-      renderLeftActions={start && (() => <Underlay {...start} />)}
-      renderRightActions={end && (() => <Underlay {...end} />)}
-      onSwipeableOpen={(direction) => {
-        row.current?.close();
-        (String(direction) === 'right' ? start : end)?.run();
-      }}
-    >
-      {children}
-    </Swipeable>
+    <View onTouchStart={() => holdTabs(true)} onTouchEnd={letGo} onTouchCancel={letGo}>
+      <Swipeable
+        ref={row}
+        enabled={Boolean(start ?? end)}
+        leftThreshold={THRESHOLD}
+        rightThreshold={THRESHOLD}
+        renderLeftActions={start && (() => <Underlay {...start} />)}
+        renderRightActions={end && (() => <Underlay {...end} />)}
+        onSwipeableWillOpen={(direction) => {
+          row.current?.close();
+          (String(direction) === 'right' ? start : end)?.run();
+        }}
+      >
+        {children}
+      </Swipeable>
+    </View>
   );
 }
 

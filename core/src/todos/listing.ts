@@ -2,6 +2,8 @@ import { fold } from '../text';
 import type { Day, Instant } from '../time';
 import { PRIORITIES } from './records';
 import type { Priority, Todo } from './records';
+import type { TodoQuery } from './schemas';
+import { dueDayHere } from './sections';
 
 /** Sorts after any digit. */
 const LAST = '~';
@@ -28,4 +30,36 @@ export function tidyLabels(labels: string[]): string[] {
     if (!byKey.has(fold(label))) byKey.set(fold(label), label);
   }
   return [...byKey.values()];
+}
+
+/** Text that sorts as the server orders this list, for a device to place a to-do in its copy. */
+export function positionIn({ view, status }: TodoQuery, todo: Todo): string {
+  const isByPerson = (view === 'assigned' || view === 'requests') && status !== 'done';
+  const key = sortKeyOf({
+    ...todo,
+    day: dueDayHere(todo),
+    closedAt: todo.deletedAt ?? todo.doneAt,
+  });
+  return `${isByPerson ? todo.assigneeId : ''} ${key} ${todo.id}`;
+}
+
+/** Whether the server would list a to-do for this query, for the person who was sent it. */
+export function belongsIn(query: TodoQuery, todo: Todo): boolean {
+  const { q, label, priority, assigneeId, personId } = query;
+  const words = q ? fold(q).split(/\s+/) : [];
+  return (
+    isInView(query, todo) &&
+    (!assigneeId || todo.assigneeId === assigneeId) &&
+    (!personId || todo.assigneeId === personId || todo.creatorId === personId) &&
+    (!priority || todo.priority === priority) &&
+    (!label || todo.labels.map(fold).includes(fold(label))) &&
+    words.every((word) => searchTextOf(todo).includes(word))
+  );
+}
+
+function isInView({ view = 'mine', status = 'open' }: TodoQuery, todo: Todo) {
+  if (view === 'trash' || !todo.can.work) return view === 'trash' && todo.can.restore;
+  if (view === 'requests') return todo.can.decide;
+  const isGivenAway = todo.can.edit && todo.assigneeId !== todo.creatorId;
+  return todo.status === status && isGivenAway === (view === 'assigned');
 }

@@ -122,6 +122,8 @@ export interface BulkResult {
   items: Todo[];
   /** Those left as they were, because only their creator may make this change. */
   refused: Todo[];
+  /** Those that do not exist, or are not the caller's to see. */
+  missingIds: string[];
 }
 
 declare module '../api' {

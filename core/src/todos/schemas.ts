@@ -33,7 +33,7 @@ export const repeatSchema = shape({
 });
 export type RepeatInput = InferType<typeof repeatSchema>;
 
-const stepTitle = () => filledText(LIMITS.title);
+export const stepTitle = () => filledText(LIMITS.title);
 
 /** With the `id` of a step that is there, it keeps that step's tick unless `done` says otherwise. */
 const stepSchema = shape({ id: id(), title: stepTitle().required(), done: flag() });
@@ -74,6 +74,8 @@ export const todoQuerySchema = shape({
   label: text(LIMITS.label),
   priority: choice(PRIORITIES),
   assigneeId: id(),
+  /** Its creator or its assignee. */
+  personId: id(),
 });
 export type TodoQuery = InferType<typeof todoQuerySchema>;
 
@@ -97,8 +99,10 @@ export const stepChangesSchema = shape({
 });
 export type StepChanges = InferType<typeof stepChangesSchema>;
 
+export const todoCommentText = () => filledText(LIMITS.comment).required();
+
 export const todoCommentSchema = shape({
-  text: filledText(LIMITS.comment).required(),
+  text: todoCommentText(),
   mentions: listOf(id().required(), 100),
 });
 export type TodoComment = InferType<typeof todoCommentSchema>;

@@ -1,52 +1,69 @@
-import type { Todo, TodoQuery } from '@groupware/core/todos';
-import { dueDayHere, dueSection } from '@groupware/core/todos';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { todosQuery } from '../../api/todos';
-import { CreateButton } from '../../components/Button';
-import { SectionTitle } from '../../components/Card';
-import { Column } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { CreateButton, HeaderButton } from '../../components/Button';
+import { showMenu } from '../../components/overlays/prompts';
 import { TopTabs } from '../../components/TopTabs';
-import { useToday } from '../../hooks/useToday';
+import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
-import { TodoCard } from './TodoCard';
-import { openTodoForm } from './TodoFormSheet';
+import { QuickAdd } from './adding/QuickAdd';
+import { FilterBar } from './list/FilterBar';
+import type { Filter } from './list/FilterBar';
+import { SelectionBar } from './list/SelectionBar';
+import { startSelecting, stopSelecting, useIsSelecting } from './list/selection';
+import { AssignedList, DoneList, MyList } from './list/TodoLists';
 
 export function TodosScreen() {
-  const today = useToday();
-  const byDue = (todo: Todo) => t(`todos.sections.${dueSection(dueDayHere(todo), today)}`);
-  const lists = {
-    mine: <TodoList filter={{ view: 'mine' }} groupOf={byDue} />,
-    assigned: <TodoList filter={{ view: 'assigned' }} groupOf={(todo) => todo.assignee.name} />,
-    done: <TodoList filter={{ status: 'done' }} />,
-  };
-  const tabs = (['mine', 'assigned', 'done'] as const).map((name) => {
-    return { name, title: t(`todos.tabs.${name}`), content: lists[name] };
+  const { navigate } = useNavigation();
+  const [filter, setFilter] = useState<Filter | null>(null);
+  const [adding, setAdding] = useState(false);
+  const selecting = useIsSelecting();
+  useEffect(() => stopSelecting, []);
+
+  const openMenu = () =>
+    showMenu(t('todos.title'), [
+      { label: t('todos.actions.selectMany'), icon: 'checkbox-outline', run: startSelecting },
+      { label: t('todos.trash.title'), icon: 'trash-outline', run: () => navigate('TodoTrash') },
+      {
+        label: t('todos.actions.transfer'),
+        icon: 'swap-vertical',
+        run: () => navigate('TodoTransfer'),
+      },
+    ]);
+  useHeader({
+    actions: (
+      <>
+        <HeaderButton
+          icon={filter ? 'close' : 'search'}
+          label={t(filter ? 'todos.filters.hide' : 'todos.filters.show')}
+          onPress={() => setFilter(filter ? null : {})}
+        />
+        <HeaderButton icon="ellipsis-vertical" label={t('todos.actions.menu')} onPress={openMenu} />
+      </>
+    ),
   });
+
+  const list = { filter: filter ?? {}, onAdd: () => setAdding(true) };
   return (
     <>
-      <TopTabs tabs={tabs} />
-      <CreateButton label={t('todos.new')} onPress={openTodoForm} />
-    </>
-  );
-}
-
-function TodoList({ filter, groupOf }: { filter: TodoQuery; groupOf?: (todo: Todo) => string }) {
-  return (
-    <PagedList
-      query={useInfiniteQuery(todosQuery(filter))}
-      empty={{
-        icon: 'checkmark-done-outline',
-        action: { label: t('todos.add'), onPress: openTodoForm },
-      }}
-      renderItem={(todo, previous) => (
-        <Column gap="sm">
-          {groupOf && (!previous || groupOf(previous) !== groupOf(todo)) && (
-            <SectionTitle>{groupOf(todo)}</SectionTitle>
-          )}
-          <TodoCard todo={todo} />
-        </Column>
+      {filter && <FilterBar onChange={setFilter} />}
+      <TopTabs
+        tabs={[
+          { name: 'mine', title: t('todos.tabs.mine'), content: <MyList {...list} /> },
+          {
+            name: 'assigned',
+            title: t('todos.tabs.assigned'),
+            content: <AssignedList {...list} />,
+          },
+          { name: 'done', title: t('todos.tabs.done'), content: <DoneList {...list} /> },
+        ]}
+      />
+      {selecting ? (
+        <SelectionBar />
+      ) : adding ? (
+        <QuickAdd onClose={() => setAdding(false)} />
+      ) : (
+        <CreateButton label={t('todos.quickAdd.open')} onPress={list.onAdd} />
       )}
-    />
+    </>
   );
 }

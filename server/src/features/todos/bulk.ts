@@ -14,12 +14,14 @@ import type { StoredTodo } from './stored';
 import { todayOf } from './summaries';
 import { deleting, isRestorable, restoring } from './trash';
 
-/** Changes those that the caller may change. Ids that they cannot see are passed over in silence. */
+/** Changes those that the caller may change. */
 export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkChange) {
   const todos = (await holdVisible(work, ids)).filter((todo) =>
     request.action === 'restore' ? isRestorable(todo, work.now) : todo.deletedAt === null,
   );
-  return applyToMany(work, todos, request);
+  const foundIds = new Set(todos.map(({ id }) => id));
+  const missingIds = ids.filter((id) => !foundIds.has(id));
+  return { ...(await applyToMany(work, todos, request)), missingIds };
 }
 
 export async function moveOverdueToToday(work: Acting<Work>) {
@@ -48,6 +50,7 @@ async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Req
       saved.map(({ after }) => after),
     ),
     refused: await presentTodos(work, refused),
+    missingIds: [],
   } satisfies BulkResult;
 }
 

@@ -34,9 +34,11 @@ function hasLabel(label: string) {
 }
 
 export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
-  const { view = 'mine', status, q, label, priority, assigneeId } = query;
+  const { view = 'mine', status, q, label, priority, assigneeId, personId } = query;
   let todos = inView(scope, query);
   if (assigneeId) todos = todos.where('assigneeId', '=', assigneeId);
+  if (personId)
+    todos = todos.where((todo) => todo.or({ creatorId: personId, assigneeId: personId }));
   if (priority) todos = todos.where('priority', '=', priority);
   if (label) todos = todos.where(hasLabel(label));
   if (q) todos = todos.where(containsWords('searchText', q));

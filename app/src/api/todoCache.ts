@@ -1,0 +1,98 @@
+import type { Todo } from '@groupware/core/todos';
+import { notifyManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { queryClient, refresh } from './queryClient';
+import { placeInLists, supersedes } from './todoLists';
+
+export const todoKeys = {
+  one: (id: string) => ['todos', 'one', id],
+  history: (id: string) => ['todos', 'history', id],
+  summaries: ['todos', 'summary'],
+};
+
+/** A write's answer and its socket event come close together, and need one refetch between them. */
+const SETTLE_MS = 100;
+
+/** What the user has asked of a to-do, shown until the server has had its say. */
+const useWishes = create<Record<string, Partial<Todo> | undefined>>(() => ({}));
+
+export const wishFor = (id: string) => useWishes.getState()[id];
+
+/** The to-do as the user last left it. Only the component that shows this one renders again. */
+export function useWished(todo: Todo): Todo {
+  const wish = useWishes((wishes) => wishes[todo.id]);
+  return wish ? { ...todo, ...wish } : todo;
+}
+
+/** For each to-do with a wish: its last write, and the news that waits for that to end. */
+const underWay = new Map<string, { write: Promise<unknown>; news?: Todo | null }>();
+const touchedIds = new Set<string>();
+
+/** Takes to-dos from an answer or the socket into the cache, fetching no list again. */
+export function receiveTodos(todos: Todo[], goneIds: string[] = []) {
+  const updates = new Map<string, Todo | null>(goneIds.map((id) => [id, null]));
+  for (const todo of todos) updates.set(todo.id, todo.can.work || todo.can.restore ? todo : null);
+
+  for (const [id, update] of updates) {
+    const held = underWay.get(id);
+    if (!held) continue;
+    if (!update || !held.news || supersedes(update, held.news)) held.news = update;
+    updates.delete(id);
+  }
+  if (updates.size === 0) return;
+
+  placeInLists(updates);
+  for (const [id, update] of updates) {
+    const known = queryClient.getQueryData<Todo>(todoKeys.one(id));
+    if (!update || update.deletedAt) {
+      if (known) void refresh(...todoKeys.one(id));
+    } else if (known && supersedes(update, known))
+      queryClient.setQueryData(todoKeys.one(id), update);
+    if (touchedIds.size === 0) setTimeout(refreshAround, SETTLE_MS);
+    touchedIds.add(id);
+  }
+}
+
+function refreshAround() {
+  const ids = new Set(touchedIds);
+  touchedIds.clear();
+  void refresh(...todoKeys.summaries);
+  void queryClient.invalidateQueries({
+    queryKey: ['todos', 'history'],
+    predicate: ({ queryKey }) => ids.has(String(queryKey[2])),
+  });
+}
+
+/**
+ * Shows wishes at once and sends the write after earlier ones to the same to-dos, so that the last
+ * tap wins. The rows stay put until `lingerMs` after it; a refusal takes the wishes back.
+ */
+export function optimistically<Result>(
+  wishes: Record<string, Partial<Todo>>,
+  send: () => Promise<Result>,
+  lingerMs = 0,
+): Promise<Result> {
+  const ids = Object.keys(wishes);
+  const write = Promise.allSettled(ids.flatMap((id) => underWay.get(id)?.write ?? [])).then(send);
+  for (const id of ids) underWay.set(id, { ...underWay.get(id), write });
+  useWishes.setState(Object.fromEntries(ids.map((id) => [id, { ...wishFor(id), ...wishes[id] }])));
+
+  const settle = () => release(ids.filter((id) => underWay.get(id)?.write === write));
+  const lingered = new Promise((resolve) => setTimeout(resolve, lingerMs));
+  Promise.all([write, lingered]).then(settle, settle);
+  return write;
+}
+
+function release(ids: string[]) {
+  const todos = ids.flatMap((id) => underWay.get(id)?.news ?? []);
+  const goneIds = ids.filter((id) => underWay.get(id)?.news === null);
+  for (const id of ids) underWay.delete(id);
+  receiveTodos(todos, goneIds);
+  // With the cache's own notifications, or the old state would show for a frame.
+  notifyManager.schedule(() => {
+    const open = Object.entries(useWishes.getState()).filter(
+      ([id]) => underWay.has(id) || !ids.includes(id),
+    );
+    useWishes.setState(Object.fromEntries(open), true);
+  });
+}

@@ -1,0 +1,100 @@
+import type { NativeSyntheticEvent } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { Input } from '../../../components/form/Input';
+import { Column, Row } from '../../../components/Layout';
+import { MentionSuggestions } from '../../../components/MentionSuggestions';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { Dock } from '../Dock';
+import { openNewForm } from '../form/TodoFormSheet';
+import { useStyles } from '../todos.styles';
+import { splitLines } from './lines';
+import { UnderstoodChips } from './UnderstoodChips';
+import { useQuickAdd } from './useQuickAdd';
+
+type KeyPress = NativeSyntheticEvent<{ key: string; shiftKey?: boolean; isComposing?: boolean }>;
+
+/** One line that stays open for the next to-do, with the list still in view above it. */
+export function QuickAdd({ onClose }: { onClose: () => void }) {
+  const styles = useStyles();
+  const { text, setText, todo, chips, people, outcome, add, refuse } = useQuickAdd();
+  const count = splitLines(text).length;
+  const addEach = () => add(splitLines);
+  const showsChips = count === 1 && chips.length > 0;
+
+  // The box takes several lines so that a list can be pasted; in a browser Enter would add one.
+  function addOnEnter(event: KeyPress) {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    addEach();
+  }
+
+  async function openFullForm() {
+    if (await openNewForm(text.trim() === '' ? undefined : todo)) setText('');
+  }
+
+  return (
+    <Dock>
+      {!chips.some(({ kind }) => kind === 'assignee') && (
+        <MentionSuggestions text={text} people={people} onPick={setText} />
+      )}
+      <Input
+        aria-label={t('todos.quickAdd.line')}
+        placeholder={t('todos.quickAdd.placeholder')}
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        multiline
+        submitBehavior="submit"
+        returnKeyType="done"
+        onSubmitEditing={addEach}
+        onKeyPress={addOnEnter}
+        invalid={outcome?.failed}
+        style={styles.line}
+        action={
+          <IconButton
+            icon="arrow-up-circle"
+            color={count > 0 ? 'attention' : 'outline'}
+            label={t('common.add')}
+            onPress={addEach}
+          />
+        }
+      />
+      {count > 1 && (
+        <Row>
+          <Button
+            grow
+            kind="secondary"
+            label={t('todos.quickAdd.addOne')}
+            onPress={() => add((all) => [all])}
+          />
+          <Button grow label={t('todos.quickAdd.addEach', { count })} onPress={addEach} />
+        </Row>
+      )}
+      <Row gap="xxs" align="flex-end">
+        <Column grow justify="center" style={styles.besideButtons}>
+          {showsChips && <UnderstoodChips chips={chips} people={people} onRefuse={refuse} />}
+          {(outcome || !showsChips) && (
+            <Text
+              role={outcome?.failed ? 'alert' : 'status'}
+              aria-live="polite"
+              variant="caption"
+              color={outcome ? (outcome.failed ? 'danger' : 'success') : 'muted'}
+              numberOfLines={2}
+            >
+              {outcome?.message ?? t('todos.quickAdd.hint')}
+            </Text>
+          )}
+        </Column>
+        <IconButton
+          icon="options-outline"
+          color="accent"
+          label={t('todos.quickAdd.details')}
+          onPress={openFullForm}
+        />
+        <IconButton icon="chevron-down" label={t('common.close')} onPress={onClose} />
+      </Row>
+    </Dock>
+  );
+}

@@ -1,0 +1,137 @@
+import type { Step, StepChanges, Todo } from '@groupware/core/todos';
+import { newStepSchema, stepTitle } from '@groupware/core/todos';
+import { optimistically, wishFor } from '../../../api/todoCache';
+import { addStep, changeStep, removeStep } from '../../../api/todos';
+import { IconButton } from '../../../components/Button';
+import { Section, SectionTitle } from '../../../components/Card';
+import { Input } from '../../../components/form/Input';
+import { FormSheet } from '../../../components/form/Submit';
+import { TextField } from '../../../components/form/TextFields';
+import { Column, Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { present } from '../../../components/overlays/overlayStore';
+import { showMenu } from '../../../components/overlays/prompts';
+import { showError } from '../../../components/overlays/toast';
+import { Text } from '../../../components/Text';
+import { useServerForm } from '../../../hooks/useServerForm';
+import { t } from '../../../i18n';
+import { CheckCircle } from '../CheckCircle';
+import { StepProgress } from '../StepProgress';
+import { useStyles } from '../todos.styles';
+import { styles } from './detail.styles';
+import { useComposer } from './useComposer';
+
+export function Steps({ todo }: { todo: Todo }) {
+  const { text, setText, isEmpty, failure, submit } = useComposer({
+    rule: stepTitle().required(),
+    send: (title, key) => addStep(todo.id, title, key),
+    draft: `todo/${todo.id}/step`,
+  });
+  return (
+    <Column gap="sm">
+      <SectionTitle>{t('todos.fields.steps')}</SectionTitle>
+      <StepProgress steps={todo.steps} />
+      <Section>
+        {todo.steps.map((step) => (
+          <StepRow key={step.id} todo={todo} step={step} />
+        ))}
+      </Section>
+      <Input
+        aria-label={t('todos.steps.add')}
+        placeholder={t('todos.steps.add')}
+        icon="add"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        submitBehavior="submit"
+        // The web build knows only the older name.
+        blurOnSubmit={false}
+        action={
+          !isEmpty && (
+            <IconButton
+              icon="arrow-up-circle"
+              color="accent"
+              label={t('common.add')}
+              onPress={submit}
+            />
+          )
+        }
+      />
+      {failure !== null && <Notice tone="danger">{failure}</Notice>}
+    </Column>
+  );
+}
+
+interface StepProps {
+  todo: Todo;
+  step: Step;
+}
+
+function StepRow({ todo, step }: StepProps) {
+  const { struck } = useStyles();
+  const { title, done } = step;
+  const place = todo.steps.indexOf(step);
+  const showing = (steps: Step[], send: () => Promise<unknown>) =>
+    optimistically({ [todo.id]: { steps } }, send).catch(showError);
+  const others = () => (wishFor(todo.id)?.steps ?? todo.steps).filter(({ id }) => id !== step.id);
+
+  function change(changes: Pick<StepChanges, 'done' | 'position'>) {
+    const steps = others();
+    steps.splice(changes.position ?? place, 0, { ...step, done: changes.done ?? done });
+    return showing(steps, () => changeStep(todo.id, step.id, changes));
+  }
+
+  const openMenu = () =>
+    showMenu(title, [
+      {
+        label: t('common.rename'),
+        icon: 'create-outline',
+        run: () => present((close) => <RenameSheet todo={todo} step={step} close={close} />),
+      },
+      place > 0 && {
+        label: t('todos.steps.up'),
+        icon: 'arrow-up',
+        run: () => change({ position: place - 1 }),
+      },
+      place < todo.steps.length - 1 && {
+        label: t('todos.steps.down'),
+        icon: 'arrow-down',
+        run: () => change({ position: place + 1 }),
+      },
+      {
+        label: t('common.delete'),
+        icon: 'trash-outline',
+        destructive: true,
+        run: () => showing(others(), () => removeStep(todo.id, step.id)),
+      },
+    ]);
+
+  return (
+    <Row gap="xxs">
+      <CheckCircle label={title} checked={done} onPress={() => change({ done: !done })} />
+      <Text color={done ? 'muted' : 'text'} grow style={[styles.stepTitle, done && struck]}>
+        {title}
+      </Text>
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="outline"
+        label={t('todos.card.actions', { title })}
+        onPress={openMenu}
+      />
+    </Row>
+  );
+}
+
+function RenameSheet({ todo, step, close }: StepProps & { close: () => void }) {
+  const form = useServerForm({
+    schema: newStepSchema,
+    defaultValues: { title: step.title },
+    send: (changes) => changeStep(todo.id, step.id, changes),
+    onSaved: () => close(),
+  });
+  return (
+    <FormSheet form={form} title={t('common.rename')} onClose={close}>
+      <TextField form={form} name="title" label={t('todos.steps.title')} autoFocus />
+    </FormSheet>
+  );
+}

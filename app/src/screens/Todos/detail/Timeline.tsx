@@ -1,0 +1,41 @@
+import type { Todo } from '@groupware/core/todos';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { itemsOf } from '../../../api/paged';
+import { historyQuery } from '../../../api/todos';
+import { Button } from '../../../components/Button';
+import { SectionTitle } from '../../../components/Card';
+import { Column, Row } from '../../../components/Layout';
+import { CardSkeleton, ErrorState } from '../../../components/States';
+import { t } from '../../../i18n';
+import { openProgress } from './teamworkSheets';
+import { TimelineEntry } from './TimelineEntry';
+
+export function Timeline({ todo }: { todo: Todo }) {
+  const history = useInfiniteQuery(historyQuery(todo.id));
+  const { data, error } = history;
+  return (
+    <Column gap="md">
+      <Row justify="space-between">
+        <SectionTitle>{t('todos.timeline.title')}</SectionTitle>
+        <Button
+          kind="plain"
+          icon="pulse"
+          label={t('todos.teamwork.postUpdate')}
+          onPress={() => openProgress(todo)}
+        />
+      </Row>
+      {!data && (error ? <ErrorState error={error} retry={history.refetch} /> : <CardSkeleton />)}
+      {itemsOf(data).map((entry) => (
+        <TimelineEntry key={entry.id} entry={entry} />
+      ))}
+      {history.hasNextPage && (
+        <Button
+          kind="secondary"
+          label={t('todos.timeline.older')}
+          busy={history.isFetchingNextPage}
+          onPress={history.fetchNextPage}
+        />
+      )}
+    </Column>
+  );
+}

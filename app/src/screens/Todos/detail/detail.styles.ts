@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../styles/tokens';
+
+export const styles = StyleSheet.create({
+  /** Lines the circle up with the cards' edge, and its middle with the title's first line. */
+  titleRow: { marginLeft: -space.md, marginTop: -space.sm },
+  title: { paddingTop: space.md - 1 },
+  stepTitle: { paddingVertical: space.sm },
+  eventIcon: { width: 32, alignItems: 'center', paddingTop: space.xxs },
+  cornerButton: { margin: -space.md },
+});

@@ -1,0 +1,31 @@
+import type { Todo } from '@groupware/core/todos';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { describeValue } from '../wording';
+import type { FormField } from './editing';
+
+interface Props {
+  current: Todo;
+  fields: FormField[];
+  onTakeTheirs: () => void;
+}
+
+/** Shows what someone else saved, above the user's own draft. */
+export const ConflictCard = ({ current, fields, onTakeTheirs }: Props) => (
+  <Card>
+    <Notice tone="warning">{t('todos.form.conflictHint')}</Notice>
+    {fields.map((field) => (
+      <Text key={field} selectable>
+        {t('todos.form.conflict', {
+          field: t(`todos.fields.${field}`),
+          value:
+            field === 'assigneeId' ? current.assignee.name : describeValue(field, current[field]),
+        })}
+      </Text>
+    ))}
+    <Button kind="secondary" label={t('todos.form.takeTheirs')} onPress={onTakeTheirs} />
+  </Card>
+);

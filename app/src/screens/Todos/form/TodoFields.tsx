@@ -1,0 +1,61 @@
+import type { Todo } from '@groupware/core/todos';
+import { useWatch } from 'react-hook-form';
+import { ChipsField, DateTimeField } from '../../../components/form/ChoiceFields';
+import { Field, useField } from '../../../components/form/Field';
+import type { FieldProps } from '../../../components/form/Field';
+import { PersonField } from '../../../components/form/PeopleFields';
+import { PickerBox } from '../../../components/form/PickerBox';
+import { TextField } from '../../../components/form/TextFields';
+import { chooseOne } from '../../../components/overlays/prompts';
+import { deviceTimeZone } from '../../../helpers/region';
+import type { ServerForm } from '../../../hooks/useServerForm';
+import { t } from '../../../i18n';
+import { currentDay } from '../../../i18n/format';
+import { describeReminder, priorityOptions, reminderOptions } from '../wording';
+import type { FormField, TodoFormValues } from './editing';
+import { LabelsField } from './LabelsField';
+import { RepeatField } from './RepeatField';
+
+/** `todo` is the one being edited; its reminder is then set on its own screen. */
+export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; todo?: Todo }) {
+  const { control } = form;
+  const [due, dueTime, repeat] = useWatch({ control, name: ['due', 'dueTime', 'repeat'] });
+  const field = (name: FormField | 'remindBeforeMin') => {
+    return { form, name, label: t(`todos.fields.${name}`) };
+  };
+  const isElsewhere = todo?.dueTime && todo.timeZone !== deviceTimeZone();
+  const zone = isElsewhere ? t('todos.form.zone', { zone: todo.timeZone }) : undefined;
+  const isDated = Boolean(due ?? repeat);
+
+  return (
+    <>
+      <TextField {...field('title')} autoFocus={!todo} />
+      <TextField {...field('notes')} multiline nullable />
+      <PersonField {...field('assigneeId')} />
+      <DateTimeField {...field('due')} mode="date" nullable />
+      {(isDated || dueTime) && (
+        <DateTimeField {...field('dueTime')} mode="time" hint={zone} nullable />
+      )}
+      {isDated && !todo && (
+        <ReminderField {...field('remindBeforeMin')} isTimed={Boolean(dueTime)} />
+      )}
+      <RepeatField {...field('repeat')} day={due ?? currentDay()} />
+      <ChipsField {...field('priority')} options={priorityOptions()} nullable />
+      <LabelsField {...field('labels')} />
+    </>
+  );
+}
+
+/** Left alone it sends nothing, and shows the server's default. */
+function ReminderField({ isTimed, ...props }: FieldProps<TodoFormValues> & { isTimed: boolean }) {
+  const { value = isTimed ? 0 : null, setValue, frame } = useField<number, TodoFormValues>(props);
+  async function choose() {
+    const option = await chooseOne(props.label, reminderOptions(isTimed), value);
+    if (option) setValue(option.value);
+  }
+  return (
+    <Field {...frame}>
+      <PickerBox label={props.label} value={describeReminder(value, isTimed)} onPress={choose} />
+    </Field>
+  );
+}

@@ -1,0 +1,58 @@
+import type { PersonRef } from '@groupware/core/people';
+import type { DueSection } from '@groupware/core/todos';
+import { useQuery } from '@tanstack/react-query';
+import { workloadsQuery } from '../../../api/todos';
+import { Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useAction } from '../../../hooks/useAction';
+import { t } from '../../../i18n';
+import { moveAllOverdue } from '../actions';
+import { useStyles } from './list.styles';
+
+export function DueHeading({ section, plain }: { section: DueSection; plain: boolean }) {
+  const styles = useStyles();
+  const isOverdue = section === 'overdue';
+  return (
+    <Row style={styles.heading}>
+      <Text role="heading" variant="strong" color={isOverdue ? 'danger' : 'text'} grow>
+        {t(`todos.sections.${section}`)}
+      </Text>
+      {isOverdue && !plain && <MoveOverdueButton />}
+    </Row>
+  );
+}
+
+function MoveOverdueButton() {
+  const move = useAction(moveAllOverdue);
+  return (
+    <Touchable disabled={move.busy} onPress={() => move.run()} style={useStyles().headingAction}>
+      <Text variant="label" color="accent">
+        {t('todos.actions.moveOverdue')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const COUNT_COLORS = { open: 'muted', overdue: 'danger', blocked: 'warning' } as const;
+
+export function PersonHeading({ person }: { person: PersonRef }) {
+  const styles = useStyles();
+  const workload = useQuery(workloadsQuery).data?.find(({ id }) => id === person.id);
+  return (
+    <Row wrap justify="space-between" style={styles.heading}>
+      <Text role="heading" variant="strong" numberOfLines={1}>
+        {person.name}
+      </Text>
+      <Row>
+        {(['open', 'overdue', 'blocked'] as const).map((name) =>
+          workload?.[name] ? (
+            <Text key={name} variant="caption" color={COUNT_COLORS[name]}>
+              {t(`todos.workload.${name}`, { count: workload[name] })}
+            </Text>
+          ) : null,
+        )}
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Todo } from '@groupware/core/todos';
+import type { MenuItem } from '../../components/overlays/prompts';
+import { t } from '../../i18n';
+import { deleteTodos } from './actions';
+import { openAskForTime, openHandBack } from './detail/teamworkSheets';
+import { openEditForm } from './form/TodoFormSheet';
+
+/** What the server says that the user may do. `onGone` runs when the to-do leaves their hands. */
+export function menuItemsFor(todo: Todo, onGone?: () => void): MenuItem[] {
+  const { can } = todo;
+  const items: (MenuItem | false)[] = [
+    can.edit && { label: t('common.edit'), icon: 'create-outline', run: () => openEditForm(todo) },
+    can.askForTime && {
+      label: t('todos.teamwork.askForTime'),
+      icon: 'hourglass-outline',
+      run: () => openAskForTime(todo),
+    },
+    can.handBack && {
+      label: t('todos.teamwork.handBack'),
+      icon: 'return-up-back',
+      run: async () => (await openHandBack(todo)) && onGone?.(),
+    },
+    can.edit && {
+      label: t('common.delete'),
+      icon: 'trash-outline',
+      destructive: true,
+      run() {
+        onGone?.();
+        return deleteTodos([todo]);
+      },
+    },
+  ];
+  return items.filter((item) => item !== false);
+}

@@ -1,0 +1,78 @@
+import { addDays, localDate } from '@groupware/core/time';
+import type { Repeat, RuleParts } from '@groupware/core/todos';
+import { parseRule, untilDay, WEEKDAY_CODES } from '@groupware/core/todos';
+import { t } from '../../i18n';
+import { dateFormat, formatDay } from '../../i18n/format';
+
+const A_SUNDAY = '2023-01-01';
+const weekdayFormat = dateFormat({ weekday: 'short' });
+const monthFormat = dateFormat({ month: 'long' });
+
+export const weekdayName = (code: string) =>
+  weekdayFormat.format(
+    localDate(
+      addDays(
+        A_SUNDAY,
+        WEEKDAY_CODES.findIndex((known) => known === code),
+      ),
+    ),
+  );
+
+/** Repeats that people know by a name of their own. */
+export const WORKING_DAY_REPEATS = {
+  workingDay: { rule: 'FREQ=DAILY', from: 'due', nonWorkingDay: 'skip' },
+  firstWorkingDay: { rule: 'FREQ=MONTHLY;BYMONTHDAY=1', from: 'due', nonWorkingDay: 'after' },
+  lastWorkingDay: { rule: 'FREQ=MONTHLY;BYMONTHDAY=-1', from: 'due', nonWorkingDay: 'before' },
+} satisfies Record<string, Repeat>;
+
+/** "Every 2 weeks on Mon, Thu, until 30 Jun". */
+export function describeRepeat(repeat: Partial<Repeat> & Pick<Repeat, 'rule'>): string {
+  const { rule, from = 'due', nonWorkingDay = 'keep' } = repeat;
+  const name = (['workingDay', 'firstWorkingDay', 'lastWorkingDay'] as const).find((key) => {
+    const known = WORKING_DAY_REPEATS[key];
+    return known.rule === rule && known.from === from && known.nonWorkingDay === nonWorkingDay;
+  });
+  if (name) return t(`todos.repeats.${name}`);
+  const parts = parseRule(rule);
+  if (!parts) return rule;
+
+  const days = describeDays(parts);
+  const months = parts.BYMONTH?.split(',').map((month) =>
+    monthFormat.format(new Date(2023, Number(month) - 1, 15)),
+  );
+  const rhythm = [
+    t(`todos.repeats.every.${parts.FREQ}`, { count: Number(parts.INTERVAL ?? 1) }),
+    days && t('todos.repeats.on', { days }),
+    months && t('todos.repeats.in', { months: months.join(', ') }),
+    from === 'done' && t('todos.repeats.afterDone'),
+  ];
+  const clauses = [
+    rhythm.filter(Boolean).join(' '),
+    nonWorkingDay !== 'keep' && t(`todos.repeats.shifts.${nonWorkingDay}`),
+    parts.UNTIL && t('todos.repeats.until', { day: formatDay(untilDay(parts.UNTIL)) }),
+    parts.COUNT && t('todos.repeats.left', { count: Number(parts.COUNT) }),
+  ];
+  return clauses.filter(Boolean).join(', ');
+}
+
+function describeDays({ BYDAY, BYMONTHDAY, BYSETPOS }: RuleParts) {
+  const weekdays = (BYDAY?.split(',') ?? []).map((day) =>
+    placed(day.slice(0, -2), weekdayName(day.slice(-2))),
+  );
+  const monthDays = (BYMONTHDAY?.split(',') ?? []).map((day) =>
+    day === '-1' ? t('todos.repeats.lastDay') : t('todos.repeats.monthDay', { day }),
+  );
+  const days = [...weekdays, ...monthDays];
+  return BYSETPOS && days.length > 0 ? placed(BYSETPOS, days.join('/')) : days.join(', ');
+}
+
+const PLACES = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
+
+function placed(position: string, day: string) {
+  if (!position) return day;
+  const place = position === '-1' ? 'last' : PLACES[Number(position) - 1];
+  return t('todos.repeats.nth', {
+    day,
+    place: place ? t(`todos.repeats.places.${place}`) : position,
+  });
+}
