@@ -106,6 +106,7 @@ test('the main job: from an empty server to a finished to-do, read offline', asy
   await test.step('assign a to-do', async () => {
     await openTodos(ada);
     await button(ada, 'New to-do').click();
+    await button(ada, 'Open the full form').click();
     await fill(ada, { Title: 'Send the March invoice', Due: '2031-03-10' });
     await choice(ada, 'High').click();
     await button(ada, 'Assignee').click();
@@ -118,6 +119,7 @@ test('the main job: from an empty server to a finished to-do, read offline', asy
     await expect(text(omar, '10 Mar 2031')).toBeVisible();
     await scene(omar, 'todos');
     await choice(omar, 'Done: Send the March invoice').click();
+    await expect(text(omar, 'Send the March invoice')).toBeHidden();
     await tab(omar, 'Done').click();
     await expect(choice(omar, 'Done: Send the March invoice')).toBeChecked();
   });

@@ -8,7 +8,7 @@ type Shown = 'title' | 'due' | 'dueTime' | 'timeZone' | 'priority' | 'labels' | 
 export type FieldChange =
   | { [Field in Shown]: { field: Field; from: Todo[Field]; to: Todo[Field] } }[Shown]
   | { field: 'assigneeId'; from: string; to: string; toName: string }
-  | { field: 'notes' | 'steps' | 'remindBeforeMin' };
+  | { field: 'notes' | 'steps' | 'attachmentIds' | 'remindBeforeMin' };
 
 export interface Progress {
   done: string | null;

@@ -50,7 +50,7 @@ export interface Extension {
 export interface TodoPermissions {
   /** Change any field, or delete it. */
   edit: boolean;
-  /** Finish and reopen it, work on its steps, comment and set its reminder. */
+  /** Finish and reopen it, work on its steps, comment, attach and set its reminder. */
   work: boolean;
   handBack: boolean;
   askForTime: boolean;
@@ -71,6 +71,7 @@ export interface Todo {
   priority: Priority | null;
   labels: string[];
   steps: Step[];
+  attachmentIds: string[];
   due: Day | null;
   dueTime: TimeOfDay | null;
   timeZone: string;

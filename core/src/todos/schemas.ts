@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
+import { attachmentIds } from '../files';
 import {
   choice,
   day,
@@ -49,6 +50,7 @@ const editableFields = {
   priority: choice(PRIORITIES).nullable(),
   labels: listOf(filledText(LIMITS.label).required(), LIMITS.labels).nullable(),
   steps: listOf(stepSchema, LIMITS.steps).nullable(),
+  attachmentIds: attachmentIds().nullable(),
   repeat: repeatSchema.optional().nullable().default(undefined),
   remindBeforeMin: wholeNumber(0, LIMITS.remindBeforeMin).nullable(),
 };

@@ -36,6 +36,7 @@ export const todos = {
     priority: 'Priority',
     labels: 'Labels',
     steps: 'Steps',
+    attachmentIds: 'Files',
     repeat: 'Repeat',
     remindBeforeMin: 'Reminder',
   },

@@ -5,7 +5,7 @@ import type { BulkChange, BulkResult, Todo, TodoStatus } from '@groupware/core/t
 import { dueDayHere } from '@groupware/core/todos';
 import { selectionAsync } from 'expo-haptics';
 import { optimistically, wishFor } from '../../api/todoCache';
-import { changeTodos, moveOverdueToToday } from '../../api/todos';
+import { changeTodo, changeTodos, moveOverdueToToday } from '../../api/todos';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../components/overlays/overlayStore';
@@ -136,6 +136,12 @@ export const deleteTodos = (todos: Todo[]) =>
 
 export const restoreTodos = (todos: Todo[]) =>
   carryOut(todos, { request: { action: 'restore' }, wish: () => ({}) });
+
+/** For the fields that the assignee may set too. */
+export const setOwnFields = (
+  { id }: Todo,
+  fields: Partial<Pick<Todo, 'remindBeforeMin' | 'attachmentIds'>>,
+) => optimistically({ [id]: fields }, () => changeTodo(id, fields)).catch(showError);
 
 export async function moveAllOverdue() {
   const result = await moveOverdueToToday();

@@ -6,6 +6,9 @@ import { applyEdits, differingFields, fieldsOf } from './edits';
 import type { Fields } from './edits';
 import type { StoredTodo } from './stored';
 
+/** The timeline says that these changed, without their values. */
+const UNQUOTED: (keyof Fields)[] = ['notes', 'steps', 'attachmentIds', 'remindBeforeMin'];
+
 /** Edits as a change, with a timeline entry that says what differs. `assignee` is a new one. */
 export async function editing(
   scope: Acting<Scope>,
@@ -19,7 +22,7 @@ export async function editing(
     // A reminder that only follows the time is not news.
     .filter((field) => field !== 'remindBeforeMin' || field in edits)
     .map((field) => {
-      if (field === 'notes' || field === 'steps' || field === 'remindBeforeMin') return { field };
+      if (UNQUOTED.includes(field)) return { field };
       const change = { field, from: from[field], to: to[field] };
       return field === 'assigneeId' ? { ...change, toName: assignee?.name } : change;
     }) as FieldChange[];

@@ -32,6 +32,7 @@ export const blankTodo = ({ actor, now }: Acting<Scope>): StoredTodo => ({
   version: 0,
   labels: [],
   steps: [],
+  attachmentIds: [],
   series: null,
   extension: null,
   dueAt: null,
@@ -50,6 +51,7 @@ export const fieldsOf = (todo: StoredTodo) => ({
   priority: todo.priority,
   labels: todo.labels,
   steps: todo.steps,
+  attachmentIds: todo.attachmentIds,
   repeat: todo.series?.repeat ?? null,
   remindBeforeMin: todo.remindBeforeMin,
 });
@@ -57,13 +59,14 @@ export type Fields = ReturnType<typeof fieldsOf>;
 
 /** What a caller sent, in that same form. Fields that were left out stay out. */
 export function tidyEdits(edits: TodoEdits, presentSteps: Step[]): Partial<Fields> {
-  const { title, notes, labels, steps, repeat } = edits;
+  const { title, notes, labels, steps, attachmentIds, repeat } = edits;
   const tidy = {
     ...edits,
     title: title?.trim(),
     notes: notes?.trim() === '' ? null : notes && notes.replace(/\r\n?/g, '\n'),
     labels: labels === undefined ? undefined : tidyLabels(labels ?? []),
     steps: steps === undefined ? undefined : tidySteps(steps ?? [], presentSteps),
+    attachmentIds: attachmentIds === null ? [] : attachmentIds,
     repeat: repeat && tidyRepeat(repeat),
   };
   return Object.fromEntries(Object.entries(tidy).filter(([, value]) => value !== undefined));

@@ -3,6 +3,7 @@ import { wallClock } from '../../platform/clock';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { getUsers } from '../people';
+import { todoFiles } from './attachments';
 import type { Change } from './commit';
 import { publish } from './live';
 import { reminder } from './reminders';
@@ -52,7 +53,9 @@ async function openNext(work: Acting<Work>, todos: StoredTodo[]) {
     const today = wallClock(work.now, timeZone).day;
     const next = await nextOccurrence({ due, series }, { today, timeZone, isWorkingDay });
     if (!next) continue;
-    opened.set(todo.id, { after: copyFor(next, todo, work.now), entries: [{ kind: 'repeated' }] });
+    const after = copyFor(next, todo, work.now);
+    if (after.attachmentIds.length > 0) await todoFiles.copy(work, todo.id, after.id);
+    opened.set(todo.id, { after, entries: [{ kind: 'repeated' }] });
   }
   return opened;
 }
@@ -79,6 +82,7 @@ async function removeUntouchedNext(work: Work, todos: StoredTodo[]) {
     .execute();
   const ids = untouched.map(({ id }) => id);
   if (ids.length > 0) await work.db.deleteFrom('todos').where('id', 'in', ids).execute();
+  await todoFiles.detach(work, ids);
   await reminder.cancel(work, ...ids);
   publish(work, untouched.map(fromRow));
   return ids;

@@ -35,6 +35,7 @@ export function toTodo(todo: StoredTodo, viewerId: string, nameOf: NameOf, now: 
     priority: todo.priority,
     labels: todo.labels,
     steps: todo.steps,
+    attachmentIds: todo.attachmentIds,
     due: todo.due,
     dueTime: todo.dueTime,
     timeZone: todo.timeZone,

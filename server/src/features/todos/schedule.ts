@@ -65,6 +65,7 @@ export function toRow(todo: StoredTodo, assigneeZone: string): TodoRow {
     ...todo,
     labels: JSON.stringify(todo.labels),
     steps: JSON.stringify(todo.steps),
+    attachmentIds: JSON.stringify(todo.attachmentIds),
     series: series && JSON.stringify(series),
     extension: extension && JSON.stringify(extension),
     shelf,

@@ -38,6 +38,7 @@ const READ_COLUMNS = [
   'version',
   'labels',
   'steps',
+  'attachmentIds',
   'series',
   'extension',
   'dueAt',
@@ -46,17 +47,21 @@ const READ_COLUMNS = [
 ] as const;
 type ReadRow = Pick<TodoRow, (typeof READ_COLUMNS)[number]>;
 
-export interface StoredTodo extends Omit<ReadRow, 'labels' | 'steps' | 'series' | 'extension'> {
+interface JsonFields {
+  attachmentIds: string[];
   labels: string[];
   steps: Step[];
   series: Series | null;
   extension: Extension | null;
 }
 
+export type StoredTodo = Omit<ReadRow, keyof JsonFields> & JsonFields;
+
 export const fromRow = (row: ReadRow): StoredTodo => ({
   ...row,
   labels: JSON.parse(row.labels) as string[],
   steps: JSON.parse(row.steps) as Step[],
+  attachmentIds: JSON.parse(row.attachmentIds) as string[],
   series: row.series === null ? null : (JSON.parse(row.series) as Series),
   extension: row.extension === null ? null : (JSON.parse(row.extension) as Extension),
 });

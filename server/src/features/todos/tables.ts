@@ -29,6 +29,7 @@ export interface TodoRow {
   // JSON. The row is held for every write, so two changes to one list both stand.
   labels: string;
   steps: string;
+  attachmentIds: string;
   series: string | null;
   extension: string | null;
 
@@ -88,6 +89,7 @@ export const migrations: Migrations = {
       sortKey: 'text not null',
       series: 'text',
       extension: 'text',
+      attachmentIds: 'text not null',
       labels: 'text not null',
       labelKeys: 'text not null',
       // Long values last, so that counting and filtering need not read past them.

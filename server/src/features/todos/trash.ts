@@ -1,9 +1,12 @@
 import { DAY } from '@groupware/core/time';
 import { TODO_LIMITS } from '@groupware/core/todos';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import type { Tables } from '../../platform/database';
 import { notFound } from '../../platform/errors';
 import { sweepDue } from '../../platform/jobs/sweep';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
+import { todoFiles } from './attachments';
 import { commitOne } from './commit';
 import type { Change } from './commit';
 import { holdTodo, holdVisible } from './stored';
@@ -41,14 +44,19 @@ export async function restoreTodo(work: Acting<Work>, id: string) {
   return commitOne(work, restoring(todo));
 }
 
+async function purge(work: Work, which: ExpressionOrFactory<Tables, 'todos', SqlBool>) {
+  const purged = await work.db.deleteFrom('todos').where(which).returning('id').execute();
+  await todoFiles.detach(
+    work,
+    purged.map(({ id }) => id),
+  );
+}
+
 export async function emptyTrash(work: Acting<Work>) {
-  await work.db
-    .deleteFrom('todos')
-    .where((todo) => todo.and({ creatorId: work.actor.id, shelf: 'trash' }))
-    .execute();
+  await purge(work, (todo) => todo.and({ creatorId: work.actor.id, shelf: 'trash' }));
   markStale(work, [work.actor.id], 'todos', 'list', 'trash');
 }
 
-export const purgeExpired = sweepDue.on(({ db, now }) =>
-  db.deleteFrom('todos').where('deletedAt', '<=', trashCutoff(now)).execute(),
+export const purgeExpired = sweepDue.on((work) =>
+  purge(work, (todo) => todo('deletedAt', '<=', trashCutoff(work.now))),
 );

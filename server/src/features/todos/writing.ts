@@ -2,6 +2,7 @@ import type { NewTodo, TodoChanges } from '@groupware/core/todos';
 import { conflict, forbidden } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
 import { requireColleague } from '../people';
+import { withFilesAttached } from './attachments';
 import { editing } from './changes';
 import { commitOne } from './commit';
 import { applyEdits, blankTodo, differingFields, tidyEdits } from './edits';
@@ -11,7 +12,7 @@ import { presentTodo } from './presenting';
 import { holdTodo } from './stored';
 import type { StoredTodo } from './stored';
 
-const ASSIGNEE_FIELDS: (keyof Fields)[] = ['steps', 'remindBeforeMin'];
+const ASSIGNEE_FIELDS: (keyof Fields)[] = ['steps', 'attachmentIds', 'remindBeforeMin'];
 
 export function requireCreator({ actor }: Acting<Work>, todo: StoredTodo) {
   if (todo.creatorId !== actor.id) throw forbidden('Only this to-do’s creator can do that.');
@@ -19,7 +20,9 @@ export function requireCreator({ actor }: Acting<Work>, todo: StoredTodo) {
 
 export async function createTodo(work: Acting<Work>, details: NewTodo) {
   if (details.assigneeId) await requireColleague(work, details.assigneeId, 'assigneeId');
-  const after = await applyEdits(work, blankTodo(work), tidyEdits(details, []));
+  const blank = blankTodo(work);
+  const edits = await withFilesAttached(work, blank.id, tidyEdits(details, []));
+  const after = await applyEdits(work, blank, edits);
   return commitOne(work, { after, entries: [{ kind: 'created' }] });
 }
 
@@ -35,7 +38,7 @@ export async function changeTodo(work: Acting<Work>, id: string, changes: TodoCh
     edits.assigneeId && edited.includes('assigneeId')
       ? await requireColleague(work, edits.assigneeId, 'assigneeId')
       : undefined;
-  const edit = await editing(work, before, edits, assignee);
+  const edit = await editing(work, before, await withFilesAttached(work, id, edits), assignee);
   const [change = edit, ...next] = status ? await withStatus(work, [edit], status) : [];
   const isSame =
     change.entries.length === 0 && change.after.reminderChosen === before.reminderChosen;

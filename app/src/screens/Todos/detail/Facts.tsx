@@ -1,14 +1,11 @@
 import type { Todo } from '@groupware/core/todos';
-import { optimistically } from '../../../api/todoCache';
-import { changeTodo } from '../../../api/todos';
 import { Avatar, Chip } from '../../../components/Badges';
 import { Section } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { chooseOne } from '../../../components/overlays/prompts';
-import { showError } from '../../../components/overlays/toast';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
-import { assignTodos, moveTodos } from '../actions';
+import { assignTodos, moveTodos, setOwnFields } from '../actions';
 import { openEditForm } from '../form/TodoFormSheet';
 import { showMoveSheet } from '../MoveSheet';
 import { describeRepeat } from '../repeatWording';
@@ -16,12 +13,10 @@ import { useDueState } from '../useDueState';
 import { describeReminder, reminderOptions } from '../wording';
 import { openAskForTime } from './teamworkSheets';
 
-async function chooseReminder({ id, dueAt, remindBeforeMin }: Todo) {
-  const options = reminderOptions(dueAt !== null);
-  const chosen = await chooseOne(t('todos.fields.remindBeforeMin'), options, remindBeforeMin);
-  if (!chosen) return;
-  const change = { remindBeforeMin: chosen.value };
-  await optimistically({ [id]: change }, () => changeTodo(id, change)).catch(showError);
+async function chooseReminder(todo: Todo) {
+  const options = reminderOptions(todo.dueAt !== null);
+  const chosen = await chooseOne(t('todos.fields.remindBeforeMin'), options, todo.remindBeforeMin);
+  if (chosen) await setOwnFields(todo, { remindBeforeMin: chosen.value });
 }
 
 /** When and who. Each row that the user may change opens the way to change it. */

@@ -13,6 +13,7 @@ import { openEditForm } from '../form/TodoFormSheet';
 import { menuItemsFor } from '../menuItems';
 import { CommentBox } from './CommentBox';
 import { Facts } from './Facts';
+import { Files } from './Files';
 import { Overview } from './Overview';
 import { Steps } from './Steps';
 import { Timeline } from './Timeline';
@@ -58,6 +59,7 @@ function Body({ saved }: { saved: Todo }) {
       <Overview todo={todo} />
       <Facts todo={todo} />
       <Steps todo={todo} />
+      <Files todo={todo} />
       <Timeline todo={todo} />
     </>
   );

@@ -13,7 +13,7 @@ type ChipProps = ComponentProps<typeof Chip>;
 
 /** What a card says under its title, most pressing first. */
 export function TodoChips({ todo }: { todo: Todo }) {
-  const { priority, labels, extension, originalDue, commentCount, doneAt } = todo;
+  const { priority, labels, extension, originalDue, attachmentIds, commentCount, doneAt } = todo;
   const due = useDueState(todo);
   const dueIcon = due.overdue ? 'alert-circle-outline' : 'calendar-outline';
   const candidates: (ChipProps | false | null | '')[] = [
@@ -31,6 +31,7 @@ export function TodoChips({ todo }: { todo: Todo }) {
     !todo.can.edit && { label: t('todos.card.from', { name: todo.creator.name }) },
     ...labels.slice(0, MAX_LABELS).map((label) => ({ label: `#${label}` })),
     labels.length > MAX_LABELS && { label: `+${labels.length - MAX_LABELS}` },
+    attachmentIds.length > 0 && { label: String(attachmentIds.length), icon: 'attach' },
     commentCount > 0 && { label: String(commentCount), icon: 'chatbubble-outline' },
   ];
   const chips = candidates.flatMap((chip) => chip || []);
