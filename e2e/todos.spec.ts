@@ -195,6 +195,11 @@ test('rule 4: swipes, two taps to tomorrow, a bulk move, all overdue and the tra
   await button(page, 'Undo').click();
   await expect(text(page, 'No date')).toBeVisible();
 
+  await tab(page, 'Done').click();
+  await expect(choice(page, 'Done: Stand-up notes')).toBeChecked();
+  await scene(page, 'done');
+  await tab(page, 'Mine').click();
+
   await button(page, 'Search and filter').click();
   await field(page, 'Search titles, notes and labels').fill('uberst');
   await expect(button(page, 'Call the bank')).toBeHidden();
@@ -223,6 +228,7 @@ test('rule 24: the second to change a field sees the other value and keeps their
   await button(page, 'Save').click();
   await expect(text(page, 'Title is now: Plan the big move')).toBeVisible();
   await expect(field(page, 'Title')).toHaveValue('Plan the office move');
+  await expect(choice(page, 'High')).toBeChecked();
   await scene(page, 'conflict');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Plan the office move' })).toBeVisible();
@@ -257,6 +263,11 @@ test('rule 6: offline, lists and details are readable, a tick rolls back and tex
 
   await page.context().setOffline(false);
   await page.goto(`${server.url}/app/todos`);
+  await page.route(/view=assigned/, () => undefined);
+  await tab(page, 'Assigned by me').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await scene(page, 'loading');
+  await tab(page, 'Mine').click();
   await button(page, 'New to-do').click();
   await expect(field(page, 'Quick add')).toHaveValue('Ring the lawyer');
   await button(page, 'Read the contract').click();

@@ -26,17 +26,23 @@ export function useWished(todo: Todo): Todo {
 
 /** For each to-do with a wish: its last write, and the news that waits for that to end. */
 const underWay = new Map<string, { write: Promise<unknown>; news?: Todo | null }>();
+/** An answer can arrive after the socket has told of a later change. */
+const latestVersions = new Map<string, number>();
 const touchedIds = new Set<string>();
 
 /** Takes to-dos from an answer or the socket into the cache, fetching no list again. */
 export function receiveTodos(todos: Todo[], goneIds: string[] = []) {
   const updates = new Map<string, Todo | null>(goneIds.map((id) => [id, null]));
-  for (const todo of todos) updates.set(todo.id, todo.can.work || todo.can.restore ? todo : null);
+  for (const todo of todos) {
+    if (todo.version < (latestVersions.get(todo.id) ?? 0)) continue;
+    latestVersions.set(todo.id, todo.version);
+    updates.set(todo.id, todo.can.work || todo.can.restore ? todo : null);
+  }
 
   for (const [id, update] of updates) {
     const held = underWay.get(id);
     if (!held) continue;
-    if (!update || !held.news || supersedes(update, held.news)) held.news = update;
+    held.news = update;
     updates.delete(id);
   }
   if (updates.size === 0) return;

@@ -107,6 +107,7 @@ export const todos = {
     newLabel: 'New label',
     conflict: '%{field} is now: %{value}',
     conflictHint: 'Changed while you were editing. Save again to keep yours.',
+    discard: 'Discard my changes',
     takeTheirs: 'Use that instead',
   },
   reminders: {

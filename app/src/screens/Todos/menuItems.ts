@@ -3,7 +3,7 @@ import type { MenuItem } from '../../components/overlays/prompts';
 import { t } from '../../i18n';
 import { deleteTodos } from './actions';
 import { openAskForTime, openHandBack } from './detail/teamworkSheets';
-import { openEditForm } from './form/TodoFormSheet';
+import { openEditForm } from './form/EditTodoSheet';
 
 /** What the server says that the user may do. `onGone` runs when the to-do leaves their hands. */
 export function menuItemsFor(todo: Todo, onGone?: () => void): MenuItem[] {

@@ -16,10 +16,11 @@ import { deleting, isRestorable, restoring } from './trash';
 
 /** Changes those that the caller may change. */
 export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkChange) {
-  const todos = (await holdVisible(work, ids)).filter((todo) =>
+  const visible = await holdVisible(work, ids);
+  const todos = visible.filter((todo) =>
     request.action === 'restore' ? isRestorable(todo, work.now) : todo.deletedAt === null,
   );
-  const foundIds = new Set(todos.map(({ id }) => id));
+  const foundIds = new Set(visible.map(({ id }) => id));
   const missingIds = ids.filter((id) => !foundIds.has(id));
   return { ...(await applyToMany(work, todos, request)), missingIds };
 }

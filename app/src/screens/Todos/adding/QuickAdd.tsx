@@ -6,7 +6,7 @@ import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { Dock } from '../Dock';
-import { openNewForm } from '../form/TodoFormSheet';
+import { openNewForm } from '../form/NewTodoSheet';
 import { useStyles } from '../todos.styles';
 import { splitLines } from './lines';
 import { UnderstoodChips } from './UnderstoodChips';

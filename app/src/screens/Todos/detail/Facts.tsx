@@ -6,7 +6,7 @@ import { chooseOne } from '../../../components/overlays/prompts';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
 import { assignTodos, moveTodos, setOwnFields } from '../actions';
-import { openEditForm } from '../form/TodoFormSheet';
+import { openEditForm } from '../form/EditTodoSheet';
 import { showMoveSheet } from '../MoveSheet';
 import { describeRepeat } from '../repeatWording';
 import { useDueState } from '../useDueState';

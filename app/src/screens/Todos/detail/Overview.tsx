@@ -46,7 +46,7 @@ export function Overview({ todo }: { todo: Todo }) {
       )}
       {notes !== null && <Text selectable>{notes}</Text>}
       {blockedBy !== null && (
-        <Notice tone="warning">{t('todos.teamwork.blockedBy', { reason: blockedBy })}</Notice>
+        <Notice tone="danger">{t('todos.teamwork.blockedBy', { reason: blockedBy })}</Notice>
       )}
       {extension && <RequestCard todo={todo} extension={extension} />}
     </Column>

@@ -1,11 +1,13 @@
 import type { Todo } from '@groupware/core/todos';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { messageOf } from '../../../api/errors';
 import { itemsOf } from '../../../api/paged';
 import { historyQuery } from '../../../api/todos';
 import { Button } from '../../../components/Button';
 import { SectionTitle } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
-import { CardSkeleton, ErrorState } from '../../../components/States';
+import { Notice } from '../../../components/Notice';
+import { CardSkeleton } from '../../../components/States';
 import { t } from '../../../i18n';
 import { openProgress } from './teamworkSheets';
 import { TimelineEntry } from './TimelineEntry';
@@ -24,7 +26,7 @@ export function Timeline({ todo }: { todo: Todo }) {
           onPress={() => openProgress(todo)}
         />
       </Row>
-      {!data && (error ? <ErrorState error={error} retry={history.refetch} /> : <CardSkeleton />)}
+      {!data && (error ? <Notice>{messageOf(error)}</Notice> : <CardSkeleton />)}
       {itemsOf(data).map((entry) => (
         <TimelineEntry key={entry.id} entry={entry} />
       ))}

@@ -9,7 +9,7 @@ import { isWithdrawn, Loaded } from '../../../components/States';
 import { useHeader } from '../../../hooks/useHeader';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigations/screens';
-import { openEditForm } from '../form/TodoFormSheet';
+import { openEditForm } from '../form/EditTodoSheet';
 import { menuItemsFor } from '../menuItems';
 import { CommentBox } from './CommentBox';
 import { Facts } from './Facts';

@@ -6,7 +6,7 @@ import { deviceTimeZone } from '../../../helpers/region';
 export const formSchema = newTodoSchema.concat(todoChangesSchema.pick(['expected']));
 export type TodoFormValues = InferType<typeof formSchema>;
 
-const FORM_FIELDS = [
+export const FORM_FIELDS = [
   'title',
   'notes',
   'assigneeId',
@@ -25,11 +25,17 @@ export const formValuesOf = (todo: Todo) => pick(todo, FORM_FIELDS);
 
 export const differs = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
 
+export const editedFields = (values: TodoFormValues) =>
+  FORM_FIELDS.filter((field) => differs(values[field], values.expected?.[field]));
+
 /** Only what was edited, each with the value that it was edited from. */
-export function changesIn({ expected = {}, ...values }: TodoFormValues): TodoChanges {
-  const edited = FORM_FIELDS.filter((field) => differs(values[field], expected[field]));
+export function changesIn(values: TodoFormValues): TodoChanges {
+  const { expected = {} } = values;
+  const edited = editedFields(values);
   const gainsTime = values.dueTime && !expected.dueTime;
   return {
+    // The server drops a repeat with its day; one that the form still shows starts anew.
+    ...(values.repeat && !values.due && pick(values, ['repeat', 'dueTime'])),
     ...pick(values, edited),
     ...(gainsTime && { timeZone: deviceTimeZone() }),
     expected: pick(expected, edited),

@@ -34,7 +34,7 @@ function MoveOverdueButton() {
   );
 }
 
-const COUNT_COLORS = { open: 'muted', overdue: 'danger', blocked: 'warning' } as const;
+const COUNT_COLORS = { open: 'muted', overdue: 'danger', blocked: 'danger' } as const;
 
 export function PersonHeading({ person }: { person: PersonRef }) {
   const styles = useStyles();

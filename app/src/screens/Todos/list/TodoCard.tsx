@@ -90,9 +90,9 @@ export const TodoCard = memo(function TodoCard(props: { todo: Todo }) {
         <Touchable
           onPress={selecting ? select : () => navigationRef.navigate('Todo', { id })}
           onLongPress={select}
-          style={[styles.body, selecting && styles.bodyAlone]}
+          style={styles.body}
         >
-          <Row align="flex-start">
+          <Row align="flex-start" style={styles.titleRow}>
             <Text color={isDone ? 'muted' : 'text'} grow numberOfLines={3} style={isDone && struck}>
               {title}
             </Text>
@@ -102,12 +102,14 @@ export const TodoCard = memo(function TodoCard(props: { todo: Todo }) {
           <StepProgress steps={todo.steps} />
         </Touchable>
         {!selecting && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            color="outline"
-            label={t('todos.card.actions', { title })}
-            onPress={() => showActions(todo)}
-          />
+          <View style={styles.actions}>
+            <IconButton
+              icon="ellipsis-horizontal"
+              color="outline"
+              label={t('todos.card.actions', { title })}
+              onPress={() => showActions(todo)}
+            />
+          </View>
         )}
       </View>
     </SwipeRow>

@@ -1,5 +1,5 @@
 import { themedStyles } from '../../../styles/theme';
-import { radius, space } from '../../../styles/tokens';
+import { radius, space, TOUCH_TARGET } from '../../../styles/tokens';
 
 export const useStyles = themedStyles((colors) => ({
   card: {
@@ -13,8 +13,16 @@ export const useStyles = themedStyles((colors) => ({
   },
   selected: { borderColor: colors.accent },
   leaving: { opacity: 0.4 },
-  body: { flex: 1, gap: space.sm, minHeight: 48, paddingVertical: space.md },
-  bodyAlone: { paddingRight: space.lg },
+  body: {
+    flex: 1,
+    gap: space.sm,
+    minHeight: 48,
+    paddingVertical: space.md,
+    paddingRight: space.md,
+  },
+  /** The actions button lies over the title's end, so that the chips get the whole width. */
+  titleRow: { paddingRight: TOUCH_TARGET - space.md },
+  actions: { position: 'absolute', top: space.xs, right: 0 },
   heading: { minHeight: 36, paddingTop: space.xs },
   headingAction: { marginVertical: -space.sm },
   filters: { paddingTop: space.md, paddingHorizontal: space.xl, backgroundColor: colors.card },

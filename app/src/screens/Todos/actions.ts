@@ -6,14 +6,11 @@ import { dueDayHere } from '@groupware/core/todos';
 import { selectionAsync } from 'expo-haptics';
 import { optimistically, wishFor } from '../../api/todoCache';
 import { changeTodo, changeTodos, moveOverdueToToday } from '../../api/todos';
-import { Section } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
 import { pickPerson } from '../../components/overlays/peoplePicker';
-import { Sheet } from '../../components/overlays/Sheet';
 import { showError, showToast } from '../../components/overlays/toast';
 import { t } from '../../i18n';
 import { currentDay, formatRelativeDay } from '../../i18n/format';
+import { showRefused } from './RefusedSheet';
 import { describeDue } from './wording';
 
 /** A ticked card stays long enough to be seen, so that a second tap cannot land on its neighbour. */
@@ -74,21 +71,12 @@ async function undo(todos: Todo[], reverse: (todo: Todo) => Request) {
 
 async function report(result: BulkResult, message: string | false, onUndo?: () => unknown) {
   const { refused, missingIds } = result;
+  if (refused.length > 0) await showRefused(refused);
   if (message) {
     showToast(message, { action: onUndo && { label: t('common.undo'), onPress: onUndo } });
   } else if (missingIds.length > 0) {
     showToast(t('todos.outcomes.missing', { count: missingIds.length }), { isError: true });
   }
-  if (refused.length === 0) return;
-  await present((close) => (
-    <Sheet title={t('todos.outcomes.refused', { count: refused.length })} onClose={close}>
-      <Section>
-        {refused.map(({ id, title, creator }) => (
-          <ListRow key={id} title={title} subtitle={t('todos.card.from', { name: creator.name })} />
-        ))}
-      </Section>
-    </Sheet>
-  ));
 }
 
 export function setStatus(todos: Todo[], status: TodoStatus) {
