@@ -17,7 +17,7 @@ jest.mock('../../src/screens/Todos/list/TodoChips', () => {
 
 const settled = () =>
   waitFor(() => expect([socket.isOpen, queryClient.isFetching()]).toEqual([true, 0]));
-const isGone = (title) => waitFor(() => expect(screen.queryByText(title)).toBeNull());
+const isGone = (title) => waitFor(() => expect(screen.queryAllByText(title).length).toBe(0));
 
 test('rule 9: three taps add one to-do, from the line and from the form', async () => {
   const { admin } = await newCompany();
