@@ -1,1 +1,52 @@
-export const FeedTab = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { myCommunitiesQuery } from '../../api/feed';
+import { ChoiceChip } from '../../components/Badges';
+import { IconButton } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { t } from '../../i18n';
+import { useStyles } from './Feed.styles';
+import { PostList } from './PostList';
+
+export function FeedTab() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { data: communities = [] } = useQuery(myCommunitiesQuery);
+  const [pickedId, setPickedId] = useState<string>();
+  // The user may have left the one that they picked.
+  const communityId = communities.find(({ id }) => id === pickedId)?.id;
+  return (
+    <>
+      <Row gap="xs" style={styles.filterBar}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.filters}
+        >
+          {[{ id: undefined, name: t('feed.all') }, ...communities].map(({ id, name }) => (
+            <View key={id ?? 'all'} style={styles.filter}>
+              <ChoiceChip
+                label={name}
+                chosen={id === communityId}
+                onPress={() => setPickedId(id)}
+              />
+            </View>
+          ))}
+        </ScrollView>
+        <IconButton
+          icon="people-outline"
+          color="accent"
+          label={t('feed.communities')}
+          count={communities.reduce((total, { pendingCount }) => total + pendingCount, 0)}
+          onPress={() => navigation.navigate('Communities')}
+        />
+      </Row>
+      <PostList
+        communityId={communityId}
+        onPosted={(post) => communityId && setPickedId(post.communityId)}
+      />
+    </>
+  );
+}

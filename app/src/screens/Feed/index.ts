@@ -1,3 +1,25 @@
 import type { Screens } from '../../navigations/screens';
+import { CommunitiesScreen } from './CommunitiesScreen';
+import { CommunityScreen } from './CommunityScreen';
+import { MembersScreen } from './MembersScreen';
+import { PostScreen } from './PostScreen';
 
-export const feedScreens: Screens = {};
+declare module '../../navigations/screens' {
+  interface ScreenParams {
+    Post: { id: string };
+    Communities: undefined;
+    Community: { id: string };
+    CommunityMembers: { id: string };
+  }
+}
+
+export const feedScreens: Screens = {
+  Post: { component: PostScreen, path: 'posts/:id', title: 'feed.post' },
+  Communities: { component: CommunitiesScreen, path: 'communities', title: 'feed.communities' },
+  Community: { component: CommunityScreen, path: 'communities/:id', title: 'feed.community' },
+  CommunityMembers: {
+    component: MembersScreen,
+    path: 'communities/:id/members',
+    title: 'feed.members',
+  },
+};

@@ -1,0 +1,37 @@
+import type { Community } from '@groupware/core/feed';
+import { newCommunitySchema } from '@groupware/core/feed';
+import { changeCommunity, createCommunity } from '../../api/feed';
+import { AttachmentsField } from '../../components/attachments/AttachmentsField';
+import { FormSheet } from '../../components/form/Submit';
+import { TextField } from '../../components/form/TextFields';
+import { present } from '../../components/overlays/overlayStore';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+
+/** Resolves to the community, if it was saved. */
+export const openCommunityForm = (community?: Community) =>
+  present<Community>((close) => <CommunityFormSheet community={community} close={close} />);
+
+interface Props {
+  community?: Community;
+  close: (community?: Community) => void;
+}
+
+function CommunityFormSheet({ community, close }: Props) {
+  const { name = '', coverFileId = null } = community ?? {};
+  const form = useServerForm({
+    schema: newCommunitySchema,
+    defaultValues: { name, coverFileId },
+    send: (values, key) =>
+      community ? changeCommunity(community.id, values) : createCommunity(values, key),
+    refreshes: ['communities'],
+    onSaved: close,
+  });
+  const title = t(community ? 'feed.editCommunity' : 'feed.newCommunity');
+  return (
+    <FormSheet form={form} title={title} onClose={close}>
+      <TextField form={form} name="name" label={t('feed.name')} autoFocus={!community} />
+      <AttachmentsField form={form} name="coverFileId" label={t('feed.cover')} photo />
+    </FormSheet>
+  );
+}

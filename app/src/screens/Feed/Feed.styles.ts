@@ -1,0 +1,36 @@
+import { themedStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
+
+const CLIPPED_HEIGHT = 220;
+const COMPOSER_MAX_HEIGHT = 120;
+
+export const useStyles = themedStyles((colors) => ({
+  filterBar: {
+    paddingRight: space.sm,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  filters: { gap: space.sm, paddingLeft: space.xl, paddingVertical: space.xs },
+  filter: { maxWidth: 200 },
+  byline: { marginRight: -space.sm },
+  clipped: { maxHeight: CLIPPED_HEIGHT, overflow: 'hidden' },
+  reactions: { marginVertical: -space.sm },
+  composer: {
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  composerInput: { minHeight: 0, maxHeight: COMPOSER_MAX_HEIGHT },
+  postInput: { minHeight: 120 },
+  cover: {
+    width: '100%',
+    height: 120,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accentFill,
+  },
+  thumbnail: { width: 40, height: 40, borderRadius: 20 },
+}));

@@ -1,0 +1,55 @@
+import type { JoinDecision } from '@groupware/core/feed';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { decideRequest, membersQuery } from '../../api/feed';
+import { itemsOf } from '../../api/paged';
+import { Avatar } from '../../components/Badges';
+import { IconButton } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+
+/** The oldest few. Each answer makes room for the next. */
+const REQUESTS_SHOWN = '10';
+
+const ANSWERS = [
+  { decision: 'rejected', label: 'feed.decline', icon: 'close-circle-outline', color: 'danger' },
+  { decision: 'approved', label: 'feed.approve', icon: 'checkmark-circle', color: 'success' },
+] as const;
+
+export function JoinRequests({ communityId }: { communityId: string }) {
+  const { data } = useInfiniteQuery(
+    membersQuery(communityId, { state: 'pending', limit: REQUESTS_SHOWN }),
+  );
+  const answer = useAction(
+    ({ userId, decision }: { userId: string; decision: JoinDecision }) =>
+      decideRequest(communityId, userId, decision),
+    { refreshes: ['communities'] },
+  );
+  return (
+    <Section title={t('feed.requests')}>
+      {itemsOf(data).map(({ id, name, position }) => (
+        <ListRow
+          key={id}
+          title={name}
+          subtitle={position}
+          leading={<Avatar name={name} size={32} />}
+          action={
+            <Row gap="xxs">
+              {ANSWERS.map(({ decision, label, ...look }) => (
+                <IconButton
+                  {...look}
+                  key={decision}
+                  label={t(label, { name })}
+                  disabled={answer.busy}
+                  onPress={() => answer.run({ userId: id, decision })}
+                />
+              ))}
+            </Row>
+          }
+        />
+      ))}
+    </Section>
+  );
+}

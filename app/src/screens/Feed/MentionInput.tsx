@@ -1,0 +1,100 @@
+import type { TextSelection } from '@groupware/core/feed';
+import { applyStyle, TEXT_STYLES } from '@groupware/core/feed';
+import { mentionBeingTyped } from '@groupware/core/mentions';
+import type { PersonRef } from '@groupware/core/people';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { membersQuery } from '../../api/feed';
+import { itemsOf } from '../../api/paged';
+import { Button } from '../../components/Button';
+import { Input } from '../../components/form/Input';
+import type { InputProps } from '../../components/form/Input';
+import { Column, Row } from '../../components/Layout';
+import { MentionSuggestions } from '../../components/MentionSuggestions';
+import { useIdentity } from '../../context/session';
+import { t } from '../../i18n';
+
+const NAMES_FETCHED = '10';
+
+/** Remembers who was picked from the suggestions, since two members may share a name. */
+export function usePickedPeople() {
+  const [picked, setPicked] = useState<PersonRef[]>([]);
+  return {
+    add: (person: PersonRef) => setPicked([...picked.filter(({ id }) => id !== person.id), person]),
+    stillIn: (text = '') =>
+      picked.filter(({ name }) => text.includes(`@${name}`)).map(({ id }) => id),
+  };
+}
+
+export type PickedPeople = ReturnType<typeof usePickedPeople>;
+
+interface Props extends InputProps {
+  communityId: string;
+  picked: PickedPeople;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Adds the buttons for bold, italic and lists. */
+  rich?: boolean;
+}
+
+/** A box that offers a community's members after an `@`. The server searches: there may be many. */
+export function MentionInput({ communityId, picked, rich, ...box }: Props) {
+  const { user } = useIdentity();
+  const input = useRef<TextInput>(null);
+  // Null until the box reports one, and then the caret is taken to be at the end.
+  const [reported, setReported] = useState<TextSelection | null>(null);
+  const selection = reported ?? { start: box.value.length, end: box.value.length };
+  const { end } = selection;
+
+  const word = mentionBeingTyped(box.value, end);
+  const { data: members } = useInfiniteQuery({
+    ...membersQuery(communityId, { q: word || undefined, limit: NAMES_FETCHED }),
+    enabled: word !== null && communityId !== '',
+    placeholderData: keepPreviousData,
+  });
+
+  function rewrite(text: string) {
+    box.onChangeText(text);
+    setReported(null);
+    input.current?.focus();
+  }
+
+  return (
+    <Column gap="xs">
+      <MentionSuggestions
+        text={box.value}
+        caret={end}
+        people={itemsOf(members).filter(({ id }) => id !== user.id)}
+        onPick={(text, person) => {
+          picked.add(person);
+          rewrite(text);
+        }}
+      />
+      <Input
+        {...box}
+        ref={input}
+        multiline
+        onChangeText={(text) => {
+          // The caret keeps its distance from the end, and its own report may come late.
+          const caret = Math.max(0, text.length - (box.value.length - end));
+          setReported({ start: caret, end: caret });
+          box.onChangeText(text);
+        }}
+        onSelectionChange={({ nativeEvent }) => setReported(nativeEvent.selection)}
+      />
+      {rich && (
+        <Row wrap gap="xxs">
+          {TEXT_STYLES.map((style) => (
+            <Button
+              key={style}
+              kind="plain"
+              label={t(`feed.styles.${style}`)}
+              onPress={() => rewrite(applyStyle(box.value, selection, style))}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}

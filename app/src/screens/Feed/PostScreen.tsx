@@ -1,0 +1,72 @@
+import type { Comment, PostSummary } from '@groupware/core/feed';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { commentsQuery, postQuery, removeComment } from '../../api/feed';
+import { Card } from '../../components/Card';
+import { confirm, showMenu } from '../../components/overlays/prompts';
+import { PagedList } from '../../components/PagedList';
+import { Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { Byline } from './Byline';
+import { CommentComposer, openCommentEditor } from './CommentForms';
+import { copyItem } from './copyItem';
+import { MarkupProvider } from './Markup';
+import { PostCard } from './PostCard';
+import { useLiveCounts } from './useCounts';
+
+export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
+  const { id } = route.params;
+  const comments = useInfiniteQuery(commentsQuery(id));
+  useLiveCounts();
+  return (
+    <Loaded query={useQuery(postQuery(id))}>
+      {(post) => (
+        <MarkupProvider key={id}>
+          <PagedList
+            query={comments}
+            header={<PostCard post={post} onRemoved={() => navigation.goBack()} />}
+            empty={{ icon: 'chatbubble-outline', title: t('feed.noComments') }}
+            renderItem={(comment) => <CommentCard post={post} comment={comment} />}
+          />
+          <CommentComposer post={post} />
+        </MarkupProvider>
+      )}
+    </Loaded>
+  );
+}
+
+function CommentCard({ post, comment }: { post: PostSummary; comment: Comment }) {
+  const { name } = comment.author;
+  const remove = useAction(removeComment, { refreshes: ['comments', 'posts'] });
+
+  async function askToRemove() {
+    const title = t('feed.removeCommentQuestion');
+    const sure = await confirm({ title, confirmLabel: t('feed.remove'), destructive: true });
+    if (sure) remove.run(comment);
+  }
+
+  const openMenu = () =>
+    showMenu(t('feed.commentBy', { name }), [
+      comment.can.edit && {
+        label: t('feed.editComment'),
+        icon: 'create-outline',
+        run: () => openCommentEditor(post, comment),
+      },
+      copyItem(comment.text),
+      comment.can.remove && {
+        label: t('feed.removeComment'),
+        icon: 'trash-outline',
+        destructive: true,
+        run: askToRemove,
+      },
+    ]);
+
+  return (
+    <Card>
+      <Byline of={comment} menuLabel={t('feed.commentMenu', { name })} onMenu={openMenu} />
+      <Text>{comment.text}</Text>
+    </Card>
+  );
+}

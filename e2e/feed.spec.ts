@@ -1,0 +1,152 @@
+import sharp from 'sharp';
+import { admit, generalOf, likeByCrowd } from '../server/test/feed/steps';
+import { button, choice, expect, field, fill, scene, sheet, tab, test, text } from './support';
+
+test('check 1: a new workspace has an empty feed, and a new post appears at the top', async ({
+  server,
+  phone,
+}) => {
+  const { admin } = await server.company();
+  const page = await phone(admin);
+  await tab(page, /Feed/).click();
+  await expect(text(page, 'Share news')).toBeVisible();
+  await expect(text(page, 'Nothing here yet').last()).toBeVisible();
+  await scene(page, 'feed-empty');
+
+  await button(page, 'Write a post').click();
+  await fill(page, { Text: 'Welcome <b>aboard</b> ![logo](https://example.test/logo.png)' });
+  await button(sheet(page), 'Post').click();
+  await expect(text(page, 'Welcome <b>aboard</b>')).toBeVisible();
+  await expect(page.locator('img[src*="example.test"]')).toHaveCount(0);
+
+  await button(page, 'New post').click();
+  await field(page, 'Text').pressSequentially('We ship on Friday');
+  await button(page, 'Bold').click();
+  await expect(field(page, 'Text')).toHaveValue('We ship on **Friday**');
+  await scene(page, 'feed-compose');
+  await button(sheet(page), 'Post').click();
+  const newest = page.getByText('Friday', { exact: true });
+  await expect(newest).toHaveCSS('font-weight', '700');
+  const top = async (locator) => (await locator.boundingBox())?.y;
+  await expect
+    .poll(async () => (await top(newest)) < (await top(text(page, 'Welcome'))))
+    .toBe(true);
+});
+
+test('check 10: a post with 1,200 likes shows "999+"', async ({ server, phone }) => {
+  const { admin, workspace } = await server.company();
+  const { id } = await admin.post('/posts', {
+    communityId: (await generalOf(admin)).id,
+    body: '**We won the harbour contract.** Thanks to:\n- the *bid team*\n- all who ran `checks`\n\n> Best bid in years\n\nhttps://example.test/news',
+  });
+  await likeByCrowd(server, workspace, id, 1200);
+  const page = await phone(admin, '/feed');
+  await expect(choice(page, 'Like')).toContainText('999+');
+  await choice(page, 'Like').click();
+  await expect(choice(page, 'Like')).toBeChecked();
+  await expect.poll(async () => (await admin.get(`/posts/${id}`)).likeCount).toBe(1201);
+  await scene(page, 'feed-liked');
+});
+
+test('someone asks to join, is approved, and comments with a mention', async ({
+  server,
+  phone,
+}) => {
+  const company = await server.company();
+  const [ben, cho] = [await company.hire('Ben Ode'), await company.hire('Cho Min')];
+  const owner = await phone(ben, '/communities');
+  await button(owner, 'New community').click();
+  await fill(owner, { Name: 'Cycling' });
+  await scene(owner, 'community-form');
+  await button(owner, 'Save').click();
+  await expect(button(owner, 'Write a post')).toBeVisible();
+  const [cycling] = await ben.list('/communities');
+  await ben.post('/posts', { communityId: cycling.id, body: 'Ride on Friday?' });
+
+  const page = await phone(cho, '/feed');
+  await button(page, 'Communities').click();
+  await button(page, /Cycling/).click();
+  await button(page, 'Ask to join').click();
+  await expect(text(page, 'waiting for the owner')).toBeVisible();
+  await scene(page, 'community-pending');
+  await expect(button(owner, 'Approve Cho Min')).toBeVisible();
+  await scene(owner, 'community-requests');
+  await button(owner, 'Approve Cho Min').click();
+
+  await button(page, 'Comments').click();
+  await field(page, 'Comment').pressSequentially('Count me in, @b');
+  await expect(button(page, 'Ben Ode')).toBeVisible();
+  await scene(page, 'comment-mention');
+  await button(page, 'Ben Ode').click();
+  await expect(field(page, 'Comment')).toHaveValue('Count me in, @Ben Ode ');
+  await button(page, 'Send').click();
+  await expect(field(page, 'Comment')).toHaveValue('');
+  await expect(text(page, 'Count me in, @Ben Ode')).toBeVisible();
+  await scene(page, 'post');
+  await expect(button(owner, 'Comments, 1 so far')).toBeVisible();
+  expect((await ben.list('/notifications'))[0]).toMatchObject({ kind: 'mention' });
+});
+
+test('the feed filters by community, and offline keeps posts and typed text', async ({
+  server,
+  phone,
+}) => {
+  const company = await server.company();
+  const { admin } = company;
+  const ben = await company.hire('Benedict Bartholomew Featherstonehaugh-Ode');
+  const club = await ben.post('/communities', {
+    name: 'Cycling, running and other outdoor sports',
+  });
+  await admit(ben, club, admin);
+  await admin.post('/posts', { communityId: (await generalOf(admin)).id, body: 'Office closed' });
+  await ben.post('/posts', {
+    communityId: club.id,
+    body: `Ride report. ${'Up and down. '.repeat(60)}`,
+  });
+  const page = await phone(admin, '/feed', { viewport: { width: 320, height: 640 } });
+  await expect(button(page, 'Read more')).toBeVisible();
+  await scene(page, 'feed-small');
+  await choice(page, 'General').click();
+  await expect(text(page, 'Office closed')).toBeVisible();
+  await expect(text(page, 'Ride report')).toHaveCount(0);
+
+  await page.context().setOffline(true);
+  await choice(page, 'Like').click();
+  await expect(text(page, 'Offline, try again')).toBeVisible();
+  await expect(choice(page, 'Like, 0 so far')).not.toBeChecked();
+  await button(page, 'New post').click();
+  await fill(page, { Text: 'Back on Monday' });
+  await button(sheet(page), 'Post').click();
+  await expect(text(sheet(page), 'Offline, try again').first()).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'New post').click();
+  await expect(field(page, 'Text')).toHaveValue('Back on Monday');
+});
+
+test('a community gets a cover, and a post a picture', async ({ server, phone }) => {
+  const { admin } = await server.company();
+  const create = { width: 800, height: 400, channels: 3, background: 'teal' };
+  const buffer = await sharp({ create }).png().toBuffer();
+  const page = await phone(admin, `/communities/${(await generalOf(admin)).id}`);
+  async function pick(label) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, label).click();
+    await (await chooser).setFiles({ name: 'harbour.png', mimeType: 'image/png', buffer });
+    await expect(button(sheet(page), /Remove.*harbour/)).toBeVisible();
+    await expect(sheet(page).getByRole('progressbar')).toHaveCount(0);
+  }
+  await button(page, 'More for this community').click();
+  await button(page, 'Edit community').click();
+  await pick('Choose a photo');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('img', { name: 'Cover' })).toBeVisible();
+
+  await button(page, 'New post').click();
+  await fill(page, { Text: 'The new dock' });
+  await button(page, 'Attach a file').click();
+  await pick('Choose a file');
+  await button(sheet(page), 'Post').click();
+  await expect(choice(page, 'Like')).toBeVisible();
+  await expect(button(page, /harbour\.png/)).toBeVisible();
+  await scene(page, 'community-cover');
+});
