@@ -48,10 +48,7 @@ test('check 7: a two-step approval rejected at step 1 never notifies step 2', as
   await expect(button(approver, 'New laptop')).toContainText('Rejected');
 });
 
-test('a leave request waits beside documents, and counts on the tile', async ({
-  server,
-  phone,
-}) => {
+test('requests for leave and for more time wait beside documents', async ({ server, phone }) => {
   const company = await server.company();
   const { admin } = company;
   const omar = await company.hire('Omar Haddad');
@@ -69,5 +66,13 @@ test('a leave request waits beside documents, and counts on the tile', async ({
   const { id } = await omar.post('/approvals', { title: 'New laptop', approverIds: [admin.id] });
   await omar.post(`/approvals/${id}/submit`);
   await expect(button(page, /Step 1 of 1/)).toBeVisible();
+
+  const todo = await admin.post('/todos', {
+    title: 'Count stock',
+    assigneeId: omar.id,
+    due: `${year}-03-01`,
+  });
+  await omar.post(`/todos/${todo.id}/extensions`, { due: `${year}-03-20`, reason: 'On leave' });
+  await expect(button(page, /Count stock/)).toBeVisible();
   await scene(page, 'approvals-with-leave');
 });

@@ -1,6 +1,12 @@
 import { useWaitingLeaveCount, WaitingLeave } from '../Leave/WaitingLeave';
+import { useWaitingExtensionCount, WaitingExtensions } from '../Todos/WaitingExtensions';
 
 /** What waits for a decision besides documents. Each feature draws and decides its own. */
-export const OtherRequests = () => <WaitingLeave />;
+export const OtherRequests = () => (
+  <>
+    <WaitingLeave />
+    <WaitingExtensions />
+  </>
+);
 
-export const useOtherRequestCount = () => useWaitingLeaveCount();
+export const useOtherRequestCount = () => useWaitingLeaveCount() + useWaitingExtensionCount();
