@@ -1,0 +1,134 @@
+import { HOUR, MINUTE, SECOND } from '@groupware/core/time';
+import { expect, test } from 'vitest';
+import { atOnce, refusal, sharedServer } from '../support';
+import { newTeam, noticesOf, setDay, statusesOf } from './team';
+
+const server = await sharedServer();
+
+const OFFICE = { lat: 51.5, lng: -0.12 };
+const clockIn = (member, position) => member.send('POST', '/attendance/clock-in', position);
+const clockOut = (member) => member.send('POST', '/attendance/clock-out');
+
+test('check 6: a second clock-in is refused, and clock-out works', async () => {
+  const { admin } = await server.company();
+  expect(await clockOut(admin)).toMatchObject(refusal(422, 'not_clocked_in'));
+  expect(await clockIn(admin, OFFICE)).toMatchObject({
+    status: 201,
+    body: { date: '2027-03-01', clockIn: '2027-03-01T09:00:00.000Z', clockOut: null, ...OFFICE },
+  });
+  expect(await clockIn(admin)).toMatchObject(refusal(422, 'already_clocked_in'));
+
+  server.clock.advance(8 * HOUR + 59 * SECOND);
+  expect(await clockOut(admin)).toMatchObject({
+    status: 200,
+    body: { clockOut: '2027-03-01T17:00:59.000Z', minutes: 480 },
+  });
+  expect(await clockOut(admin)).toMatchObject(refusal(422, 'not_clocked_in'));
+  expect(await clockIn(admin)).toMatchObject(refusal(422, 'already_clocked_in'));
+  expect(await admin.list('/attendance?month=2027-03')).toHaveLength(1);
+});
+
+test('many taps at once clock in once and out once', async () => {
+  const { admin } = await server.company();
+  expect(statusesOf(await atOnce(4, () => clockIn(admin)))).toEqual([201, 422, 422, 422]);
+  expect(statusesOf(await atOnce(4, () => clockOut(admin)))).toEqual([200, 422, 422, 422]);
+});
+
+test('the server decides who is outside a work site', async () => {
+  const { admin, hr, manager, omar, colleague } = await newTeam(server);
+  const outside = async (member, position) => (await clockIn(member, position)).body.outsideSite;
+  expect(await outside(hr, { lat: 0, lng: 0 })).toBe(false);
+  expect((await clockIn(manager)).body).toMatchObject({ lat: null, lng: null, outsideSite: true });
+
+  const workSites = [
+    { lat: 10, lng: 10, radius: 100 },
+    { ...OFFICE, radius: 100 },
+  ];
+  await admin.patch('/workspace', { workSites });
+  // A thousandth of a degree of longitude is 69 m here.
+  expect(await outside(omar, { lat: 51.5, lng: -0.1214 })).toBe(false);
+  expect(await outside(colleague, { lat: 51.5, lng: -0.1215 })).toBe(true);
+
+  for (const body of [{ lat: 1 }, { lat: 91, lng: 0 }, { outsideSite: false }, { clockIn: '' }]) {
+    expect(await clockIn(admin, body)).toMatchObject(refusal(422, 'invalid'));
+  }
+});
+
+test('days and months are the workspace’s, and a night shift belongs to its first day', async () => {
+  const { admin } = await server.company({ timeZone: 'Asia/Seoul' });
+  server.clock.set('2027-02-28T13:00:00Z');
+  await clockIn(admin);
+  server.clock.advance(7 * HOUR);
+  expect(await admin.get('/attendance/today')).toMatchObject({
+    date: '2027-03-01',
+    record: { date: '2027-02-28', inTime: '22:00' },
+  });
+  expect(await clockIn(admin)).toMatchObject(refusal(422, 'already_clocked_in'));
+  expect((await clockOut(admin)).body).toMatchObject({ date: '2027-02-28', outTime: '05:00' });
+  expect((await clockIn(admin)).body).toMatchObject({ date: '2027-03-01' });
+  expect(await admin.list('/attendance')).toMatchObject([{ date: '2027-03-01' }]);
+  expect(await admin.list('/attendance?month=2027-02')).toMatchObject([{ minutes: 420 }]);
+});
+
+test('after 16 hours a shift is forgotten: HR sees it, and it blocks nothing', async () => {
+  const { hr, omar, colleague } = await newTeam(server);
+  await Promise.all([clockIn(omar), clockIn(colleague)]);
+  server.clock.advance(16 * HOUR);
+  expect(await hr.list('/attendance/forgotten')).toEqual([]);
+  expect((await clockOut(colleague)).body.minutes).toBe(960);
+
+  server.clock.advance(MINUTE);
+  expect(await clockOut(omar)).toMatchObject(refusal(422, 'not_clocked_in'));
+  expect((await clockIn(omar)).status).toBe(201);
+  expect(await hr.list('/attendance/forgotten')).toMatchObject([
+    { user: { name: 'Omar Haddad' }, date: '2027-03-01', forgotten: true, minutes: null },
+  ]);
+
+  expect((await setDay(hr, omar, '2027-03-01', '09:00', '18:30')).body).toMatchObject({
+    minutes: 570,
+    forgotten: false,
+    outsideSite: true,
+    correction: { by: { name: 'Hana Ito' }, note: 'Timesheet' },
+  });
+  expect(await hr.list('/attendance/forgotten')).toEqual([]);
+  expect(await noticesOf(omar, 'attendance')).toMatchObject([
+    { link: '/attendance/months/2027-03' },
+  ]);
+});
+
+test('a correction can add a day, and counts real minutes when clocks change', async () => {
+  const { admin, hr, omar } = await newTeam(server, { timeZone: 'Europe/Berlin' });
+  const { body: night } = await setDay(admin, omar, '2026-10-24', '22:00', '06:00');
+  expect(night).toMatchObject({ clockOut: '2026-10-25T05:00:00.000Z', minutes: 540 });
+
+  const faults = [
+    ['2026-10-25', '05:00', '12:00', 'inTime'],
+    ['2026-10-23', '23:00', '22:30', 'outTime'],
+    ['2026-10-20', '09:00', '09:00', 'outTime'],
+    ['2027-03-01', '09:00', '17:00', 'outTime'],
+    ['2027-03-02', '09:00', null, 'inTime'],
+  ];
+  for (const [date, inTime, outTime, field] of faults) {
+    const { status, body } = await setDay(hr, omar, date, inTime, outTime);
+    expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+  }
+
+  await hr.delete(`/attendance/${night.id}`);
+  expect(await omar.list('/attendance?month=2026-10')).toEqual([]);
+});
+
+test('records are for the person, their manager, HR and admins', async () => {
+  const { admin, hr, manager, omar, colleague } = await newTeam(server);
+  const stranger = (await server.company()).admin;
+  const { body: record } = await clockIn(omar, OFFICE);
+  const path = `/attendance?userId=${omar.id}`;
+  for (const member of [omar, manager, hr, admin]) {
+    expect(await member.list(path)).toMatchObject([OFFICE]);
+  }
+  for (const member of [colleague, stranger]) {
+    expect(await member.send('GET', path)).toMatchObject(refusal(404));
+  }
+  expect(await setDay(manager, omar, '2027-02-01', '09:00', '17:00')).toMatchObject(refusal(403));
+  expect(await setDay(stranger, omar, '2027-02-01', '09:00', '17:00')).toMatchObject(refusal(404));
+  expect(await stranger.send('DELETE', `/attendance/${record.id}`)).toMatchObject(refusal(404));
+});
