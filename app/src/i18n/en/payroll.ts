@@ -10,7 +10,7 @@ export const payroll = {
   payslips: 'Payslips',
   states: { draft: 'Draft', published: 'Published', replaced: 'Replaced' },
   base: 'Base',
-  baseChanged: 'Changed from %{amount}: %{note}',
+  baseChanged: 'Changed from %{amount}',
   overtime: 'Overtime',
   overtimeDetail: '%{time} at %{rate} an hour',
   unpaidLeave: 'Unpaid leave',

@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { messageOf } from '../../api/errors';
 import { leaveBalanceQuery } from '../../api/leave';
+import { NOT_KEPT } from '../../api/paged';
 import { ProgressBar } from '../../components/Badges';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -21,7 +22,11 @@ import { openBalanceForm } from './BalanceSheets';
 
 export function BalanceCard({ userId }: { userId: string }) {
   const [year, setYear] = useState(() => yearOf(currentDay()));
-  const { data, error } = useQuery(leaveBalanceQuery(userId, year));
+  const isMine = useIdentity().user.id === userId;
+  const { data, error } = useQuery({
+    ...leaveBalanceQuery(userId, year),
+    ...(!isMine && NOT_KEPT),
+  });
   const pending = error ? (
     <Notice tone="warning">{messageOf(error)}</Notice>
   ) : (

@@ -1,6 +1,7 @@
 import type { LeaveRequest } from '@groupware/core/leave';
 import { useQuery } from '@tanstack/react-query';
 import { cancelLeave, leaveRequestQuery } from '../../api/leave';
+import { Avatar } from '../../components/Badges';
 import { Button } from '../../components/Button';
 import { Card, Section, SectionTitle } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -9,7 +10,6 @@ import { confirm } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
-import { Avatar } from '../../components/Badges';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';

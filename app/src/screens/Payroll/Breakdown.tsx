@@ -1,6 +1,6 @@
 import type { Payslip } from '@groupware/core/payroll';
 import { PAID_DAYS_A_MONTH } from '@groupware/core/payroll';
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { Card, Section } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -42,8 +42,7 @@ export function Breakdown({ payslip }: { payslip: Payslip }) {
         {line(
           t('payroll.base'),
           payslip.base,
-          baseNote &&
-            t('payroll.baseChanged', { amount: money(payslip.baseMonthly), note: baseNote }),
+          baseNote !== null && t('payroll.baseChanged', { amount: money(payslip.baseMonthly) }),
         )}
         {line(
           t('payroll.overtime'),
@@ -70,6 +69,7 @@ export function Breakdown({ payslip }: { payslip: Payslip }) {
         )}
         {line(t('payroll.net'), payslip.net, null)}
       </Section>
+      {baseNote !== null && <Notice>{baseNote}</Notice>}
       {replacesId && (
         <Section>
           <ListRow

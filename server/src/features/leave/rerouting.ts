@@ -2,7 +2,14 @@ import type { User } from '@groupware/core/people';
 import { isStaff } from '@groupware/core/people';
 import { markStale } from '../../platform/sockets/signals';
 import type { Work } from '../../platform/work';
-import { findStandIn, getUsers, userChanged, userExited, userJoined } from '../people';
+import {
+  findStandIn,
+  getUsers,
+  userChanged,
+  userExited,
+  userJoined,
+  userReturned,
+} from '../people';
 import { askApprover } from './notices';
 
 /** Hands the pending requests that a change to `changed` may affect to whoever decides them now. */
@@ -40,13 +47,16 @@ async function reroute(work: Work, changed: User) {
   if (formerApprovers.length > 0) markStale(work, formerApprovers, 'leave');
 }
 
+/** Only HR and admins stand in for people who are not their reports. */
+const onArrival = (work: Work, { user }: { user: User }) =>
+  isStaff(user.role) && reroute(work, user);
+
 export const listeners = [
   userExited.on((work, { user }) => reroute(work, user)),
-  userJoined.on((work, { user }) => isStaff(user.role) && reroute(work, user)),
+  userJoined.on(onArrival),
+  userReturned.on(onArrival),
   userChanged.on((work, { before, after }) => {
     const moved = before.managerId !== after.managerId || before.role !== after.role;
-    // A leaver who is let back in shows only as a change of status.
-    const returned = before.status === 'offline' && after.status !== 'offline';
-    return (moved || (returned && isStaff(after.role))) && reroute(work, after);
+    return moved && reroute(work, after);
   }),
 ];
