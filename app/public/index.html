@@ -25,6 +25,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Unlike `hidden`, this cannot be scrolled sideways by focus on a swipeable tab's neighbour. */
+      [data-testid='screen'] div:has([role='tablist']) {
+        overflow: clip;
+      }
     </style>
   </head>
   <body>
