@@ -1,7 +1,7 @@
 import type {
   CodeAttempt,
   Credentials,
-  Enrollment,
+  Challenge,
   EnrollRequest,
   SecuritySummary,
   SignedIn,
@@ -25,7 +25,7 @@ export const submitCode = (attempt: CodeAttempt) =>
   );
 
 export const startEnrollment = (details: EnrollRequest) =>
-  http.post<Enrollment>('/auth/mfa/enroll', details);
+  http.post<Challenge>('/auth/mfa/enroll', details);
 
 export const endOwnSession = () => http.post('/auth/sign-out');
 

@@ -1,3 +1,4 @@
 export * from './codes';
 export * from './records';
 export * from './schemas';
+export * from './security';

@@ -1,34 +1,69 @@
+import type { ErrorBody } from '../api';
 import type { User } from '../people';
 import type { Instant } from '../time';
 import type { Workspace } from '../workspace';
 
-export const MFA_METHODS = ['sms', 'email', 'totp'] as const;
+/** Strongest first. */
+export const MFA_METHODS = ['totp', 'sms', 'email'] as const;
 export type MfaMethod = (typeof MFA_METHODS)[number];
 export type ProofMethod = MfaMethod | 'recovery';
+
+/** The methods whose codes the server sends. */
+export const SENT_METHODS = ['sms', 'email'] as const;
+export type SentMethod = (typeof SENT_METHODS)[number];
+export const isSentMethod = (method: unknown): method is SentMethod =>
+  SENT_METHODS.some((sent) => sent === method);
 
 export interface SignedIn {
   token: string;
   user: User;
   workspace: Workspace;
+  /** Sent with later sign-ins, it keeps this device clear of others' wrong passwords. */
+  deviceToken: string;
   /** Present once, when a first factor is confirmed. */
   recoveryCodes?: string[];
+  /** Present once, after an admin's reset: what was reset, and by whom. */
+  notice?: string;
+}
+
+/** Times are durations, so that a wrong clock on the phone does no harm. */
+export interface SentCode {
+  method: SentMethod;
+  /** Masked. */
+  destination: string;
+  expiresInSeconds: number;
+  resendInSeconds: number;
+}
+
+/** Why a method cannot be used or enrolled just now. */
+export type Obstacle = 'not_set_up' | 'switched_off' | 'after_mailed_reset' | 'no_number';
+
+export interface EnrollmentOptions {
+  obstacles: Partial<Record<MfaMethod, Obstacle>>;
+  /** Otherwise SMS codes can only go to the number on file. */
+  anyMobile: boolean;
 }
 
 export interface Challenge {
   mfaRequired: true;
   challengeId: string;
+  /** Enrolled, allowed and set up on this server. A recovery code works besides. */
   methods: MfaMethod[];
+  /** On an enrolling challenge, the method that is being set up. */
   preferred: MfaMethod | null;
   attemptsLeft: number;
   enrollmentRequired: boolean;
+  /** No code is taken until a new password has been put on the challenge. */
+  newPasswordRequired: boolean;
+  /** After too many wrong codes in a row, only a recovery code is taken. */
+  recoveryOnly: boolean;
+  options?: EnrollmentOptions;
+  otpauthUri?: string;
+  sent?: SentCode;
+  sendError?: ErrorBody;
 }
 
 export type SignInAnswer = SignedIn | Challenge;
-
-export interface Enrollment {
-  challengeId: string;
-  otpauthUri?: string;
-}
 
 /** What a 423 adds to the error body. */
 export interface LockDetails {
@@ -36,6 +71,28 @@ export interface LockDetails {
   lockedUntil: Instant;
 }
 
-export interface SecuritySummary {
-  peopleWithoutFactor: number;
+export interface Factor {
+  method: MfaMethod;
+  /** Masked. */
+  destination: string | null;
+}
+
+export interface OwnFactors extends EnrollmentOptions {
+  factors: Factor[];
+  preferred: MfaMethod | null;
+  recoveryCodesLeft: number;
+}
+
+export type LinkPurpose = 'password' | 'enroll' | 'email';
+
+/** What a link's page shows before the link is used. */
+export interface LinkPreview {
+  purpose: LinkPurpose;
+  email: string;
+  workspaceCode: string;
+}
+
+export interface IssuedLink {
+  link: string;
+  expiresAt: Instant;
 }

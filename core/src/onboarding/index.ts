@@ -28,6 +28,12 @@ export interface Invite {
   link: string | null;
 }
 
+export interface SentInvites {
+  items: Invite[];
+  /** False on a server without mail, where the admin passes each link on. */
+  mailed: boolean;
+}
+
 export const newInvitesSchema = shape({
   emails: listOf(email().required(), 200).min(1).required(),
   departmentId: id().nullable(),
@@ -41,8 +47,6 @@ export interface InvitePreview {
   companyName: string;
   workspaceCode: string;
 }
-
-export const inviteTokenSchema = shape({ token: id().required() });
 
 export const acceptInviteSchema = shape({
   token: id().required(),

@@ -86,7 +86,11 @@ export class Company {
 
   /** Invites someone, who accepts and is signed in. */
   async hire(name, { email = `${name.split(' ')[0].toLowerCase()}@example.test`, ...invite } = {}) {
-    const { items } = await this.admin.post('/invites', { emails: [email], ...invite });
+    const details = { emails: [email], ...invite };
+    const { status, body } = await this.admin.send('POST', '/invites', details);
+    // Inviting HR or an admin needs a fresh sign-in, and the test may have moved the clock.
+    if (body.code === 'reauthenticate') await this.admin.renew();
+    const { items } = status === 201 ? body : await this.admin.post('/invites', details);
     const acceptance = { token: tokenOf(items[0].link), name, password: PASSWORD };
     return new Member(this.server, await this.server.guest.post('/invites/accept', acceptance));
   }

@@ -1,27 +1,46 @@
+import type { Db } from '../../platform/database';
 import type { Feature } from '../../platform/feature';
-import { sweepDue } from '../../platform/jobs/sweep';
-import { enforcePolicy } from './policy';
-import { routes } from './routes';
-import { endSessions, IDLE_MS, LIFETIME_MS } from './sessions';
-import { migrations } from './tables';
+import { enforcePolicy } from './admin/policy';
+import { adminRoutes } from './admin/routes';
+import { staffListeners } from './admin/staffChanges';
+import { factorRoutes } from './factors/routes';
+import { linkRoutes } from './links/routes';
+import { deliverMail } from './messages/queuedMail';
+import { migrations } from './migrations';
+import { passwordRoutes } from './passwords/routes';
+import { sessionRoutes } from './sessions/routes';
+import { signInRoutes } from './signIn/routes';
+import { deleteExpired } from './sweep';
 
-const deleteExpired = sweepDue.on(async (work) => {
-  await endSessions(work, (session) =>
-    session('lastSeenAt', '<=', work.now - IDLE_MS).or('createdAt', '<=', work.now - LIFETIME_MS),
-  );
-  for (const table of ['challenges', 'socketTickets'] as const) {
-    await work.db.deleteFrom(table).where('expiresAt', '<=', work.now).execute();
-  }
-});
+async function storedSecret(db: Db) {
+  const pending = db
+    .selectFrom('challenges')
+    .select('pendingSecret as secret')
+    .where('pendingSecret', 'is not', null)
+    .$narrowType<{ secret: string }>();
+  const secrets = db.selectFrom('factors').select('secret').unionAll(pending);
+  return (await secrets.limit(1).executeTakeFirst())?.secret;
+}
 
 export const auth: Feature = {
   migrations,
-  routes,
-  listeners: [enforcePolicy, deleteExpired],
-  storedSecret: async (db) =>
-    (await db.selectFrom('factors').select('secret').limit(1).executeTakeFirst())?.secret,
+  routes: [
+    ...signInRoutes,
+    ...factorRoutes,
+    ...passwordRoutes,
+    ...linkRoutes,
+    ...sessionRoutes,
+    ...adminRoutes,
+  ],
+  listeners: [enforcePolicy, ...staffListeners, deleteExpired],
+  jobs: [deliverMail],
+  storedSecret,
 };
 
-export { hashNewPassword } from './passwords';
-export { authenticator } from './sessions';
-export { openAccount } from './signIn';
+export { recoverAdmin } from './admin/resets';
+export { cancelMail, queueMail } from './messages/queuedMail';
+export { hashNewPassword } from './passwords/hashing';
+export { authenticator } from './sessions/authenticator';
+export { openAccount } from './signIn/admission';
+export { commit, visit } from './visit';
+export type { Visit } from './visit';

@@ -1,6 +1,12 @@
-import type { MfaMethod } from '@groupware/core/auth';
+import type {
+  LinkPurpose,
+  LogCategory,
+  MfaMethod,
+  Origin,
+  SecurityEvent,
+  SentMethod,
+} from '@groupware/core/auth';
 import type { Bit } from '../../platform/database';
-import type { Migrations } from '../../platform/database/migrations';
 
 export interface AccountRow {
   userId: string;
@@ -8,9 +14,20 @@ export interface AccountRow {
   /** The one counter of wrong codes, whatever the method, challenge or device. */
   wrongCodes: number;
   lockedUntil: number | null;
+  /** These two go on across locks and unlocks, until a right code or an admin's reset. */
+  wrongInARow: number;
+  locksInARow: number;
+  /** Someone who knew the password kept guessing codes. */
+  needsNewPassword: Bit;
+  /** An admin has removed the factors, and the password alone must not enrol new ones. */
+  needsEnrollmentLink: Bit;
+  /** The password was reset by mail, so the mailbox cannot be the second factor as well. */
+  emailCodesBarred: Bit;
+  /** Shown at the next sign-in. */
+  notice: string | null;
 }
 
-export interface SessionRow {
+export interface SessionRow extends Origin {
   id: string;
   userId: string;
   tokenHash: string;
@@ -23,7 +40,7 @@ export interface SessionRow {
 export interface FactorRow {
   userId: string;
   method: MfaMethod;
-  /** Sealed. */
+  /** Sealed: the authenticator's key, or the number or address that its owner proved. */
   secret: string;
   /** The authenticator's last accepted 30-second step. */
   lastStep: number;
@@ -36,9 +53,49 @@ export interface ChallengeRow {
   /** The factor being enrolled, which is inactive until a code confirms it. */
   pendingMethod: MfaMethod | null;
   pendingSecret: string | null;
-  /** The session that asked to enrol, which the confirmation replaces. */
+  /** Takes effect with a right code. */
+  newPasswordHash: string | null;
+  /** The session that opened it, which a right code replaces. */
   sessionId: string | null;
   expiresAt: number;
+}
+
+/** Outlives its challenge, for the hourly limit and to tell a used code from a wrong one. */
+export interface SentCodeRow {
+  id: string;
+  userId: string;
+  challengeHash: string;
+  method: SentMethod;
+  codeHash: string;
+  used: Bit;
+  sentAt: number;
+}
+
+export interface LinkRow {
+  tokenHash: string;
+  userId: string;
+  purpose: LinkPurpose;
+  /** Null when it was handed over by an admin. */
+  mailedTo: string | null;
+  expiresAt: number;
+}
+
+export interface SenderRow {
+  workspaceId: string;
+  method: SentMethod;
+  allowed: Bit;
+  lastError: string | null;
+  lastErrorAt: number | null;
+}
+
+export interface SecurityEventRow extends Omit<SecurityEvent, 'user' | 'by' | 'at'> {
+  workspaceId: string;
+  category: LogCategory;
+  userId: string | null;
+  byId: string | null;
+  at: number;
+  /** Null for what is kept for good. */
+  expiresAt: number | null;
 }
 
 declare module '../../platform/database' {
@@ -47,63 +104,12 @@ declare module '../../platform/database' {
     sessions: SessionRow;
     factors: FactorRow;
     challenges: ChallengeRow;
+    sentCodes: SentCodeRow;
+    accountLinks: LinkRow;
+    senders: SenderRow;
+    securityEvents: SecurityEventRow;
     recoveryCodes: { userId: string; codeHash: string; used: Bit };
     socketTickets: { ticketHash: string; sessionId: string; expiresAt: number };
+    wrongPasswords: { key: string; count: number; lastAt: number };
   }
 }
-
-export const migrations: Migrations = {
-  async '040-auth'(schema) {
-    await schema.createTable('accounts', {
-      userId: 'text primary key references users',
-      passwordHash: 'text not null',
-      wrongCodes: 'smallint not null',
-      lockedUntil: 'bigint',
-    });
-    await schema.createTable('sessions', {
-      id: 'text primary key',
-      userId: 'text not null references users',
-      tokenHash: 'text not null unique',
-      passedSecondFactor: 'smallint not null',
-      createdAt: 'bigint not null',
-      authenticatedAt: 'bigint not null',
-      lastSeenAt: 'bigint not null',
-    });
-    await schema.createIndex('sessions', ['userId']);
-    await schema.createTable(
-      'factors',
-      {
-        userId: 'text not null references users',
-        method: 'text not null',
-        secret: 'text not null',
-        lastStep: 'bigint not null',
-      },
-      { primaryKey: ['userId', 'method'] },
-    );
-    await schema.createTable('challenges', {
-      idHash: 'text primary key',
-      userId: 'text not null references users',
-      purpose: 'text not null',
-      pendingMethod: 'text',
-      pendingSecret: 'text',
-      sessionId: 'text references sessions on delete cascade',
-      expiresAt: 'bigint not null',
-    });
-    await schema.createIndex('challenges', ['userId']);
-    await schema.createIndex('challenges', ['sessionId']);
-    await schema.createTable(
-      'recoveryCodes',
-      {
-        userId: 'text not null references users',
-        codeHash: 'text not null',
-        used: 'smallint not null',
-      },
-      { primaryKey: ['userId', 'codeHash'] },
-    );
-    await schema.createTable('socketTickets', {
-      ticketHash: 'text primary key',
-      sessionId: 'text not null',
-      expiresAt: 'bigint not null',
-    });
-  },
-};

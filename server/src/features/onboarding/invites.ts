@@ -1,107 +1,137 @@
 import type { PageQuery } from '@groupware/core/api';
-import type {
-  Invite,
-  InviteAcceptance,
-  InvitePreview,
-  NewInvites,
-} from '@groupware/core/onboarding';
+import type { Invite, NewInvites, SentInvites } from '@groupware/core/onboarding';
+import { isStaff } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
 import { DAY, toInstant } from '@groupware/core/time';
 import { mapPage, NEWEST_FIRST, paginate } from '../../platform/database/paging';
-import { invalidField, refused } from '../../platform/errors';
+import { invalidField, notFound, refused } from '../../platform/errors';
+import { requireFreshSignIn } from '../../platform/http/access';
 import { hashToken, newId, newToken } from '../../platform/ids';
-import { transact } from '../../platform/work';
+import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { hashNewPassword, openAccount } from '../auth';
-import { activeUsers, createUser, requireDepartment } from '../people';
-import { getWorkspace } from '../workspace';
+import { cancelMail, queueMail } from '../auth';
+import { everyUser, requireDepartment, usersWithRole } from '../people';
+import { getWorkspace, lockWorkspace } from '../workspace';
 import type { InviteRow } from './tables';
 
-const INVITE_MS = 7 * DAY;
+const INVITE_DAYS = 7;
 
-const inviteUnusable = () =>
-  refused('invite_unusable', 'This invite has been used or has expired. Ask for a new one.');
+const linkOf = ({ platform }: Scope, { sealedToken }: InviteRow) =>
+  `${platform.publicUrl}/app/invite?token=${platform.secrets.open(sealedToken)}`;
 
-function toInvite({ now, platform }: Scope, row: InviteRow): Invite {
-  const { id, email, role, departmentId, expiresAt, acceptedAt, sealedToken } = row;
-  const status = acceptedAt ? 'accepted' : expiresAt > now ? 'pending' : 'expired';
-  const link =
-    status === 'pending'
-      ? `${platform.publicUrl}/app/invite?token=${platform.secrets.open(sealedToken)}`
-      : null;
+function toInvite(scope: Scope, row: InviteRow): Invite {
+  const { id, email, role, departmentId, expiresAt, acceptedAt } = row;
+  const status = acceptedAt ? 'accepted' : expiresAt > scope.now ? 'pending' : 'expired';
+  const link = status === 'pending' ? linkOf(scope, row) : null;
   return { id, email, role, departmentId, status, expiresAt: toInstant(expiresAt), link };
 }
 
+export async function markInvitesStale(work: Work, workspaceId: string) {
+  const admins = await usersWithRole(work, workspaceId, 'admin');
+  const ids = admins.map(({ id }) => id);
+  markStale(work, ids, 'invites');
+}
+
+const ownInvites = ({ db, actor }: Acting<Scope>) =>
+  db.selectFrom('invites').selectAll().where('workspaceId', '=', actor.workspaceId);
+
 export async function listInvites(scope: Acting<Scope>, page: PageQuery) {
-  const invites = scope.db
-    .selectFrom('invites')
-    .selectAll()
-    .where('workspaceId', '=', scope.actor.workspaceId);
-  return mapPage(await paginate(scope, invites, NEWEST_FIRST, page), (row) => toInvite(scope, row));
+  const rows = await paginate(scope, ownInvites(scope), NEWEST_FIRST, page);
+  return mapPage(rows, (row) => toInvite(scope, row));
+}
+
+function newLink(work: Acting<Work>, { role }: Pick<InviteRow, 'role'>) {
+  // Otherwise an invite would be a way around the check on role changes.
+  if (isStaff(role)) requireFreshSignIn(work);
+  const token = newToken();
+  return {
+    tokenHash: hashToken(token),
+    sealedToken: work.platform.secrets.seal(token),
+    expiresAt: work.now + INVITE_DAYS * DAY,
+  };
 }
 
 /** Inviting an address again replaces its earlier invite. */
-export async function createInvites(work: Acting<Work>, details: NewInvites) {
-  const { db, actor, platform } = work;
+export async function createInvites(work: Acting<Work>, details: NewInvites): Promise<SentInvites> {
+  const { workspaceId } = work.actor;
   const { departmentId = null, role = 'employee' } = details;
   const emails = [...new Set(details.emails.map(canonical))];
+  await lockWorkspace(work, workspaceId);
   if (departmentId) await requireDepartment(work, departmentId, 'departmentId');
-  const member = await activeUsers(db)
+  await refuseKnownAddresses(work, emails);
+
+  const rows = emails.map((email): InviteRow => {
+    const invitee = { workspaceId, email, role, departmentId };
+    return { ...invitee, ...newLink(work, invitee), id: newId(), acceptedAt: null };
+  });
+  const replaced = await work.db
+    .deleteFrom('invites')
+    .where('workspaceId', '=', workspaceId)
+    .where('email', 'in', emails)
+    .returning('id')
+    .execute();
+  await cancelMail(work, ...replaced.map(({ id }) => id));
+  await work.db.insertInto('invites').values(rows).execute();
+  await mailInvites(work, rows);
+  const mailed = Boolean(work.platform.senders.mail);
+  return { items: rows.map((row) => toInvite(work, row)), mailed };
+}
+
+async function refuseKnownAddresses({ db, actor }: Acting<Scope>, emails: string[]) {
+  const known = await everyUser(db)
+    .select('exitedAt')
     .where('workspaceId', '=', actor.workspaceId)
     .where('email', 'in', emails)
     .executeTakeFirst();
-  if (member) throw invalidField('emails', `${member.email} is already in this workspace.`);
-
-  const rows = emails.map((email): InviteRow => {
-    const token = newToken();
-    return {
-      id: newId(),
-      workspaceId: actor.workspaceId,
-      email,
-      role,
-      departmentId,
-      tokenHash: hashToken(token),
-      sealedToken: platform.secrets.seal(token),
-      expiresAt: work.now + INVITE_MS,
-      acceptedAt: null,
-    };
-  });
-  await db
-    .deleteFrom('invites')
-    .where('workspaceId', '=', actor.workspaceId)
-    .where('email', 'in', emails)
-    .execute();
-  await db.insertInto('invites').values(rows).execute();
-  return { items: rows.map((row) => toInvite(work, row)) };
+  if (!known) return;
+  const reason = known.exitedAt
+    ? `belongs to ${known.name}, who has left. Their records keep it, so invite another address.`
+    : 'is already in this workspace.';
+  throw invalidField('emails', `${known.email} ${reason}`);
 }
 
-const findPendingInvite = ({ db, now }: Scope, token: string) =>
-  db
-    .selectFrom('invites')
-    .selectAll()
-    .where('tokenHash', '=', hashToken(token))
-    .where('acceptedAt', 'is', null)
-    .where('expiresAt', '>', now)
-    .executeTakeFirstOrThrow(inviteUnusable);
-
-export async function previewInvite(scope: Scope, token: string): Promise<InvitePreview> {
-  const { email, workspaceId } = await findPendingInvite(scope, token);
-  const { name, code } = await getWorkspace(scope, workspaceId);
-  return { email, companyName: name, workspaceCode: code };
+async function mailInvites(work: Acting<Work>, rows: InviteRow[]) {
+  const { actor } = work;
+  const workspace = await getWorkspace(work, actor.workspaceId);
+  const mails = rows.map((row) => ({
+    id: row.id,
+    workspaceId: workspace.id,
+    to: row.email,
+    expiresAt: row.expiresAt,
+    subject: `Join ${workspace.name} on Groupware`,
+    text:
+      `${actor.name} has invited you to ${workspace.name} on Groupware.\n` +
+      `Open this link within ${INVITE_DAYS} days to choose your password.\n\n` +
+      `${linkOf(work, row)}\n\n` +
+      `Server address: ${work.platform.publicUrl}\nWorkspace code: ${workspace.code}\n`,
+  }));
+  await queueMail(work, ...mails);
+  await markInvitesStale(work, workspace.id);
 }
 
-export async function acceptInvite(scope: Scope, { token, name, password }: InviteAcceptance) {
-  const { id } = await findPendingInvite(scope, token);
-  const passwordHash = await hashNewPassword(password);
-  return transact(scope.platform, async (work) => {
-    const invite = await work.db
-      .updateTable('invites')
-      .set({ acceptedAt: work.now })
-      .where('id', '=', id)
-      .where('acceptedAt', 'is', null)
-      .returning(['workspaceId', 'email', 'role', 'departmentId'])
-      .executeTakeFirstOrThrow(inviteUnusable);
-    const { timeZone } = await getWorkspace(work, invite.workspaceId);
-    return openAccount(work, await createUser(work, { ...invite, name, timeZone }), passwordHash);
-  });
+async function holdOpenInvite({ db, actor }: Acting<Work>, id: string) {
+  const invite = await db
+    .updateTable('invites')
+    .set({ id })
+    .where((row) => row.and({ id, workspaceId: actor.workspaceId }))
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('invite'));
+  if (invite.acceptedAt) throw refused('invite_accepted', 'This invite has been accepted.');
+  return invite;
+}
+
+export async function resendInvite(work: Acting<Work>, id: string) {
+  const invite = await holdOpenInvite(work, id);
+  const link = newLink(work, invite);
+  await work.db.updateTable('invites').set(link).where('id', '=', id).execute();
+  const renewed = { ...invite, ...link };
+  await mailInvites(work, [renewed]);
+  return { ...toInvite(work, renewed), mailed: Boolean(work.platform.senders.mail) };
+}
+
+export async function revokeInvite(work: Acting<Work>, id: string) {
+  const { workspaceId } = await holdOpenInvite(work, id);
+  await work.db.deleteFrom('invites').where('id', '=', id).execute();
+  await cancelMail(work, id);
+  await markInvitesStale(work, workspaceId);
 }

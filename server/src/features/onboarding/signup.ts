@@ -1,16 +1,16 @@
 import type { NewWorkspace } from '@groupware/core/onboarding';
-import { transact } from '../../platform/work';
 import type { Scope } from '../../platform/work';
-import { hashNewPassword, openAccount } from '../auth';
+import { commit, hashNewPassword, openAccount } from '../auth';
+import type { Visit } from '../auth';
 import { createUser } from '../people';
 import { createWorkspace, isSignupOpen, signupClosed } from '../workspace';
 
 /** Creates a workspace with its first admin, and signs that admin in. */
-export async function signUp(scope: Scope, details: NewWorkspace) {
+export async function signUp(scope: Visit<Scope>, details: NewWorkspace) {
   const { companyName, name, email, timeZone = 'UTC', country = null, currency = null } = details;
   if (!(await isSignupOpen(scope))) throw signupClosed();
-  const passwordHash = await hashNewPassword(details.password);
-  return transact(scope.platform, async (work) => {
+  const passwordHash = await hashNewPassword(details.password, details);
+  return commit(scope, async (work) => {
     const workspace = await createWorkspace(work, {
       name: companyName,
       timeZone,

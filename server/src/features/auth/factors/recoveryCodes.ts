@@ -1,7 +1,7 @@
 import { inGroupsOfFour } from '@groupware/core/auth';
 import { Secret } from 'otpauth';
-import { hashToken } from '../../platform/ids';
-import type { Work } from '../../platform/work';
+import { hashToken } from '../../../platform/ids';
+import type { Scope, Work } from '../../../platform/work';
 import type { Verdict } from './factors';
 
 const CODE_COUNT = 10;
@@ -37,4 +37,9 @@ export async function spendRecoveryCode(
     .where((row) => row.and(key))
     .execute();
   return 'right';
+}
+
+export async function recoveryCodesLeft({ db }: Scope, userId: string) {
+  const unused = db.selectFrom('recoveryCodes').where((row) => row.and({ userId, used: 0 }));
+  return (await unused.select('used').execute()).length;
 }

@@ -1,4 +1,8 @@
 import { Secret, TOTP } from 'otpauth';
+import type { Work } from '../../../platform/work';
+import type { FactorRow } from '../tables';
+import { saveFactor } from './factors';
+import type { Verdict } from './factors';
 
 const SECRET_BYTES = 20;
 
@@ -13,4 +17,17 @@ export function stepOfCode(secret: string, code: string, now: number): number | 
   const authenticator = new TOTP({ secret });
   const offset = authenticator.validate({ token: code, timestamp: now, window: 1 });
   return offset === null ? undefined : authenticator.counter({ timestamp: now }) + offset;
+}
+
+/** A right code stores the factor, with the step that it used up. */
+export async function spendAuthenticatorCode(
+  work: Work,
+  factor: FactorRow,
+  code: string,
+): Promise<Verdict> {
+  const lastStep = stepOfCode(work.platform.secrets.open(factor.secret), code, work.now);
+  if (lastStep === undefined) return 'wrong';
+  if (lastStep <= factor.lastStep) return 'used';
+  await saveFactor(work, { ...factor, lastStep });
+  return 'right';
 }

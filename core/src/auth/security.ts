@@ -1,0 +1,84 @@
+import type { PersonRef, Role } from '../people';
+import type { Instant } from '../time';
+import type { MfaMethod, ProofMethod, SentMethod } from './records';
+
+/** Where a request came from. */
+export interface Origin {
+  /** Such as "Safari, iOS". */
+  device: string;
+  address: string;
+}
+
+export interface Device extends Origin {
+  id: string;
+  current: boolean;
+  createdAt: Instant;
+  lastSeenAt: Instant;
+}
+
+export type AttemptKind = 'signed_in' | 'wrong_password' | 'wrong_code';
+
+export type ChangeKind =
+  | 'locked'
+  | 'recovery_only'
+  | 'unlocked'
+  | 'factor_added'
+  | 'factor_removed'
+  | 'factors_reset'
+  | 'recovery_codes_replaced'
+  | 'password_changed'
+  | 'password_reset'
+  | 'password_link_issued'
+  | 'email_changed'
+  | 'signed_out'
+  | 'role_changed'
+  | 'exited'
+  | 'factor_required'
+  | 'factor_optional'
+  | 'method_on'
+  | 'method_off'
+  | 'own_mobile_on'
+  | 'own_mobile_off';
+
+export const LOG_CATEGORIES = ['change', 'attempt'] as const;
+export type LogCategory = (typeof LOG_CATEGORIES)[number];
+
+export interface SecurityEvent {
+  id: string;
+  kind: AttemptKind | ChangeKind;
+  /** Whose account it concerns; null for a change to the workspace. */
+  user: PersonRef | null;
+  /** Who made the change; null for an attempt, and for what the server or its operator did. */
+  by: PersonRef | null;
+  method: ProofMethod | null;
+  role: Role | null;
+  device: string | null;
+  address: string | null;
+  at: Instant;
+}
+
+export interface SenderState {
+  method: SentMethod;
+  setUp: boolean;
+  allowed: boolean;
+  peopleEnrolled: number;
+  lastError: { message: string; at: Instant } | null;
+}
+
+export interface SecuritySummary {
+  peopleWithoutFactor: number;
+  senders: SenderState[];
+}
+
+/** What an admin sees of a colleague's sign-in. */
+export interface AccountState extends PersonRef {
+  email: string;
+  methods: MfaMethod[];
+  lockedUntil: Instant | null;
+  recoveryOnly: boolean;
+  /** Reset by an admin, and not yet enrolled again. */
+  awaitsEnrollment: boolean;
+}
+
+export const ACCOUNT_FILTERS = ['locked', 'without_factor'] as const;
+export type AccountFilter = (typeof ACCOUNT_FILTERS)[number];

@@ -1,0 +1,93 @@
+import type {
+  AccountsQuery,
+  AccountState,
+  SecuritySummary,
+  SenderState,
+} from '@groupware/core/auth';
+import { SENT_METHODS } from '@groupware/core/auth';
+import { toInstant } from '@groupware/core/time';
+import { containsWords } from '../../../platform/database';
+import { paginate } from '../../../platform/database/paging';
+import { notFound } from '../../../platform/errors';
+import type { Acting, Scope } from '../../../platform/work';
+import { activeUsers } from '../../people';
+import { strongestFirst } from '../factors/factors';
+import { hasSender, sendersOf } from '../messages/delivery';
+import { isRecoveryOnly, MAX_WRONG_IN_A_ROW } from '../signIn/lockout';
+
+const members = ({ db, actor }: Acting<Scope>) =>
+  activeUsers(db).where('workspaceId', '=', actor.workspaceId);
+
+export const findMember = (scope: Acting<Scope>, id: string) =>
+  members(scope)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('person'));
+
+export async function securitySummary(scope: Acting<Scope>): Promise<SecuritySummary> {
+  const counts = await members(scope)
+    .leftJoin('factors', 'factors.userId', 'users.id')
+    .clearSelect()
+    .select(({ fn }) => ['method', fn.countAll<number>().as('people')])
+    .groupBy('method')
+    .execute();
+  const peopleWith = (method: string | null) =>
+    counts.find((count) => count.method === method)?.people ?? 0;
+
+  const rows = await sendersOf(scope, scope.actor.workspaceId);
+  const senders = SENT_METHODS.map((method): SenderState => {
+    const { allowed, lastError, lastErrorAt } = rows.find((row) => row.method === method) ?? {};
+    return {
+      method,
+      setUp: hasSender(scope, method),
+      allowed: allowed !== 0,
+      peopleEnrolled: peopleWith(method),
+      lastError:
+        lastError && lastErrorAt ? { message: lastError, at: toInstant(lastErrorAt) } : null,
+    };
+  });
+  return { peopleWithoutFactor: peopleWith(null), senders };
+}
+
+const accounts = (scope: Acting<Scope>) =>
+  members(scope)
+    .innerJoin('accounts', 'accounts.userId', 'users.id')
+    .clearSelect()
+    .select(['id', 'name', 'email', 'sortName'])
+    .select(['lockedUntil', 'wrongInARow', 'needsEnrollmentLink']);
+
+type AccountsRow = Awaited<ReturnType<ReturnType<typeof accounts>['execute']>>[number];
+
+async function toStates({ db, now }: Scope, rows: AccountsRow[]): Promise<AccountState[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map(({ id }) => id);
+  const query = db.selectFrom('factors').select(['userId', 'method']).where('userId', 'in', ids);
+  const factors = (await query.execute()).sort(strongestFirst);
+  return rows.map(({ id, name, email, lockedUntil, ...account }) => ({
+    id,
+    name,
+    email,
+    methods: factors.filter(({ userId }) => userId === id).map(({ method }) => method),
+    lockedUntil: lockedUntil && lockedUntil > now ? toInstant(lockedUntil) : null,
+    recoveryOnly: isRecoveryOnly(account),
+    awaitsEnrollment: account.needsEnrollmentLink === 1,
+  }));
+}
+
+export async function listAccounts(scope: Acting<Scope>, { q, only, ...page }: AccountsQuery) {
+  let query = accounts(scope);
+  if (q) query = query.where(containsWords('searchText', q));
+  if (only === 'without_factor') query = query.where('mfaMethod', '=', 'none');
+  if (only === 'locked') {
+    query = query.where((account) =>
+      account('lockedUntil', '>', scope.now).or('wrongInARow', '>=', MAX_WRONG_IN_A_ROW),
+    );
+  }
+  const { items, nextCursor } = await paginate(scope, query, { by: ['sortName', 'id'] }, page);
+  return { items: await toStates(scope, items), nextCursor };
+}
+
+export async function describeAccount(scope: Acting<Scope>, id: string) {
+  const [state] = await toStates(scope, await accounts(scope).where('id', '=', id).execute());
+  if (!state) throw notFound('person');
+  return state;
+}

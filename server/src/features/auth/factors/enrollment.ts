@@ -1,0 +1,94 @@
+import type { EnrollRequest } from '@groupware/core/auth';
+import type { User } from '@groupware/core/people';
+import type { Workspace } from '@groupware/core/workspace';
+import { forbidden, invalidField } from '../../../platform/errors';
+import type { Acting, Work } from '../../../platform/work';
+import { changeUser } from '../../people';
+import { getWorkspace } from '../../workspace';
+import { holdOwnAccount } from '../accounts';
+import { voidLinks } from '../links/links';
+import { logChange } from '../messages/securityLog';
+import { openChallenge, withFactors } from '../signIn/challenges';
+import type { HeldChallenge } from '../signIn/challenges';
+import { refuseIfLocked } from '../signIn/lockout';
+import type { FactorRow } from '../tables';
+import type { Visit } from '../visit';
+import { newAuthenticatorSecret } from './authenticatorCodes';
+import { enrollmentOptions, numberOnFile, obstructed } from './availability';
+import { requireE164 } from './destinations';
+import { factorsOf, saveFactor } from './factors';
+import { replaceRecoveryCodes } from './recoveryCodes';
+
+export async function openOwnEnrollment(work: Acting<Work>) {
+  const { actor: user } = work;
+  const { account } = await holdOwnAccount(work);
+  refuseIfLocked(account, work.now);
+  const enrolled = await factorsOf(work, user.id);
+  return openChallenge(work, { user, account, enrolled }, 'enroll', user.sessionId);
+}
+
+/** Puts a new, still inactive factor on an enrolling challenge. */
+export async function proposeFactor(
+  work: Work,
+  held: HeldChallenge,
+  { method, mobile }: EnrollRequest,
+): Promise<HeldChallenge> {
+  const { challenge, user } = held;
+  if (challenge.purpose !== 'enroll') throw forbidden('Sign in with your second factor first.');
+  const workspace = await getWorkspace(work, user.workspaceId);
+  const { obstacles, anyMobile } = await enrollmentOptions(work, held, workspace);
+  if (obstacles[method]) throw obstructed(method, obstacles[method]);
+
+  const secrets = {
+    totp: newAuthenticatorSecret,
+    email: () => user.email,
+    sms: () => numberToEnroll(user, workspace, mobile, anyMobile),
+  };
+  const pendingSecret = work.platform.secrets.seal(secrets[method]());
+  const pending = { pendingMethod: method, pendingSecret };
+  await work.db
+    .updateTable('challenges')
+    .set(pending)
+    .where('idHash', '=', challenge.idHash)
+    .execute();
+  return withFactors(work, { ...held, challenge: { ...challenge, ...pending } });
+}
+
+function numberToEnroll(
+  user: User,
+  workspace: Workspace,
+  typed: string | undefined,
+  anyMobile: boolean,
+) {
+  const onFile = numberOnFile(user, workspace);
+  const number = requireE164(typed ?? onFile ?? '', workspace);
+  if (anyMobile || number === onFile) return number;
+  throw invalidField('mobile', 'Codes can only go to your number on file. Ask HR to change it.');
+}
+
+/** Makes a factor that a code has confirmed active and preferred. */
+export async function confirmFactor(
+  work: Visit<Work>,
+  { enrolled }: HeldChallenge,
+  factor: FactorRow,
+) {
+  const { userId, method } = factor;
+  // An authenticator was stored with the step that its code used up.
+  if (method !== 'totp') await saveFactor(work, factor);
+  // From now on a password alone must not add a factor: by a challenge, a link or a session.
+  await work.db
+    .deleteFrom('challenges')
+    .where((other) => other.and({ userId, purpose: 'enroll' }))
+    .execute();
+  await voidLinks(work, userId, 'enroll');
+  await work.db
+    .updateTable('sessions')
+    .set({ authenticatedAt: 0 })
+    .where((session) => session.and({ userId, passedSecondFactor: 0 }))
+    .execute();
+
+  const user = await changeUser(work, userId, { mfaMethod: method });
+  await logChange(work, user, 'factor_added', { method });
+  const recoveryCodes = enrolled.length ? undefined : await replaceRecoveryCodes(work, userId);
+  return { user, recoveryCodes };
+}

@@ -1,0 +1,56 @@
+import { canonical } from '@groupware/core/text';
+import { HOUR } from '@groupware/core/time';
+import { countHits } from '../../../platform/counters';
+import { invalidField, tooFast } from '../../../platform/errors';
+import type { Acting, Scope, Work } from '../../../platform/work';
+import { changeUser, everyUser } from '../../people';
+import { lockWorkspace } from '../../workspace';
+import { holdOwnAccount } from '../accounts';
+import { obstructed } from '../factors/availability';
+import { hasSender } from '../messages/delivery';
+import { tellOwner } from '../messages/notices';
+import { logChange } from '../messages/securityLog';
+import type { Visit } from '../visit';
+import { holdLink, mailLink, voidLinks } from './links';
+
+const REQUESTS_PER_HOUR = 5;
+
+async function requireFreeAddress({ db }: Scope, workspaceId: string, email: string) {
+  const holder = everyUser(db).where((user) => user.and({ workspaceId, email }));
+  if (await holder.executeTakeFirst()) {
+    throw invalidField('email', 'This address already belongs to an account in this workspace.');
+  }
+}
+
+/** Nothing changes until the link that goes to the new address is used. */
+export async function requestEmailChange(work: Acting<Work>, typed: string) {
+  const { actor } = work;
+  const email = canonical(typed);
+  if (!hasSender(work, 'email')) throw obstructed('email', 'not_set_up');
+  await holdOwnAccount(work);
+  await requireFreeAddress(work, actor.workspaceId, email);
+  const { count, expiresAt } = await countHits(work, `email-change:${actor.id}`, HOUR);
+  if (count > REQUESTS_PER_HOUR) throw tooFast(expiresAt - work.now);
+  await voidLinks(work, actor.id, 'email');
+  await mailLink(work, actor, 'email', {
+    to: email,
+    subject: 'Confirm your new Groupware address',
+    request: 'Open this link to sign in with this address from now on.',
+  });
+}
+
+export async function confirmEmailChange(work: Visit<Work>, token: string) {
+  const { link, user } = await holdLink(work, token, 'email');
+  const email = link.mailedTo ?? user.email;
+  await lockWorkspace(work, user.workspaceId);
+  await requireFreeAddress(work, user.workspaceId, email);
+  // A reset link in the old mailbox must not outlive the move.
+  await voidLinks(work, user.id, 'email', 'password');
+  await changeUser(work, user.id, { email });
+  await logChange(work, user, 'email_changed');
+  await tellOwner(work, user, {
+    kind: 'email_changed',
+    title: 'Your sign-in e-mail was changed',
+    body: `You now sign in as ${email}. If this was not you, tell your administrator.`,
+  });
+}

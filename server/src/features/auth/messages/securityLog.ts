@@ -1,0 +1,74 @@
+import type { PageQuery } from '@groupware/core/api';
+import type {
+  AttemptKind,
+  ChangeKind,
+  Origin,
+  SecurityEvent,
+  SecurityLogQuery,
+} from '@groupware/core/auth';
+import { DAY, toInstant } from '@groupware/core/time';
+import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/paging';
+import { newId } from '../../../platform/ids';
+import { markStale } from '../../../platform/sockets/signals';
+import type { Acting, Actor, Scope, Work } from '../../../platform/work';
+import { loadNames, usersWithRole } from '../../people';
+import type { SecurityEventRow } from '../tables';
+
+const ATTEMPTS_KEPT_MS = 90 * DAY;
+
+/** The log takes who acted and from where out of the context, as far as it knows. */
+export type Witness = Work & { actor?: Actor; origin?: Origin };
+
+/** A user, or with no `id` the workspace itself. */
+type Subject = { workspaceId: string; id?: string };
+type Details = Partial<Pick<SecurityEvent, 'method' | 'role'>>;
+type Entry = Details & Pick<SecurityEventRow, 'kind' | 'category' | 'byId' | 'expiresAt'>;
+
+const record = ({ db, now, origin }: Witness, { workspaceId, id }: Subject, entry: Entry) =>
+  db
+    .insertInto('securityEvents')
+    .values({ ...entry, ...origin, id: newId(), workspaceId, userId: id, at: now })
+    .execute();
+
+export async function logAttempt(work: Witness, user: Subject, kind: AttemptKind, of?: Details) {
+  const expiresAt = work.now + ATTEMPTS_KEPT_MS;
+  await record(work, user, { ...of, kind, category: 'attempt', byId: null, expiresAt });
+}
+
+export async function logChange(work: Witness, subject: Subject, kind: ChangeKind, of?: Details) {
+  const byId = work.actor?.id ?? null;
+  await record(work, subject, { ...of, kind, category: 'change', byId, expiresAt: null });
+  const admins = await usersWithRole(work, subject.workspaceId, 'admin');
+  markStale(
+    work,
+    admins.map(({ id }) => id),
+    'security',
+  );
+  if (subject.id) markStale(work, [subject.id], 'account');
+}
+
+export const listOwnEvents = (scope: Acting<Scope>, page: PageQuery) =>
+  listEvents(scope, { userId: scope.actor.id }, page);
+
+export const listWorkspaceEvents = (scope: Acting<Scope>, query: SecurityLogQuery) =>
+  listEvents(
+    scope,
+    { workspaceId: scope.actor.workspaceId, category: query.category ?? 'change' },
+    query,
+  );
+
+async function listEvents(scope: Scope, filter: Partial<SecurityEventRow>, query: PageQuery) {
+  const events = scope.db
+    .selectFrom('securityEvents')
+    .select(['id', 'kind', 'userId', 'byId', 'method', 'role', 'device', 'address', 'at'])
+    .where((event) => event.and(filter));
+  const page = await paginate(scope, events, NEWEST_FIRST, query);
+  const ids = page.items.flatMap(({ userId, byId }) => [userId, byId]).filter((id) => id !== null);
+  const named = await loadNames(scope, ids);
+  return mapPage(page, ({ userId, byId, at, ...event }): SecurityEvent => ({
+    ...event,
+    user: userId === null ? null : named(userId),
+    by: byId === null ? null : named(byId),
+    at: toInstant(at),
+  }));
+}

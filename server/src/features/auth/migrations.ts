@@ -1,0 +1,125 @@
+import type { Migrations } from '../../platform/database/migrations';
+
+const USER = 'text not null references users';
+const WORKSPACE = 'text not null references workspaces';
+
+export const migrations: Migrations = {
+  async '040-accounts'(schema) {
+    await schema.createTable('accounts', {
+      userId: 'text primary key references users',
+      passwordHash: 'text not null',
+      wrongCodes: 'smallint not null',
+      lockedUntil: 'bigint',
+      wrongInARow: 'bigint not null',
+      locksInARow: 'bigint not null',
+      needsNewPassword: 'smallint not null',
+      needsEnrollmentLink: 'smallint not null',
+      emailCodesBarred: 'smallint not null',
+      notice: 'text',
+    });
+    await schema.createTable('wrongPasswords', {
+      key: 'text primary key',
+      count: 'bigint not null',
+      lastAt: 'bigint not null',
+    });
+    await schema.createTable('accountLinks', {
+      tokenHash: 'text primary key',
+      userId: USER,
+      purpose: 'text not null',
+      mailedTo: 'text',
+      expiresAt: 'bigint not null',
+    });
+    await schema.createIndex('accountLinks', ['userId']);
+  },
+
+  async '041-sessions'(schema) {
+    await schema.createTable('sessions', {
+      id: 'text primary key',
+      userId: USER,
+      tokenHash: 'text not null unique',
+      passedSecondFactor: 'smallint not null',
+      device: 'text not null',
+      address: 'text not null',
+      createdAt: 'bigint not null',
+      authenticatedAt: 'bigint not null',
+      lastSeenAt: 'bigint not null',
+    });
+    await schema.createIndex('sessions', ['userId', 'id']);
+    await schema.createTable('socketTickets', {
+      ticketHash: 'text primary key',
+      sessionId: 'text not null',
+      expiresAt: 'bigint not null',
+    });
+  },
+
+  async '042-second-factor'(schema) {
+    await schema.createTable(
+      'factors',
+      {
+        userId: USER,
+        method: 'text not null',
+        secret: 'text not null',
+        lastStep: 'bigint not null',
+      },
+      { primaryKey: ['userId', 'method'] },
+    );
+    await schema.createTable(
+      'recoveryCodes',
+      { userId: USER, codeHash: 'text not null', used: 'smallint not null' },
+      { primaryKey: ['userId', 'codeHash'] },
+    );
+    await schema.createTable('challenges', {
+      idHash: 'text primary key',
+      userId: USER,
+      purpose: 'text not null',
+      pendingMethod: 'text',
+      pendingSecret: 'text',
+      newPasswordHash: 'text',
+      sessionId: 'text references sessions on delete cascade',
+      expiresAt: 'bigint not null',
+    });
+    await schema.createIndex('challenges', ['userId']);
+    await schema.createIndex('challenges', ['sessionId']);
+    await schema.createTable('sentCodes', {
+      id: 'text primary key',
+      userId: USER,
+      challengeHash: 'text not null',
+      method: 'text not null',
+      codeHash: 'text not null',
+      used: 'smallint not null',
+      sentAt: 'bigint not null',
+    });
+    await schema.createIndex('sentCodes', ['userId', 'sentAt']);
+    await schema.createTable(
+      'senders',
+      {
+        workspaceId: WORKSPACE,
+        method: 'text not null',
+        allowed: 'smallint not null',
+        lastError: 'text',
+        lastErrorAt: 'bigint',
+      },
+      { primaryKey: ['workspaceId', 'method'] },
+    );
+  },
+
+  async '043-security-log'(schema) {
+    await schema.createTable('securityEvents', {
+      id: 'text primary key',
+      workspaceId: WORKSPACE,
+      category: 'text not null',
+      kind: 'text not null',
+      userId: 'text references users',
+      byId: 'text references users',
+      method: 'text',
+      role: 'text',
+      device: 'text',
+      address: 'text',
+      at: 'bigint not null',
+      expiresAt: 'bigint',
+    });
+    await schema.createIndex('securityEvents', ['workspaceId', 'category', 'id']);
+    await schema.createIndex('securityEvents', ['userId', 'id']);
+    await schema.createIndex('securityEvents', ['expiresAt']);
+  },
+};

@@ -1,0 +1,35 @@
+import type { PageQuery } from '@groupware/core/api';
+import type { Device } from '@groupware/core/auth';
+import { toInstant } from '@groupware/core/time';
+import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/paging';
+import { notFound } from '../../../platform/errors';
+import { markStale } from '../../../platform/sockets/signals';
+import type { Acting, Scope, Work } from '../../../platform/work';
+import { endSessions, isLive } from './sessions';
+
+export async function listDevices(scope: Acting<Scope>, page: PageQuery) {
+  const sessions = scope.db
+    .selectFrom('sessions')
+    .select(['id', 'device', 'address', 'createdAt', 'lastSeenAt'])
+    .where('userId', '=', scope.actor.id)
+    .where(isLive(scope.now));
+  return mapPage(await paginate(scope, sessions, NEWEST_FIRST, page), (row): Device => ({
+    ...row,
+    current: row.id === scope.actor.sessionId,
+    createdAt: toInstant(row.createdAt),
+    lastSeenAt: toInstant(row.lastSeenAt),
+  }));
+}
+
+export async function endDevice(work: Acting<Work>, id: string) {
+  const userId = work.actor.id;
+  if (!(await endSessions(work, (session) => session.and({ id, userId })))) {
+    throw notFound('device');
+  }
+  markStale(work, [userId], 'account');
+}
+
+export async function endOtherDevices(work: Acting<Work>) {
+  const { id, sessionId } = work.actor;
+  await endSessions(work, (session) => session('userId', '=', id).and('id', '!=', sessionId));
+}

@@ -1,0 +1,72 @@
+import type { ChallengePassword, Credentials, LinkAndPassword } from '@groupware/core/auth';
+import { ApiError, forbidden } from '../../../platform/errors';
+import type { Acting, Scope } from '../../../platform/work';
+import { findAccount, holdOwnAccount } from '../accounts';
+import { holdLink, openLink } from '../links/links';
+import { hashNextPassword } from '../passwords/change';
+import { isKnownDevice } from '../passwords/knownDevices';
+import { proveOwnPassword, provePassword, provePasswordOf } from '../passwords/proof';
+import { findTypedUser } from '../passwords/reset';
+import { allowanceOf, typedAllowance } from '../passwords/throttle';
+import { commit } from '../visit';
+import type { Visit } from '../visit';
+import { admit } from './admission';
+import { answerWithCode, resumeChallenge } from './answers';
+import { holdChallenge, openChallenge } from './challenges';
+import { refuseIfLocked } from './lockout';
+
+const wrongCredentials = () =>
+  new ApiError(401, 'wrong_credentials', 'The workspace code, e-mail or password is wrong.');
+
+export async function signIn(scope: Visit<Scope>, credentials: Credentials) {
+  const { password, deviceToken } = credentials;
+  const user = await findTypedUser(scope, credentials);
+  const account = await findAccount(scope, user?.id ?? '');
+  const allowance =
+    deviceToken && isKnownDevice(scope, account, deviceToken)
+      ? allowanceOf(scope, deviceToken)
+      : typedAllowance(scope, credentials);
+  const claim = { user, account, password, allowance, refusal: wrongCredentials };
+  const settle = await provePassword(scope, claim);
+  return answerWithCode(scope, async (work) => admit(work, await settle(work)));
+}
+
+/** A whole sign-in, second factor included, whose session replaces the caller's. */
+export async function reauthenticate(scope: Visit<Acting<Scope>>, password: string) {
+  const settle = await proveOwnPassword(scope, 'password', password);
+  return answerWithCode(scope, async (work) => {
+    const holder = await settle(work);
+    await holdOwnAccount(work);
+    return admit(work, holder, work.actor.sessionId);
+  });
+}
+
+/** After an admin's reset it takes both the link and the password. A new factor uses the link up. */
+export async function enrollByLink(scope: Visit<Scope>, { token, password }: LinkAndPassword) {
+  const { user } = await openLink(scope, token, 'enroll');
+  const settle = await provePasswordOf(scope, user, { field: 'password', password, holder: token });
+  return answerWithCode(scope, async (work) => {
+    const holder = await settle(work);
+    await holdLink(work, token, 'enroll');
+    refuseIfLocked(holder.account, work.now);
+    return openChallenge(work, { ...holder, enrolled: [] }, 'enroll');
+  });
+}
+
+/** Only stores it on the challenge: whoever was guessing knows the old password too. */
+export async function proposePassword(scope: Scope, { challengeId, password }: ChallengePassword) {
+  const { user, account, challenge } = await commit(scope, (work) =>
+    holdChallenge(work, challengeId),
+  );
+  if (!account.needsNewPassword) throw forbidden('Sign in first, and then change your password.');
+  const newPasswordHash = await hashNextPassword(scope, user, password);
+  return commit(scope, async (work) => {
+    await holdChallenge(work, challengeId);
+    await work.db
+      .updateTable('challenges')
+      .set({ newPasswordHash })
+      .where('idHash', '=', challenge.idHash)
+      .execute();
+    return resumeChallenge(work, challengeId);
+  });
+}

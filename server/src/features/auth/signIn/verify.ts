@@ -1,0 +1,77 @@
+import type { CodeAttempt, SignedIn } from '@groupware/core/auth';
+import { isCode, isRecoveryCode, normalizeCode } from '@groupware/core/auth';
+import { ApiError, invalidField, refused } from '../../../platform/errors';
+import type { Scope, Work } from '../../../platform/work';
+import { spendAuthenticatorCode } from '../factors/authenticatorCodes';
+import { confirmFactor } from '../factors/enrollment';
+import type { Verdict } from '../factors/factors';
+import { spendRecoveryCode } from '../factors/recoveryCodes';
+import { spendSentCode } from '../factors/sentCodes';
+import { logChange } from '../messages/securityLog';
+import { replacePassword } from '../passwords/change';
+import { commit } from '../visit';
+import type { Visit } from '../visit';
+import { completeSignIn } from './admission';
+import { closeChallenge, holdChallenge, offeredFactor } from './challenges';
+import type { HeldChallenge } from './challenges';
+import { countWrongCode } from './lockout';
+
+/** Checks and counts in one transaction, with the account held. */
+export function verifyCode(scope: Visit<Scope>, typed: CodeAttempt): Promise<SignedIn> {
+  const attempt = { ...typed, code: wellFormedCode(typed) };
+  return commit(scope, async (work) => {
+    const held = await holdChallenge(work, attempt.challengeId);
+    switch (await spendCode(work, held, attempt)) {
+      case 'right':
+        return finish(work, held, attempt);
+      case 'wrong':
+        return countWrongCode(work, held, attempt.method);
+      case 'used':
+        return new ApiError(401, 'code_used', 'That code has been used. Enter a new one.');
+      case 'expired':
+        return new ApiError(401, 'code_expired', 'That code has expired. Ask for a new one.');
+    }
+  });
+}
+
+function wellFormedCode({ method, code: typed }: CodeAttempt) {
+  const code = normalizeCode(typed);
+  if (method === 'recovery' ? isRecoveryCode(code) : isCode(code)) return code;
+  throw invalidField(
+    'code',
+    method === 'recovery' ? 'A recovery code has 24 letters and digits.' : 'Enter the six digits.',
+  );
+}
+
+async function spendCode(
+  work: Work,
+  held: HeldChallenge,
+  { method, code }: CodeAttempt,
+): Promise<Verdict> {
+  const { challenge, account } = held;
+  const factor = method === 'recovery' ? undefined : await offeredFactor(work, held, method);
+  if (account.needsNewPassword && !challenge.newPasswordHash) {
+    throw refused('new_password_required', 'Choose a new password first.');
+  }
+  if (factor?.method === 'totp') return spendAuthenticatorCode(work, factor, code);
+  if (factor) return spendSentCode(work, challenge, factor, code);
+  if (challenge.purpose === 'enroll') {
+    throw invalidField('method', 'Confirm the new factor with one of its own codes.');
+  }
+  return spendRecoveryCode(work, challenge.userId, code);
+}
+
+async function finish(work: Visit<Work>, held: HeldChallenge, { method }: CodeAttempt) {
+  const { challenge } = held;
+  let { account } = held;
+  await closeChallenge(work, challenge);
+  if (challenge.newPasswordHash) {
+    account = await replacePassword(work, account, challenge.newPasswordHash);
+    await logChange(work, held.user, 'password_changed');
+  }
+  const pending = challenge.purpose === 'enroll' ? held.offered[0] : undefined;
+  const confirmed = pending && (await confirmFactor(work, held, pending));
+  const holder = { user: confirmed?.user ?? held.user, account };
+  const signedIn = await completeSignIn(work, holder, method, challenge.sessionId);
+  return { ...signedIn, recoveryCodes: confirmed?.recoveryCodes };
+}

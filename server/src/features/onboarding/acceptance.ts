@@ -1,0 +1,48 @@
+import type { InviteAcceptance, InvitePreview } from '@groupware/core/onboarding';
+import { refused } from '../../platform/errors';
+import { hashToken } from '../../platform/ids';
+import type { Scope } from '../../platform/work';
+import { cancelMail, commit, hashNewPassword, openAccount } from '../auth';
+import type { Visit } from '../auth';
+import { createUser } from '../people';
+import { getWorkspace } from '../workspace';
+import { markInvitesStale } from './invites';
+
+const inviteUnusable = () =>
+  refused('invite_unusable', 'This invite has been used or has expired. Ask for a new one.');
+
+async function openInvite(scope: Scope, token: string) {
+  const invite = await scope.db
+    .selectFrom('invites')
+    .selectAll()
+    .where('tokenHash', '=', hashToken(token))
+    .where('acceptedAt', 'is', null)
+    .where('expiresAt', '>', scope.now)
+    .executeTakeFirstOrThrow(inviteUnusable);
+  return { invite, workspace: await getWorkspace(scope, invite.workspaceId) };
+}
+
+export async function previewInvite(scope: Scope, token: string): Promise<InvitePreview> {
+  const { invite, workspace } = await openInvite(scope, token);
+  return { email: invite.email, companyName: workspace.name, workspaceCode: workspace.code };
+}
+
+export async function acceptInvite(scope: Visit<Scope>, details: InviteAcceptance) {
+  const { token, name, password } = details;
+  const { invite, workspace } = await openInvite(scope, token);
+  const owner = { name, email: invite.email, companyName: workspace.name };
+  const passwordHash = await hashNewPassword(password, owner);
+  return commit(scope, async (work) => {
+    const accepted = await work.db
+      .updateTable('invites')
+      .set({ acceptedAt: work.now })
+      .where('tokenHash', '=', invite.tokenHash)
+      .where('acceptedAt', 'is', null)
+      .returning(['workspaceId', 'email', 'role', 'departmentId'])
+      .executeTakeFirstOrThrow(inviteUnusable);
+    await cancelMail(work, invite.id);
+    await markInvitesStale(work, workspace.id);
+    const user = await createUser(work, { ...accepted, name, timeZone: workspace.timeZone });
+    return openAccount(work, user, passwordHash);
+  });
+}
