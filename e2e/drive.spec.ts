@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { mock } from 'node:test';
 import { makePdf, redPhoto } from '../server/test/support/documents';
 import { download, upload } from '../server/test/support/files';
 import { button, expect, fill, scene, sheet, test, text } from './support';
@@ -79,6 +81,28 @@ test('an upload fails after three tries, and resumes after the app and server re
   expect(offsets).toEqual([0, 5, 5, 5, 5, 10]);
   const [{ id }] = await admin.list('/files');
   expect((await download(admin, id)).bytes.equals(bytes)).toBe(true);
+});
+
+test('a chunk that the disk cannot take is explained, not called offline', async ({
+  server,
+  phone,
+}) => {
+  const page = await phone((await server.company()).admin, '/drive');
+  const handle = await open(import.meta.filename);
+  await handle.close();
+  const write = mock.method(Object.getPrototypeOf(handle), 'write', () =>
+    Promise.reject(Object.assign(new Error('no space left on device'), { code: 'ENOSPC' })),
+  );
+  try {
+    await uploadFromDevice(page, saved('Video.mp4', randomBytes(6 * MB)));
+    await expect(text(page, /^Upload failed. The server’s disk is full/)).toBeVisible({
+      timeout: 30_000,
+    });
+  } finally {
+    write.mock.restore();
+  }
+  await button(page, 'Resume Video.mp4').click();
+  await expect(button(page, /Video\.mp4 6 MB/)).toBeVisible();
 });
 
 test('files are filed in folders, renamed and deleted', async ({ server, phone }) => {

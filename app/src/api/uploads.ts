@@ -39,8 +39,9 @@ export const sendFile = ({ signal, onCreated, onProgress, ...file }: Transfer) =
       void upload.abort();
     }
     function fail(response?: HttpResponse | null) {
-      stop();
+      // In this order, since stopping wipes the response.
       reject(explain(response));
+      stop();
     }
     // tus has no time-out, and a connection can go quiet without closing.
     function expectNews() {

@@ -124,7 +124,7 @@ test('a full disk is named, harms no other file, and fails the upload until it r
   const failure = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
   const write = vi.spyOn(await fileHandles(), 'write').mockRejectedValue(failure);
   for (const uploadState of ['uploading', 'uploading', 'failed']) {
-    expect(await file.send(MB, bytes.subarray(MB, MB + 1000))).toMatchObject(
+    expect(await file.send(MB, bytes.subarray(MB))).toMatchObject(
       refusal(507, 'disk_full', { message: expect.stringContaining('disk is full') }),
     );
     expect(await admin.get(`/files/${file.id}`)).toMatchObject({ uploadState, received: MB });

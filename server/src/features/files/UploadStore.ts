@@ -92,10 +92,11 @@ export class UploadStore extends DataStore {
   }
 }
 
-async function* inBlocks(stream: AsyncIterable<Buffer>) {
+async function* inBlocks(stream: Readable) {
   const pieces: Buffer[] = [];
   let length = 0;
-  for await (const piece of stream) {
+  // Were it destroyed when a write fails, tus would report an abort in place of the cause.
+  for await (const piece of stream.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
     pieces.push(piece);
     length += piece.length;
     if (length < BLOCK_BYTES) continue;

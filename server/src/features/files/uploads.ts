@@ -1,5 +1,6 @@
 import type { IncomingMessage } from 'node:http';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { MAX_FILE_BYTES } from '@groupware/core/files';
 import type { Locker } from '@tus/server';
 import type { FastifyInstance } from 'fastify';
@@ -9,6 +10,7 @@ import { newId } from '../../platform/ids';
 import type { Acting, Scope } from '../../platform/work';
 
 const CHUNK_TYPE = 'application/offset+octet-stream';
+const MAX_SKIPPED_BYTES = 32 * 1024 ** 2;
 
 /** `UploadStore` settles races in the database. */
 const noLocker: Locker = { newLock: () => ({ lock: async () => {}, unlock: async () => {} }) };
@@ -51,17 +53,35 @@ export async function answerTus(scope: Acting<Scope>, { request, reply }: RouteI
       new Request(scope.platform.publicUrl + request.url, {
         method: request.method,
         headers: Object.entries(request.headers).map(([name, value]) => [name, String(value)]),
-        body: isChunk ? Readable.toWeb(request.raw) : null,
+        body: isChunk ? streamOf(request.raw) : null,
         duplex: 'half',
       }),
     );
     if (!response.ok) throw await refusalOf(response);
     return await reply.code(response.status).headers(Object.fromEntries(response.headers)).send();
   } catch (error) {
-    // The rest of a refused chunk is never read, so its connection cannot serve again.
-    if (isChunk) void reply.header('connection', 'close');
+    if (isChunk && !(await skipRest(request.raw))) void reply.header('connection', 'close');
     throw error;
   }
+}
+
+/** A stream that tus can abandon without closing the connection. */
+function streamOf(request: IncomingMessage) {
+  const body = new PassThrough();
+  finished(request).catch((error: Error) => body.destroy(error));
+  return Readable.toWeb(request.pipe(body));
+}
+
+/**
+ * Reads a refused chunk to its end, if it is small enough. A browser that is cut off while sending
+ * reports a network fault, and never shows the reason.
+ */
+async function skipRest(request: IncomingMessage) {
+  if (!(Number(request.headers['content-length']) <= MAX_SKIPPED_BYTES)) return false;
+  return finished(request.unpipe().resume()).then(
+    () => true,
+    () => false,
+  );
 }
 
 async function refusalOf(response: Response) {
