@@ -56,7 +56,7 @@ test('assign, live arrival, steps, blocker, more time, approve, finish and undo'
   await expect(button(member, 'Withdraw')).toBeVisible();
   await scene(member, 'detail-assignee');
 
-  await tab(lead, 'Assigned by me').click();
+  await swipe(text(lead, 'Nothing here yet'), -240);
   await expect(text(lead, '1 blocked')).toBeVisible();
   await expect(lead.getByRole('progressbar', { name: '1 of 2 steps' })).toBeVisible();
   await scene(lead, 'assigned');

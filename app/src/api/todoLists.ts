@@ -1,6 +1,6 @@
 import type { Page } from '@groupware/core/api';
 import type { Todo, TodoQuery } from '@groupware/core/todos';
-import { belongsIn, positionIn } from '@groupware/core/todos';
+import { belongsIn, isNewestFirst, positionIn } from '@groupware/core/todos';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
 import { http } from './client';
@@ -72,7 +72,7 @@ function withUpdates(pages: TodoPage[], filter: TodoQuery, updates: Map<string, 
   );
   if (leaving.size === 0 && arriving.length === 0) return undefined;
 
-  const sign = filter.view === 'trash' || filter.status === 'done' ? -1 : 1;
+  const sign = isNewestFirst(filter) ? -1 : 1;
   const order = (a: string, b: string) => sign * (a < b ? -1 : Number(a > b));
   const pageOf = (todo: Todo) =>
     pages.find(({ end }) => end === null || order(positionIn(filter, todo), end) <= 0);

@@ -32,15 +32,19 @@ export function tidyLabels(labels: string[]): string[] {
   return [...byKey.values()];
 }
 
+export const isByPerson = ({ view, status }: TodoQuery) =>
+  (view === 'assigned' || view === 'requests') && status !== 'done';
+
+export const isNewestFirst = ({ view, status }: TodoQuery) => view === 'trash' || status === 'done';
+
 /** Text that sorts as the server orders this list, for a device to place a to-do in its copy. */
-export function positionIn({ view, status }: TodoQuery, todo: Todo): string {
-  const isByPerson = (view === 'assigned' || view === 'requests') && status !== 'done';
+export function positionIn(query: TodoQuery, todo: Todo): string {
   const key = sortKeyOf({
     ...todo,
     day: dueDayHere(todo),
     closedAt: todo.deletedAt ?? todo.doneAt,
   });
-  return `${isByPerson ? todo.assigneeId : ''} ${key} ${todo.id}`;
+  return `${isByPerson(query) ? todo.assigneeId : ''} ${key} ${todo.id}`;
 }
 
 /** Whether the server would list a to-do for this query, for the person who was sent it. */

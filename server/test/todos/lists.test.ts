@@ -112,7 +112,7 @@ test('rule 6: a device filters and orders its copy of a list as the server does'
         .filter((todo) => belongsIn(query, todo))
         .sort((a, b) => (positionIn(query, a) < positionIn(query, b) ? -1 : 1));
       if (view.status || view.view === 'trash') copy.reverse();
-      expect(await ada.list(`/todos?${new URLSearchParams(query)}`)).toEqual(copy);
+      expect(await ada.list(`/todos?${new URLSearchParams({ ...query, limit: 4 })}`)).toEqual(copy);
     }
   }
 });

@@ -1,25 +1,12 @@
 import type { PersonRef } from '@groupware/core/people';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
-import type { Todo, TodoPermissions } from '@groupware/core/todos';
+import type { Todo } from '@groupware/core/todos';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
+import { permissionsOf } from './permissions';
 import type { StoredTodo } from './stored';
 
 type NameOf = (id: string) => PersonRef;
-
-export function permissionsOf(todo: StoredTodo, userId: string): TodoPermissions {
-  const isCreator = todo.creatorId === userId;
-  const work = todo.deletedAt === null && (isCreator || todo.assigneeId === userId);
-  const isOpen = work && todo.status === 'open';
-  return {
-    edit: work && isCreator,
-    work,
-    handBack: isOpen && !isCreator,
-    askForTime: isOpen && !isCreator && todo.due !== null && todo.extension === null,
-    decide: isOpen && isCreator && todo.extension !== null,
-    restore: isCreator && todo.deletedAt !== null,
-  };
-}
 
 export function toTodo(todo: StoredTodo, viewerId: string, nameOf: NameOf, now: number): Todo {
   const isOpen = todo.status === 'open';

@@ -1,6 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import { toInstant } from '@groupware/core/time';
 import type { Todo, TodoQuery } from '@groupware/core/todos';
+import { isByPerson, isNewestFirst } from '@groupware/core/todos';
 import { sql } from 'kysely';
 import type { SqlBool } from 'kysely';
 import { containsWords } from '../../platform/database';
@@ -9,23 +10,27 @@ import type { Acting, Scope } from '../../platform/work';
 import { presentTodos } from './presenting';
 import { labelKey, PERSONAL, UNGROUPED } from './schedule';
 import { fromRow, selectTodos } from './stored';
+import type { TodoRow } from './tables';
 import { trashCutoff } from './trash';
 
-function inView({ db, actor, now }: Acting<Scope>, { view = 'mine', status = 'open' }: TodoQuery) {
+function inView({ db, actor, now }: Acting<Scope>, query: TodoQuery) {
+  const { view = 'mine', status = 'open', cursor } = query;
   const todos = selectTodos(db).select(['groupKey', 'sortKey']);
+  const created = (shelf: TodoRow['shelf']) =>
+    todos.where((todo) => todo.and({ creatorId: actor.id, shelf }));
+
   if (view === 'mine') {
     return todos.where((todo) => todo.and({ assigneeId: actor.id, shelf: status }));
   }
-  const created = todos.where('creatorId', '=', actor.id);
   if (view === 'trash') {
-    return created
-      .where((todo) => todo.and({ shelf: 'trash', groupKey: UNGROUPED }))
-      .where('sortKey', '>', toInstant(trashCutoff(now)));
+    const oldest = toInstant(trashCutoff(now));
+    return created('trash').where('groupKey', '=', UNGROUPED).where('sortKey', '>', oldest);
   }
-  const given = created.where('groupKey', '>', PERSONAL);
-  return view === 'requests'
-    ? given.where('shelf', '=', 'open').where('extension', 'is not', null)
-    : given.where('shelf', '=', status);
+  const given =
+    view === 'requests' ? created(status).where('extension', 'is not', null) : created(status);
+  if (status === 'done') return given.where('groupKey', '=', UNGROUPED);
+  // A cursor is already past the personal ones, and SQLite would seek by this bound instead.
+  return cursor ? given : given.where('groupKey', '>', PERSONAL);
 }
 
 function hasLabel(label: string) {
@@ -34,7 +39,7 @@ function hasLabel(label: string) {
 }
 
 export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
-  const { view = 'mine', status, q, label, priority, assigneeId, personId } = query;
+  const { q, label, priority, assigneeId, personId } = query;
   let todos = inView(scope, query);
   if (assigneeId) todos = todos.where('assigneeId', '=', assigneeId);
   if (personId)
@@ -43,9 +48,8 @@ export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
   if (label) todos = todos.where(hasLabel(label));
   if (q) todos = todos.where(containsWords('searchText', q));
 
-  const isGiven = view === 'assigned' || view === 'requests';
-  const by = isGiven ? ['groupKey', 'sortKey', 'id'] : ['sortKey', 'id'];
-  const direction = view === 'trash' || status === 'done' ? 'desc' : 'asc';
+  const by = isByPerson(query) ? ['groupKey', 'sortKey', 'id'] : ['sortKey', 'id'];
+  const direction = isNewestFirst(query) ? 'desc' : 'asc';
   const page = await paginate(scope, todos, { by, direction }, query);
   return { ...page, items: await presentTodos(scope, page.items.map(fromRow)) };
 }

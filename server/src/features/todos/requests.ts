@@ -3,9 +3,9 @@ import { conflict, forbidden, invalidField, refused } from '../../platform/error
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { commit, commitOne } from './commit';
+import { requireCreator } from './permissions';
 import { holdTodo } from './stored';
 import type { StoredTodo } from './stored';
-import { requireCreator } from './writing';
 
 async function holdAsAssignee(work: Acting<Work>, id: string) {
   const todo = await holdTodo(work, id);

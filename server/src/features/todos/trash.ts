@@ -9,9 +9,9 @@ import type { Acting, Work } from '../../platform/work';
 import { todoFiles } from './attachments';
 import { commitOne } from './commit';
 import type { Change } from './commit';
+import { requireCreator } from './permissions';
 import { holdTodo, holdVisible } from './stored';
 import type { StoredTodo } from './stored';
-import { requireCreator } from './writing';
 
 /** What was deleted at or before this moment is gone for good. */
 export const trashCutoff = (now: number) => now - TODO_LIMITS.trashDays * DAY;

@@ -1,5 +1,5 @@
 import type { NewTodo, TodoChanges } from '@groupware/core/todos';
-import { conflict, forbidden } from '../../platform/errors';
+import { conflict } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
 import { requireColleague } from '../people';
 import { withFilesAttached } from './attachments';
@@ -8,15 +8,12 @@ import { commitOne } from './commit';
 import { applyEdits, blankTodo, differingFields, tidyEdits } from './edits';
 import type { Fields } from './edits';
 import { withStatus } from './finishing';
+import { requireCreator } from './permissions';
 import { presentTodo } from './presenting';
 import { holdTodo } from './stored';
 import type { StoredTodo } from './stored';
 
 const ASSIGNEE_FIELDS: (keyof Fields)[] = ['steps', 'attachmentIds', 'remindBeforeMin'];
-
-export function requireCreator({ actor }: Acting<Work>, todo: StoredTodo) {
-  if (todo.creatorId !== actor.id) throw forbidden('Only this to-do’s creator can do that.');
-}
 
 export async function createTodo(work: Acting<Work>, details: NewTodo) {
   if (details.assigneeId) await requireColleague(work, details.assigneeId, 'assigneeId');
