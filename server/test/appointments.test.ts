@@ -1,3 +1,4 @@
+import { SESSION_ENDED_CLOSE_CODE } from '@groupware/core/api';
 import { describe, expect, test } from 'vitest';
 import { employedIn } from '../src/features/appointments';
 import { scopeOf } from '../src/platform/work';
@@ -109,8 +110,10 @@ describe('an exit', () => {
     const lena = await company.hire('Lena Fischer');
     await admin.patch(`/people/${omar.id}`, { mobile: '010-4821-7730' });
     await appoint(omar, 'exit', '2027-03-02');
+    const socket = await omar.connect();
     expect((await omar.send('GET', '/me')).status).toBe(200);
     await runJobsAt('2027-03-01T15:00:00Z');
+    expect(await socket.closed).toBe(SESSION_ENDED_CLOSE_CODE);
     expect(await omar.send('GET', '/me')).toMatchObject(refusal(401, 'session_invalid'));
     expect(await omar.signIn()).toMatchObject(refusal(401));
     expect(await lena.list('/people?q=omar')).toEqual([]);
@@ -162,6 +165,7 @@ describe('an exit', () => {
     expect(await admin.post(`/appointments/${exit.id}/reverse`)).toMatchObject({
       state: 'reversed',
     });
+    expect(await lena.send('GET', '/me')).toMatchObject(refusal(401));
     expect((await lena.signIn()).body.user).toMatchObject({ role: 'manager', status: 'available' });
     expect([(await profileOf(omar)).managerId, (await profileOf(tom)).managerId]).toEqual([
       lena.id,
