@@ -1,0 +1,86 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { pipeline } from 'node:stream/promises';
+import { expect, onTestFinished, test } from 'vitest';
+import { atOnce } from '../test/support';
+import { ServerProcess } from '../test/support/ServerProcess';
+
+const MEMORY_LIMIT_MB = 200;
+
+async function start() {
+  const server = await ServerProcess.start();
+  onTestFinished(() => server.dispose());
+  return { server, company: await server.company() };
+}
+
+test('5,000 sockets are held, and each hears a message', async () => {
+  const { server, company } = await start();
+  const members = await atOnce(50, (n) => company.hire(`Member${n}`));
+  const room = await company.admin.post('/rooms', {
+    name: 'All',
+    memberIds: members.map(({ id }) => id),
+  });
+  const sockets = [];
+  for (const member of members) sockets.push(...(await atOnce(100, () => member.connect())));
+
+  sockets[0].emitEvent('message.send', { clientId: 'one', roomId: room.id, text: 'Hello, all' });
+  const heard = await Promise.all(sockets.map((socket) => socket.next('message.new')));
+  expect(heard.filter(({ text }) => text === 'Hello, all')).toHaveLength(5000);
+  expect(server.peakMemory()).toBeLessThan(MEMORY_LIMIT_MB);
+});
+
+test('a client that stops reading is dropped, and the others go on', async () => {
+  const { company } = await start();
+  const omar = await company.hire('Omar Haddad');
+  const room = await company.admin.post('/rooms', { memberIds: [omar.id] });
+  const [talker, stalled] = [await company.admin.connect(), await omar.connect()];
+  stalled.pause();
+  // 24 MB, which is more than the kernel's buffers on both sides hold.
+  const MESSAGES = 2000;
+  for (let n = 0; n < MESSAGES; n++) {
+    talker.emitEvent('message.send', {
+      clientId: `m${n}`,
+      roomId: room.id,
+      text: '한'.repeat(4000),
+    });
+    await talker.next('message.new');
+    talker.frames.length = 0;
+  }
+  stalled.resume();
+  expect(await stalled.closed).toBe(1006);
+  expect(stalled.frames.length).toBeLessThan(MESSAGES);
+});
+
+test('a 2 GB file goes up and comes back the same, in bounded memory', async () => {
+  const { server, company } = await start();
+  const megabytes = 2048;
+  const headers = { authorization: `Bearer ${company.admin.token}`, 'tus-resumable': '1.0.0' };
+  const created = await company.admin.send('POST', '/files', undefined, {
+    ...headers,
+    'upload-length': megabytes * 2 ** 20,
+    'upload-metadata': `filename ${btoa('large.bin')}`,
+  });
+  const address = new URL(created.headers.location, server.url);
+
+  const sent = createHash('sha256');
+  const upload = request(address, {
+    method: 'PATCH',
+    headers: { ...headers, 'upload-offset': 0, 'content-type': 'application/offset+octet-stream' },
+  });
+  const answered = once(upload, 'response');
+  await pipeline(function* () {
+    for (let n = 0; n < megabytes; n++) {
+      const chunk = Buffer.alloc(2 ** 20, `${n} `);
+      sent.update(chunk);
+      yield chunk;
+    }
+  }, upload);
+  expect((await answered)[0].resume().statusCode).toBe(204);
+
+  const [download] = await once(request(`${address}/content`, { headers }).end(), 'response');
+  const received = createHash('sha256');
+  for await (const chunk of download) received.update(chunk);
+  expect(received.digest('hex')).toBe(sent.digest('hex'));
+  expect(server.peakMemory()).toBeLessThan(MEMORY_LIMIT_MB);
+});

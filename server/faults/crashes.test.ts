@@ -1,0 +1,75 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { atOnce } from '../test/support';
+import { startCluster } from '../test/support/postgresCluster';
+import { ServerProcess } from '../test/support/ServerProcess';
+
+async function start(database) {
+  const cluster = database === 'PostgreSQL' ? startCluster() : undefined;
+  const server = await ServerProcess.start({ postgresUrl: cluster?.url });
+  onTestFinished(async () => {
+    await server.dispose();
+    cluster?.remove();
+  });
+  return { server, cluster, company: await server.company() };
+}
+
+/** Eight writers that add to-dos until the server stops answering. Gives what it acknowledged. */
+async function writeUntilDown(member) {
+  const acknowledged = [];
+  await atOnce(8, async () => {
+    for (let count = 0; count < 5000; count++) {
+      const answer = await member.send('POST', '/todos', { title: 'Written' }).catch(() => null);
+      if (answer?.status !== 201) return;
+      acknowledged.push(answer.body.id);
+    }
+  });
+  return acknowledged;
+}
+
+const storedIds = async (member) => (await member.list('/todos?limit=200')).map(({ id }) => id);
+
+describe.each(['SQLite', 'PostgreSQL'])('on %s', (database) => {
+  test('twenty kills under writes lose no acknowledged write', async () => {
+    const { server, company } = await start(database);
+    const acknowledged = [];
+    for (let kill = 0; kill < 20; kill++) {
+      const writing = writeUntilDown(company.admin);
+      await sleep(150 + kill * 17);
+      await server.stop('SIGKILL');
+      acknowledged.push(...(await writing));
+      await server.listen();
+    }
+    const stored = new Set(await storedIds(company.admin));
+    expect(acknowledged.length).toBeGreaterThan(100);
+    expect(acknowledged.filter((id) => !stored.has(id))).toEqual([]);
+  });
+
+  test('SIGTERM answers what it has begun, closes sockets and exits cleanly', async () => {
+    const { server, company } = await start(database);
+    const socket = await company.admin.connect();
+    const writing = writeUntilDown(company.admin);
+    await sleep(500);
+    expect(await server.stop('SIGTERM')).toBe(0);
+    await socket.closed;
+    const acknowledged = await writing;
+    await server.listen();
+    expect((await storedIds(company.admin)).sort()).toEqual(acknowledged.sort());
+  });
+});
+
+test('a PostgreSQL restart gives 503, and then requests and events work again', async () => {
+  const { server, cluster, company } = await start('PostgreSQL');
+  const omar = await company.hire('Omar Haddad');
+  const before = await omar.connect();
+  cluster.control('stop');
+  expect((await omar.send('GET', '/todos')).status).toBe(503);
+  expect((await server.guest.send('GET', '/health')).status).toBe(503);
+
+  cluster.control('start');
+  // Events may have been missed, so the server has its clients reconnect and catch up.
+  expect(await before.closed).toBe(1012);
+  const after = await vi.waitFor(() => omar.connect(), { timeout: 10_000 });
+  await company.admin.post('/todos', { title: 'After the restart', assigneeId: omar.id });
+  expect(await after.next('notification.new')).toMatchObject({ body: 'After the restart' });
+});
