@@ -99,6 +99,22 @@ describe('between colleagues', () => {
     }
     expect([await subjects(ada, 'draft'), await subjects(ben, 'inbox')]).toEqual([[], ['Plan']]);
   });
+
+  test('codes, invites and resets never land in the app’s own Mail', async () => {
+    const { company, ada, ben } = await team();
+    const dee = await company.hire('Dee');
+    await ben.post('/auth/mfa/enroll', { method: 'email' });
+    const { workspaceCode, email } = ada.credentials;
+    await server.guest.post('/auth/password/forgot', { workspaceCode, email });
+    await ada.post('/invites', { emails: ['eve@example.test'] });
+    await server.runJobs();
+    expect(senders.mail.lastCode(ben.email)).toMatch(/^\d{6}$/);
+    expect(senders.mail.lastLink(ada.email)).toContain('token=');
+    expect(senders.mail.lastLink('eve@example.test')).toContain('token=');
+    for (const member of [ada, ben, dee]) {
+      for (const name of ['inbox', 'sent']) expect(await folder(member, name)).toEqual([]);
+    }
+  });
 });
 
 describe('to outside addresses', () => {
