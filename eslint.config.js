@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const SOURCE = ['{app,core,server}/src/**/*.{ts,tsx}', 'scripts/**/*.ts'];
+const SOURCE = ['{app,core,server}/src/**/*.{ts,tsx}', '{demo,scripts}/**/*.ts'];
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const outside = (...folders) => ({

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 /** Hires people and gives each an open `socket`. */
 export async function connectedTeam(server, ...names) {
   const company = await server.company();
@@ -12,20 +10,9 @@ export async function connectedTeam(server, ...names) {
 export const groupOf = (owner, ...others) =>
   owner.post('/rooms', { name: 'Launch', memberIds: others.map(({ id }) => id) });
 
-/** The first frame of this name that passes `matches`, skipping those before it. */
-export async function heard(socket, event, matches) {
-  for (;;) {
-    const data = await socket.next(event);
-    if (matches(data)) return data;
-  }
-}
+export const heard = (socket, event, matches) => socket.next(event, matches);
 
-/** Sends a message, and gives it as the server stored it. */
-export function say({ socket }, room, text, details = {}) {
-  const clientId = details.clientId ?? randomUUID();
-  socket.emitEvent('message.send', { clientId, roomId: room.id, text, ...details });
-  return heard(socket, 'message.new', (message) => message.clientId === clientId);
-}
+export const say = ({ socket }, ...message) => socket.say(...message);
 
 export function refusalOf({ socket }, event, data) {
   socket.emitEvent(event, data);

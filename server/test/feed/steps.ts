@@ -1,6 +1,4 @@
-import { setLike } from '../../src/features/feed';
-import { createUser } from '../../src/features/people';
-import { transact } from '../../src/platform/work';
+export { likeByCrowd } from '../../../demo/kit/crowd';
 
 export const generalOf = async (member) =>
   (await member.list('/communities')).find(({ isGeneral }) => isGeneral);
@@ -16,19 +14,3 @@ export async function admit(owner, community, ...members) {
 
 export const newsOf = async (member, kind) =>
   (await member.list('/notifications')).filter((each) => each.kind === kind);
-
-/** New colleagues, who have no password, each like a post in General. */
-export const likeByCrowd = (server, workspace, postId, size) =>
-  transact(server.platform, async (work) => {
-    for (let number = 1; number <= size; number++) {
-      const actor = await createUser(work, {
-        workspaceId: workspace.id,
-        name: `Colleague ${number}`,
-        email: `colleague${number}@example.test`,
-        role: 'employee',
-        departmentId: null,
-        timeZone: 'UTC',
-      });
-      await setLike({ ...work, actor }, postId, true);
-    }
-  });

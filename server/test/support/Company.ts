@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { TOTP } from 'otpauth';
 import { tools } from '../../../scripts/tools';
-import { Client } from './Client';
+import { Client, tokenOf } from '../../../demo/kit/Client';
 
 export const PASSWORD = 'plum orchard seventeen';
 
@@ -69,7 +69,7 @@ export class Member extends Client {
   }
 }
 
-export const tokenOf = (link) => new URL(link).searchParams.get('token');
+export { tokenOf };
 
 export class Company {
   static async create(server, details = {}) {

@@ -1,0 +1,123 @@
+import { EventEmitter, once } from 'node:events';
+import { createServer } from 'node:http';
+import type { IncomingHttpHeaders } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { simpleParser } from 'mailparser';
+import type { ParsedMail } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+interface Received {
+  recipients: string[];
+  text?: string;
+}
+
+type Mail = Received & ParsedMail & { sender: string | false };
+type Sms = Received & { fields: Fields; method?: string; headers: IncomingHttpHeaders };
+type Fields = Record<string, string>;
+
+/** What a receiver has taken. Set `mode` to 'refuse' or 'hang' to make it fail. */
+class Inbox<Message extends Received> extends EventEmitter<{ message: [Message] }> {
+  mode: 'accept' | 'refuse' | 'hang' = 'accept';
+  messages: Message[] = [];
+
+  to(recipient: string) {
+    return this.messages.filter(({ recipients }) => recipients.includes(recipient));
+  }
+
+  lastCode(recipient: string) {
+    return this.#findInLast(recipient, /^\d{6}/);
+  }
+
+  lastLink(recipient: string) {
+    return this.#findInLast(recipient, /https?:\S+token=[\w-]+/);
+  }
+
+  #findInLast(recipient: string, pattern: RegExp) {
+    const found = this.to(recipient).at(-1)?.text?.match(pattern)?.[0];
+    if (!found) throw new Error(`The last message to ${recipient} does not match ${pattern}.`);
+    return found;
+  }
+
+  receive(message: Message, { accept, refuse }: Record<'accept' | 'refuse', () => void>) {
+    if (this.mode === 'hang') return;
+    if (this.mode === 'refuse') return refuse();
+    this.messages.push(message);
+    this.emit('message', message);
+    accept();
+  }
+
+  reset() {
+    Object.assign(this, { mode: 'accept', messages: [] });
+  }
+}
+
+/** Addresses at `bounce.test` are refused one by one, as unknown mailboxes are. */
+function smtpServer(inbox: Inbox<Mail>) {
+  const failure = (message: string, responseCode: number) =>
+    Object.assign(new Error(message), { responseCode });
+  return new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onRcptTo: ({ address }, _, done) =>
+      done(address.endsWith('@bounce.test') ? failure('No such mailbox', 550) : undefined),
+    async onData(stream, { envelope }, done) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      inbox.receive(
+        {
+          ...(await simpleParser(stream)),
+          recipients,
+          sender: envelope.mailFrom && envelope.mailFrom.address,
+        },
+        { accept: done, refuse: () => done(failure('Try again later', 451)) },
+      );
+    },
+  }).on('error', () => undefined);
+}
+
+function smsGateway(inbox: Inbox<Sms>) {
+  return createServer(async (request, response) => {
+    const { method, url = '', headers } = request;
+    const body = await text(request);
+    const fields =
+      headers['content-type'] === 'application/json'
+        ? (JSON.parse(body) as Fields)
+        : Object.fromEntries(new URLSearchParams(body || url.split('?')[1]));
+    inbox.receive(
+      { recipients: [fields.to ?? ''], text: fields.text, fields, method, headers },
+      // A refusal quotes the request, as real gateways do.
+      { accept: () => response.end(), refuse: () => response.writeHead(503).end(body) },
+    );
+  });
+}
+
+export type Senders = Awaited<ReturnType<typeof startSenders>>;
+
+/** A real SMTP server and an HTTP gateway on loopback. `env` points a server at them. */
+export async function startSenders() {
+  const [mail, sms] = [new Inbox<Mail>(), new Inbox<Sms>()];
+  const [smtp, gateway] = [smtpServer(mail), smsGateway(sms)];
+  const [smtpPort, gatewayPort] = await Promise.all(
+    [smtp, gateway].map(async (server) => {
+      const listener = server.listen(0, '127.0.0.1');
+      await once(listener, 'listening');
+      return (listener.address() as AddressInfo).port;
+    }),
+  );
+  return {
+    mail,
+    sms,
+    env: {
+      SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
+      MAIL_FROM: 'Groupware <no-reply@example.test>',
+      SMS_URL: `http://127.0.0.1:${gatewayPort}/send`,
+    },
+    async stop() {
+      gateway.closeAllConnections();
+      await Promise.all(
+        [smtp, gateway].map((server) => new Promise<void>((done) => server.close(() => done()))),
+      );
+    },
+  };
+}
