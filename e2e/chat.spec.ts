@@ -199,3 +199,28 @@ test('a long room opens at its end and pages back; a swipe leaves it', async ({
   await expect(button(a, 'Start a chat')).toBeVisible();
   expect((await textsIn(ben, room))[0]).toBe('Ada Admin left the room');
 });
+
+test('a room never opened takes messages offline, and a draft outlives a reload', async ({
+  server,
+  phone,
+}) => {
+  const { ada, ben, room } = await launchRoom(server);
+  await ada.patch(`/rooms/${room.id}`, { name: `Launch ${'planning '.repeat(9)}` });
+  const a = await phone(ada, '/', { viewport: { width: 320, height: 640 } });
+  await expect(button(a, 'Launch')).toBeVisible();
+  await a.context().setOffline(true);
+  await button(a, 'Launch').click();
+  const long = `https://example.test/${'w'.repeat(90)}`;
+  await send(a, long);
+  await expect(text(a, 'Sending')).toBeVisible();
+  await field(a, 'Message').fill('A draft\n'.repeat(20));
+  await scene(a, 'chat-long-offline');
+
+  await a.context().setOffline(false);
+  await expect(button(a, 'Message menu')).toBeInViewport({ ratio: 1 });
+  await say(ben, room, long);
+  await a.reload();
+  await expect(field(a, 'Message')).toHaveValue('A draft\n'.repeat(20));
+  await expect(button(a, 'Message menu').last()).toBeInViewport({ ratio: 1 });
+  await scene(a, 'chat-long');
+});

@@ -10,19 +10,26 @@ import type {
 import { queryOptions } from '@tanstack/react-query';
 import { http } from './client';
 import { offlineError } from './errors';
-import { pagedQuery } from './paged';
+import { findListed, pagedQuery } from './paged';
 import { queryClient } from './queryClient';
 import { socket } from './socket';
 
 /** Live events patch these while the app runs, and may have been missed, so each visit asks again. */
 const LIVE = { staleTime: 0 };
 
-export const roomsQuery = { ...pagedQuery<Room>(['rooms', 'list'], '/rooms'), ...LIVE };
+const ROOM_LIST = ['rooms', 'list'];
 
+export const roomsQuery = { ...pagedQuery<Room>(ROOM_LIST, '/rooms'), ...LIVE };
+
+/** Starts from the list, so that a room never opened before can be written to offline. */
 export const roomQuery = (id: string) =>
   queryOptions({
     queryKey: ['rooms', id],
     queryFn: () => http.get<RoomDetail>(`/rooms/${id}`),
+    initialData() {
+      const listed = findListed<Room>(ROOM_LIST, id);
+      return listed && { ...listed, members: [] };
+    },
     ...LIVE,
   });
 

@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '@groupware/core/chat';
 import type { MessageExcerpt, RoomDetail } from '@groupware/core/chat';
 import type { PersonRef } from '@groupware/core/people';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ScrollView, TextInput, View } from 'react-native';
 import { AttachmentTray } from '../../components/attachments/AttachmentTray';
@@ -52,6 +52,9 @@ export function Composer({ room, replyTo, onReplyEnd }: Props) {
   const [caret, setCaret] = useState<number>();
   const tray = useAttachments(attachmentIds, (ids) => form.setValue('attachmentIds', ids));
   const reportTyping = useReportTyping(room.id);
+  useEffect(() => {
+    if (replyTo) input.current?.focus();
+  }, [replyTo]);
 
   const excess = text.length - MAX_MESSAGE_LENGTH;
   const canSend = (text.trim() !== '' || attachmentIds.length > 0) && excess <= 0 && !tray.busy;

@@ -20,7 +20,12 @@ export const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   tray: { flexGrow: 0, maxHeight: 3 * TOUCH_TARGET },
-  box: { flex: 1, borderRadius: radius.sheet, backgroundColor: colors.mutedFill },
+  box: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.mutedFill,
+  },
   typed: {
     minHeight: TOUCH_TARGET,
     maxHeight: 6 * typography.body.lineHeight,
@@ -33,7 +38,6 @@ export const useStyles = themedStyles((colors) => ({
   input: {
     position: 'absolute',
     inset: 0,
-    borderRadius: radius.sheet,
     outlineStyle: 'solid',
     outlineWidth: 0,
     textAlignVertical: 'top',

@@ -38,7 +38,7 @@ export function RoomActions({ room }: { room: RoomDetail }) {
   const openMenu = () =>
     showMenu(room.title, [
       {
-        label: t('chat.memberCount', { count: members.length }),
+        label: t('chat.memberCount', { count: memberIds.length }),
         icon: 'people-outline',
         run: () => showMembers(room),
       },
