@@ -1,3 +1,4 @@
+import { prepared } from '../../platform/database/prepared';
 import { notFound } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { defineAttachments } from '../files';
@@ -22,14 +23,17 @@ export const findRoom = async (scope: Acting<Scope>, id: string) =>
 
 export type MyRoom = Awaited<ReturnType<typeof findRoom>>;
 
-/** Every change to a room or its messages starts here, so they happen one after another. */
-export async function holdRoom(work: Work & { actor: { id: string } }, id: string) {
-  const row = await work.db
+const touchRoom = prepared((db, { id }: { id: string }) =>
+  db
     .updateTable('rooms')
     .set(({ ref }) => ({ lastSeq: ref('lastSeq') }))
     .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+
+/** Every change to a room or its messages starts here, so they happen one after another. */
+export async function holdRoom(work: Work & { actor: { id: string } }, id: string) {
+  const [row] = await touchRoom(work.db, { id });
   const room: StoredRoom | undefined = row && parseRoom(row);
   if (!room?.memberIds.includes(work.actor.id)) throw notFound('room');
   return room;

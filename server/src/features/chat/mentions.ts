@@ -12,7 +12,7 @@ export async function resolveMentions(
   text: string,
   picked: string[] = [],
 ) {
-  const candidates = text.normalize('NFKC').includes('@') ? memberIds : [];
+  const candidates = /[@＠]/.test(text) ? memberIds : [];
   const typed = findMentions(text, candidates.map(await loadNames(scope, candidates)));
   const mentioned = new Set([...picked, ...typed]);
   return memberIds.filter((id) => mentioned.has(id));

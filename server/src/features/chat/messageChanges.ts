@@ -3,6 +3,7 @@ import { forbidden } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { holdMessage, messageFiles } from './access';
+import { NO_CONTENT } from './append';
 import { tell } from './live';
 import { notifyMentioned, resolveMentions } from './mentions';
 import { presentMessage } from './messageViews';
@@ -32,16 +33,7 @@ export async function deleteMessage(work: Acting<Work>, id: string) {
   const held = await holdOwnMessage(work, id);
   await messageFiles.detach(work, [id]);
   await dropNotice(work, held.room, id);
-  return save(work, held, {
-    deleted: 1,
-    text: '',
-    replyToId: null,
-    mentions: '[]',
-    reactions: '{}',
-    poll: null,
-    hasFiles: 0,
-    shared: 0,
-  });
+  return save(work, held, { ...NO_CONTENT, deleted: 1 });
 }
 
 export async function react(work: Acting<Work>, id: string, { emoji, on }: ReactionChange) {
@@ -61,7 +53,7 @@ async function holdOwnMessage(work: Acting<Work>, id: string) {
   return held;
 }
 
-async function save(work: Work, { room, message }: Held, changes: Partial<MessageRow>) {
+async function save(work: Acting<Work>, { room, message }: Held, changes: Partial<MessageRow>) {
   await work.db.updateTable('messages').set(changes).where('id', '=', message.id).execute();
   const changed = await presentMessage(work, { ...message, ...changes });
   tell(work, room.memberIds, 'message.updated', changed);

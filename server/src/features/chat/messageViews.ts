@@ -37,15 +37,18 @@ export const toExcerpt = (row: MessageRow | undefined, nameOf: NameOf) =>
   row ? excerptOf(ownParts(row, nameOf)) : null;
 
 /** Loads what these messages refer to, in three queries at most, and gives their presenter. */
-export async function messagePresenter(scope: Scope, rows: MessageRow[]) {
+export async function messagePresenter(scope: Acting<Scope>, rows: MessageRow[]) {
   const quoted = await loadMessages(
     scope,
     rows.map(({ replyToId }) => replyToId),
   );
-  const nameOf = await loadNames(
+  const me = { id: scope.actor.id, name: scope.actor.name };
+  const senderIds = [...rows, ...quoted.values()].map(({ senderId }) => senderId);
+  const nameOfOther = await loadNames(
     scope,
-    [...rows, ...quoted.values()].map(({ senderId }) => senderId),
+    senderIds.filter((id) => id !== me.id),
   );
+  const nameOf = (id: string) => (id === me.id ? me : nameOfOther(id));
   const withFiles = rows.filter(({ hasFiles }) => hasFiles).map(({ id }) => id);
   const filesOf = await messageFiles.load(scope, withFiles);
   return (row: MessageRow): Message => ({
@@ -64,7 +67,7 @@ export async function messagePresenter(scope: Scope, rows: MessageRow[]) {
   });
 }
 
-export const presentMessage = async (scope: Scope, row: MessageRow) =>
+export const presentMessage = async (scope: Acting<Scope>, row: MessageRow) =>
   (await messagePresenter(scope, [row]))(row);
 
 async function pageOfMessages(

@@ -1,10 +1,12 @@
 import { linksIn } from '@groupware/core/chat';
 import type { MessageKind, NewMessage } from '@groupware/core/chat';
 import { bit } from '../../platform/database';
+import { prepared } from '../../platform/database/prepared';
 import { invalidField, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { holdRoom, messageFiles } from './access';
+import { append } from './append';
 import { tell } from './live';
 import { notifyMentioned, resolveMentions } from './mentions';
 import { presentMessage } from './messageViews';
@@ -52,13 +54,16 @@ export function withText(typed: string, { hasFiles, poll }: Pick<MessageRow, 'ha
   return { text, hasFiles, poll, shared: hasFiles || bit(linksIn(text).length > 0) };
 }
 
-/** A resend stores nothing: its sender alone hears of the first copy again. */
-async function confirmIfStored(work: Acting<Work>, clientId: string) {
-  const stored = await work.db
+const sentBefore = prepared((db, { senderId, clientId }: { senderId: string; clientId: string }) =>
+  db
     .selectFrom('messages')
     .selectAll()
-    .where((message) => message.and({ senderId: work.actor.id, clientId }))
-    .executeTakeFirst();
+    .where((message) => message.and({ senderId, clientId })),
+);
+
+/** A resend stores nothing: its sender alone hears of the first copy again. */
+async function confirmIfStored(work: Acting<Work>, clientId: string) {
+  const [stored] = await sentBefore(work.db, { senderId: work.actor.id, clientId });
   if (stored) tell(work, [work.actor.id], 'message.new', await presentMessage(work, stored));
   return stored !== undefined;
 }
@@ -69,41 +74,3 @@ const requireInRoom = ({ db }: Work, roomId: string, id: string) =>
     .select('id')
     .where((message) => message.and({ id, roomId }))
     .executeTakeFirstOrThrow(() => invalidField('replyToId', 'That message is not in this room.'));
-
-/** Writes three rows, however many members the room has. */
-async function append(work: Acting<Work>, room: StoredRoom, content: Partial<MessageRow>) {
-  const { db, actor } = work;
-  const row: MessageRow = {
-    id: newId(),
-    roomId: room.id,
-    seq: room.lastSeq + 1,
-    kind: 'text',
-    clientId: null,
-    senderId: actor.id,
-    text: '',
-    replyToId: null,
-    mentions: '[]',
-    reactions: '{}',
-    poll: null,
-    hasFiles: 0,
-    shared: 0,
-    deleted: 0,
-    createdAt: work.now,
-    editedAt: null,
-    ...content,
-  };
-  await db.insertInto('messages').values(row).execute();
-  await db
-    .updateTable('rooms')
-    .set({ lastSeq: row.seq, lastMessageId: row.id, activity: row.id })
-    .where('id', '=', room.id)
-    .execute();
-  await db
-    .updateTable('roomMembers')
-    .set((member) => ({ sentSince: member('sentSince', '+', 1) }))
-    .where((member) => member.and({ roomId: room.id, userId: actor.id }))
-    .execute();
-  const message = await presentMessage(work, row);
-  tell(work, room.memberIds, 'message.new', { ...message, readBy: [actor.id] });
-  return row;
-}
