@@ -179,12 +179,15 @@ test('a long room opens at its end and pages back; a swipe leaves it', async ({
   await button(a, 'Launch').click();
   await expect(bubble(a, 'Line 120')).toBeInViewport();
   await say(ben, room, 'Line 121');
-  await expect(bubble(a, 'Line 121')).toBeInViewport();
+  await expect(bubble(a, 'Line 121')).toBeInViewport({ ratio: 1 });
+  // As an opening keyboard does.
+  await a.setViewportSize({ width: 320, height: 400 });
+  await expect(bubble(a, 'Line 121')).toBeInViewport({ ratio: 1 });
 
-  await a.mouse.move(160, 300);
+  await a.mouse.move(160, 200);
   const scrollUpTo = (line) =>
     expect(async () => {
-      await a.mouse.wheel(0, -300);
+      await a.mouse.wheel(0, -200);
       await expect(bubble(a, line)).toBeInViewport({ timeout: 100 });
     }).toPass({ intervals: [0] });
   await scrollUpTo('Line 60');

@@ -1,9 +1,8 @@
 import { readersOf } from '@groupware/core/chat';
 import type { Message, MessageExcerpt, RoomDetail } from '@groupware/core/chat';
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import { messagesQuery } from '../../api/chat';
 import { itemsOf } from '../../api/paged';
 import { Column } from '../../components/Layout';
@@ -15,6 +14,7 @@ import { useUnsent } from './outbox';
 import type { Unsent } from './outbox';
 import { useStyles } from './Room.styles';
 import { useMarkRead } from './useMarkRead';
+import { useStayAtEnd } from './useStayAtEnd';
 
 type Entry = Message | Unsent;
 
@@ -30,7 +30,6 @@ interface Props {
 /** Oldest at the top, and under the newest whatever is still in the outbox. */
 export function MessageList({ room, onReply }: Props) {
   const styles = useStyles();
-  const list = useRef<FlashListRef<Entry>>(null);
   const query = useInfiniteQuery(messagesQuery(room.id));
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchNextPageError } = query;
   const outgoing = useUnsent();
@@ -43,11 +42,7 @@ export function MessageList({ room, onReply }: Props) {
 
   useMarkRead(room, data?.pages[0]?.items[0]);
   useEffect(() => () => forgetOlderMessages(room.id), [room.id]);
-  // Sending brings the end into view, wherever the reader was.
-  const lastSentId = outgoing.at(-1)?.clientId;
-  useEffect(() => {
-    if (lastSentId) void list.current?.scrollToEnd();
-  }, [lastSentId]);
+  const { list, onScroll, onLayout } = useStayAtEnd<Entry>(outgoing.at(-1)?.clientId);
 
   async function loadOlder() {
     if (!hasNextPage || isFetchNextPageError) return;
@@ -65,33 +60,36 @@ export function MessageList({ room, onReply }: Props) {
   }
 
   return (
-    <FlashList
-      ref={list}
-      testID="messages"
-      data={entries}
-      keyExtractor={(entry) => (isStored(entry) ? entry.id : entry.clientId)}
-      getItemType={(entry) => (isStored(entry) ? entry.kind : 'unsent')}
-      renderItem={({ item, index }) => {
-        if (!isStored(item)) return <UnsentRow message={item} />;
-        const previous = entries[index - 1];
-        return (
-          <MessageRow
-            message={item}
-            previous={isStored(previous) ? previous : undefined}
-            unreadBy={room.members.length - readersOf(item, room.members).length}
-            isNotice={room.noticeIds.includes(item.id)}
-            onReply={onReply}
-          />
-        );
-      }}
-      ListHeaderComponent={
-        isFetchNextPageError ? <ErrorState error={error} retry={fetchNextPage} /> : null
-      }
-      maintainVisibleContentPosition={FOLLOW_THE_END}
-      onStartReachedThreshold={1}
-      onStartReached={loadOlder}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-    />
+    <Column grow onLayout={onLayout}>
+      <FlashList
+        onScroll={onScroll}
+        ref={list}
+        testID="messages"
+        data={entries}
+        keyExtractor={(entry) => (isStored(entry) ? entry.id : entry.clientId)}
+        getItemType={(entry) => (isStored(entry) ? entry.kind : 'unsent')}
+        renderItem={({ item, index }) => {
+          if (!isStored(item)) return <UnsentRow message={item} />;
+          const previous = entries[index - 1];
+          return (
+            <MessageRow
+              message={item}
+              previous={isStored(previous) ? previous : undefined}
+              unreadBy={room.members.length - readersOf(item, room.members).length}
+              isNotice={room.noticeIds.includes(item.id)}
+              onReply={onReply}
+            />
+          );
+        }}
+        ListHeaderComponent={
+          isFetchNextPageError ? <ErrorState error={error} retry={fetchNextPage} /> : null
+        }
+        maintainVisibleContentPosition={FOLLOW_THE_END}
+        onStartReachedThreshold={1}
+        onStartReached={loadOlder}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </Column>
   );
 }

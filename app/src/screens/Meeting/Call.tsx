@@ -1,4 +1,5 @@
 import type { Devices } from '@groupware/core/meetings';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -17,6 +18,8 @@ interface Props extends Devices {
 
 /** The grid of participants. The call lasts as long as this is mounted. */
 export function Call(props: Props) {
+  // A browser may refuse the lock, which then cannot be released either.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const participants = useParticipants(props);
   const missing = participants.flatMap(({ lacks = [] }) => lacks);
   return (
