@@ -74,6 +74,7 @@ test('the main job: from an empty server to a finished to-do, read offline', asy
   await scene(ada, 'more');
   await button(ada, 'Second factor').click();
   const secret = await enrollAuthenticator(ada, server);
+  await ada.goBack();
 
   await test.step('require the factor, and sign in with a code', async () => {
     await button(ada, 'Security').click();

@@ -16,8 +16,32 @@ export function replacingToken<Result>(call: Promise<Result>): Promise<Result> {
   return call;
 }
 
-/** Every call to the server. It fails with a `RequestError`, at once if the device is offline. */
+let reauthenticate: (() => Promise<boolean>) | undefined;
+let reauthentication: Promise<boolean> | undefined;
+
+/** Sets how the user is asked to sign in again; `ask` resolves to whether they did. */
+export function reauthenticateWith(ask: () => Promise<boolean>) {
+  reauthenticate = ask;
+  return () => void (reauthenticate = undefined);
+}
+
+/**
+ * Every call to the server. It fails with a `RequestError`, at once if the device is offline. A
+ * call that needs a fresher sign-in asks for one and carries on.
+ */
 export async function request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+  try {
+    return await requestOnce<Answer>(config);
+  } catch (error) {
+    if (!failedWith(error, 'reauthenticate')) throw error;
+    // Calls that are refused together share one sheet.
+    reauthentication ??= reauthenticate?.().finally(() => (reauthentication = undefined));
+    if (!(await reauthentication)) throw error;
+    return requestOnce<Answer>(config);
+  }
+}
+
+async function requestOnce<Answer>(config: AxiosRequestConfig): Promise<Answer> {
   const { serverUrl, token, online } = useConnection.getState();
   if (!online) throw offlineError();
   try {

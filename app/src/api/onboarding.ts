@@ -5,6 +5,7 @@ import type {
   InvitePreview,
   NewInvites,
   NewWorkspace,
+  SentInvites,
 } from '@groupware/core/onboarding';
 import { queryOptions } from '@tanstack/react-query';
 import { http } from './client';
@@ -24,7 +25,12 @@ export const createWorkspace = (details: NewWorkspace) =>
 export const invitesQuery = { ...pagedQuery<Invite>(['invites'], '/invites'), ...NOT_KEPT };
 
 export const createInvites = (details: NewInvites, key: string) =>
-  http.post<{ items: Invite[] }>('/invites', details, key);
+  http.post<SentInvites>('/invites', details, key);
+
+export const resendInvite = (id: string) =>
+  http.post<Invite & Pick<SentInvites, 'mailed'>>(`/invites/${id}/resend`);
+
+export const revokeInvite = (id: string) => http.delete(`/invites/${id}`);
 
 export const invitePreviewQuery = (token: string) =>
   queryOptions({

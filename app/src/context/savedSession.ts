@@ -1,8 +1,10 @@
 import type { SignedIn } from '@groupware/core/auth';
+import { rememberDevice } from '../api/auth';
 import { restoreServer, useConnection } from '../api/connection';
 import { openDeviceCache, wipeDeviceCache } from '../api/deviceCache';
 import { stored, wipeUnsentWork } from '../helpers/storage';
 import { vault } from '../helpers/vault';
+import { savedChallenge } from './savedChallenge';
 import type { Identity } from './session';
 
 const TOKEN_KEY = 'session-token';
@@ -25,10 +27,11 @@ export async function restoreSession(): Promise<Identity | null> {
   return identity;
 }
 
-export async function saveSession({ token, user, workspace }: SignedIn) {
+export async function saveSession({ token, user, workspace, deviceToken }: SignedIn) {
   await Promise.all([wipeDeviceCache(), wipeUnsentWork({ exceptOf: user.id })]);
   await Promise.all([
     saveToken(token),
+    rememberDevice(deviceToken),
     savedIdentity.write({ user, workspace }),
     lastSignIn.write({ workspaceCode: workspace.code, email: user.email }),
     openDeviceCache(user.id),
@@ -37,5 +40,10 @@ export async function saveSession({ token, user, workspace }: SignedIn) {
 }
 
 export async function forgetSession() {
-  await Promise.all([vault.remove(TOKEN_KEY), savedIdentity.remove(), wipeDeviceCache()]);
+  await Promise.all([
+    vault.remove(TOKEN_KEY),
+    savedChallenge.remove(),
+    savedIdentity.remove(),
+    wipeDeviceCache(),
+  ]);
 }

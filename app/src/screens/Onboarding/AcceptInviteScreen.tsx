@@ -60,7 +60,7 @@ function JoinPage({
   invite: InvitePreview;
   leave: ReactElement;
 }) {
-  const { admit, secondStep } = useAdmission('/welcome');
+  const { admit, secondStep } = useAdmission({ landing: '/welcome' });
   const form = useServerForm({
     schema: acceptInviteSchema,
     defaultValues: { token, name: '', password: '' },

@@ -1,16 +1,12 @@
-import type { Invite } from '@groupware/core/onboarding';
 import { ROLES } from '@groupware/core/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { createInvites, invitesQuery } from '../../api/onboarding';
-import { Chip } from '../../components/Badges';
-import { HeaderButton, IconButton } from '../../components/Button';
-import { Card, SectionTitle } from '../../components/Card';
-import { copyText } from '../../components/CopyRow';
+import { HeaderButton } from '../../components/Button';
+import { SectionTitle } from '../../components/Card';
 import { ChipsField } from '../../components/form/ChoiceFields';
 import { DepartmentField } from '../../components/form/DepartmentField';
 import { Submit } from '../../components/form/Submit';
 import { EMAIL_INPUT, TextField } from '../../components/form/TextFields';
-import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/overlays/toast';
 import { PagedList } from '../../components/PagedList';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
@@ -20,8 +16,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
 import { inviteFormSchema, splitAddresses } from './inviteForm';
-
-const STATUS_TONES = { pending: 'warning', accepted: 'success', expired: 'muted' } as const;
+import { InviteRow } from './InviteRow';
 
 export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
   const { workspace } = useIdentity();
@@ -52,9 +47,9 @@ function InviteForm() {
     send: ({ emails, ...rest }, key) =>
       createInvites({ ...rest, emails: splitAddresses(emails) }, key),
     refreshes: ['invites'],
-    onSaved({ items }) {
+    onSaved({ items, mailed }) {
       form.resetField('emails');
-      showToast(t('onboarding.invited', { count: items.length }));
+      showToast(t(mailed ? 'onboarding.mailed' : 'onboarding.invited', { count: items.length }));
     },
   });
   const roles = ROLES.map((role) => ({ value: role, label: t(`people.roles.${role}`) }));
@@ -72,27 +67,5 @@ function InviteForm() {
       <DepartmentField form={form} name="departmentId" label={t('people.department')} />
       <Submit form={form} label={t('onboarding.sendInvites')} />
     </>
-  );
-}
-
-function InviteRow({ email, role, status, link }: Invite) {
-  return (
-    <Card flush>
-      <ListRow
-        title={email}
-        subtitle={t(`people.roles.${role}`)}
-        trailing={<Chip tone={STATUS_TONES[status]} label={t(`onboarding.status.${status}`)} />}
-        action={
-          link && (
-            <IconButton
-              icon="link"
-              color="accent"
-              label={t('onboarding.copyLink', { email })}
-              onPress={() => copyText(link)}
-            />
-          )
-        }
-      />
-    </Card>
   );
 }

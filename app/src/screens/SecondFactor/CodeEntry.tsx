@@ -1,6 +1,7 @@
 import type { CodeAttempt, SignedIn } from '@groupware/core/auth';
 import { isCode } from '@groupware/core/auth';
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { submitCode } from '../../api/auth';
 import { failedWith, messageOf } from '../../api/errors';
 import { Button } from '../../components/Button';
@@ -8,10 +9,12 @@ import { Field } from '../../components/form/Field';
 import { Input } from '../../components/form/Input';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { DigitBoxes } from './DigitBoxes';
 
 interface Props extends Omit<CodeAttempt, 'code'> {
+  attemptsLeft: number;
   autoFocus?: boolean;
   onDone: (signedIn: SignedIn) => unknown;
   /** Gets the first look at a failure; true means that it has dealt with it. */
@@ -19,7 +22,8 @@ interface Props extends Omit<CodeAttempt, 'code'> {
 }
 
 /** Takes a code and checks it. The sixth digit submits, once; nothing is ever retried unasked. */
-export function CodeEntry({ challengeId, method, autoFocus, onDone, intercept }: Props) {
+export function CodeEntry(props: Props) {
+  const { challengeId, method, attemptsLeft, autoFocus, onDone, intercept } = props;
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<string | null>(null);
   const [busy, setBusy] = useState(false);
@@ -33,7 +37,9 @@ export function CodeEntry({ challengeId, method, autoFocus, onDone, intercept }:
     try {
       await onDone(await submitCode({ challengeId, method, code: typed }));
     } catch (error) {
-      if (!intercept(error)) setFailure(describe(error));
+      if (!intercept(error)) setFailure(messageOf(error));
+      // iOS has no live regions.
+      AccessibilityInfo.announceForAccessibility(messageOf(error));
       if (method !== 'recovery' && !failedWith(error, 'offline')) setCode('');
     }
     sending.current = false;
@@ -63,12 +69,10 @@ export function CodeEntry({ challengeId, method, autoFocus, onDone, intercept }:
         <DigitBoxes digits={code} onChange={typeDigits} autoFocus={autoFocus} />
       )}
       {failure !== null && <Notice tone="danger">{failure}</Notice>}
+      <Text aria-live="polite" variant="small" color="muted" centered>
+        {t('signIn.triesLeft', { count: attemptsLeft })}
+      </Text>
       <Button label={t('signIn.verify')} busy={busy} onPress={() => verify(code)} />
     </Column>
   );
 }
-
-const describe = (error: unknown) =>
-  failedWith(error, 'wrong_code')
-    ? `${error.message} ${t('signIn.triesLeft', { count: Number(error.body.attemptsLeft) })}.`
-    : messageOf(error);

@@ -1,6 +1,6 @@
 import type { LockDetails } from '@groupware/core/auth';
 import { SECOND } from '@groupware/core/time';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { failedWith } from '../../api/errors';
 import { Icon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
@@ -11,17 +11,15 @@ import { formatCountdown } from '../../i18n/format';
 
 export function useLock() {
   const [until, setUntil] = useState<number | null>(null);
-  return {
-    until,
-    clear: () => setUntil(null),
-    /** True if the error is a lock. Counts from the server's duration: this clock may be wrong. */
-    catches(error: unknown) {
-      if (!failedWith(error, 'locked')) return false;
-      const { retryAfterSeconds = 0 } = error.body as Partial<LockDetails>;
-      setUntil(Date.now() + retryAfterSeconds * SECOND);
-      return true;
-    },
-  };
+  const clear = useCallback(() => setUntil(null), []);
+  /** True if the error is a lock. Counts from the server's duration: this clock may be wrong. */
+  const catches = useCallback((error: unknown): boolean => {
+    if (!failedWith(error, 'locked')) return false;
+    const { retryAfterSeconds = 0 } = error.body as Partial<LockDetails>;
+    setUntil(Date.now() + retryAfterSeconds * SECOND);
+    return true;
+  }, []);
+  return { until, clear, catches };
 }
 
 export function LockNotice({ until, onEnd }: { until: number; onEnd: () => void }) {

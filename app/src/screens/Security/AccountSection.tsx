@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { present } from '../../components/overlays/overlayStore';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
+import { EmailSheet, PasswordSheet } from './CredentialSheets';
 
 /** The sign-in rows of More. */
 export function AccountSection() {
@@ -15,6 +17,26 @@ export function AccountSection() {
         title={t('signIn.secondFactor')}
         value={t(`security.methods.${user.mfaMethod}`)}
         onPress={() => navigate('MyFactors')}
+      />
+      <ListRow
+        icon="lock-closed-outline"
+        title={t('security.changePassword')}
+        onPress={() => present((close) => <PasswordSheet close={close} />)}
+      />
+      <ListRow
+        icon="at-outline"
+        title={t('security.changeEmail')}
+        onPress={() => present((close) => <EmailSheet close={close} />)}
+      />
+      <ListRow
+        icon="phone-portrait-outline"
+        title={t('security.devices')}
+        onPress={() => navigate('Devices')}
+      />
+      <ListRow
+        icon="time-outline"
+        title={t('security.activity')}
+        onPress={() => navigate('Activity')}
       />
     </Section>
   );

@@ -1,16 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { securityQuery } from '../../api/auth';
+import { securityQuery } from '../../api/security';
 import { changeWorkspace } from '../../api/workspace';
 import { Section } from '../../components/Card';
-import { SwitchRow } from '../../components/ListRow';
+import { ListRow, SwitchRow } from '../../components/ListRow';
 import { confirm } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { SenderSection } from './SenderSection';
 
-export function SecurityScreen() {
+export function SecurityScreen({ navigation: { navigate } }: ScreenProps<'Security'>) {
   const { workspace } = useIdentity();
   const query = useQuery(securityQuery);
   const change = useAction(changeWorkspace);
@@ -25,15 +27,39 @@ export function SecurityScreen() {
   return (
     <Page>
       <Loaded query={query}>
-        {({ peopleWithoutFactor }) => (
-          <Section>
-            <SwitchRow
-              title={t('security.requireFactor')}
-              subtitle={t('security.withoutFactor', { count: peopleWithoutFactor })}
-              on={workspace.mfaRequired}
-              onChange={setRequired}
-            />
-          </Section>
+        {({ peopleWithoutFactor, senders }) => (
+          <>
+            <Section>
+              <SwitchRow
+                title={t('security.requireFactor')}
+                subtitle={t('security.withoutFactor', { count: peopleWithoutFactor })}
+                on={workspace.mfaRequired}
+                onChange={setRequired}
+              />
+              <SwitchRow
+                title={t('security.ownMobile')}
+                subtitle={t('security.ownMobileHint')}
+                on={workspace.ownMobileEditable}
+                onChange={(ownMobileEditable) => change.run({ ownMobileEditable })}
+              />
+            </Section>
+            <Section>
+              <ListRow
+                icon="people-outline"
+                title={t('security.people')}
+                subtitle={t('security.peopleHint')}
+                onPress={() => navigate('Accounts')}
+              />
+              <ListRow
+                icon="list-outline"
+                title={t('security.auditLog')}
+                onPress={() => navigate('AuditLog')}
+              />
+            </Section>
+            {senders.map((sender) => (
+              <SenderSection key={sender.method} {...sender} />
+            ))}
+          </>
         )}
       </Loaded>
     </Page>

@@ -1,12 +1,16 @@
 import { ListRow } from '../../components/ListRow';
 import { confirm } from '../../components/overlays/prompts';
-import { useSession } from '../../context/session';
+import { useIdentity, useSession } from '../../context/session';
+import { unsentWork } from '../../helpers/storage';
 import { t } from '../../i18n';
 
 export function SignOutRow() {
   const { signOut } = useSession();
+  const { user } = useIdentity();
   async function askToSignOut() {
-    const question = { title: t('home.signOutTitle'), message: t('home.signOutMessage') };
+    const count = (await unsentWork<unknown[]>(user.id, 'outbox').read())?.length ?? 0;
+    const warning = count > 0 ? `${t('security.unsentWarning', { count })} ` : '';
+    const question = { title: t('home.signOutTitle'), message: warning + t('home.signOutMessage') };
     if (await confirm({ ...question, confirmLabel: t('home.signOut'), destructive: true }))
       await signOut();
   }

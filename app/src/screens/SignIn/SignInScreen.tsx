@@ -12,17 +12,20 @@ import { servedFrom } from '../../helpers/host';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
+import { askForResetLink } from './ForgotPasswordSheet';
 import { Logo } from './Logo';
 import { askForServer, withServer } from './ServerSheet';
 import { useAdmission } from './useAdmission';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const serverUrl = useConnection((connection) => connection.serverUrl);
-  const { admit, secondStep } = useAdmission();
+  const { admit, secondStep } = useAdmission({ resumes: true });
   const form = useServerForm({
     schema: signInSchema,
     defaultValues: { workspaceCode: '', email: '', password: '' },
     send: (credentials) => admit(() => submitPassword(credentials)),
+    // A password that has done its work does not wait behind the code screen.
+    onSaved: (): void => form.resetField('password'),
   });
 
   const { reset } = form;
@@ -47,6 +50,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         </Column>
         <Column gap="xs">
           <Submit form={{ ...form, submit: withServer(form.submit) }} label={t('signIn.title')} />
+          <Button
+            kind="plain"
+            label={t('signIn.forgot')}
+            onPress={withServer(() => askForResetLink(form.getValues()))}
+          />
           <Button
             kind="plain"
             label={t('onboarding.createTitle')}

@@ -1,12 +1,20 @@
 import type { Screens } from '../../navigations/screens';
+import { AccountLinkScreen } from './AccountLinkScreen';
 import { SignInScreen } from './SignInScreen';
 
 declare module '../../navigations/screens' {
   interface ScreenParams {
     SignIn: undefined;
+    AccountLink: { token?: string } | undefined;
   }
 }
 
 export const signInScreens: Screens = {
   SignIn: { component: SignInScreen, path: 'sign-in', title: 'signIn.title', headerless: true },
+  AccountLink: {
+    component: AccountLinkScreen,
+    path: 'link',
+    title: 'signIn.linkTitle',
+    headerless: true,
+  },
 };

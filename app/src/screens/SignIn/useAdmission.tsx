@@ -1,22 +1,38 @@
 import type { Challenge, SignedIn, SignInAnswer } from '@groupware/core/auth';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { BrandPage } from '../../components/BrandPage';
 import { Button } from '../../components/Button';
+import { savedChallenge } from '../../context/savedChallenge';
+import type { SavedChallenge } from '../../context/savedChallenge';
 import { useSession } from '../../context/session';
 import { t } from '../../i18n';
-import { ChallengeStep } from '../SecondFactor/ChallengeStep';
-import { Enrollment } from '../SecondFactor/Enrollment';
+import { showAftermath } from '../SecondFactor/aftermath';
+import { ChallengeFlow } from '../SecondFactor/ChallengeFlow';
 import { LockNotice, useLock } from '../SecondFactor/Lock';
+
+interface Options {
+  landing?: string;
+  /** Picks up a challenge that was under way when the app was closed. */
+  resumes?: boolean;
+}
 
 /**
  * Takes someone from a right password to a session. `secondStep` is the page to show in place of
  * the password form while a code is due or sign-in is locked.
  */
-export function useAdmission(landing?: string) {
+export function useAdmission({ landing, resumes }: Options = {}) {
   const { begin } = useSession();
-  const [challenge, setChallenge] = useState<Challenge | null>(null);
-  const lock = useLock();
-  const enter = (signedIn: SignedIn) => begin(signedIn, landing);
+  const [challenge, setChallenge] = useState<Challenge | SavedChallenge | null>(null);
+  const { until, clear, catches } = useLock();
+
+  useEffect(() => {
+    if (resumes) void savedChallenge.read().then(setChallenge);
+  }, [resumes]);
+
+  async function enter(signedIn: SignedIn) {
+    await begin(signedIn, landing);
+    void showAftermath(signedIn);
+  }
 
   async function admit(call: () => Promise<SignInAnswer>) {
     try {
@@ -24,25 +40,20 @@ export function useAdmission(landing?: string) {
       if ('mfaRequired' in answer) setChallenge(answer);
       else await enter(answer);
     } catch (error) {
-      if (!lock.catches(error)) throw error;
+      if (!catches(error)) throw error;
     }
   }
 
-  function startAgain() {
+  const startAgain = useCallback(() => {
+    void savedChallenge.remove();
     setChallenge(null);
-    lock.clear();
-  }
+    clear();
+  }, [clear]);
 
-  const step = lock.until ? (
-    <LockNotice until={lock.until} onEnd={startAgain} />
-  ) : challenge?.enrollmentRequired ? (
-    <Enrollment
-      challengeId={challenge.challengeId}
-      intro={t('signIn.enrollRequired')}
-      onDone={enter}
-    />
+  const step = until ? (
+    <LockNotice until={until} onEnd={startAgain} />
   ) : (
-    challenge && <ChallengeStep challenge={challenge} onDone={enter} onLockEnd={startAgain} />
+    challenge && <ChallengeFlow start={challenge} onDone={enter} onOver={startAgain} />
   );
 
   const secondStep = step && (

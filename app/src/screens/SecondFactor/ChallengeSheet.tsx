@@ -1,0 +1,26 @@
+import type { Challenge, SignedIn } from '@groupware/core/auth';
+import { refresh } from '../../api/queryClient';
+import { present } from '../../components/overlays/overlayStore';
+import { Sheet } from '../../components/overlays/Sheet';
+import { savedChallenge } from '../../context/savedChallenge';
+import type { SavedChallenge } from '../../context/savedChallenge';
+import { t } from '../../i18n';
+import { showAftermath } from './aftermath';
+import { ChallengeFlow } from './ChallengeFlow';
+
+/** Runs a challenge for someone who is signed in. Resolves to whether they finished it. */
+export async function presentChallenge(start: Challenge | SavedChallenge) {
+  const signedIn = await present<SignedIn>((close) => {
+    const giveUp = () => close();
+    return (
+      <Sheet title={t('signIn.secondFactor')} onClose={giveUp}>
+        <ChallengeFlow start={start} onDone={close} onOver={giveUp} />
+      </Sheet>
+    );
+  });
+  await savedChallenge.remove();
+  if (!signedIn) return false;
+  for (const key of ['me', 'account']) void refresh(key);
+  await showAftermath(signedIn);
+  return true;
+}

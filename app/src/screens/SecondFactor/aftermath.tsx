@@ -1,0 +1,63 @@
+import type { SignedIn } from '@groupware/core/auth';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { copyText } from '../../components/CopyRow';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { present } from '../../components/overlays/overlayStore';
+import { confirm } from '../../components/overlays/prompts';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+
+/** Shows what a sign-in tells only once. The session has begun, so leaving the app loses no more. */
+export async function showAftermath({ recoveryCodes, notice }: SignedIn) {
+  if (recoveryCodes) await showRecoveryCodes(recoveryCodes);
+  if (notice) await showResetNotice(notice);
+}
+
+export function showRecoveryCodes(codes: string[]) {
+  const lines = codes.join('\n');
+  const confirmLeaving = () =>
+    confirm({
+      title: t('security.leaveCodesTitle'),
+      message: t('security.leaveCodesMessage'),
+      confirmLabel: t('common.close'),
+    });
+  return present((close) => (
+    <Sheet
+      title={t('security.recoveryTitle')}
+      onClose={async () => (await confirmLeaving()) && close()}
+      footer={
+        <Column gap="sm">
+          <Button
+            kind="secondary"
+            icon="copy-outline"
+            label={t('security.copyCodes')}
+            onPress={() => copyText(lines)}
+          />
+          <Button label={t('security.savedCodes')} onPress={close} />
+        </Column>
+      }
+    >
+      <Text color="muted">{t('security.recoveryIntro')}</Text>
+      <Card>
+        <Text testID="recovery-codes" variant="small" selectable centered>
+          {lines}
+        </Text>
+      </Card>
+    </Sheet>
+  ));
+}
+
+const showResetNotice = (notice: string) =>
+  present((close) => (
+    <Sheet
+      title={t('security.noticeTitle')}
+      onClose={close}
+      footer={<Button label={t('common.continue')} onPress={close} />}
+    >
+      <Notice tone="warning">{notice}</Notice>
+      <Text color="muted">{t('security.noticeHint')}</Text>
+    </Sheet>
+  ));

@@ -1,0 +1,102 @@
+import type { LinkPreview } from '@groupware/core/auth';
+import { enrollmentLinkSchema, passwordResetSchema } from '@groupware/core/auth';
+import { useQuery } from '@tanstack/react-query';
+import { confirmEmail, enrollByLink, linkPreviewQuery, resetPassword } from '../../api/auth';
+import { BrandPage } from '../../components/BrandPage';
+import { Button } from '../../components/Button';
+import { Submit } from '../../components/form/Submit';
+import { PasswordField } from '../../components/form/TextFields';
+import { Notice } from '../../components/Notice';
+import { Loaded } from '../../components/States';
+import { lastSignIn } from '../../context/savedSession';
+import { useSession } from '../../context/session';
+import { useAction } from '../../hooks/useAction';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigations/screens';
+import { showToast } from '../../components/overlays/toast';
+import { useAdmission } from './useAdmission';
+
+interface LinkProps extends LinkPreview {
+  token: string;
+  leave: () => void;
+}
+
+/** Where a password reset, an enrolment link and an e-mail change land, signed in or not. */
+export function AccountLinkScreen({ route, navigation }: ScreenProps<'AccountLink'>) {
+  const { token = '' } = route.params ?? {};
+  const { identity, signOut } = useSession();
+  const query = useQuery(linkPreviewQuery(token));
+  const { admit, secondStep } = useAdmission();
+  // Afresh, so that the sign-in form reads the account that the link was for.
+  const leave = () => navigation.reset({ routes: [{ name: identity ? 'Home' : 'SignIn' }] });
+
+  function content(link: LinkPreview) {
+    const props = { ...link, token, leave };
+    if (link.purpose === 'email') return <ConfirmEmail {...props} />;
+    if (identity) {
+      const path = `/link?token=${encodeURIComponent(token)}`;
+      return (
+        <>
+          <Notice tone="accent">{t('signIn.linkSignedIn', { email: identity.user.email })}</Notice>
+          <Button label={t('onboarding.signOutToAccept')} onPress={() => signOut(path)} />
+        </>
+      );
+    }
+    return link.purpose === 'password' ? <Reset {...props} /> : <Enroll {...props} admit={admit} />;
+  }
+
+  const link = query.data;
+  return (
+    secondStep ?? (
+      <BrandPage
+        title={t(link ? `signIn.links.${link.purpose}` : 'signIn.linkTitle')}
+        intro={link?.email}
+      >
+        <Loaded query={query}>{content}</Loaded>
+        <Button kind="plain" label={t('common.cancel')} onPress={leave} />
+      </BrandPage>
+    )
+  );
+}
+
+function Reset({ token, workspaceCode, email, leave }: LinkProps) {
+  const form = useServerForm({
+    schema: passwordResetSchema,
+    defaultValues: { token, password: '' },
+    send: resetPassword,
+    async onSaved() {
+      await lastSignIn.write({ workspaceCode, email });
+      showToast(t('signIn.passwordWasReset'));
+      leave();
+    },
+  });
+  return (
+    <>
+      <PasswordField form={form} name="password" label={t('signIn.newPassword')} isNew />
+      <Submit form={form} />
+    </>
+  );
+}
+
+function Enroll({ token, admit }: LinkProps & Pick<ReturnType<typeof useAdmission>, 'admit'>) {
+  const form = useServerForm({
+    schema: enrollmentLinkSchema,
+    defaultValues: { token, password: '' },
+    send: (details) => admit(() => enrollByLink(details)),
+  });
+  return (
+    <>
+      <PasswordField form={form} name="password" label={t('signIn.password')} />
+      <Submit form={form} label={t('common.continue')} />
+    </>
+  );
+}
+
+function ConfirmEmail({ token, leave }: LinkProps) {
+  const { run, busy } = useAction(confirmEmail, {
+    success: t('signIn.emailChanged'),
+    onDone: leave,
+  });
+  return <Button label={t('signIn.useAddress')} busy={busy} onPress={() => run(token)} />;
+}
