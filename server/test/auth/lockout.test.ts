@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
 import { atOnce, refusal, sharedServer } from '../support';
-import { challenged, enrolledAdmin } from './steps';
+import { challenged, enrolledAdmin, guess, onChallenge } from './steps';
 
 const server = await sharedServer();
 
@@ -49,4 +49,15 @@ test('rule 14: the lock holds at 14:59, is not lengthened, and ends at 15:00', a
   expect((await admin.send('GET', '/me')).status).toBe(200);
   server.clock.advance(1000);
   expect((await admin.signIn()).body.attemptsLeft).toBe(5);
+});
+
+test('rules 11 and 13: two server processes and an enrolment share the counter', async () => {
+  const admin = await enrolledAdmin(server);
+  const enrolling = onChallenge(server, await admin.post('/auth/mfa/enroll', { method: 'totp' }));
+  expect((await enrolling(admin.wrongCode())).body.attemptsLeft).toBe(4);
+  const here = await challenged(admin);
+  // Two SQLite connections in one test process would block each other's event loop.
+  const there = onChallenge(inject('postgresUrl') ? await server.peer() : server, here.challenge);
+  const answers = await atOnce(20, (index) => guess(index % 2 ? here : there));
+  expect(answers.filter(({ status }) => status === 401)).toHaveLength(3);
 });

@@ -1,11 +1,73 @@
+import { afterAll, beforeEach, onTestFinished } from 'vitest';
+import { sharedServer } from '../support';
+import { startSenders } from '../support/senders';
+
+export const MOBILE = '+447700900123';
+
+/** The file's server, with real senders whose inboxes are `server.mail` and `server.sms`. */
+export async function serverWithSenders(env = {}) {
+  const { mail, sms, ...senders } = await startSenders();
+  afterAll(senders.stop);
+  const server = await sharedServer({ ...senders.env, ...env });
+  beforeEach(async () => {
+    // Tests share addresses, so none may find the mail of an earlier one.
+    await server.platform.db.deleteFrom('jobs').where('kind', '=', 'auth.mail').execute();
+    await server.runJobs();
+    for (const inbox of [mail, sms]) inbox.reset();
+  });
+  return Object.assign(server, { mail, sms });
+}
+
+/** Restarts the file's server with other settings, until the test ends. */
+export async function restartWith(server, env) {
+  const before = Object.keys(env).map((name) => [name, server.environment[name]]);
+  onTestFinished(() => server.restart(Object.fromEntries(before)));
+  await server.restart(env);
+}
+
 export async function enrolledAdmin(server, details) {
   const { admin } = await server.company(details);
   return admin.enrollAuthenticator();
 }
 
-/** Passes the password, and gives a function that tries a code on the challenge. */
-export async function challenged(member) {
-  const { challengeId } = (await member.signIn()).body;
-  return (code, method = 'totp') =>
-    member.server.guest.send('POST', '/auth/mfa/verify', { challengeId, method, code });
+export const lastCode = ({ server, email }, method) =>
+  method === 'sms' ? server.sms.lastCode(MOBILE) : server.mail.lastCode(email);
+
+export async function enrollSent(member, method) {
+  const mobile = method === 'sms' ? MOBILE : undefined;
+  const { challengeId } = await member.post('/auth/mfa/enroll', { method, mobile });
+  const code = lastCode(member, method);
+  const { token, recoveryCodes = member.recoveryCodes } = await member.post('/auth/mfa/verify', {
+    challengeId,
+    method,
+    code,
+  });
+  return Object.assign(member, { token, recoveryCodes });
 }
+
+export const adminWith = async (server, method) =>
+  enrollSent((await server.company()).admin, method);
+
+/** A function that tries a code on the challenge; it also has the `challenge` and other calls. */
+export function onChallenge(server, challenge) {
+  const call = (name, body) =>
+    server.guest.send('POST', `/auth/mfa/${name}`, { challengeId: challenge.challengeId, ...body });
+  const verify = (code, method = challenge.preferred ?? 'totp') => call('verify', { method, code });
+  return Object.assign(verify, { challenge, call, send: (method) => call('send', { method }) });
+}
+
+/** Passes the password. */
+export const challenged = async (member) =>
+  onChallenge(member.server, (await member.signIn()).body);
+
+/** Well formed, and wrong whatever the user's factors. */
+export const guess = (verify) => verify('A'.repeat(24), 'recovery');
+
+export async function lockOut(member) {
+  const verify = await challenged(member);
+  for (let tries = 0; tries < 5; tries++) await guess(verify);
+  return verify;
+}
+
+export const noticesOf = async (member, kind) =>
+  (await member.list('/notifications')).filter((notice) => notice.kind === kind);
