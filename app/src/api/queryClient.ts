@@ -15,7 +15,7 @@ export const CACHE_MS = 21 * DAY;
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, staleTime: 15 * SECOND, gcTime: CACHE_MS },
-    mutations: { networkMode: 'always' },
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 

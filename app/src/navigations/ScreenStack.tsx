@@ -6,6 +6,7 @@ import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { ScreenFrame } from '../components/Page';
 import { useSession } from '../context/session';
 import { basePath } from '../helpers/host';
+import { stackHeaderOptions } from '../helpers/stackHeader';
 import { t } from '../i18n';
 import { darkPalette } from '../styles/palettes';
 import type { Palette } from '../styles/palettes';
@@ -86,7 +87,11 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
     >
       <LinkConfigContext value={config}>
         <Stack.Navigator
-          screenOptions={{ ...headerOptions(colors), headerBackButtonDisplayMode: 'minimal' }}
+          screenOptions={({ navigation }) => ({
+            ...headerOptions(colors),
+            ...stackHeaderOptions(navigation.goBack),
+            headerBackButtonDisplayMode: 'minimal',
+          })}
           screenLayout={({ children: screen, options }) => (
             <ScreenFrame>
               {options.headerShown && banner}
