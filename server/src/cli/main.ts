@@ -2,12 +2,14 @@ import { StartupError } from '../platform/errors';
 import { readSettings } from '../platform/settings';
 import type { Settings } from '../platform/settings';
 import { backup, restore } from './backup';
+import { recoverAdmin } from './recoverAdmin';
 import { serve } from './serve';
 
 const commands = new Map<string, (settings: Settings, args: string[]) => Promise<void>>([
   ['serve', serve],
   ['backup', backup],
   ['restore', restore],
+  ['recover-admin', recoverAdmin],
 ]);
 
 const [name = 'serve', ...args] = process.argv.slice(2);

@@ -17,6 +17,7 @@ import type { SocketEvent } from './socketEvent';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const HEARTBEAT_MS = 30 * SECOND;
+const CLOSE_WAIT_MS = 2 * SECOND;
 
 interface Frame {
   event?: unknown;
@@ -58,7 +59,8 @@ export async function mountSockets(
     }
   }
 
-  function serve(socket: WebSocket, { id: userId, workspaceId, sessionId }: Actor) {
+  /** Resolves once the socket has closed and all that it asked for is done. */
+  async function serve(socket: WebSocket, { id: userId, workspaceId, sessionId }: Actor) {
     const connection = { id: newId(), userId, workspaceId, sessionId, socket };
     platform.sockets.add(connection);
 
@@ -82,17 +84,32 @@ export async function mountSockets(
       currentActor(connection).catch(logFailure);
     }, HEARTBEAT_MS);
 
-    socket.once('close', () => {
-      clearInterval(heartbeat);
-      if (!watchesCloses) return;
-      const closed = { connectionId: connection.id, userId };
-      queue
-        .then(() => transact(platform, (work) => work.emit(socketClosed, closed)))
-        .catch(logFailure);
-    });
+    await new Promise((resolve) => socket.once('close', resolve));
+    clearInterval(heartbeat);
+    await queue;
+    const closed = { connectionId: connection.id, userId };
+    if (watchesCloses) await transact(platform, (work) => work.emit(socketClosed, closed));
   }
 
-  await http.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  const serving = new Set<Promise<unknown>>();
+  function accept(socket: WebSocket, actor: Actor) {
+    const served: Promise<unknown> = serve(socket, actor)
+      .catch(logFailure)
+      .then(() => serving.delete(served));
+    serving.add(served);
+  }
+
+  await http.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    async preClose() {
+      platform.sockets.restartAll();
+      const patience = setTimeout(() => {
+        for (const { socket } of platform.sockets.all()) socket.terminate();
+      }, CLOSE_WAIT_MS);
+      await Promise.all(serving);
+      clearTimeout(patience);
+    },
+  });
   http.get<{ Querystring: { token?: unknown } }>(
     '/ws',
     {
@@ -103,7 +120,7 @@ export async function mountSockets(
         if (!request.actor) throw sessionInvalid();
       },
     },
-    (socket, { actor }) => actor && serve(socket, actor),
+    (socket, { actor }) => actor && accept(socket, actor),
   );
 }
 
