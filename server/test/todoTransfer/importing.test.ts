@@ -265,6 +265,11 @@ describe('rule 28: limits of an import', () => {
     ]);
   });
 
+  test('a row of over 1 MB is refused without reading on', async () => {
+    const answer = await imported(`Title,Due\nA,\nB${','.repeat(1_100_000)}`);
+    expect(answer.body).toMatchObject({ code: 'unreadable', row: 3 });
+  });
+
   test('20,000 rows are added, and one more or a byte over 10 MB is refused', async () => {
     const { admin } = await server.company();
     const file = `Title\n${'Row\n'.repeat(20_000)}`;

@@ -18,7 +18,7 @@ export function QuietHoursRow() {
     <ListRow
       icon="moon-outline"
       title={t('notifications.quietHours')}
-      subtitle={span ?? t('notifications.quietOff')}
+      value={span ?? t('notifications.quietOff')}
       onPress={() => present((close) => <QuietHoursSheet close={close} />)}
     />
   );

@@ -43,7 +43,8 @@ export async function findNew(scope: Acting<Scope>, drafts: Draft[]) {
 /** Gives the ids of the to-dos to add. Of two imports of one file at once, one gets each row. */
 export async function claimRows({ db }: Work, rows: ImportedRow[]) {
   const claimed = new Set<string>();
-  for (const batch of inBatches(rows)) {
+  // In the order of the index, which is faster and keeps two imports from waiting on each other.
+  for (const batch of inBatches(rows.sort((a, b) => (a.fingerprint < b.fingerprint ? -1 : 1)))) {
     const inserted = await db
       .insertInto('importedRows')
       .values(batch)

@@ -12,7 +12,9 @@ import { findColumns } from './columns';
 /** The first is for a single column, in which a comma is part of a title. */
 const SEPARATORS = ['\0', ',', ';', '\t', '|'];
 const HEAD = { characters: 20_000, rows: 30 };
-const CHUNK_BYTES = 16 * 1024;
+const CHUNK_BYTES = 2048;
+/** Several times the largest to-do. It bounds the cells that one row can hold. */
+const MAX_ROW_BYTES = 1024 * 1024;
 /** Spreadsheets save rows of bare separators. They do not count as rows, up to this many. */
 const MAX_BLANK_ROWS = 100_000;
 
@@ -36,8 +38,23 @@ export async function readTable(text: string): Promise<{ header: string[]; rows:
   const { delimiter, header, headerRow } = findHeader(text);
   const rows: Row[] = [];
   let number = 0;
+  let bytesInRow = 0;
+
+  const unreadable = (fault: string) =>
+    refused('unreadable', `Row ${number + 1} ${fault}.`, { row: number + 1 });
+
+  function* chunksOf(bytes: Buffer) {
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+      bytesInRow += CHUNK_BYTES;
+      if (bytesInRow > MAX_ROW_BYTES) {
+        throw unreadable('is longer than 1 MB, or has a quotation mark that is never closed');
+      }
+      yield bytes.subarray(start, start + CHUNK_BYTES);
+    }
+  }
 
   function onRecord(cells: string[]) {
+    bytesInRow = 0;
     // A header comes again where two files were joined, and a code fence with text from a chat.
     const isData = cells.some(isFilled) && !['```', header.join()].includes(cells.join());
     if (++number > headerRow && isData) rows.push({ number, cells });
@@ -50,17 +67,11 @@ export async function readTable(text: string): Promise<{ header: string[]; rows:
     const parser = parse({ ...LENIENT, delimiter, on_record: onRecord });
     await pipeline(Readable.from(paced(chunksOf(Buffer.from(text)))), parser.resume());
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const row = number + 1;
-    throw refused('unreadable', `Row ${row} has a quotation mark that is never closed.`, { row });
+    throw error instanceof CsvError
+      ? unreadable('has a quotation mark that is never closed')
+      : error;
   }
   return { header, rows };
-}
-
-function* chunksOf(bytes: Buffer) {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    yield bytes.subarray(start, start + CHUNK_BYTES);
-  }
 }
 
 /** The separator and the row that give the most known headings, a title among them. */
