@@ -58,12 +58,11 @@ test('quiet hours start as 22:00 to 07:00', async () => {
 
 test('the tap that starts the app opens its subject, and signing out clears reminders', async () => {
   const { admin } = await newCompany();
+  await admin.post('/todos', { title: 'Call', due: '2099-01-05', dueTime: '10:00' });
   tap({ content: { data: { link: '/holidays' } } });
   await launch(admin);
   await screen.findByText('Working days');
 
-  await admin.post('/todos', { title: 'Call', due: '2099-01-05', dueTime: '10:00' });
-  await scheduleLocalReminders([reminder('a', HOUR)]);
   await waitFor(() => expect(scheduled.size).toBe(1));
   act(() => useConnection.setState({ token: null }));
   await waitFor(() => expect(scheduled.size).toBe(0));

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { TextKey } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
+import { priorityName } from '../Todos/wording';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 50;
@@ -48,7 +49,7 @@ function detailsOf({ due, dueTime, priority, labels, stepCount, repeats }: Previ
     due && formatDay(due),
     dueTime && formatTimeOfDay(dueTime),
     repeats && t('todoTransfer.repeats'),
-    priority && t(`todos.priorities.${priority}`),
+    priority && priorityName(priority),
     stepCount > 0 && t('todoTransfer.steps', { count: stepCount }),
     ...labels.map((label) => `#${label}`),
   ];
