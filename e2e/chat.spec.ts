@@ -70,7 +70,7 @@ test('check 4: two votes for option 1', async ({ server, phone }) => {
   await button(a, 'New poll').click();
   await fill(a, { Question: 'Which day?', 'Option 1': 'Monday' });
   await button(a, 'Send poll').click();
-  await expect(text(a, 'This is required.').first()).toBeVisible();
+  await expect(text(a, 'This is required.')).toBeVisible();
   await scene(a, 'chat-poll-form');
   await fill(a, { 'Option 2': 'Friday' });
   await button(a, 'Send poll').click();
