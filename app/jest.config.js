@@ -7,7 +7,7 @@ const expo = (platform) => {
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     transformIgnorePatterns: [
-      '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|@shopify|@native-html|stringify-entities|character-entities|i18n-js|make-plural|country-to-currency|otpauth|@noble))',
+      '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|@shopify|@native-html|stringify-entities|character-entities|i18n-js|make-plural|otpauth|@noble))',
     ],
   };
 };

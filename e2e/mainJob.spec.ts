@@ -42,9 +42,9 @@ test('the main job: from an empty server to a finished to-do, read offline', asy
 
   await test.step('create a workspace', async () => {
     await button(ada, 'Create workspace').click();
-    await expect(field(ada, 'Time zone')).toHaveValue('Europe/London');
-    await expect(field(ada, 'Country')).toHaveValue('GB');
-    await expect(field(ada, 'Currency')).toHaveValue('GBP');
+    await expect(button(ada, 'Time zone: Europe/London')).toBeVisible();
+    await expect(button(ada, 'Country: United Kingdom')).toBeVisible();
+    await expect(button(ada, 'Currency: British Pound')).toBeVisible();
     await fill(ada, {
       'Company name': 'Harbour Works',
       'Your name': 'Ada Admin',

@@ -17,9 +17,9 @@ export const EMAIL_INPUT = { ...VERBATIM, inputMode: 'email', autoComplete: 'ema
 
 /** With `nullable`, an empty box is null and not ''. Enter submits, unless it is `multiline`. */
 export function TextField<Values extends FieldValues>(
-  props: Props<Values> & { nullable?: boolean; upperCase?: boolean },
+  props: Props<Values> & { nullable?: boolean },
 ) {
-  const { form, name, label, hint, nullable, upperCase, ...input } = props;
+  const { form, name, label, hint, nullable, ...input } = props;
   const { value, setValue, focusTarget, frame } = useField<string, Values>({
     form,
     name,
@@ -34,9 +34,7 @@ export function TextField<Values extends FieldValues>(
         invalid={Boolean(frame.error)}
         onSubmitEditing={input.multiline ? undefined : form.submit}
         value={value ?? ''}
-        onChangeText={(text) =>
-          setValue(nullable && text === '' ? null : upperCase ? text.toUpperCase() : text)
-        }
+        onChangeText={(text) => setValue(nullable && text === '' ? null : text)}
         {...input}
       />
     </Field>

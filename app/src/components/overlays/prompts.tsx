@@ -38,31 +38,8 @@ export async function confirm({ title, message, confirmLabel, destructive }: Que
   return answer === true;
 }
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  hint?: string;
-  icon?: IconName;
-}
-
-/** Resolves to the option that was tapped. */
-export const chooseOne = <Value,>(title: string, options: Option<Value>[], current?: Value) =>
-  present<Option<Value>>((close) => (
-    <Sheet title={title} onClose={close}>
-      <Section>
-        {options.map((option, index) => (
-          <ListRow
-            key={index}
-            title={option.label}
-            subtitle={option.hint}
-            icon={option.icon}
-            checked={option.value === current}
-            onPress={() => close(option)}
-          />
-        ))}
-      </Section>
-    </Sheet>
-  ));
+export { chooseOne } from './optionPicker';
+export type { Option } from './optionPicker';
 
 export interface MenuItem {
   label: string;

@@ -7,8 +7,8 @@ export const onboarding = {
   timeZone: 'Time zone',
   country: 'Country',
   currency: 'Currency',
-  countryHint: 'For holidays, such as DE',
-  currencyHint: 'For pay, such as EUR',
+  countryHint: 'For public holidays',
+  currencyHint: 'For payslips',
   signupClosed:
     'This server already has its workspace. Ask your administrator for an invite. To allow more workspaces, the operator starts the server with WORKSPACE_SIGNUP=open.',
   backToSignIn: 'Back to sign in',

@@ -7,16 +7,15 @@ import { ScrollView, TextInput, View } from 'react-native';
 import { AttachmentTray } from '../../components/attachments/AttachmentTray';
 import { useAttachments } from '../../components/attachments/useAttachments';
 import { IconButton } from '../../components/Button';
+import { Dock } from '../../components/Dock';
 import { Column, Row } from '../../components/Layout';
 import { MentionSuggestions } from '../../components/MentionSuggestions';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDraft } from '../../hooks/useDraft';
 import { t } from '../../i18n';
 import { usePalette } from '../../styles/theme';
-import { space } from '../../styles/tokens';
 import { Quote } from './MessageContent';
 import { outbox } from './outbox';
 import { openPollForm } from './PollSheet';
@@ -83,7 +82,7 @@ export function Composer({ room, replyTo, onReplyEnd }: Props) {
   }
 
   return (
-    <View style={[styles.composer, { paddingBottom: useBottomInset() + space.sm }]}>
+    <Dock>
       <MentionSuggestions
         text={text}
         caret={caret}
@@ -139,6 +138,6 @@ export function Composer({ room, replyTo, onReplyEnd }: Props) {
           onPress={send}
         />
       </Row>
-    </View>
+    </Dock>
   );
 }

@@ -12,13 +12,6 @@ export const useStyles = themedStyles((colors) => ({
   list: { paddingHorizontal: space.md, paddingTop: space.sm },
   // It keeps its height while empty, so that the messages stay put.
   typing: { flexShrink: 0, minHeight: space.xl, paddingHorizontal: space.lg },
-  composer: {
-    gap: space.sm,
-    padding: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
   tray: { flexGrow: 0, maxHeight: 3 * TOUCH_TARGET },
   box: {
     flex: 1,

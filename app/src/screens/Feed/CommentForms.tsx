@@ -2,15 +2,13 @@ import type { Comment, CommentInput, PostSummary } from '@groupware/core/feed';
 import { commentSchema } from '@groupware/core/feed';
 import { addComment, editComment } from '../../api/feed';
 import { IconButton } from '../../components/Button';
+import { Dock } from '../../components/Dock';
 import { Field, useField } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/Submit';
-import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { present } from '../../components/overlays/overlayStore';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { space } from '../../styles/tokens';
 import { useStyles } from './Feed.styles';
 import { MentionInput, usePickedPeople } from './MentionInput';
 
@@ -53,7 +51,7 @@ export function CommentComposer({ post }: { post: PostSummary }) {
   const { form, frame, box } = useCommentForm({ post, onDone: (): void => form.reset() });
   const problem = frame.error ?? form.failure;
   return (
-    <Column gap="sm" style={[styles.composer, { paddingBottom: useBottomInset() + space.sm }]}>
+    <Dock>
       {problem ? <Notice tone="danger">{problem}</Notice> : null}
       <MentionInput
         {...box}
@@ -69,7 +67,7 @@ export function CommentComposer({ post }: { post: PostSummary }) {
           />
         }
       />
-    </Column>
+    </Dock>
   );
 }
 

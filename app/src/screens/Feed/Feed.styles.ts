@@ -16,13 +16,6 @@ export const useStyles = themedStyles((colors) => ({
   byline: { marginRight: -space.sm },
   clipped: { maxHeight: CLIPPED_HEIGHT, overflow: 'hidden' },
   reactions: { marginVertical: -space.sm },
-  composer: {
-    paddingTop: space.sm,
-    paddingHorizontal: space.md,
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
   composerInput: { minHeight: 0, maxHeight: COMPOSER_MAX_HEIGHT },
   postInput: { minHeight: 120 },
   cover: {

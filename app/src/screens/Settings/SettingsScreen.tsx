@@ -5,6 +5,7 @@ import { Page } from '../../components/Page';
 import { EmptyState } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
+import { regionName } from '../../i18n/regions';
 import { CompanySheet } from './CompanySheet';
 import { WorkSites } from './WorkSites';
 
@@ -21,7 +22,7 @@ export function SettingsScreen() {
           <ListRow
             key={name}
             title={t(`onboarding.${name}`)}
-            value={workspace[name] ?? t('common.none')}
+            value={workspace[name] ? regionName(name, workspace[name]) : t('common.none')}
           />
         ))}
         <ListRow

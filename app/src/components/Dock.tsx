@@ -1,0 +1,29 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { raiseToasts } from './overlays/toast';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { space } from '../styles/tokens';
+import { useStyles } from './Dock.styles';
+
+/** A bar at the foot of the screen, which the keyboard pushes up and toasts keep clear of. */
+export function Dock({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const inset = useBottomInset();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      raiseToasts(height);
+      return () => raiseToasts(0);
+    }, [height]),
+  );
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - inset)}
+      style={[styles.dock, { paddingBottom: inset + space.sm }]}
+    >
+      {children}
+    </View>
+  );
+}
