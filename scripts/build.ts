@@ -11,6 +11,7 @@ import {
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
+import { dependencies } from '../package.json';
 import { expo } from './run';
 
 const SHARED_INPUTS = ['package-lock.json', 'scripts/build.ts', 'core/src'];
@@ -49,7 +50,12 @@ buildIfStale('server', ['server/src'], (outdir) => {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: ['better-sqlite3', '@node-rs/argon2', 'sharp', '@hyzyla/pdfium', 'pg-native'],
+    // The root package depends on just those that hold native code or load files of their own.
+    external: [...Object.keys(dependencies), 'pg-native'],
+    // The process keeps its source in memory. Names stay, for stack traces.
+    minifyWhitespace: true,
+    minifySyntax: true,
+    legalComments: 'external',
     // Bundled CommonJS packages call `require`, which an ES module lacks.
     banner: {
       js: "#!/usr/bin/env node\nconst require = process.getBuiltinModule('module').createRequire(import.meta.url);",
