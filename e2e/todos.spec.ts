@@ -13,6 +13,7 @@ import {
   test,
   text,
 } from './support';
+import { chooseFile } from './support/files';
 
 const day = (offset) => addDays(wallClock(Date.now(), 'Europe/London').day, offset);
 const titles = async (member, query = '') =>
@@ -297,4 +298,46 @@ test('rules 4 and 9: rapid taps end as last tapped, and a lost answer adds nothi
   await field(page, 'Quick add').press('Enter');
   await expect(text(page, 'Added: Third')).toBeVisible();
   expect(await titles(ada)).toEqual(['Second', 'Third']);
+});
+
+test('rule 10: days and times abroad, with the tile’s counts, a file and a waiting request', async ({
+  server,
+  phone,
+}) => {
+  const { ada, omar } = await team(server);
+  const give = (title, fields) => ada.post('/todos', { title, assigneeId: omar.id, ...fields });
+  await give('Untimed', { due: '2031-03-10', timeZone: 'Asia/Seoul' });
+  const { id } = await give('Timed', {
+    due: '2031-03-10',
+    dueTime: '08:00',
+    timeZone: 'Asia/Seoul',
+  });
+  await give('Late', { due: day(-5) });
+  const member = await phone(omar, '/services', {
+    timezoneId: 'America/Los_Angeles',
+    viewport: { width: 320, height: 640 },
+  });
+  await expect(button(member, 'To-dos')).toContainText('1 overdue');
+  await button(member, 'To-dos').click();
+  await expect(button(member, 'Untimed')).toContainText('10 Mar 2031');
+  // Los Angeles puts its clocks forward that morning.
+  await expect(button(member, 'Timed')).toContainText('9 Mar 2031, 16:00');
+
+  await button(member, 'Timed').click();
+  await scene(member, 'detail-320');
+  await button(member, 'Attach').click();
+  await chooseFile(member, { name: 'rates.txt', mimeType: 'text/plain', buffer: Buffer.from('1') });
+  await expect(text(member, 'Omar Haddad changed Files')).toBeVisible();
+  await scene(member, 'files-320');
+  await button(member, /Ask for more time/).click();
+  await fill(member, { 'New day': '2031-03-10', Reason: 'The rates are late' });
+  await button(sheet(member), 'Ask').click();
+  await expect(text(member, 'You asked for 10 Mar 2031')).toBeVisible();
+  expect((await ada.get(`/todos/${id}`)).extension.due).toBe('2031-03-11');
+
+  const lead = await phone(ada, '/approvals');
+  await button(lead, 'Timed').click();
+  await expect(button(lead, 'rates.txt')).toBeVisible();
+  await button(lead, 'Decline').click();
+  await expect(text(member, 'Ada Admin declined more time')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { scheduled } from 'expo-notifications';
 import { http } from '../../src/api/client';
 import { itemsOf } from '../../src/api/paged';
 import { queryClient } from '../../src/api/queryClient';
@@ -94,6 +95,22 @@ test('rule 4: a refused tick rolls back with a message', async () => {
   await press('Done: Report', 'checkbox');
   await screen.findByText('Offline, try again');
   await screen.findByRole('checkbox', { name: 'Done: Report', checked: false });
+});
+
+test('rule 12: the phone schedules a reminder, and drops it once the to-do is done', async () => {
+  const { admin } = await newCompany();
+  await launch(admin, '/todos');
+  await settled();
+  const { id, dueAt } = await admin.post('/todos', {
+    title: 'Ring',
+    due: '2031-03-10',
+    dueTime: '12:00',
+  });
+  const moments = () =>
+    [...scheduled.values()].map(({ trigger }) => new Date(trigger.date).toISOString());
+  await waitFor(() => expect(moments()).toEqual([dueAt]));
+  await admin.patch(`/todos/${id}`, { status: 'done' });
+  await waitFor(() => expect(moments()).toEqual([]));
 });
 
 test('the assignee ticks a step, comments and hands it back', async () => {

@@ -2,7 +2,7 @@ import type { Todo } from '@groupware/core/todos';
 import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { queryClient, refresh } from './queryClient';
-import { placeInLists, supersedes } from './todoLists';
+import { isLatest, placeInLists, supersedes } from './todoLists';
 
 export const todoKeys = {
   one: (id: string) => ['todos', 'one', id],
@@ -26,16 +26,12 @@ export function useWished(todo: Todo): Todo {
 
 /** For each to-do with a wish: its last write, and the news that waits for that to end. */
 const underWay = new Map<string, { write: Promise<unknown>; news?: Todo | null }>();
-/** An answer can arrive after the socket has told of a later change. */
-const latestVersions = new Map<string, number>();
 const touchedIds = new Set<string>();
 
 /** Takes to-dos from an answer or the socket into the cache, fetching no list again. */
 export function receiveTodos(todos: Todo[], goneIds: string[] = []) {
   const updates = new Map<string, Todo | null>(goneIds.map((id) => [id, null]));
-  for (const todo of todos) {
-    if (todo.version < (latestVersions.get(todo.id) ?? 0)) continue;
-    latestVersions.set(todo.id, todo.version);
+  for (const todo of todos.filter(isLatest)) {
     updates.set(todo.id, todo.can.work || todo.can.restore ? todo : null);
   }
 

@@ -93,8 +93,19 @@ export const supersedes = (update: Todo, known: Todo) =>
   update.version > known.version ||
   (update.version === known.version && update.overdueAt !== known.overdueAt);
 
+const latestVersions = new Map<string, number>();
+
+/** Notes a to-do's version. False for an answer that arrives after news of a later change. */
+export function isLatest({ id, version }: Todo) {
+  if (version < (latestVersions.get(id) ?? 0)) return false;
+  latestVersions.set(id, version);
+  return true;
+}
+
 /** Loads everything about to-dos again, at a cost that does not grow with how far one scrolled. */
 export function reloadTodos() {
+  // A server that was restored from a backup has gone back to lower versions.
+  latestVersions.clear();
   void queryClient.cancelQueries({ queryKey: LISTS });
   queryClient.setQueriesData<TodoPages>({ queryKey: LISTS }, (list) => {
     return (

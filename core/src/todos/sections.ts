@@ -8,6 +8,12 @@ export type DueSection = 'overdue' | 'today' | 'tomorrow' | 'thisWeek' | 'later'
 export const dueDayHere = ({ due, dueAt }: Pick<Todo, 'due' | 'dueAt'>): Day | null =>
   dueAt ? localDay(new Date(dueAt)) : due;
 
+/** How many days the viewer's calendar is ahead of the to-do's own, at its time of day. */
+export function daysAheadHere(todo: Pick<Todo, 'due' | 'dueAt'>) {
+  const here = dueDayHere(todo);
+  return todo.due && here ? daysBetween(todo.due, here) : 0;
+}
+
 export function dueSection(due: Day | null, today: Day): DueSection {
   if (due === null) return 'noDate';
   const daysLeft = daysBetween(today, due);

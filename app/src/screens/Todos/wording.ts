@@ -1,6 +1,7 @@
 import type { Day } from '@groupware/core/time';
+import { addDays } from '@groupware/core/time';
 import type { Extension, Priority, Todo } from '@groupware/core/todos';
-import { PRIORITIES } from '@groupware/core/todos';
+import { daysAheadHere, PRIORITIES } from '@groupware/core/todos';
 import { t } from '../../i18n';
 import { formatDay, formatInstant, formatRelativeDay, formatTimeOfDay } from '../../i18n/format';
 import type { Tone } from '../../styles/palettes';
@@ -22,10 +23,14 @@ export const priorityOptions = () =>
 export const describeDue = ({ due, dueAt }: Pick<Todo, 'due' | 'dueAt'>, today?: Day) =>
   dueAt ? formatInstant(dueAt) : due && formatRelativeDay(due, today);
 
-export const describeRequest = ({ can, assignee }: Todo, { due }: Extension) =>
-  t(can.decide ? 'todos.teamwork.request' : 'todos.teamwork.myRequest', {
-    name: assignee.name,
-    day: formatDay(due),
+/** Another of a to-do's days, such as one that is asked for, on this device's calendar. */
+export const describeOtherDay = (todo: Todo, day: Day) =>
+  formatDay(addDays(day, daysAheadHere(todo)));
+
+export const describeRequest = (todo: Todo, { due }: Extension) =>
+  t(todo.can.decide ? 'todos.teamwork.request' : 'todos.teamwork.myRequest', {
+    name: todo.assignee.name,
+    day: describeOtherDay(todo, due),
   });
 
 const MINUTES_IN = { days: 24 * 60, hours: 60, minutes: 1 };

@@ -4,8 +4,8 @@ import type { RuleParts } from '@groupware/core/todos';
 import { formatRule } from '@groupware/core/todos';
 import { RRuleTemporal } from 'rrule-temporal';
 
-/** Enough for 29 February under a daily rule; it also ends the search for a day that never comes. */
-const MAX_PERIODS = 1500;
+/** Enough to reach the next 29 February; they also end the search for a day that never comes. */
+const MAX_PERIODS = { DAILY: 1500, WEEKLY: 300, MONTHLY: 400, YEARLY: 50 };
 const SHORTEST_MONTH = 28;
 
 /** The days that a rule gives after a day, without regard to its end. */
@@ -13,12 +13,16 @@ export function* ruleDays(rule: RuleParts, anchor: Day, after: Day): Generator<D
   const endless = { ...withShortMonths(rule, anchor), COUNT: undefined, UNTIL: undefined };
   // Whole days in UTC, where clocks never change; a to-do keeps its own time and zone.
   const rruleString = `DTSTART:${anchor.replaceAll('-', '')}T000000Z\nRRULE:${formatRule(endless)}`;
-  for (let day = dayAfter(rruleString, after); day; day = dayAfter(rruleString, day)) yield day;
+  const options = { rruleString, maxIterations: MAX_PERIODS[rule.FREQ] };
+  for (let day = dayAfter(options, after); day; day = dayAfter(options, day)) yield day;
 }
 
-function dayAfter(rruleString: string, day: Day): Day | undefined {
+function dayAfter(
+  options: { rruleString: string; maxIterations: number },
+  day: Day,
+): Day | undefined {
   try {
-    const next = new RRuleTemporal({ rruleString, maxIterations: MAX_PERIODS }).next(new Date(day));
+    const next = new RRuleTemporal(options).next(new Date(day));
     const found = next?.toPlainDate().toString();
     return found && isDay(found) ? found : undefined;
   } catch {

@@ -4,13 +4,12 @@ import { Section } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { chooseOne } from '../../../components/overlays/prompts';
 import { t } from '../../../i18n';
-import { formatDay } from '../../../i18n/format';
 import { assignTodos, moveTodos, setOwnFields } from '../actions';
 import { openEditForm } from '../form/EditTodoSheet';
 import { showMoveSheet } from '../MoveSheet';
 import { describeRepeat } from '../repeatWording';
 import { useDueState } from '../useDueState';
-import { describeReminder, reminderOptions } from '../wording';
+import { describeOtherDay, describeReminder, reminderOptions } from '../wording';
 import { openAskForTime } from './teamworkSheets';
 
 async function chooseReminder(todo: Todo) {
@@ -28,7 +27,7 @@ export function Facts({ todo }: { todo: Todo }) {
   const askForTime = can.askForTime ? () => openAskForTime(todo) : undefined;
   const dueNotes = [
     t(due.overdue ? 'todos.sections.overdue' : 'todos.fields.due'),
-    originalDue && t('todos.card.was', { day: formatDay(originalDue) }),
+    originalDue && t('todos.card.was', { day: describeOtherDay(todo, originalDue) }),
   ];
   return (
     <Section>

@@ -28,7 +28,7 @@ export function Timeline({ todo }: { todo: Todo }) {
       </Row>
       {!data && (error ? <Notice>{messageOf(error)}</Notice> : <CardSkeleton />)}
       {itemsOf(data).map((entry) => (
-        <TimelineEntry key={entry.id} entry={entry} />
+        <TimelineEntry key={entry.id} todo={todo} entry={entry} />
       ))}
       {history.hasNextPage && (
         <Button

@@ -1,4 +1,4 @@
-import type { FieldChange, TodoEntry } from '@groupware/core/todos';
+import type { FieldChange, Todo, TodoEntry } from '@groupware/core/todos';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { removeComment } from '../../../api/todos';
@@ -13,8 +13,8 @@ import { showError } from '../../../components/overlays/toast';
 import { Text } from '../../../components/Text';
 import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
-import { formatDay, formatInstant } from '../../../i18n/format';
-import { describeValue } from '../wording';
+import { formatInstant } from '../../../i18n/format';
+import { describeOtherDay, describeValue } from '../wording';
 import { styles } from './detail.styles';
 
 type Event = Exclude<TodoEntry, { kind: 'comment' | 'progress' }>;
@@ -41,7 +41,7 @@ function describeChange(change: FieldChange) {
   return t('todos.timeline.change', { field, from, to: describeValue(change.field, change.to) });
 }
 
-function describeEvent(event: Event) {
+function describeEvent(todo: Todo, event: Event) {
   const { name } = event.author;
   switch (event.kind) {
     case 'changed':
@@ -58,7 +58,11 @@ function describeEvent(event: Event) {
       return t('todos.timeline.handedBack', { name, reason: event.reason });
     case 'extension': {
       const { state, due, reason } = event.extension;
-      return t(`todos.timeline.extension.${state}`, { name, reason, day: formatDay(due) });
+      return t(`todos.timeline.extension.${state}`, {
+        name,
+        reason,
+        day: describeOtherDay(todo, due),
+      });
     }
     default:
       return t(`todos.timeline.${event.kind}`, { name });
@@ -71,7 +75,7 @@ async function askToDelete(comment: TodoEntry) {
     await removeComment(comment).catch(showError);
 }
 
-export function TimelineEntry({ entry }: { entry: TodoEntry }) {
+export function TimelineEntry({ todo, entry }: { todo: Todo; entry: TodoEntry }) {
   const { user } = useIdentity();
   if (entry.kind === 'comment') {
     const remove = entry.authorId === user.id && (
@@ -109,7 +113,7 @@ export function TimelineEntry({ entry }: { entry: TodoEntry }) {
         <Icon name={ICONS[entry.kind]} size={18} />
       </View>
       <Column grow>
-        <Text variant="small">{describeEvent(entry)}</Text>
+        <Text variant="small">{describeEvent(todo, entry)}</Text>
         <When entry={entry} />
       </Column>
     </Row>

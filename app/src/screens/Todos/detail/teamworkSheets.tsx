@@ -1,6 +1,12 @@
 import { addDays } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
-import { handBackSchema, newExtensionSchema, progressSchema } from '@groupware/core/todos';
+import {
+  daysAheadHere,
+  dueDayHere,
+  handBackSchema,
+  newExtensionSchema,
+  progressSchema,
+} from '@groupware/core/todos';
 import type { ReactNode } from 'react';
 import { addProgress, askForTime, handBack } from '../../../api/todos';
 import { DateTimeField } from '../../../components/form/ChoiceFields';
@@ -56,10 +62,12 @@ function ProgressSheet({ todo, close }: Props) {
 
 function AskForTimeSheet({ todo, close }: Props) {
   const today = currentDay();
+  const dueHere = dueDayHere(todo) ?? today;
   const form = useServerForm({
     schema: newExtensionSchema,
-    defaultValues: { due: addDays(todo.due && todo.due > today ? todo.due : today, 1), reason: '' },
-    send: (request, key) => askForTime(todo.id, request, key),
+    defaultValues: { due: addDays(dueHere > today ? dueHere : today, 1), reason: '' },
+    send: ({ due, reason }, key) =>
+      askForTime(todo.id, { due: addDays(due, -daysAheadHere(todo)), reason }, key),
     onSaved: () => close(true),
     draft: `todo/${todo.id}/extension`,
   });

@@ -3,9 +3,9 @@ import type { ComponentProps } from 'react';
 import { Chip } from '../../../components/Badges';
 import { Row } from '../../../components/Layout';
 import { t } from '../../../i18n';
-import { formatDay, formatWhen } from '../../../i18n/format';
+import { formatWhen } from '../../../i18n/format';
 import { useDueState } from '../useDueState';
-import { PRIORITY_TONES, priorityName } from '../wording';
+import { describeOtherDay, PRIORITY_TONES, priorityName } from '../wording';
 
 const MAX_LABELS = 3;
 
@@ -22,12 +22,12 @@ export function TodoChips({ todo }: { todo: Todo }) {
       : due.text && { label: due.text, tone: due.tone, icon: todo.repeat ? 'repeat' : dueIcon },
     todo.blocked && { label: t('todos.card.blocked'), icon: 'hand-left-outline', tone: 'danger' },
     extension && {
-      label: t('todos.card.asked', { day: formatDay(extension.due) }),
+      label: t('todos.card.asked', { day: describeOtherDay(todo, extension.due) }),
       icon: 'hourglass-outline',
       tone: 'accent',
     },
     priority && { label: priorityName(priority), icon: 'flag', tone: PRIORITY_TONES[priority] },
-    originalDue && { label: t('todos.card.was', { day: formatDay(originalDue) }) },
+    originalDue && { label: t('todos.card.was', { day: describeOtherDay(todo, originalDue) }) },
     !todo.can.edit && { label: t('todos.card.from', { name: todo.creator.name }) },
     ...labels.slice(0, MAX_LABELS).map((label) => ({ label: `#${label}` })),
     labels.length > MAX_LABELS && { label: `+${labels.length - MAX_LABELS}` },
