@@ -13,14 +13,6 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  dock: {
-    gap: space.xs,
-    paddingTop: space.sm,
-    paddingHorizontal: space.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
   /** A box that takes several lines and starts as one. */
   line: { minHeight: TOUCH_TARGET, maxHeight: 132, paddingTop: space.md },
   besideButtons: { minHeight: TOUCH_TARGET },

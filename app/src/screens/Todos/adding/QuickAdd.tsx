@@ -5,7 +5,7 @@ import { Column, Row } from '../../../components/Layout';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { Dock } from '../Dock';
+import { Dock } from '../../../components/Dock';
 import { openNewForm } from '../form/NewTodoSheet';
 import { useStyles } from '../todos.styles';
 import { splitLines } from './lines';

@@ -6,7 +6,7 @@ import { Input } from '../../../components/form/Input';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
-import { Dock } from '../Dock';
+import { Dock } from '../../../components/Dock';
 import { useStyles } from '../todos.styles';
 import { useComposer } from './useComposer';
 

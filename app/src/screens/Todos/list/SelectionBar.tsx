@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { assignTodos, deleteTodos, moveTodos, setStatus } from '../actions';
-import { Dock } from '../Dock';
+import { Dock } from '../../../components/Dock';
 import { showMoveSheet } from '../MoveSheet';
 import { useStyles } from './list.styles';
 import { stopSelecting, useSelectedTodos } from './selection';
