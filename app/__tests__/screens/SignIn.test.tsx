@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { useConnection } from '../../src/api/connection';
+import { unsentWork } from '../../src/helpers/storage';
 import { goOffline, launch, newCompany, press, server, type } from '../support/app';
 
 const typeCredentials = ({ workspaceCode, email, password }) =>
@@ -57,4 +58,72 @@ test('an invite for another server asks before the app changes to it', async () 
   expect(useConnection.getState().serverUrl).toBe('');
   await press('Use this server');
   expect(await screen.findByText('Join Harbour Works')).toBeOnTheScreen();
+});
+
+test('rule 26: Sign out warns of unsent messages, and wipes them and the token even offline', async () => {
+  const { admin } = await newCompany();
+  await launch(admin, '/more');
+  await screen.findByText('Change password');
+  await goOffline();
+  const outbox = unsentWork(admin.id, 'outbox');
+  await outbox.write([{ clientId: 'one', roomId: 'room', text: 'Hello' }]);
+  await press('Sign out');
+  await screen.findByText(/1 chat message has not been sent/);
+  await press('Sign out');
+  await screen.findByText('Forgot password');
+  await waitFor(async () => expect(await outbox.read()).toBeNull());
+  expect(keychain.has('session-token')).toBe(false);
+});
+
+test('rules 21 and 26: an ended session wipes the token, and keeps unsent work for its user alone', async () => {
+  const company = await newCompany();
+  const omar = await company.hire('Omar Haddad');
+  const draft = unsentWork(omar.id, 'draft');
+  await draft.write('Half a thought');
+  await launch(omar, '/devices');
+  await screen.findByText('This device');
+  await (await company.admin.enrollAuthenticator()).patch('/workspace', { mfaRequired: true });
+  await screen.findByText('Forgot password');
+  await waitFor(() => expect(keychain.has('session-token')).toBe(false));
+  expect(await draft.read()).toBe('Half a thought');
+
+  await typeCredentials((await newCompany()).admin.credentials);
+  await press('Sign in');
+  await screen.findByText('Services');
+  expect(await draft.read()).toBeNull();
+});
+
+test('rule 31: with no senders, only the authenticator can be set up', async () => {
+  const { admin } = await newCompany();
+  await launch(admin, '/second-factor');
+  expect(await screen.findAllByText('Not set up on this server')).toHaveLength(2);
+  await press(/Set up authenticator/);
+  expect(await screen.findByText('Copy key')).toBeOnTheScreen();
+  expect(keychain.has('challenge')).toBe(true);
+});
+
+test('changing the password keeps this device signed in', async () => {
+  const { admin } = await newCompany();
+  await launch(admin, '/more');
+  await press('Change password');
+  await type({
+    'Current password': admin.credentials.password,
+    'New password': 'quiet lantern by the sea',
+  });
+  await press('Save');
+  await screen.findByText(/Password changed/);
+  await press('Recent sign-ins');
+  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+  expect(keychain.get('session-token')).not.toBe(admin.token);
+});
+
+test('an admin issues a password link from Security', async () => {
+  const company = await newCompany();
+  await company.hire('Omar Haddad');
+  await launch(company.admin, '/security');
+  await press(/People’s sign-in/);
+  await press(/Omar Haddad/);
+  await press(/Issue a password link/);
+  await press('Continue');
+  expect(await screen.findByText(/app\/link\?token=/)).toBeOnTheScreen();
 });

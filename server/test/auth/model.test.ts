@@ -2,7 +2,8 @@ import { MINUTE, SECOND } from '@groupware/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { tokenOf } from '../support';
-import { adminWith, guess, lastCode, onChallenge, serverWithSenders } from './steps';
+import { serverWithSenders } from './servers';
+import { adminWith, guess, lastCode, onChallenge } from './steps';
 
 const server = await serverWithSenders({ SMS_DAILY_PER_NUMBER: '1000' });
 const now = () => server.clock.now();

@@ -85,3 +85,10 @@ test('rule 15: 200 sign-ins from one address pass while one account is failing',
     expect(answers.map(({ status }) => status)).toEqual(Array(10).fill(200));
   }
 }, 90_000);
+
+test('rule 25: a password may be 128 letters of any script, and does not run out', async () => {
+  const password = '비밀번호'.repeat(32);
+  const { admin } = await server.company({ password });
+  server.clock.advance(1000 * 86_400_000);
+  expect((await signIn({ ...admin.credentials, password })).status).toBe(200);
+});

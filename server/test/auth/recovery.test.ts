@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { recoverAdmin } from '../../src/cli/recoverAdmin';
 import { readSettings } from '../../src/platform/settings';
 import { atOnce, authenticatorCode, PASSWORD, refusal, tokenOf } from '../support';
+import { serverWithSenders } from './servers';
 import {
   adminWith,
   challenged,
@@ -11,7 +12,6 @@ import {
   lockOut,
   noticesOf,
   onChallenge,
-  serverWithSenders,
 } from './steps';
 
 const server = await serverWithSenders();

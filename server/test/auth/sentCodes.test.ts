@@ -3,16 +3,8 @@ import { expect, test } from 'vitest';
 import { newCode } from '../../src/features/auth/factors/sentCodes';
 import { readSettings } from '../../src/platform/settings';
 import { atOnce, refusal } from '../support';
-import {
-  adminWith,
-  challenged,
-  enrollSent,
-  lastCode,
-  lockOut,
-  MOBILE,
-  restartWith,
-  serverWithSenders,
-} from './steps';
+import { restartWith, serverWithSenders } from './servers';
+import { adminWith, challenged, enrollSent, lastCode, lockOut, MOBILE } from './steps';
 
 const server = await serverWithSenders();
 const { clock, sms, mail } = server;

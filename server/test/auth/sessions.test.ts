@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { DAY, MINUTE, SECOND } from '@groupware/core/time';
 import { expect, test } from 'vitest';
 import { PASSWORD, refusal, tokenOf } from '../support';
+import { restartWith, serverWithSenders } from './servers';
 import {
-  adminWith,
   challenged,
   enrolledAdmin,
   enrollSent,
@@ -12,8 +12,6 @@ import {
   lastCode,
   MOBILE,
   onChallenge,
-  restartWith,
-  serverWithSenders,
 } from './steps';
 
 const server = await serverWithSenders({ LOG_LEVEL: 'info' });
@@ -61,6 +59,7 @@ test('rule 22: a sign-in is fresh at 9:59, and at 10:00 has to be made again', a
     ['POST', '/auth/mfa/enroll', { method: 'totp' }],
     ['POST', '/auth/recovery-codes'],
     ['DELETE', '/auth/factors/totp'],
+    ['DELETE', '/auth/devices'],
     ['PATCH', '/workspace', { mfaRequired: true }],
     ['PATCH', '/security/senders/sms', { allowed: false }],
     ['PATCH', `/people/${omar.id}`, { role: 'hr' }],
@@ -150,11 +149,7 @@ test('rule 26: people see their devices and attempts, and end any device', async
 });
 
 test('rules 27 and 28: no secret is in the database or the log', async () => {
-  const admin = await (
-    await adminWith(server, 'sms')
-  )
-    .enrollAuthenticator()
-    .then((member) => enrollSent(member, 'sms'));
+  const admin = await enrollSent(await enrolledAdmin(server), 'sms');
   const { challenge } = await challenged(admin);
   const { workspaceCode, email } = admin.credentials;
   await server.guest.post('/auth/password/forgot', { workspaceCode, email });
@@ -183,6 +178,7 @@ test('rules 27 and 28: no secret is in the database or the log', async () => {
     challenge.challengeId,
     tokenOf(server.mail.lastLink(email)),
   ];
+  secrets.push(...admin.recoveryCodes.map((code) => code.replaceAll('-', '')));
   for (const secret of secrets) expect(kept).not.toContain(secret);
   expect(kept).not.toMatch(new RegExp(`\\b${lastCode(admin, 'sms')}\\b`));
   expect(kept).not.toMatch(/token=/);
