@@ -1,4 +1,14 @@
-import { adminWith, enrollSent, lastCode, lockOut, MOBILE } from '../server/test/auth/steps';
+import {
+  adminWith,
+  challenged,
+  enrolledAdmin,
+  guess,
+  nearlyAHundred,
+  enrollSent,
+  lastCode,
+  lockOut,
+  MOBILE,
+} from '../server/test/auth/steps';
 import { startSenders } from '../server/test/support/senders';
 import {
   authenticatorCode,
@@ -176,7 +186,9 @@ test('rules 22, 24 and 29: an admin confirms who they are, unlocks and resets', 
   await expect(text(page, '4 tries left')).toBeVisible();
   await scene(page, 'reauthenticate-code');
   await codeBox(page).fill(admin.code());
-  await expect.poll(async () => (await omar.signIn()).status).toBe(200);
+  await expect(text(page, 'Locked until')).toBeHidden();
+  await expect(text(page, /^Done$/)).toBeHidden();
+  expect((await omar.signIn()).status).toBe(200);
 
   await button(page, 'Reset second factor').click();
   await button(sheet(page), 'Continue').click();
@@ -225,4 +237,21 @@ test('rules 17, 26 and 33: enrolling SMS in More outlasts a reload, and is not c
   const kept = await page.evaluate(() => Object.keys(localStorage).join());
   expect(kept).toContain('cache/');
   expect(kept).not.toMatch(/account|security|challenge/);
+});
+
+test('rule 16: after 100 wrong codes it takes a new password and a recovery code', async ({
+  server,
+  phone,
+}) => {
+  const admin = await enrolledAdmin(server);
+  await nearlyAHundred(admin);
+  await guess(await challenged(admin));
+  const page = await phone();
+  await signIn(page, admin.credentials);
+  await field(page, 'New password').fill('quiet lantern by the sea');
+  await scene(page, 'new-password-needed');
+  await button(page, 'Continue').click();
+  await field(page, 'Recovery code').fill(admin.recoveryCodes[0]);
+  await button(page, 'Verify').click();
+  await expectHome(page);
 });

@@ -28,7 +28,12 @@ export async function restoreSession(): Promise<Identity | null> {
 }
 
 export async function saveSession({ token, user, workspace, deviceToken }: SignedIn) {
-  await Promise.all([wipeDeviceCache(), wipeUnsentWork({ exceptOf: user.id })]);
+  // What someone else left on this device, a half-finished sign-in included, is not this user's.
+  await Promise.all([
+    wipeDeviceCache(),
+    savedChallenge.remove(),
+    wipeUnsentWork({ exceptOf: user.id }),
+  ]);
   await Promise.all([
     saveToken(token),
     rememberDevice(deviceToken),

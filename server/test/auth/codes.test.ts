@@ -75,3 +75,10 @@ test('rule 5: one step either side, and never a step that has been passed', asyn
   expect(await attempt(1)).toBeUndefined();
   expect(await attempt(0)).toBe('code_used');
 });
+
+test('rule 3: a recovery code read from paper may have digits for O, I and B', async () => {
+  const admin = await enrolledAdmin(server);
+  const code = admin.recoveryCodes.find((candidate) => /[OIB]/.test(candidate));
+  const typed = code.replaceAll('O', '0').replaceAll('I', '1').replaceAll('B', '8');
+  expect((await (await challenged(admin))(typed, 'recovery')).status).toBe(200);
+});

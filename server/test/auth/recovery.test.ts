@@ -10,6 +10,7 @@ import {
   enrolledAdmin,
   guess,
   lockOut,
+  nearlyAHundred,
   noticesOf,
   onChallenge,
 } from './steps';
@@ -50,14 +51,6 @@ async function enrollThrough(link, { newPassword } = {}) {
   if (newPassword) await verify.call('password', { password: newPassword });
   return verify(authenticatorCode(new URL(otpauthUri).searchParams.get('secret'), clock.now()));
 }
-
-/** Brings a user to 99 wrong codes in a row, as 19 locks and four more would. */
-const nearlyAHundred = ({ id }) =>
-  server.platform.db
-    .updateTable('accounts')
-    .set({ wrongInARow: 99 })
-    .where('userId', '=', id)
-    .execute();
 
 test('rule 16: the owner hears of each lock, admins from the third, and 100 end the guessing', async () => {
   const { admin, omar } = await team();

@@ -46,3 +46,11 @@ export async function lockOut(member) {
 
 export const noticesOf = async (member, kind) =>
   (await member.list('/notifications')).filter((notice) => notice.kind === kind);
+
+/** Brings a user to 99 wrong codes in a row, as 19 locks and four more would. */
+export const nearlyAHundred = ({ server, id }) =>
+  server.platform.db
+    .updateTable('accounts')
+    .set({ wrongInARow: 99 })
+    .where('userId', '=', id)
+    .execute();

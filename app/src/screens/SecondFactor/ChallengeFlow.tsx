@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ErrorState, Skeletons } from '../../components/States';
-import { savedChallenge } from '../../context/savedChallenge';
 import type { SavedChallenge } from '../../context/savedChallenge';
 import { t } from '../../i18n';
 import { EnrollmentStep } from './EnrollmentStep';
@@ -35,11 +34,6 @@ export function ChallengeFlow({ start, onDone, onOver }: Props) {
     return true;
   }
 
-  async function finish(signedIn: SignedIn) {
-    await savedChallenge.remove();
-    await onDone(signedIn);
-  }
-
   const mustAsk = !challenge && !failure && !lock.until;
   const { catches } = lock;
   useEffect(() => {
@@ -62,7 +56,7 @@ export function ChallengeFlow({ start, onDone, onOver }: Props) {
   if (failure) return <ErrorState error={failure} retry={() => setFailure(undefined)} />;
   if (!challenge) return <Skeletons />;
 
-  const step = { challenge, intercept, onChange: setChallenge, onDone: finish };
+  const step = { challenge, intercept, onChange: setChallenge, onDone };
   if (challenge.newPasswordRequired) return <NewPasswordStep {...step} />;
   if (challenge.enrollmentRequired) return <EnrollmentStep {...step} />;
   return <SignInStep {...step} resumedMethod={'method' in start ? start.method : null} />;

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Submit } from '../../components/form/Submit';
 import { PasswordField } from '../../components/form/TextFields';
 import { Notice } from '../../components/Notice';
+import { showToast } from '../../components/overlays/toast';
 import { Loaded } from '../../components/States';
 import { lastSignIn } from '../../context/savedSession';
 import { useSession } from '../../context/session';
@@ -14,7 +15,6 @@ import { useAction } from '../../hooks/useAction';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
-import { showToast } from '../../components/overlays/toast';
 import { useAdmission } from './useAdmission';
 
 interface LinkProps extends LinkPreview {

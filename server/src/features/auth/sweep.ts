@@ -2,11 +2,11 @@ import { HOUR } from '@groupware/core/time';
 import { sweepDue } from '../../platform/jobs/sweep';
 import { SEND_WINDOW_MS } from './factors/sendLimits';
 import { FORGET_AFTER_MS } from './passwords/throttle';
-import { endSessions, isLive } from './sessions/sessions';
+import { endSessions, isLive, liveAt } from './sessions/sessions';
 
 export const deleteExpired = sweepDue.on(async (work) => {
   const { db, now } = work;
-  await endSessions(work, (session) => session.not(isLive(now)));
+  await endSessions(work, (session) => session.not(isLive(liveAt(now))));
   for (const table of ['socketTickets', 'accountLinks', 'securityEvents'] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }

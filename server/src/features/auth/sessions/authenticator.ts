@@ -1,9 +1,10 @@
 import { MINUTE, SECOND } from '@groupware/core/time';
+import { prepared } from '../../../platform/database/prepared';
 import type { Authenticator } from '../../../platform/feature';
 import { hashToken, newToken } from '../../../platform/ids';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { activeUsers } from '../../people';
-import { isLive } from './sessions';
+import { isLive, liveAt } from './sessions';
 
 const TICKET_MS = 30 * SECOND;
 /** `lastSeenAt` is written this seldom, so that a read does not wait for the disk. */
@@ -23,13 +24,19 @@ export async function issueSocketTicket({ db, now, actor }: Acting<Work>) {
   return { ticket };
 }
 
-async function findActor({ db, now }: Scope, column: 'id' | 'tokenHash', value: string) {
-  const found = await activeUsers(db)
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .select(['sessions.id as sessionId', 'authenticatedAt', 'lastSeenAt'])
-    .where(`sessions.${column}`, '=', value)
-    .where(isLive(now))
-    .executeTakeFirst();
+// Every request and every socket frame runs one of these.
+const actorBy = (column: 'id' | 'tokenHash') =>
+  prepared((db, values: ReturnType<typeof liveAt> & { value: string }) =>
+    activeUsers(db)
+      .innerJoin('sessions', 'sessions.userId', 'users.id')
+      .select(['sessions.id as sessionId', 'authenticatedAt', 'lastSeenAt'])
+      .where(`sessions.${column}`, '=', values.value)
+      .where(isLive(values)),
+  );
+const lookUps = { id: actorBy('id'), tokenHash: actorBy('tokenHash') };
+
+async function findActor({ db, now }: Scope, column: keyof typeof lookUps, value: string) {
+  const [found] = await lookUps[column](db, { ...liveAt(now), value });
   if (!found) return undefined;
   const { lastSeenAt, ...actor } = found;
   if (now - lastSeenAt >= SEEN_PRECISION_MS) {

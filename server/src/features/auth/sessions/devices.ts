@@ -5,14 +5,14 @@ import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/pagi
 import { notFound } from '../../../platform/errors';
 import { markStale } from '../../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../../platform/work';
-import { endSessions, isLive } from './sessions';
+import { endSessions, isLive, liveAt } from './sessions';
 
 export async function listDevices(scope: Acting<Scope>, page: PageQuery) {
   const sessions = scope.db
     .selectFrom('sessions')
     .select(['id', 'device', 'address', 'createdAt', 'lastSeenAt'])
     .where('userId', '=', scope.actor.id)
-    .where(isLive(scope.now));
+    .where(isLive(liveAt(scope.now)));
   return mapPage(await paginate(scope, sessions, NEWEST_FIRST, page), (row): Device => ({
     ...row,
     current: row.id === scope.actor.sessionId,

@@ -15,11 +15,16 @@ import type { Visit } from '../visit';
 const IDLE_MS = 30 * DAY;
 const LIFETIME_MS = 90 * DAY;
 
-export function isLive(now: number) {
+export const liveAt = (now: number) => ({
+  seenAfter: now - IDLE_MS,
+  createdAfter: now - LIFETIME_MS,
+});
+
+export function isLive({ seenAfter, createdAfter }: ReturnType<typeof liveAt>) {
   const session = expressionBuilder<Tables, 'sessions'>();
   return session.and([
-    session('sessions.lastSeenAt', '>', now - IDLE_MS),
-    session('sessions.createdAt', '>', now - LIFETIME_MS),
+    session('sessions.lastSeenAt', '>', seenAfter),
+    session('sessions.createdAt', '>', createdAfter),
   ]);
 }
 

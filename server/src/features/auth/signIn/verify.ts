@@ -1,5 +1,5 @@
 import type { CodeAttempt, SignedIn } from '@groupware/core/auth';
-import { isCode, isRecoveryCode, normalizeCode } from '@groupware/core/auth';
+import { isCode, isRecoveryCode, normalizeCode, normalizeRecoveryCode } from '@groupware/core/auth';
 import { ApiError, invalidField, refused } from '../../../platform/errors';
 import type { Scope, Work } from '../../../platform/work';
 import { spendAuthenticatorCode } from '../factors/authenticatorCodes';
@@ -35,7 +35,7 @@ export function verifyCode(scope: Visit<Scope>, typed: CodeAttempt): Promise<Sig
 }
 
 function wellFormedCode({ method, code: typed }: CodeAttempt) {
-  const code = normalizeCode(typed);
+  const code = method === 'recovery' ? normalizeRecoveryCode(typed) : normalizeCode(typed);
   if (method === 'recovery' ? isRecoveryCode(code) : isCode(code)) return code;
   throw invalidField(
     'code',
