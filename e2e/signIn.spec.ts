@@ -205,7 +205,8 @@ test('rules 22, 24 and 29: an admin confirms who they are, unlocks and resets', 
   await scene(newPhone, 'choose-method');
   await button(newPhone, 'Set up authenticator').click();
   const key = await newPhone.getByTestId('authenticator-key').innerText();
-  await scene(newPhone, 'enroll-key');
+  await newPhone.reload();
+  await expect(newPhone.getByTestId('authenticator-key')).toHaveText(key);
   await codeBox(newPhone).fill(authenticatorCode(key.replaceAll(' ', ''), server.clock.now()));
   await button(newPhone, 'I have saved them').click();
   await expect(text(newPhone, 'Ada Admin reset your second factor')).toBeVisible();

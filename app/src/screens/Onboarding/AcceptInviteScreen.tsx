@@ -17,7 +17,7 @@ import { isPhoneBrowser, servedFrom } from '../../helpers/host';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
-import { useAdmission } from '../SignIn/useAdmission';
+import { useEntryByLink } from '../SignIn/useEntryByLink';
 import { invitePath } from './invitePath';
 
 export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInvite'>) {
@@ -60,36 +60,35 @@ function JoinPage({
   invite: InvitePreview;
   leave: ReactElement;
 }) {
-  const { admit, secondStep } = useAdmission({ landing: '/welcome' });
+  const enter = useEntryByLink('/welcome');
   const form = useServerForm({
     schema: acceptInviteSchema,
     defaultValues: { token, name: '', password: '' },
-    send: (details) => admit(() => acceptInvite(details)),
+    send: acceptInvite,
+    onSaved: enter,
   });
   const openInApp = () => openURL(`groupware:/${invitePath({ token, server: servedFrom ?? '' })}`);
 
   return (
-    secondStep ?? (
-      <BrandPage
-        title={t('onboarding.join', { company: invite.companyName })}
-        intro={t('onboarding.invitedAs', { email: invite.email })}
-      >
-        {isPhoneBrowser && (
-          <Button
-            kind="secondary"
-            icon="open-outline"
-            label={t('onboarding.openInApp')}
-            onPress={openInApp}
-          />
-        )}
-        <Column gap="md">
-          <TextField form={form} name="name" label={t('onboarding.yourName')} autoComplete="name" />
-          <PasswordField form={form} name="password" label={t('signIn.password')} isNew />
-          <Submit form={form} label={t('onboarding.acceptTitle')} />
-        </Column>
-        <WorkspaceAddress code={invite.workspaceCode} />
-        {leave}
-      </BrandPage>
-    )
+    <BrandPage
+      title={t('onboarding.join', { company: invite.companyName })}
+      intro={t('onboarding.invitedAs', { email: invite.email })}
+    >
+      {isPhoneBrowser && (
+        <Button
+          kind="secondary"
+          icon="open-outline"
+          label={t('onboarding.openInApp')}
+          onPress={openInApp}
+        />
+      )}
+      <Column gap="md">
+        <TextField form={form} name="name" label={t('onboarding.yourName')} autoComplete="name" />
+        <PasswordField form={form} name="password" label={t('signIn.password')} isNew />
+        <Submit form={form} label={t('onboarding.acceptTitle')} />
+      </Column>
+      <WorkspaceAddress code={invite.workspaceCode} />
+      {leave}
+    </BrandPage>
   );
 }

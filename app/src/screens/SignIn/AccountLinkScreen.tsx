@@ -15,7 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
-import { useAdmission } from './useAdmission';
+import { useEntryByLink } from './useEntryByLink';
 
 interface LinkProps extends LinkPreview {
   token: string;
@@ -27,7 +27,6 @@ export function AccountLinkScreen({ route, navigation }: ScreenProps<'AccountLin
   const { token = '' } = route.params ?? {};
   const { identity, signOut } = useSession();
   const query = useQuery(linkPreviewQuery(token));
-  const { admit, secondStep } = useAdmission();
   // Afresh, so that the sign-in form reads the account that the link was for.
   const leave = () => navigation.reset({ routes: [{ name: identity ? 'Home' : 'SignIn' }] });
 
@@ -43,20 +42,18 @@ export function AccountLinkScreen({ route, navigation }: ScreenProps<'AccountLin
         </>
       );
     }
-    return link.purpose === 'password' ? <Reset {...props} /> : <Enroll {...props} admit={admit} />;
+    return link.purpose === 'password' ? <Reset {...props} /> : <Enroll {...props} />;
   }
 
   const link = query.data;
   return (
-    secondStep ?? (
-      <BrandPage
-        title={t(link ? `signIn.links.${link.purpose}` : 'signIn.linkTitle')}
-        intro={link?.email}
-      >
-        <Loaded query={query}>{content}</Loaded>
-        <Button kind="plain" label={t('common.cancel')} onPress={leave} />
-      </BrandPage>
-    )
+    <BrandPage
+      title={t(link ? `signIn.links.${link.purpose}` : 'signIn.linkTitle')}
+      intro={link?.email}
+    >
+      <Loaded query={query}>{content}</Loaded>
+      <Button kind="plain" label={t('common.cancel')} onPress={leave} />
+    </BrandPage>
   );
 }
 
@@ -79,11 +76,13 @@ function Reset({ token, workspaceCode, email, leave }: LinkProps) {
   );
 }
 
-function Enroll({ token, admit }: LinkProps & Pick<ReturnType<typeof useAdmission>, 'admit'>) {
+function Enroll({ token }: LinkProps) {
+  const enter = useEntryByLink();
   const form = useServerForm({
     schema: enrollmentLinkSchema,
     defaultValues: { token, password: '' },
-    send: (details) => admit(() => enrollByLink(details)),
+    send: enrollByLink,
+    onSaved: enter,
   });
   return (
     <>

@@ -19,7 +19,7 @@ import { useAdmission } from './useAdmission';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const serverUrl = useConnection((connection) => connection.serverUrl);
-  const { admit, secondStep } = useAdmission({ resumes: true });
+  const { admit, secondStep } = useAdmission();
   const form = useServerForm({
     schema: signInSchema,
     defaultValues: { workspaceCode: '', email: '', password: '' },
@@ -53,7 +53,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <Button
             kind="plain"
             label={t('signIn.forgot')}
-            onPress={withServer(() => askForResetLink(form.getValues()))}
+            onPress={withServer(() => void askForResetLink(form.getValues()))}
           />
           <Button
             kind="plain"

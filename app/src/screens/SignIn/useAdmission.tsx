@@ -10,27 +10,20 @@ import { showAftermath } from '../SecondFactor/aftermath';
 import { ChallengeFlow } from '../SecondFactor/ChallengeFlow';
 import { LockNotice, useLock } from '../SecondFactor/Lock';
 
-interface Options {
-  landing?: string;
-  /** Picks up a challenge that was under way when the app was closed. */
-  resumes?: boolean;
-}
-
 /**
  * Takes someone from a right password to a session. `secondStep` is the page to show in place of
  * the password form while a code is due or sign-in is locked.
  */
-export function useAdmission({ landing, resumes }: Options = {}) {
+export function useAdmission() {
   const { begin } = useSession();
   const [challenge, setChallenge] = useState<Challenge | SavedChallenge | null>(null);
   const { until, clear, catches } = useLock();
 
-  useEffect(() => {
-    if (resumes) void savedChallenge.read().then(setChallenge);
-  }, [resumes]);
+  // Picks up a challenge that was under way when the app was closed.
+  useEffect(() => void savedChallenge.read().then(setChallenge), []);
 
   async function enter(signedIn: SignedIn) {
-    await begin(signedIn, landing);
+    await begin(signedIn);
     void showAftermath(signedIn);
   }
 
