@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { v7 } from 'uuid';
 
 /** Ids sort in order of creation, so "newest first" needs no second column. */
@@ -8,4 +8,4 @@ export const newId = (): string => v7();
 export const newToken = () => randomBytes(32).toString('base64url');
 
 /** How a token is stored: it is too random to guess, so a plain hash is enough. */
-export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
+export const hashToken = (token: string) => hash('sha256', token, 'base64url');

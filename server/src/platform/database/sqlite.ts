@@ -7,23 +7,52 @@ import { GroupCommit } from './groupCommit';
 
 export const SQLITE_FILE = 'groupware.db';
 
+interface Statement {
+  isReadOnly: boolean;
+  run(parameters?: readonly unknown[]): QueryResult<unknown>;
+}
+
+function compile(database: Database.Database, sql: string): Statement {
+  const statement = database.prepare<unknown[], unknown[]>(sql);
+  const isReadOnly = statement.readonly;
+  if (!statement.reader) {
+    const changes = (parameters: readonly unknown[]) => BigInt(statement.run(parameters).changes);
+    return {
+      isReadOnly,
+      run: (parameters = []) => ({ rows: [], numAffectedRows: changes(parameters) }),
+    };
+  }
+  // Rows come as arrays, since making the objects here takes half the time that the binding does.
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (cells: unknown[]) => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = cells[index]));
+    return row;
+  };
+  return { isReadOnly, run: (parameters = []) => ({ rows: statement.all(parameters).map(toRow) }) };
+}
+
 /** One handle on the file, with its prepared statements. */
 class Handle {
   readonly database: Database.Database;
-  private readonly statements: LRUCache<string, Database.Statement>;
+  private readonly statements: LRUCache<string, Statement>;
 
   constructor(path: string) {
     const database = (this.database = new Database(path));
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
-    database.pragma('cache_size = -8000');
+    database.pragma('cache_size = -4000');
     this.statements = new LRUCache({
       // Sized by their text, since a statement that inserts 500 rows is as heavy as 500 small ones.
       maxSize: 250_000,
       maxEntrySize: 100_000,
       sizeCalculation: (_, sql) => sql.length,
-      memoMethod: (sql) => database.prepare(sql),
+      memoMethod: (sql) => compile(database, sql),
     });
   }
 
@@ -31,10 +60,13 @@ class Handle {
     return this.statements.memo(sql);
   }
 
-  execute<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
-    const statement = this.prepare(sql);
-    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  /** A statement remembers its columns, which a migration may change. */
+  forgetStatements() {
+    this.statements.clear();
+  }
+
+  execute<Row>({ sql, parameters }: CompiledQuery) {
+    return this.prepare(sql).run(parameters) as QueryResult<Row>;
   }
 }
 
@@ -49,8 +81,11 @@ class Connection implements DatabaseConnection {
   ) {}
 
   async executeQuery<Row>(query: CompiledQuery) {
+    if (query.sql.startsWith('alter ')) {
+      for (const handle of [this.reader, this.writer]) handle.forgetStatements();
+    }
     if (this.transaction) return this.writer.execute<Row>(query);
-    if (this.reader.prepare(query.sql).readonly) return this.reader.execute<Row>(query);
+    if (this.reader.prepare(query.sql).isReadOnly) return this.reader.execute<Row>(query);
     await this.begin();
     try {
       const result = this.writer.execute<Row>(query);
