@@ -19,7 +19,7 @@ type TodoPages = InfiniteData<TodoPage>;
 
 /** A list is fetched once and then patched, however many pages have been scrolled through. */
 export function todosQuery(filter: TodoQuery) {
-  const { view = 'mine', status: _, ...narrowing } = filter;
+  const { view = 'mine', q, label, priority, assigneeId, personId } = filter;
   return infiniteQueryOptions({
     queryKey: [...LISTS, view, filter] as const,
     async queryFn({ pageParam: cursor }): Promise<TodoPage> {
@@ -32,7 +32,7 @@ export function todosQuery(filter: TodoQuery) {
     staleTime: Infinity,
     // It compares rows by index, and so would copy every row below one that has gone.
     structuralSharing: false,
-    ...(Object.values(narrowing).some(Boolean) ? NOT_KEPT : undefined),
+    ...([q, label, priority, assigneeId, personId].some(Boolean) ? NOT_KEPT : undefined),
   });
 }
 

@@ -4,11 +4,14 @@ import type { Day } from '@groupware/core/time';
 import type {
   BulkChange,
   BulkResult,
+  DayCheck,
+  DayWarning,
   Extension,
   ExtensionDecision,
   NewExtension,
   NewTodo,
   ProgressInput,
+  SourceLink,
   StepChanges,
   Todo,
   TodoChanges,
@@ -36,6 +39,25 @@ export const todoQuery = (id: string) =>
 
 export const historyQuery = (id: string) =>
   pagedQuery<TodoEntry>(todoKeys.history(id), `/todos/${id}/history`);
+
+/** Not kept, since the right to see a source can end at any time. */
+export const sourceQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['todos', 'source', id],
+    queryFn: async () =>
+      (await http.get<{ source: SourceLink | null }>(`/todos/${id}/source`)).source,
+    staleTime: 0,
+    ...NOT_KEPT,
+  });
+
+export const warningsQuery = ({ days, assigneeIds }: DayCheck) => {
+  const check = { days: [...new Set(days)], assigneeIds: [...new Set(assigneeIds)] };
+  return queryOptions({
+    queryKey: ['todos', 'warnings', check],
+    queryFn: async () => (await http.post<Page<DayWarning>>('/todos/warnings', check)).items,
+    ...NOT_KEPT,
+  });
+};
 
 const summaryQuery = <Item>(name: string) =>
   queryOptions({

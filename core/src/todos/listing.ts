@@ -53,12 +53,19 @@ export function belongsIn(query: TodoQuery, todo: Todo): boolean {
   const words = q ? fold(q).split(/\s+/) : [];
   return (
     isInView(query, todo) &&
+    isDueWithin(query, todo) &&
     (!assigneeId || todo.assigneeId === assigneeId) &&
     (!personId || todo.assigneeId === personId || todo.creatorId === personId) &&
     (!priority || todo.priority === priority) &&
     (!label || todo.labels.map(fold).includes(fold(label))) &&
     words.every((word) => searchTextOf(todo).includes(word))
   );
+}
+
+function isDueWithin({ dueFrom, dueTo }: TodoQuery, todo: Todo) {
+  if (!dueFrom && !dueTo) return true;
+  const day = todo.doneAt || todo.deletedAt ? todo.due : dueDayHere(todo);
+  return day !== null && day >= (dueFrom ?? day) && day <= (dueTo ?? day);
 }
 
 function isInView({ view = 'mine', status = 'open' }: TodoQuery, todo: Todo) {

@@ -15,6 +15,7 @@ import {
   timeZone,
   wholeNumber,
 } from '../validation';
+import { SOURCE_KINDS } from './links';
 import {
   NON_WORKING_DAY_CHOICES,
   PRIORITIES,
@@ -55,7 +56,13 @@ const editableFields = {
   remindBeforeMin: wholeNumber(0, LIMITS.remindBeforeMin).nullable(),
 };
 
-export const newTodoSchema = shape({ ...editableFields, title: editableFields.title.required() });
+const sourceSchema = shape({ kind: choice(SOURCE_KINDS).required(), id: id().required() });
+
+export const newTodoSchema = shape({
+  ...editableFields,
+  title: editableFields.title.required(),
+  source: sourceSchema.optional().default(undefined),
+});
 export type NewTodo = InferType<typeof newTodoSchema>;
 
 const changeableFields = { ...editableFields, status: choice(TODO_STATUSES) };
@@ -66,7 +73,7 @@ export const todoChangesSchema = shape({
   expected: shape(changeableFields).optional().default(undefined),
 });
 export type TodoChanges = InferType<typeof todoChangesSchema>;
-export type TodoEdits = Partial<NewTodo>;
+export type TodoEdits = Partial<Omit<NewTodo, 'source'>>;
 
 export const todoQuerySchema = shape({
   ...pageFields,
@@ -78,8 +85,17 @@ export const todoQuerySchema = shape({
   assigneeId: id(),
   /** Its creator or its assignee. */
   personId: id(),
+  /** The first and the last due day. */
+  dueFrom: day(),
+  dueTo: day(),
 });
 export type TodoQuery = InferType<typeof todoQuerySchema>;
+
+export const dayCheckSchema = shape({
+  days: listOf(day().required(), LIMITS.bulk).required(),
+  assigneeIds: listOf(id().required(), LIMITS.bulk).min(1).required(),
+});
+export type DayCheck = InferType<typeof dayCheckSchema>;
 
 export const bulkChangeSchema = shape({
   ids: listOf(id().required(), LIMITS.bulk).min(1).required(),

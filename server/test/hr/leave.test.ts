@@ -151,8 +151,8 @@ describe('days', () => {
     await approvedLeave(omar, hr, leaveOn('2027-03-22'));
     await request(omar, '2027-03-15');
     expect(
-      await approvedAbsences(scopeOf(server.platform), omar.id, '2027-03-12', '2027-03-21'),
-    ).toEqual([{ start: '2027-03-10', end: '2027-03-12' }]);
+      await approvedAbsences(scopeOf(server.platform), [omar.id], '2027-03-12', '2027-03-21'),
+    ).toEqual([{ userId: omar.id, start: '2027-03-10', end: '2027-03-12' }]);
   });
 });
 

@@ -1,9 +1,12 @@
 import type { DayRange } from '@groupware/core/calendar';
 import { daysOfEvent } from '@groupware/core/calendar';
+import { dueDayHere } from '@groupware/core/todos';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { eventsQuery } from '../../api/calendar';
 import { holidaysQuery } from '../../api/workdays';
 import { t } from '../../i18n';
+import { formatTime } from '../../i18n/format';
+import { useDueTodos } from '../Todos/useDueTodos';
 import type { AgendaSource, EntriesOn } from './agenda';
 import { describeSpan } from './eventText';
 
@@ -44,9 +47,29 @@ function useEvents(range: DayRange): AgendaSource {
   };
 }
 
+function useTodos({ from, to }: DayRange): AgendaSource {
+  const { todos, query } = useDueTodos(from, to);
+  return {
+    queries: [query],
+    entries: todos.map(({ id, title, due, dueAt }) => {
+      const day = dueDayHere({ due, dueAt }) ?? from;
+      return {
+        id,
+        title,
+        detail: [t('todos.one'), dueAt && formatTime(dueAt)].filter(Boolean).join(' · '),
+        days: { from: day, to: day },
+        startsAt: dueAt,
+        icon: 'checkbox-outline',
+        tone: 'success',
+        link: `/todos/${id}`,
+      };
+    }),
+  };
+}
+
 /** Everything on some days. The marks and all three views draw whatever `sources` lists. */
 export function useAgenda(range: DayRange) {
-  const sources = [useHolidays(range), useEvents(range)];
+  const sources = [useHolidays(range), useEvents(range), useTodos(range)];
   const startOf = (startsAt: string | null) => (startsAt ? Date.parse(startsAt) : 0);
   const entries = sources
     .flatMap((source) => source.entries)

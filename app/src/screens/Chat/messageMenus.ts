@@ -7,6 +7,7 @@ import type { MenuItem } from '../../components/overlays/prompts';
 import { showToast } from '../../components/overlays/toast';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
+import { makeTodoItem } from '../Todos/fromSource';
 import { openMessageEditor } from './EditMessageSheet';
 import { outbox } from './outbox';
 import type { Unsent } from './outbox';
@@ -49,6 +50,7 @@ export function useMessageMenu(
       { label: t('chat.reply'), icon: 'arrow-undo-outline', run: () => onReply(excerpt) },
       { label: t('chat.react'), icon: 'happy-outline', run: addReaction },
       copyItem(message.text),
+      makeTodoItem({ kind: 'message', id }, excerpt.text),
       {
         label: t(isNotice ? 'chat.removeNotice' : 'chat.addNotice'),
         icon: 'megaphone-outline',

@@ -4,6 +4,7 @@ import { removePost } from '../../api/feed';
 import { confirm, showMenu } from '../../components/overlays/prompts';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { makeTodoItem } from '../Todos/fromSource';
 import { copyItem } from './copyItem';
 import { editPost } from './PostFormSheet';
 
@@ -30,6 +31,7 @@ export function usePostMenu(post: PostSummary, onRemoved?: () => void) {
         run: () => editPost(post),
       },
       post.body !== '' && copyItem(post.body),
+      makeTodoItem({ kind: 'post', id: post.id }, post.excerpt),
       {
         label: t('feed.openCommunity', { name: post.communityName }),
         icon: 'people-outline',

@@ -1,4 +1,5 @@
 import { LEAVE_TYPES, newLeaveRequestSchema } from '@groupware/core/leave';
+import { isDay } from '@groupware/core/time';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { requestLeave } from '../../api/leave';
@@ -9,6 +10,7 @@ import { present } from '../../components/overlays/overlayStore';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { currentDay } from '../../i18n/format';
+import { DueDuringLeave } from '../Todos/DueDuringLeave';
 
 export const openLeaveForm = () => present((close) => <LeaveFormSheet close={() => close()} />);
 
@@ -22,14 +24,17 @@ function LeaveFormSheet({ close }: { close: () => void }) {
     onSaved: close,
   });
   const { control, getValues, setValue } = form;
-  const [type, start, halfDay] = useWatch({ control, name: ['type', 'start', 'halfDay'] });
+  const [type, start, end, halfDay] = useWatch({
+    control,
+    name: ['type', 'start', 'end', 'halfDay'],
+  });
 
   // A one-day range moves as a whole, and a longer one never ends before it starts.
   const lastStart = useRef(today);
   useEffect(() => {
     if (!start) return;
-    const end = getValues('end');
-    if (halfDay || end === lastStart.current || end < start) setValue('end', start);
+    const last = getValues('end');
+    if (halfDay || last === lastStart.current || last < start) setValue('end', start);
     lastStart.current = start;
   }, [start, halfDay, getValues, setValue]);
 
@@ -52,6 +57,7 @@ function LeaveFormSheet({ close }: { close: () => void }) {
       {!halfDay && <DateTimeField form={form} name="end" mode="date" label={t('leave.end')} />}
       <SwitchField form={form} name="halfDay" label={t('leave.halfDay')} />
       <TextField form={form} name="reason" label={t('leave.reason')} hint={t('leave.reasonHint')} />
+      {isDay(start) && isDay(end) && <DueDuringLeave start={start} end={end} />}
     </FormSheet>
   );
 }

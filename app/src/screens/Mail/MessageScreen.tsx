@@ -17,6 +17,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
 import type { ScreenProps } from '../../navigations/screens';
+import { makeTodoItem } from '../Todos/fromSource';
 import { useMailActions } from './useMailActions';
 
 const listed = (addresses: string[]) => ({ addresses: addresses.join(', ') });
@@ -39,6 +40,7 @@ export function MessageScreen({ route }: ScreenProps<'MailMessage'>) {
 
 function Message({ mail }: { mail: MailMessage }) {
   const { to, cc, pending, undelivered } = mail;
+  const toDo = makeTodoItem({ kind: 'mail', id: mail.id }, mail.subject);
   useHeader({ actions: <Filing mail={mail} /> });
   return (
     <>
@@ -70,6 +72,9 @@ function Message({ mail }: { mail: MailMessage }) {
       </Card>
       <AttachmentList files={mail.attachments} />
       <Answers mail={mail} />
+      {mail.sentAt !== null && (
+        <Button kind="plain" icon={toDo.icon} label={toDo.label} onPress={toDo.run} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { Day } from '@groupware/core/time';
 import { addDays, isDay, weekdayOf } from '@groupware/core/time';
+import type { DayWarning, Todo } from '@groupware/core/todos';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
@@ -15,11 +16,16 @@ import { Touchable } from '../../components/Touchable';
 import { DateTimeInput } from '../../helpers/DateTimeInput';
 import { t } from '../../i18n';
 import { currentDay, formatDay } from '../../i18n/format';
+import { moveTodos } from './actions';
 import { useStyles } from './todos.styles';
+import { DayNotice, useWarnings } from './warnings/DayNotice';
 
 interface Props {
-  title: string;
-  onMove: (day: Day) => unknown;
+  todos: Todo[];
+  /** Runs once a day is chosen. */
+  onMoved?: () => void;
+  /** What "Another day" starts at. */
+  suggested?: Day;
   /** Other actions, under the days. */
   items?: MenuItem[];
 }
@@ -50,29 +56,45 @@ function usualDays(today: Day) {
 }
 
 function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
-  const { title, onMove, items = [], close } = props;
-  const styles = useStyles();
-  const [picked, setPicked] = useState<Day | null>(null);
-  const move = (day: Day) => close(() => onMove(day));
+  const { todos, onMoved, suggested = null, items = [], close } = props;
+  const [picked, setPicked] = useState<Day | null>(suggested);
+  const usual = usualDays(currentDay());
+  const assigneeIds = todos.map(({ assigneeId }) => assigneeId);
+  const warnings = useWarnings(
+    usual.map(({ day }) => day),
+    assigneeIds,
+  );
+  const [first, second] = todos;
+  const title =
+    first && !second ? first.title : t('todos.actions.moveTitle', { count: todos.length });
+
+  function move(day: Day) {
+    onMoved?.();
+    close(() => moveTodos(todos, day));
+  }
+
   const label = t('todos.actions.otherDay');
   return (
     <Sheet title={title} onClose={close}>
       <Row align="stretch">
-        {usualDays(currentDay()).map(({ day, icon, color, ...usual }) => (
-          <Touchable key={usual.label} onPress={() => move(day)} style={styles.dayTile}>
-            <Icon name={icon} color={color} size={24} />
-            <Text variant="label" centered>
-              {usual.label}
-            </Text>
-            <Text variant="caption" color="muted" centered>
-              {formatDay(day)}
-            </Text>
-          </Touchable>
-        ))}
+        {usual.map((tile) => {
+          const warning = warnings.find(({ day }) => day === tile.day);
+          // A day with a warning takes a second tap, under the reason.
+          const choose = warning ? setPicked : move;
+          return (
+            <DayTile
+              key={tile.label}
+              {...tile}
+              warning={warning}
+              onPress={() => choose(tile.day)}
+            />
+          );
+        })}
       </Row>
       <Field label={label}>
         <Column gap="sm">
           <DateTimeInput mode="date" label={label} value={picked} onChange={setPicked} />
+          <DayNotice day={picked} assigneeIds={assigneeIds} onPick={move} />
           {picked !== null && isDay(picked) && (
             <Button label={t('todos.actions.move')} onPress={() => move(picked)} />
           )}
@@ -91,5 +113,25 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
         ))}
       </Section>
     </Sheet>
+  );
+}
+
+type TileProps = ReturnType<typeof usualDays>[number] & {
+  warning?: DayWarning;
+  onPress: () => void;
+};
+
+function DayTile({ label, day, icon, color, warning, onPress }: TileProps) {
+  const mark = warning && t(`todos.warnings.marks.${warning.holiday ? 'holiday' : 'away'}`);
+  return (
+    <Touchable onPress={onPress} style={useStyles().dayTile}>
+      <Icon name={mark ? 'alert-circle' : icon} color={mark ? 'warning' : color} size={24} />
+      <Text variant="label" centered>
+        {label}
+      </Text>
+      <Text variant="caption" color={mark ? 'warning' : 'muted'} centered>
+        {mark ?? formatDay(day)}
+      </Text>
+    </Touchable>
   );
 }

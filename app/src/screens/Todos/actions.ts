@@ -11,6 +11,7 @@ import { showError, showToast } from '../../components/overlays/toast';
 import { t } from '../../i18n';
 import { currentDay, formatRelativeDay } from '../../i18n/format';
 import { showRefused } from './RefusedSheet';
+import { checkAssignment } from './warnings/AssignSheet';
 import { describeDue } from './wording';
 
 /** A ticked card stays long enough to be seen, so that a second tap cannot land on its neighbour. */
@@ -105,7 +106,10 @@ export const moveTodos = (todos: Todo[], due: Day) =>
 
 export async function assignTodos(todos: Todo[], chosen: PersonRef[] = []) {
   const assignee = await pickPerson({ title: t('todos.fields.assigneeId'), chosen });
-  if (!assignee) return false;
+  const moves = assignee && (await checkAssignment(todos, assignee));
+  if (!assignee || !moves) return false;
+  // Moved first, so that the new assignee is notified once, of the day that holds.
+  for (const [day, moving] of moves) void moveTodos(moving, day);
   void carryOut(todos, {
     request: { action: 'assign', assigneeId: assignee.id },
     wish: () => ({ assignee, assigneeId: assignee.id }),

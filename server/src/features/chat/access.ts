@@ -46,9 +46,9 @@ const visibleMessage = ({ db, actor }: Acting<Scope>, id: string) =>
     .selectAll('messages')
     .where((message) => message.and({ id, userId: actor.id, deleted: 0 }));
 
-/** True if the message is still there, in a room that the actor is a member of. */
-export const maySeeMessage = async (scope: Acting<Scope>, id: string) =>
-  (await visibleMessage(scope, id).executeTakeFirst()) !== undefined;
+/** Undefined unless the message is still there, in a room that the actor is a member of. */
+export const roomIdOfMessage = async (scope: Acting<Scope>, id: string) =>
+  (await visibleMessage(scope, id).executeTakeFirst())?.roomId;
 
 /** A message that someone wrote, as it stands once its room is held. */
 export async function holdMessage(work: Acting<Work>, id: string, what = 'message') {
@@ -60,4 +60,6 @@ export async function holdMessage(work: Acting<Work>, id: string, what = 'messag
   return { room, message: await find() };
 }
 
-export const messageFiles = defineAttachments('message', maySeeMessage);
+export const messageFiles = defineAttachments('message', async (scope, id) =>
+  Boolean(await roomIdOfMessage(scope, id)),
+);

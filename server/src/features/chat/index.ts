@@ -13,7 +13,7 @@ export const chat: Feature = {
   receivers: [deliverLive],
 };
 
-export { holdRoom, maySeeMessage } from './access';
+export { holdRoom, roomIdOfMessage } from './access';
 export { tell } from './live';
 export { roomLeft } from './membership';
 export { postLine } from './posting';

@@ -8,26 +8,31 @@ import { leaveOf } from './tables';
 
 type Whose = { workspaceId: string } | { userId: string };
 
-const approvedLeave = ({ db }: Scope, whose: Whose, from: Day, to: Day) =>
+const approvedLeave = ({ db }: Scope, from: Day, to: Day) =>
   db
     .selectFrom('leaveRequests')
-    .where((request) => request.and({ ...whose, state: 'approved' }))
+    .where('state', '=', 'approved')
     .where('end', '>=', from)
     .where('start', '<=', to);
 
-/** Someone's approved leave that touches these days. It never tells the type or the reason. */
+/** These people's approved leave that touches these days. It never tells the type or the reason. */
 export const approvedAbsences = (
   scope: Scope,
-  userId: string,
+  userIds: string[],
   from: Day,
   to: Day,
-): Promise<DayRange[]> =>
-  approvedLeave(scope, { userId }, from, to).select(['start', 'end']).orderBy('end').execute();
+): Promise<(DayRange & { userId: string })[]> =>
+  approvedLeave(scope, from, to)
+    .where('userId', 'in', userIds)
+    .select(['userId', 'start', 'end'])
+    .orderBy('end')
+    .execute();
 
 /** A month's approved unpaid days by user id, for a whole workspace or for one person in it. */
 export async function unpaidDaysIn(scope: Scope, whose: Whose, month: Month) {
   const { first, last } = daysOfMonth(month);
-  const rows = await approvedLeave(scope, whose, first, last)
+  const rows = await approvedLeave(scope, first, last)
+    .where((request) => request.and(whose))
     .select(['userId', 'type', 'halfDay', 'dates'])
     .where('type', '=', 'unpaid')
     .execute();

@@ -35,6 +35,7 @@ export const blankTodo = ({ actor, now }: Acting<Scope>): StoredTodo => ({
   attachmentIds: [],
   series: null,
   extension: null,
+  source: null,
   dueAt: null,
   overdueAt: null,
   remindAt: null,

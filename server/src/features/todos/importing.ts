@@ -9,7 +9,7 @@ import { applyEdits, blankTodo, seriesStart, tidyEdits } from './edits';
 import type { Occurrence } from './repeats';
 
 /** Its fields must already pass `newTodoSchema`. */
-export interface ImportedTodo extends Omit<NewTodo, 'assigneeId' | 'attachmentIds'> {
+export interface ImportedTodo extends Omit<NewTodo, 'assigneeId' | 'attachmentIds' | 'source'> {
   status?: TodoStatus;
   /** Epoch milliseconds; now, if a done one does not say. */
   doneAt?: number | null;

@@ -38,6 +38,12 @@ function hasLabel(label: string) {
   return sql<SqlBool>`replace("labelKeys", ${key}, '') <> "labelKeys"`;
 }
 
+/** An open to-do's sort key is its day where the assignee is, then a space, so the index serves. */
+function isDueWithin({ dueFrom = '0', dueTo = '9999', ...query }: TodoQuery) {
+  const day = sql.ref(isNewestFirst(query) ? 'due' : 'sortKey');
+  return sql<SqlBool>`${day} between ${dueFrom} and ${`${dueTo}~`}`;
+}
+
 export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
   const { q, label, priority, assigneeId, personId } = query;
   let todos = inView(scope, query);
@@ -46,6 +52,7 @@ export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
     todos = todos.where((todo) => todo.or({ creatorId: personId, assigneeId: personId }));
   if (priority) todos = todos.where('priority', '=', priority);
   if (label) todos = todos.where(hasLabel(label));
+  if (query.dueFrom ?? query.dueTo) todos = todos.where(isDueWithin(query));
   if (q) todos = todos.where(containsWords('searchText', q));
 
   const by = isByPerson(query) ? ['groupKey', 'sortKey', 'id'] : ['sortKey', 'id'];

@@ -1,5 +1,6 @@
 import {
   bulkChangeSchema,
+  dayCheckSchema,
   newTodoSchema,
   todoChangesSchema,
   todoQuerySchema,
@@ -9,9 +10,11 @@ import { changeMany, moveOverdueToToday } from './bulk';
 import { presentTodo } from './presenting';
 import { listTodos } from './reading';
 import { upcomingReminders } from './reminders';
+import { sourceOf } from './sources';
 import { findTodo } from './stored';
 import { countDue, listLabels, listWorkloads } from './summaries';
 import { deleteTodo, emptyTrash, restoreTodo } from './trash';
+import { warningsFor } from './warnings';
 import { changeTodo, createTodo } from './writing';
 
 const whole = async <Item>(items: Promise<Item[]>) => ({ items: await items, nextCursor: null });
@@ -37,6 +40,15 @@ export const routes = [
     whole(upcomingReminders(scope)),
   ),
 
+  route(
+    'POST /todos/warnings',
+    {
+      summary: 'Which of these days are holidays, or in these people’s leave',
+      body: dayCheckSchema,
+    },
+    (scope, { body }) => whole(warningsFor(scope, body)),
+  ),
+
   writeRoute(
     'POST /todos',
     { summary: 'Add a to-do', body: newTodoSchema, creates: true },
@@ -59,6 +71,12 @@ export const routes = [
 
   route('GET /todos/:id', { summary: 'One to-do' }, async (scope, { params }) =>
     presentTodo(scope, await findTodo(scope, params.id)),
+  ),
+
+  route(
+    'GET /todos/:id/source',
+    { summary: 'The message, mail or post that a to-do was made from' },
+    async (scope, { params }) => ({ source: await sourceOf(scope, params.id) }),
   ),
 
   writeRoute(

@@ -41,6 +41,7 @@ const READ_COLUMNS = [
   'attachmentIds',
   'series',
   'extension',
+  'source',
   'dueAt',
   'overdueAt',
   'remindAt',

@@ -32,6 +32,8 @@ export interface TodoRow {
   attachmentIds: string;
   series: string | null;
   extension: string | null;
+  /** Never part of a presented to-do: see `sources.ts`. */
+  source: string | null;
 
   // These follow from the rest and the assignee's zone: see `schedule.ts`.
   dueAt: number | null;
@@ -89,6 +91,7 @@ export const migrations: Migrations = {
       sortKey: 'text not null',
       series: 'text',
       extension: 'text',
+      source: 'text',
       attachmentIds: 'text not null',
       labels: 'text not null',
       labelKeys: 'text not null',

@@ -10,14 +10,16 @@ import type { Fields } from './edits';
 import { withStatus } from './finishing';
 import { requireCreator } from './permissions';
 import { presentTodo } from './presenting';
+import { checkedSource } from './sources';
 import { holdTodo } from './stored';
 import type { StoredTodo } from './stored';
 
 const ASSIGNEE_FIELDS: (keyof Fields)[] = ['steps', 'attachmentIds', 'remindBeforeMin'];
 
-export async function createTodo(work: Acting<Work>, details: NewTodo) {
+export async function createTodo(work: Acting<Work>, { source, ...details }: NewTodo) {
   if (details.assigneeId) await requireColleague(work, details.assigneeId, 'assigneeId');
   const blank = blankTodo(work);
+  if (source) blank.source = await checkedSource(work, source);
   const edits = await withFilesAttached(work, blank.id, tidyEdits(details, []));
   const after = await applyEdits(work, blank, edits);
   return commitOne(work, { after, entries: [{ kind: 'created' }] });

@@ -1,14 +1,17 @@
+import type { Day } from '@groupware/core/time';
 import type { NativeSyntheticEvent } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
+import { Dock } from '../../../components/Dock';
 import { Input } from '../../../components/form/Input';
 import { Column, Row } from '../../../components/Layout';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { Text } from '../../../components/Text';
+import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
-import { Dock } from '../../../components/Dock';
 import { openNewForm } from '../form/NewTodoSheet';
 import { useStyles } from '../todos.styles';
-import { splitLines } from './lines';
+import { DayNotice } from '../warnings/DayNotice';
+import { splitLines, withDay } from './lines';
 import { UnderstoodChips } from './UnderstoodChips';
 import { useQuickAdd } from './useQuickAdd';
 
@@ -21,6 +24,10 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
   const count = splitLines(text).length;
   const addEach = () => add(splitLines);
   const showsChips = count === 1 && chips.length > 0;
+  const { user } = useIdentity();
+  // A repeat would count its whole series from another day, so none is offered for it.
+  const dayChip = todo.repeat ? undefined : chips.find(({ kind }) => kind === 'due');
+  const pickDay = dayChip && ((day: Day) => setText(withDay(text, dayChip.words, day)));
 
   // The box takes several lines so that a list can be pasted; in a browser Enter would add one.
   function addOnEnter(event: KeyPress) {
@@ -38,6 +45,9 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
     <Dock>
       {!chips.some(({ kind }) => kind === 'assignee') && (
         <MentionSuggestions text={text} people={people} onPick={setText} />
+      )}
+      {count === 1 && (
+        <DayNotice day={todo.due} assigneeIds={[todo.assigneeId ?? user.id]} onPick={pickDay} />
       )}
       <Input
         aria-label={t('todos.quickAdd.line')}

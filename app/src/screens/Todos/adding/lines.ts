@@ -1,4 +1,5 @@
 import type { PersonRef } from '@groupware/core/people';
+import type { Day } from '@groupware/core/time';
 import type { NewTodo } from '@groupware/core/todos';
 import { parseQuickAdd } from '@groupware/core/todos/quickAdd';
 import { deviceTimeZone } from '../../../helpers/region';
@@ -16,6 +17,14 @@ export function splitLines(text: string) {
 export const namesIn = (text: string) => [
   ...new Set(Array.from(text.matchAll(/(?:^|\s)@([^\s,.;:!?]{1,100})/g), ([, name = '']) => name)),
 ];
+
+/** The entry with its day, which was typed as `words`, changed to another. */
+export function withDay(entry: string, words: string, day: Day) {
+  // As in reading it, the last whole match is the one that counts.
+  const line = ` ${entry.trim().split(/\s+/).join(' ')} `;
+  const start = line.lastIndexOf(` ${words} `) + 1;
+  return (line.slice(0, start) + day + line.slice(start + words.length)).trim();
+}
 
 export interface Vocabulary {
   people: PersonRef[];

@@ -1,10 +1,13 @@
 import type { Todo } from '@groupware/core/todos';
+import { useQuery } from '@tanstack/react-query';
+import { sourceQuery } from '../../../api/todos';
 import { Avatar, Chip } from '../../../components/Badges';
 import { Section } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { chooseOne } from '../../../components/overlays/prompts';
 import { t } from '../../../i18n';
-import { assignTodos, moveTodos, setOwnFields } from '../actions';
+import { useOpenLink } from '../../../navigations/links';
+import { assignTodos, setOwnFields } from '../actions';
 import { openEditForm } from '../form/EditTodoSheet';
 import { showMoveSheet } from '../MoveSheet';
 import { describeRepeat } from '../repeatWording';
@@ -12,18 +15,26 @@ import { useDueState } from '../useDueState';
 import { describeOtherDay, describeReminder, reminderOptions } from '../wording';
 import { openAskForTime } from './teamworkSheets';
 
+const SOURCE_ICONS = {
+  message: 'chatbubble-outline',
+  mail: 'mail-outline',
+  post: 'newspaper-outline',
+} as const;
+
 async function chooseReminder(todo: Todo) {
   const options = reminderOptions(todo.dueAt !== null);
   const chosen = await chooseOne(t('todos.fields.remindBeforeMin'), options, todo.remindBeforeMin);
   if (chosen) await setOwnFields(todo, { remindBeforeMin: chosen.value });
 }
 
-/** When and who. Each row that the user may change opens the way to change it. */
+/** When, who and where from. Each row that the user may change opens the way to change it. */
 export function Facts({ todo }: { todo: Todo }) {
   const { can, originalDue, repeat, assignee, creator } = todo;
   const due = useDueState(todo);
+  const { data: source } = useQuery(sourceQuery(todo.id));
+  const openLink = useOpenLink();
   const person = can.edit ? assignee : creator;
-  const move = () => showMoveSheet({ title: todo.title, onMove: (day) => moveTodos([todo], day) });
+  const move = () => showMoveSheet({ todos: [todo] });
   const askForTime = can.askForTime ? () => openAskForTime(todo) : undefined;
   const dueNotes = [
     t(due.overdue ? 'todos.sections.overdue' : 'todos.fields.due'),
@@ -61,6 +72,14 @@ export function Facts({ todo }: { todo: Todo }) {
         subtitle={t(can.edit ? 'todos.fields.assigneeId' : 'todos.teamwork.givenBy')}
         onPress={can.edit ? () => assignTodos([todo], [assignee]) : undefined}
       />
+      {source && (
+        <ListRow
+          icon={SOURCE_ICONS[source.kind]}
+          title={t(`todos.sources.open.${source.kind}`)}
+          subtitle={t(`todos.sources.from.${source.kind}`)}
+          onPress={() => openLink(source.link)}
+        />
+      )}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@groupware/core/time';
 import { addDays } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
 import {
@@ -8,6 +9,7 @@ import {
   progressSchema,
 } from '@groupware/core/todos';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { addProgress, askForTime, handBack } from '../../../api/todos';
 import { DateTimeField } from '../../../components/form/ChoiceFields';
 import { FormSheet } from '../../../components/form/Submit';
@@ -17,6 +19,7 @@ import { showToast } from '../../../components/overlays/toast';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { currentDay } from '../../../i18n/format';
+import { DayNotice } from '../warnings/DayNotice';
 
 interface Props {
   todo: Todo;
@@ -28,8 +31,10 @@ const opener = (Form: (props: Props) => ReactNode) => (todo: Todo) =>
   present<boolean>((close) => <Form todo={todo} close={close} />);
 
 export const openProgress = opener(ProgressSheet);
-export const openAskForTime = opener(AskForTimeSheet);
 export const openHandBack = opener(HandBackSheet);
+
+export const openAskForTime = (todo: Todo, suggested?: Day) =>
+  present<boolean>((close) => <AskForTimeSheet todo={todo} suggested={suggested} close={close} />);
 
 function ProgressSheet({ todo, close }: Props) {
   const form = useServerForm({
@@ -60,17 +65,18 @@ function ProgressSheet({ todo, close }: Props) {
   );
 }
 
-function AskForTimeSheet({ todo, close }: Props) {
+function AskForTimeSheet({ todo, suggested, close }: Props & { suggested?: Day }) {
   const today = currentDay();
   const dueHere = dueDayHere(todo) ?? today;
   const form = useServerForm({
     schema: newExtensionSchema,
-    defaultValues: { due: addDays(dueHere > today ? dueHere : today, 1), reason: '' },
+    defaultValues: { due: suggested ?? addDays(dueHere > today ? dueHere : today, 1), reason: '' },
     send: ({ due, reason }, key) =>
       askForTime(todo.id, { due: addDays(due, -daysAheadHere(todo)), reason }, key),
     onSaved: () => close(true),
     draft: `todo/${todo.id}/extension`,
   });
+  const asked = useWatch({ control: form.control, name: 'due' });
   return (
     <FormSheet
       form={form}
@@ -79,6 +85,12 @@ function AskForTimeSheet({ todo, close }: Props) {
       onClose={close}
     >
       <DateTimeField form={form} name="due" mode="date" label={t('todos.teamwork.newDay')} />
+      <DayNotice
+        day={asked}
+        assigneeIds={[todo.assigneeId]}
+        after={dueHere}
+        onPick={(day) => form.setValue('due', day)}
+      />
       <TextField form={form} name="reason" label={t('todos.teamwork.reason')} multiline />
     </FormSheet>
   );

@@ -1,6 +1,7 @@
 import type { NewTodo, Todo } from '@groupware/core/todos';
 import { createTodo } from '../../../api/todos';
 import { FormSheet } from '../../../components/form/Submit';
+import { Notice } from '../../../components/Notice';
 import { present } from '../../../components/overlays/overlayStore';
 import { useIdentity } from '../../../context/session';
 import { deviceTimeZone } from '../../../helpers/region';
@@ -10,22 +11,23 @@ import { formSchema } from './editing';
 import type { TodoFormValues } from './editing';
 import { TodoFields } from './TodoFields';
 
-/** Resolves to true once it is saved. */
+/** Resolves to the to-do once it is saved. */
 export const openNewForm = (start?: NewTodo) =>
-  present<boolean>((close) => <NewTodoSheet start={start} close={close} />);
+  present<Todo>((close) => <NewTodoSheet start={start} close={close} />);
 
-function NewTodoSheet({ start, close }: { start?: NewTodo; close: (saved?: boolean) => void }) {
+function NewTodoSheet({ start, close }: { start?: NewTodo; close: (saved?: Todo) => void }) {
   const { user } = useIdentity();
   const form = useServerForm<TodoFormValues, Todo>({
     schema: formSchema,
     defaultValues: { title: '', assigneeId: user.id, ...start },
     send: (values, key) => createTodo({ ...values, timeZone: deviceTimeZone() }, key),
-    onSaved: () => close(true),
+    onSaved: close,
     // A line from quick add must not be replaced by an older draft.
     draft: start ? undefined : 'todo',
   });
   return (
     <FormSheet form={form} title={t('todos.quickAdd.open')} onClose={close}>
+      {start?.source && <Notice>{t(`todos.sources.hint.${start.source.kind}`)}</Notice>}
       <TodoFields form={form} />
     </FormSheet>
   );

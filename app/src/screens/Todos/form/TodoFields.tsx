@@ -1,3 +1,4 @@
+import type { Day } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
 import { useWatch } from 'react-hook-form';
 import { ChipsField, DateTimeField } from '../../../components/form/ChoiceFields';
@@ -11,6 +12,7 @@ import { deviceTimeZone } from '../../../helpers/region';
 import type { ServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { currentDay } from '../../../i18n/format';
+import { DayNotice } from '../warnings/DayNotice';
 import { describeReminder, priorityOptions, reminderOptions } from '../wording';
 import type { FormField, TodoFormValues } from './editing';
 import { LabelsField } from './LabelsField';
@@ -19,13 +21,18 @@ import { RepeatField } from './RepeatField';
 /** `todo` is the one being edited; its reminder is then set on its own screen. */
 export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; todo?: Todo }) {
   const { control } = form;
-  const [due, dueTime, repeat] = useWatch({ control, name: ['due', 'dueTime', 'repeat'] });
+  const [due, dueTime, repeat, assigneeId] = useWatch({
+    control,
+    name: ['due', 'dueTime', 'repeat', 'assigneeId'],
+  });
   const field = (name: FormField | 'remindBeforeMin') => {
     return { form, name, label: t(`todos.fields.${name}`) };
   };
   const isElsewhere = todo?.dueTime && todo.timeZone !== deviceTimeZone();
   const zone = isElsewhere ? t('todos.form.zone', { zone: todo.timeZone }) : undefined;
   const isDated = Boolean(due ?? repeat);
+  // Not offered for a repeat, whose whole series would count from the new day.
+  const setDue = (day: Day) => form.setValue('due', day, { shouldDirty: true });
 
   return (
     <>
@@ -33,6 +40,9 @@ export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; t
       <TextField {...field('notes')} multiline nullable />
       <PersonField {...field('assigneeId')} />
       <DateTimeField {...field('due')} mode="date" nullable />
+      {assigneeId && todo?.status !== 'done' && (
+        <DayNotice day={due} assigneeIds={[assigneeId]} onPick={repeat ? undefined : setDue} />
+      )}
       {(isDated || dueTime) && (
         <DateTimeField {...field('dueTime')} mode="time" hint={zone} nullable />
       )}

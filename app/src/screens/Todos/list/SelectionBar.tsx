@@ -8,7 +8,7 @@ import type { MenuItem } from '../../../components/overlays/prompts';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
-import { assignTodos, deleteTodos, moveTodos, setStatus } from '../actions';
+import { assignTodos, deleteTodos, setStatus } from '../actions';
 import { Dock } from '../../../components/Dock';
 import { showMoveSheet } from '../MoveSheet';
 import { useStyles } from './list.styles';
@@ -30,11 +30,7 @@ function actionsFor(todos: Todo[]): MenuItem[] {
     {
       label: t('todos.actions.move'),
       icon: 'calendar-outline',
-      run: () =>
-        showMoveSheet({
-          title: t('todos.actions.moveTitle', { count: todos.length }),
-          onMove: (day) => thenStop(moveTodos(todos, day)),
-        }),
+      run: () => showMoveSheet({ todos, onMoved: stopSelecting }),
     },
     {
       label: t('todos.actions.assign'),

@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { navigationRef } from '../../../navigations/links';
-import { moveTodos, toggleStatus } from '../actions';
+import { toggleStatus } from '../actions';
 import { CheckCircle, FinishCircle } from '../CheckCircle';
 import { menuItemsFor } from '../menuItems';
 import { showMoveSheet } from '../MoveSheet';
@@ -34,7 +34,7 @@ function showActions(todo: Todo) {
     ...menuItemsFor(todo),
   ];
   if (!todo.can.edit || todo.status === 'done') return showMenu(title, items);
-  return showMoveSheet({ title, items, onMove: (day) => moveTodos([todo], day) });
+  return showMoveSheet({ todos: [todo], items });
 }
 
 function swipesFor(todo: Todo): { start: SwipeAction; end: SwipeAction } {

@@ -1,0 +1,25 @@
+import { excerpt } from '@groupware/core/text';
+import type { TodoSource } from '@groupware/core/todos';
+import type { MenuItem } from '../../components/overlays/prompts';
+import { showToast } from '../../components/overlays/toast';
+import { t } from '../../i18n';
+import { navigationRef } from '../../navigations/links';
+import { openNewForm } from './form/NewTodoSheet';
+
+const TITLE_LENGTH = 120;
+
+/** The words become the title alone, in plain view, since an assignee may not see the source. */
+async function makeTodo(source: TodoSource, words: string) {
+  const title = excerpt(words, TITLE_LENGTH) || t('todos.sources.untitled');
+  const todo = await openNewForm({ title, source });
+  if (!todo) return;
+  const onPress = () => navigationRef.navigate('Todo', { id: todo.id });
+  showToast(t('todos.sources.added'), { action: { label: t('todos.sources.view'), onPress } });
+}
+
+/** "Make a to-do", for the menu of a message, mail or post. */
+export const makeTodoItem = (source: TodoSource, words: string): MenuItem => ({
+  label: t('todos.sources.add'),
+  icon: 'checkbox-outline',
+  run: () => makeTodo(source, words),
+});

@@ -1,0 +1,60 @@
+import type { PersonRef } from '@groupware/core/people';
+import type { Day } from '@groupware/core/time';
+import type { Todo } from '@groupware/core/todos';
+import { dueDayHere } from '@groupware/core/todos';
+import { queryClient } from '../../../api/queryClient';
+import { warningsQuery } from '../../../api/todos';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Layout';
+import { present } from '../../../components/overlays/overlayStore';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { t } from '../../../i18n';
+import { formatDay } from '../../../i18n/format';
+import { WarningsNotice } from './DayNotice';
+
+/** To-dos by the day that they move to. */
+type Moves = Map<Day, Todo[]>;
+
+/**
+ * Asks only if a to-do would fall due on a holiday or in this person's leave. Resolves to the moves
+ * to make first, often none, or to undefined if the user thinks better of it.
+ */
+export async function checkAssignment(
+  todos: Todo[],
+  assignee: PersonRef,
+): Promise<Moves | undefined> {
+  const open = todos.filter(({ status, can }) => status === 'open' && can.edit);
+  const days = open.flatMap((todo) => dueDayHere(todo) ?? []);
+  const query = warningsQuery({ days, assigneeIds: [assignee.id] });
+  const warnings = days.length > 0 ? await queryClient.fetchQuery(query).catch(() => []) : [];
+  if (warnings.length === 0) return new Map();
+
+  const moves: Moves = new Map();
+  for (const { day, dayBefore } of warnings) {
+    const due = open.filter((todo) => dueDayHere(todo) === day);
+    if (dayBefore) moves.set(dayBefore, [...(moves.get(dayBefore) ?? []), ...due]);
+  }
+  const [first, second] = moves.keys();
+  const moveLabel = second
+    ? t('todos.warnings.assignEarlier')
+    : first && t('todos.warnings.assignOn', { day: formatDay(first) });
+
+  return present<Moves>((close) => (
+    <Sheet
+      title={t('todos.warnings.assignTitle', { name: assignee.name })}
+      onClose={close}
+      footer={
+        <Column gap="sm">
+          {moveLabel && <Button label={moveLabel} onPress={() => close(moves)} />}
+          <Button
+            kind="secondary"
+            label={t('todos.warnings.assignAnyway')}
+            onPress={() => close(new Map())}
+          />
+        </Column>
+      }
+    >
+      <WarningsNotice warnings={warnings} />
+    </Sheet>
+  ));
+}
