@@ -1,54 +1,9 @@
-import { button, choice, expect, field, fill, scene, sheet, tab, test, text } from './support';
+import { button, expect, scene, test, text } from './support';
 
-test('check 7: a two-step approval rejected at step 1 never notifies step 2', async ({
+test('to-do rule 32: requests for leave and for more time wait beside documents', async ({
   server,
   phone,
 }) => {
-  const company = await server.company();
-  const omar = await company.hire('Omar Haddad');
-  const lena = await company.hire('Lena Fischer');
-  const tom = await company.hire('Tom Okafor');
-
-  const author = await phone(omar, '/approvals');
-  await expect(text(author, 'Nothing here yet')).toBeVisible();
-  await scene(author, 'approvals-empty');
-  await button(author, 'New document').click();
-  await button(author, 'Purchase request').click();
-  await expect(field(author, 'Details')).toHaveValue(/^Item:/);
-  await fill(author, { Title: 'New laptop', Details: 'Item: laptop\nPrice: 1,200' });
-  await button(author, 'Approvers').click();
-  await choice(author, 'Lena Fischer').click();
-  await choice(author, 'Tom Okafor').click();
-  await button(author, 'Done').click();
-  await scene(author, 'approval-form');
-  await button(author, 'Save draft').click();
-  await expect(text(author, '2. Tom Okafor')).toBeVisible();
-  await scene(author, 'approval-draft');
-  await button(author, 'Submit').click();
-  await expect(button(author, 'Withdraw')).toBeVisible();
-
-  const approver = await phone(lena, '/approvals');
-  await expect(text(approver, 'Step 1 of 2: Lena Fischer')).toBeVisible();
-  await scene(approver, 'approvals-waiting');
-  await button(approver, 'New laptop').click();
-  await scene(approver, 'approval-turn');
-  await button(approver, 'Reject').click();
-  await fill(approver, { Comment: 'Not this quarter' });
-  await button(sheet(approver), 'Reject').click();
-
-  await expect(text(author, 'Not this quarter')).toBeVisible();
-  await expect(text(author, 'Not reached')).toBeVisible();
-  await scene(author, 'approval-rejected');
-  expect(await omar.list('/approvals')).toMatchObject([{ state: 'rejected' }]);
-  expect(await tom.list('/notifications')).toEqual([]);
-
-  await approver.goBack();
-  await expect(text(approver, 'Nothing here yet')).toBeVisible();
-  await tab(approver, 'Decided').click();
-  await expect(button(approver, 'New laptop')).toContainText('Rejected');
-});
-
-test('requests for leave and for more time wait beside documents', async ({ server, phone }) => {
   const company = await server.company();
   const { admin } = company;
   const omar = await company.hire('Omar Haddad');

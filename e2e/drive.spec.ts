@@ -1,52 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { mock } from 'node:test';
-import { makePdf, redPhoto } from '../server/test/support/documents';
+import { redPhoto } from '../server/test/support/documents';
 import { download, upload } from '../server/test/support/files';
 import { button, expect, fill, scene, sheet, test, text } from './support';
 import { chooseFile } from './support/files';
-
-const MB = 1024 ** 2;
-
-function saved(name, bytes) {
-  mkdirSync(test.info().outputDir, { recursive: true });
-  writeFileSync(test.info().outputPath(name), bytes);
-  return test.info().outputPath(name);
-}
-
-async function uploadFromDevice(page, path) {
-  await button(page, 'Add to Drive').click();
-  await chooseFile(page, path);
-}
-
-const pictureWidth = (page, name) =>
-  page.getByRole('img', { name, exact: true }).evaluate((image) => image.naturalWidth);
-
-test('check 12: a 50 MB PDF is uploaded to Drive, and opens as a preview', async ({
-  server,
-  phone,
-}) => {
-  const pdf = await makePdf({ pages: 10, noisePixels: 1325 });
-  expect(pdf.length).toBeGreaterThan(50 * MB);
-  const page = await phone((await server.company()).admin, '/services');
-  await button(page, /Drive/).click();
-  await expect(text(page, 'Nothing here yet')).toBeVisible();
-  await scene(page, 'drive-empty');
-
-  await uploadFromDevice(page, saved('Annual report.pdf', pdf));
-  await button(page, /Annual report\.pdf 50\.\d MB/).click({ timeout: 60_000 });
-  await expect.poll(() => pictureWidth(page, 'Page 1 of 10'), { timeout: 60_000 }).toBe(1200);
-  await scene(page, 'drive-pdf');
-  await button(page, 'Next page').click();
-  await expect.poll(() => pictureWidth(page, 'Page 2 of 10'), { timeout: 60_000 }).toBe(1200);
-
-  const arriving = page.waitForEvent('download');
-  await button(page, 'Download or share').click();
-  const copy = await arriving;
-  expect(copy.suggestedFilename()).toBe('Annual report.pdf');
-  expect(readFileSync(await copy.path()).equals(pdf)).toBe(true);
-});
+import { MB, pictureWidth, saved, uploadFromDevice } from './support/drive';
 
 test('an upload fails after three tries, and resumes after the app and server restart', async ({
   server,

@@ -1,52 +1,6 @@
 import sharp from 'sharp';
-import { admit, generalOf, likeByCrowd } from '../server/test/feed/steps';
-import { button, choice, expect, field, fill, scene, sheet, tab, test, text } from './support';
-
-test('check 1: a new workspace has an empty feed, and a new post appears at the top', async ({
-  server,
-  phone,
-}) => {
-  const { admin } = await server.company();
-  const page = await phone(admin);
-  await tab(page, /Feed/).click();
-  await expect(text(page, 'Share news')).toBeVisible();
-  await expect(text(page, 'Nothing here yet').last()).toBeVisible();
-  await scene(page, 'feed-empty');
-
-  await button(page, 'Write a post').click();
-  await fill(page, { Text: 'Welcome <b>aboard</b> ![logo](https://example.test/logo.png)' });
-  await button(sheet(page), 'Post').click();
-  await expect(text(page, 'Welcome <b>aboard</b>')).toBeVisible();
-  await expect(page.locator('img[src*="example.test"]')).toHaveCount(0);
-
-  await button(page, 'New post').click();
-  await field(page, 'Text').pressSequentially('We ship on Friday');
-  await button(page, 'Bold').click();
-  await expect(field(page, 'Text')).toHaveValue('We ship on **Friday**');
-  await scene(page, 'feed-compose');
-  await button(sheet(page), 'Post').click();
-  const newest = page.getByText('Friday', { exact: true });
-  await expect(newest).toHaveCSS('font-weight', '700');
-  const top = async (locator) => (await locator.boundingBox())?.y;
-  await expect
-    .poll(async () => (await top(newest)) < (await top(text(page, 'Welcome'))))
-    .toBe(true);
-});
-
-test('check 10: a post with 1,200 likes shows "999+"', async ({ server, phone }) => {
-  const { admin, workspace } = await server.company();
-  const { id } = await admin.post('/posts', {
-    communityId: (await generalOf(admin)).id,
-    body: '**We won the harbour contract.** Thanks to:\n- the *bid team*\n- all who ran `checks`\n\n> Best bid in years\n\nhttps://example.test/news',
-  });
-  await likeByCrowd(server, workspace, id, 1200);
-  const page = await phone(admin, '/feed');
-  await expect(choice(page, 'Like')).toContainText('999+');
-  await choice(page, 'Like').click();
-  await expect(choice(page, 'Like')).toBeChecked();
-  await expect.poll(async () => (await admin.get(`/posts/${id}`)).likeCount).toBe(1201);
-  await scene(page, 'feed-liked');
-});
+import { admit, generalOf } from '../server/test/feed/steps';
+import { button, choice, expect, field, fill, scene, sheet, test, text } from './support';
 
 test('someone asks to join, is approved, and comments with a mention', async ({
   server,

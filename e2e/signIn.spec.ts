@@ -21,10 +21,12 @@ import {
   scene,
   sheet,
   signIn,
-  tab,
   test as base,
   text,
 } from './support';
+import { codeBox, expectHome, wait } from './support/signIn';
+
+const pathOf = (link) => link.split('/app')[1];
 
 const test = base.extend({
   async senders({ browserName: _ }, use) {
@@ -34,43 +36,6 @@ const test = base.extend({
   },
   serverEnv: ({ senders }, use) => use(senders.env),
   server: ({ server, senders: { mail, sms } }, use) => use(Object.assign(server, { mail, sms })),
-});
-
-const codeBox = (page) => field(page, 'Six-digit code');
-const expectHome = (page) => expect(tab(page, 'Services')).toBeVisible();
-const pathOf = (link) => link.split('/app')[1];
-
-/** Moves the server's clock, and the phone's by as much. */
-async function wait(server, page, ms) {
-  server.clock.advance(ms);
-  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + ms);
-}
-
-test('check 9: five wrong codes lock sign-in for 15 minutes', async ({ server, phone }) => {
-  const { admin } = await server.company();
-  await admin.enrollAuthenticator();
-  await admin.patch('/workspace', { mfaRequired: true });
-  const page = await phone();
-  await signIn(page, admin.credentials);
-
-  for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
-    await field(page, 'Six-digit code').fill(admin.wrongCode());
-    await expect(text(page, `${left} left`)).toBeVisible();
-  }
-  await scene(page, 'wrong-code');
-  await field(page, 'Six-digit code').fill(admin.wrongCode());
-  await expect(text(page, 'Sign-in is locked')).toBeVisible();
-  await expect(page.getByRole('timer')).toHaveText(/^(15:00|14:5\d)$/);
-  await scene(page, 'locked');
-
-  await page.reload();
-  await expect(text(page, 'Sign-in is locked')).toBeVisible();
-  await wait(server, page, 10 * 60_000);
-  expect((await admin.signIn()).status).toBe(423);
-  await wait(server, page, 5 * 60_000);
-  await signIn(page, admin.credentials);
-  await codeBox(page).fill(admin.code());
-  await expectHome(page);
 });
 
 test('rules 10, 32 and 33: SMS with a wrong phone clock, a reload, expiry, resend and a paste', async ({

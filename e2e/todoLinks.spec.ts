@@ -1,0 +1,167 @@
+import { groupOf, say } from '../server/test/chat/talk';
+import { generalOf } from '../server/test/feed/steps';
+import { approvedLeave, leaveOn } from '../server/test/hr/team';
+import { button, choice, expect, field, fill, scene, sheet, test, text } from './support';
+import { bubble, fromMenu } from './support/chat';
+import { workplace } from './support/workplace';
+
+const AWAY = 'Omar Haddad is away 15–19 March';
+const NARROW = { viewport: { width: 320, height: 640 } };
+const dueDays = async (member, query = '') =>
+  Object.fromEntries((await member.list(`/todos?${query}`)).map(({ title, due }) => [title, due]));
+
+test('rule 29: quick add, the form, moving and assigning warn, and offer the day before', async ({
+  server,
+  phone,
+}) => {
+  const { admin, manager, omar, open } = await workplace({ server, phone });
+  await approvedLeave(omar, manager, leaveOn('2027-03-15', '2027-03-19', { type: 'sick' }));
+  await admin.post('/holidays', { date: '2027-03-24', name: 'Founders’ day' });
+  await manager.post('/todos', { title: 'Count stock', due: '2027-03-17' });
+  const given = () => dueDays(manager, 'view=assigned');
+  const page = await open(manager, '/todos', NARROW);
+
+  await button(page, 'New to-do').click();
+  await field(page, 'Quick add').fill('Send invoice tuesday @Omar');
+  await expect(text(page, AWAY)).toBeVisible();
+  await scene(page, 'warning-quick-add');
+  await button(page, /Make it Fri,? 12 Mar/).click();
+  await expect(text(page, AWAY)).toBeHidden();
+  await button(page, 'Add').first().click();
+  await expect.poll(given).toEqual({ 'Send invoice': '2027-03-12' });
+
+  await button(page, 'Open the full form').click();
+  await fill(page, { Title: 'Bake a cake', Due: '2027-03-24' });
+  await expect(text(page, /24 Mar is a holiday: Founders’ day/)).toBeVisible();
+  await button(page, /Make it Tue,? 23 Mar/).scrollIntoViewIfNeeded();
+  await scene(page, 'warning-form');
+  await button(page, 'Save').click();
+  await expect.poll(() => dueDays(manager)).toMatchObject({ 'Bake a cake': '2027-03-24' });
+  await button(page, 'Close').click();
+
+  await button(page, 'Count stock').click();
+  await button(page, /Assignee/).click();
+  await choice(page, 'Omar Haddad').click();
+  await expect(text(page, AWAY)).toBeVisible();
+  await scene(page, 'warning-assign');
+  await button(page, /Assign for Fri,? 12 Mar/).click();
+  await expect.poll(given).toMatchObject({ 'Count stock': '2027-03-12' });
+
+  await button(page, /12 Mar Due/).click();
+  await button(page, /Next week Away/).click();
+  await expect(text(page, AWAY)).toBeVisible();
+  await expect(text(page, /sick/i)).toHaveCount(0);
+  await scene(page, 'warning-move');
+  await button(sheet(page), 'Move').click();
+  await expect.poll(given).toMatchObject({ 'Count stock': '2027-03-15' });
+});
+
+test('rule 30: the leave form lists what falls due, to move or ask about there', async ({
+  server,
+  phone,
+}) => {
+  const { manager, omar, open } = await workplace({ server, phone });
+  await omar.post('/todos', { title: 'Water the plants', due: '2027-03-15' });
+  await omar.post('/todos', { title: 'Book the venue', due: '2027-03-23' });
+  await manager.post('/todos', { title: 'Send invoice', due: '2027-03-19', assigneeId: omar.id });
+  const page = await open(omar, '/leave');
+  await button(page, 'Request leave').first().click();
+  await fill(page, { 'First day': '2027-03-15', 'Last day': '2027-03-19', Reason: 'Family' });
+  await button(page, 'Send invoice').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Book the venue')).toHaveCount(0);
+  await scene(page, 'leave-todos');
+
+  await button(page, 'Water the plants').click();
+  await button(sheet(page), 'Move').click();
+  await expect(button(page, 'Water the plants')).toBeHidden();
+  await button(page, 'Send invoice').click();
+  await expect(field(page, 'New day')).toHaveValue('2027-03-22');
+  await fill(sheet(page), { Reason: 'I am away that week' });
+  await button(sheet(page), 'Ask').click();
+  await expect(text(page, /You asked for Mon,? 22 Mar/)).toBeVisible();
+  await button(page, 'Send request').click();
+  await expect
+    .poll(() => omar.list('/leave/requests'))
+    .toMatchObject([{ days: 5, reason: 'Family' }]);
+  expect(await dueDays(omar)).toMatchObject({ 'Water the plants': '2027-03-22' });
+  expect(await dueDays(manager, 'view=requests')).toEqual({ 'Send invoice': '2027-03-19' });
+});
+
+test('rule 31: a message, a mail and a post become to-dos that link back', async ({
+  server,
+  phone,
+}) => {
+  const { admin, manager, omar, open } = await workplace({ server, phone });
+  const room = await groupOf(admin, manager);
+  await say({ socket: await admin.connect() }, room, 'Please send the invoice');
+  const mail = await admin.post('/mail', {
+    to: [manager.email],
+    subject: 'Lease',
+    body: 'Sign it by May',
+  });
+  const post = await admin.post('/posts', {
+    communityId: (await generalOf(admin)).id,
+    body: '**Fire drill** on Friday',
+  });
+  async function saveAndFollow(page, label) {
+    await button(page, 'Save').click();
+    await button(page, 'View').click();
+    await expect(button(page, label)).toBeVisible();
+    await scene(page, 'source-link');
+    await button(page, label).click();
+    await expect(button(page, label)).toBeHidden();
+  }
+
+  const page = await open(manager, `/rooms/${room.id}`);
+  await fromMenu(page, button(page, 'Message menu'), 'Make a to-do');
+  await fromMenu(page, button(page, 'Assignee'));
+  await choice(page, 'Omar Haddad').click();
+  await scene(page, 'source-form');
+  await saveAndFollow(page, 'Open the chat');
+  await expect(bubble(page, 'Please send the invoice').filter({ visible: true })).toBeVisible();
+
+  const outsider = await open(omar, '/todos');
+  const answered = outsider.waitForResponse('**/source');
+  await button(outsider, 'Please send the invoice').click();
+  expect(await (await answered).json()).toEqual({ source: null });
+  await expect(text(outsider, 'Given by')).toBeVisible();
+  await expect(button(outsider, 'Open the chat')).toHaveCount(0);
+
+  await page.goto(`${server.url}/app/mail/${mail.id}`);
+  await expect(button(page, 'Make a to-do')).toBeVisible();
+  await scene(page, 'source-mail');
+  await button(page, 'Make a to-do').click();
+  await saveAndFollow(page, 'Open the mail');
+  await expect(text(page, 'Sign it by May')).toBeVisible();
+
+  await page.goto(`${server.url}/app/posts/${post.id}`);
+  await fromMenu(page, button(page, 'More for the post'), 'Make a to-do');
+  await saveAndFollow(page, 'Open the post');
+  await expect(page).toHaveURL(new RegExp(`/posts/${post.id}$`));
+  expect(await manager.list('/todos')).toMatchObject([
+    { title: 'Lease', notes: null },
+    { title: 'Fire drill on Friday' },
+  ]);
+});
+
+test('rule 32: due to-dos show in the Calendar, live, and open from there', async ({
+  server,
+  phone,
+}) => {
+  const { manager, omar, open } = await workplace({ server, phone });
+  const due = '2027-03-10';
+  const { id } = await omar.post('/todos', { title: 'Water the plants', due });
+  await omar.post('/todos', { title: 'Book the venue', due: '2027-03-11' });
+  const page = await open(omar, '/calendar');
+  await expect(button(page, 'Water the plants')).toBeVisible();
+  await expect(button(page, 'Book the venue')).toHaveCount(0);
+
+  const timed = { due, dueTime: '15:00', timeZone: 'Europe/London' };
+  await manager.post('/todos', { title: 'Send invoice', assigneeId: omar.id, ...timed });
+  await expect(button(page, 'Send invoice')).toContainText('15:00');
+  await scene(page, 'calendar-todos');
+  await omar.patch(`/todos/${id}`, { status: 'done' });
+  await expect(button(page, 'Water the plants')).toBeHidden();
+  await button(page, 'Send invoice').click();
+  await expect(text(page, 'Given by')).toBeVisible();
+});
