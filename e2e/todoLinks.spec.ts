@@ -103,9 +103,12 @@ test('rule 31: a message, a mail and a post become to-dos that link back', async
     communityId: (await generalOf(admin)).id,
     body: '**Fire drill** on Friday',
   });
-  async function saveAndFollow(page, label) {
+  async function saveAndFollow(page, label, view = 'mine') {
     await button(page, 'Save').click();
-    await button(page, 'View').click();
+    await expect(field(page, 'Title')).toBeHidden();
+    await page.goto(
+      `${server.url}/app/todos/${(await manager.list(`/todos?view=${view}`)).at(-1).id}`,
+    );
     await expect(button(page, label)).toBeVisible();
     await scene(page, 'source-link');
     await button(page, label).click();
@@ -114,10 +117,10 @@ test('rule 31: a message, a mail and a post become to-dos that link back', async
 
   const page = await open(manager, `/rooms/${room.id}`);
   await fromMenu(page, button(page, 'Message menu'), 'Make a to-do');
-  await fromMenu(page, button(page, 'Assignee'));
+  await button(page, 'Assignee').click();
   await choice(page, 'Omar Haddad').click();
   await scene(page, 'source-form');
-  await saveAndFollow(page, 'Open the chat');
+  await saveAndFollow(page, 'Open the chat', 'assigned');
   await expect(bubble(page, 'Please send the invoice').filter({ visible: true })).toBeVisible();
 
   const outsider = await open(omar, '/todos');

@@ -63,6 +63,7 @@ export const todos = {
     stopSelecting: 'Stop selecting',
     tooMany: 'You can select up to %{count} at once.',
     moveTitle: counted('Move 1 to-do', 'Move %{count} to-dos'),
+    moveTo: 'Move to',
     nextWeek: 'Next week',
     otherDay: 'Another day',
     moveOverdue: 'Move all overdue to today',
@@ -95,6 +96,7 @@ export const todos = {
     line: 'Quick add',
     placeholder: 'Send invoice friday 3pm #finance',
     hint: 'Type a day, a repeat, @person, #label or !high',
+    chipHint: 'Tap a chip to keep its words in the title',
     details: 'Open the full form',
     added: 'Added: %{title}',
     addEach: 'Add %{count} to-dos',
@@ -140,6 +142,7 @@ export const todos = {
     more: 'And %{count} more, in To-dos',
   },
   reminders: {
+    none: 'No reminder',
     atTime: 'At the time',
     onTheDay: 'On the day at 09:00',
     minutes: counted('1 minute before', '%{count} minutes before'),

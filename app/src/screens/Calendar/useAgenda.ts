@@ -59,7 +59,7 @@ function useTodos({ from, to }: DayRange): AgendaSource {
         detail: [t('todos.one'), dueAt && formatTime(dueAt)].filter(Boolean).join(' · '),
         days: { from: day, to: day },
         startsAt: dueAt,
-        icon: 'checkbox-outline',
+        icon: 'clipboard-outline',
         tone: 'success',
         link: `/todos/${id}`,
       };

@@ -27,6 +27,5 @@ export const useStyles = themedStyles((colors) => ({
   wide: { flex: 1 },
   stamp: { justifyContent: 'flex-end' },
   quote: { paddingLeft: space.sm, borderLeftWidth: 3, borderLeftColor: colors.accent },
-  link: { textDecorationLine: 'underline' },
   deleted: { fontStyle: 'italic' },
 }));

@@ -1,10 +1,8 @@
-import { splitAtLinks } from '@groupware/core/chat';
 import type { Message, MessageExcerpt } from '@groupware/core/chat';
-import { openURL } from 'expo-linking';
 import { View } from 'react-native';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Column } from '../../components/Layout';
-import { showError } from '../../components/overlays/toast';
+import { LinkedText } from '../../components/LinkedText';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useStyles } from './Message.styles';
@@ -24,13 +22,7 @@ export function MessageContent({ message }: { message: Message }) {
   return (
     <Column gap="xs">
       {replyTo && <Quote message={replyTo} />}
-      {text !== '' && (
-        <Text>
-          {splitAtLinks(text).map(({ part, isLink }, index) =>
-            isLink ? <WebLink key={index} url={part} /> : part,
-          )}
-        </Text>
-      )}
+      {text !== '' && <LinkedText>{text}</LinkedText>}
       {poll && <PollCard poll={poll} />}
       {attachments.length > 0 && <AttachmentList files={attachments} />}
       {editedAt !== null && (
@@ -39,16 +31,6 @@ export function MessageContent({ message }: { message: Message }) {
         </Text>
       )}
     </Column>
-  );
-}
-
-export const openWebLink = (url: string) => openURL(url).catch(showError);
-
-function WebLink({ url }: { url: string }) {
-  return (
-    <Text role="link" color="accent" style={useStyles().link} onPress={() => openWebLink(url)}>
-      {url}
-    </Text>
   );
 }
 

@@ -3,11 +3,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { roomShelfQuery } from '../../api/chat';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Section } from '../../components/Card';
+import { openWebLink } from '../../components/LinkedText';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
-import { openWebLink } from './MessageContent';
 import { ShelfCard } from './ShelfCard';
 
 export function SharedScreen({ route }: ScreenProps<'RoomShared'>) {

@@ -76,21 +76,23 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
   const label = t('todos.actions.otherDay');
   return (
     <Sheet title={title} onClose={close}>
-      <Row align="stretch">
-        {usual.map((tile) => {
-          const warning = warnings.find(({ day }) => day === tile.day);
-          // A day with a warning takes a second tap, under the reason.
-          const choose = warning ? setPicked : move;
-          return (
-            <DayTile
-              key={tile.label}
-              {...tile}
-              warning={warning}
-              onPress={() => choose(tile.day)}
-            />
-          );
-        })}
-      </Row>
+      <Field label={t('todos.actions.moveTo')}>
+        <Row align="stretch">
+          {usual.map((tile) => {
+            const warning = warnings.find(({ day }) => day === tile.day);
+            // A day with a warning takes a second tap, under the reason.
+            const choose = warning ? setPicked : move;
+            return (
+              <DayTile
+                key={tile.label}
+                {...tile}
+                warning={warning}
+                onPress={() => choose(tile.day)}
+              />
+            );
+          })}
+        </Row>
+      </Field>
       <Field label={label}>
         <Column gap="sm">
           <DateTimeInput mode="date" label={label} value={picked} onChange={setPicked} />

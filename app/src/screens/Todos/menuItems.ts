@@ -1,7 +1,7 @@
 import type { Todo } from '@groupware/core/todos';
 import type { MenuItem } from '../../components/overlays/prompts';
 import { t } from '../../i18n';
-import { deleteTodos } from './actions';
+import { assignTodos, deleteTodos } from './actions';
 import { openAskForTime, openHandBack } from './detail/teamworkSheets';
 import { openEditForm } from './form/EditTodoSheet';
 
@@ -10,6 +10,12 @@ export function menuItemsFor(todo: Todo, onGone?: () => void): MenuItem[] {
   const { can } = todo;
   const items: (MenuItem | false)[] = [
     can.edit && { label: t('common.edit'), icon: 'create-outline', run: () => openEditForm(todo) },
+    can.edit &&
+      todo.status === 'open' && {
+        label: t('todos.actions.assign'),
+        icon: 'person-outline',
+        run: () => assignTodos([todo], [todo.assignee]),
+      },
     can.askForTime && {
       label: t('todos.teamwork.askForTime'),
       icon: 'hourglass-outline',

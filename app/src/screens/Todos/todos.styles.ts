@@ -15,7 +15,7 @@ export const useStyles = themedStyles((colors) => ({
   },
   /** A box that takes several lines and starts as one. */
   line: { minHeight: TOUCH_TARGET, maxHeight: 132, paddingTop: space.md },
-  besideButtons: { minHeight: TOUCH_TARGET },
+  chips: { gap: space.xs },
   circleTarget: { width: 48, height: 48, alignItems: 'center' },
   circle: {
     width: 24,

@@ -36,7 +36,7 @@ export const describeRequest = (todo: Todo, { due }: Extension) =>
 const MINUTES_IN = { days: 24 * 60, hours: 60, minutes: 1 };
 
 export function describeReminder(minutes: number | null, isTimed: boolean) {
-  if (minutes === null) return t('common.none');
+  if (minutes === null) return t('todos.reminders.none');
   if (minutes === 0) return t(isTimed ? 'todos.reminders.atTime' : 'todos.reminders.onTheDay');
   const unit =
     (['days', 'hours'] as const).find((name) => minutes % MINUTES_IN[name] === 0) ?? 'minutes';

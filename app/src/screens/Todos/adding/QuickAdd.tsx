@@ -1,9 +1,8 @@
 import type { Day } from '@groupware/core/time';
-import type { NativeSyntheticEvent } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Dock } from '../../../components/Dock';
 import { Input } from '../../../components/form/Input';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { Text } from '../../../components/Text';
 import { useIdentity } from '../../../context/session';
@@ -11,11 +10,10 @@ import { t } from '../../../i18n';
 import { openNewForm } from '../form/NewTodoSheet';
 import { useStyles } from '../todos.styles';
 import { DayNotice } from '../warnings/DayNotice';
+import { wrappingLine } from '../wrappingLine';
 import { splitLines, withDay } from './lines';
 import { UnderstoodChips } from './UnderstoodChips';
 import { useQuickAdd } from './useQuickAdd';
-
-type KeyPress = NativeSyntheticEvent<{ key: string; shiftKey?: boolean; isComposing?: boolean }>;
 
 /** One line that stays open for the next to-do, with the list still in view above it. */
 export function QuickAdd({ onClose }: { onClose: () => void }) {
@@ -28,14 +26,6 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
   // A repeat would count its whole series from another day, so none is offered for it.
   const dayChip = todo.repeat ? undefined : chips.find(({ kind }) => kind === 'due');
   const pickDay = dayChip && ((day: Day) => setText(withDay(text, dayChip.words, day)));
-
-  // The box takes several lines so that a list can be pasted; in a browser Enter would add one.
-  function addOnEnter(event: KeyPress) {
-    const { key, shiftKey, isComposing } = event.nativeEvent;
-    if (key !== 'Enter' || shiftKey || isComposing) return;
-    event.preventDefault();
-    addEach();
-  }
 
   async function openFullForm() {
     if (await openNewForm(text.trim() === '' ? undefined : todo)) setText('');
@@ -55,11 +45,7 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
         value={text}
         onChangeText={setText}
         autoFocus
-        multiline
-        submitBehavior="submit"
-        returnKeyType="done"
-        onSubmitEditing={addEach}
-        onKeyPress={addOnEnter}
+        {...wrappingLine(addEach)}
         invalid={outcome?.failed}
         style={styles.line}
         action={
@@ -82,21 +68,18 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
           <Button grow label={t('todos.quickAdd.addEach', { count })} onPress={addEach} />
         </Row>
       )}
-      <Row gap="xxs" align="flex-end">
-        <Column grow justify="center" style={styles.besideButtons}>
-          {showsChips && <UnderstoodChips chips={chips} people={people} onRefuse={refuse} />}
-          {(outcome || !showsChips) && (
-            <Text
-              role={outcome?.failed ? 'alert' : 'status'}
-              aria-live="polite"
-              variant="caption"
-              color={outcome ? (outcome.failed ? 'danger' : 'success') : 'muted'}
-              numberOfLines={2}
-            >
-              {outcome?.message ?? t('todos.quickAdd.hint')}
-            </Text>
-          )}
-        </Column>
+      {showsChips && <UnderstoodChips chips={chips} people={people} onRefuse={refuse} />}
+      <Row gap="xxs">
+        <Text
+          role={outcome?.failed ? 'alert' : 'status'}
+          aria-live="polite"
+          variant="caption"
+          color={outcome ? (outcome.failed ? 'danger' : 'success') : 'muted'}
+          numberOfLines={2}
+          grow
+        >
+          {outcome?.message ?? t(showsChips ? 'todos.quickAdd.chipHint' : 'todos.quickAdd.hint')}
+        </Text>
         <IconButton
           icon="options-outline"
           color="accent"

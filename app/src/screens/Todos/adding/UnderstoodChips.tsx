@@ -1,10 +1,11 @@
 import type { PersonRef } from '@groupware/core/people';
 import type { Chip, ChipKind } from '@groupware/core/todos/quickAdd';
+import { ScrollView } from 'react-native';
 import { ChoiceChip } from '../../../components/Badges';
 import type { IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
 import { formatRelativeDay, formatTimeOfDay } from '../../../i18n/format';
 import { describeRepeat } from '../repeatWording';
+import { useStyles } from '../todos.styles';
 import { priorityName } from '../wording';
 
 const ICONS: Record<ChipKind, IconName> = {
@@ -35,9 +36,16 @@ interface Props {
   onRefuse: (key: string) => void;
 }
 
-/** What quick add has read in the line. Tapping one off returns its words to the title. */
+/**
+ * What quick add has read in the line, in one row so that the keyboard leaves room for the list.
+ * Tapping one off returns its words to the title.
+ */
 export const UnderstoodChips = ({ chips, people, onRefuse }: Props) => (
-  <Row wrap gap="xs" style={{ rowGap: 0 }}>
+  <ScrollView
+    horizontal
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={useStyles().chips}
+  >
     {chips.map((chip) => (
       <ChoiceChip
         key={chip.key}
@@ -47,5 +55,5 @@ export const UnderstoodChips = ({ chips, people, onRefuse }: Props) => (
         onPress={() => onRefuse(chip.key)}
       />
     ))}
-  </Row>
+  </ScrollView>
 );

@@ -13,6 +13,7 @@ import { CardSkeleton } from '../../../components/States';
 import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
 import { setOwnFields } from '../actions';
+import { styles } from './detail.styles';
 
 export function Files({ todo }: { todo: Todo }) {
   const tray = useAttachments(
@@ -21,7 +22,7 @@ export function Files({ todo }: { todo: Todo }) {
   );
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.sectionHeading}>
         <SectionTitle>{t('todos.fields.attachmentIds')}</SectionTitle>
         <Button kind="plain" icon="attach" label={t('files.attach')} onPress={tray.pick} />
       </Row>

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { LinkedText } from '../../../components/LinkedText';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useAction } from '../../../hooks/useAction';
@@ -44,7 +45,7 @@ export function Overview({ todo }: { todo: Todo }) {
           ))}
         </Row>
       )}
-      {notes !== null && <Text selectable>{notes}</Text>}
+      {notes !== null && <LinkedText selectable>{notes}</LinkedText>}
       {blockedBy !== null && (
         <Notice tone="danger">{t('todos.teamwork.blockedBy', { reason: blockedBy })}</Notice>
       )}

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { CardSkeleton } from '../../../components/States';
 import { t } from '../../../i18n';
+import { styles } from './detail.styles';
 import { openProgress } from './teamworkSheets';
 import { TimelineEntry } from './TimelineEntry';
 
@@ -17,7 +18,7 @@ export function Timeline({ todo }: { todo: Todo }) {
   const { data, error } = history;
   return (
     <Column gap="md">
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.sectionHeading}>
         <SectionTitle>{t('todos.timeline.title')}</SectionTitle>
         <Button
           kind="plain"

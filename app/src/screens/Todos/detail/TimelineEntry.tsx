@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import type { IconName } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { LinkedText } from '../../../components/LinkedText';
 import { confirm } from '../../../components/overlays/prompts';
 import { showError } from '../../../components/overlays/toast';
 import { Text } from '../../../components/Text';
@@ -88,7 +89,7 @@ export function TimelineEntry({ todo, entry }: { todo: Todo; entry: TodoEntry })
     );
     return (
       <Said entry={entry} action={remove}>
-        <Text selectable>{entry.text}</Text>
+        <LinkedText selectable>{entry.text}</LinkedText>
       </Said>
     );
   }

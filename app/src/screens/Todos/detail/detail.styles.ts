@@ -7,5 +7,7 @@ export const styles = StyleSheet.create({
   title: { paddingTop: space.md - 1 },
   stepTitle: { paddingVertical: space.sm },
   eventIcon: { width: 32, alignItems: 'center', paddingTop: space.xxs },
+  /** Lines a plain button's words up with the cards' edge. */
+  sectionHeading: { marginRight: -space.lg },
   cornerButton: { margin: -space.md },
 });

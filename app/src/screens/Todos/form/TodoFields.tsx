@@ -12,14 +12,17 @@ import { deviceTimeZone } from '../../../helpers/region';
 import type { ServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { currentDay } from '../../../i18n/format';
+import { useStyles } from '../todos.styles';
 import { DayNotice } from '../warnings/DayNotice';
 import { describeReminder, priorityOptions, reminderOptions } from '../wording';
+import { wrappingLine } from '../wrappingLine';
 import type { FormField, TodoFormValues } from './editing';
 import { LabelsField } from './LabelsField';
 import { RepeatField } from './RepeatField';
 
 /** `todo` is the one being edited; its reminder is then set on its own screen. */
 export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; todo?: Todo }) {
+  const styles = useStyles();
   const { control } = form;
   const [due, dueTime, repeat, assigneeId] = useWatch({
     control,
@@ -36,7 +39,12 @@ export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; t
 
   return (
     <>
-      <TextField {...field('title')} autoFocus={!todo} />
+      <TextField
+        {...field('title')}
+        {...wrappingLine(form.submit)}
+        autoFocus={!todo}
+        style={styles.line}
+      />
       <TextField {...field('notes')} multiline nullable />
       <PersonField {...field('assigneeId')} />
       <DateTimeField {...field('due')} mode="date" nullable />

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { Chip } from '../../../components/Badges';
 import { Row } from '../../../components/Layout';
 import { t } from '../../../i18n';
-import { formatWhen } from '../../../i18n/format';
+import { formatInstant } from '../../../i18n/format';
 import { useDueState } from '../useDueState';
 import { describeOtherDay, PRIORITY_TONES, priorityName } from '../wording';
 
@@ -18,7 +18,7 @@ export function TodoChips({ todo }: { todo: Todo }) {
   const dueIcon = due.overdue ? 'alert-circle-outline' : 'calendar-outline';
   const candidates: (ChipProps | false | null | '')[] = [
     doneAt
-      ? { label: formatWhen(doneAt), icon: 'checkmark-done', tone: 'success' }
+      ? { label: formatInstant(doneAt), icon: 'checkmark-done', tone: 'success' }
       : due.text && { label: due.text, tone: due.tone, icon: todo.repeat ? 'repeat' : dueIcon },
     todo.blocked && { label: t('todos.card.blocked'), icon: 'hand-left-outline', tone: 'danger' },
     extension && {

@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addDays } from '@groupware/core/time';
+import { currentDay } from '../../src/i18n/format';
+import { withDay } from '../../src/screens/Todos/adding/lines';
+import { describeWarnings } from '../../src/screens/Todos/warnings/wording';
+import { launch, newCompany, press, type } from '../support/app';
+
+test('rule 29: a holiday warns in quick add, and the day before takes its place', async () => {
+  const { admin } = await newCompany();
+  const date = addDays(currentDay(), 30);
+  await admin.post('/holidays', { date, name: 'Founders’ day' });
+  const check = { days: [date], assigneeIds: [admin.id] };
+  const [{ dayBefore }] = (await admin.post('/todos/warnings', check)).items;
+  await launch(admin, '/todos');
+  await press('New to-do');
+  await type({ 'Quick add': `Bake a cake ${date}` });
+  await screen.findByText(/is a holiday: Founders’ day/);
+  await press(/^Make it/);
+  await press('Add');
+  await screen.findByText('Added: Bake a cake');
+  expect(await admin.list('/todos')).toMatchObject([{ due: dayBefore }]);
+});
+
+test('rule 29: only the words that were read as the day are replaced', () => {
+  expect(withDay('Move fri call to  fri #fries', 'fri', '2027-03-04')).toBe(
+    'Move fri call to 2027-03-04 #fries',
+  );
+});
+
+test('rule 29: each absence is told once, as a span of days', () => {
+  const absence = (id, start, end) => ({ person: { id, name: id }, start, end });
+  const absences = [
+    absence('Omar', '2027-03-08', '2027-03-12'),
+    absence('Lena', '2027-03-10', '2027-04-02'),
+    absence('me', '2027-03-10', '2027-03-10'),
+  ];
+  const warning = { day: '2027-03-10', holiday: null, absences, dayBefore: null };
+  expect(describeWarnings([warning, warning], 'me').split('\n')).toEqual([
+    'Omar is away 8–12 March',
+    'Lena is away 10 March – 2 April',
+    'You are away 10 March',
+  ]);
+});
+
+test('rule 30: a to-do due today is moved from the leave form', async () => {
+  const { admin } = await newCompany();
+  await admin.post('/todos', { title: 'Water the plants', due: currentDay() });
+  await launch(admin, '/leave');
+  await press('Request leave');
+  await press(/^Water the plants/);
+  await press(/^Move$/);
+  await waitFor(() => expect(screen.queryByText('To-dos due in these days')).toBeNull());
+  expect((await admin.list('/todos'))[0].due > currentDay()).toBe(true);
+});
+
+test('rule 31: a mail becomes a to-do, which the toast opens', async () => {
+  const { admin } = await newCompany();
+  const { id } = await admin.post('/mail', { to: [admin.email], subject: 'Lease' });
+  await launch(admin, `/mail/${id}`);
+  await press('Make a to-do');
+  await press('Save');
+  await press('View');
+  await screen.findByText('Made from a mail');
+  expect(await admin.list('/todos')).toMatchObject([{ title: 'Lease' }]);
+});
