@@ -1,3 +1,4 @@
+import { describeDay } from '../../platform/dayWording';
 import { ApiError, invalidField, refused } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
 import { findProfile, requireDepartment, usersWithRole } from '../people';
@@ -37,7 +38,7 @@ function checkExitDay(exit: AppointmentRow, history: AppointmentRow[]) {
     throw invalidField('userId', 'This person already has an exit. Cancel that one first.');
   }
   if (latest && exit.effective <= latest.effective) {
-    const message = `Their last working day cannot be before their first, ${latest.effective}.`;
+    const message = `Their last working day cannot be before their first, ${describeDay(latest.effective)}.`;
     throw invalidField('effective', message);
   }
 }
@@ -67,5 +68,8 @@ export function requireUndoable(row: AppointmentRow, history: AppointmentRow[]) 
   const index = turns.findIndex(({ id }) => id === row.id);
   const next = turns[index + 1];
   if (index < 0 || !next || (index === 0 && row.kind === 'hire')) return;
-  throw refused('followed', `Their ${next.kind} from ${next.effective} depends on this one.`);
+  throw refused(
+    'followed',
+    `Their ${next.kind} from ${describeDay(next.effective)} depends on this one.`,
+  );
 }

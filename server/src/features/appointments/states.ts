@@ -1,5 +1,6 @@
 import type { AppointmentKind, AppointmentState } from '@groupware/core/appointments';
 import { STAFF_ROLES } from '@groupware/core/people';
+import { describeDay } from '../../platform/dayWording';
 import { markStale } from '../../platform/sockets/signals';
 import type { Work } from '../../platform/work';
 import { notify } from '../notifications';
@@ -37,6 +38,6 @@ export const tellPerson = (work: Work, row: AppointmentRow, what: string) =>
     kind: 'appointment',
     refId: row.id,
     title: `Your ${KIND_NAMES[row.kind]} ${what}`,
-    body: `Effective ${row.effective}`,
+    body: `Effective ${describeDay(row.effective)}`,
     link: '/appointments',
   });

@@ -1,4 +1,5 @@
 import type { NewAppointment } from '@groupware/core/appointments';
+import { describeDay } from '../../platform/dayWording';
 import { refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
@@ -68,6 +69,6 @@ export const keepAwaitedDepartment = departmentDeleted.on(async (work, { departm
     .where('newDepartmentId', '=', department.id)
     .executeTakeFirst();
   if (!awaited) return;
-  const message = `Someone moves here on ${awaited.effective}. Cancel that appointment first.`;
+  const message = `Someone moves here on ${describeDay(awaited.effective)}. Cancel that appointment first.`;
   throw refused('department_in_use', message);
 });

@@ -3,6 +3,7 @@ import { wholeMinutes } from '@groupware/core/attendance';
 import { monthOf } from '@groupware/core/months';
 import { addDays } from '@groupware/core/time';
 import { momentOf } from '../../platform/clock';
+import { describeDay } from '../../platform/dayWording';
 import { invalidField, notFound } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
@@ -38,7 +39,7 @@ async function refuseOverlap(work: Work, { userId, date }: Correction, shift: Sh
   );
   if (!clash) return;
   const field = clash.date < date ? 'inTime' : 'outTime';
-  throw invalidField(field, `This overlaps the shift of ${clash.date}.`, 'overlap');
+  throw invalidField(field, `This overlaps the shift of ${describeDay(clash.date)}.`, 'overlap');
 }
 
 async function tellOwner(work: Acting<Work>, row: AttendanceRow, title: string, body?: string) {
@@ -73,7 +74,12 @@ export async function correctDay(work: Acting<Work>, correction: Correction) {
     .onConflict((existing) => existing.columns(['userId', 'date']).doUpdateSet(changes))
     .returningAll()
     .executeTakeFirstOrThrow();
-  await tellOwner(work, row, `Your attendance on ${date} was corrected`, changes.correctionNote);
+  await tellOwner(
+    work,
+    row,
+    `Your attendance on ${describeDay(date)} was corrected`,
+    changes.correctionNote,
+  );
   return presentRecord(work, timeZone, row);
 }
 
@@ -83,5 +89,5 @@ export async function deleteRecord(work: Acting<Work>, id: string) {
     .where((record) => record.and({ id, workspaceId: work.actor.workspaceId }))
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('attendance record'));
-  await tellOwner(work, row, `Your attendance on ${row.date} was removed`);
+  await tellOwner(work, row, `Your attendance on ${describeDay(row.date)} was removed`);
 }

@@ -1,8 +1,7 @@
+import { describeDays } from '../../platform/dayWording';
 import type { Work } from '../../platform/work';
 import { notify } from '../notifications';
 import type { LeaveRow } from './tables';
-
-const days = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 
 /** A lock screen may show it, so it gives the days and never the type or the reason. */
 const tell = (work: Work, userId: string, row: LeaveRow, kind: string, title: string) =>
@@ -10,7 +9,7 @@ const tell = (work: Work, userId: string, row: LeaveRow, kind: string, title: st
     kind,
     title,
     refId: row.id,
-    body: days.formatRange(new Date(row.start), new Date(row.end)),
+    body: describeDays(row.start, row.end),
     link: `/leave/requests/${row.id}`,
   });
 

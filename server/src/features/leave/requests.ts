@@ -1,6 +1,7 @@
 import type { DayRange, LeaveDecision, NewLeaveRequest } from '@groupware/core/leave';
 import { addDays, daysBetween } from '@groupware/core/time';
 import { bit } from '../../platform/database';
+import { describeDays } from '../../platform/dayWording';
 import { conflict, forbidden, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
@@ -29,7 +30,7 @@ async function refuseOverlap({ db }: Work, { userId, start, end }: LeaveRow) {
     .where('state', 'in', ['pending', 'approved'])
     .executeTakeFirst();
   if (!other) return;
-  const days = other.start === other.end ? other.start : `${other.start} to ${other.end}`;
+  const days = describeDays(other.start, other.end);
   throw refused('overlap', `These days overlap your ${other.state} leave of ${days}.`);
 }
 
