@@ -29,6 +29,10 @@
       [data-testid='screen'] div:has([role='tablist']) {
         overflow: clip;
       }
+      /* A box of several lines grows with its text, as it does on phones. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

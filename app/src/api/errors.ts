@@ -17,5 +17,9 @@ export const offlineError = () =>
 export const failedWith = (error: unknown, ...codes: string[]): error is RequestError =>
   error instanceof RequestError && codes.includes(error.body.code);
 
+/** The server has said no, and would say so again. */
+export const isFinal = (error: unknown) =>
+  error instanceof RequestError && [403, 404, 422].includes(error.status);
+
 export const messageOf = (error: unknown) =>
   error instanceof RequestError ? error.message : t('common.unexpected');

@@ -39,4 +39,12 @@ export const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   progress: { height: '100%', backgroundColor: colors.accent },
+  emblem: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
 }));

@@ -17,7 +17,7 @@ const LABEL_COLORS = {
   danger: 'danger',
 } as const;
 
-interface Pressed {
+export interface Pressed {
   label: string;
   onPress: () => unknown;
   disabled?: boolean;
@@ -86,6 +86,9 @@ export function IconButton({ label, onPress, disabled, icon, color, count = 0 }:
 }
 
 export const HeaderButton = (props: IconButtonProps) => <IconButton color="onHeader" {...props} />;
+
+/** Lets the last row scroll clear of the create button. */
+export const CREATE_BUTTON_ROOM = 96;
 
 /** The pink button that creates whatever its screen lists. */
 export function CreateButton({ label, onPress, icon = 'add' }: Pressed & { icon?: IconName }) {

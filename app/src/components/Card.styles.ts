@@ -20,8 +20,16 @@ export const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  /** Where the text would be too narrow for its words, what follows it moves underneath. */
+  rowBody: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  rowText: { flexBasis: 104, flexGrow: 1, flexShrink: 1 },
   rowAction: { paddingRight: space.sm },
-  rowValue: { maxWidth: '50%', textAlign: 'right' },
   toggle: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   toggleOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.card },

@@ -1,4 +1,4 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, isValidElement } from 'react';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './Card.styles';
@@ -39,7 +39,7 @@ export function Section({ title, children }: PropsWithChildren<{ title?: string 
       {title !== undefined && <SectionTitle>{title}</SectionTitle>}
       <Card flush>
         {rows.map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View style={styles.divider} />}
             {row}
           </Fragment>

@@ -42,22 +42,25 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon ? <Icon name={icon} color={color ?? 'accent'} /> : leading}
-      <Column grow>
-        <Text color={color} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={3}>
-            {subtitle}
+      <View style={styles.rowBody}>
+        <Column style={styles.rowText}>
+          <Text color={color} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" color="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {value ? (
+          <Text variant="small" color="muted">
+            {value}
           </Text>
         ) : null}
-      </Column>
-      {value ? (
-        <Text variant="small" color="muted" style={styles.rowValue}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing === undefined ? end : trailing}
+        {trailing}
+      </View>
+      {trailing === undefined && end}
     </>
   );
   return (

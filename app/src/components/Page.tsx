@@ -6,6 +6,8 @@ import { useIsOffline } from '../api/connection';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { t } from '../i18n';
 import { space } from '../styles/tokens';
+import { CREATE_BUTTON_ROOM, CreateButton } from './Button';
+import type { Pressed } from './Button';
 import { useStyles } from './Page.styles';
 import { Text } from './Text';
 
@@ -37,15 +39,18 @@ export function OfflineBanner() {
 }
 
 /** The scrolling body of a screen that is not a list. */
-export function Page({ children }: PropsWithChildren) {
+export function Page({ create, children }: PropsWithChildren<{ create?: Pressed }>) {
   const styles = useStyles();
-  const paddingBottom = useBottomInset() + space.xl;
+  const paddingBottom = useBottomInset() + (create ? CREATE_BUTTON_ROOM : space.xl);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+      {create && <CreateButton {...create} />}
+    </>
   );
 }

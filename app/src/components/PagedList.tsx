@@ -7,12 +7,10 @@ import { itemsOf } from '../api/paged';
 import type { Paged } from '../api/paged';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { space } from '../styles/tokens';
+import { CREATE_BUTTON_ROOM } from './Button';
 import { Column } from './Layout';
 import { CardSkeleton, EmptyState, ErrorState, isWithdrawn, Skeletons } from './States';
 import type { EmptyStateProps } from './States';
-
-/** Lets the last row scroll clear of the create button. */
-const END_ROOM = 96;
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<Paged<Item>>;
@@ -32,7 +30,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const [pulled, setPulled] = useState(false);
   const withdrawn = isWithdrawn(error);
   const items = useMemo(() => (withdrawn ? [] : itemsOf(data)), [data, withdrawn]);
-  const paddingBottom = useBottomInset() + END_ROOM;
+  const paddingBottom = useBottomInset() + CREATE_BUTTON_ROOM;
 
   const whenEmpty = () => {
     if (data && !withdrawn) return empty && <EmptyState {...empty} />;

@@ -1,35 +1,33 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
-import { Icon } from './Icon';
-import type { IconName } from './Icon';
+import { Emblem } from './Emblem';
+import type { Look } from './Emblem';
 import { Column } from './Layout';
 import { Text } from './Text';
 import type { Tone } from '../styles/palettes';
-import { usePalette } from '../styles/theme';
 import { styles } from './ServiceTile.styles';
 
-interface Props {
+/** Large text gets one tile a row. */
+const MIN_WIDTH = 120;
+
+interface Props extends Look {
   title: string;
   /** One short line: what the service is for, or what waits in it. */
   note: string;
   /** Colours the note, when it needs attention. */
   noteTone?: Tone;
-  icon: IconName;
-  tone: Tone;
   onPress: () => void;
 }
 
 export function ServiceTile({ title, note, noteTone = 'muted', icon, tone, onPress }: Props) {
-  const backgroundColor = usePalette()[`${tone}Fill`];
+  const minWidth = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { minWidth }]}>
       <Card onPress={onPress}>
-        <View style={[styles.emblem, { backgroundColor }]}>
-          <Icon name={icon} size={24} color={tone} />
-        </View>
+        <Emblem icon={icon} tone={tone} />
         <Column gap="xxs">
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" color={noteTone} numberOfLines={1}>
+          <Text variant="caption" color={noteTone}>
             {note}
           </Text>
         </Column>

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DimensionValue } from 'react-native';
-import { failedWith, messageOf } from '../api/errors';
+import { failedWith, isFinal, messageOf } from '../api/errors';
 import { t } from '../i18n';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
@@ -46,11 +46,16 @@ export function EmptyState({
 }
 
 export const ErrorState = ({ error, retry }: { error: unknown; retry: () => unknown }) => (
-  <EmptyState
-    icon={failedWith(error, 'offline') ? 'cloud-offline-outline' : 'alert-circle-outline'}
-    title={messageOf(error)}
-    action={{ kind: 'secondary', label: t('common.retry'), onPress: retry }}
-  />
+  <View testID="failure">
+    {' '}
+    <EmptyState
+      icon={failedWith(error, 'offline') ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={messageOf(error)}
+      action={
+        isFinal(error) ? undefined : { kind: 'secondary', label: t('common.retry'), onPress: retry }
+      }
+    />
+  </View>
 );
 
 /** A grey stand-in for one line or picture. */

@@ -1,5 +1,4 @@
-import { useColorScheme } from 'react-native';
-import { usePalette } from '../styles/theme';
+import { useIsDark, usePalette } from '../styles/theme';
 import { space, TOUCH_TARGET, typography } from '../styles/tokens';
 import { InputFrame } from '../components/form/InputFrame';
 import type { DateTimeInputProps } from './DateTimeInput.types';
@@ -12,7 +11,7 @@ export function DateTimeInput({
   minuteInterval = 1,
 }: DateTimeInputProps) {
   const colors = usePalette();
-  const dark = useColorScheme() === 'dark';
+  const dark = useIsDark();
   return (
     <InputFrame>
       <input

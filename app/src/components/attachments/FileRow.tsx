@@ -1,14 +1,10 @@
 import { previewKind } from '@groupware/core/files';
 import type { StoredFile } from '@groupware/core/files';
-import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../styles/palettes';
-import { usePalette } from '../../styles/theme';
+import { StyleSheet } from 'react-native';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
-import type { IconName } from '../Icon';
+import { Emblem } from '../Emblem';
 import { ListRow } from '../ListRow';
 import type { ListRowProps } from '../ListRow';
-import { useStyles } from './attachments.styles';
 import { FileImage } from './FileImage';
 import { formatSize } from './formatSize';
 
@@ -18,19 +14,6 @@ const LOOKS = {
   other: { icon: 'document', tone: 'info' },
 } as const;
 
-/** A tinted icon, under the picture of a file if one is named. */
-export function Emblem(props: { icon: IconName; tone: Tone; pictureOf?: string }) {
-  const { icon, tone, pictureOf } = props;
-  return (
-    <View style={[useStyles().emblem, { backgroundColor: usePalette()[`${tone}Fill`] }]}>
-      <Icon name={icon} color={tone} />
-      {pictureOf !== undefined && (
-        <FileImage fileId={pictureOf} size="small" style={StyleSheet.absoluteFill} />
-      )}
-    </View>
-  );
-}
-
 export function FileRow({ file, ...row }: { file: StoredFile } & Partial<ListRowProps>) {
   const kind = previewKind(file) ?? 'other';
   const hasPicture = kind === 'image' && file.uploadState === 'ready';
@@ -39,7 +22,13 @@ export function FileRow({ file, ...row }: { file: StoredFile } & Partial<ListRow
       <ListRow
         title={file.name}
         subtitle={formatSize(file.size)}
-        leading={<Emblem {...LOOKS[kind]} pictureOf={hasPicture ? file.id : undefined} />}
+        leading={
+          <Emblem {...LOOKS[kind]}>
+            {hasPicture && (
+              <FileImage fileId={file.id} size="small" style={StyleSheet.absoluteFill} />
+            )}
+          </Emblem>
+        }
         {...row}
       />
     </Card>

@@ -2,14 +2,6 @@ import { themedStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 
 export const useStyles = themedStyles((colors) => ({
-  emblem: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    overflow: 'hidden',
-  },
   progress: { paddingHorizontal: space.lg, paddingBottom: space.md },
   picture: {
     width: 220,

@@ -15,15 +15,24 @@ interface ChoiceProps<Values extends FieldValues> extends FieldProps<Values> {
   options: Option<string | number | null>[];
 }
 
+/** A last row that makes a new option on the spot, and gives its value. */
+interface Addition {
+  label: string;
+  add: () => Promise<string | undefined>;
+}
+
 /** One of many, chosen in a sheet. */
 export function SelectField<Values extends FieldValues>({
   options,
+  addition,
   ...props
-}: ChoiceProps<Values>) {
+}: ChoiceProps<Values> & { addition?: Addition }) {
   const { value = null, setValue, frame } = useField<string | number, Values>(props);
   async function choose() {
-    const option = await chooseOne(props.label, options, value);
-    if (option) setValue(option.value);
+    const adding = addition && { value: '', label: addition.label, icon: 'add' as const };
+    const option = await chooseOne(props.label, adding ? [...options, adding] : options, value);
+    const chosen = option === adding ? await addition?.add() : option?.value;
+    if (chosen !== undefined) setValue(chosen);
   }
   return (
     <Field {...frame}>

@@ -1,9 +1,8 @@
-import { Fragment, useId, useLayoutEffect } from 'react';
+import { Fragment, useLayoutEffect } from 'react';
 import { dismissOverlays, useOverlays } from './overlayStore';
 import { ToastHost } from './ToastHost';
 
-export function OverlayHost() {
-  const id = useId();
+export function OverlayHost({ id = 'root' }: { id?: string }) {
   useLayoutEffect(() => {
     useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
     return () => {
@@ -21,7 +20,7 @@ export function OverlayHost() {
         .map((overlay) => (
           <Fragment key={overlay.id}>{overlay.element}</Fragment>
         ))}
-      {hosts.at(-1) === id && <ToastHost />}
+      {hosts.at(-1) === id && <ToastHost overSheet={hosts.length > 1} />}
     </>
   );
 }

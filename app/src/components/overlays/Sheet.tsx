@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,7 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { OverlayHost } from './OverlayHost';
 import { useStyles } from './overlays.styles';
+import { useOverlays } from './overlayStore';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -22,6 +24,8 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
+  const id = useId();
+  const isCovered = useOverlays(({ hosts }) => hosts.slice(0, -1).includes(id));
   const close = () => onClose();
   return (
     <Modal
@@ -29,6 +33,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
@@ -55,7 +60,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-      <OverlayHost />
+      <OverlayHost id={id} />
     </Modal>
   );
 }

@@ -16,12 +16,16 @@ const CLEARANCE = 88;
 
 const config = { app: () => <ToastBody /> };
 
-export function ToastHost() {
+/** Over a sheet, a toast stands at the top, clear of its fields and buttons. */
+export function ToastHost({ overSheet }: { overSheet: boolean }) {
   const { toast, raisedBy } = useToast();
-  const bottomOffset = useSafeAreaInsets().bottom + Math.max(CLEARANCE, raisedBy + space.sm);
+  const { top, bottom } = useSafeAreaInsets();
+  const position = overSheet ? 'top' : 'bottom';
+  const topOffset = top + space.sm;
+  const bottomOffset = bottom + Math.max(CLEARANCE, raisedBy + space.sm);
   useEffect(() => {
-    if (toast) Toast.show({ type: 'app', position: 'bottom', autoHide: false, bottomOffset });
-  }, [toast, bottomOffset]);
+    if (toast) Toast.show({ type: 'app', autoHide: false, position, topOffset, bottomOffset });
+  }, [toast, position, topOffset, bottomOffset]);
   return toast && <Toast config={config} />;
 }
 

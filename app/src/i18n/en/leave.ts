@@ -32,7 +32,7 @@ export const leave = {
   approver: 'Approver',
   comment: 'Comment',
   waiting: 'Leave waiting for me',
-  waitingCount: { one: '1 waits for you', other: '%{count} wait for you' },
+  waitingCount: '%{count} waiting for you',
   showMore: 'Show more',
   approve: 'Approve',
   reject: 'Reject',

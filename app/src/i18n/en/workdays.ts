@@ -2,8 +2,6 @@ export const workdays = {
   title: 'Holidays',
   workingDays: 'Working days',
   workingDaysHint: 'Leave and repeating to-dos count these days, apart from holidays.',
-  previousYear: 'Previous year',
-  nextYear: 'Next year',
   new: 'New holiday',
   edit: 'Edit holiday',
   name: 'Name',

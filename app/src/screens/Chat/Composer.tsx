@@ -3,19 +3,19 @@ import type { MessageExcerpt, RoomDetail } from '@groupware/core/chat';
 import type { PersonRef } from '@groupware/core/people';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import type { TextInput } from 'react-native';
 import { AttachmentTray } from '../../components/attachments/AttachmentTray';
 import { useAttachments } from '../../components/attachments/useAttachments';
 import { IconButton } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { Column, Row } from '../../components/Layout';
 import { MentionSuggestions } from '../../components/MentionSuggestions';
+import { MessageBox } from '../../components/MessageBox';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
 import { useDraft } from '../../hooks/useDraft';
 import { t } from '../../i18n';
-import { usePalette } from '../../styles/theme';
 import { Quote } from './MessageContent';
 import { outbox } from './outbox';
 import { openPollForm } from './PollSheet';
@@ -39,7 +39,6 @@ interface Props {
 
 export function Composer({ room, replyTo, onReplyEnd }: Props) {
   const styles = useStyles();
-  const colors = usePalette();
   const myId = useIdentity().user.id;
   const input = useRef<TextInput>(null);
   const form = useForm({ defaultValues: EMPTY });
@@ -103,7 +102,18 @@ export function Composer({ room, replyTo, onReplyEnd }: Props) {
         </ScrollView>
       )}
       {excess > 0 && <Notice tone="danger">{t('chat.tooLong', { count: excess })}</Notice>}
-      <Row gap="xxs" align="flex-end">
+      <MessageBox
+        ref={input}
+        aria-label={t('chat.message')}
+        placeholder={t('chat.message')}
+        value={text}
+        onChangeText={(typed) => {
+          form.setValue('text', typed);
+          reportTyping();
+        }}
+        onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+        send={{ label: t('chat.send'), disabled: !canSend, onPress: send }}
+      >
         <IconButton icon="attach" label={t('files.attachFile')} onPress={tray.pick} />
         {text === '' && (
           <IconButton
@@ -112,32 +122,7 @@ export function Composer({ room, replyTo, onReplyEnd }: Props) {
             onPress={() => openPollForm(room.id)}
           />
         )}
-        <View style={styles.box}>
-          {/* An unseen copy gives the box its height, on phones and the web alike. */}
-          <Text aria-hidden style={[styles.typed, styles.shadowText]}>{`${text} `}</Text>
-          <TextInput
-            ref={input}
-            multiline
-            aria-label={t('chat.message')}
-            placeholder={t('chat.message')}
-            placeholderTextColor={colors.muted}
-            value={text}
-            onChangeText={(typed) => {
-              form.setValue('text', typed);
-              reportTyping();
-            }}
-            onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
-            style={[styles.typed, styles.input]}
-          />
-        </View>
-        <IconButton
-          icon="send"
-          color={canSend ? 'accent' : 'muted'}
-          label={t('chat.send')}
-          disabled={!canSend}
-          onPress={send}
-        />
-      </Row>
+      </MessageBox>
     </Dock>
   );
 }

@@ -1,10 +1,11 @@
 import type { DriveEntry, StoredFile } from '@groupware/core/files';
 import { useNavigation } from '@react-navigation/native';
 import { deleteEntry } from '../../api/files';
-import { Emblem, FileRow } from '../../components/attachments/FileRow';
+import { FileRow } from '../../components/attachments/FileRow';
 import { formatSize } from '../../components/attachments/formatSize';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Emblem } from '../../components/Emblem';
 import { ListRow } from '../../components/ListRow';
 import { confirm, showMenu } from '../../components/overlays/prompts';
 import { useAction } from '../../hooks/useAction';

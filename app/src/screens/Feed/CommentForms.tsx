@@ -1,7 +1,6 @@
 import type { Comment, CommentInput, PostSummary } from '@groupware/core/feed';
 import { commentSchema } from '@groupware/core/feed';
 import { addComment, editComment } from '../../api/feed';
-import { IconButton } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { Field, useField } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/Submit';
@@ -9,7 +8,6 @@ import { Notice } from '../../components/Notice';
 import { present } from '../../components/overlays/overlayStore';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { useStyles } from './Feed.styles';
 import { MentionInput, usePickedPeople } from './MentionInput';
 
 interface Options {
@@ -40,14 +38,12 @@ function useCommentForm({ post, comment, onDone }: Options) {
     picked,
     value: value ?? '',
     onChangeText: setValue,
-    invalid: Boolean(frame.error),
   };
   return { form, frame, box };
 }
 
 /** The box that stays at the foot of a post's screen. */
 export function CommentComposer({ post }: { post: PostSummary }) {
-  const styles = useStyles();
   const { form, frame, box } = useCommentForm({ post, onDone: (): void => form.reset() });
   const problem = frame.error ?? form.failure;
   return (
@@ -56,16 +52,11 @@ export function CommentComposer({ post }: { post: PostSummary }) {
       <MentionInput
         {...box}
         placeholder={t('feed.writeComment')}
-        style={styles.composerInput}
-        action={
-          <IconButton
-            icon="send"
-            color="accent"
-            label={t('feed.sendComment')}
-            disabled={form.busy || box.value.trim() === ''}
-            onPress={form.submit}
-          />
-        }
+        send={{
+          label: t('feed.sendComment'),
+          disabled: form.busy || box.value.trim() === '',
+          onPress: form.submit,
+        }}
       />
     </Dock>
   );
@@ -79,7 +70,7 @@ function CommentSheet(options: Options) {
   return (
     <FormSheet form={form} title={t('feed.editComment')} onClose={options.onDone}>
       <Field {...frame}>
-        <MentionInput {...box} autoFocus />
+        <MentionInput {...box} invalid={Boolean(frame.error)} autoFocus />
       </Field>
     </FormSheet>
   );

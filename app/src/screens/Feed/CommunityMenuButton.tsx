@@ -58,6 +58,6 @@ export function CommunityMenuButton({ community, onDeleted }: Props) {
     ]);
 
   return (
-    <HeaderButton icon="ellipsis-horizontal" label={t('feed.communityMenu')} onPress={openMenu} />
+    <HeaderButton icon="ellipsis-vertical" label={t('feed.communityMenu')} onPress={openMenu} />
   );
 }

@@ -25,6 +25,7 @@ import { PostList } from './PostList';
 export function CommunityScreen({ route, navigation }: ScreenProps<'Community'>) {
   const query = useQuery(communityQuery(route.params.id));
   useHeader({
+    title: query.data?.name,
     actions: query.data && (
       <CommunityMenuButton community={query.data} onDeleted={() => navigation.goBack()} />
     ),

@@ -2,7 +2,6 @@ import { themedStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
 const CLIPPED_HEIGHT = 220;
-const COMPOSER_MAX_HEIGHT = 120;
 
 export const useStyles = themedStyles((colors) => ({
   filterBar: {
@@ -16,7 +15,6 @@ export const useStyles = themedStyles((colors) => ({
   byline: { marginRight: -space.sm },
   clipped: { maxHeight: CLIPPED_HEIGHT, overflow: 'hidden' },
   reactions: { marginVertical: -space.sm },
-  composerInput: { minHeight: 0, maxHeight: COMPOSER_MAX_HEIGHT },
   postInput: { minHeight: 120 },
   cover: {
     width: '100%',
@@ -25,5 +23,5 @@ export const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentFill,
   },
-  thumbnail: { width: 40, height: 40, borderRadius: 20 },
+  thumbnail: { width: 40, height: 40, borderRadius: 20, backgroundColor: colors.accentFill },
 }));

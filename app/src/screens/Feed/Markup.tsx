@@ -15,7 +15,10 @@ import { radius, space, typography } from '../../styles/tokens';
 
 /** The server never sends these. Whatever server it is, a post must not load anything. */
 const NEVER_DRAWN = ['img'];
+const LIST = { markerBoxStyle: { paddingRight: space.xs } };
 const RENDERERS = {
+  ul: LIST,
+  ol: LIST,
   a: { onPress: (_: unknown, url: string) => void openURL(url).catch(showError) },
 };
 

@@ -12,6 +12,8 @@ import { Input } from '../../components/form/Input';
 import type { InputProps } from '../../components/form/Input';
 import { Column, Row } from '../../components/Layout';
 import { MentionSuggestions } from '../../components/MentionSuggestions';
+import { MessageBox } from '../../components/MessageBox';
+import type { SendButton } from '../../components/MessageBox';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 
@@ -36,10 +38,12 @@ interface Props extends InputProps {
   onChangeText: (text: string) => void;
   /** Adds the buttons for bold, italic and lists. */
   rich?: boolean;
+  /** Makes it the box of a dock, with this button. */
+  send?: SendButton;
 }
 
 /** A box that offers a community's members after an `@`. The server searches: there may be many. */
-export function MentionInput({ communityId, picked, rich, ...box }: Props) {
+export function MentionInput({ communityId, picked, rich, send, ...box }: Props) {
   const { user } = useIdentity();
   const input = useRef<TextInput>(null);
   // Null until the box reports one, and then the caret is taken to be at the end.
@@ -60,6 +64,17 @@ export function MentionInput({ communityId, picked, rich, ...box }: Props) {
     input.current?.focus();
   }
 
+  const typing = {
+    ...box,
+    onChangeText(text) {
+      // The caret keeps its distance from the end, and its own report may come late.
+      const caret = Math.max(0, text.length - (box.value.length - end));
+      setReported({ start: caret, end: caret });
+      box.onChangeText(text);
+    },
+    onSelectionChange: ({ nativeEvent }) => setReported(nativeEvent.selection),
+  } satisfies InputProps;
+
   return (
     <Column gap="xs">
       <MentionSuggestions
@@ -71,18 +86,11 @@ export function MentionInput({ communityId, picked, rich, ...box }: Props) {
           rewrite(text);
         }}
       />
-      <Input
-        {...box}
-        ref={input}
-        multiline
-        onChangeText={(text) => {
-          // The caret keeps its distance from the end, and its own report may come late.
-          const caret = Math.max(0, text.length - (box.value.length - end));
-          setReported({ start: caret, end: caret });
-          box.onChangeText(text);
-        }}
-        onSelectionChange={({ nativeEvent }) => setReported(nativeEvent.selection)}
-      />
+      {send ? (
+        <MessageBox {...typing} ref={input} send={send} />
+      ) : (
+        <Input {...typing} ref={input} multiline />
+      )}
       {rich && (
         <Row wrap gap="xxs">
           {TEXT_STYLES.map((style) => (

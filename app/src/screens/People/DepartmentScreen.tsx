@@ -77,6 +77,6 @@ function DepartmentMenu({
       { label: t('common.delete'), icon: 'trash-outline', destructive: true, run: askToDelete },
     ]);
   return (
-    <HeaderButton icon="ellipsis-horizontal" label={t('people.departmentActions')} onPress={open} />
+    <HeaderButton icon="ellipsis-vertical" label={t('people.departmentActions')} onPress={open} />
   );
 }

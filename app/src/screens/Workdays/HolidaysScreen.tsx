@@ -4,16 +4,14 @@ import type { Holiday } from '@groupware/core/workdays';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { holidaysQuery } from '../../api/workdays';
-import { HeaderButton, IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
-import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../components/overlays/overlayStore';
 import { Page } from '../../components/Page';
+import { YearStepper } from '../../components/PeriodStepper';
 import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
-import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { HolidaySheet } from './HolidaySheet';
@@ -32,26 +30,11 @@ export function HolidaysScreen() {
     if (saved) setYear(yearOf(saved.date));
   }
   const add = mayEdit ? { label: t('workdays.new'), onPress: () => edit() } : undefined;
-  useHeader({ actions: add && <HeaderButton icon="add" {...add} /> });
 
   return (
-    <Page>
+    <Page create={add}>
       {user.role === 'admin' && <WorkingDaysCard />}
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label={t('workdays.previousYear')}
-          onPress={() => setYear(year - 1)}
-        />
-        <Text role="heading" variant="heading" centered grow>
-          {year}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('workdays.nextYear')}
-          onPress={() => setYear(year + 1)}
-        />
-      </Row>
+      <YearStepper value={year} onChange={setYear} />
       <Loaded query={query}>
         {(holidays) =>
           holidays.length === 0 ? (

@@ -1,0 +1,22 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../styles/palettes';
+import { usePalette } from '../styles/theme';
+import { useStyles } from './Badges.styles';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+
+export interface Look {
+  icon: IconName;
+  tone: Tone;
+}
+
+/** An icon on a tinted square. A child, such as a picture, is drawn over it. */
+export function Emblem({ icon, tone, children }: PropsWithChildren<Look>) {
+  return (
+    <View style={[useStyles().emblem, { backgroundColor: usePalette()[`${tone}Fill`] }]}>
+      <Icon name={icon} color={tone} />
+      {children}
+    </View>
+  );
+}
