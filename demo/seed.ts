@@ -24,7 +24,7 @@ export async function seedDemoData(dataDir: string) {
     const { omar, lena, hana, ada, tom, jonas } = sample.people;
 
     const report = await makePdf({ pages: 10, noisePixels: 1325 });
-    await upload(omar, LARGE_PDF, report);
+    await upload(omar, 'Last year’s report.pdf', report);
     writeFileSync(join(scratch, LARGE_PDF), report);
 
     const large = await seedLargeCompany(server, server.senders);

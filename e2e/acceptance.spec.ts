@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { HOUR } from '@groupware/core/time';
 import { makePdf } from '../demo/kit/documents';
 import { connectedTeam, say, textsIn } from '../server/test/chat/talk';
-import { generalOf, likeByCrowd } from '../server/test/feed/steps';
+import { likeByCrowd } from '../demo/kit/crowd';
+import { generalOf } from '../server/test/feed/steps';
 import { approvedLeave, leaveOn } from '../server/test/hr/team';
 import {
   button,

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { open } from 'node:fs/promises';
 import { mock } from 'node:test';
-import { redPhoto } from '../server/test/support/documents';
+import { redPhoto } from '../demo/kit/documents';
 import { download, upload } from '../server/test/support/files';
 import { button, expect, fill, scene, sheet, test, text } from './support';
 import { chooseFile } from './support/files';

@@ -1,4 +1,4 @@
-import { redPhoto } from '../server/test/support/documents';
+import { redPhoto } from '../demo/kit/documents';
 import { upload } from '../server/test/support/files';
 import { button, choice, expect, field, fill, scene, sheet, tab, test, text } from './support';
 import { chooseFile } from './support/files';

@@ -9,7 +9,7 @@ import {
   lockOut,
   MOBILE,
 } from '../server/test/auth/steps';
-import { startSenders } from '../server/test/support/senders';
+import { startSenders } from '../demo/kit/senders';
 import {
   authenticatorCode,
   button,

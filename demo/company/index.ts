@@ -21,6 +21,7 @@ export async function seedSampleCompany(url: string, timeZone = 'UTC') {
   await seedAppointments(office);
   await seedAttendance(office);
   await seedPayroll(office);
+  const feed = await seedFeed(office);
   // What came before is history; what follows is news.
   for (const { post } of Object.values(people)) await post('/notifications/read');
 
@@ -31,7 +32,7 @@ export async function seedSampleCompany(url: string, timeZone = 'UTC') {
     ...(await seedLeave(office)),
     ...(await seedApprovals(office)),
     ...(await seedCalendar(office)),
-    ...(await seedFeed(office)),
+    ...feed,
     ...(await seedTodos(office)),
     ...(await seedChat(office)),
   };

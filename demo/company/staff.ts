@@ -4,7 +4,7 @@ import type { Account } from '../accounts';
 
 export type Staff = Awaited<ReturnType<typeof seedStaff>>;
 
-/** A boatyard of twelve people, and one more who is about to leave. */
+/** A boatyard of twelve people, and one more who will be recorded as having left. */
 export async function seedStaff(url: string, timeZone: string) {
   const ada = await foundCompany(url, {
     companyName: 'Harbour Works',

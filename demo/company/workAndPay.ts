@@ -3,7 +3,7 @@ import { addMonths, daysOfMonth, monthOf, yearOf } from '@groupware/core/months'
 import type { Account } from '../accounts';
 import type { Office } from './office';
 
-export async function seedAppointments({ people, leaver, departments, today, workday }: Office) {
+export async function seedAppointments({ people, leaver, departments, workday }: Office) {
   const { hana, omar, jonas } = people;
   const appoint = ({ id }: Account, kind: string, effective: string, changes = {}) =>
     hana.post('/appointments', { userId: id, kind, effective, ...changes });
@@ -11,7 +11,7 @@ export async function seedAppointments({ people, leaver, departments, today, wor
   await appoint(omar, 'hire', workday(-400), { newDepartmentId: departments.design });
   await appoint(omar, 'promotion', workday(-60), { newPosition: 'Senior product designer' });
   await appoint(jonas, 'promotion', workday(15), { newPosition: 'Boat builder' });
-  await appoint(leaver, 'exit', today);
+  await appoint(leaver, 'exit', workday(-100));
 }
 
 export async function seedAttendance({ people, yard, workday }: Office) {

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '@groupware/core/time';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { atOnce, ownServer, refusal, sharedServer } from './support';
 import { upload } from './support/files';
-import { startSenders } from './support/senders';
+import { startSenders } from '../../demo/kit/senders';
 
 const senders = await startSenders();
 const USER_MAIL_FROM = 'people@example.test';

@@ -3,7 +3,7 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 import { keychain } from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { Company } from '../../../server/test/support/Company';
-import { Client } from '../../../server/test/support/Client';
+import { Client } from '../../../demo/kit/Client';
 import { useConnection } from '../../src/api/connection';
 import { wipeDeviceCache } from '../../src/api/deviceCache';
 import { App } from '../../src/App';

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, onTestFinished } from 'vitest';
 import { sharedServer } from '../support';
-import { startSenders } from '../support/senders';
+import { startSenders } from '../../../demo/kit/senders';
 
 /** The file's server, with real senders whose inboxes are `server.mail` and `server.sms`. */
 export async function serverWithSenders(env = {}) {

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { atOnce, refusal, sharedServer } from '../support';
 import { upload } from '../support/files';
-import { admit, generalOf, likeByCrowd, newsOf } from './steps';
+import { likeByCrowd } from '../../../demo/kit/crowd';
+import { admit, generalOf, newsOf } from './steps';
 
 const server = await sharedServer();
 

@@ -1,5 +1,3 @@
-export { likeByCrowd } from '../../../demo/kit/crowd';
-
 export const generalOf = async (member) =>
   (await member.list('/communities')).find(({ isGeneral }) => isGeneral);
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { contentPath } from '../../src/features/files';
 import { render } from '../../src/features/files/renderer';
 import { atOnce, refusal, sharedServer } from '../support';
-import { makePdf, redPhoto } from '../support/documents';
+import { makePdf, redPhoto } from '../../../demo/kit/documents';
 import { download, upload } from '../support/files';
 
 const server = await sharedServer();

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { Client } from './Client';
+import { Client } from '../../../demo/kit/Client';
 import { TestServer } from './TestServer';
 
 /** The built server as an operator runs it: a process of its own, on the real clock. */

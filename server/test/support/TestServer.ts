@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { startGroupware } from '../../src/groupware';
 import { readSettings } from '../../src/platform/settings';
-import { Client } from './Client';
+import { Client } from '../../../demo/kit/Client';
 import { Company } from './Company';
 
 /** A clock that stands still, or with `running` keeps pace with the real one, until it is moved. */
