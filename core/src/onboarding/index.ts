@@ -24,7 +24,7 @@ export interface Invite {
   departmentId: string | null;
   status: 'pending' | 'accepted' | 'expired';
   expiresAt: Instant;
-  /** Null once it can no longer be used. */
+  /** Null once it can no longer be used; for HR or an admin, also without a fresh sign-in. */
   link: string | null;
 }
 

@@ -5,7 +5,7 @@ import { canonical } from '@groupware/core/text';
 import { DAY, toInstant } from '@groupware/core/time';
 import { mapPage, NEWEST_FIRST, paginate } from '../../platform/database/paging';
 import { invalidField, notFound, refused } from '../../platform/errors';
-import { requireFreshSignIn } from '../../platform/http/access';
+import { isFreshSignIn, requireFreshSignIn } from '../../platform/http/access';
 import { hashToken, newId, newToken } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
@@ -19,10 +19,12 @@ const INVITE_DAYS = 7;
 const linkOf = ({ platform }: Scope, { sealedToken }: InviteRow) =>
   `${platform.publicUrl}/app/invite?token=${platform.secrets.open(sealedToken)}`;
 
-function toInvite(scope: Scope, row: InviteRow): Invite {
+function toInvite(scope: Acting<Scope>, row: InviteRow): Invite {
   const { id, email, role, departmentId, expiresAt, acceptedAt } = row;
   const status = acceptedAt ? 'accepted' : expiresAt > scope.now ? 'pending' : 'expired';
-  const link = status === 'pending' ? linkOf(scope, row) : null;
+  // Whoever holds the link can take its role.
+  const mayCopy = !isStaff(role) || isFreshSignIn(scope);
+  const link = status === 'pending' && mayCopy ? linkOf(scope, row) : null;
   return { id, email, role, departmentId, status, expiresAt: toInstant(expiresAt), link };
 }
 

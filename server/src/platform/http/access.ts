@@ -1,6 +1,6 @@
 import { MINUTE } from '@groupware/core/time';
 import { ApiError, forbidden, sessionInvalid } from '../errors';
-import type { Actor, Scope } from '../work';
+import type { Acting, Actor, Scope } from '../work';
 import type { RouteOptions } from './route';
 
 const FRESH_MS = 10 * MINUTE;
@@ -19,7 +19,11 @@ export function authorize({ now }: Scope, actor: Actor, { roles, fresh }: RouteO
   if (fresh) requireFreshSignIn({ now, actor });
 }
 
-export function requireFreshSignIn({ now, actor }: { now: number; actor: Actor }) {
-  if (now - actor.authenticatedAt < FRESH_MS) return;
+type Caller = Acting<Pick<Scope, 'now'>>;
+
+export const isFreshSignIn = ({ now, actor }: Caller) => now - actor.authenticatedAt < FRESH_MS;
+
+export function requireFreshSignIn(caller: Caller) {
+  if (isFreshSignIn(caller)) return;
   throw new ApiError(403, 'reauthenticate', 'Confirm that it is you by signing in again.');
 }
