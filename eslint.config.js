@@ -1,10 +1,14 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
+import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const SOURCE = ['{app,core,server}/src/**/*.{ts,tsx}', '{demo,scripts}/**/*.ts'];
+
+const FEATURES = readdirSync(new URL('server/src/features', import.meta.url));
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const outside = (...folders) => ({
@@ -69,8 +73,17 @@ export default defineConfig(
   { files: ['core/src/**'], rules: forbidImports(outside('app', 'server', 'node:.*')) },
   { files: ['server/src/platform/**'], rules: forbidImports(outside('app', 'features')) },
   {
-    files: ['server/src/features/*/*.ts'],
-    rules: forbidImports({ regex: '^\\.\\./\\w+/', message: 'Use the other feature’s index.' }),
+    files: ['server/src/features/**'],
+    rules: forbidImports(outside('app'), {
+      regex: `^(\\.\\./)+(${FEATURES.join('|')})/`,
+      message: 'Use the other feature’s index.',
+    }),
+  },
+  {
+    files: SOURCE,
+    plugins: { cycles: imports },
+    settings: imports.flatConfigs.typescript.settings,
+    rules: { 'cycles/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     files: ['app/{__tests__,__mocks__}/**', 'app/*.js'],
