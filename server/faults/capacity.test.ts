@@ -78,7 +78,8 @@ test('a 2 GB file goes up and comes back the same, in bounded memory', async () 
   }, upload);
   expect((await answered)[0].resume().statusCode).toBe(204);
 
-  const [download] = await once(request(`${address}/content`, { headers }).end(), 'response');
+  const content = `${server.url}/files/${address.pathname.split('/').at(-1)}/content`;
+  const [download] = await once(request(content, { headers }).end(), 'response');
   const received = createHash('sha256');
   for await (const chunk of download) received.update(chunk);
   expect(received.digest('hex')).toBe(sent.digest('hex'));

@@ -30,7 +30,7 @@ export class TestServer {
     this.clock = options.clock;
   }
 
-  static async start({ env = {}, clock = testClock(), postgresUrl, webRoot } = {}) {
+  static async start({ env = {}, clock = testClock(), postgresUrl, ...options } = {}) {
     const environment = {
       PORT: '0',
       DATA_DIR: mkdtempSync(join(tmpdir(), 'groupware-')),
@@ -39,7 +39,7 @@ export class TestServer {
       RATE_LIMIT: '0',
       ...env,
     };
-    return new this(environment, { clock, webRoot }).listen();
+    return new this(environment, { clock, ...options }).listen();
   }
 
   async listen() {

@@ -3,6 +3,7 @@ import { ApiError } from '../errors';
 
 /** Connection failures, and PostgreSQL's "connection" and "shutting down" classes. */
 const DATABASE_DOWN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY|08\w{3}|57P0\d)$/;
+const UNREACHABLE = ['connect', 'getaddrinfo'];
 const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when|Client has encountered)/;
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 const DEADLOCK = '40P01';
@@ -10,7 +11,12 @@ const DEADLOCK = '40P01';
 /** Turns anything thrown into the answer that the caller gets, and logs what is our fault. */
 export function errorAnswer(error: unknown, log: Logger): ApiError {
   if (error instanceof ApiError) return error;
-  const { statusCode = 500, code = '', message = '' } = error as Partial<KnownFailure>;
+  const {
+    statusCode = 500,
+    code = '',
+    message = '',
+    syscall = '',
+  } = error as Partial<KnownFailure>;
   if (statusCode < 500) {
     // The parser's own message can quote the body, password and all.
     const unreadable = code.startsWith('FST_ERR_CTP') || error instanceof SyntaxError;
@@ -26,7 +32,7 @@ export function errorAnswer(error: unknown, log: Logger): ApiError {
   if (DISK_FULL.test(code)) {
     return new ApiError(507, 'disk_full', 'The server’s disk is full. Tell your administrator.');
   }
-  if (DATABASE_DOWN.test(code) || CONNECTION_LOST.test(message)) {
+  if (DATABASE_DOWN.test(code) || UNREACHABLE.includes(syscall) || CONNECTION_LOST.test(message)) {
     return new ApiError(503, 'unavailable', 'The server is busy. Try again in a moment.');
   }
   return new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.');
@@ -35,4 +41,5 @@ export function errorAnswer(error: unknown, log: Logger): ApiError {
 interface KnownFailure extends Error {
   statusCode: number;
   code: string;
+  syscall: string;
 }

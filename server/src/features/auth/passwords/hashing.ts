@@ -2,11 +2,15 @@ import { MIN_PASSWORD_LENGTH } from '@groupware/core/auth';
 import { fold } from '@groupware/core/text';
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import pLimit from 'p-limit';
 import { invalidField } from '../../../platform/errors';
 import { newToken } from '../../../platform/ids';
 
 /** Argon2id is the library's default algorithm. It runs on the thread pool. */
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+
+/** Three at a time bounds their memory, and leaves one of the pool's four threads for files. */
+const inTurn = pLimit(3);
 
 const commonPasswords = new Set(
   dictionary['passwords-common'].filter(({ length }) => length >= MIN_PASSWORD_LENGTH),
@@ -29,7 +33,7 @@ export async function hashNewPassword(password: string, owner: PasswordOwner): P
   if (spellsOnlyNames(password, owner)) {
     throw invalidField('password', 'Use more than your name, address or company.');
   }
-  return hash(password.normalize('NFC'), COST);
+  return inTurn(() => hash(password.normalize('NFC'), COST));
 }
 
 const wordsOf = (text: string): string[] => fold(text).match(/\p{L}+/gu) ?? [];
@@ -44,4 +48,4 @@ function spellsOnlyNames(password: string, { name, email, companyName }: Passwor
 }
 
 export const passwordMatches = async (passwordHash: string | undefined, password: string) =>
-  verify(passwordHash ?? (await decoyHash), password.normalize('NFC'));
+  inTurn(verify, passwordHash ?? (await decoyHash), password.normalize('NFC'));
