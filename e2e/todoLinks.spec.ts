@@ -1,6 +1,6 @@
 import { groupOf, say } from '../server/test/chat/talk';
 import { generalOf } from '../server/test/feed/steps';
-import { approvedLeave, leaveOn } from '../server/test/hr/team';
+import { approvedLeave, leaveOn, newTeam } from '../server/test/hr/team';
 import { button, choice, expect, field, fill, scene, sheet, test, text } from './support';
 import { bubble, fromMenu } from './support/chat';
 import { workplace } from './support/workplace';
@@ -87,64 +87,61 @@ test('rule 30: the leave form lists what falls due, to move or ask about there',
   expect(await dueDays(manager, 'view=requests')).toEqual({ 'Send invoice': '2027-03-19' });
 });
 
-test('rule 31: a message, a mail and a post become to-dos that link back', async ({
+/** Saves the open form, and follows the link on the to-do that it makes. */
+async function saveAndFollow(page, member, label, view = 'mine') {
+  await button(page, 'Save').click();
+  await expect(field(page, 'Title')).toBeHidden();
+  const [todo] = await member.list(`/todos?view=${view}`);
+  await page.goto(`${member.server.url}/app/todos/${todo.id}`);
+  await expect(button(page, label)).toBeVisible();
+  await scene(page, 'source-link');
+  await button(page, label).click();
+  await expect(button(page, label)).toBeHidden();
+  return todo;
+}
+
+test('rule 31: a message becomes a to-do that links back for the room alone', async ({
   server,
   phone,
 }) => {
-  const { admin, manager, omar, open } = await workplace({ server, phone });
+  const { admin, manager, omar } = await newTeam(server);
   const room = await groupOf(admin, manager);
   await say({ socket: await admin.connect() }, room, 'Please send the invoice');
-  const mail = await admin.post('/mail', {
-    to: [manager.email],
-    subject: 'Lease',
-    body: 'Sign it by May',
-  });
-  const post = await admin.post('/posts', {
-    communityId: (await generalOf(admin)).id,
-    body: '**Fire drill** on Friday',
-  });
-  async function saveAndFollow(page, label, view = 'mine') {
-    await button(page, 'Save').click();
-    await expect(field(page, 'Title')).toBeHidden();
-    await page.goto(
-      `${server.url}/app/todos/${(await manager.list(`/todos?view=${view}`)).at(-1).id}`,
-    );
-    await expect(button(page, label)).toBeVisible();
-    await scene(page, 'source-link');
-    await button(page, label).click();
-    await expect(button(page, label)).toBeHidden();
-  }
-
-  const page = await open(manager, `/rooms/${room.id}`);
+  const page = await phone(manager, `/rooms/${room.id}`);
   await fromMenu(page, button(page, 'Message menu'), 'Make a to-do');
   await button(page, 'Assignee').click();
   await choice(page, 'Omar Haddad').click();
   await scene(page, 'source-form');
-  await saveAndFollow(page, 'Open the chat', 'assigned');
-  await expect(bubble(page, 'Please send the invoice').filter({ visible: true })).toBeVisible();
+  await saveAndFollow(page, manager, 'Open the chat', 'assigned');
+  await expect(bubble(page, 'Please send the invoice')).toBeVisible();
 
-  const outsider = await open(omar, '/todos');
+  const outsider = await phone(omar, '/todos');
   const answered = outsider.waitForResponse('**/source');
   await button(outsider, 'Please send the invoice').click();
   expect(await (await answered).json()).toEqual({ source: null });
   await expect(text(outsider, 'Given by')).toBeVisible();
   await expect(button(outsider, 'Open the chat')).toHaveCount(0);
+});
 
-  await page.goto(`${server.url}/app/mail/${mail.id}`);
-  await expect(button(page, 'Make a to-do')).toBeVisible();
-  await scene(page, 'source-mail');
+test('rule 31: a mail gives its subject and nothing else', async ({ server, phone }) => {
+  const { admin } = await server.company();
+  const mail = await admin.post('/mail', { to: [admin.email], subject: 'Lease', body: 'Sign it' });
+  const page = await phone(admin, `/mail/${mail.id}`);
   await button(page, 'Make a to-do').click();
-  await saveAndFollow(page, 'Open the mail');
-  await expect(text(page, 'Sign it by May')).toBeVisible();
+  const todo = await saveAndFollow(page, admin, 'Open the mail');
+  expect(todo).toMatchObject({ title: 'Lease', notes: null });
+  await expect(text(page, 'Sign it')).toBeVisible();
+});
 
-  await page.goto(`${server.url}/app/posts/${post.id}`);
+test('rule 31: a post gives its words without their markup', async ({ server, phone }) => {
+  const { admin } = await server.company();
+  const communityId = (await generalOf(admin)).id;
+  const post = await admin.post('/posts', { communityId, body: '**Fire drill** on Friday' });
+  const page = await phone(admin, `/posts/${post.id}`);
   await fromMenu(page, button(page, 'More for the post'), 'Make a to-do');
-  await saveAndFollow(page, 'Open the post');
+  const todo = await saveAndFollow(page, admin, 'Open the post');
+  expect(todo.title).toBe('Fire drill on Friday');
   await expect(page).toHaveURL(new RegExp(`/posts/${post.id}$`));
-  expect(await manager.list('/todos')).toMatchObject([
-    { title: 'Lease', notes: null },
-    { title: 'Fire drill on Friday' },
-  ]);
 });
 
 test('rule 32: due to-dos show in the Calendar, live, and open from there', async ({
