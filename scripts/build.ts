@@ -1,28 +1,24 @@
 import { createHash } from 'node:crypto';
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { dependencies } from '../package.json';
-import { expo } from './run';
+import { filesIn } from './files';
+import { buildWebBundle } from './webBundle';
 
 const SHARED_INPUTS = ['package-lock.json', 'scripts/build.ts', 'core/src'];
-
-const filesIn = (path: string): string[] =>
-  statSync(path).isDirectory()
-    ? readdirSync(path).flatMap((name) => filesIn(join(path, name)))
-    : [path];
+const WEB_INPUTS = [
+  'app/src',
+  'app/assets',
+  'app/public',
+  'app/app.json',
+  'app/index.ts',
+  'app/metro.config.js',
+  'scripts/webBundle.ts',
+];
 
 /** Builds into `dist/<name>`, unless that was already built from these very inputs. */
-function buildIfStale(name: string, inputs: string[], build: (outDir: string) => void) {
+async function buildIfStale(name: string, inputs: string[], build: (outDir: string) => unknown) {
   const hash = createHash('sha256');
   for (const file of [...SHARED_INPUTS, ...inputs].flatMap(filesIn))
     hash.update(file).update(readFileSync(file));
@@ -34,11 +30,11 @@ function buildIfStale(name: string, inputs: string[], build: (outDir: string) =>
   console.log(`Building the ${name} bundle`);
   rmSync(outDir, { recursive: true, force: true });
   mkdirSync(outDir, { recursive: true });
-  build(outDir);
+  await build(outDir);
   writeFileSync(stamp, wanted);
 }
 
-buildIfStale('server', ['server/src'], (outdir) => {
+await buildIfStale('server', ['server/src'], (outdir) => {
   buildSync({
     entryPoints: {
       main: 'server/src/cli/main.ts',
@@ -63,18 +59,4 @@ buildIfStale('server', ['server/src'], (outdir) => {
   });
 });
 
-buildIfStale(
-  'web',
-  ['app/src', 'app/assets', 'app/public', 'app/app.json', 'app/index.ts'],
-  (outDir) => {
-    expo(`export --platform web --output-dir ../${outDir}`);
-    for (const file of filesIn(outDir).filter((path) => /\.(js|ttf)$/.test(path))) {
-      const bytes = readFileSync(file);
-      writeFileSync(`${file}.gz`, gzipSync(bytes));
-      writeFileSync(
-        `${file}.br`,
-        brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-      );
-    }
-  },
-);
+await buildIfStale('web', WEB_INPUTS, buildWebBundle);

@@ -12,6 +12,7 @@ import { NotificationBell } from '../screens/Notifications/NotificationBell';
 import { ServicesTab } from '../screens/Services/ServicesTab';
 import { usePalette } from '../styles/theme';
 import { space, typography } from '../styles/tokens';
+import { FaultBoundary } from './FaultBoundary';
 import type { Screens } from './screens';
 import { headerOptions } from './ScreenStack';
 
@@ -53,7 +54,7 @@ function HomeTabs() {
       screenLayout={({ children }) => (
         <ScreenFrame>
           <OfflineBanner />
-          {children}
+          <FaultBoundary>{children}</FaultBoundary>
         </ScreenFrame>
       )}
     >

@@ -1,25 +1,21 @@
-import { ActivityIndicator, View } from 'react-native';
+import { useEffect } from 'react';
 import { useSession } from '../context/session';
-import { t } from '../i18n';
+import { prefetchSignedInApp, SignedInApp } from '../helpers/SignedInApp';
 import { onboardingEntryScreens } from '../screens/Onboarding/entry';
 import { signInScreens } from '../screens/SignIn';
-import { brandPalette } from '../styles/palettes';
 import { ScreenStack } from './ScreenStack';
-import { SignedInStack } from './SignedInStack';
+import { Starting } from './Starting';
 
 const signedOutScreens = { ...signInScreens, ...onboardingEntryScreens };
 
 /** Picks what the app shows: loading, sign-in or the workspace. */
 export function RootGate() {
-  const { identity, deferLink } = useSession();
+  const { identity } = useSession();
   if (identity === undefined) return <Starting />;
-  if (identity === null)
-    return <ScreenStack screens={signedOutScreens} onUnknownLink={deferLink} />;
-  return <SignedInStack key={identity.user.id} />;
+  return identity ? <SignedInApp key={identity.user.id} /> : <SignedOutStack />;
 }
 
-const Starting = () => (
-  <View style={{ flex: 1, justifyContent: 'center', backgroundColor: brandPalette.page }}>
-    <ActivityIndicator size="large" color={brandPalette.text} aria-label={t('common.loading')} />
-  </View>
-);
+function SignedOutStack() {
+  useEffect(prefetchSignedInApp, []);
+  return <ScreenStack screens={signedOutScreens} onUnknownLink={useSession().deferLink} />;
+}

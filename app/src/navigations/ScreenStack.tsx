@@ -12,6 +12,7 @@ import { darkPalette } from '../styles/palettes';
 import type { Palette } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
 import { typography } from '../styles/tokens';
+import { FaultBoundary } from './FaultBoundary';
 import { linkConfig, LinkConfigContext, navigationRef, stateAt } from './links';
 import type { LinkConfig } from './links';
 import type { ParamList, Screens } from './screens';
@@ -95,7 +96,7 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
           screenLayout={({ children: screen, options }) => (
             <ScreenFrame>
               {options.headerShown && banner}
-              {screen}
+              <FaultBoundary>{screen}</FaultBoundary>
             </ScreenFrame>
           )}
         >

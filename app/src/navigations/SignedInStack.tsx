@@ -1,3 +1,4 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OfflineBanner } from '../components/Page';
 import { useServerSync } from '../hooks/useServerSync';
 import { appointmentScreens } from '../screens/Appointments';
@@ -53,11 +54,13 @@ const screens = {
 export function SignedInStack() {
   useServerSync();
   return (
-    <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<OfflineBanner />}>
-      <SecurityBridge />
-      <PushBridge />
-      <TodosBridge />
-      <ChatBridge />
-    </ScreenStack>
+    <GestureHandlerRootView>
+      <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<OfflineBanner />}>
+        <SecurityBridge />
+        <PushBridge />
+        <TodosBridge />
+        <ChatBridge />
+      </ScreenStack>
+    </GestureHandlerRootView>
   );
 }
