@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../server/test/support/Company';
 import { testClock, TestServer } from '../../server/test/support/TestServer';
+import { savedSession } from './savedSession';
 
 export { authenticatorCode, PASSWORD } from '../../server/test/support/Company';
 export { expect };
@@ -43,14 +44,6 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 });
-
-function savedSession({ server, token, user, workspace }) {
-  const localStorage = [
-    { name: 'session-token', value: token },
-    { name: 'identity', value: JSON.stringify({ user, workspace }) },
-  ];
-  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
-}
 
 /** A string name matches from the start, since a row's name goes on with its subtitle. */
 const named = (page, role, name) =>
