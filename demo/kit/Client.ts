@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
-import type { IncomingMessage, OutgoingHttpHeaders } from 'node:http';
+import type { Agent, IncomingMessage, OutgoingHttpHeaders } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import type { Page } from '@groupware/core/api';
 import { RecordingSocket } from './RecordingSocket';
@@ -9,10 +9,10 @@ export const tokenOf = (link: string) => new URL(link).searchParams.get('token')
 
 /** Calls the API over real HTTP. `get`, `post` and the like throw on an error; `send` does not. */
 export class Client {
-  readonly server: { url: string };
+  readonly server: { url: string; agent?: Agent };
   token?: string;
 
-  constructor(server: { url: string }, token?: string) {
+  constructor(server: Client['server'], token?: string) {
     this.server = server;
     this.token = token;
   }
@@ -22,8 +22,8 @@ export class Client {
     const raw = Buffer.isBuffer(body);
     const request = httpRequest(this.server.url + path, {
       method,
-      // A new connection each time, since tests restart the server.
-      agent: false,
+      // By default a new connection each time, since tests restart the server.
+      agent: this.server.agent ?? false,
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
         ...(body !== undefined && {

@@ -1,0 +1,35 @@
+import { yearOf } from '@groupware/core/months';
+import { ask } from './steps';
+
+export async function* planning({ worker, colleague, day }) {
+  yield ask(worker, 'GET /events', { query: { from: day(), to: day(30) } });
+  const { id } = yield ask(worker, 'POST /events', {
+    body: {
+      title: 'Review',
+      start: `${day(1)}T09:00:00Z`,
+      end: `${day(1)}T10:00:00Z`,
+      place: 'Room 2',
+      attendeeIds: [colleague.id],
+      reminderMin: 10,
+    },
+  });
+  yield ask(colleague, 'GET /events/:id', { id });
+  yield ask(worker, 'PATCH /events/:id', {
+    id,
+    body: { allDay: true, start: day(2), end: day(3) },
+  });
+  yield ask(worker, 'DELETE /events/:id', { id });
+}
+
+export async function* keepingHolidays({ hr, worker, day }) {
+  const year = yearOf(day()) + 1;
+  yield ask(worker, 'GET /holidays', { query: { year: String(year) } });
+  const added = yield ask(hr, 'POST /holidays', {
+    body: { date: `${year}-07-14`, name: 'Founding day' },
+  });
+  const moved = yield ask(hr, 'PATCH /holidays/:id', {
+    id: added.id,
+    body: { date: `${year}-07-15` },
+  });
+  yield ask(hr, 'DELETE /holidays/:id', { id: moved.id });
+}
