@@ -63,3 +63,14 @@ test('a socket refuses a stranger, and answers a bad frame with an error', async
   expect(await socket.next('error')).toMatchObject({ code: 'bad_request' });
   expect(await socket.next('error')).toMatchObject({ code: 'unknown_event', clientId: 'c1' });
 });
+
+test('an address that is too long is refused in the API’s form', async () => {
+  const reply = await server.guest.send('GET', `/health?${'x'.repeat(20_000)}`);
+  expect(reply).toMatchObject(refusal(431, 'too_large'));
+});
+
+test('a search that folds into thousands of words is answered', async () => {
+  const { admin } = await server.company();
+  const q = encodeURIComponent('\ufdfa'.repeat(500));
+  expect(await admin.list(`/todos?q=${q}`)).toEqual([]);
+});

@@ -2,7 +2,7 @@ import type { PeopleQuery, Profile, SearchField, User } from '@groupware/core/pe
 import { isStaff } from '@groupware/core/people';
 import { fold } from '@groupware/core/text';
 import type { ExpressionBuilder } from 'kysely';
-import { containsWords } from '../../platform/database';
+import { containsWords, searchWords } from '../../platform/database';
 import type { Tables } from '../../platform/database';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { forbidden } from '../../platform/errors';
@@ -51,7 +51,7 @@ export async function listPeople(scope: Acting<Scope>, query: PeopleQuery) {
     .where('exitedAt', hasLeft ? 'is not' : 'is', null);
   if (departmentId) people = people.where('departmentId', '=', departmentId);
   if (managerId) people = people.where('managerId', '=', managerId);
-  for (const word of fold(q).match(/\S+/g) ?? []) {
+  for (const word of searchWords(q).filter(Boolean)) {
     people = people.where(matchesWord(scope, word, field));
   }
   const page = await paginate(scope, people, { by: ['sortName', 'id'] }, query);

@@ -21,11 +21,12 @@ export const bit = (value: boolean): Bit => (value ? 1 : 0);
 export const openDatabase = ({ databaseUrl, dataDir }: Settings): Db =>
   new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir) });
 
+/** Each word once: one ligature can fold into four, and SQLite limits a query's depth. */
+export const searchWords = (search: string) => [...new Set(fold(search).trim().split(/\s+/))];
+
 /** Matches rows whose folded column holds every word of a search, `%` and `_` as themselves. */
 export function containsWords(foldedColumn: string, search: string): Expression<SqlBool> {
-  const conditions = fold(search)
-    .trim()
-    .split(/\s+/)
+  const conditions = searchWords(search)
     .map((word) => `%${word.replace(/[!%_]/g, '!$&')}%`)
     .map((pattern) => sql`${sql.ref(foldedColumn)} like ${pattern} escape '!'`);
   return sql`(${sql.join(conditions, sql` and `)})`;

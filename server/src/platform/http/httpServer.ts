@@ -10,6 +10,7 @@ import { errorAnswer } from './errorAnswer';
 import { openApiDocument } from './openApi';
 import { publicRoute } from './route';
 import type { Route } from './route';
+import { refuseUnreadable } from './unreadableRequest';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
@@ -29,7 +30,12 @@ export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
     void reply.code(status).type('application/json').send(body);
   };
   const { trustProxy } = platform.settings;
-  const http = fastify({ bodyLimit: MAX_JSON_BYTES, trustProxy, frameworkErrors: sendError });
+  const http = fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy,
+    frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
+  });
 
   http.decorateRequest('actor');
   http.setErrorHandler(sendError);
