@@ -231,7 +231,11 @@ test('employment in a month follows hires and exits, with a corrected hire day',
   await appoint(omar, 'exit', '2027-02-01');
   await appoint(omar, 'hire', '2027-04-30');
   const omarIn = async (month) => {
-    const employed = await employedIn(scopeOf(server.platform), company.workspace.id, month);
+    const employed = await employedIn(
+      scopeOf(server.platform),
+      { workspaceId: company.workspace.id },
+      month,
+    );
     expect(employed[0]).toMatchObject({
       user: { name: 'Ada Admin' },
       hiredOn: null,

@@ -172,3 +172,16 @@ test('a post’s files are read by its community while it stands', async () => {
   await ben.delete(`/posts/${post.id}`);
   expect(await download(cho)).toBe(404);
 });
+
+test('pages of the feed miss nothing, however its communities take turns', async () => {
+  const { ben, cho, cycling } = await club();
+  const general = await generalOf(ben);
+  const written = [];
+  for (const turn of 'ggggcgccccccgcggg') {
+    const communityId = (turn === 'g' ? general : cycling).id;
+    written.unshift((await ben.post('/posts', { communityId, body: turn })).id);
+  }
+  for (const limit of [1, 2, 3, 8, 9, 17]) {
+    expect((await cho.list(`/posts?limit=${limit}`)).map(({ id }) => id)).toEqual(written);
+  }
+});

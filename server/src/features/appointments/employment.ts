@@ -15,12 +15,17 @@ export interface Employment {
 }
 
 /**
- * Everyone employed on any day of a month (`YYYY-MM`), by name, leavers included. Joining the
- * workspace is not being hired: without a hire appointment, someone has always been employed.
+ * Those employed on any day of a month (`YYYY-MM`), by name, leavers included: of a whole workspace,
+ * or one person in it. Joining the workspace is not being hired: without a hire appointment, someone
+ * has always been employed.
  */
-export async function employedIn(scope: Scope, workspaceId: string, month: string) {
+export async function employedIn(
+  scope: Scope,
+  whose: { workspaceId: string } | { userId: string },
+  month: string,
+) {
   const turns = await standingAppointments(scope)
-    .where('workspaceId', '=', workspaceId)
+    .where((appointment) => appointment.and(whose))
     .where('kind', 'in', ['hire', 'exit'])
     .execute();
   const byUser = new Map<string, AppointmentRow[]>();
@@ -28,7 +33,7 @@ export async function employedIn(scope: Scope, workspaceId: string, month: strin
 
   const inMonth = (day: Day | undefined) => (day?.startsWith(month) ? day : null);
   const everyone = await everyUser(scope.db)
-    .where('workspaceId', '=', workspaceId)
+    .where((user) => user.and('userId' in whose ? { id: whose.userId } : whose))
     .orderBy('sortName')
     .orderBy('id')
     .execute();

@@ -27,6 +27,7 @@ export const migrations: Migrations = {
       handover: 'text not null',
     });
     await schema.createIndex('appointments', ['workspaceId', 'effective', 'id']);
+    await schema.createIndex('appointments', ['workspaceId', 'state', 'effective', 'id']);
     await schema.createIndex('appointments', ['userId', 'effective', 'id']);
   },
 };

@@ -1,4 +1,5 @@
-import type { ApprovalDoc, ApprovalQuery, ApprovalView } from '@groupware/core/approvals';
+import type { PageQuery } from '@groupware/core/api';
+import type { ApprovalDoc, ApprovalQuery } from '@groupware/core/approvals';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
 import { NEWEST_FIRST, paginate } from '../../platform/database/paging';
 import { notFound } from '../../platform/errors';
@@ -13,27 +14,37 @@ export async function findDoc(scope: Acting<Scope>, id: string) {
   return doc;
 }
 
-function docsIn({ db, actor }: Acting<Scope>, view: ApprovalView) {
-  const all = db.selectFrom('approvals');
-  if (view === 'mine') return all.where('authorId', '=', actor.id);
-  if (view === 'waiting') return all.where('waitingOnId', '=', actor.id);
-  const decidedByMe = db
+const docsWhere = ({ db, actor }: Acting<Scope>, column: 'authorId' | 'waitingOnId') =>
+  db.selectFrom('approvals').where(column, '=', actor.id);
+
+async function pageOfDecided(scope: Acting<Scope>, query: PageQuery) {
+  // Ids first, from the steps' index. Whoever stood in for a leaver may have decided twice.
+  const decided = scope.db
     .selectFrom('approvalSteps')
     .select('approvalId')
-    .where('approverId', '=', actor.id)
+    .distinct()
+    .where('approverId', '=', scope.actor.id)
     .where('decision', '!=', 'pending');
-  return all.where('id', 'in', decidedByMe);
+  const page = await paginate(scope, decided, { by: ['approvalId'], direction: 'desc' }, query);
+  const ids = page.items.map(({ approvalId }) => approvalId);
+  const docs = scope.db.selectFrom('approvals').selectAll().where('id', 'in', ids);
+  return { ...page, items: ids.length > 0 ? await docs.orderBy('id', 'desc').execute() : [] };
+}
+
+function pageOfDocs(scope: Acting<Scope>, { view = 'mine', ...query }: ApprovalQuery) {
+  if (view === 'decided') return pageOfDecided(scope, query);
+  const docs = docsWhere(scope, view === 'mine' ? 'authorId' : 'waitingOnId');
+  return paginate(scope, docs.selectAll(), NEWEST_FIRST, query);
 }
 
 export async function listDocs(scope: Acting<Scope>, query: ApprovalQuery) {
-  const rows = docsIn(scope, query.view ?? 'mine').selectAll();
-  const page = await paginate(scope, rows, NEWEST_FIRST, query);
+  const page = await pageOfDocs(scope, query);
   const docs = await withSteps(scope, page.items);
   return { ...page, items: docs.map(await presenter(scope, docs)) };
 }
 
 export const countWaiting = (scope: Acting<Scope>) =>
-  docsIn(scope, 'waiting')
+  docsWhere(scope, 'waitingOnId')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
 

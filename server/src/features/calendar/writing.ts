@@ -73,7 +73,8 @@ export const releaseLeaver = userExited.on(async (work, { user, successorId }) =
 });
 
 async function holdOwnEvent(work: Acting<Work>, id: string) {
-  await work.db.updateTable('events').set({ id }).where('id', '=', id).execute();
+  const row = work.db.updateTable('events').where('id', '=', id);
+  await row.set('allDay', ({ ref }) => ref('allDay')).execute();
   const event = await findEvent(work, id);
   if (event.ownerId !== work.actor.id) throw forbidden('Only its owner can change this event.');
   return event;
@@ -97,9 +98,10 @@ async function save(work: Acting<Work>, draft: EventRow, before?: EventRow) {
 
 async function store(work: Work, event: EventRow, before?: EventRow) {
   const { db } = work;
-  const { id: eventId, startsAt, endsAt } = event;
+  const { id: eventId, ...details } = event;
+  const { startsAt, endsAt } = event;
   if (before) {
-    await db.updateTable('events').set(event).where('id', '=', eventId).execute();
+    await db.updateTable('events').set(details).where('id', '=', eventId).execute();
     await db.deleteFrom('eventPlacements').where('eventId', '=', eventId).execute();
   } else {
     await db.insertInto('events').values(event).execute();

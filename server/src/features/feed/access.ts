@@ -10,16 +10,22 @@ export type SeenCommunity = CommunityRow & { myState: MemberState | null };
 
 export type SeenPost = PostRow & { communityName: string; communityOwnerId: string | null };
 
-/** Everyone in a workspace sees its communities, so that they can ask to join. */
-export const visibleCommunities = ({ db, actor }: Acting<Scope>) =>
+const seenCommunities = ({ db, actor }: Acting<Scope>) =>
   db
     .selectFrom('communities')
     .leftJoin('communityMembers as mine', (join) =>
       join.onRef('mine.communityId', '=', 'communities.id').on('mine.userId', '=', actor.id),
     )
     .selectAll('communities')
-    .select('mine.state as myState')
-    .where('workspaceId', '=', actor.workspaceId);
+    .select('mine.state as myState');
+
+/** Everyone in a workspace sees its communities, so that they can ask to join. */
+export const visibleCommunities = (scope: Acting<Scope>) =>
+  seenCommunities(scope).where('workspaceId', '=', scope.actor.workspaceId);
+
+/** Membership implies the workspace. Naming that too would make SQLite walk all its communities. */
+export const myCommunities = (scope: Acting<Scope>) =>
+  seenCommunities(scope).where('mine.state', '=', 'member');
 
 export const findCommunity = (scope: Acting<Scope>, id: string): Promise<SeenCommunity> =>
   visibleCommunities(scope)
@@ -70,16 +76,28 @@ export const myCommunityIds = ({ db, actor }: Acting<Scope>) =>
     .select('communityId')
     .where((member) => member.and({ userId: actor.id, state: 'member' }));
 
-const workspacePosts = ({ db, actor }: Acting<Scope>) =>
+const seenPosts = ({ db }: Scope) =>
   db
     .selectFrom('posts')
     .innerJoin('communities', 'communities.id', 'posts.communityId')
     .selectAll('posts')
-    .select(['communities.name as communityName', 'communities.ownerId as communityOwnerId'])
-    .where('communities.workspaceId', '=', actor.workspaceId);
+    .select(['communities.name as communityName', 'communities.ownerId as communityOwnerId']);
 
+const workspacePosts = (scope: Acting<Scope>) =>
+  seenPosts(scope).where('communities.workspaceId', '=', scope.actor.workspaceId);
+
+/** To be narrowed by id: it looks up one membership a post, however many the caller has. */
 export const visiblePosts = (scope: Acting<Scope>) =>
-  workspacePosts(scope).where('posts.communityId', 'in', myCommunityIds(scope));
+  seenPosts(scope).where(({ eb, selectFrom }) =>
+    eb(
+      selectFrom('communityMembers')
+        .select('state')
+        .where('userId', '=', scope.actor.id)
+        .whereRef('communityId', '=', 'posts.communityId'),
+      '=',
+      'member',
+    ),
+  );
 
 /** Whether the actor is a member of the post's community. */
 export const canSeePost = async (scope: Acting<Scope>, id: string) =>

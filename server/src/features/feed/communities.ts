@@ -19,6 +19,7 @@ import {
   findCommunity,
   holdCommunity,
   manages,
+  myCommunities,
   postFiles,
   requireManager,
   visibleCommunities,
@@ -33,8 +34,7 @@ const MAX_MEMBERS_LISTED = 200;
 const named = (name: string) => ({ name: name.trim(), sortName: fold(name.trim()) });
 
 export async function listCommunities(scope: Acting<Scope>, query: CommunityQuery) {
-  const all = visibleCommunities(scope);
-  const listed = query.view === 'mine' ? all.where('mine.state', '=', 'member') : all;
+  const listed = query.view === 'mine' ? myCommunities(scope) : visibleCommunities(scope);
   const page = await paginate(scope, listed, { by: ['sortName', 'id'] }, query);
   return mapPage(page, await presenter(scope, page.items));
 }

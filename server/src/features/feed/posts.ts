@@ -1,18 +1,16 @@
 import type { NewPost, Post, PostChanges, PostQuery, PostSummary } from '@groupware/core/feed';
 import { excerpt } from '@groupware/core/text';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
-import { mapPage, NEWEST_FIRST, paginate } from '../../platform/database/paging';
+import { mapPage } from '../../platform/database/paging';
 import { forbidden, invalidField } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { loadNames } from '../people';
 import {
-  findCommunity,
   findPost,
   holdCommunity,
   holdPost,
   holdPostToRemove,
-  myCommunityIds,
   postFiles,
   requireMember,
   rightsOver,
@@ -25,18 +23,12 @@ import { readMarkup } from './markup';
 import { mentionMembers } from './mentions';
 import { mentionsOf } from './tables';
 import type { PostRow } from './tables';
+import { pageOfPostIds } from './timeline';
 
 const EXCERPT_LENGTH = 200;
 
 export async function listPosts(scope: Acting<Scope>, query: PostQuery) {
-  const { communityId } = query;
-  if (communityId) requireMember(await findCommunity(scope, communityId));
-  // Ids first: the index alone merges the caller's communities, and only one page is then read.
-  const positions = scope.db
-    .selectFrom('posts')
-    .select('id')
-    .where('communityId', 'in', communityId ? [communityId] : myCommunityIds(scope));
-  const page = await paginate(scope, positions, NEWEST_FIRST, query);
+  const page = await pageOfPostIds(scope, query);
   if (page.items.length === 0) return { items: [], nextCursor: null };
   const ids = page.items.map(({ id }) => id);
   const rows = await visiblePosts(scope).where('posts.id', 'in', ids).execute();

@@ -3,6 +3,7 @@ import { isStaff } from '@groupware/core/people';
 import { markStale } from '../../platform/sockets/signals';
 import type { Work } from '../../platform/work';
 import {
+  activeUsers,
   findStandIn,
   getUsers,
   userChanged,
@@ -14,18 +15,19 @@ import { askApprover } from './notices';
 
 /** Hands the pending requests that a change to `changed` may affect to whoever decides them now. */
 async function reroute(work: Work, changed: User) {
-  const affected = await work.db
+  const pending = work.db
     .selectFrom('leaveRequests')
     .select(['userId', 'approverId'])
-    .distinct()
-    .where((request) => request.and({ workspaceId: changed.workspaceId, state: 'pending' }))
-    .where((request) =>
-      request.or([
-        request('userId', '=', changed.id),
-        request('approverId', '=', changed.id),
-        request('approverId', '=', request.ref('userId')),
-      ]),
-    )
+    .where('state', '=', 'pending');
+  // Only an admin with nobody to stand in decides their own.
+  const admins = activeUsers(work.db)
+    .clearSelect()
+    .select('users.id')
+    .where((user) => user.and({ workspaceId: changed.workspaceId, role: 'admin' }));
+  const affected = await pending
+    .where('userId', '=', changed.id)
+    .union(pending.where('approverId', '=', changed.id))
+    .union(pending.where('approverId', 'in', admins).whereRef('approverId', '=', 'userId'))
     .execute();
   const requesters = await getUsers(
     work,

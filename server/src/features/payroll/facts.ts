@@ -14,7 +14,7 @@ export type MonthFacts = Awaited<ReturnType<typeof loadFacts>>;
 export async function loadFacts(scope: Acting<Scope>, month: Month, userId?: string) {
   const { workspaceId } = scope.actor;
   const whose = userId ? { userId } : { workspaceId };
-  const employed = await employedIn(scope, workspaceId, month);
+  const employed = await employedIn(scope, whose, month);
   const attendance = await attendanceTotals(scope, whose, month);
   const unpaidDays = await unpaidDaysIn(scope, whose, month);
   const profiles = await profilesOf(scope, workspaceId)

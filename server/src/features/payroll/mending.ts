@@ -4,7 +4,7 @@ import { conflict, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { loadFacts } from './facts';
-import { findPayslip, visiblePayslips } from './payslips';
+import { findPayslip } from './payslips';
 import { announceChange } from './profiles';
 import { holdMonth } from './runs';
 import type { PayslipRow } from './tables';
@@ -46,7 +46,9 @@ export async function reopen(work: Acting<Work>, id: string) {
   const payslip = await holdPayslip(work, id);
   const { userId, month } = payslip;
   if (payslip.state === 'draft') throw refused('not_published', 'This payslip is still a draft.');
-  const correction = await visiblePayslips(work)
+  const correction = await work.db
+    .selectFrom('payslips')
+    .selectAll()
     .where((other) => other.and({ userId, month, replacesId: id }))
     .executeTakeFirst();
   if (correction?.state === 'draft') return correction;

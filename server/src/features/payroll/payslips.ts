@@ -39,18 +39,19 @@ export async function presentPayslip(
   return { ...toPayslip(row, nameOf(row.userId)), flags };
 }
 
-/** One month's payslips come by name; others, latest first. */
+/** One month's payslips come by name; others, latest first. Each order is that of an index. */
+function orderOf({ actor }: Acting<Scope>, { month, userId }: PayslipQuery) {
+  const direction = 'desc' as const;
+  if (userId || actor.role !== 'hr') return { by: ['month', 'id'], direction };
+  return month ? { by: ['sortName', 'id'] } : { by: ['month', 'sortName', 'id'], direction };
+}
+
 export async function listPayslips(scope: Acting<Scope>, query: PayslipQuery) {
   const { month, userId, state } = query;
   const matching = visiblePayslips(scope).where((payslip) =>
     payslip.and({ month, userId, state, replaced: 0 }),
   );
-  const page = await paginate(
-    scope,
-    matching,
-    month ? { by: ['sortName', 'id'] } : { by: ['month', 'id'], direction: 'desc' },
-    query,
-  );
+  const page = await paginate(scope, matching, orderOf(scope, query), query);
   const nameOf = await loadNames(
     scope,
     page.items.map((row) => row.userId),

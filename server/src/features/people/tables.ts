@@ -1,4 +1,5 @@
 import type { Department, User } from '@groupware/core/people';
+import { sql } from 'kysely';
 import type { Migrations } from '../../platform/database/migrations';
 
 export interface UserRow extends User {
@@ -39,6 +40,7 @@ export const migrations: Migrations = {
       deletedAt: 'bigint',
     });
     await schema.createIndex('departments', ['workspaceId', 'sortName', 'id']);
+    await schema.createIndex('departments', ['parentId', 'workspaceId']);
     await schema.createTable('users', {
       id: 'text primary key',
       workspaceId: 'text not null references workspaces',
@@ -65,8 +67,14 @@ export const migrations: Migrations = {
     });
     await schema.createIndex('users', ['workspaceId', 'email'], { unique: true });
     await schema.createIndex('users', ['workspaceId', 'sortName', 'id']);
+    await schema.db.schema
+      .createIndex('users_former')
+      .on('users')
+      .columns(['workspaceId', 'sortName', 'id'])
+      .where(sql.ref('exitedAt'), 'is not', null)
+      .execute();
     await schema.createIndex('users', ['workspaceId', 'role']);
-    await schema.createIndex('users', ['departmentId', 'sortName', 'id']);
+    await schema.createIndex('users', ['departmentId', 'exitedAt', 'sortName', 'id']);
     await schema.createIndex('users', ['managerId', 'sortName', 'id']);
   },
 };

@@ -13,27 +13,34 @@ interface Order {
 
 export const NEWEST_FIRST: Order = { by: ['id'], direction: 'desc' };
 
+// Signed, so that its values always have the types of these columns.
+const signed = ({ platform }: Scope, by: string[], position: string) =>
+  `${position}.${platform.secrets.sign('cursor', position, ...by).slice(0, 16)}`;
+
+/** The values of the columns `by` in the last row of the page before. */
+export function readCursor(scope: Scope, by: string[], cursor: string) {
+  const [position = ''] = cursor.split('.');
+  if (cursor !== signed(scope, by, position))
+    throw invalidField('cursor', 'This cursor is not valid.');
+  return JSON.parse(Buffer.from(position, 'base64url').toString()) as unknown[];
+}
+
 /**
  * One page of a query. The cursor holds the last row's position, so a page costs the same at any
  * depth and rows that come or go between pages shift nothing.
  */
 export async function paginate<Db, Table extends keyof Db, Row>(
-  { platform }: Scope,
+  scope: Scope,
   query: SelectQueryBuilder<Db, Table, Row>,
   { by, direction = 'asc' }: Order,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
   const size = Number(limit ?? DEFAULT_PAGE_SIZE);
   const columns = by.map((column) => sql.ref(column));
-  // Signed, so that its values always have the types of these columns.
-  const signed = (position: string) =>
-    `${position}.${platform.secrets.sign('cursor', position, ...by).slice(0, 16)}`;
 
   let page = columns.reduce((sorted, column) => sorted.orderBy(column, direction), query);
   if (cursor) {
-    const [position = ''] = cursor.split('.');
-    if (cursor !== signed(position)) throw invalidField('cursor', 'This cursor is not valid.');
-    const values = JSON.parse(Buffer.from(position, 'base64url').toString()) as unknown[];
+    const values = readCursor(scope, by, cursor);
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     page = page.where(sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${sql.join(values)})`);
   }
@@ -42,7 +49,8 @@ export async function paginate<Db, Table extends keyof Db, Row>(
   if (items.splice(size).length === 0) return { items, nextCursor: null };
   const last = items[size - 1] as Record<string, unknown>;
   const values = by.map((column) => last[column.slice(column.indexOf('.') + 1)]);
-  return { items, nextCursor: signed(Buffer.from(JSON.stringify(values)).toString('base64url')) };
+  const position = Buffer.from(JSON.stringify(values)).toString('base64url');
+  return { items, nextCursor: signed(scope, by, position) };
 }
 
 export const mapPage = <Row, Item>(page: Page<Row>, present: (row: Row) => Item): Page<Item> => ({
