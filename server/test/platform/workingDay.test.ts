@@ -8,23 +8,30 @@ const senders = await startSenders();
 const server = await sharedServer(senders.env);
 afterAll(senders.stop);
 
-test('a working day uses every route and socket event, and can be repeated', async () => {
+const office = await Office.open(server, senders);
+const reached = new Set();
+
+test.each(stories.map((story) => [story.name, story]))(
+  '%s works, and can be repeated',
+  async (_, story) => {
+    const take = (step) => reached.add(step.route ?? step.event) && attempt(step);
+    await play(story(office), take);
+    await play(story(office), take);
+    expect(server.logs).toEqual([]);
+  },
+);
+
+test('between them, the stories use every route and socket event', async () => {
   const { paths } = await server.guest.get('/openapi.json');
-  const unreached = new Set([
-    ...Object.entries(paths).flatMap(([path, methods]) =>
-      Object.keys(methods).map(
-        (method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
-      ),
+  const routes = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(
+      (method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
     ),
-    ...groupware.features.flatMap(({ socketEvents = [] }) => socketEvents.map(({ name }) => name)),
-  ]);
-  const office = await Office.open(server, senders);
-  for (const story of [...stories, ...stories.toReversed()]) {
-    await play(story(office), (step) => {
-      unreached.delete(step.route ?? step.event);
-      return attempt(step);
-    });
-  }
-  expect([...unreached], 'add these to support/workingDay').toEqual([]);
-  expect(server.logs).toEqual([]);
+  );
+  const events = groupware.features.flatMap(({ socketEvents = [] }) => socketEvents);
+  const all = [...routes, ...events.map(({ name }) => name)];
+  expect(
+    all.filter((name) => !reached.has(name)),
+    'add these to support/workingDay',
+  ).toEqual([]);
 });
