@@ -1,8 +1,8 @@
 import { DAY } from '@groupware/core/time';
 import { afterAll, expect, test } from 'vitest';
+import { startSenders } from '../../../demo/kit/senders';
 import { sharedServer } from '../support';
 import { ID } from '../support/badValues';
-import { startSenders } from '../support/senders';
 import { spoil } from '../support/spoil';
 import { attempt, Office, play, stories } from '../support/workingDay';
 

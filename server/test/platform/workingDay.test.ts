@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
+import { startSenders } from '../../../demo/kit/senders';
 import { groupware } from '../../src/groupware';
 import { sharedServer } from '../support';
-import { startSenders } from '../support/senders';
 import { attempt, Office, play, stories } from '../support/workingDay';
 
 const senders = await startSenders();

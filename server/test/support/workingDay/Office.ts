@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { addDays, toInstant } from '@groupware/core/time';
-import { redPhoto } from '../documents';
+import { redPhoto } from '../../../../demo/kit/documents';
 import { upload } from '../files';
 
 /** A company with someone in every role, and the long-lived records that its day revolves around. */
