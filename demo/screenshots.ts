@@ -8,6 +8,7 @@ import { tools } from '../scripts/tools';
 import { PASSWORD } from './accounts';
 import type { Account } from './accounts';
 import { seedSampleCompany } from './company';
+import { settle } from './kit/settle';
 import { startDemoServer } from './server';
 
 const PHONE = { width: 390, height: 780 };
@@ -28,10 +29,14 @@ async function saveStrip(page: Page, name: string, paths: string[]) {
   const pictures = [];
   for (const path of paths) {
     await page.goto(new URL(`/app${path}`, page.url()).href, { waitUntil: 'networkidle' });
-    await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'detached' });
+    await settle(page);
+    for (const attached of await page.getByRole('button', { name: /^[\w ]+\.png$/ }).all()) {
+      await attached.locator('img').last().waitFor({ timeout: 90_000 });
+    }
+    await settle(page);
     pictures.push(await page.screenshot());
   }
-  await sharp(pictures, { join: { across: paths.length, shim: GAP, background: '#0000' } })
+  await sharp(pictures, { join: { across: paths.length, shim: GAP, background: '#9CA3AF' } })
     .png({ palette: true })
     .toFile(`docs/images/${name}.png`);
 }

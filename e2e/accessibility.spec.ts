@@ -1,6 +1,7 @@
 import { seedSampleCompany } from '../demo/company';
+import { settle } from '../demo/kit/settle';
 import { button, choice, expect, sheet, tab, test } from './support';
-import { faultsOf, settle } from './support/audit';
+import { faultsOf } from './support/audit';
 import { addressesIn, registeredPaths, TOUR, TOURED_PATHS } from './support/tour';
 
 test.describe.configure({ timeout: 600_000 });

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
-import type { IncomingHttpHeaders } from 'node:http';
+import type { IncomingHttpHeaders, IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
@@ -62,22 +62,20 @@ function smtpServer(inbox: Inbox<Mail>) {
     closeTimeout: 1,
     onRcptTo: ({ address }, _, done) =>
       done(address.endsWith('@bounce.test') ? failure('No such mailbox', 550) : undefined),
-    async onData(stream, { envelope }, done) {
+    onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      inbox.receive(
-        {
-          ...(await simpleParser(stream)),
-          recipients,
-          sender: envelope.mailFrom && envelope.mailFrom.address,
-        },
-        { accept: done, refuse: () => done(failure('Try again later', 451)) },
+      const sender = envelope.mailFrom && envelope.mailFrom.address;
+      const answers = { accept: done, refuse: () => done(failure('Try again later', 451)) };
+      simpleParser(stream).then(
+        (mail) => inbox.receive({ ...mail, recipients, sender }, answers),
+        done,
       );
     },
   }).on('error', () => undefined);
 }
 
 function smsGateway(inbox: Inbox<Sms>) {
-  return createServer(async (request, response) => {
+  async function answer(request: IncomingMessage, response: ServerResponse) {
     const { method, url = '', headers } = request;
     const body = await text(request);
     const fields =
@@ -89,7 +87,8 @@ function smsGateway(inbox: Inbox<Sms>) {
       // A refusal quotes the request, as real gateways do.
       { accept: () => response.end(), refuse: () => response.writeHead(503).end(body) },
     );
-  });
+  }
+  return createServer((request, response) => void answer(request, response));
 }
 
 export type Senders = Awaited<ReturnType<typeof startSenders>>;

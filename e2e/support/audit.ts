@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { settle } from '../../demo/kit/settle';
 import { expect, scene, sheet } from '.';
 
 const CONTROLS = [
@@ -17,12 +18,6 @@ const LARGE_TEXT = 1.5;
 const PAGE_COLORS = { light: /^rgb\(2\d\d,/, dark: /^rgb\(\d\d?,/ };
 
 const frame = (page) => page.getByTestId('screen').filter({ visible: true }).last();
-
-/** Waits until no skeleton stands in for data. */
-export async function settle(page) {
-  await expect(frame(page)).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-}
 
 const nextPaint = (page) =>
   page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
