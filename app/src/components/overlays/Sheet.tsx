@@ -1,6 +1,14 @@
 import { useId } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { space } from '../../styles/tokens';
@@ -33,7 +41,8 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={isCovered}
+      // On a phone the sheet on top is this one's child, and would be hidden with it.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
