@@ -14,7 +14,7 @@ test('to-do rule 32: requests for leave and for more time wait beside documents'
     end: `${year}-03-10`,
   });
   const page = await phone(admin, '/services');
-  await button(page, /1 waiting for you/).click();
+  await button(page, /Approval 1 waiting for you/).click();
   await expect(text(page, 'Omar Haddad')).toBeVisible();
   await expect(text(page, 'Nothing here yet')).toBeHidden();
 

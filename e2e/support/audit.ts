@@ -22,7 +22,17 @@ const frame = (page) => page.getByTestId('screen').filter({ visible: true }).las
 const nextPaint = (page) =>
   page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
 
+/** A tab's label fades as the tabs slide, and has no contrast to measure until they stop. */
+async function labelsAtRest(page) {
+  const fading = (parts) =>
+    parts.filter((part) => !['0', '1'].includes(getComputedStyle(part).opacity)).length;
+  const parts = page.locator('[role="tab"] *');
+  await nextPaint(page);
+  await expect.poll(() => parts.evaluateAll(fading), { intervals: [50] }).toBe(0);
+}
+
 async function axeFaults(page, colorScheme) {
+  await labelsAtRest(page);
   await page.emulateMedia({ colorScheme });
   await expect(frame(page)).toHaveCSS('background-color', PAGE_COLORS[colorScheme]);
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });

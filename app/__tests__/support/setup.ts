@@ -11,9 +11,10 @@ beforeEach(() => {
 // Node's network stands in for the phone's, so that screens reach the real server.
 jest.mock('axios', () => {
   const axios = jest.requireActual('../../../node_modules/axios/dist/node/axios.cjs');
+  const httpAgent = new (require('node:http').Agent)({ keepAlive: false });
   return {
     ...axios,
-    create: (config) => axios.create({ ...config, adapter: 'http', proxy: false }),
+    create: (config) => axios.create({ ...config, adapter: 'http', proxy: false, httpAgent }),
   };
 });
 globalThis.WebSocket = class extends jest.requireActual('../../../node_modules/ws/index.js') {
