@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { inBatches } from '../../platform/database';
@@ -36,5 +37,7 @@ export async function upsertRows(db: Db, rows: TodoRow[]) {
     const values: unknown[] = [];
     for (const row of batch) for (const column of columns) values.push(row[column]);
     await upsert(db, values);
+    // Reads need not wait for a long import, though on SQLite other writes do.
+    if (batch.length === BATCH_SIZE) await nextTurn();
   }
 }
