@@ -28,9 +28,6 @@ async function visibleFile(scope: Acting<Scope>, id: string): Promise<FileRow | 
   return undefined;
 }
 
-export const canSeeFile = async (scope: Acting<Scope>, id: string) =>
-  (await visibleFile(scope, id)) !== undefined;
-
 export async function findFile(scope: Acting<Scope>, id: string) {
   const file = await visibleFile(scope, id);
   if (!file) throw notFound('file');

@@ -12,6 +12,5 @@ export const files: Feature = {
   mount: acceptChunks,
 };
 
-export { canSeeFile } from './access';
 export { defineAttachments } from './attachments';
 export { contentPath } from './storage';
