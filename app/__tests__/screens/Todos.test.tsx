@@ -49,10 +49,15 @@ test('one tick, here or elsewhere, renders one card and fetches no list', async 
   await launch(admin, '/todos');
   await screen.findByText('E');
   await settled();
+  // Once a live change is drawn, so is the reload that follows connecting.
+  await admin.patch(`/todos/${todos[4].id}`, { title: 'E2' });
+  await screen.findByText('E2');
+  await settled();
+  const circle = await screen.findByRole('checkbox', { name: 'Done: B' });
   const get = jest.spyOn(http, 'get');
   mockRendered.length = 0;
 
-  await press('Done: B', 'checkbox');
+  fireEvent.press(circle);
   await isGone('B');
   await admin.patch(`/todos/${todos[3].id}`, { title: 'D2' });
   await screen.findByText('D2');
