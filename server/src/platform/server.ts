@@ -15,6 +15,8 @@ import { scopeOf, transact } from './work';
 export interface ServerOptions extends PlatformOptions {
   /** The folder of the web export; without it, only the API is served. */
   webRoot?: string;
+  /** Off, timed work runs only at `jobs.runDue()`: for a clock that is moved by hand. */
+  looksForJobs?: boolean;
 }
 
 export interface RunningServer {
@@ -35,7 +37,8 @@ export async function runServer(options: ServerOptions): Promise<RunningServer> 
   }
 }
 
-async function serve(platform: Platform, { features, settings, webRoot }: ServerOptions) {
+async function serve(platform: Platform, options: ServerOptions) {
+  const { features, settings, webRoot, looksForJobs = true } = options;
   const all = <Part>(part: (feature: Feature) => Part[] | undefined) =>
     features.flatMap((feature) => part(feature) ?? []);
 
@@ -77,7 +80,7 @@ async function serve(platform: Platform, { features, settings, webRoot }: Server
   const url = listeningUrl(settings.host, (http.server.address() as AddressInfo).port);
   platform.publicUrl = settings.publicUrl ?? url;
   const jobs = new JobRunner(platform, [sweep, ...all((feature) => feature.jobs)]);
-  jobs.start();
+  if (looksForJobs) jobs.start();
 
   async function stop() {
     await Promise.all([http.close(), jobs.stop()]);

@@ -13,6 +13,7 @@ export function testClock({ running = false } = {}) {
   const base = running ? () => Date.now() : () => 0;
   let offset = running ? 0 : Date.parse('2027-03-01T09:00:00Z');
   return {
+    running,
     now: () => base() + offset,
     advance: (ms) => void (offset += ms),
     set: (instant) => void (offset = Date.parse(instant) - base()),
@@ -30,7 +31,12 @@ export class TestServer {
     this.clock = options.clock;
   }
 
-  static async start({ env = {}, clock = testClock(), postgresUrl, ...options } = {}) {
+  static async start(options) {
+    return (await this.create(options)).listen();
+  }
+
+  /** With its folder and an empty database, but not yet running. */
+  static async create({ env = {}, clock = testClock(), postgresUrl, ...options } = {}) {
     const environment = {
       PORT: '0',
       DATA_DIR: mkdtempSync(join(tmpdir(), 'groupware-')),
@@ -39,7 +45,7 @@ export class TestServer {
       RATE_LIMIT: '0',
       ...env,
     };
-    return new this(environment, { clock, ...options }).listen();
+    return new this(environment, { clock, ...options });
   }
 
   async listen() {
@@ -48,6 +54,8 @@ export class TestServer {
       ...this.options,
       settings: readSettings(this.environment),
       logTo,
+      // Looking by the real clock would run jobs at a different point of a test each time.
+      looksForJobs: this.clock.running,
     });
     this.url = this.running.url;
     this.platform = this.running.platform;
