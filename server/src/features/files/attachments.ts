@@ -1,5 +1,6 @@
 import type { StoredFile } from '@groupware/core/files';
 import { inBatches } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { invalidField } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { viewers } from './access';
@@ -46,14 +47,17 @@ export function defineAttachments(kind: string, canSee: CanSee) {
     }
   }
 
-  async function link({ db }: Work, recordId: string, files: StoredFile[]) {
-    if (files.length === 0) return;
-    const rows = files.map(({ id }, position) => ({ kind, recordId, fileId: id, position }));
-    await db
-      .insertInto('attachments')
-      .values(rows)
-      .onConflict((linked) => linked.doNothing())
-      .execute();
+  async function link({ db }: Work, records: { id: string; files: StoredFile[] }[]) {
+    const rows = records.flatMap(({ id: recordId, files }) =>
+      files.map(({ id }, position) => ({ kind, recordId, fileId: id, position })),
+    );
+    for (const batch of inBatches(rows)) {
+      await db
+        .insertInto('attachments')
+        .values(batch)
+        .onConflict((linked) => linked.doNothing())
+        .execute();
+    }
   }
 
   /** Sets a record's files, and gives them. Those that other people attached stay. */
@@ -70,13 +74,21 @@ export function defineAttachments(kind: string, canSee: CanSee) {
     const addedIds = [...new Set(fileIds)].filter((id) => !kept.some((file) => file.id === id));
     const files = [...kept, ...(await holdAttachable(work, addedIds, field))];
     if (before.length > 0) await detach(work, [recordId]);
-    await link(work, recordId, files);
+    await link(work, [{ id: recordId, files }]);
     return files;
   }
 
-  /** Gives a new record the files of another. */
-  const copy = async (work: Work, fromId: string, toId: string) =>
-    link(work, toId, (await load(work, [fromId]))(fromId));
+  /** Gives new records the files of others. */
+  async function copy(work: Work, pairs: { fromId: string; toId: string }[]) {
+    const filesOf = await load(
+      work,
+      pairs.map(({ fromId }) => fromId),
+    );
+    await link(
+      work,
+      pairs.map(({ fromId, toId }) => ({ id: toId, files: filesOf(fromId) })),
+    );
+  }
 
   return { attach, load, detach, copy };
 }
@@ -86,7 +98,7 @@ async function holdAttachable({ db, actor }: Acting<Work>, ids: string[], field:
   if (ids.length === 0) return [];
   const rows = await db
     .updateTable('files')
-    .set({ ownerId: actor.id })
+    .set(noChangeTo('uploadState'))
     .where('id', 'in', ids)
     .where('ownerId', '=', actor.id)
     .where('place', '!=', 'deleted')

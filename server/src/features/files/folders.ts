@@ -1,5 +1,6 @@
 import type { Folder, FolderChanges, NewFolder } from '@groupware/core/files';
 import { inBatches } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { invalidField, notFound } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
@@ -26,7 +27,7 @@ export const findFolder = ({ db, actor }: Acting<Scope>, id: string) =>
 const hold = ({ db, actor }: Acting<Work>, id: string, missing: () => Error) =>
   db
     .updateTable('folders')
-    .set({ ownerId: actor.id })
+    .set(noChangeTo('name'))
     .where((folder) => folder.and({ id, ownerId: actor.id }))
     .returningAll()
     .executeTakeFirstOrThrow(missing);

@@ -1,6 +1,6 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { SECOND } from '@groupware/core/time';
+import { forkBeside } from '../../platform/childProcess';
 
 export interface RenderJob {
   path: string;
@@ -19,19 +19,10 @@ export interface Rendition {
 
 const CAPS = { maxMs: 30 * SECOND, maxBytes: 768 * 1024 ** 2 };
 
-// Beside this module either way: as source, or as an entry of the bundle.
-const isSource = import.meta.url.endsWith('.ts');
-const ENTRY = new URL(`./renderPreview.${isSource ? 'ts' : 'js'}`, import.meta.url);
-
 /** Draws in a child process, which a hostile file can only kill. Gives nothing past a cap. */
 export async function render(job: Omit<RenderJob, keyof typeof CAPS>, caps = CAPS) {
-  const child = fork(ENTRY, [JSON.stringify({ ...job, ...caps })], {
-    execArgv: isSource ? ['--import', 'tsx'] : [],
-    // None of the server's settings, which hold passwords.
-    env: {},
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-  });
+  const args = [JSON.stringify({ ...job, ...caps })];
+  const child = forkBeside(import.meta.url, 'renderPreview', { args });
   let rendition: Rendition | undefined;
   child.once('message', (message: Rendition) => (rendition = message));
   const [exitCode] = (await once(child, 'close')) as [number | null];

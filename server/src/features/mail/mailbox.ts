@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { UpdateObject } from 'kysely';
 import { bit } from '../../platform/database';
 import type { Tables } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { notFound, refused } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
@@ -48,7 +49,7 @@ export async function eraseIfUnheld(work: Work, id: string) {
   // Held, so that of two people who erase at once, the second sees that no copy is left.
   const mail = await db
     .updateTable('mails')
-    .set({ subject: sql.ref('subject') })
+    .set(noChangeTo('subject'))
     .where('id', '=', id)
     .returning('pending')
     .executeTakeFirstOrThrow();

@@ -5,4 +5,5 @@ import { migrations } from './tables';
 
 export const notifications: Feature = { migrations, routes, receivers: [deliverLive] };
 
-export { notify } from './notify';
+export { notify, notifyEach } from './notify';
+export type { Notice } from './notify';

@@ -11,6 +11,7 @@ import { getUsers } from '../people';
 import type { NotificationRow } from './tables';
 
 type Content = Pick<Notification, 'kind' | 'refId' | 'title' | 'link'> & { body?: string };
+export type Notice = Content & { userId: string };
 
 const created = defineSignal<{ id: string; userId: string }[]>('notifications.created');
 
@@ -21,18 +22,21 @@ export const toNotification = (row: NotificationRow): Notification => ({
 });
 
 /** Tells these people, in their list and live. Whoever acted is never told of their own act. */
-export async function notify(
-  work: Work & { actor?: Actor },
-  userIds: Iterable<string>,
-  { title, body = '', ...subject }: Content,
-) {
-  const content = { ...subject, title: excerpt(title, 200), body: excerpt(body, 200) };
-  const rows = [...new Set(userIds)]
-    .filter((userId) => userId !== work.actor?.id)
-    .map((userId): NotificationRow => ({
-      ...content,
+export const notify = (work: Work, userIds: Iterable<string>, content: Content) =>
+  notifyEach(
+    work,
+    [...new Set(userIds)].map((userId) => ({ ...content, userId })),
+  );
+
+/** The same, where each is told something else. */
+export async function notifyEach(work: Work & { actor?: Actor }, notices: Notice[]) {
+  const rows = notices
+    .filter(({ userId }) => userId !== work.actor?.id)
+    .map(({ title, body = '', ...subject }): NotificationRow => ({
+      ...subject,
+      title: excerpt(title, 200),
+      body: excerpt(body, 200),
       id: newId(),
-      userId,
       read: 0,
       createdAt: work.now,
     }));

@@ -3,6 +3,7 @@ import type { Invite, NewInvites, SentInvites } from '@groupware/core/onboarding
 import { isStaff } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
 import { DAY, toInstant } from '@groupware/core/time';
+import { noChangeTo } from '../../platform/database/updates';
 import { mapPage, NEWEST_FIRST, paginate } from '../../platform/database/paging';
 import { invalidField, notFound, refused } from '../../platform/errors';
 import { isFreshSignIn, requireFreshSignIn } from '../../platform/http/access';
@@ -114,7 +115,7 @@ async function mailInvites(work: Acting<Work>, rows: InviteRow[]) {
 async function holdOpenInvite({ db, actor }: Acting<Work>, id: string) {
   const invite = await db
     .updateTable('invites')
-    .set({ id })
+    .set(noChangeTo('acceptedAt'))
     .where((row) => row.and({ id, workspaceId: actor.workspaceId }))
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('invite'));

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { canonical, fold } from '@groupware/core/text';
 import type { Workspace, WorkspaceChanges, WorkSite } from '@groupware/core/workspace';
 import { bit } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { ApiError } from '../../platform/errors';
 import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
@@ -49,7 +50,7 @@ export async function getWorkspace({ db }: Scope, id: string): Promise<Workspace
 export async function lockWorkspace({ db }: Work, id: string): Promise<Workspace> {
   const query = db
     .updateTable('workspaces')
-    .set('payDay', ({ ref }) => ref('payDay'))
+    .set(noChangeTo('payDay'))
     .where('id', '=', id)
     .returningAll();
   return fromRow(await query.executeTakeFirstOrThrow());

@@ -32,6 +32,10 @@ export function containsWords(foldedColumn: string, search: string): Expression<
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
+/** Keeps SQLite off this text column's index, where another picks out far fewer rows. */
+export const equalsUnindexed = (column: string, value: string) =>
+  sql<SqlBool>`${sql.ref(column)} || '' = ${value}`;
+
 /** Splits rows or ids into batches that stay under both databases' limits on parameters. */
 export function* inBatches<T>(items: readonly T[], size = 500): Generator<T[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);

@@ -21,9 +21,18 @@ export class Schema {
     await sql`alter table ${sql.id(table)} add column ${column}`.execute(this.db);
   }
 
-  async createIndex(table: string, columns: string[], options: { unique?: boolean } = {}) {
-    const index = this.db.schema.createIndex([table, ...columns].join('_'));
-    await (options.unique ? index.unique() : index).on(table).columns(columns).execute();
+  /** `onlyWith` leaves out the rows in which that column is null, so writing them costs less. */
+  async createIndex(
+    table: string,
+    columns: string[],
+    options: { unique?: boolean; onlyWith?: string } = {},
+  ) {
+    const { unique, onlyWith } = options;
+    const name = [table, ...columns, ...(onlyWith ? ['with', onlyWith] : [])].join('_');
+    let index = this.db.schema.createIndex(name).on(table).columns(columns);
+    if (unique) index = index.unique();
+    if (onlyWith) index = index.where(sql.ref(onlyWith), 'is not', null);
+    await index.execute();
   }
 
   private column(name: string, definition: string) {

@@ -47,6 +47,8 @@ class Handle {
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('cache_size = -4000');
+    // In pages. A longer log means fewer syncs of the main file, and fewer copies of busy pages.
+    database.pragma('wal_autocheckpoint = 4000');
     this.statements = new LRUCache({
       // Sized by their text, since a statement that inserts 500 rows is as heavy as 500 small ones.
       maxSize: 250_000,

@@ -1,4 +1,5 @@
 import { inBatches } from '../database';
+import { asInserted } from '../database/updates';
 import type { Scope, Work } from '../work';
 
 /** Timed work, kept as database rows so that it outlives the process. */
@@ -39,11 +40,7 @@ function schedulable<Payload>(handler: JobHandler): Job<Payload> {
           .insertInto('jobs')
           .values(batch)
           .onConflict((existing) =>
-            existing.column('key').doUpdateSet(({ ref }) => ({
-              runAt: ref('excluded.runAt'),
-              payload: ref('excluded.payload'),
-              attempts: 0,
-            })),
+            existing.column('key').doUpdateSet(asInserted(['runAt', 'payload', 'attempts'])),
           )
           .execute();
       }
