@@ -1,3 +1,5 @@
+import { fold } from '@groupware/core/text';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { PASSWORD, refusal, sharedServer, tokenOf } from './support';
 
@@ -40,6 +42,39 @@ describe('search', async () => {
     [{ departmentId: sales.id }, ['Omar Haddad']],
   ])('%j finds %j', async (query, found) => {
     expect(names(await omar.list(`/people?limit=1&${new URLSearchParams(query)}`))).toEqual(found);
+  });
+
+  test('it follows changes, and finds any part of any word, rare or common', async () => {
+    const company = await server.company();
+    const { admin } = company;
+    const team = await admin.post('/departments', { name: 'Team' });
+    const people = [
+      admin,
+      await company.hire('Bo', { departmentId: team.id }),
+      await company.hire('Cy'),
+    ];
+    // Few letters, so that short searches have too many hits for the index, and long ones few.
+    const unit = fc.constantFrom(...'aaaaabbbÉ연𠮷 ');
+    const text = (length) => fc.string({ unit, minLength: length, maxLength: length });
+    const round = fc.tuple(text(30), fc.array(text(250), { minLength: 3, maxLength: 3 }));
+
+    for (const [teamName, duties] of fc.sample(round, { seed: 9, numRuns: 3 })) {
+      await admin.patch(`/departments/${team.id}`, { name: teamName });
+      const texts = [];
+      for (const [n, { id, name, email }] of people.entries()) {
+        await admin.patch(`/people/${id}`, { duties: duties[n] });
+        texts.push(fold([name, email, duties[n], n === 1 ? teamName : ''].join(' ')));
+      }
+      for (const source of [teamName, ...duties]) {
+        for (const length of [1, 3, 6, 20]) {
+          const q = [...source].slice(7, 7 + length).join('');
+          const words = fold(q).split(' ');
+          const expected = people.filter((_, n) => words.every((word) => texts[n].includes(word)));
+          const found = await admin.list(`/people?q=${encodeURIComponent(q)}`);
+          expect(names(found), q).toEqual(names(expected));
+        }
+      }
+    }
   });
 });
 

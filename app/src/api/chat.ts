@@ -59,9 +59,10 @@ export const addMembers = (id: string, memberIds: string[]) =>
 
 export const leaveRoom = (id: string, quiet: boolean) => http.post(`/rooms/${id}/leave`, { quiet });
 
-export function setNotice(messageId: string, listed: boolean) {
+export async function setNotice(messageId: string, listed: boolean) {
   const url = `/messages/${messageId}/notice`;
-  return remember(listed ? http.put(url, {}) : http.delete(url));
+  const room = await (listed ? http.put<Room>(url, {}) : http.delete<Room>(url));
+  queryClient.setQueryData(roomQuery(room.id).queryKey, (known) => known && { ...known, ...room });
 }
 
 export const editMessage = (id: string, text: string) =>

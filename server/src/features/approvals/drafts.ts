@@ -5,7 +5,7 @@ import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { activeUsers, requireColleagues } from '../people';
 import { findDoc } from './reading';
-import { lockDoc, saveDoc } from './store';
+import { lockDocs, saveDoc } from './store';
 import type { Step } from './store';
 
 export async function createDraft(work: Acting<Work>, details: NewApproval) {
@@ -49,7 +49,7 @@ export async function submitDraft(work: Acting<Work>, id: string) {
 }
 
 export async function holdOwnDoc(work: Acting<Work>, id: string) {
-  await lockDoc(work, id);
+  await lockDocs(work, [id]);
   const doc = await findDoc(work, id);
   if (doc.authorId !== work.actor.id) throw forbidden('Only its author can do that.');
   return doc;

@@ -1,11 +1,14 @@
 import type { ApprovalDecision } from '@groupware/core/approvals';
 import { currentStep, isWithdrawable } from '@groupware/core/approvals';
+import { inBatches } from '../../platform/database';
 import { conflict, forbidden, refused } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
+import { notify } from '../notifications';
 import { findStandIn, getUser, trimmedOrNull, userExited } from '../people';
 import { holdOwnDoc } from './drafts';
 import { findDoc } from './reading';
-import { loadDoc, lockDoc, notifyAbout, saveDoc } from './store';
+import { aboutDoc, lockDocs, saveDoc, saveDocs, withSteps } from './store';
+import type { StoredDoc } from './store';
 
 export async function decide(
   work: Acting<Work>,
@@ -13,7 +16,7 @@ export async function decide(
   { decision, comment }: ApprovalDecision,
 ) {
   const { actor, now } = work;
-  await lockDoc(work, id);
+  await lockDocs(work, [id]);
   const doc = await findDoc(work, id);
   const step = currentStep(doc);
   const mine = doc.steps.filter(({ approverId }) => approverId === actor.id);
@@ -29,7 +32,7 @@ export async function decide(
   Object.assign(step, { decision, comment: trimmedOrNull(comment), at: now });
   if (decision === 'approved' && currentStep(doc)) return saveDoc(work, doc);
   const title = `${actor.name} ${decision} your document`;
-  await notifyAbout(work, doc, doc.authorId, { kind: 'approval_decided', title });
+  await notify(work, [doc.authorId], { ...aboutDoc(doc), kind: 'approval_decided', title });
   return saveDoc(work, { ...doc, state: decision });
 }
 
@@ -53,14 +56,15 @@ export const passOnSteps = userExited.on(async (work, { user, successorId }) => 
     .execute();
   // The successor must not decide what they wrote, unless nobody stands in for them.
   const deputy = await findStandIn(work, await getUser(work, successorId));
-  for (const { id } of open) {
-    await lockDoc(work, id);
-    const doc = await loadDoc(work, id);
-    if (!doc) continue;
+  const passedOn = (doc: StoredDoc): StoredDoc => {
     const approverId = doc.authorId === successorId && deputy ? deputy.id : successorId;
     const steps = doc.steps.map((step) =>
       step.approverId === user.id && step.decision === 'pending' ? { ...step, approverId } : step,
     );
-    await saveDoc(work, { ...doc, steps });
+    return { ...doc, steps };
+  };
+  for (const ids of inBatches(open.map(({ id }) => id))) {
+    const docs = await withSteps(work, await lockDocs(work, ids));
+    if (docs.length > 0) await saveDocs(work, docs.map(passedOn));
   }
 });

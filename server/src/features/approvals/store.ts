@@ -1,8 +1,10 @@
 import { currentStep } from '@groupware/core/approvals';
+import { inBatches } from '../../platform/database';
+import { asInserted, noChangeTo } from '../../platform/database/updates';
 import { markStale } from '../../platform/sockets/signals';
 import type { Scope, Work } from '../../platform/work';
-import { notify } from '../notifications';
-import { getUser } from '../people';
+import { notifyEach } from '../notifications';
+import { loadNames } from '../people';
 import type { ApprovalRow, StepRow } from './tables';
 
 export type Step = Omit<StepRow, 'approvalId' | 'position'>;
@@ -29,44 +31,65 @@ export async function loadDoc(scope: Scope, id: string): Promise<StoredDoc | und
   return (await withSteps(scope, rows))[0];
 }
 
-/** Holds a document's row, so that decisions, edits and a withdrawal happen one at a time. */
-export const lockDoc = ({ db }: Work, id: string) =>
+/** Holds documents' rows, so that decisions, edits and a withdrawal happen one at a time. */
+export const lockDocs = ({ db }: Work, ids: string[]) =>
   db
     .updateTable('approvals')
-    .set('state', ({ ref }) => ref('state'))
-    .where('id', '=', id)
+    .set(noChangeTo('state'))
+    .where('id', 'in', ids)
+    .returningAll()
     .execute();
 
 /** A draft is its author's alone; once submitted, its approvers see it too. */
 export const readersOf = ({ authorId, state, steps }: StoredDoc) =>
   state === 'draft' ? [authorId] : [authorId, ...steps.map(({ approverId }) => approverId)];
 
-export const notifyAbout = (
-  work: Work,
-  doc: StoredDoc,
-  userId: string,
-  news: { kind: string; title: string },
-) =>
-  notify(work, [userId], { ...news, refId: doc.id, body: doc.title, link: `/approvals/${doc.id}` });
+export const aboutDoc = ({ id, title }: StoredDoc) => ({
+  refId: id,
+  body: title,
+  link: `/approvals/${id}`,
+});
 
-/** The one way in which a document is written. It tells an approver when their turn comes. */
-export async function saveDoc(work: Work, changed: StoredDoc): Promise<StoredDoc> {
+const waitingOn = (doc: StoredDoc) => currentStep(doc)?.approverId ?? null;
+
+/** The one way in which documents are written. It tells an approver when their turn comes. */
+export async function saveDocs(work: Work, docs: StoredDoc[]) {
   const { db } = work;
-  const doc = { ...changed, waitingOnId: currentStep(changed)?.approverId ?? null };
-  const { id, steps, ...columns } = doc;
+  const changing = asInserted(['title', 'body', 'state', 'submittedAt', 'waitingOnId']);
   await db
     .insertInto('approvals')
-    .values({ id, ...columns })
-    .onConflict((existing) => existing.column('id').doUpdateSet(columns))
+    .values(docs.map((doc) => ({ ...rowOf(doc), waitingOnId: waitingOn(doc) })))
+    .onConflict((existing) => existing.column('id').doUpdateSet(changing))
     .execute();
-  await db.deleteFrom('approvalSteps').where('approvalId', '=', id).execute();
-  const stepRows = steps.map((step, position) => ({ ...step, position, approvalId: id }));
-  if (stepRows.length > 0) await db.insertInto('approvalSteps').values(stepRows).execute();
+  const ids = docs.map(({ id }) => id);
+  await db.deleteFrom('approvalSteps').where('approvalId', 'in', ids).execute();
+  const stepRows = docs.flatMap(({ id, steps }) =>
+    steps.map((step, position) => ({ ...step, position, approvalId: id })),
+  );
+  for (const batch of inBatches(stepRows))
+    await db.insertInto('approvalSteps').values(batch).execute();
 
-  markStale(work, readersOf(doc), 'approvals');
-  if (doc.waitingOnId && doc.waitingOnId !== changed.waitingOnId) {
-    const title = `${(await getUser(work, doc.authorId)).name} asks for your approval`;
-    await notifyAbout(work, doc, doc.waitingOnId, { kind: 'approval_waiting', title });
-  }
-  return doc;
+  markStale(work, docs.flatMap(readersOf), 'approvals');
+  const turns = docs.flatMap((doc) => {
+    const userId = waitingOn(doc);
+    return userId && userId !== doc.waitingOnId ? { doc, userId } : [];
+  });
+  const nameOf = await loadNames(
+    work,
+    turns.map(({ doc }) => doc.authorId),
+  );
+  await notifyEach(
+    work,
+    turns.map(({ doc, userId }) => {
+      const title = `${nameOf(doc.authorId).name} asks for your approval`;
+      return { ...aboutDoc(doc), userId, kind: 'approval_waiting', title };
+    }),
+  );
+}
+
+const rowOf = ({ steps: _, ...row }: StoredDoc): ApprovalRow => row;
+
+export async function saveDoc(work: Work, doc: StoredDoc): Promise<StoredDoc> {
+  await saveDocs(work, [doc]);
+  return { ...doc, waitingOnId: waitingOn(doc) };
 }

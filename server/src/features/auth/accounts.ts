@@ -1,3 +1,4 @@
+import { noChangeTo } from '../../platform/database/updates';
 import { sessionInvalid } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
 import type { AccountRow } from './tables';
@@ -28,7 +29,7 @@ export const findAccount = ({ db }: Scope, userId: string) =>
 export const holdAccount = ({ db }: Work, userId: string): Promise<AccountRow> =>
   db
     .updateTable('accounts')
-    .set({ userId })
+    .set(noChangeTo('wrongCodes'))
     .where('userId', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow();

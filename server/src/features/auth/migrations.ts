@@ -17,6 +17,8 @@ export const migrations: Migrations = {
       emailCodesBarred: 'smallint not null',
       notice: 'text',
     });
+    await schema.createIndex('accounts', ['lockedUntil']);
+    await schema.createIndex('accounts', ['wrongInARow']);
     await schema.createTable('wrongPasswords', {
       key: 'text primary key',
       count: 'bigint not null',
@@ -63,6 +65,7 @@ export const migrations: Migrations = {
       },
       { primaryKey: ['userId', 'method'] },
     );
+    await schema.createIndex('factors', ['method', 'userId']);
     await schema.createTable(
       'recoveryCodes',
       { userId: USER, codeHash: 'text not null', used: 'smallint not null' },

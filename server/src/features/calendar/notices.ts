@@ -3,7 +3,7 @@ import { MINUTE } from '@groupware/core/time';
 import { momentOf } from '../../platform/clock';
 import { defineJob } from '../../platform/jobs/define';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
+import { notifyEach } from '../notifications';
 import { getUsers } from '../people';
 import { hasMoved, timesOf } from './span';
 import { attendeesOf, participantsOf } from './tables';
@@ -17,15 +17,21 @@ interface News {
 /** Each person reads the start on their own clock. */
 async function tell(work: Work, userIds: string[], event: EventRow, news: News) {
   const users = await getUsers(work, userIds);
-  for (const zone of new Set(users.map(({ timeZone }) => timeZone))) {
-    const inZone = users.filter(({ timeZone }) => timeZone === zone).map(({ id }) => id);
-    await notify(work, inZone, {
+  const bodyIn = (zone: string) =>
+    [describeStart(event, zone), event.place].filter(Boolean).join(' · ');
+  const zones = new Set(users.map(({ timeZone }) => timeZone));
+  const bodies = new Map([...zones].map((zone) => [zone, bodyIn(zone)]));
+  const link = news.kind === 'event_cancelled' ? '/calendar' : `/events/${event.id}`;
+  await notifyEach(
+    work,
+    users.map(({ id, timeZone }) => ({
       ...news,
+      userId: id,
       refId: event.id,
-      body: [describeStart(event, zone), event.place].filter(Boolean).join(' · '),
-      link: news.kind === 'event_cancelled' ? '/calendar' : `/events/${event.id}`,
-    });
-  }
+      body: bodies.get(timeZone),
+      link,
+    })),
+  );
 }
 
 const describeStart = ({ allDay, startsAt }: EventRow, timeZone: string) =>

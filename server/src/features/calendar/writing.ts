@@ -1,11 +1,12 @@
 import type { EventChanges, NewEvent } from '@groupware/core/calendar';
 import { bit } from '../../platform/database';
+import { noChangeTo, updateEach } from '../../platform/database/updates';
 import { forbidden } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { markStale, markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { requireColleagues, userExited } from '../people';
 import { placeReminder, reminder, tellAttendees } from './notices';
+import { placeOnCalendars, refreshCalendars } from './placements';
 import { findEvent } from './reading';
 import { spanOf, timesOf } from './span';
 import { attendeesOf, participantsOf } from './tables';
@@ -47,7 +48,7 @@ export async function cancelEvent(work: Acting<Work>, id: string) {
   await work.db.deleteFrom('events').where('id', '=', id).execute();
   await reminder.cancel(work, id);
   await tellAttendees(work, event);
-  refreshCalendars(work, event);
+  refreshCalendars(work, [event]);
   return event;
 }
 
@@ -60,21 +61,30 @@ export const releaseLeaver = userExited.on(async (work, { user, successorId }) =
     .where('endsAt', '>', work.now);
   const held = work.db
     .updateTable('events')
-    .set({ workspaceId: user.workspaceId })
+    .set(noChangeTo('allDay'))
     .where('id', 'in', upcoming)
     .returningAll();
-  for (const event of await held.execute()) {
+  const events = await held.execute();
+  const passed = events.flatMap((event): EventRow | [] => {
     const [heir, ...attendeeIds] = participantsOf(event).filter((id) => id !== user.id);
     const ownerId = heir ?? (event.workspaceWide ? successorId : undefined);
-    await (ownerId
-      ? store(work, { ...event, ownerId, attendeeIds: JSON.stringify(attendeeIds) }, event)
-      : reminder.cancel(work, event.id));
-  }
+    return ownerId ? { ...event, ownerId, attendeeIds: JSON.stringify(attendeeIds) } : [];
+  });
+  await updateEach(
+    work.db,
+    'events',
+    passed.map(({ id, ownerId, attendeeIds }) => ({ id, ownerId, attendeeIds })),
+  );
+  await placeOnCalendars(work, passed);
+  refreshCalendars(work, passed);
+
+  const keptIds = new Set(passed.map(({ id }) => id));
+  await reminder.cancel(work, ...events.map(({ id }) => id).filter((id) => !keptIds.has(id)));
 });
 
 async function holdOwnEvent(work: Acting<Work>, id: string) {
   const row = work.db.updateTable('events').where('id', '=', id);
-  await row.set('allDay', ({ ref }) => ref('allDay')).execute();
+  await row.set(noChangeTo('allDay')).execute();
   const event = await findEvent(work, id);
   if (event.ownerId !== work.actor.id) throw forbidden('Only its owner can change this event.');
   return event;
@@ -90,34 +100,13 @@ async function checkAttendees(work: Acting<Work>, ids: string[], present: string
 
 async function save(work: Acting<Work>, draft: EventRow, before?: EventRow) {
   const event = { ...draft, title: draft.title.trim(), place: draft.place?.trim() || null };
-  await store(work, event, before);
+  const { id, ...details } = event;
+  await (before
+    ? work.db.updateTable('events').set(details).where('id', '=', id).execute()
+    : work.db.insertInto('events').values(event).execute());
+  await placeOnCalendars(work, [event]);
+  refreshCalendars(work, [event, before ?? event]);
   await placeReminder(work, event, before);
   await tellAttendees(work, before, event);
   return event;
-}
-
-async function store(work: Work, event: EventRow, before?: EventRow) {
-  const { db } = work;
-  const { id: eventId, ...details } = event;
-  const { startsAt, endsAt } = event;
-  if (before) {
-    await db.updateTable('events').set(details).where('id', '=', eventId).execute();
-    await db.deleteFrom('eventPlacements').where('eventId', '=', eventId).execute();
-  } else {
-    await db.insertInto('events').values(event).execute();
-  }
-  const calendarIds = participantsOf(event).concat(event.workspaceWide ? [event.workspaceId] : []);
-  await db
-    .insertInto('eventPlacements')
-    .values(calendarIds.map((calendarId) => ({ eventId, calendarId, startsAt, endsAt })))
-    .execute();
-  refreshCalendars(work, event, before);
-}
-
-function refreshCalendars(work: Work, event: EventRow, before = event) {
-  if (event.workspaceWide || before.workspaceWide) {
-    markStaleForWorkspace(work, event.workspaceId, 'events');
-  } else {
-    markStale(work, [event, before].flatMap(participantsOf), 'events');
-  }
 }

@@ -1,3 +1,4 @@
+import { noChangeTo } from '../../platform/database/updates';
 import { prepared } from '../../platform/database/prepared';
 import { notFound } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
@@ -24,11 +25,7 @@ export const findRoom = async (scope: Acting<Scope>, id: string) =>
 export type MyRoom = Awaited<ReturnType<typeof findRoom>>;
 
 const touchRoom = prepared((db, { id }: { id: string }) =>
-  db
-    .updateTable('rooms')
-    .set(({ ref }) => ({ lastSeq: ref('lastSeq') }))
-    .where('id', '=', id)
-    .returningAll(),
+  db.updateTable('rooms').set(noChangeTo('lastSeq')).where('id', '=', id).returningAll(),
 );
 
 /** Every change to a room or its messages starts here, so they happen one after another. */

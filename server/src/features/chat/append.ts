@@ -1,8 +1,7 @@
 import { prepared } from '../../platform/database/prepared';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
-import { tell } from './live';
-import { presentMessage } from './messageViews';
+import { publishMessage } from './live';
 import type { MessageRow, StoredRoom } from './tables';
 
 /** What a message holds until it is written, and again once it is deleted. */
@@ -50,7 +49,6 @@ export async function append(work: Acting<Work>, room: StoredRoom, content: Part
     ...content,
   };
   for (const write of [insertMessage, advanceRoom, countAsSent]) await write(work.db, row);
-  const message = await presentMessage(work, row);
-  tell(work, room.memberIds, 'message.new', { ...message, readBy: [row.senderId] });
+  publishMessage(work, 'message.new', row);
   return row;
 }

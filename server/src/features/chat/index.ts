@@ -1,5 +1,5 @@
 import type { Feature } from '../../platform/feature';
-import { deliverLive } from './live';
+import { receivers } from './live';
 import { leaveRoomsOnExit } from './membership';
 import { routes } from './routes';
 import { socketEvents } from './socketEvents';
@@ -10,10 +10,9 @@ export const chat: Feature = {
   routes,
   socketEvents,
   listeners: [leaveRoomsOnExit],
-  receivers: [deliverLive],
+  receivers,
 };
 
 export { holdRoom, roomIdOfMessage } from './access';
-export { tell } from './live';
-export { roomLeft } from './membership';
+export { roomsLeft } from './membership';
 export { postLine } from './posting';

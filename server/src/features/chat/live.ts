@@ -1,25 +1,71 @@
 import type { ServerEvents } from '@groupware/core/api';
+import { prepared } from '../../platform/database/prepared';
 import { defineSignal } from '../../platform/events';
-import type { Work } from '../../platform/work';
+import type { Scope, Work } from '../../platform/work';
+import { presentMessage } from './messageViews';
+import type { MessageRow } from './tables';
 
-interface Delivery<Name extends keyof ServerEvents = keyof ServerEvents> {
-  userIds: string[];
-  event: Name;
-  data: ServerEvents[Name];
+// These name a room and a message, so a write costs the same in any room and no text is on the bus.
+
+interface Audience {
+  roomId: string;
+  /** In place of all of the room's members. */
+  onlyId?: string;
+  exceptId?: string;
 }
 
-const delivery = defineSignal<Delivery>('chat.delivery');
+type MessageEvent = 'message.new' | 'message.updated' | 'poll.updated';
+type MemberEvent = 'message.read' | 'typing';
 
-/** Sends one event to these people's sockets after the commit, with no further query. */
-export function tell<Name extends keyof ServerEvents>(
+const messageSignal = defineSignal<Audience & { event: MessageEvent; id: string }>('chat.message');
+const memberSignal = defineSignal<
+  Audience & { event: MemberEvent; data: ServerEvents[MemberEvent] }
+>('chat.member');
+
+/** Sends the message, or its poll, as it stands after the commit. */
+export const publishMessage = (
   work: Work,
-  userIds: string[],
+  event: MessageEvent,
+  { id, roomId }: Pick<MessageRow, 'id' | 'roomId'>,
+  onlyId?: string,
+) => work.broadcast(messageSignal, { event, id, roomId, onlyId });
+
+/** Tells a room what one of its members is doing. */
+export const publishActivity = <Name extends MemberEvent>(
+  work: Work,
   event: Name,
   data: ServerEvents[Name],
-) {
-  work.broadcast(delivery, { userIds, event, data });
+  exceptId?: string,
+) => work.broadcast(memberSignal, { event, data, roomId: data.roomId, exceptId });
+
+const membersOf = prepared((db, { roomId }: Audience) =>
+  db.selectFrom('rooms').select('memberIds').where('id', '=', roomId),
+);
+
+const messageById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('messages').selectAll().where('id', '=', id),
+);
+
+async function connectedHere({ db, platform }: Scope, audience: Audience) {
+  const { onlyId, exceptId } = audience;
+  const [room] = await membersOf(db, audience);
+  return (JSON.parse(room?.memberIds ?? '[]') as string[]).filter(
+    (id) => id === (onlyId ?? id) && id !== exceptId && platform.sockets.holds(id),
+  );
 }
 
-export const deliverLive = delivery.on(({ platform }, { userIds, event, data }) =>
-  platform.sockets.send(userIds, event, data),
-);
+export const receivers = [
+  messageSignal.on(async (scope, signal) => {
+    const { sockets } = scope.platform;
+    const userIds = await connectedHere(scope, signal);
+    const [row] = userIds.length > 0 ? await messageById(scope.db, signal) : [];
+    if (!row) return;
+    const message = await presentMessage(scope, row);
+    if (signal.event === 'message.new') message.readBy = [row.senderId];
+    if (signal.event !== 'poll.updated') sockets.send(userIds, signal.event, message);
+    else if (message.poll) sockets.send(userIds, signal.event, message.poll);
+  }),
+  memberSignal.on(async (scope, signal) =>
+    scope.platform.sockets.send(await connectedHere(scope, signal), signal.event, signal.data),
+  ),
+];

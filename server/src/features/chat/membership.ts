@@ -1,5 +1,6 @@
 import { MAX_ROOM_MEMBERS } from '@groupware/core/chat';
 import { inBatches } from '../../platform/database';
+import { noChangeTo, updateEach } from '../../platform/database/updates';
 import { invalidField, refused } from '../../platform/errors';
 import { defineEvent } from '../../platform/events';
 import { markStale } from '../../platform/sockets/signals';
@@ -7,11 +8,12 @@ import type { Acting, Work } from '../../platform/work';
 import { requireColleagues, userExited } from '../people';
 import { holdRoom } from './access';
 import { postLine } from './posting';
+import { parseRoom } from './tables';
 import type { StoredRoom } from './tables';
 
 const NAMES_IN_LINE = 5;
 
-export const roomLeft = defineEvent<{ roomId: string; userId: string }>('room.left');
+export const roomsLeft = defineEvent<{ roomIds: string[]; userId: string }>('rooms.left');
 
 export function requireGroup({ type }: StoredRoom, refusal: string) {
   if (type === 'direct') throw refused('direct_room', refusal);
@@ -28,7 +30,7 @@ export async function admit(work: Work, room: StoredRoom, userIds: string[]) {
     const rows = batch.map((userId) => ({ ...position, userId }));
     await work.db.insertInto('roomMembers').values(rows).execute();
   }
-  return saveMembers(work, room, memberIds);
+  await saveMembers(work, [{ ...room, memberIds }]);
 }
 
 export async function addMembers(work: Acting<Work>, roomId: string, userIds: string[]) {
@@ -37,21 +39,21 @@ export async function addMembers(work: Acting<Work>, roomId: string, userIds: st
   const people = await requireColleagues(work, userIds, 'memberIds');
   const newcomers = people.filter(({ id }) => !room.memberIds.includes(id));
   if (newcomers.length === 0) return;
-  const grown = await admit(
+  await admit(
     work,
     room,
     newcomers.map(({ id }) => id),
   );
   const names = newcomers.map(({ name }) => name);
   const who = names.length > NAMES_IN_LINE ? `${names.length} people` : names.join(', ');
-  await postLine(work, grown, 'added', `added ${who}`);
+  await postLine(work, room, 'added', `added ${who}`);
 }
 
 export async function leaveRoom(work: Acting<Work>, id: string, quiet = false) {
   const room = await holdRoom(work, id);
   if (room.type === 'direct') return hideUpTo(work, id, room.lastSeq);
-  const rest = await remove(work, room, work.actor.id);
-  if (!quiet) await postLine(work, rest, 'left', 'left the room');
+  await remove(work, [room], work.actor.id);
+  if (!quiet) await postLine(work, room, 'left', 'left the room');
 }
 
 /** Keeps a direct room out of the actor's list until a message follows `seq`; null shows it. */
@@ -66,41 +68,41 @@ export async function hideUpTo(work: Acting<Work>, roomId: string, seq: number |
 
 /** Groups are left quietly. A direct room stays readable for the other person, and is closed. */
 export const leaveRoomsOnExit = userExited.on(async (work, { user }) => {
-  const memberships = await work.db
-    .selectFrom('roomMembers')
-    .select('roomId')
-    .where('userId', '=', user.id)
-    .orderBy('roomId')
-    .execute();
-  for (const { roomId } of memberships) {
-    const room = await holdRoom({ ...work, actor: user }, roomId);
-    await (room.type === 'direct'
-      ? work.db.updateTable('rooms').set({ closed: 1 }).where('id', '=', roomId).execute()
-      : remove(work, room, user.id));
-  }
+  const theirs = work.db.selectFrom('roomMembers').select('roomId').where('userId', '=', user.id);
+  const rooms = work.db.updateTable('rooms').where('id', 'in', theirs);
+  await rooms.set({ closed: 1 }).where('type', '=', 'direct').execute();
+  const groups = rooms.set(noChangeTo('lastSeq')).where('type', '=', 'group').returningAll();
+  await remove(work, (await groups.execute()).map(parseRoom), user.id);
 });
 
-async function remove(work: Work, room: StoredRoom, userId: string) {
-  await work.db
-    .deleteFrom('roomMembers')
-    .where((member) => member.and({ roomId: room.id, userId }))
-    .execute();
-  await work.emit(roomLeft, { roomId: room.id, userId });
-  return saveMembers(
+async function remove(work: Work, rooms: StoredRoom[], userId: string) {
+  const roomIds = rooms.map(({ id }) => id);
+  for (const ids of inBatches(roomIds)) {
+    await work.db
+      .deleteFrom('roomMembers')
+      .where('userId', '=', userId)
+      .where('roomId', 'in', ids)
+      .execute();
+  }
+  await work.emit(roomsLeft, { roomIds, userId });
+  await saveMembers(
     work,
-    room,
-    room.memberIds.filter((id) => id !== userId),
+    rooms.map((room) => ({ ...room, memberIds: room.memberIds.filter((id) => id !== userId) })),
   );
+  markStale(work, [userId], 'rooms');
 }
 
 /** A room whose owner is gone passes to its longest-standing member. */
-async function saveMembers(work: Work, room: StoredRoom, memberIds: string[]): Promise<StoredRoom> {
-  const ownerId = memberIds.includes(room.ownerId) ? room.ownerId : (memberIds[0] ?? room.ownerId);
-  await work.db
-    .updateTable('rooms')
-    .set({ ownerId, memberIds: JSON.stringify(memberIds) })
-    .where('id', '=', room.id)
-    .execute();
-  markStale(work, [...room.memberIds, ...memberIds], 'rooms');
-  return { ...room, ownerId, memberIds };
+async function saveMembers(work: Work, rooms: StoredRoom[]) {
+  const rows = rooms.map(({ id, ownerId, memberIds }) => ({
+    id,
+    ownerId: memberIds.includes(ownerId) ? ownerId : (memberIds[0] ?? ownerId),
+    memberIds: JSON.stringify(memberIds),
+  }));
+  await updateEach(work.db, 'rooms', rows);
+  markStale(
+    work,
+    rooms.flatMap(({ memberIds }) => memberIds),
+    'rooms',
+  );
 }

@@ -4,7 +4,7 @@ import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { holdMessage, messageFiles } from './access';
 import { NO_CONTENT } from './append';
-import { tell } from './live';
+import { publishMessage } from './live';
 import { notifyMentioned, resolveMentions } from './mentions';
 import { presentMessage } from './messageViews';
 import { dropNotice } from './notices';
@@ -55,8 +55,7 @@ async function holdOwnMessage(work: Acting<Work>, id: string) {
 
 async function save(work: Acting<Work>, { room, message }: Held, changes: Partial<MessageRow>) {
   await work.db.updateTable('messages').set(changes).where('id', '=', message.id).execute();
-  const changed = await presentMessage(work, { ...message, ...changes });
-  tell(work, room.memberIds, 'message.updated', changed);
+  publishMessage(work, 'message.updated', message);
   if (room.noticeIds.includes(message.id)) markStale(work, room.memberIds, 'rooms', room.id);
-  return changed;
+  return presentMessage(work, { ...message, ...changes });
 }

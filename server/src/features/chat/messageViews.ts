@@ -7,7 +7,6 @@ import { paginate } from '../../platform/database/paging';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
 import { findRoom, messageFiles } from './access';
-import { readPositions } from './readPositions';
 import { mentionsOf, pollOf, reactionsOf } from './tables';
 import type { MessageRow } from './tables';
 
@@ -37,18 +36,13 @@ export const toExcerpt = (row: MessageRow | undefined, nameOf: NameOf) =>
   row ? excerptOf(ownParts(row, nameOf)) : null;
 
 /** Loads what these messages refer to, in three queries at most, and gives their presenter. */
-export async function messagePresenter(scope: Acting<Scope>, rows: MessageRow[]) {
+export async function messagePresenter(scope: Scope, rows: MessageRow[]) {
   const quoted = await loadMessages(
     scope,
     rows.map(({ replyToId }) => replyToId),
   );
-  const me = { id: scope.actor.id, name: scope.actor.name };
   const senderIds = [...rows, ...quoted.values()].map(({ senderId }) => senderId);
-  const nameOfOther = await loadNames(
-    scope,
-    senderIds.filter((id) => id !== me.id),
-  );
-  const nameOf = (id: string) => (id === me.id ? me : nameOfOther(id));
+  const nameOf = await loadNames(scope, senderIds);
   const withFiles = rows.filter(({ hasFiles }) => hasFiles).map(({ id }) => id);
   const filesOf = await messageFiles.load(scope, withFiles);
   return (row: MessageRow): Message => ({
@@ -67,7 +61,7 @@ export async function messagePresenter(scope: Acting<Scope>, rows: MessageRow[])
   });
 }
 
-export const presentMessage = async (scope: Acting<Scope>, row: MessageRow) =>
+export const presentMessage = async (scope: Scope, row: MessageRow) =>
   (await messagePresenter(scope, [row]))(row);
 
 async function pageOfMessages(
@@ -87,7 +81,11 @@ async function pageOfMessages(
 export async function listMessages(scope: Acting<Scope>, roomId: string, query: MessageQuery) {
   const page = await pageOfMessages(scope, { roomId }, query);
   if (query.readBy === 'false') return page;
-  const members = await readPositions(scope, roomId);
+  const members = await scope.db
+    .selectFrom('roomMembers')
+    .select(['userId as id', 'readSeq'])
+    .where('roomId', '=', roomId)
+    .execute();
   for (const message of page.items) message.readBy = readersOf(message, members);
   return page;
 }

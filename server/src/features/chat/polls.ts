@@ -5,9 +5,8 @@ import { forbidden, invalidField, notFound, refused } from '../../platform/error
 import { newId } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { holdMessage } from './access';
-import { tell } from './live';
+import { publishMessage } from './live';
 import { pollOf } from './tables';
-import type { StoredRoom } from './tables';
 
 export function newPoll({ now }: Scope, details: NewPoll): Omit<Poll, 'id' | 'roomId'> {
   const closesAt = details.closesAt ? toInstant(Date.parse(details.closesAt)) : null;
@@ -24,7 +23,7 @@ export function newPoll({ now }: Scope, details: NewPoll): Omit<Poll, 'id' | 'ro
 
 /** Replaces the actor's last vote. No options withdraws it. */
 export async function vote(work: Acting<Work>, { pollId, optionIds }: Vote) {
-  const { room, poll } = await holdOpenPoll(work, pollId);
+  const { poll } = await holdOpenPoll(work, pollId);
   const chosen = new Set(optionIds);
   if (poll.options.filter(({ id }) => chosen.has(id)).length < chosen.size) {
     throw invalidField('optionIds', 'That is not an option of this poll.');
@@ -36,29 +35,29 @@ export async function vote(work: Acting<Work>, { pollId, optionIds }: Vote) {
     const others = votes.filter((userId) => userId !== voter);
     return { id, label, votes: chosen.has(id) ? [...others, voter] : others };
   });
-  return save(work, room, { ...poll, options });
+  return save(work, { ...poll, options });
 }
 
 export async function closePoll(work: Acting<Work>, id: string) {
-  const { room, poll, authorId } = await holdOpenPoll(work, id);
+  const { poll, authorId } = await holdOpenPoll(work, id);
   if (authorId !== work.actor.id) throw forbidden('Only the person who made a poll can close it.');
-  return save(work, room, { ...poll, closesAt: toInstant(work.now) });
+  return save(work, { ...poll, closesAt: toInstant(work.now) });
 }
 
 async function holdOpenPoll(work: Acting<Work>, id: string) {
-  const { room, message } = await holdMessage(work, id, 'poll');
+  const { message } = await holdMessage(work, id, 'poll');
   const poll = pollOf(message);
   if (!poll) throw notFound('poll');
   if (isClosed(poll, work.now)) throw refused('poll_closed', 'This poll is closed.');
-  return { room, poll, authorId: message.senderId };
+  return { poll, authorId: message.senderId };
 }
 
-async function save(work: Work, room: StoredRoom, poll: Poll) {
+async function save(work: Work, poll: Poll) {
   await work.db
     .updateTable('messages')
     .set({ poll: JSON.stringify(poll) })
     .where('id', '=', poll.id)
     .execute();
-  tell(work, room.memberIds, 'poll.updated', poll);
+  publishMessage(work, 'poll.updated', poll);
   return poll;
 }

@@ -7,9 +7,8 @@ import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { holdRoom, messageFiles } from './access';
 import { append } from './append';
-import { tell } from './live';
+import { publishMessage } from './live';
 import { notifyMentioned, resolveMentions } from './mentions';
-import { presentMessage } from './messageViews';
 import { newPoll } from './polls';
 import type { MessageRow, StoredRoom } from './tables';
 
@@ -57,14 +56,14 @@ export function withText(typed: string, { hasFiles, poll }: Pick<MessageRow, 'ha
 const sentBefore = prepared((db, { senderId, clientId }: { senderId: string; clientId: string }) =>
   db
     .selectFrom('messages')
-    .selectAll()
+    .select(['id', 'roomId'])
     .where((message) => message.and({ senderId, clientId })),
 );
 
 /** A resend stores nothing: its sender alone hears of the first copy again. */
 async function confirmIfStored(work: Acting<Work>, clientId: string) {
   const [stored] = await sentBefore(work.db, { senderId: work.actor.id, clientId });
-  if (stored) tell(work, [work.actor.id], 'message.new', await presentMessage(work, stored));
+  if (stored) publishMessage(work, 'message.new', stored, work.actor.id);
   return stored !== undefined;
 }
 

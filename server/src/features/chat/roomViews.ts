@@ -6,7 +6,6 @@ import { loadNames } from '../people';
 import { findRoom, myRooms } from './access';
 import type { MyRoom } from './access';
 import { loadMessages, toExcerpt } from './messageViews';
-import { readPositions } from './readPositions';
 import { parseRoom } from './tables';
 
 const NAMES_IN_TITLE = 4;
@@ -39,23 +38,33 @@ async function roomPresenter(scope: Acting<Scope>, rooms: MyRoom[]) {
 }
 
 export async function listRooms(scope: Acting<Scope>, query: PageQuery) {
-  const shown = myRooms(scope).where(({ eb, or, ref }) =>
-    or([eb('hiddenUpTo', 'is', null), eb('lastSeq', '>', ref('hiddenUpTo'))]),
-  );
+  // All of someone's rooms must be sorted, so that reads as little of each as it can.
+  const shown = myRooms(scope)
+    .clearSelect()
+    .select(['id', 'activity'])
+    .where(({ eb, or, ref }) =>
+      or([eb('hiddenUpTo', 'is', null), eb('lastSeq', '>', ref('hiddenUpTo'))]),
+    );
   const page = await paginate(scope, shown, { by: ['activity'], direction: 'desc' }, query);
-  const rooms = page.items.map(parseRoom);
+  const ids = page.items.map(({ id }) => id);
+  const rows = ids.length > 0 ? await myRooms(scope).where('roomId', 'in', ids).execute() : [];
+  const rooms = rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(parseRoom);
   return { ...page, items: rooms.map(await roomPresenter(scope, rooms)) };
 }
 
-export async function showRoom(scope: Acting<Scope>, id: string): Promise<RoomDetail> {
+export async function summarizeRoom(scope: Acting<Scope>, id: string): Promise<Room> {
   const room = await findRoom(scope, id);
-  const present = await roomPresenter(scope, [room]);
-  const nameOf = await loadNames(scope, room.memberIds);
-  const positions = await readPositions(scope, id);
-  const readSeqs = new Map(positions.map((member) => [member.id, member.readSeq]));
-  const members = room.memberIds.map((memberId) => ({
-    ...nameOf(memberId),
-    readSeq: readSeqs.get(memberId) ?? 0,
-  }));
-  return { ...present(room), members };
+  return (await roomPresenter(scope, [room]))(room);
+}
+
+export async function showRoom(scope: Acting<Scope>, id: string): Promise<RoomDetail> {
+  const room = await summarizeRoom(scope, id);
+  const members = await scope.db
+    .selectFrom('roomMembers')
+    .innerJoin('users', 'users.id', 'roomMembers.userId')
+    .select(['id', 'name', 'readSeq'])
+    .where('roomId', '=', id)
+    .execute();
+  const byId = new Map(members.map((member) => [member.id, member]));
+  return { ...room, members: room.memberIds.flatMap((memberId) => byId.get(memberId) ?? []) };
 }

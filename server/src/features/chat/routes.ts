@@ -15,7 +15,7 @@ import { listMessages, listShared } from './messageViews';
 import { listNotices, setNotice } from './notices';
 import { closePoll } from './polls';
 import { changeRoom, createRoom } from './rooms';
-import { listRooms, showRoom } from './roomViews';
+import { listRooms, showRoom, summarizeRoom } from './roomViews';
 
 export const routes = [
   route(
@@ -93,13 +93,13 @@ export const routes = [
   writeRoute(
     'PUT /messages/:id/notice',
     { summary: 'Put a message on the notice list' },
-    async (work, { params }) => showRoom(work, await setNotice(work, params.id, true)),
+    async (work, { params }) => summarizeRoom(work, await setNotice(work, params.id, true)),
   ),
 
   writeRoute(
     'DELETE /messages/:id/notice',
     { summary: 'Take a message off the notice list' },
-    async (work, { params }) => showRoom(work, await setNotice(work, params.id, false)),
+    async (work, { params }) => summarizeRoom(work, await setNotice(work, params.id, false)),
   ),
 
   writeRoute('POST /polls/:id/close', { summary: 'Close my poll' }, (work, { params }) =>

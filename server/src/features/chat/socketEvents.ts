@@ -1,10 +1,10 @@
 import { inRoomSchema, newMessageSchema, readSchema, voteSchema } from '@groupware/core/chat';
 import { socketEvent } from '../../platform/sockets/socketEvent';
 import { findRoom } from './access';
-import { tell } from './live';
+import { publishActivity } from './live';
 import { vote } from './polls';
 import { sendMessage } from './posting';
-import { markRead } from './readPositions';
+import { markRead } from './reading';
 
 export const socketEvents = [
   socketEvent('message.send', newMessageSchema, sendMessage),
@@ -12,7 +12,7 @@ export const socketEvents = [
   socketEvent('read', readSchema, markRead),
   socketEvent('typing', inRoomSchema, async (work, { roomId }) => {
     const userId = work.actor.id;
-    const others = (await findRoom(work, roomId)).memberIds.filter((id) => id !== userId);
-    tell(work, others, 'typing', { roomId, userId });
+    await findRoom(work, roomId);
+    publishActivity(work, 'typing', { roomId, userId }, userId);
   }),
 ];

@@ -97,7 +97,7 @@ export const migrations: Migrations = {
       },
       { primaryKey: ['roomId', 'userId'] },
     );
-    await schema.createIndex('roomMembers', ['userId']);
+    await schema.createIndex('roomMembers', ['userId', 'roomId', 'hiddenUpTo']);
     await schema.createTable('messages', {
       id: 'text primary key',
       roomId: 'text not null references rooms',

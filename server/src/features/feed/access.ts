@@ -1,5 +1,6 @@
 import type { MemberState } from '@groupware/core/feed';
 import { inBatches } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { forbidden, notFound } from '../../platform/errors';
 import type { Acting, Actor, Scope, Work } from '../../platform/work';
 import { defineAttachments } from '../files';
@@ -32,13 +33,10 @@ export const findCommunity = (scope: Acting<Scope>, id: string): Promise<SeenCom
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('community'));
 
-/**
- * Holds its row, so that its members and counts change one at a time. The id is left alone: SQLite
- * would visit every row that refers to it.
- */
+/** Holds its row, so that its members and counts change one at a time. */
 export async function holdCommunity(work: Acting<Work>, id: string) {
   const row = work.db.updateTable('communities').where('id', '=', id);
-  await row.set('memberCount', ({ ref }) => ref('memberCount')).execute();
+  await row.set(noChangeTo('memberCount')).execute();
   return findCommunity(work, id);
 }
 
@@ -109,7 +107,7 @@ export const findPost = (scope: Acting<Scope>, id: string, among = visiblePosts(
 /** Holds its row, so that its counts change one at a time. */
 export async function holdPost(work: Acting<Work>, id: string, among = visiblePosts(work)) {
   const row = work.db.updateTable('posts').where('id', '=', id);
-  await row.set('likeCount', ({ ref }) => ref('likeCount')).execute();
+  await row.set(noChangeTo('likeCount')).execute();
   return findPost(work, id, among);
 }
 

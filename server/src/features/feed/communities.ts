@@ -98,13 +98,13 @@ export async function joinGeneral(work: Work, { user }: { user: User }) {
     .where((community) => community.and({ workspaceId: user.workspaceId, isGeneral: 1 }))
     .returning('id')
     .executeTakeFirstOrThrow();
-  await setMembership(work, general.id, user.id, 'member');
+  await setMembership(work, [general.id], user.id, 'member');
 }
 
 export async function createCommunity(work: Acting<Work>, { name, coverFileId }: NewCommunity) {
   const { workspaceId, id: ownerId } = work.actor;
   const id = await insertCommunity(work, workspaceId, name, ownerId);
-  await setMembership(work, id, ownerId, 'member');
+  await setMembership(work, [id], ownerId, 'member');
   if (coverFileId) await setCover(work, id, coverFileId);
   markStaleForWorkspace(work, workspaceId, 'communities');
   return id;

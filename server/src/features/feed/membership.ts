@@ -1,14 +1,15 @@
 import type { CommunityMember, JoinDecision, MemberQuery, MemberState } from '@groupware/core/feed';
-import { containsWords } from '../../platform/database';
+import { containsWords, equalsUnindexed } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { conflict, refused } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { notify } from '../notifications';
-import { activeUsers, userExited } from '../people';
+import { notify, notifyEach } from '../notifications';
+import { activeUsers, fewWhoMayMatch, userExited } from '../people';
 import { findCommunity, holdCommunity, requireManager } from './access';
 import { markStaleForMembers } from './live';
-import { bySeniority, setMembership, stateOf } from './roster';
+import { passToSeniors, setMembership, stateOf } from './roster';
 import type { CommunityRow } from './tables';
 
 interface MemberAddress {
@@ -24,7 +25,11 @@ export async function listMembers(scope: Acting<Scope>, communityId: string, que
     .innerJoin('communityMembers', 'userId', 'users.id')
     .clearSelect()
     .select(['users.id', 'name', 'position', 'state', 'seniority'])
-    .where((member) => member.and({ communityId, state }));
+    .where('state', '=', state);
+  const few = await fewWhoMayMatch(scope, q);
+  members = few
+    ? members.where(few).where(equalsUnindexed('communityId', communityId))
+    : members.where('communityId', '=', communityId);
   if (q) members = members.where(containsWords('sortName', q));
   const page = await paginate(scope, members, { by: ['seniority'] }, query);
   return mapPage(page, ({ seniority: _, ...member }): CommunityMember => member);
@@ -33,9 +38,13 @@ export async function listMembers(scope: Acting<Scope>, communityId: string, que
 export async function askToJoin(work: Acting<Work>, id: string) {
   const community = await holdCommunity(work, id);
   if (community.myState) return id;
-  await move(work, community, work.actor.id, 'pending');
+  await move(work, [community], work.actor.id, 'pending');
   const title = `${work.actor.name} asks to join ${community.name}`;
-  await tell(work, community, community.ownerId, 'community_request', title);
+  await notify(
+    work,
+    community.ownerId ? [community.ownerId] : [],
+    about(id, 'community_request', title),
+  );
   return id;
 }
 
@@ -47,9 +56,9 @@ export async function decide(work: Acting<Work>, address: MemberAddress, decisio
     throw conflict('This request has been withdrawn or answered.');
   }
   const approved = decision === 'approved';
-  await move(work, community, userId, approved ? 'member' : null);
+  await move(work, [community], userId, approved ? 'member' : null);
   const title = `Your request to join ${community.name} was ${approved ? 'approved' : 'declined'}`;
-  await tell(work, community, userId, 'community_decision', title);
+  await notify(work, [userId], about(id, 'community_decision', title));
   return id;
 }
 
@@ -64,7 +73,7 @@ export async function removeMember(work: Acting<Work>, { id, userId }: MemberAdd
   if (userId === community.ownerId && community.memberCount === 1) {
     throw refused('last_member', 'You are its only member. Delete the community instead.');
   }
-  if (await stateOf(work, id, userId)) await depart(work, community, userId);
+  if (await stateOf(work, id, userId)) await depart(work, [community], userId);
   return id;
 }
 
@@ -75,38 +84,52 @@ export const releaseLeaver = userExited.on(async (work, { user, successorId }) =
     .where('userId', '=', user.id);
   const held = work.db
     .updateTable('communities')
-    .set({ workspaceId: user.workspaceId })
+    .set(noChangeTo('memberCount'))
     .where('id', 'in', theirs)
     .returningAll();
-  for (const community of await held.execute()) {
-    // Someone must be left to answer requests.
-    if (community.ownerId === user.id && community.memberCount === 1) {
-      await move(work, community, successorId, 'member');
-    }
-    await depart(work, community, user.id);
-  }
+  const communities = await held.execute();
+  // Someone must be left to answer requests.
+  const emptied = communities.filter(
+    ({ ownerId, memberCount }) => ownerId === user.id && memberCount === 1,
+  );
+  await move(work, emptied, successorId, 'member');
+  await depart(work, communities, user.id);
 });
 
-async function depart(work: Work, community: CommunityRow, userId: string) {
-  await move(work, community, userId, null);
-  if (userId !== community.ownerId) return;
-  const heir = await bySeniority(work, community.id, 'member').limit(1).executeTakeFirstOrThrow();
-  const row = work.db.updateTable('communities').where('id', '=', community.id);
-  await row.set({ ownerId: heir.userId }).execute();
-  markStale(work, [heir.userId], 'posts');
-  await tell(work, community, heir.userId, 'community_owner', `You now own ${community.name}`);
+async function depart(work: Work, communities: CommunityRow[], userId: string) {
+  await move(work, communities, userId, null);
+  const ownedIds = communities.filter(({ ownerId }) => ownerId === userId).map(({ id }) => id);
+  if (ownedIds.length === 0) return;
+  const passed = await passToSeniors(work, ownedIds);
+  markStale(
+    work,
+    passed.map(({ ownerId }) => ownerId),
+    'posts',
+  );
+  await notifyEach(
+    work,
+    passed.map(({ id, name, ownerId }) => ({
+      ...about(id, 'community_owner', `You now own ${name}`),
+      userId: ownerId,
+    })),
+  );
 }
 
-async function move(work: Work, { id }: CommunityRow, userId: string, state: MemberState | null) {
-  await setMembership(work, id, userId, state);
-  markStaleForMembers(work, id, 'communities');
+async function move(
+  work: Work,
+  communities: CommunityRow[],
+  userId: string,
+  state: MemberState | null,
+) {
+  const ids = communities.map(({ id }) => id);
+  await setMembership(work, ids, userId, state);
+  for (const id of ids) markStaleForMembers(work, id, 'communities');
   for (const key of ['communities', 'posts', 'comments']) markStale(work, [userId], key);
 }
 
-const tell = (
-  work: Work,
-  { id }: CommunityRow,
-  userId: string | null,
-  kind: string,
-  title: string,
-) => notify(work, userId ? [userId] : [], { kind, title, refId: id, link: `/communities/${id}` });
+const about = (id: string, kind: string, title: string) => ({
+  kind,
+  title,
+  refId: id,
+  link: `/communities/${id}`,
+});

@@ -1,4 +1,5 @@
 import type { MemberState } from '@groupware/core/feed';
+import { inBatches } from '../../platform/database';
 import { newId } from '../../platform/ids';
 import type { Scope, Work } from '../../platform/work';
 
@@ -18,30 +19,54 @@ export async function stateOf({ db }: Scope, communityId: string, userId: string
   return membership?.state;
 }
 
-/** The one way in or out, so that the counts stay true. The caller holds the community's row. */
+/** The one way in or out, so that the counts stay true. The caller holds the communities' rows. */
 export async function setMembership(
   { db }: Work,
-  communityId: string,
+  communityIds: string[],
   userId: string,
   state: MemberState | null,
 ) {
-  const before = await db
-    .deleteFrom('communityMembers')
-    .where((member) => member.and({ communityId, userId }))
-    .returning('state')
-    .executeTakeFirst();
-  if (state) {
-    const membership = { communityId, userId, state, seniority: newId() };
-    await db.insertInto('communityMembers').values(membership).execute();
+  async function recount(ids: string[], counted: MemberState, change: 1 | -1) {
+    if (ids.length === 0) return;
+    const column = counted === 'member' ? 'memberCount' : 'pendingCount';
+    await db
+      .updateTable('communities')
+      .set(column, (community) => community(column, '+', change))
+      .where('id', 'in', ids)
+      .execute();
   }
-  const change = (counted: MemberState) =>
-    Number(state === counted) - Number(before?.state === counted);
-  await db
-    .updateTable('communities')
-    .set((community) => ({
-      memberCount: community('memberCount', '+', change('member')),
-      pendingCount: community('pendingCount', '+', change('pending')),
-    }))
-    .where('id', '=', communityId)
-    .execute();
+
+  for (const ids of inBatches(communityIds)) {
+    const ended = await db
+      .deleteFrom('communityMembers')
+      .where('userId', '=', userId)
+      .where('communityId', 'in', ids)
+      .returning(['communityId', 'state'])
+      .execute();
+    for (const was of ['member', 'pending'] as const) {
+      const left = ended.filter((row) => row.state === was).map((row) => row.communityId);
+      await recount(left, was, -1);
+    }
+    if (!state) continue;
+    const rows = ids.map((communityId) => ({ communityId, userId, state, seniority: newId() }));
+    await db.insertInto('communityMembers').values(rows).execute();
+    await recount(ids, state, 1);
+  }
 }
+
+/** Makes each one's longest-standing member its owner, and gives them as they are then. */
+export const passToSeniors = ({ db }: Work, communityIds: string[]) =>
+  db
+    .updateTable('communities')
+    .set('ownerId', ({ selectFrom }) =>
+      selectFrom('communityMembers')
+        .select('userId')
+        .whereRef('communityId', '=', 'communities.id')
+        .where('state', '=', 'member')
+        .orderBy('seniority')
+        .limit(1),
+    )
+    .where('id', 'in', communityIds)
+    .returningAll()
+    .$narrowType<{ ownerId: string }>()
+    .execute();

@@ -8,7 +8,7 @@ import type { Acting, Work } from '../../platform/work';
 import { findStandIn, getUser } from '../people';
 import { workingCalendar } from '../workdays';
 import { announceChange, book, holdBalances, requireEnough } from './balances';
-import { askApprover, tellOfCancelling, tellRequester } from './notices';
+import { askApprovers, tellOfCancelling, tellRequester } from './notices';
 import { findRequest, mayCancel, mayDecide, stands, workspaceToday } from './reading';
 import type { LeaveRow } from './tables';
 
@@ -53,7 +53,7 @@ export async function requestLeave(work: Acting<Work>, details: NewLeaveRequest)
   await refuseOverlap(work, row);
   requireEnough(balances, row);
   await work.db.insertInto('leaveRequests').values(row).execute();
-  await askApprover(work, row, actor.name);
+  await askApprovers(work, [row]);
   await announceChange(work, actor.id);
   return row;
 }

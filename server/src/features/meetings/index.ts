@@ -6,8 +6,9 @@ import {
 } from '@groupware/core/meetings';
 import type { Feature } from '../../platform/feature';
 import { socketClosed, socketEvent } from '../../platform/sockets/socketEvent';
-import { roomLeft } from '../chat';
-import { join, relay, updateSeat, vacate } from './seats';
+import { roomsLeft } from '../chat';
+import { deliverLive } from './live';
+import { join, relay, updateSeat, vacate, vacateRooms } from './seats';
 import { migrations } from './tables';
 
 export const meetings: Feature = {
@@ -22,6 +23,7 @@ export const meetings: Feature = {
   ],
   listeners: [
     socketClosed.on((work, { connectionId }) => vacate(work, { connectionId })),
-    roomLeft.on(vacate),
+    roomsLeft.on(vacateRooms),
   ],
+  receivers: [deliverLive],
 };

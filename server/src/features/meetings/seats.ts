@@ -5,8 +5,9 @@ import { refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Connection } from '../../platform/sockets/hub';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { holdRoom, postLine, tell } from '../chat';
+import { holdRoom, postLine } from '../chat';
 import { loadNames } from '../people';
+import { tell } from './live';
 import type { SeatRow } from './tables';
 
 const SEAT_LIFE_MS = 3 * SEAT_RENEWAL_MS;
@@ -81,6 +82,19 @@ export async function vacate(work: Work, which: Partial<SeatRow>) {
   await holdRoom({ ...work, actor: { id: seat.userId } }, seat.roomId);
   await work.db.deleteFrom('meetingSeats').where('id', '=', seat.id).execute();
   await announce(work, seat.roomId, [seat]);
+}
+
+export async function vacateRooms(
+  work: Work,
+  { roomIds, userId }: { roomIds: string[]; userId: string },
+) {
+  const seats = work.db
+    .selectFrom('meetingSeats')
+    .select(['id', 'roomId'])
+    .where('userId', '=', userId);
+  for (const { id, roomId } of await seats.execute()) {
+    if (roomIds.includes(roomId)) await vacate(work, { id });
+  }
 }
 
 const dropLapsed = ({ db, now }: Work, roomId: string) =>

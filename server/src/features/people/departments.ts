@@ -14,6 +14,7 @@ import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { lockWorkspace } from '../workspace';
 import { activeUsers } from './directory';
+import { indexTexts } from './searchIndex';
 
 export const departmentDeleted = defineEvent<{ department: Department }>('department.deleted');
 
@@ -68,7 +69,8 @@ export async function createDepartment(work: Acting<Work>, details: NewDepartmen
 }
 
 export async function changeDepartment(work: Acting<Work>, id: string, changes: DepartmentChanges) {
-  return save(work, { ...(await holdDepartment(work, id)), ...changes });
+  const before = await holdDepartment(work, id);
+  return save(work, { ...before, ...changes }, before);
 }
 
 export async function deleteDepartment(work: Acting<Work>, id: string) {
@@ -98,7 +100,11 @@ async function holdDepartment(work: Acting<Work>, id: string) {
     .executeTakeFirstOrThrow(() => notFound('department'));
 }
 
-async function save(work: Acting<Work>, details: Department): Promise<Department> {
+async function save(
+  work: Acting<Work>,
+  details: Department,
+  before?: Department,
+): Promise<Department> {
   const department = { ...details, name: details.name.trim() };
   for (let above = department.parentId; above;) {
     if (above === department.id) {
@@ -112,6 +118,7 @@ async function save(work: Acting<Work>, details: Department): Promise<Department
     .values({ id, ...columns })
     .onConflict((existing) => existing.column('id').doUpdateSet(columns))
     .execute();
+  await indexTexts(work, id, [fold(before?.name ?? '')], [columns.sortName]);
   markStaleForWorkspace(work, department.workspaceId, 'departments');
   return department;
 }

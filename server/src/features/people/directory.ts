@@ -38,10 +38,10 @@ export const activeUsers = (db: Db) => everyUser(db).where('users.exitedAt', 'is
 export const getUser = ({ db }: Scope, id: string): Promise<User> =>
   everyUser(db).where('id', '=', id).executeTakeFirstOrThrow();
 
-export async function getUsers({ db }: Scope, ids: Iterable<string>): Promise<User[]> {
+export async function getUsers({ db }: Scope, ids: Iterable<string>, among = everyUser) {
   const users: User[] = [];
   for (const batch of inBatches([...new Set(ids)])) {
-    users.push(...(await everyUser(db).where('id', 'in', batch).execute()));
+    users.push(...(await among(db).where('id', 'in', batch).execute()));
   }
   return users;
 }

@@ -1,8 +1,8 @@
 import type { User } from '@groupware/core/people';
 import type { Work } from '../../platform/work';
-import { activeUsers, getUser } from './directory';
+import { activeUsers, getUser, getUsers } from './directory';
 import { chainOfCommand, findStandIn } from './hierarchy';
-import { changeUser, userExited, userReturned } from './users';
+import { changeManagers, changeUser, userExited, userReturned } from './users';
 
 /** Whose manager an exit changed, and to whom, so that it can be undone. */
 export type Handover = { reportId: string; managerId: string | null }[];
@@ -19,13 +19,13 @@ export async function exitUser(work: Work, user: User): Promise<Handover> {
 
   const aboveSuccessor = await chainOfCommand(work, successor.id);
   const reports = await activeUsers(work.db).where('managerId', '=', user.id).execute();
-  const handover = reports.map(({ id }) => ({
-    reportId: id,
+  const moves = reports.map(({ id }) => ({
+    id,
     managerId: aboveSuccessor.has(id) ? null : successor.id,
   }));
-  for (const { reportId, managerId } of handover) await changeUser(work, reportId, { managerId });
+  await changeManagers(work, user.workspaceId, moves);
   await work.emit(userExited, { user, successorId: successor.id });
-  return handover;
+  return moves.map(({ id, managerId }) => ({ reportId: id, managerId }));
 }
 
 /** Lets a leaver back in, with those former reports whom nobody has moved since. */
@@ -38,11 +38,10 @@ export async function reinstateUser(work: Work, id: string, handover: Handover =
   const user = await changeUser(work, id, { status: 'available', managerId: manager?.id ?? null });
 
   const above = await chainOfCommand(work, id);
-  for (const moved of handover) {
-    const report = await getUser(work, moved.reportId);
-    if (report.managerId === moved.managerId && !above.has(report.id)) {
-      await changeUser(work, report.id, { managerId: id });
-    }
-  }
+  const handedTo = new Map(handover.map((moved) => [moved.reportId, moved.managerId]));
+  const moves = (await getUsers(work, handedTo.keys()))
+    .filter((report) => report.managerId === handedTo.get(report.id) && !above.has(report.id))
+    .map((report) => ({ id: report.id, managerId: id }));
+  await changeManagers(work, user.workspaceId, moves);
   await work.emit(userReturned, { user });
 }

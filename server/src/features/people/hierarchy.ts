@@ -1,34 +1,41 @@
 import type { Role, User } from '@groupware/core/people';
 import type { Scope } from '../../platform/work';
-import { activeUsers, getUser } from './directory';
+import { activeUsers, getUser, getUsers } from './directory';
 
-/** The longest-standing holder of a role, other than `user`. */
-const anotherWithRole = ({ db }: Scope, user: User, role: Role) =>
+/** The two longest-standing holders of a role: whoever asks, one of them is someone else. */
+const seniorsOf = ({ db }: Scope, workspaceId: string, role: Role) =>
   activeUsers(db)
-    .where((other) => other.and({ workspaceId: user.workspaceId, role }))
-    .where('id', '!=', user.id)
+    .where((user) => user.and({ workspaceId, role }))
     .orderBy('id')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(2)
+    .execute();
 
 /**
- * Who decides for someone, or in their place: their manager; with none, another HR person; then
- * another admin. Nobody, for the only admin of a workspace without HR.
+ * Gives a look-up of who decides for each of these colleagues, or in their place: their manager;
+ * with none, another HR person; then another admin. Nobody, for the only admin of a workspace
+ * without HR.
  */
-export async function findStandIn(scope: Scope, user: User): Promise<User | undefined> {
-  const manager = user.managerId
-    ? await activeUsers(scope.db).where('id', '=', user.managerId).executeTakeFirst()
-    : undefined;
-  return (
-    manager ??
-    (await anotherWithRole(scope, user, 'hr')) ??
-    (await anotherWithRole(scope, user, 'admin'))
-  );
+export async function loadStandIns(scope: Scope, users: User[]) {
+  const managerIds = users.flatMap(({ managerId }) => managerId ?? []);
+  const present = await getUsers(scope, managerIds, activeUsers);
+  const managers = new Map<string | null, User>(present.map((manager) => [manager.id, manager]));
+  const { workspaceId } = users.find(({ managerId }) => !managers.has(managerId)) ?? {};
+  const staff = workspaceId
+    ? [
+        ...(await seniorsOf(scope, workspaceId, 'hr')),
+        ...(await seniorsOf(scope, workspaceId, 'admin')),
+      ]
+    : [];
+  return (user: User): User | undefined =>
+    managers.get(user.managerId) ?? staff.find(({ id }) => id !== user.id);
 }
 
+export const findStandIn = async (scope: Scope, user: User) =>
+  (await loadStandIns(scope, [user]))(user);
+
 /** Ask under the workspace's lock, or two admins could each leave the job to the other. */
-export const isLastAdmin = async (scope: Scope, user: User) =>
-  user.role === 'admin' && !(await anotherWithRole(scope, user, 'admin'));
+export const isLastAdmin = async (scope: Scope, { id, role, workspaceId }: User) =>
+  role === 'admin' && (await seniorsOf(scope, workspaceId, role)).every((admin) => admin.id === id);
 
 /** The ids of someone and of everyone above them. None of these may report to that person. */
 export async function chainOfCommand(scope: Scope, userId: string) {

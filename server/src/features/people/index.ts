@@ -7,9 +7,10 @@ export const people: Feature = { migrations, routes };
 export { departmentDeleted, loadDepartmentNames, requireDepartment } from './departments';
 export { exitUser, reinstateUser } from './exits';
 export type { Handover } from './exits';
-export { findStandIn, isLastAdmin } from './hierarchy';
+export { findStandIn, isLastAdmin, loadStandIns } from './hierarchy';
 export { findOverseen, overseersOf } from './oversight';
 export { findProfile } from './profiles';
+export { colleaguesAmong, fewWhoMayMatch } from './searchIndex';
 export {
   activeUsers,
   everyUser,
@@ -24,6 +25,7 @@ export {
 export {
   changeUser,
   createUser,
+  managersChanged,
   markOrgChartStale,
   trimmedOrNull,
   userChanged,

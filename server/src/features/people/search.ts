@@ -8,9 +8,8 @@ import { mapPage, paginate } from '../../platform/database/paging';
 import { forbidden } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 import { PERSON_COLUMNS } from './directory';
-
-const digitsOf = (number: string) => number.replace(/\D/g, '');
-const looksDialled = (word: string) => /^[\d+()./-]+$/.test(word) && /\d/.test(word);
+import { digitsOf, looksDialled } from './phoneNumbers';
+import { colleaguesAmong, fewWhoMayMatch } from './searchIndex';
 
 export const searchColumns = ({ name, email, position, duties, mobile, extension }: User) => ({
   sortName: fold(name),
@@ -20,18 +19,17 @@ export const searchColumns = ({ name, email, position, duties, mobile, extension
   searchExtension: fold(extension ?? ''),
 });
 
-function matchesWord({ actor }: Acting<Scope>, word: string, field: SearchField | undefined) {
+function matchesWord(word: string, field: SearchField | undefined) {
   return (user: ExpressionBuilder<Tables, 'users'>) => {
-    const matchingDepartments = user
+    const matchingDepartment = user
       .selectFrom('departments')
       .select('departments.id')
-      .where('departments.workspaceId', '=', actor.workspaceId)
+      .whereRef('departments.id', '=', 'users.departmentId')
       .where(containsWords('departments.sortName', word));
     const byField = {
       name: containsWords('sortName', word),
-      department: user('departmentId', 'in', matchingDepartments),
+      department: user.exists(matchingDepartment),
       duties: containsWords('searchDuties', word),
-      // People space and punctuate one number in many ways, so only its digits count.
       mobile: looksDialled(word) ? containsWords('searchMobile', digitsOf(word)) : user.or([]),
       extension: containsWords('searchExtension', word),
     };
@@ -47,12 +45,12 @@ export async function listPeople(scope: Acting<Scope>, query: PeopleQuery) {
   let people = scope.db
     .selectFrom('users')
     .select([...PERSON_COLUMNS, 'sortName'])
-    .where('workspaceId', '=', scope.actor.workspaceId)
+    .where(colleaguesAmong(scope, await fewWhoMayMatch(scope, q)))
     .where('exitedAt', hasLeft ? 'is not' : 'is', null);
   if (departmentId) people = people.where('departmentId', '=', departmentId);
   if (managerId) people = people.where('managerId', '=', managerId);
   for (const word of searchWords(q).filter(Boolean)) {
-    people = people.where(matchesWord(scope, word, field));
+    people = people.where(matchesWord(word, field));
   }
   const page = await paginate(scope, people, { by: ['sortName', 'id'] }, query);
   return mapPage(page, ({ sortName: _, ...person }): Profile => ({ ...person, hasLeft }));

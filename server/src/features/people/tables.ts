@@ -1,5 +1,4 @@
 import type { Department, User } from '@groupware/core/people';
-import { sql } from 'kysely';
 import type { Migrations } from '../../platform/database/migrations';
 
 export interface UserRow extends User {
@@ -26,6 +25,8 @@ declare module '../../platform/database' {
   interface Tables {
     users: UserRow;
     departments: DepartmentRow;
+    /** See `searchIndex.ts`. The subject is a user or a department. */
+    searchTerms: { term: string; subjectId: string };
   }
 }
 
@@ -67,14 +68,15 @@ export const migrations: Migrations = {
     });
     await schema.createIndex('users', ['workspaceId', 'email'], { unique: true });
     await schema.createIndex('users', ['workspaceId', 'sortName', 'id']);
-    await schema.db.schema
-      .createIndex('users_former')
-      .on('users')
-      .columns(['workspaceId', 'sortName', 'id'])
-      .where(sql.ref('exitedAt'), 'is not', null)
-      .execute();
+    await schema.createIndex('users', ['workspaceId', 'sortName', 'id'], { onlyWith: 'exitedAt' });
     await schema.createIndex('users', ['workspaceId', 'role']);
     await schema.createIndex('users', ['departmentId', 'exitedAt', 'sortName', 'id']);
     await schema.createIndex('users', ['managerId', 'sortName', 'id']);
+    await schema.createIndex('users', ['workspaceId', 'mfaMethod', 'exitedAt', 'sortName', 'id']);
+    await schema.createTable(
+      'searchTerms',
+      { term: 'text not null', subjectId: 'text not null' },
+      { primaryKey: ['term', 'subjectId'] },
+    );
   },
 };

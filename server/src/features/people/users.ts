@@ -1,5 +1,6 @@
 import type { User } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
+import { noChangeTo, updateEach } from '../../platform/database/updates';
 import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
 import { invalidField } from '../../platform/errors';
@@ -8,11 +9,17 @@ import type { Actor, Work } from '../../platform/work';
 import { findDepartment } from './departments';
 import { getUser } from './directory';
 import { searchColumns } from './search';
+import { indexTexts } from './searchIndex';
 
 export const userJoined = defineEvent<{ user: User }>('user.joined');
 
 /** `by` is absent when the server made the change by itself. */
 export const userChanged = defineEvent<{ before: User; after: User; by?: Actor }>('user.changed');
+
+/** Many people got another manager at once. `userChanged` does not tell of it. */
+export const managersChanged = defineEvent<{ workspaceId: string; userIds: string[] }>(
+  'managers.changed',
+);
 
 /** `successorId` takes over what waited on them: their manager; with none, HR, then an admin. */
 export const userExited = defineEvent<{ user: User; successorId: string }>('user.exited');
@@ -34,6 +41,8 @@ const tidy = (user: User): User => ({
   position: trimmedOrNull(user.position),
   duties: trimmedOrNull(user.duties),
 });
+
+const searchedTexts = (user: User) => Object.values(searchColumns(user));
 
 /** For a change that moves someone. A status changes too often to refetch everyone's lists. */
 export function markOrgChartStale(work: Work, workspaceId: string) {
@@ -65,23 +74,39 @@ export async function createUser(work: Work, details: NewUser): Promise<User> {
     .returning('id')
     .executeTakeFirst();
   if (!created) throw invalidField('email', 'Someone in this workspace has this e-mail address.');
+  await indexTexts(work, user.id, [], searchedTexts(user));
   await work.emit(userJoined, { user });
   markOrgChartStale(work, user.workspaceId);
   return user;
 }
 
-/** The one way in which a user changes. The caller has checked that the change is allowed. */
+/** The one way in which a user's details change. The caller has checked that the change is allowed. */
 export async function changeUser(work: Work & { actor?: Actor }, id: string, changes: UserChanges) {
   const row = work.db.updateTable('users').where('id', '=', id);
   // Holds the row, so that two changes at once both stand.
-  await row.set('status', ({ ref }) => ref('status')).execute();
+  await row.set(noChangeTo('status')).execute();
   const before = await getUser(work, id);
   const after = tidy({ ...before, ...changes });
   // Setting a key, even to itself, makes SQLite visit every row that refers to it.
   const { id: _, ...details } = after;
   await row.set({ ...details, ...searchColumns(after) }).execute();
+  await indexTexts(work, id, searchedTexts(before), searchedTexts(after));
   await work.emit(userChanged, { before, after, by: work.actor });
   markStale(work, [id], 'me');
   markStaleForWorkspace(work, after.workspaceId, 'people', 'one', id);
   return after;
+}
+
+/** For a leaver's reports, of whom there may be thousands. */
+export async function changeManagers(
+  work: Work,
+  workspaceId: string,
+  moves: Pick<User, 'id' | 'managerId'>[],
+) {
+  if (moves.length === 0) return;
+  await updateEach(work.db, 'users', moves);
+  const userIds = moves.map(({ id }) => id);
+  await work.emit(managersChanged, { workspaceId, userIds });
+  markStale(work, userIds, 'me');
+  markStaleForWorkspace(work, workspaceId, 'people', 'one');
 }

@@ -6,17 +6,19 @@ import type {
 } from '@groupware/core/auth';
 import { SENT_METHODS } from '@groupware/core/auth';
 import { toInstant } from '@groupware/core/time';
+import { sql } from 'kysely';
+import type { Expression, SqlBool } from 'kysely';
 import { containsWords } from '../../../platform/database';
 import { paginate } from '../../../platform/database/paging';
 import { notFound } from '../../../platform/errors';
 import type { Acting, Scope } from '../../../platform/work';
-import { activeUsers } from '../../people';
+import { activeUsers, colleaguesAmong, fewWhoMayMatch } from '../../people';
 import { strongestFirst } from '../factors/factors';
 import { hasSender, sendersOf } from '../messages/delivery';
 import { isRecoveryOnly, MAX_WRONG_IN_A_ROW } from '../signIn/lockout';
 
-const members = ({ db, actor }: Acting<Scope>) =>
-  activeUsers(db).where('workspaceId', '=', actor.workspaceId);
+const members = (scope: Acting<Scope>, few?: Expression<SqlBool>) =>
+  activeUsers(scope.db).where(colleaguesAmong(scope, few));
 
 export const findMember = (scope: Acting<Scope>, id: string) =>
   members(scope)
@@ -24,14 +26,17 @@ export const findMember = (scope: Acting<Scope>, id: string) =>
     .executeTakeFirstOrThrow(() => notFound('person'));
 
 export async function securitySummary(scope: Acting<Scope>): Promise<SecuritySummary> {
-  const counts = await members(scope)
-    .leftJoin('factors', 'factors.userId', 'users.id')
+  const { peopleWithoutFactor } = await members(scope)
+    .where('mfaMethod', '=', 'none')
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('peopleWithoutFactor'))
+    .executeTakeFirstOrThrow();
+  const enrolled = await members(scope, sql`factors.method in (${sql.join(SENT_METHODS)})`)
+    .innerJoin('factors', 'factors.userId', 'users.id')
     .clearSelect()
     .select(({ fn }) => ['method', fn.countAll<number>().as('people')])
     .groupBy('method')
     .execute();
-  const peopleWith = (method: string | null) =>
-    counts.find((count) => count.method === method)?.people ?? 0;
 
   const rows = await sendersOf(scope, scope.actor.workspaceId);
   const senders = SENT_METHODS.map((method): SenderState => {
@@ -40,16 +45,16 @@ export async function securitySummary(scope: Acting<Scope>): Promise<SecuritySum
       method,
       setUp: hasSender(scope, method),
       allowed: allowed !== 0,
-      peopleEnrolled: peopleWith(method),
+      peopleEnrolled: enrolled.find((count) => count.method === method)?.people ?? 0,
       lastError:
         lastError && lastErrorAt ? { message: lastError, at: toInstant(lastErrorAt) } : null,
     };
   });
-  return { peopleWithoutFactor: peopleWith(null), senders };
+  return { peopleWithoutFactor, senders };
 }
 
-const accounts = (scope: Acting<Scope>) =>
-  members(scope)
+const accounts = (scope: Acting<Scope>, few?: Expression<SqlBool>) =>
+  members(scope, few)
     .innerJoin('accounts', 'accounts.userId', 'users.id')
     .clearSelect()
     .select(['id', 'name', 'email', 'sortName'])
@@ -73,15 +78,14 @@ async function toStates({ db, now }: Scope, rows: AccountsRow[]): Promise<Accoun
   }));
 }
 
+const isLockedOut = ({ now }: Scope) =>
+  sql<SqlBool>`("lockedUntil" > ${now} or "wrongInARow" >= ${MAX_WRONG_IN_A_ROW})`;
+
 export async function listAccounts(scope: Acting<Scope>, { q, only, ...page }: AccountsQuery) {
-  let query = accounts(scope);
+  const few = only === 'locked' ? isLockedOut(scope) : await fewWhoMayMatch(scope, q);
+  let query = accounts(scope, few);
   if (q) query = query.where(containsWords('searchText', q));
   if (only === 'without_factor') query = query.where('mfaMethod', '=', 'none');
-  if (only === 'locked') {
-    query = query.where((account) =>
-      account('lockedUntil', '>', scope.now).or('wrongInARow', '>=', MAX_WRONG_IN_A_ROW),
-    );
-  }
   const { items, nextCursor } = await paginate(scope, query, { by: ['sortName', 'id'] }, page);
   return { items: await toStates(scope, items), nextCursor };
 }

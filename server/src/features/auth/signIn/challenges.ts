@@ -1,4 +1,5 @@
 import { MINUTE } from '@groupware/core/time';
+import { noChangeTo } from '../../../platform/database/updates';
 import { ApiError, invalidField } from '../../../platform/errors';
 import { hashToken, newToken } from '../../../platform/ids';
 import type { Scope, Work } from '../../../platform/work';
@@ -51,7 +52,7 @@ export async function holdChallenge(work: Work, challengeId: string) {
   const named = db.selectFrom('challenges').where('idHash', '=', hashToken(challengeId));
   const account = await db
     .updateTable('accounts')
-    .set(({ ref }) => ({ userId: ref('userId') }))
+    .set(noChangeTo('wrongCodes'))
     .where('userId', '=', named.select('userId'))
     .returningAll()
     .executeTakeFirstOrThrow(challengeExpired);

@@ -1,15 +1,8 @@
 import type { ReadMark } from '@groupware/core/chat';
 import { notFound } from '../../platform/errors';
-import type { Acting, Scope, Work } from '../../platform/work';
+import type { Acting, Work } from '../../platform/work';
 import { holdRoom } from './access';
-import { tell } from './live';
-
-export const readPositions = ({ db }: Scope, roomId: string) =>
-  db
-    .selectFrom('roomMembers')
-    .select(['userId as id', 'readSeq'])
-    .where('roomId', '=', roomId)
-    .execute();
+import { publishActivity } from './live';
 
 /** Moves the actor's read position forward, and never back. */
 export async function markRead(work: Acting<Work>, { roomId, ...mark }: ReadMark) {
@@ -35,5 +28,5 @@ export async function markRead(work: Acting<Work>, { roomId, ...mark }: ReadMark
     .where('readSeq', '<', seq)
     .returning('userId')
     .executeTakeFirst();
-  if (moved) tell(work, room.memberIds, 'message.read', { ...moved, roomId, messageId, seq });
+  if (moved) publishActivity(work, 'message.read', { ...moved, roomId, messageId, seq });
 }
