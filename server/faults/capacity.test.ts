@@ -52,6 +52,34 @@ test('a client that stops reading is dropped, and the others go on', async () =>
   expect(stalled.frames.length).toBeLessThan(MESSAGES);
 });
 
+const vtodo = (n) =>
+  `BEGIN:VTODO\nUID:${n}\nSUMMARY:Row ${n}\nDESCRIPTION:${'word '.repeat(75)}\nDUE:20300101T090000Z\nEND:VTODO\n`;
+const rows = (count, row) => Array.from({ length: count }, (_, n) => row(n)).join('');
+
+test('the largest files are imported and exported in bounded memory', async () => {
+  const { server, company } = await start();
+  const files = [
+    [
+      20_000,
+      `Title,Notes,Due\n${rows(20_000, (n) => `Row ${n},${'word '.repeat(99)},2030-01-01\n`)}`,
+    ],
+    [500, `Title,Notes\n${rows(500, (n) => `Row ${n},${'word '.repeat(3999)}\n`)}`],
+    [20_000, `BEGIN:VCALENDAR\n${rows(20_000, vtodo)}END:VCALENDAR\n`],
+  ];
+  for (const [index, [added, text]] of files.entries()) {
+    const member = await company.hire(`Member${index}`);
+    for (const query of ['?preview=true', '']) {
+      const result = await member.post(`/todos/import${query}`, Buffer.from(text));
+      expect(result).toMatchObject({ added, skipped: [] });
+    }
+    for (const format of ['csv', 'ics']) {
+      const { bytes } = await member.send('GET', `/todos/export?format=${format}`);
+      expect(bytes.toString().match(/Row \d+/g).length).toBeGreaterThanOrEqual(added);
+    }
+  }
+  expect(server.peakMemory()).toBeLessThan(MEMORY_LIMIT_MB);
+});
+
 test('a 2 GB file goes up and comes back the same, in bounded memory', async () => {
   const { server, company } = await start();
   const megabytes = 2048;

@@ -23,7 +23,7 @@ import type {
 } from '@groupware/core/todos';
 import { queryOptions } from '@tanstack/react-query';
 import { http } from './client';
-import { NOT_KEPT, pagedQuery } from './paged';
+import { fetchAll, NOT_KEPT, pagedQuery } from './paged';
 import { refresh } from './queryClient';
 import { receiveTodos, todoKeys } from './todoCache';
 import { findListedTodo } from './todoLists';
@@ -62,7 +62,7 @@ export const warningsQuery = ({ days, assigneeIds }: DayCheck) => {
 const summaryQuery = <Item>(name: string) =>
   queryOptions({
     queryKey: [...todoKeys.summaries, name],
-    queryFn: async () => (await http.get<Page<Item>>(`/todos/${name}`)).items,
+    queryFn: () => fetchAll<Item>(`/todos/${name}`),
   });
 
 export const workloadsQuery = summaryQuery<Workload>('workloads');

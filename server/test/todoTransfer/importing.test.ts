@@ -1,5 +1,6 @@
+import { readdirSync } from 'node:fs';
 import iconv from 'iconv-lite';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { atOnce, refusal, sharedServer } from '../support';
 import { allTodos, essence, fixture, importAnew, sendFile } from './files';
 
@@ -135,6 +136,33 @@ describe('rule 25: import', () => {
     });
   });
 
+  test('an import that fails midway shows nothing, leaves nothing, and can be made again', async () => {
+    const { admin } = await server.company();
+    const file = `Title,Due,Labels\n${'Row,2027-03-01 09:30,moved\n'.repeat(450)}`;
+    const stored = () =>
+      server.platform.db
+        .selectFrom('todos')
+        .select('id')
+        .where('creatorId', '=', admin.id)
+        .execute();
+    vi.spyOn(server.platform.bus, 'publish').mockRejectedValueOnce({ code: 'ENOSPC' });
+    expect(await sendFile(admin, file)).toMatchObject(refusal(507, 'disk_full'));
+
+    expect(await stored()).toHaveLength(450);
+    for (const path of ['', '?view=assigned', '/labels', '/reminders', '/workloads']) {
+      expect(await admin.list(`/todos${path}`), path).toEqual([]);
+    }
+    expect(await admin.get('/todos/counts')).toEqual({ today: 0, overdue: 0 });
+    for (const _ of ['the reminders’ time', 'the clearing away']) {
+      server.clock.advance(30 * 60_000);
+      await server.runJobs();
+    }
+    expect([await stored(), await admin.list('/notifications')]).toEqual([[], []]);
+
+    expect((await sendFile(admin, file)).body.added).toBe(450);
+    expect(await admin.list('/todos/labels')).toEqual(['moved']);
+  });
+
   test.each([
     ['', 'empty_file'],
     ['Owner,Due\nAna,2027-03-10', 'no_title_column'],
@@ -268,6 +296,16 @@ describe('rule 28: limits of an import', () => {
   test('a row of over 1 MB is refused without reading on', async () => {
     const answer = await imported(`Title,Due\nA,\nB${','.repeat(1_100_000)}`);
     expect(answer.body).toMatchObject({ code: 'unreadable', row: 3 });
+  });
+
+  test('a file of unstated length is refused once it passes 10 MB', async () => {
+    const { admin } = await server.company();
+    const file = Buffer.alloc(10 * 1024 * 1024 + 1, 'Title\n');
+    const answer = await admin.send('POST', '/todos/import', file, {
+      'transfer-encoding': 'chunked',
+    });
+    expect(answer).toMatchObject(refusal(413, 'too_large'));
+    expect(readdirSync(server.environment.DATA_DIR).join()).not.toContain('spool');
   });
 
   test('20,000 rows are added, and one more or a byte over 10 MB is refused', async () => {

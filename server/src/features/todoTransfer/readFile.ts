@@ -1,30 +1,54 @@
 import { newTodoSchema } from '@groupware/core/todos';
-import type { FileText } from '@groupware/core/todos/transfer';
+import type { FileText, Skipped } from '@groupware/core/todos/transfer';
 import { ApiError, refused } from '../../platform/errors';
 import { validate } from '../../platform/validate';
 import { readCsv } from './csv/read';
 import { decode } from './decode';
-import type { Draft, ReadContext } from './draft';
+import type { Draft, ReadContext, Reading } from './draft';
+import { fingerprinter } from './fingerprint';
 import { isCalendar } from './ics/components';
 import { readCalendar } from './ics/read';
-import { paced } from './paced';
 
 const SHOWN_CHARACTERS = 1000;
 
-/** Every row of a file as a draft that is either valid or refused. */
-export async function readFile(bytes: Buffer, encoding: string | undefined, context: ReadContext) {
+export interface ReadJob extends ReadContext {
+  encoding?: string;
+  userId: string;
+}
+
+export type FileSummary = FileText & Pick<Reading, 'ignoredColumns'>;
+
+export type ValidRow = Pick<Draft, 'row' | 'todo' | 'leftOut' | 'sourceId'> & {
+  fingerprint: string;
+};
+
+/** A row is either valid, or says why it is not added. */
+export type ReadRow = ValidRow | Skipped;
+
+export async function readFile(bytes: Buffer, { encoding, userId, ...context }: ReadJob) {
   const decoded = decode(bytes, encoding);
   const text = decoded.text.replaceAll('\0', '').replace(/\r\n?/g, '\n');
   const file: FileText = { encoding: decoded.encoding, text: text.slice(0, SHOWN_CHARACTERS) };
   try {
     if (text.trim() === '') throw refused('empty_file', 'This file is empty.');
-    const reading = await (isCalendar(text) ? readCalendar : readCsv)(text, context);
-    for await (const draft of paced(reading.drafts)) refuseIfInvalid(draft);
-    return { ...reading, ...file };
+    const read = isCalendar(text) ? readCalendar : readCsv;
+    const { drafts, ignoredColumns } = await read(text, context);
+    return { rows: checked(drafts, userId), summary: { ...file, ignoredColumns } };
   } catch (error) {
     // The cause may be the encoding, which the text then shows.
     if (error instanceof ApiError) Object.assign(error.body, file);
     throw error;
+  }
+}
+
+function* checked(drafts: Draft[], userId: string): Generator<ReadRow> {
+  const fingerprintOf = fingerprinter(userId);
+  for (const draft of drafts) {
+    refuseIfInvalid(draft);
+    const { row, todo, leftOut, sourceId, refusal } = draft;
+    yield refusal
+      ? { row, reason: refusal }
+      : { row, todo, leftOut, sourceId, fingerprint: fingerprintOf(draft) };
   }
 }
 

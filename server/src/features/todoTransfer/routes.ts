@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   EXPORT_TYPES,
   exportQuerySchema,
@@ -6,9 +7,10 @@ import {
 } from '@groupware/core/todos/transfer';
 import { refused } from '../../platform/errors';
 import { route } from '../../platform/http/route';
-import { allMyTodos } from '../todos';
+import { importFile } from './importFile';
+import { paced } from './paced';
 
-// The readers and writers are loaded on first use: their libraries are large, and seldom needed.
+// Loaded on first use: their libraries are large, and seldom needed.
 const WRITERS = { csv: () => import('./csv/write'), ics: () => import('./ics/write') };
 
 export const routes = [
@@ -20,12 +22,11 @@ export const routes = [
       maxBytes: IMPORT_LIMITS.bytes,
     },
     async (scope, { query, request }) => {
-      const bytes = request.body ?? Buffer.alloc(0);
-      if (!Buffer.isBuffer(bytes)) {
+      const upload = request.body ?? Readable.from([]);
+      if (!(upload instanceof Readable)) {
         throw refused('invalid', 'Send the file’s bytes as application/octet-stream.');
       }
-      const { importFile } = await import('./importFile');
-      return importFile(scope, bytes, query);
+      return importFile(scope, upload, query);
     },
   ),
 
@@ -34,11 +35,10 @@ export const routes = [
     { summary: 'My open and done to-dos as a file', query: exportQuerySchema },
     async (scope, { query: { format = 'csv' }, reply }) => {
       const { writeFile } = await WRITERS[format]();
-      const content = await writeFile(await allMyTodos(scope), scope.now);
       void reply
         .type(`${EXPORT_TYPES[format]}; charset=utf-8`)
         .header('content-disposition', `attachment; filename="todos.${format}"`);
-      return content;
+      return Readable.from(paced(writeFile(scope)), { objectMode: false });
     },
   ),
 ];

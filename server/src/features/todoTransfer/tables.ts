@@ -17,8 +17,7 @@ export const migrations: Migrations = {
   async '069-imported-rows'(schema) {
     await schema.createTable('importedRows', {
       fingerprint: 'text primary key',
-      // Deferred, since a row is claimed before its to-do is written.
-      todoId: 'text not null references todos on delete cascade deferrable initially deferred',
+      todoId: 'text not null references todos on delete cascade',
     });
     await schema.createIndex('importedRows', ['todoId']);
   },

@@ -4,6 +4,7 @@ import { inBatches } from '../../platform/database';
 import { newId } from '../../platform/ids';
 import type { Scope, Work } from '../../platform/work';
 import { getUsers } from '../people';
+import { recountLabels } from './labels';
 import { publish } from './live';
 import { sendNotices } from './notices';
 import { syncReminders } from './reminders';
@@ -41,11 +42,8 @@ export function makeReady({ actor, now }: Authored<Scope>, change: Change, assig
   return { before, after, entries, row: toRow(after, assigneeZone), entryRows };
 }
 
-/**
- * The one way in which to-dos are written. Rows, timelines and reminders each take one statement a
- * batch, and each person gets one notification, whether one to-do changes or thousands.
- */
-export async function store(work: Authored<Work>, changes: ReadyChange[]) {
+/** The one way in which to-dos are written. Each table takes one statement a batch. */
+export async function writeRows(work: Work, changes: ReadyChange[]) {
   await upsertRows(
     work.db,
     changes.map(({ row }) => row),
@@ -54,20 +52,21 @@ export async function store(work: Authored<Work>, changes: ReadyChange[]) {
     await work.db.insertInto('todoEntries').values(batch).execute();
   }
   await syncReminders(work, changes);
-  await sendNotices(work, work.actor, changes);
-  publish(
-    work,
-    changes.flatMap(({ before, after }) => (before ? [before, after] : [after])),
-  );
 }
 
+/** Each person gets one notification, whether one to-do changes or thousands. */
 export async function commit(work: Authored<Work>, changes: Change[]): Promise<ReadyChange[]> {
   const others = changes.map(({ after }) => after.assigneeId).filter((id) => id !== work.actor.id);
   const zones = new Map((await getUsers(work, others)).map(({ id, timeZone }) => [id, timeZone]));
   const ready = changes.map((change) =>
     makeReady(work, change, zones.get(change.after.assigneeId) ?? work.actor.timeZone),
   );
-  await store(work, ready);
+  await writeRows(work, ready);
+  const were = ready.flatMap(({ before }) => before ?? []);
+  const are = ready.map(({ after }) => after);
+  await recountLabels(work, were, are);
+  await sendNotices(work, work.actor, ready);
+  publish(work, [...were, ...are]);
   return ready;
 }
 

@@ -5,6 +5,7 @@ import type { Acting, Work } from '../../platform/work';
 import { getUsers } from '../people';
 import { todoFiles } from './attachments';
 import type { Change } from './commit';
+import { recountLabels } from './labels';
 import { publish } from './live';
 import { reminder } from './reminders';
 import { nextOccurrence, workingDaysOf } from './repeats';
@@ -54,9 +55,13 @@ async function openNext(work: Acting<Work>, todos: StoredTodo[]) {
     const next = await nextOccurrence({ due, series }, { today, timeZone, isWorkingDay });
     if (!next) continue;
     const after = copyFor(next, todo, work.now);
-    if (after.attachmentIds.length > 0) await todoFiles.copy(work, todo.id, after.id);
     opened.set(todo.id, { after, entries: [{ kind: 'repeated' }] });
   }
+  const withFiles = [...opened].filter(([, { after }]) => after.attachmentIds.length > 0);
+  await todoFiles.copy(
+    work,
+    withFiles.map(([fromId, { after }]) => ({ fromId, toId: after.id })),
+  );
   return opened;
 }
 
@@ -84,6 +89,7 @@ async function removeUntouchedNext(work: Work, todos: StoredTodo[]) {
   if (ids.length > 0) await work.db.deleteFrom('todos').where('id', 'in', ids).execute();
   await todoFiles.detach(work, ids);
   await reminder.cancel(work, ...ids);
+  await recountLabels(work, untouched.map(fromRow), []);
   publish(work, untouched.map(fromRow));
   return ids;
 }

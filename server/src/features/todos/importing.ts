@@ -1,10 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Day } from '@groupware/core/time';
 import type { NewTodo, Repeat, TodoStatus } from '@groupware/core/todos';
-import { inBatches } from '../../platform/database';
 import type { Acting, Scope } from '../../platform/work';
 import { makeReady } from './commit';
-import type { Change, ReadyChange } from './commit';
+import type { Change } from './commit';
 import { applyEdits, blankTodo, seriesStart, tidyEdits } from './edits';
 import type { Occurrence } from './repeats';
 
@@ -19,45 +18,38 @@ export interface ImportedTodo extends Omit<NewTodo, 'assigneeId' | 'attachmentId
 }
 
 /**
- * Does the work of an import that needs no transaction. `todos`, in the order given, is for
- * `addPersonalTodos`. `endedRepeats` indexes those that go without their repeat, since they have no
- * day and it has none from today on.
+ * Gives a function that does, for one to-do, the work of an import that needs no transaction. One
+ * that has no day goes without its repeat, if that has none from today on.
  */
-export async function preparePersonalTodos(scope: Acting<Scope>, imported: ImportedTodo[]) {
-  const todos: ReadyChange[] = [];
-  const endedRepeats: number[] = [];
+export function personalTodoMaker(scope: Acting<Scope>) {
   const starts = new Map<string, Occurrence | undefined>();
 
   async function startOf(repeat: Repeat) {
     const key = JSON.stringify(repeat);
     if (!starts.has(key)) {
       starts.set(key, await seriesStart(scope, repeat, scope.actor.timeZone));
+      // The search is slow enough that other people's requests need a turn.
       await nextTurn();
     }
     return starts.get(key);
   }
 
-  for (const batch of inBatches(imported)) {
-    for (const { status = 'open', doneAt, comments = [], anchor, ...details } of batch) {
-      const { due, ...edits } = tidyEdits(details, []);
-      const start = edits.repeat && !due ? await startOf(edits.repeat) : null;
-      if (start === undefined) endedRepeats.push(todos.length);
-      const dating = start === undefined ? { repeat: null, dueTime: null } : due && { due };
-      const todo = await applyEdits(
-        scope,
-        { ...blankTodo(scope), ...start },
-        { ...edits, ...dating },
-      );
-      if (todo.series && anchor) todo.series = { ...todo.series, anchor };
-      const closed = { status, doneAt: status === 'done' ? (doneAt ?? scope.now) : null };
-      const change: Change = {
-        after: { ...todo, ...closed, commentCount: comments.length },
-        entries: comments.map((text) => ({ kind: 'comment', text, mentions: [] })),
-      };
-      todos.push(makeReady(scope, change, scope.actor.timeZone));
-    }
-    // Other people's requests get their turns during a long import.
-    await nextTurn();
-  }
-  return { todos, endedRepeats };
+  return async ({ status = 'open', doneAt, comments = [], anchor, ...details }: ImportedTodo) => {
+    const { due, ...edits } = tidyEdits(details, []);
+    const start = edits.repeat && !due ? await startOf(edits.repeat) : null;
+    const repeatHasEnded = start === undefined;
+    const dating = repeatHasEnded ? { repeat: null, dueTime: null } : due && { due };
+    const todo = await applyEdits(
+      scope,
+      { ...blankTodo(scope), ...start },
+      { ...edits, ...dating },
+    );
+    if (todo.series && anchor) todo.series = { ...todo.series, anchor };
+    const closed = { status, doneAt: status === 'done' ? (doneAt ?? scope.now) : null };
+    const change: Change = {
+      after: { ...todo, ...closed, commentCount: comments.length },
+      entries: comments.map((text) => ({ kind: 'comment', text, mentions: [] })),
+    };
+    return { ready: makeReady(scope, change, scope.actor.timeZone), repeatHasEnded };
+  };
 }

@@ -3,6 +3,7 @@ import { followAssigneeZone, passOnAtExit } from './colleagues';
 import { deliverChanges } from './live';
 import { reminder } from './reminders';
 import { routes } from './routes';
+import { discardStaged } from './staging';
 import { migrations } from './tables';
 import { teamworkRoutes } from './teamworkRoutes';
 import { purgeExpired } from './trash';
@@ -12,12 +13,13 @@ export const todos: Feature = {
   routes: [...routes, ...teamworkRoutes],
   listeners: [followAssigneeZone, passOnAtExit, purgeExpired],
   receivers: [deliverChanges],
-  jobs: [reminder],
+  jobs: [reminder, discardStaged],
 };
 
-export { store as addPersonalTodos } from './commit';
-export { preparePersonalTodos } from './importing';
+export type { ReadyChange } from './commit';
+export { inExportOrder, mineAmong, myDueSpans } from './exporting';
+export type { ExportedTodo } from './exporting';
+export { personalTodoMaker } from './importing';
 export type { ImportedTodo } from './importing';
-export { allMyTodos } from './reading';
-export type { ExportedTodo } from './reading';
-export { ruleDays, withShortMonths } from './ruleDays';
+export { Staging } from './staging';
+export type { StoredTodo } from './stored';

@@ -23,6 +23,9 @@ export function publish(work: Work, todos: StoredTodo[]) {
   }
 }
 
+export const publishReload = (work: Work, userId: string) =>
+  work.broadcast(changed, { userId, ids: null });
+
 export const deliverChanges = changed.on(async (scope, { userId, ids }) => {
   const { sockets } = scope.platform;
   if (!sockets.holds(userId)) return;

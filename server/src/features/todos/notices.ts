@@ -1,7 +1,7 @@
 import type { PersonRef } from '@groupware/core/people';
 import type { EntryContent } from '@groupware/core/todos';
 import type { Work } from '../../platform/work';
-import { notify } from '../notifications';
+import { notifyEach } from '../notifications';
 import type { Change } from './commit';
 import { isVisibleTo } from './stored';
 import type { StoredTodo } from './stored';
@@ -93,17 +93,19 @@ export async function sendNotices(work: Work, author: PersonRef, changes: Change
     }
   }
 
-  for (const [userId, { first, todos }] of byUser) {
+  const notices = [...byUser].map(([userId, { first, todos }]) => {
     const [todo, ...others] = todos;
     const isOne = others.length === 0;
     const deed = DEEDS[first.kind].replace('%', isOne ? 'a to-do' : `${todos.length} to-dos`);
     const titles = todos.slice(0, 5).map(({ title }) => title);
-    await notify(work, [userId], {
+    return {
+      userId,
       kind: first.kind,
       refId: todo.id,
       title: `${author.name} ${deed}`,
       body: first.detail ? `${todo.title}: ${first.detail}` : titles.join(', '),
       link: isOne && todo.deletedAt === null ? `/todos/${todo.id}` : '/todos',
-    });
-  }
+    };
+  });
+  await notifyEach(work, notices);
 }

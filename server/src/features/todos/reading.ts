@@ -1,6 +1,5 @@
-import type { Day } from '@groupware/core/time';
 import { toInstant } from '@groupware/core/time';
-import type { Todo, TodoQuery } from '@groupware/core/todos';
+import type { TodoQuery } from '@groupware/core/todos';
 import { isByPerson, isNewestFirst } from '@groupware/core/todos';
 import { sql } from 'kysely';
 import type { SqlBool } from 'kysely';
@@ -9,6 +8,7 @@ import { paginate } from '../../platform/database/paging';
 import type { Acting, Scope } from '../../platform/work';
 import { presentTodos } from './presenting';
 import { labelKey, PERSONAL, UNGROUPED } from './schedule';
+import { mayMatch } from './searchBits';
 import { fromRow, selectTodos } from './stored';
 import type { TodoRow } from './tables';
 import { trashCutoff } from './trash';
@@ -53,29 +53,10 @@ export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
   if (priority) todos = todos.where('priority', '=', priority);
   if (label) todos = todos.where(hasLabel(label));
   if (query.dueFrom ?? query.dueTo) todos = todos.where(isDueWithin(query));
-  if (q) todos = todos.where(containsWords('searchText', q));
+  if (q) todos = todos.where(mayMatch(q)).where(containsWords('searchText', q));
 
   const by = isByPerson(query) ? ['groupKey', 'sortKey', 'id'] : ['sortKey', 'id'];
   const direction = isNewestFirst(query) ? 'desc' : 'asc';
   const page = await paginate(scope, todos, { by, direction }, query);
   return { ...page, items: await presentTodos(scope, page.items.map(fromRow)) };
-}
-
-export interface ExportedTodo extends Todo {
-  /** The day that its repeat counts from. */
-  anchor?: Day;
-}
-
-/** Every to-do that is the caller's to do: the open ones in list order, then the done ones. */
-export async function allMyTodos(scope: Acting<Scope>): Promise<ExportedTodo[]> {
-  const rows = await selectTodos(scope.db)
-    .where('assigneeId', '=', scope.actor.id)
-    .where('shelf', 'in', ['open', 'done'])
-    .orderBy('shelf', 'desc')
-    .orderBy('sortKey')
-    .orderBy('id')
-    .execute();
-  const stored = rows.map(fromRow);
-  const todos = await presentTodos(scope, stored);
-  return todos.map((todo, index) => Object.assign(todo, { anchor: stored[index]?.series?.anchor }));
 }

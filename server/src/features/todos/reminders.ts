@@ -12,7 +12,7 @@ export const reminder = defineJob<string>('todo.reminder', async (work, id) => {
   const todo = await work.db
     .selectFrom('todos')
     .select(['assigneeId', 'title'])
-    .where('id', '=', id)
+    .where((todo) => todo.and({ id, shelf: 'open' }))
     .where('remindAt', '<=', work.now)
     .executeTakeFirst();
   if (!todo) return;
@@ -45,6 +45,7 @@ export async function upcomingReminders(scope: Acting<Scope>): Promise<UpcomingR
     .select(['id', 'title', 'remindAt'])
     .where('assigneeId', '=', scope.actor.id)
     .where('remindAt', '>', scope.now)
+    .where('shelf', '!=', 'staged')
     .$narrowType<{ remindAt: number }>()
     .orderBy('remindAt')
     .limit(MAX_UPCOMING)

@@ -3,9 +3,9 @@ import { addDays } from '@groupware/core/time';
 import type { Repeat, RuleParts } from '@groupware/core/todos';
 import { formatRule, parseRule, untilDay } from '@groupware/core/todos';
 import { wallClock } from '../../platform/clock';
+import { ruleDays } from '../../platform/ruleDays';
 import type { Acting, Scope } from '../../platform/work';
 import { workingCalendar } from '../workdays';
-import { ruleDays } from './ruleDays';
 import type { Series } from './stored';
 
 /** How far a day may move to reach a working day. */

@@ -1,3 +1,4 @@
+import { pageQuerySchema } from '@groupware/core/api';
 import {
   bulkChangeSchema,
   dayCheckSchema,
@@ -7,12 +8,13 @@ import {
 } from '@groupware/core/todos';
 import { route, writeRoute } from '../../platform/http/route';
 import { changeMany, moveOverdueToToday } from './bulk';
+import { listLabels } from './labels';
 import { presentTodo } from './presenting';
 import { listTodos } from './reading';
 import { upcomingReminders } from './reminders';
 import { sourceOf } from './sources';
 import { findTodo } from './stored';
-import { countDue, listLabels, listWorkloads } from './summaries';
+import { countDue, listWorkloads } from './summaries';
 import { deleteTodo, emptyTrash, restoreTodo } from './trash';
 import { warningsFor } from './warnings';
 import { changeTodo, createTodo } from './writing';
@@ -28,8 +30,10 @@ export const routes = [
 
   route('GET /todos/counts', { summary: 'How many are due today, and overdue' }, countDue),
 
-  route('GET /todos/workloads', { summary: 'Counts of what I gave each person' }, (scope) =>
-    whole(listWorkloads(scope)),
+  route(
+    'GET /todos/workloads',
+    { summary: 'Counts of what I gave each person', query: pageQuerySchema },
+    (scope, { query }) => listWorkloads(scope, query),
   ),
 
   route('GET /todos/labels', { summary: 'The labels on my to-dos' }, (scope) =>

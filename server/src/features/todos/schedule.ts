@@ -4,6 +4,7 @@ import type { Day, TimeOfDay } from '@groupware/core/time';
 import { searchTextOf, sortKeyOf } from '@groupware/core/todos';
 import { LRUCache } from 'lru-cache';
 import { momentOf, wallClock } from '../../platform/clock';
+import { searchBitsOf } from './searchBits';
 import type { StoredTodo } from './stored';
 import type { TodoRow } from './tables';
 
@@ -61,6 +62,7 @@ export function toRow(todo: StoredTodo, assigneeZone: string): TodoRow {
   const { due, dueAt, priority, doneAt, deletedAt, series, extension } = todo;
   const shelf = deletedAt === null ? todo.status : 'trash';
   const isPersonal = shelf !== 'trash' && todo.creatorId === todo.assigneeId;
+  const searchText = searchTextOf(todo);
   return {
     ...todo,
     labels: JSON.stringify(todo.labels),
@@ -77,6 +79,7 @@ export function toRow(todo: StoredTodo, assigneeZone: string): TodoRow {
       closedAt: toInstantOrNull(deletedAt ?? doneAt),
     }),
     labelKeys: todo.labels.map(labelKey).join(''),
-    searchText: searchTextOf(todo),
+    searchText,
+    searchBits: searchBitsOf(searchText.split(/\s/)),
   };
 }

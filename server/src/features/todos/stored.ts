@@ -1,6 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import type { Extension, Repeat, Step } from '@groupware/core/todos';
 import type { Db } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { prepared } from '../../platform/database/prepared';
 import { notFound } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
@@ -69,12 +70,9 @@ export const fromRow = (row: ReadRow): StoredTodo => ({
 
 export const selectTodos = (db: Db) => db.selectFrom('todos').select(READ_COLUMNS);
 
-/** An update that changes nothing: it holds the rows, so that two writes at once both stand. */
+/** Holds the rows, so that two writes at once both stand. */
 export const holdTodos = (db: Db) =>
-  db
-    .updateTable('todos')
-    .set(({ ref }) => ({ version: ref('version') }))
-    .returning(READ_COLUMNS);
+  db.updateTable('todos').set(noChangeTo('version')).returning(READ_COLUMNS);
 
 /** A to-do exists for its creator and its assignee; in the trash, for its creator alone. */
 export const isVisibleTo = (todo: StoredTodo, userId: string) =>

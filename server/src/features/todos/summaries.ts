@@ -1,7 +1,8 @@
+import type { Page, PageQuery } from '@groupware/core/api';
 import { addDays } from '@groupware/core/time';
 import type { TodoCounts, Workload } from '@groupware/core/todos';
-import { tidyLabels } from '@groupware/core/todos';
 import { wallClock } from '../../platform/clock';
+import { mapPage, paginate } from '../../platform/database/paging';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
 import { PERSONAL } from './schedule';
@@ -22,38 +23,25 @@ export function countDue(scope: Acting<Scope>): Promise<TodoCounts> {
     .executeTakeFirstOrThrow();
 }
 
-export async function listWorkloads(scope: Acting<Scope>): Promise<Workload[]> {
-  const counts = await scope.db
+export async function listWorkloads(
+  scope: Acting<Scope>,
+  query: PageQuery,
+): Promise<Page<Workload>> {
+  const counts = scope.db
     .selectFrom('todos')
     .select(({ fn }) => [
-      'groupKey as id',
+      'groupKey',
       fn.countAll<number>().as('open'),
       fn.countAll<number>().filterWhere('overdueAt', '<=', scope.now).as('overdue'),
       fn.count<number>('blockedBy').as('blocked'),
     ])
     .where((todo) => todo.and({ creatorId: scope.actor.id, shelf: 'open' }))
-    .where('groupKey', '>', PERSONAL)
-    .groupBy('groupKey')
-    .orderBy('groupKey')
-    .execute();
+    .$if(!query.cursor, (given) => given.where('groupKey', '>', PERSONAL))
+    .groupBy('groupKey');
+  const page = await paginate(scope, counts, { by: ['groupKey'] }, query);
   const nameOf = await loadNames(
     scope,
-    counts.map(({ id }) => id),
+    page.items.map(({ groupKey }) => groupKey),
   );
-  return counts.map((count) => ({ ...nameOf(count.id), ...count }));
-}
-
-/** The labels on the to-dos that the caller can see outside the trash. */
-export async function listLabels({ db, actor }: Acting<Scope>) {
-  const labelled = db
-    .selectFrom('todos')
-    .select('labels')
-    .where('shelf', 'in', ['open', 'done'])
-    .where('labelKeys', '!=', '');
-  const sets = await labelled
-    .where('assigneeId', '=', actor.id)
-    .union(labelled.where('creatorId', '=', actor.id).where('groupKey', '>', PERSONAL))
-    .execute();
-  const labels = sets.flatMap((set) => JSON.parse(set.labels) as string[]);
-  return tidyLabels(labels.sort((a, b) => a.localeCompare(b, 'en')));
+  return mapPage(page, ({ groupKey, ...count }) => ({ ...nameOf(groupKey), ...count }));
 }

@@ -39,11 +39,13 @@ export interface TodoRow {
   dueAt: number | null;
   overdueAt: number | null;
   remindAt: number | null;
-  shelf: TodoStatus | 'trash';
+  /** Nobody sees a staged one: see `staging.ts`. */
+  shelf: TodoStatus | 'trash' | 'staged';
   groupKey: string;
   sortKey: string;
   labelKeys: string;
   searchText: string;
+  searchBits: number;
 }
 
 export interface EntryRow {
@@ -55,10 +57,18 @@ export interface EntryRow {
   createdAt: number;
 }
 
+/** How many of the to-dos that someone can see outside the trash have a label. */
+export interface LabelRow {
+  userId: string;
+  label: string;
+  uses: number;
+}
+
 declare module '../../platform/database' {
   interface Tables {
     todos: TodoRow;
     todoEntries: EntryRow;
+    todoLabels: LabelRow;
   }
 }
 
@@ -89,6 +99,7 @@ export const migrations: Migrations = {
       shelf: 'text not null',
       groupKey: 'text not null',
       sortKey: 'text not null',
+      searchBits: 'bigint not null',
       series: 'text',
       extension: 'text',
       source: 'text',
@@ -101,10 +112,14 @@ export const migrations: Migrations = {
       steps: 'text not null',
       notes: 'text',
     });
-    await schema.createIndex('todos', ['assigneeId', 'shelf', 'sortKey', 'id']);
-    await schema.createIndex('todos', ['creatorId', 'shelf', 'groupKey', 'sortKey', 'id']);
-    await schema.createIndex('todos', ['assigneeId', 'remindAt']);
-    await schema.createIndex('todos', ['deletedAt']);
+    const inOrder = ['sortKey', 'id', 'searchBits'];
+    await schema.createIndex('todos', ['assigneeId', 'shelf', ...inOrder]);
+    await schema.createIndex('todos', ['creatorId', 'shelf', 'groupKey', ...inOrder]);
+    await schema.createIndex('todos', ['creatorId', 'shelf', 'groupKey', ...inOrder], {
+      onlyWith: 'extension',
+    });
+    await schema.createIndex('todos', ['assigneeId', 'remindAt'], { onlyWith: 'remindAt' });
+    await schema.createIndex('todos', ['deletedAt'], { onlyWith: 'deletedAt' });
 
     await schema.createTable('todoEntries', {
       id: 'text primary key',
@@ -114,5 +129,11 @@ export const migrations: Migrations = {
       createdAt: 'bigint not null',
     });
     await schema.createIndex('todoEntries', ['todoId', 'id']);
+
+    await schema.createTable(
+      'todoLabels',
+      { userId: 'text not null references users', label: 'text not null', uses: 'bigint not null' },
+      { primaryKey: ['userId', 'label'] },
+    );
   },
 };

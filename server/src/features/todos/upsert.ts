@@ -1,9 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { inBatches } from '../../platform/database';
 import type { Db } from '../../platform/database';
 import { prepared } from '../../platform/database/prepared';
+import { asInserted } from '../../platform/database/updates';
 import type { TodoRow } from './tables';
 
 const BATCH_SIZE = 200;
@@ -17,13 +16,11 @@ const upsertOf = (size: number, columns: Column[]) =>
       const cells = columns.map((column, index) => [column, values[row * columns.length + index]]);
       return Object.fromEntries(cells) as TodoRow;
     });
-    const updates = columns
-      .filter((column) => column !== 'id')
-      .map((column) => [column, sql.ref(`excluded.${column}`)] as const);
+    const updates = asInserted(columns.filter((column) => column !== 'id'));
     return db
       .insertInto('todos')
       .values(rows)
-      .onConflict((existing) => existing.column('id').doUpdateSet(Object.fromEntries(updates)));
+      .onConflict((existing) => existing.column('id').doUpdateSet(updates));
   });
 
 const bySize = new LRUCache<number, ReturnType<typeof upsertOf>>({ max: 8 });
@@ -33,11 +30,9 @@ export async function upsertRows(db: Db, rows: TodoRow[]) {
   for (const batch of inBatches(rows, BATCH_SIZE)) {
     const upsert = bySize.get(batch.length) ?? upsertOf(batch.length, columns);
     bySize.set(batch.length, upsert);
-    // A plain loop: `flatMap` would add a tenth to the time that an import holds the database.
+    // A plain loop: `flatMap` would add a tenth to the time that an import takes to write.
     const values: unknown[] = [];
     for (const row of batch) for (const column of columns) values.push(row[column]);
     await upsert(db, values);
-    // Reads need not wait for a long import, though on SQLite other writes do.
-    if (batch.length === BATCH_SIZE) await nextTurn();
   }
 }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { errorCodes, fastify } from 'fastify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, notFound } from '../errors';
@@ -6,13 +7,13 @@ import { refuseUnstorable, validate } from '../validate';
 import { scopeOf } from '../work';
 import type { Actor } from '../work';
 import { authenticate, authorize } from './access';
+import { acceptBodies, MAX_JSON_BYTES, tooLarge } from './bodies';
 import { errorAnswer } from './errorAnswer';
 import { openApiDocument } from './openApi';
 import { publicRoute } from './route';
 import type { Route } from './route';
 import { refuseUnreadable } from './unreadableRequest';
 
-const MAX_JSON_BYTES = 1024 * 1024;
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
 declare module 'fastify' {
@@ -27,6 +28,8 @@ export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
     const cause = isTooLarge ? tooLarge(request.routeOptions.bodyLimit) : error;
     const { status, body } = errorAnswer(cause, platform.log);
     if (body.retryAfterSeconds) void reply.header('retry-after', body.retryAfterSeconds);
+    // The rest of such a body is never read.
+    if (status === 413) void reply.header('connection', 'close');
     void reply.code(status).type('application/json').send(body);
   };
   const { trustProxy } = platform.settings;
@@ -58,21 +61,6 @@ export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
   return http;
 }
 
-const tooLarge = (limit: number) =>
-  new ApiError(413, 'too_large', `This is over the limit of ${Math.round(limit / 2 ** 20)} MB.`);
-
-function acceptBodies(http: FastifyInstance) {
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.removeAllContentTypeParsers();
-  // Many clients label a POST as JSON even when it has no body.
-  http.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
-  );
-  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
-}
-
 function mountRoute(http: FastifyInstance, platform: Platform, route: Route) {
   http.route({
     method: route.method,
@@ -87,7 +75,7 @@ function mountRoute(http: FastifyInstance, platform: Platform, route: Route) {
     },
     async handler(request, reply) {
       refuseUnstorable(request.params);
-      if (route.body && Buffer.isBuffer(request.body)) {
+      if (route.body && request.body instanceof Readable) {
         throw new ApiError(400, 'bad_request', 'The body is not JSON.');
       }
       const input = {

@@ -21,7 +21,7 @@ export interface RouteOptions<Query = unknown, Body = unknown> {
   fresh?: boolean;
   query?: Schema<Query>;
   body?: Schema<Body>;
-  /** Takes up to this many raw bytes, as `request.body`, in place of JSON. */
+  /** Takes up to this many raw bytes in place of JSON. `request.body` is then their stream. */
   maxBytes?: number;
   /** Answers 201. */
   creates?: boolean;

@@ -6,7 +6,7 @@ import { isTodoist, readTodoist } from './todoist';
 export async function readCsv(text: string, context: ReadContext): Promise<Reading> {
   const { header, rows } = await readTable(text);
   const read = isTodoist(header) ? readTodoist : readSheet;
-  const { drafts, readColumns } = await read(header, rows, context);
+  const { drafts, readColumns } = read(header, rows, context);
 
   const filled = new Set<number>();
   for (const { cells } of rows) cells.forEach((cell, index) => cell.trim() && filled.add(index));

@@ -2,7 +2,6 @@ import { NON_WORKING_DAY_CHOICES, REPEAT_BASES } from '@groupware/core/todos';
 import { momentOf } from '../../../platform/clock';
 import { Draft } from '../draft';
 import type { ReadContext } from '../draft';
-import { paced } from '../paced';
 import {
   readLabels,
   readPriority,
@@ -23,7 +22,7 @@ const TOTALS = keywords('Total, Totals, Grand total, Sum, Summe, 합계, 合計'
 type Cell = (name: ColumnName) => string;
 
 /** Our own export, Outlook's, or any table with a title column: one to-do a row. */
-export async function readSheet(header: string[], rows: Row[], given: ReadContext) {
+export function readSheet(header: string[], rows: Row[], given: ReadContext) {
   const columns = findColumns(header);
   const textOf = ({ cells }: Row, name: ColumnName) =>
     unescapeFormula(cells[columns[name] ?? -1] ?? '');
@@ -36,7 +35,7 @@ export async function readSheet(header: string[], rows: Row[], given: ReadContex
   const context = { ...given, dateOrder: settleDateOrder(dates, given.dateOrder) };
 
   const drafts: Draft[] = [];
-  for await (const row of paced(rows)) {
+  for (const row of rows) {
     const cell: Cell = (name) => textOf(row, name).trim();
     // Spaces around a cell are stray, except in a row that we wrote ourselves.
     const isOurs = cell('id') !== '';

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
 import { CsvError, parse } from 'csv-parse';
@@ -6,7 +5,6 @@ import type { Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { refused } from '../../../platform/errors';
 import { tooManyRows } from '../draft';
-import { paced } from '../paced';
 import { findColumns } from './columns';
 
 /** The first is for a single column, in which a comma is part of a title. */
@@ -65,7 +63,7 @@ export async function readTable(text: string): Promise<{ header: string[]; rows:
 
   try {
     const parser = parse({ ...LENIENT, delimiter, on_record: onRecord });
-    await pipeline(Readable.from(paced(chunksOf(Buffer.from(text)))), parser.resume());
+    await pipeline(chunksOf(Buffer.from(text)), parser.resume());
   } catch (error) {
     throw error instanceof CsvError
       ? unreadable('has a quotation mark that is never closed')

@@ -1,7 +1,6 @@
 import { PRIORITIES } from '@groupware/core/todos';
 import { Draft, quoted } from '../draft';
 import type { ReadContext } from '../draft';
-import { paced } from '../paced';
 import { saysNothing } from './cells';
 import { keyword } from './columns';
 import { datesIn, settleDateOrder } from './dateOrder';
@@ -31,7 +30,7 @@ export const isTodoist = (header: string[]) =>
   ['type', 'content', 'indent'].every((name) => header.map(keyword).includes(name));
 
 /** Each row belongs to those above it: a task to its section, and a sub-task or note to its task. */
-export async function readTodoist(header: string[], rows: Row[], given: ReadContext) {
+export function readTodoist(header: string[], rows: Row[], given: ReadContext) {
   const names = header.map(keyword);
   const dates = ['date', 'deadline'].flatMap((name) => datesIn(rows, names.indexOf(name), true));
   const context = { ...given, dateOrder: settleDateOrder(dates, given.dateOrder) };
@@ -40,7 +39,7 @@ export async function readTodoist(header: string[], rows: Row[], given: ReadCont
   let task: Draft | undefined;
   let step = '';
 
-  for await (const { number, cells } of paced(rows)) {
+  for (const { number, cells } of rows) {
     const cell: Cell = (name) => cells[names.indexOf(name)]?.trim() ?? '';
     const type = keyword(cell('type'));
     if (type === 'section') {

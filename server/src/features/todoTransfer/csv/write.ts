@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
-import { inBatches } from '../../../platform/database';
+import type { Acting, Scope } from '../../../platform/work';
+import { inExportOrder } from '../../todos';
 import type { ExportedTodo } from '../../todos';
-import { paced } from '../paced';
 import { escapeFormula, writeLabels, writeSteps } from './cells';
 import { HEADINGS } from './columns';
 import type { ColumnName } from './columns';
@@ -21,16 +21,16 @@ const cellsOf = (todo: ExportedTodo): Partial<Record<ColumnName, unknown>> => ({
   nonWorkingDay: todo.repeat?.nonWorkingDay,
 });
 
-export async function writeFile(todos: ExportedTodo[]): Promise<string> {
-  const options = {
-    columns: COLUMNS,
-    record_delimiter: 'windows',
-    // Also for a spreadsheet that splits at semicolons or tabs, and so would start a cell there.
-    quoted_match: /^\s|[;\t\n\r]/,
-    cast: { string: escapeFormula },
-  } as const;
+const CSV_OPTIONS = {
+  columns: COLUMNS,
+  record_delimiter: 'windows',
+  // Also for a spreadsheet that splits at semicolons or tabs, and so would start a cell there.
+  quoted_match: /^\s|[;\t\n\r]/,
+  cast: { string: escapeFormula },
+} as const;
+
+export async function* writeFile(scope: Acting<Scope>) {
   // Excel reads a file as UTF-8 only if it starts with the byte-order mark.
-  let file = stringify([], { ...options, bom: true, header: true });
-  for await (const batch of paced(inBatches(todos))) file += stringify(batch.map(cellsOf), options);
-  return file;
+  yield stringify([], { ...CSV_OPTIONS, bom: true, header: true });
+  for await (const todos of inExportOrder(scope)) yield stringify(todos.map(cellsOf), CSV_OPTIONS);
 }

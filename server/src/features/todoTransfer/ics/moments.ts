@@ -4,7 +4,7 @@ import ICAL from 'ical.js';
 import { momentOf, wallClock } from '../../../platform/clock';
 import { knownZone } from '../zones';
 import type { Block, Component } from './components';
-import { textOf, valuesOf } from './components';
+import { componentOf, textOf, valuesOf } from './components';
 
 export interface When {
   day: Day;
@@ -36,11 +36,10 @@ function isOrdinary(zone: Component) {
 /** Gives a function that reads every date of a property, by the zones that a file defines. */
 export function dateReader(blocks: Block[], ownZone: string) {
   const definitions = new Map(
-    blocks.flatMap(({ name, component }) =>
-      name === 'VTIMEZONE' && component && isOrdinary(component)
-        ? [[textOf(component, 'tzid'), new ICAL.Timezone(component)]]
-        : [],
-    ),
+    blocks.flatMap((block) => {
+      const zone = block.name === 'VTIMEZONE' && componentOf(block);
+      return zone && isOrdinary(zone) ? [[textOf(zone, 'tzid'), new ICAL.Timezone(zone)]] : [];
+    }),
   );
 
   function read(value: string, zoneId?: string): When {

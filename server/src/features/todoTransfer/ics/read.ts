@@ -2,8 +2,7 @@ import type { Day } from '@groupware/core/time';
 import { refused } from '../../../platform/errors';
 import { Draft } from '../draft';
 import type { ReadContext, Reading } from '../draft';
-import { paced } from '../paced';
-import { readBlocks, textOf } from './components';
+import { componentOf, readBlocks, textOf } from './components';
 import type { Block, Component } from './components';
 import { dateReader, epochOf, Unreadable, whenAt } from './moments';
 import type { DateReader, When } from './moments';
@@ -24,21 +23,20 @@ interface Item {
   removedDays?: When[];
 }
 
-export async function readCalendar(text: string, context: ReadContext): Promise<Reading> {
-  const blocks = await readBlocks(text);
+export function readCalendar(text: string, context: ReadContext): Reading {
+  const blocks = readBlocks(text);
   const datesOf = dateReader(blocks, context.timeZone);
-  const items: Item[] = [];
-  for await (const block of paced(blocks)) {
-    if (block.name === 'VTODO') items.push(readItem(block, datesOf));
-  }
+  const items = blocks.flatMap((block) => (block.name === 'VTODO' ? readItem(block, datesOf) : []));
   if (items.length === 0) {
     throw refused('no_todos', 'This calendar holds no to-dos (VTODO). Events are not imported.');
   }
-  await settleRepeats(items);
+  settleRepeats(items);
   return { drafts: foldSubTasks(items), ignoredColumns: [] };
 }
 
-function readItem({ line, component }: Block, datesOf: DateReader): Item {
+function readItem(block: Block, datesOf: DateReader): Item {
+  const { line } = block;
+  const component = componentOf(block);
   if (!component) return { draft: new Draft(line, '').refuse('It is damaged, or cut short.') };
   const draft = new Draft(line, textOf(component, 'summary'), textOf(component, 'description'));
   try {
@@ -65,7 +63,7 @@ const parentOf = (component: Component) =>
     ?.getFirstValue()
     ?.toString();
 
-async function settleRepeats(items: Item[]) {
+function settleRepeats(items: Item[]) {
   const listedApart = new Map<string | undefined, When[]>();
   for (const { uid, recurrence, draft } of items) {
     if (!uid || !recurrence) continue;
@@ -74,14 +72,14 @@ async function settleRepeats(items: Item[]) {
     listedApart.set(uid, days);
     days.push(recurrence);
   }
-  for await (const { draft, uid, start, removedDays = [] } of paced(items)) {
+  for (const { draft, uid, start, removedDays = [] } of items) {
     if (!draft.todo.repeat || !start) continue;
     const dayOf = (when: When): Day =>
       when.time && when.timeZone !== start.timeZone
         ? whenAt(epochOf(when), start.timeZone).day
         : when.day;
     const settled = [...removedDays, ...(listedApart.get(uid) ?? [])];
-    await passOverDays(draft, start.day, new Set(settled.map(dayOf)));
+    passOverDays(draft, start.day, new Set(settled.map(dayOf)));
   }
 }
 

@@ -7,9 +7,8 @@ import {
   REPEAT_BASES,
   untilDay,
 } from '@groupware/core/todos';
-import { ruleDays } from '../../todos';
+import { ruleDays } from '../../../platform/ruleDays';
 import type { Draft } from '../draft';
-import { paced } from '../paced';
 import type { Component } from './components';
 import { textOf } from './components';
 import { OWN } from './names';
@@ -44,12 +43,12 @@ export function readRepeat(draft: Draft, component: Component) {
  * A calendar keeps a repeat at its start, and lists apart the days that were done, moved or
  * removed. This moves the to-do on to the first day that is none of these.
  */
-export async function passOverDays(draft: Draft, start: Day, settled: Set<Day>) {
+export function passOverDays(draft: Draft, start: Day, settled: Set<Day>) {
   const { todo } = draft;
   const rule = todo.repeat && parseRule(todo.repeat.rule);
   if (!todo.repeat || !rule || !todo.due || !settled.has(start)) return;
   let left = Number(rule.COUNT ?? Infinity);
-  for await (const day of paced(ruleDays(rule, start, start))) {
+  for (const day of ruleDays(rule, start, start)) {
     if (--left === 0 || (rule.UNTIL && day > untilDay(rule.UNTIL))) break;
     if (settled.has(day)) continue;
     todo.anchor = todo.due;

@@ -4,7 +4,7 @@ import type { RuleParts } from '@groupware/core/todos';
 import { formatRule, untilDay } from '@groupware/core/todos';
 import ICAL from 'ical.js';
 import { momentOf } from '../../../platform/clock';
-import { withShortMonths } from '../../todos';
+import { withShortMonths } from '../../../platform/ruleDays';
 
 /**
  * A rule that gives other programs the days that it gives us. By the standard, the 30th skips

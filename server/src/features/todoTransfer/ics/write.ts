@@ -3,8 +3,9 @@ import { DAY, toInstant } from '@groupware/core/time';
 import type { Step } from '@groupware/core/todos';
 import { parseRule } from '@groupware/core/todos';
 import ICAL from 'ical.js';
+import type { Acting, Scope } from '../../../platform/work';
+import { inExportOrder, myDueSpans } from '../../todos';
 import type { ExportedTodo } from '../../todos';
-import { paced } from '../paced';
 import { OWN, PRIORITY_NUMBERS, UID_SUFFIX } from './names';
 import { standardRule } from './standardRule';
 import { zoneDefinition } from './zoneDefinition';
@@ -27,28 +28,19 @@ const moment = (name: string, instant: Instant | null): Property[] =>
 const serialised = (name: string, properties: Property[], children: unknown[] = []) =>
   `${new ICAL.Component([name, properties, children]).toString()}\r\n`;
 
-export async function writeFile(todos: ExportedTodo[], now: number): Promise<string> {
-  const stamp = moment('dtstamp', toInstant(now));
-  let body = '';
-  for await (const [timeZone, { from, to }] of paced(zoneSpans(todos))) {
-    body += `${zoneDefinition(timeZone, from - DAY, to + ZONE_REACH).toString()}\r\n`;
+export async function* writeFile(scope: Acting<Scope>) {
+  const stamp = moment('dtstamp', toInstant(scope.now));
+  yield 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Groupware//To-dos//EN\r\n';
+  for (const { timeZone, from, to } of await myDueSpans(scope)) {
+    yield `${zoneDefinition(timeZone, from - DAY, to + ZONE_REACH).toString()}\r\n`;
   }
-  for await (const todo of paced(todos)) {
-    body += serialised('vtodo', [...stamp, ...propertiesOf(todo)], alarmsOf(todo));
-    for (const step of todo.steps) body += serialised('vtodo', [...stamp, ...subTask(todo, step)]);
+  for await (const todos of inExportOrder(scope)) {
+    for (const todo of todos) {
+      yield serialised('vtodo', [...stamp, ...propertiesOf(todo)], alarmsOf(todo));
+      for (const step of todo.steps) yield serialised('vtodo', [...stamp, ...subTask(todo, step)]);
+    }
   }
-  return `BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Groupware//To-dos//EN\r\n${body}END:VCALENDAR\r\n`;
-}
-
-function zoneSpans(todos: ExportedTodo[]) {
-  const spans = new Map<string, { from: number; to: number }>();
-  for (const { dueAt, timeZone } of todos) {
-    if (!dueAt) continue;
-    const at = Date.parse(dueAt);
-    const { from = at, to = at } = spans.get(timeZone) ?? {};
-    spans.set(timeZone, { from: Math.min(from, at), to: Math.max(to, at) });
-  }
-  return spans;
+  yield 'END:VCALENDAR\r\n';
 }
 
 const basics = (id: string, title: string, done: boolean) => [
