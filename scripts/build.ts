@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { parseEnv } from 'node:util';
 import { buildSync } from 'esbuild';
 import { dependencies } from '../package.json';
 import { filesIn } from './files';
@@ -16,6 +17,19 @@ const WEB_INPUTS = [
   'app/metro.config.js',
   'scripts/webBundle.ts',
 ];
+
+const LAUNCH_SETTINGS = 'server/launch.env';
+
+/** Two lines that are both shell and JavaScript. `env -S` would do, but Alpine's has no -S. */
+function launcher() {
+  const settings = Object.entries(parseEnv(readFileSync(LAUNCH_SETTINGS, 'utf8')));
+  const defaults = settings.map(([name, value]) => `${name}="\${${name}-${value}}"`);
+  return `#!/bin/sh\n':' //; ${defaults.join(' ')} exec node "$0" "$@"`;
+}
+
+/** Bundled CommonJS packages call `require`, which an ES module lacks. */
+const DEFINE_REQUIRE =
+  "const require = process.getBuiltinModule('module').createRequire(import.meta.url);";
 
 /** Builds into `dist/<name>`, unless that was already built from these very inputs. */
 async function buildIfStale(name: string, inputs: string[], build: (outDir: string) => unknown) {
@@ -34,11 +48,12 @@ async function buildIfStale(name: string, inputs: string[], build: (outDir: stri
   writeFileSync(stamp, wanted);
 }
 
-await buildIfStale('server', ['server/src'], (outdir) => {
+await buildIfStale('server', ['server/src', LAUNCH_SETTINGS], (outdir) => {
   buildSync({
     entryPoints: {
       main: 'server/src/cli/main.ts',
       renderPreview: 'server/src/features/files/renderPreview.ts',
+      readerProcess: 'server/src/features/todoTransfer/readerProcess.ts',
     },
     outdir,
     bundle: true,
@@ -52,11 +67,9 @@ await buildIfStale('server', ['server/src'], (outdir) => {
     minifyWhitespace: true,
     minifySyntax: true,
     legalComments: 'external',
-    // Bundled CommonJS packages call `require`, which an ES module lacks.
-    banner: {
-      js: "#!/usr/bin/env node\nconst require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-    },
+    banner: { js: [launcher(), DEFINE_REQUIRE].join('\n') },
   });
+  chmodSync(join(outdir, 'main.js'), 0o755);
 });
 
 await buildIfStale('web', WEB_INPUTS, buildWebBundle);

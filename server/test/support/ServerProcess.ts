@@ -12,7 +12,7 @@ export class ServerProcess extends TestServer {
   }
 
   async listen() {
-    this.child = spawn(process.execPath, [this.options.program ?? 'dist/server/main.js'], {
+    this.child = spawn(this.options.program ?? 'dist/server/main.js', {
       env: { ...process.env, ...this.environment },
       stdio: ['ignore', 'pipe', 'inherit'],
     });

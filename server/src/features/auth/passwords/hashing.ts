@@ -9,8 +9,11 @@ import { newToken } from '../../../platform/ids';
 /** Argon2id is the library's default algorithm. It runs on the thread pool. */
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
-/** Three at a time bounds their memory, and leaves one of the pool's four threads for files. */
-const inTurn = pLimit(3);
+/**
+ * One more than the pool has threads (`launch.env`): a thread that finishes finds the next hash
+ * while this one is busy, and work on files never queues behind more than one.
+ */
+const inTurn = pLimit(4);
 
 const commonPasswords = new Set(
   dictionary['passwords-common'].filter(({ length }) => length >= MIN_PASSWORD_LENGTH),
