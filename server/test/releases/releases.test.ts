@@ -1,42 +1,42 @@
-import { cpSync, mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import Database from 'better-sqlite3';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, inject, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../../src/platform/database';
+import { readSettings } from '../../src/platform/settings';
 import { Member } from '../support/Company';
-import { testClock, TestServer } from '../support/TestServer';
+import { TestServer } from '../support/TestServer';
+import { FIXTURES, storeOf } from './stores';
 
-const FIXTURES = join(import.meta.dirname, 'fixtures');
+const postgresUrl = inject('postgresUrl');
+const store = storeOf(postgresUrl);
 
-function rowsByTable(file) {
-  const database = new Database(file, { readonly: true });
+async function rowsByTable(environment) {
+  const db = openDatabase(readSettings(environment));
+  const rows = {};
   // The jobs table is left out, since a start reschedules its own work.
-  const names =
-    "select name from sqlite_schema where type = 'table' and name not in ('jobs', 'kysely_migration')";
-  const tables = database.prepare(names).pluck().all();
-  const rows = tables.map((table) => [table, database.prepare(`select * from "${table}"`).all()]);
-  database.close();
-  return Object.fromEntries(rows);
+  for (const { name } of await db.introspection.getTables()) {
+    if (name !== 'jobs') rows[name] = await db.selectFrom(name).selectAll().execute();
+  }
+  await db.destroy();
+  return rows;
 }
 
 test.each(readdirSync(FIXTURES))('what release %s stored opens whole', async (release) => {
-  const { at, token, answers, enrolled } = JSON.parse(
-    readFileSync(join(FIXTURES, release, 'record.json')),
-  );
-  const dataDir = mkdtempSync(join(tmpdir(), 'groupware-'));
-  const file = join(dataDir, 'groupware.db');
-  cpSync(join(FIXTURES, release, 'data'), dataDir, { recursive: true });
-  writeFileSync(file, gunzipSync(readFileSync(`${file}.gz`)));
-  const stored = rowsByTable(file);
-
-  const clock = testClock();
-  clock.set(at);
-  const server = await TestServer.start({ env: { DATA_DIR: dataDir }, clock });
+  const folder = join(FIXTURES, release, store.name);
+  const { at, token, answers, enrolled } = JSON.parse(readFileSync(join(folder, 'record.json')));
+  const server = await TestServer.create({ postgresUrl });
   onTestFinished(() => server.dispose());
+  const { environment } = server;
+  cpSync(join(folder, 'data'), environment.DATA_DIR, { recursive: true });
+  store.load(environment, gunzipSync(readFileSync(join(folder, 'database.gz'))));
+  const stored = await rowsByTable(environment);
+  expect(stored.todos.length).toBeGreaterThan(0);
 
+  server.clock.set(at);
+  await server.listen();
   // A migration that moves data must say here where it went.
-  expect(rowsByTable(file)).toMatchObject(stored);
+  expect(await rowsByTable(environment)).toMatchObject(stored);
   for (const [path, answer] of Object.entries(answers)) {
     const { body, bytes } = await server.as(token).send('GET', path);
     expect(body ?? { bytes: bytes.length }, path).toMatchObject(answer);
