@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { tools } from './scripts/tools';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // A test spends much of its time waiting, so two pay even on two cores.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
   // A test that passes only on its retry is listed as flaky.
   retries: process.env.CI ? 1 : 0,
@@ -22,6 +25,7 @@ export default defineConfig({
       executablePath: tools.Chromium,
       args: [
         '--disable-quic',
+        '--disable-gpu',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
       ],

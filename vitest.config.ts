@@ -1,7 +1,10 @@
 import { defineConfig } from 'vitest/config';
 import { tools } from './scripts/tools.ts';
 
-const api = { include: ['server/test/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+// Loading the server takes longer than most files' tests, so a worker's files share its modules.
+const shared = { isolate: false, restoreMocks: true, testTimeout: 60_000, hookTimeout: 60_000 };
+
+const api = { ...shared, include: ['server/test/**/*.test.ts'] };
 
 const postgres = {
   ...api,
@@ -11,13 +14,20 @@ const postgres = {
 
 /** Dates must not depend on the zone that the server's process runs in. */
 const inZone = (TZ) => ({
-  test: { ...api, name: TZ, env: { TZ }, include: ['server/test/todos/time/*.test.ts'] },
+  test: {
+    ...api,
+    isolate: true,
+    name: TZ,
+    env: { TZ },
+    include: ['server/test/todos/time/*.test.ts'],
+  },
 });
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
-      { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 30_000 } },
+      { test: { ...shared, name: 'core', include: ['core/test/**/*.test.ts'] } },
       { test: { ...api, name: 'sqlite' } },
       inZone('Asia/Seoul'),
       inZone('America/Los_Angeles'),

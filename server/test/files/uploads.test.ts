@@ -1,17 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
-import { open, statfs } from 'node:fs/promises';
+import disk, { open } from 'node:fs/promises';
 import { request } from 'node:http';
+import { syncBuiltinESMExports } from 'node:module';
 import { DAY, HOUR } from '@groupware/core/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { contentPath } from '../../src/features/files';
 import { refusal, sharedServer } from '../support';
 import { CHUNK_HEADERS, download, requestUpload, startUpload, upload } from '../support/files';
-
-vi.mock('node:fs/promises', async (original) => {
-  const fs = await original();
-  return { ...fs, statfs: vi.fn(fs.statfs) };
-});
 
 const server = await sharedServer();
 const MB = 1024 ** 2;
@@ -141,7 +137,12 @@ test('a full disk is named, harms no other file, and fails the upload until it r
 
 test('an upload that would leave the database no room is refused before it starts', async () => {
   const { admin } = await server.company();
-  statfs.mockResolvedValueOnce({ bavail: 100, bsize: MB });
+  vi.spyOn(disk, 'statfs').mockResolvedValueOnce({ bavail: 100, bsize: MB });
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    disk.statfs.mockRestore();
+    syncBuiltinESMExports();
+  });
   expect(await requestUpload(admin, 50 * MB, { filename: 'big.bin' })).toMatchObject(
     refusal(507, 'disk_full'),
   );

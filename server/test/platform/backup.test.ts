@@ -1,13 +1,13 @@
 import { mkdtempSync, rmSync, truncateSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { backup, restore } from '../../src/cli/backup';
 import { readSettings } from '../../src/platform/settings';
 import { upload } from '../support/files';
 import { TestServer } from '../support/TestServer';
 
-vi.spyOn(console, 'log').mockReturnValue();
+beforeEach(() => void vi.spyOn(console, 'log').mockReturnValue());
 
 async function backedUp() {
   const server = await TestServer.start();
