@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expo = (platform) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -16,5 +18,7 @@ module.exports = {
   projects: [expo('ios'), expo('android')],
   globalSetup: '<rootDir>/__tests__/support/startServer.js',
   globalTeardown: '<rootDir>/__tests__/support/stopServer.js',
+  // Jest's default leaves a core free, which on two cores doubles the time.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 90_000,
 };

@@ -36,11 +36,19 @@ test('the audit finds faults that are planted', async ({ phone }) => {
       'afterbegin',
       `<button style="width: 50px; height: 50px"></button>
        <button style="height: 20px; position: fixed; left: 300px">Short</button>
+       <div style="overflow: hidden"><button style="margin-left: 300px; height: 50px">Clipped</button></div>
        <p style="color: #ccc; background: #fff">undefined</p>`,
     ),
   );
   const report = (await faultsOf(page, 'planted')).join('\n');
-  for (const fault of ['no label', 'by 20: Short', 'out of reach: Short', 'raw text', 'contrast']) {
+  for (const fault of [
+    'no label',
+    'by 20: Short',
+    'out of reach: Short',
+    'out of reach: Clipped',
+    'raw text',
+    'contrast',
+  ]) {
     expect(report).toContain(fault);
   }
 });

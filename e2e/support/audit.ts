@@ -61,7 +61,14 @@ const outOfReach = (controls) =>
         control.scrollIntoView({ block, inline: 'nearest' });
         const { x, y, width, height } = control.getBoundingClientRect();
         const hit = document.elementFromPoint(x + width / 2, y + height / 2);
-        return !control.contains(hit) || x < -1 || x + width > innerWidth + 1;
+        // A script can scroll a box that clips its content, and a finger cannot.
+        let isClipped = false;
+        for (let box = control.parentElement; box; box = box.parentElement) {
+          if (box.scrollLeft <= 1 || getComputedStyle(box).overflowX !== 'hidden') continue;
+          isClipped = true;
+          box.scrollLeft = 0;
+        }
+        return isClipped || !control.contains(hit) || x < -1 || x + width > innerWidth + 1;
       }),
     )
     .map((control) => `out of reach: ${control.ariaLabel ?? control.innerText}`);
@@ -69,6 +76,8 @@ const outOfReach = (controls) =>
 /** Scales text as a phone's font setting does; a browser's setting does not reach fixed sizes. */
 function enlargeText(root, factor) {
   const sizes = [...root.querySelectorAll('[dir="auto"], input, textarea')]
+    // The bottom tabs, which are those with icons, keep their size as the system's own do.
+    .filter((element) => !element.closest('[role="tab"]:has([style*="ionicons"])'))
     .map((element) => ({ element, style: getComputedStyle(element) }))
     .filter(
       ({ element, style }) =>

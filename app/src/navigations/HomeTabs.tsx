@@ -49,6 +49,8 @@ function HomeTabs() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.caption,
+        // Five labels have no room to grow. A long press enlarges one on iOS.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
       }}
       screenLayout={({ children }) => (

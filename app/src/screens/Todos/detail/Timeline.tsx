@@ -18,7 +18,7 @@ export function Timeline({ todo }: { todo: Todo }) {
   const { data, error } = history;
   return (
     <Column gap="md">
-      <Row justify="space-between" style={styles.sectionHeading}>
+      <Row wrap justify="space-between" style={styles.sectionHeading}>
         <SectionTitle>{t('todos.timeline.title')}</SectionTitle>
         <Button
           kind="plain"

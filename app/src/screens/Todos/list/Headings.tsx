@@ -14,8 +14,8 @@ export function DueHeading({ section, plain }: { section: DueSection; plain: boo
   const styles = useStyles();
   const isOverdue = section === 'overdue';
   return (
-    <Row style={styles.heading}>
-      <Text role="heading" variant="strong" color={isOverdue ? 'danger' : 'text'} grow>
+    <Row wrap justify="space-between" style={styles.heading}>
+      <Text role="heading" variant="strong" color={isOverdue ? 'danger' : 'text'}>
         {t(`todos.sections.${section}`)}
       </Text>
       {isOverdue && !plain && <MoveOverdueButton />}
