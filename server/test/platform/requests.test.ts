@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect, test } from 'vitest';
 import { ownServer, refusal, sharedServer } from '../support';
 
@@ -20,6 +22,17 @@ test.each([
     status,
     body: { code: expect.any(String), message: expect.any(String) },
   });
+});
+
+test('a body that is too large is read to its end, so that a proxy can pass on the refusal', async () => {
+  const { admin } = await server.company();
+  const body = Buffer.alloc(8 * 1024 * 1024, ' ');
+  const headers = { ...JSON_TYPE, authorization: `Bearer ${admin.token}` };
+  const sending = request(`${server.url}/todos`, { method: 'POST', headers }).end(body);
+  const answered = once(sending, 'response').then(([response]) => response.resume());
+  // Waiting for the close fails if the connection is cut.
+  const [response] = await Promise.all([answered, once(sending, 'close')]);
+  expect(response.statusCode).toBe(413);
 });
 
 test.each(['limit=0', 'limit=201', 'limit=0x10', 'cursor=abc', 'status=open&status=done'])(

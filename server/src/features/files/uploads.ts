@@ -5,12 +5,12 @@ import { MAX_FILE_BYTES } from '@groupware/core/files';
 import type { Locker } from '@tus/server';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../../platform/errors';
+import { skipRest } from '../../platform/http/bodies';
 import type { RouteInput } from '../../platform/http/route';
 import { newId } from '../../platform/ids';
 import type { Acting, Scope } from '../../platform/work';
 
 const CHUNK_TYPE = 'application/offset+octet-stream';
-const MAX_SKIPPED_BYTES = 32 * 1024 ** 2;
 
 /** `UploadStore` settles races in the database. */
 const noLocker: Locker = { newLock: () => ({ lock: async () => {}, unlock: async () => {} }) };
@@ -70,18 +70,6 @@ function streamOf(request: IncomingMessage) {
   const body = new PassThrough();
   finished(request).catch((error: Error) => body.destroy(error));
   return Readable.toWeb(request.pipe(body));
-}
-
-/**
- * Reads a refused chunk to its end, if it is small enough. A browser that is cut off while sending
- * reports a network fault, and never shows the reason.
- */
-async function skipRest(request: IncomingMessage) {
-  if (!(Number(request.headers['content-length']) <= MAX_SKIPPED_BYTES)) return false;
-  return finished(request.unpipe().resume()).then(
-    () => true,
-    () => false,
-  );
 }
 
 async function refusalOf(response: Response) {

@@ -7,13 +7,15 @@ import { refuseUnstorable, validate } from '../validate';
 import { scopeOf } from '../work';
 import type { Actor } from '../work';
 import { authenticate, authorize } from './access';
-import { acceptBodies, MAX_JSON_BYTES, tooLarge } from './bodies';
+import { acceptBodies, MAX_JSON_BYTES, skipRest, tooLarge } from './bodies';
 import { errorAnswer } from './errorAnswer';
 import { openApiDocument } from './openApi';
 import { publicRoute } from './route';
 import type { Route } from './route';
 import { refuseUnreadable } from './unreadableRequest';
 
+/** How long a refusal waits for the rest of a body that is too large. */
+const SKIP_MS = 1000;
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
 declare module 'fastify' {
@@ -28,9 +30,10 @@ export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
     const cause = isTooLarge ? tooLarge(request.routeOptions.bodyLimit) : error;
     const { status, body } = errorAnswer(cause, platform.log);
     if (body.retryAfterSeconds) void reply.header('retry-after', body.retryAfterSeconds);
-    // The rest of such a body is never read.
-    if (status === 413) void reply.header('connection', 'close');
-    void reply.code(status).type('application/json').send(body);
+    const send = () => void reply.code(status).type('application/json').send(body);
+    if (status !== 413) return send();
+    void reply.header('connection', 'close');
+    void skipRest(request.raw, AbortSignal.timeout(SKIP_MS)).then(send);
   };
   const { trustProxy } = platform.settings;
   const http = fastify({
