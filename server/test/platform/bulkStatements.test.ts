@@ -5,9 +5,7 @@ import { statementsOf } from '../support/statements';
 
 const server = await sharedServer();
 
-// PostgreSQL's bus takes a statement for every 8 kB that it carries.
-const countOf = async (task) =>
-  (await statementsOf(task)).filter((sql) => !sql.includes('pg_notify')).length;
+const countOf = async (task) => (await statementsOf(task)).length;
 
 /** Lena leads `size` people, and shares a record of every kind with each. */
 async function teamOf(size) {

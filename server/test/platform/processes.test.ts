@@ -1,6 +1,9 @@
 import { SESSION_ENDED_CLOSE_CODE } from '@groupware/core/api';
 import { HOUR } from '@groupware/core/time';
 import { describe, expect, inject, test } from 'vitest';
+import { newId } from '../../src/platform/ids';
+import { markStale } from '../../src/platform/sockets/signals';
+import { transact } from '../../src/platform/work';
 import { atOnce, refusal, sharedServer } from '../support';
 import { download, startUpload } from '../support/files';
 
@@ -21,6 +24,14 @@ describe.runIf(inject('postgresUrl'))('two servers on one PostgreSQL', async () 
     await expect
       .poll(() => socket.frames, { timeout: 10_000 })
       .toContainEqual({ event: 'stale', data: { key: ['workspace'] } });
+  });
+
+  test('a signal that needs many notifications arrives whole', async () => {
+    const { admin } = await here.company();
+    const socket = await there.as(admin.token).connect();
+    const everyone = [...Array.from({ length: 2000 }, newId), admin.id];
+    await transact(here.platform, async (work) => markStale(work, everyone, 'crowd'));
+    expect(await socket.next('stale', ({ key }) => key[0] === 'crowd')).toEqual({ key: ['crowd'] });
   });
 
   test('a session that ends on one is over at once on the other', async () => {

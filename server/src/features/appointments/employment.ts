@@ -1,4 +1,4 @@
-import type { User } from '@groupware/core/people';
+import type { PersonRef } from '@groupware/core/people';
 import type { Day } from '@groupware/core/time';
 import { addDays } from '@groupware/core/time';
 import type { Scope } from '../../platform/work';
@@ -7,7 +7,7 @@ import { standingAppointments } from './reading';
 import type { AppointmentRow } from './tables';
 
 export interface Employment {
-  user: User;
+  user: PersonRef;
   /** Their first day, if it is in the month. */
   hiredOn: Day | null;
   /** Their last working day, if it is in the month. */
@@ -34,6 +34,8 @@ export async function employedIn(
   const inMonth = (day: Day | undefined) => (day?.startsWith(month) ? day : null);
   const everyone = await everyUser(scope.db)
     .where((user) => user.and('userId' in whose ? { id: whose.userId } : whose))
+    .clearSelect()
+    .select(['id', 'name'])
     .orderBy('sortName')
     .orderBy('id')
     .execute();

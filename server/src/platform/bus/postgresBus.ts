@@ -43,11 +43,10 @@ export function postgresBus(url: string): Bus {
     subscribe: listen,
     async publish({ db }, messages) {
       const parts = Buffer.from(JSON.stringify(messages)).toString('base64').match(PART) ?? [];
-      for (const [index, part] of parts.entries()) {
-        await sql`select pg_notify(${CHANNEL}, ${`${parts.length - index - 1} ${part}`})`.execute(
-          db,
-        );
-      }
+      const numbered = parts.map((part, index) => `${parts.length - index - 1} ${part}`);
+      await sql`select pg_notify(${CHANNEL}, part) from unnest(${numbered}::text[]) part`.execute(
+        db,
+      );
     },
     async close() {
       closed = true;
