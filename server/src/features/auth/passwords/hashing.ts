@@ -10,10 +10,10 @@ import { newToken } from '../../../platform/ids';
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 /**
- * One more than the pool has threads (`launch.env`): a thread that finishes finds the next hash
- * while this one is busy, and work on files never queues behind more than one.
+ * Two more than the pool has threads (`launch.env`): a thread that finishes finds the next hash
+ * while the main one waits for the disk, and work on files never queues behind more than two.
  */
-const inTurn = pLimit(4);
+const inTurn = pLimit(5);
 
 const commonPasswords = new Set(
   dictionary['passwords-common'].filter(({ length }) => length >= MIN_PASSWORD_LENGTH),
