@@ -1,6 +1,7 @@
 import type { Origin } from '@groupware/core/auth';
 import Bowser from 'bowser';
 import type { FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../platform/errors';
 import { transact } from '../../platform/work';
 import type { Scope, Work } from '../../platform/work';
@@ -13,11 +14,17 @@ export const visit = <Context>(context: Context, request: FastifyRequest): Visit
   origin: { device: deviceName(request.headers['user-agent']), address: request.ip },
 });
 
+// A company has few kinds of browser, and parsing one costs as much as several queries.
+const parsedAgents = new LRUCache<string, Bowser.Parser.ParsedResult>({
+  max: 100,
+  memoMethod: (userAgent) => Bowser.parse(userAgent),
+});
+
 function deviceName(userAgent = '') {
   // The phone app is known by its system's HTTP library.
   if (userAgent.includes('CFNetwork')) return 'App, iOS';
   if (userAgent.startsWith('okhttp')) return 'App, Android';
-  const { browser, os } = Bowser.parse(userAgent.slice(0, 300) || '?');
+  const { browser, os } = parsedAgents.memo(userAgent.slice(0, 300) || '?');
   return [browser.name?.slice(0, 40), os.name].filter(Boolean).join(', ') || 'Unknown device';
 }
 
