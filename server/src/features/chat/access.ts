@@ -1,5 +1,5 @@
-import { noChangeTo } from '../../platform/database/updates';
 import { prepared } from '../../platform/database/prepared';
+import { noChangeTo } from '../../platform/database/updates';
 import { notFound } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { defineAttachments } from '../files';

@@ -49,6 +49,9 @@ async function answer(question: Question): Promise<Answer> {
   return {};
 }
 
+// A terminal or service manager signals every process. This one stays while the server drains.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+
 process.on('message', (question: Question) => {
   void answer(question).then((reply) => process.send?.(reply));
 });
