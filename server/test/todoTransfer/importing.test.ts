@@ -153,8 +153,9 @@ describe('rule 25: import', () => {
       expect(await admin.list(`/todos${path}`), path).toEqual([]);
     }
     expect(await admin.get('/todos/counts')).toEqual({ today: 0, overdue: 0 });
-    for (const _ of ['the reminders’ time', 'the clearing away']) {
-      server.clock.advance(30 * 60_000);
+    // The reminders fall due, and then the clearing away.
+    for (const instant of ['2027-03-01T09:30:00Z', '2027-03-01T10:00:00Z']) {
+      server.clock.set(instant);
       await server.runJobs();
     }
     expect([await stored(), await admin.list('/notifications')]).toEqual([[], []]);
