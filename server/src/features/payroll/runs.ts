@@ -2,6 +2,7 @@ import type { Month } from '@groupware/core/months';
 import { calculatePay } from '@groupware/core/payroll';
 import { fold } from '@groupware/core/text';
 import { inBatches } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
@@ -22,7 +23,7 @@ const monthName = new Intl.DateTimeFormat('en', {
 export const holdMonth = ({ db, actor }: Acting<Work>, month: Month) =>
   db
     .updateTable('payrollMonths')
-    .set({ month })
+    .set(noChangeTo('ranAt'))
     .where((row) => row.and({ workspaceId: actor.workspaceId, month }))
     .returning('month')
     .executeTakeFirstOrThrow(() => refused('not_run', 'Run payroll for this month first.'));
