@@ -92,7 +92,7 @@ export const releaseLeaver = userExited.on(async (work, { user, successorId }) =
   const emptied = communities.filter(
     ({ ownerId, memberCount }) => ownerId === user.id && memberCount === 1,
   );
-  await move(work, emptied, successorId, 'member');
+  if (emptied.length > 0) await move(work, emptied, successorId, 'member');
   await depart(work, communities, user.id);
 });
 
