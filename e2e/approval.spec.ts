@@ -1,9 +1,6 @@
 import { button, expect, scene, test, text } from './support';
 
-test('to-do rule 32: requests for leave and for more time wait beside documents', async ({
-  server,
-  phone,
-}) => {
+test('requests for leave and for more time wait beside documents', async ({ server, phone }) => {
   const company = await server.company();
   const { admin } = company;
   const omar = await company.hire('Omar Haddad');

@@ -38,7 +38,7 @@ const test = base.extend({
   server: ({ server, senders: { mail, sms } }, use) => use(Object.assign(server, { mail, sms })),
 });
 
-test('rules 10, 32 and 33: SMS with a wrong phone clock, a reload, expiry, resend and a paste', async ({
+test('SMS with a wrong phone clock, a reload, expiry, resend and a paste', async ({
   server,
   phone,
 }) => {
@@ -74,7 +74,7 @@ test('rules 10, 32 and 33: SMS with a wrong phone clock, a reload, expiry, resen
   expect(verifies).toHaveLength(1);
 });
 
-test('rules 7 and 34: a failed SMS leads to e-mail, and an unreachable server loses nothing', async ({
+test('a failed SMS leads to e-mail, and an unreachable server loses nothing', async ({
   server,
   phone,
 }) => {
@@ -98,7 +98,7 @@ test('rules 7 and 34: a failed SMS leads to e-mail, and an unreachable server lo
   await expectHome(page);
 });
 
-test('rules 19 and 23: a forgotten password, then a recovery code', async ({ server, phone }) => {
+test('a forgotten password, then a recovery code', async ({ server, phone }) => {
   const admin = await adminWith(server, 'email');
   const page = await phone();
   await fill(page, { 'Workspace code': admin.workspace.code, 'E-mail': admin.email });
@@ -122,10 +122,7 @@ test('rules 19 and 23: a forgotten password, then a recovery code', async ({ ser
   await expectHome(page);
 });
 
-test('rules 22, 24 and 29: an admin confirms who they are, unlocks and resets', async ({
-  server,
-  phone,
-}) => {
+test('an admin confirms who they are, unlocks and resets', async ({ server, phone }) => {
   const company = await server.company();
   const admin = await company.admin.enrollAuthenticator();
   const omar = await (await company.hire('Omar Haddad')).enrollAuthenticator();
@@ -178,10 +175,7 @@ test('rules 22, 24 and 29: an admin confirms who they are, unlocks and resets', 
   await scene(newPhone, 'reset-notice');
 });
 
-test('rules 17, 26 and 33: enrolling SMS in More outlasts a reload, and is not cached', async ({
-  server,
-  phone,
-}) => {
+test('enrolling SMS in More outlasts a reload, and is not cached', async ({ server, phone }) => {
   const { admin } = await server.company();
   const page = await phone(admin, '/second-factor');
   await button(page, 'Set up SMS').click();
@@ -205,7 +199,7 @@ test('rules 17, 26 and 33: enrolling SMS in More outlasts a reload, and is not c
   expect(kept).not.toMatch(/account|security|challenge/);
 });
 
-test('rule 16: after 100 wrong codes it takes a new password and a recovery code', async ({
+test('after 100 wrong codes it takes a new password and a recovery code', async ({
   server,
   phone,
 }) => {

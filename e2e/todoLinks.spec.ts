@@ -10,7 +10,7 @@ const NARROW = { viewport: { width: 320, height: 640 } };
 const dueDays = async (member, query = '') =>
   Object.fromEntries((await member.list(`/todos?${query}`)).map(({ title, due }) => [title, due]));
 
-test('rule 29: quick add, the form, moving and assigning warn, and offer the day before', async ({
+test('quick add, the form, moving and assigning warn, and offer the day before', async ({
   server,
   phone,
 }) => {
@@ -56,7 +56,7 @@ test('rule 29: quick add, the form, moving and assigning warn, and offer the day
   await expect.poll(given).toMatchObject({ 'Count stock': '2027-03-15' });
 });
 
-test('rule 30: the leave form lists what falls due, to move or ask about there', async ({
+test('the leave form lists what falls due, to move or ask about there', async ({
   server,
   phone,
 }) => {
@@ -100,10 +100,7 @@ async function saveAndFollow(page, member, label, view = 'mine') {
   return todo;
 }
 
-test('rule 31: a message becomes a to-do that links back for the room alone', async ({
-  server,
-  phone,
-}) => {
+test('a message becomes a to-do that links back for the room alone', async ({ server, phone }) => {
   const { admin, manager, omar } = await newTeam(server);
   const room = await groupOf(admin, manager);
   await say({ socket: await admin.connect() }, room, 'Please send the invoice');
@@ -123,7 +120,7 @@ test('rule 31: a message becomes a to-do that links back for the room alone', as
   await expect(button(outsider, 'Open the chat')).toHaveCount(0);
 });
 
-test('rule 31: a mail gives its subject and nothing else', async ({ server, phone }) => {
+test('a mail gives its subject and nothing else', async ({ server, phone }) => {
   const { admin } = await server.company();
   const mail = await admin.post('/mail', { to: [admin.email], subject: 'Lease', body: 'Sign it' });
   const page = await phone(admin, `/mail/${mail.id}`);
@@ -133,7 +130,7 @@ test('rule 31: a mail gives its subject and nothing else', async ({ server, phon
   await expect(text(page, 'Sign it')).toBeVisible();
 });
 
-test('rule 31: a post gives its words without their markup', async ({ server, phone }) => {
+test('a post gives its words without their markup', async ({ server, phone }) => {
   const { admin } = await server.company();
   const communityId = (await generalOf(admin)).id;
   const post = await admin.post('/posts', { communityId, body: '**Fire drill** on Friday' });
@@ -144,10 +141,7 @@ test('rule 31: a post gives its words without their markup', async ({ server, ph
   await expect(page).toHaveURL(new RegExp(`/posts/${post.id}$`));
 });
 
-test('rule 32: due to-dos show in the Calendar, live, and open from there', async ({
-  server,
-  phone,
-}) => {
+test('due to-dos show in the Calendar, live, and open from there', async ({ server, phone }) => {
   const { manager, omar, open } = await workplace({ server, phone });
   const due = '2027-03-10';
   const { id } = await omar.post('/todos', { title: 'Water the plants', due });

@@ -15,10 +15,7 @@ const PLAN = [
   'Order badges;07/08/2030;;;;Done',
 ].join('\r\n');
 
-test('rules 25 to 27: a sheet is previewed, imported once, and exported', async ({
-  server,
-  phone,
-}) => {
+test('a sheet is previewed, imported once, and exported', async ({ server, phone }) => {
   const { admin } = await server.company();
   const page = await phone(admin, '/todo-transfer');
   await expect(button(page, 'Export as CSV')).toBeVisible();

@@ -82,7 +82,7 @@ test('assign, live arrival, steps, blocker, more time, approve, finish and undo'
   ]);
 });
 
-test('rule 7: quick add shows chips, gives words back, stays open and takes a pasted list', async ({
+test('quick add shows chips, gives words back, stays open and takes a pasted list', async ({
   server,
   phone,
 }) => {
@@ -132,7 +132,7 @@ test('rule 7: quick add shows chips, gives words back, stays open and takes a pa
   ]);
 });
 
-test('rule 4: swipes, two taps to tomorrow, a bulk move, all overdue and the trash', async ({
+test('swipes, two taps to tomorrow, a bulk move, all overdue and the trash', async ({
   server,
   phone,
 }) => {
@@ -216,7 +216,7 @@ test('rule 4: swipes, two taps to tomorrow, a bulk move, all overdue and the tra
   expect(await titles(ada)).toContain('Stand-up notes');
 });
 
-test('rule 24: the second to change a field sees the other value and keeps their draft', async ({
+test('the second to change a field sees the other value and keeps their draft', async ({
   server,
   phone,
 }) => {
@@ -239,7 +239,7 @@ test('rule 24: the second to change a field sees the other value and keeps their
   });
 });
 
-test('rule 6: offline, lists and details are readable, a tick rolls back and text is kept', async ({
+test('offline, lists and details are readable, a tick rolls back and text is kept', async ({
   server,
   phone,
 }) => {
@@ -275,7 +275,7 @@ test('rule 6: offline, lists and details are readable, a tick rolls back and tex
   await expect(field(page, 'Comment')).toHaveValue('Clause 7 is new');
 });
 
-test('rules 4 and 9: rapid taps end as last tapped, and a lost answer adds nothing twice', async ({
+test('rapid taps end as last tapped, and a lost answer adds nothing twice', async ({
   server,
   phone,
 }) => {
@@ -300,7 +300,7 @@ test('rules 4 and 9: rapid taps end as last tapped, and a lost answer adds nothi
   expect(await titles(ada)).toEqual(['Second', 'Third']);
 });
 
-test('rule 10: days and times abroad, with the tile’s counts, a file and a waiting request', async ({
+test('days and times abroad, with the tile’s counts, a file and a waiting request', async ({
   server,
   phone,
 }) => {

@@ -16,7 +16,7 @@ const context = {
 };
 const parse = (line, refused = []) => parseQuickAdd(line, { ...context, refused });
 
-describe('rule 7: one line', () => {
+describe('one line', () => {
   test('gives a title, and a chip for each thing understood', () => {
     const { title, fields, chips } = parse('Send invoice friday 3pm @Omar #finance !high');
     expect(title).toBe('Send invoice');
@@ -155,7 +155,7 @@ test.each([
   'Book 30 February',
   'Watch High Noon',
   'Buy 2 amps!',
-])('rule 8: “%s” stays whole', (line) => {
+])('“%s” stays whole', (line) => {
   expect(parse(line)).toEqual({ title: line, fields: {}, chips: [] });
 });
 

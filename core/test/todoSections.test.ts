@@ -10,6 +10,6 @@ test.each([
   ['2027-03-13', 'thisWeek'],
   ['2027-03-14', 'later'],
   [null, 'noDate'],
-])('rule 1: on a Wednesday, %s is under %s', (due, section) => {
+])('on a Wednesday, %s is under %s', (due, section) => {
   expect(dueSection(due, WEDNESDAY)).toBe(section);
 });

@@ -70,7 +70,7 @@ test('the tap that starts the app opens its subject, and signing out clears remi
   expect(scheduled.size).toBe(0);
 });
 
-describe('rule 12: reminders on the phone', () => {
+describe('reminders on the phone', () => {
   beforeEach(() => keepRemindersOutOf({ quietFrom: null, quietTo: null }));
 
   test('the next 60 replace the set, without those that are past or in quiet hours', async () => {

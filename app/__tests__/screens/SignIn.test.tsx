@@ -60,7 +60,7 @@ test('an invite for another server asks before the app changes to it', async () 
   expect(await screen.findByText('Join Harbour Works')).toBeOnTheScreen();
 });
 
-test('rule 26: Sign out warns of unsent messages, and wipes them and the token even offline', async () => {
+test('Sign out warns of unsent messages, and wipes them and the token even offline', async () => {
   const { admin } = await newCompany();
   await launch(admin, '/more');
   await screen.findByText('Change password');
@@ -75,7 +75,7 @@ test('rule 26: Sign out warns of unsent messages, and wipes them and the token e
   expect(keychain.has('session-token')).toBe(false);
 });
 
-test('rules 21 and 26: an ended session wipes the token, and keeps unsent work for its user alone', async () => {
+test('an ended session wipes the token, and keeps unsent work for its user alone', async () => {
   const company = await newCompany();
   const omar = await company.hire('Omar Haddad');
   const draft = unsentWork(omar.id, 'draft');
@@ -93,7 +93,7 @@ test('rules 21 and 26: an ended session wipes the token, and keeps unsent work f
   expect(await draft.read()).toBeNull();
 });
 
-test('rule 31: with no senders, only the authenticator can be set up', async () => {
+test('with no senders, only the authenticator can be set up', async () => {
   const { admin } = await newCompany();
   await launch(admin, '/second-factor');
   expect(await screen.findAllByText('Not set up on this server')).toHaveLength(2);

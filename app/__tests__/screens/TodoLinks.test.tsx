@@ -5,7 +5,7 @@ import { withDay } from '../../src/screens/Todos/adding/lines';
 import { describeWarnings } from '../../src/screens/Todos/warnings/wording';
 import { launch, newCompany, press, type } from '../support/app';
 
-test('rule 29: a holiday warns in quick add, and the day before takes its place', async () => {
+test('a holiday warns in quick add, and the day before takes its place', async () => {
   const { admin } = await newCompany();
   const date = addDays(currentDay(), 30);
   await admin.post('/holidays', { date, name: 'Founders’ day' });
@@ -21,13 +21,13 @@ test('rule 29: a holiday warns in quick add, and the day before takes its place'
   expect(await admin.list('/todos')).toMatchObject([{ due: dayBefore }]);
 });
 
-test('rule 29: only the words that were read as the day are replaced', () => {
+test('only the words that were read as the day are replaced', () => {
   expect(withDay('Move fri call to  fri #fries', 'fri', '2027-03-04')).toBe(
     'Move fri call to 2027-03-04 #fries',
   );
 });
 
-test('rule 29: each absence is told once, as a span of days', () => {
+test('each absence is told once, as a span of days', () => {
   const absence = (id, start, end) => ({ person: { id, name: id }, start, end });
   const absences = [
     absence('Omar', '2027-03-08', '2027-03-12'),
@@ -42,7 +42,7 @@ test('rule 29: each absence is told once, as a span of days', () => {
   ]);
 });
 
-test('rule 30: a to-do due today is moved from the leave form', async () => {
+test('a to-do due today is moved from the leave form', async () => {
   const { admin } = await newCompany();
   await admin.post('/todos', { title: 'Water the plants', due: currentDay() });
   await launch(admin, '/leave');
@@ -53,7 +53,7 @@ test('rule 30: a to-do due today is moved from the leave form', async () => {
   expect((await admin.list('/todos'))[0].due > currentDay()).toBe(true);
 });
 
-test('rule 31: a mail becomes a to-do, which the toast opens', async () => {
+test('a mail becomes a to-do, which the toast opens', async () => {
   const { admin } = await newCompany();
   const { id } = await admin.post('/mail', { to: [admin.email], subject: 'Lease' });
   await launch(admin, `/mail/${id}`);

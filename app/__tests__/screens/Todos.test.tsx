@@ -20,7 +20,7 @@ const settled = () =>
   waitFor(() => expect([socket.isOpen, queryClient.isFetching()]).toEqual([true, 0]));
 const isGone = (title) => waitFor(() => expect(screen.queryAllByText(title).length).toBe(0));
 
-test('rule 9: three taps add one to-do, from the line and from the form', async () => {
+test('three taps add one to-do, from the line and from the form', async () => {
   const { admin } = await newCompany();
   await launch(admin, '/todos');
   await screen.findByText('Nothing here yet');
@@ -66,7 +66,7 @@ test('one tick, here or elsewhere, renders one card and fetches no list', async 
   get.mockRestore();
 });
 
-test('rule 2: a patched list neither drops nor repeats a row at the edge of a page', async () => {
+test('a patched list neither drops nor repeats a row at the edge of a page', async () => {
   const { admin } = await newCompany();
   const add = (title, due) => admin.post('/todos', { title, due });
   const [, edge] = [
@@ -91,7 +91,7 @@ test('rule 2: a patched list neither drops nor repeats a row at the edge of a pa
   ]);
 });
 
-test('rule 4: a refused tick rolls back with a message', async () => {
+test('a refused tick rolls back with a message', async () => {
   const { admin } = await newCompany();
   await admin.post('/todos', { title: 'Report' });
   await launch(admin, '/todos');
@@ -102,7 +102,7 @@ test('rule 4: a refused tick rolls back with a message', async () => {
   await screen.findByRole('checkbox', { name: 'Done: Report', checked: false });
 });
 
-test('rule 12: the phone schedules a reminder, and drops it once the to-do is done', async () => {
+test('the phone schedules a reminder, and drops it once the to-do is done', async () => {
   const { admin } = await newCompany();
   await launch(admin, '/todos');
   await settled();
@@ -138,7 +138,7 @@ test('the assignee ticks a step, comments and hands it back', async () => {
   expect(await company.admin.list('/todos')).toMatchObject([{ id, commentCount: 1 }]);
 });
 
-test('rule 24: an edit that was left unsaved undoes no later change', async () => {
+test('an edit that was left unsaved undoes no later change', async () => {
   const { admin } = await newCompany();
   const { id } = await admin.post('/todos', { title: 'Plan' });
   await launch(admin, `/todos/${id}`);
@@ -155,7 +155,7 @@ test('rule 24: an edit that was left unsaved undoes no later change', async () =
   expect(await admin.get(`/todos/${id}`)).toMatchObject({ title: 'Plan B', notes: 'My notes' });
 });
 
-test('rule 5: the trash restores one and is emptied of the rest', async () => {
+test('the trash restores one and is emptied of the rest', async () => {
   const { admin } = await newCompany();
   for (const title of ['Keep', 'Drop'])
     await admin.delete(`/todos/${(await admin.post('/todos', { title })).id}`);

@@ -5,7 +5,7 @@ import { challenged, enrolledAdmin } from './steps';
 
 const server = await sharedServer();
 
-test('rule 1: a challenge comes with an enrolled factor, and its id opens nothing', async () => {
+test('a challenge comes with an enrolled factor, and its id opens nothing', async () => {
   const { admin } = await server.company();
   expect((await admin.signIn()).body).toHaveProperty('token');
   await admin.enrollAuthenticator();
@@ -28,13 +28,13 @@ test.each([
   ['a dash', (code) => `${code.slice(0, 3)}-${code.slice(3)}`],
   ['a newline', (code) => `${code}\n`],
   ['full-width digits', (code) => code.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit])],
-])('rule 3: a code typed with %s is the same code', async (_, typed) => {
+])('a code typed with %s is the same code', async (_, typed) => {
   const admin = await enrolledAdmin(server);
   const verify = await challenged(admin);
   expect((await verify(typed(admin.code()))).status).toBe(200);
 });
 
-test('rule 3: anything but six digits gets 422 and is not counted', async () => {
+test('anything but six digits gets 422 and is not counted', async () => {
   const admin = await enrolledAdmin(server);
   const verify = await challenged(admin);
   for (const code of ['12345', '1234567', 'abcdef', '', 123456]) {
@@ -43,7 +43,7 @@ test('rule 3: anything but six digits gets 422 and is not counted', async () => 
   expect((await admin.signIn()).body.attemptsLeft).toBe(5);
 });
 
-test('rule 4: a code works once, however often it is sent at once', async () => {
+test('a code works once, however often it is sent at once', async () => {
   const admin = await enrolledAdmin(server);
   const verify = await challenged(admin);
   const code = admin.code();
@@ -57,13 +57,13 @@ test.each([
   [1111111109, '081804'],
   [1234567890, '005924'],
   [20000000000, '353130'],
-])('rules 2 and 5: the RFC 6238 vector at %i s keeps its zeros', (seconds, code) => {
+])('the RFC 6238 vector at %i s keeps its zeros', (seconds, code) => {
   const secret = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ';
   expect(authenticatorCode(secret, seconds * 1000)).toBe(code);
   expect(stepOfCode(secret, code, seconds * 1000)).toBe(Math.floor(seconds / 30));
 });
 
-test('rule 5: one step either side, and never a step that has been passed', async () => {
+test('one step either side, and never a step that has been passed', async () => {
   const admin = await enrolledAdmin(server);
   expect(admin.secret).toHaveLength(32);
   const attempt = async (steps) => (await (await challenged(admin))(admin.code(steps))).body.code;
@@ -76,7 +76,7 @@ test('rule 5: one step either side, and never a step that has been passed', asyn
   expect(await attempt(0)).toBe('code_used');
 });
 
-test('rule 3: a recovery code read from paper may have digits for O, I and B', async () => {
+test('a recovery code read from paper may have digits for O, I and B', async () => {
   const admin = await enrolledAdmin(server);
   const code = admin.recoveryCodes.find((candidate) => /[OIB]/.test(candidate));
   const typed = code.replaceAll('O', '0').replaceAll('I', '1').replaceAll('B', '8');

@@ -4,7 +4,7 @@ import { challenged, enrolledAdmin } from './steps';
 
 const server = await sharedServer();
 
-test('rule 17: a new factor is inactive until confirmed, and the old one works until then', async () => {
+test('a new factor is inactive until confirmed, and the old one works until then', async () => {
   const admin = await enrolledAdmin(server);
   const { otpauthUri } = await admin.post('/auth/mfa/enroll', { method: 'totp' });
   const unconfirmed = authenticatorCode(
@@ -16,7 +16,7 @@ test('rule 17: a new factor is inactive until confirmed, and the old one works u
   expect((await verify(admin.code())).status).toBe(200);
 });
 
-test('rule 17: the otpauth address survives an awkward company and e-mail', async () => {
+test('the otpauth address survives an awkward company and e-mail', async () => {
   const { admin } = await server.company({
     companyName: 'R&D: 한빛 Co',
     email: 'a+b@example.test',
@@ -26,7 +26,7 @@ test('rule 17: the otpauth address survives an awkward company and e-mail', asyn
   expect(address.searchParams.get('issuer')).toBe('R&D 한빛 Co');
 });
 
-test('rule 19: the first factor comes with ten one-use recovery codes', async () => {
+test('the first factor comes with ten one-use recovery codes', async () => {
   const admin = await enrolledAdmin(server);
   const codes = admin.recoveryCodes;
   expect(new Set(codes).size).toBe(10);
@@ -37,7 +37,7 @@ test('rule 19: the first factor comes with ten one-use recovery codes', async ()
   expect((await admin.enrollAuthenticator()).recoveryCodes).toBeUndefined();
 });
 
-test('rule 20: only someone with no factor gets a challenge that enrols', async () => {
+test('only someone with no factor gets a challenge that enrols', async () => {
   const company = await server.company();
   const omar = await company.hire('Omar Haddad');
   await (await company.admin.enrollAuthenticator()).patch('/workspace', { mfaRequired: true });
@@ -50,7 +50,7 @@ test('rule 20: only someone with no factor gets a challenge that enrols', async 
   expect((await enroll((await company.admin.signIn()).body)).status).toBe(403);
 });
 
-test('rule 21: the policy needs the admin’s own factor, and ends password-only sessions', async () => {
+test('the policy needs the admin’s own factor, and ends password-only sessions', async () => {
   const company = await server.company();
   const { admin } = company;
   const omar = await company.hire('Omar Haddad');

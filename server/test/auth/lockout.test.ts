@@ -4,7 +4,7 @@ import { challenged, enrolledAdmin, guess, onChallenge } from './steps';
 
 const server = await sharedServer();
 
-test('rules 11 and 12: one counter across challenges, methods and restarts', async () => {
+test('one counter across challenges, methods and restarts', async () => {
   const admin = await enrolledAdmin(server);
   for (const attemptsLeft of [4, 3, 2]) {
     const verify = await challenged(admin);
@@ -21,7 +21,7 @@ test('rules 11 and 12: one counter across challenges, methods and restarts', asy
   });
 });
 
-test('rule 11: a right code clears the counter', async () => {
+test('a right code clears the counter', async () => {
   const admin = await enrolledAdmin(server);
   const verify = await challenged(admin);
   await verify(admin.wrongCode());
@@ -29,7 +29,7 @@ test('rule 11: a right code clears the counter', async () => {
   expect((await admin.signIn()).body.attemptsLeft).toBe(5);
 });
 
-test('rule 13: twenty wrong codes at once give four 401s and sixteen 423s', async () => {
+test('twenty wrong codes at once give four 401s and sixteen 423s', async () => {
   const admin = await enrolledAdmin(server);
   const verify = await challenged(admin);
   const code = admin.wrongCode();
@@ -37,7 +37,7 @@ test('rule 13: twenty wrong codes at once give four 401s and sixteen 423s', asyn
   expect(statuses.sort()).toEqual([...Array(4).fill(401), ...Array(16).fill(423)]);
 });
 
-test('rule 14: the lock holds at 14:59, is not lengthened, and ends at 15:00', async () => {
+test('the lock holds at 14:59, is not lengthened, and ends at 15:00', async () => {
   const admin = await enrolledAdmin(server);
   const verify = await challenged(admin);
   await atOnce(5, () => verify(admin.wrongCode()));
@@ -51,7 +51,7 @@ test('rule 14: the lock holds at 14:59, is not lengthened, and ends at 15:00', a
   expect((await admin.signIn()).body.attemptsLeft).toBe(5);
 });
 
-test('rules 11 and 13: two server processes and an enrolment share the counter', async () => {
+test('two server processes and an enrolment share the counter', async () => {
   const admin = await enrolledAdmin(server);
   const enrolling = onChallenge(server, await admin.post('/auth/mfa/enroll', { method: 'totp' }));
   expect((await enrolling(admin.wrongCode())).body.attemptsLeft).toBe(4);

@@ -5,7 +5,7 @@ import { lockOut } from './steps';
 const server = await sharedServer();
 const signIn = (credentials) => server.guest.send('POST', '/auth/sign-in', credentials);
 
-test('rule 25: code and e-mail ignore case and spaces; a password is NFC and never trimmed', async () => {
+test('code and e-mail ignore case and spaces; a password is NFC and never trimmed', async () => {
   const password = ' crème brûlée on fridays ';
   const { workspace } = await server.company({ password: password.normalize('NFD') });
   const typed = { workspaceCode: ` ${workspace.code.toUpperCase()} `, email: ' ADA@Example.test' };
@@ -13,19 +13,16 @@ test('rule 25: code and e-mail ignore case and spaces; a password is NFC and nev
   expect((await signIn({ ...typed, password: password.trim() })).status).toBe(401);
 });
 
-test.each(['eleven char', 'x'.repeat(129), 'Password1234'])(
-  'rule 25: %s is refused',
-  async (password) => {
-    const details = { companyName: 'A', name: 'B', email: 'b@example.test', password };
-    const answer = await server.guest.send('POST', '/workspaces', details);
-    expect(answer).toMatchObject(
-      refusal(422, 'invalid', { fields: { password: expect.any(String) } }),
-    );
-    expect(answer.bytes.toString()).not.toContain(password);
-  },
-);
+test.each(['eleven char', 'x'.repeat(129), 'Password1234'])('%s is refused', async (password) => {
+  const details = { companyName: 'A', name: 'B', email: 'b@example.test', password };
+  const answer = await server.guest.send('POST', '/workspaces', details);
+  expect(answer).toMatchObject(
+    refusal(422, 'invalid', { fields: { password: expect.any(String) } }),
+  );
+  expect(answer.bytes.toString()).not.toContain(password);
+});
 
-test('rule 25: a wrong workspace, e-mail or password gets one identical 401', async () => {
+test('a wrong workspace, e-mail or password gets one identical 401', async () => {
   const { admin } = await server.company();
   const wrong = [
     { workspaceCode: 'none' },
@@ -37,7 +34,7 @@ test('rule 25: a wrong workspace, e-mail or password gets one identical 401', as
   expect(new Set(answers.map(({ status, bytes }) => `${status} ${bytes}`)).size).toBe(1);
 });
 
-test('rule 25: passwords are stored as Argon2id, 19 MiB and two passes', async () => {
+test('passwords are stored as Argon2id, 19 MiB and two passes', async () => {
   await server.company();
   const { passwordHash } = await server.platform.db
     .selectFrom('accounts')
@@ -47,7 +44,7 @@ test('rule 25: passwords are stored as Argon2id, 19 MiB and two passes', async (
 });
 
 test.each(['ada@example.test', 'nobody@example.test'])(
-  'rule 15: after five wrong passwords %s waits, for a time that grows to 60 s',
+  'after five wrong passwords %s waits, for a time that grows to 60 s',
   async (email) => {
     const { admin } = await server.company();
     const wrong = () => signIn({ ...admin.credentials, email, password: 'wrong' });
@@ -63,7 +60,7 @@ test.each(['ada@example.test', 'nobody@example.test'])(
   },
 );
 
-test('rule 15: wrong passwords lock nobody, and a known device keeps its own allowance', async () => {
+test('wrong passwords lock nobody, and a known device keeps its own allowance', async () => {
   const { admin } = await server.company();
   const { deviceToken } = (await admin.signIn()).body;
   await admin.enrollAuthenticator();
@@ -76,7 +73,7 @@ test('rule 15: wrong passwords lock nobody, and a known device keeps its own all
   expect((await signIn({ ...admin.credentials, deviceToken })).status).toBe(423);
 });
 
-test('rule 15: 200 sign-ins from one address pass while one account is failing', async () => {
+test('200 sign-ins from one address pass while one account is failing', async () => {
   const company = await server.company();
   const people = await atOnce(10, (index) => company.hire(`Person${index}`));
   await atOnce(10, () => signIn({ ...company.admin.credentials, password: 'wrong' }));
@@ -86,7 +83,7 @@ test('rule 15: 200 sign-ins from one address pass while one account is failing',
   }
 }, 90_000);
 
-test('rule 25: a password may be 128 letters of any script, and does not run out', async () => {
+test('a password may be 128 letters of any script, and does not run out', async () => {
   const password = '비밀번호'.repeat(32);
   const { admin } = await server.company({ password });
   server.clock.advance(1000 * 86_400_000);

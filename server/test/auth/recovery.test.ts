@@ -52,7 +52,7 @@ async function enrollThrough(link, { newPassword } = {}) {
   return verify(authenticatorCode(new URL(otpauthUri).searchParams.get('secret'), clock.now()));
 }
 
-test('rule 16: the owner hears of each lock, admins from the third, and 100 end the guessing', async () => {
+test('the owner hears of each lock, admins from the third, and 100 end the guessing', async () => {
   const { admin, omar } = await team();
   for (let locks = 1; locks <= 20; locks++) {
     await lockOut(omar);
@@ -82,7 +82,7 @@ test('rule 16: the owner hears of each lock, admins from the third, and 100 end 
   expect((await omar.signIn()).body).toMatchObject({ methods: ['totp'], recoveryOnly: false });
 }, 90_000);
 
-test('rule 16: an admin’s reset after 100 wrong codes also takes a new password', async () => {
+test('an admin’s reset after 100 wrong codes also takes a new password', async () => {
   const { admin, omar } = await team();
   await nearlyAHundred(omar);
   expect((await omar.signIn()).body.recoveryOnly).toBe(false);
@@ -92,7 +92,7 @@ test('rule 16: an admin’s reset after 100 wrong codes also takes a new passwor
   expect((await enrollThrough(link, { newPassword: NEW_PASSWORD })).status).toBe(200);
 });
 
-test('rule 23: any account gets the same answer, and only a real one a mail', async () => {
+test('any account gets the same answer, and only a real one a mail', async () => {
   const { workspace, admin } = await server.company();
   const ask = (email) => post('/auth/password/forgot', { workspaceCode: workspace.code, email });
   const [real, unknown] = [await ask(admin.email), await ask('no@example.test')];
@@ -102,7 +102,7 @@ test('rule 23: any account gets the same answer, and only a real one a mail', as
   expect(mail.messages.map(({ recipients }) => recipients)).toEqual(Array(5).fill([admin.email]));
 });
 
-test('rules 11 and 23: a reset works once, ends sessions, and clears no factor or count', async () => {
+test('a reset works once, ends sessions, and clears no factor or count', async () => {
   const admin = await enrolledAdmin(server);
   const underWay = await challenged(admin);
   await guess(underWay);
@@ -123,7 +123,7 @@ test('rules 11 and 23: a reset works once, ends sessions, and clears no factor o
   expect(await reset(late)).toMatchObject(refusal(422, 'link_unusable'));
 });
 
-test('rule 23: the sign-in after a mailed reset cannot use an e-mail code', async () => {
+test('the sign-in after a mailed reset cannot use an e-mail code', async () => {
   const admin = await adminWith(server, 'email');
   const underWay = await challenged(admin);
   await resetByMail(admin);
@@ -135,7 +135,7 @@ test('rule 23: the sign-in after a mailed reset cannot use an e-mail code', asyn
   expect((await admin.signIn()).body.methods).toEqual(['email']);
 });
 
-test('rule 23: only its owner moves a sign-in e-mail, by a link to the new address', async () => {
+test('only its owner moves a sign-in e-mail, by a link to the new address', async () => {
   const { admin, omar } = await team();
   const email = 'omar.h@example.test';
   expect((await admin.send('PATCH', `/people/${omar.id}`, { email })).status).toBe(422);
@@ -152,7 +152,7 @@ test('rule 23: only its owner moves a sign-in e-mail, by a link to the new addre
   expect(mail.to(omar.email).at(-1).text).toContain(email);
 });
 
-test('rule 23: an invite is mailed, lasts 7 days, and can be resent and revoked', async () => {
+test('an invite is mailed, lasts 7 days, and can be resent and revoked', async () => {
   const { admin } = await server.company();
   const email = 'new@example.test';
   const preview = async (token) => (await post('/invites/preview', { token })).status;
@@ -170,7 +170,7 @@ test('rule 23: an invite is mailed, lasts 7 days, and can be resent and revoked'
   expect(await preview(second)).toBe(422);
 });
 
-test('rule 24: after an admin’s reset it takes the link and the password to enrol', async () => {
+test('after an admin’s reset it takes the link and the password to enrol', async () => {
   const { admin, omar } = await team();
   const socket = await omar.connect();
   const { link } = await act(admin, omar, 'reset');
@@ -192,7 +192,7 @@ test('rule 24: after an admin’s reset it takes the link and the password to en
   expect((await (await challenged(omar))(omar.recoveryCodes[0], 'recovery')).status).toBe(401);
 });
 
-test('rule 24: admins and HR hear of a reset among them, and of each new one', async () => {
+test('admins and HR hear of a reset among them, and of each new one', async () => {
   const { company, admin, omar } = await team();
   const hana = await company.hire('Hana Kim', { role: 'hr' });
   await admin.patch(`/people/${omar.id}`, { role: 'admin' });
@@ -205,7 +205,7 @@ test('rule 24: admins and HR hear of a reset among them, and of each new one', a
   expect((await reset(tokenOf(link))).status).toBe(200);
 });
 
-test('rule 24: the last admin stays, and the server command recovers them', async () => {
+test('the last admin stays, and the server command recovers them', async () => {
   const admin = await enrolledAdmin(server);
   expect((await admin.send('PATCH', `/people/${admin.id}`, { role: 'hr' })).status).toBe(422);
   expect((await admin.send('POST', `/security/people/${admin.id}/reset`)).status).toBe(422);
@@ -221,7 +221,7 @@ test('rule 24: the last admin stays, and the server command recovers them', asyn
   expect((await enrollThrough(enrollmentLink)).body.notice).toContain('operator');
 });
 
-test('rule 24: a leaver’s sessions, challenges and links end, and their address is explained', async () => {
+test('a leaver’s sessions, challenges and links end, and their address is explained', async () => {
   const { admin, omar } = await team();
   const [socket, verify, token] = [
     await omar.connect(),
@@ -236,7 +236,7 @@ test('rule 24: a leaver’s sessions, challenges and links end, and their addres
   expect(body.message).toContain('Omar Haddad, who has left');
 });
 
-test('rule 29: the admin sees who is locked, unlocks, signs out and reads the log', async () => {
+test('the admin sees who is locked, unlocks, signs out and reads the log', async () => {
   const { admin, omar } = await team();
   await lockOut(omar);
   expect(await admin.list('/security/people?only=locked')).toMatchObject([

@@ -42,7 +42,7 @@ function call(client, route, id) {
   return client.send(method, filled, ['POST', 'PUT', 'PATCH'].includes(method) ? {} : undefined);
 }
 
-test('rule 31: only the listed routes are public, and none reads an outbox', () => {
+test('only the listed routes are public, and none reads an outbox', () => {
   expect(
     routes
       .filter(({ isPublic }) => isPublic)

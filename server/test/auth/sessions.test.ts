@@ -18,7 +18,7 @@ const server = await serverWithSenders({ LOG_LEVEL: 'info' });
 const { clock } = server;
 const statusOf = async (client) => (await client.send('GET', '/me')).status;
 
-test('rules 17 and 20: one factor of each method, and under the policy never none', async () => {
+test('one factor of each method, and under the policy never none', async () => {
   const admin = await enrollSent(await enrolledAdmin(server), 'sms');
   await admin.patch('/workspace', { mfaRequired: true });
   await admin.post('/auth/factors/totp/prefer');
@@ -37,7 +37,7 @@ test('rules 17 and 20: one factor of each method, and under the policy never non
   expect((await admin.signIn()).body).toHaveProperty('token');
 });
 
-test('rule 19: new recovery codes replace the old', async () => {
+test('new recovery codes replace the old', async () => {
   const admin = await enrolledAdmin(server);
   const { recoveryCodes } = await admin.post('/auth/recovery-codes');
   const verify = await challenged(admin);
@@ -46,7 +46,7 @@ test('rule 19: new recovery codes replace the old', async () => {
   expect((await admin.get('/auth/factors')).recoveryCodesLeft).toBe(9);
 });
 
-test('rule 22: a sign-in is fresh at 9:59, and at 10:00 has to be made again', async () => {
+test('a sign-in is fresh at 9:59, and at 10:00 has to be made again', async () => {
   const company = await server.company();
   const omar = await company.hire('Omar Haddad');
   const admin = await (await company.admin.enrollAuthenticator()).renew();
@@ -83,7 +83,7 @@ test('rule 22: a sign-in is fresh at 9:59, and at 10:00 has to be made again', a
   expect(await statusOf(admin)).toBe(401);
 });
 
-test('rule 22: once there is a factor, a password-only session cannot add another', async () => {
+test('once there is a factor, a password-only session cannot add another', async () => {
   const { admin } = await server.company();
   const other = server.as((await admin.signIn()).body.token);
   await admin.enrollAuthenticator();
@@ -92,7 +92,7 @@ test('rule 22: once there is a factor, a password-only session cannot add anothe
   );
 });
 
-test('rule 25: changing a password takes the present one, and signs other devices out', async () => {
+test('changing a password takes the present one, and signs other devices out', async () => {
   const { admin } = await server.company();
   const other = server.as((await admin.signIn()).body.token);
   const change = (currentPassword, password) =>
@@ -106,7 +106,7 @@ test('rule 25: changing a password takes the present one, and signs other device
   expect((await admin.signIn()).status).toBe(401);
 });
 
-test('rule 26: a session lasts 30 days idle and 90 in all', async () => {
+test('a session lasts 30 days idle and 90 in all', async () => {
   const { admin } = await server.company();
   const [idle, nearlyIdle] = [server.as((await admin.signIn()).body.token), admin];
   expect(Buffer.from(admin.token, 'base64url')).toHaveLength(32);
@@ -123,7 +123,7 @@ test('rule 26: a session lasts 30 days idle and 90 in all', async () => {
   expect(await statusOf(admin)).toBe(401);
 });
 
-test('rule 26: people see their devices and attempts, and end any device', async () => {
+test('people see their devices and attempts, and end any device', async () => {
   const { admin } = await server.company();
   const signIn = (changes) =>
     server.guest.send(
@@ -148,7 +148,7 @@ test('rule 26: people see their devices and attempts, and end any device', async
   expect(await admin.list('/auth/devices')).toMatchObject([{ current: true }]);
 });
 
-test('rules 27 and 28: no secret is in the database or the log', async () => {
+test('no secret is in the database or the log', async () => {
   const admin = await enrollSent(await enrolledAdmin(server), 'sms');
   const { challenge } = await challenged(admin);
   const { workspaceCode, email } = admin.credentials;
@@ -184,7 +184,7 @@ test('rules 27 and 28: no secret is in the database or the log', async () => {
   expect(kept).not.toMatch(/token=/);
 });
 
-test('rule 27: without its key the server refuses to start', async () => {
+test('without its key the server refuses to start', async () => {
   await enrolledAdmin(server);
   const key = join(server.environment.DATA_DIR, 'secret.key');
   renameSync(key, `${key}.away`);
@@ -193,7 +193,7 @@ test('rule 27: without its key the server refuses to start', async () => {
   await server.restart();
 });
 
-test('rule 28: a socket ticket works once, for 30 s', async () => {
+test('a socket ticket works once, for 30 s', async () => {
   const { admin } = await server.company();
   const newTicket = async () => (await admin.post('/auth/socket-ticket')).ticket;
   const [first, second] = [await newTicket(), await newTicket()];
@@ -207,7 +207,7 @@ test('rule 28: a socket ticket works once, for 30 s', async () => {
 test.each([
   ['', '127.0.0.1'],
   ['127.0.0.1', '203.0.113.9'],
-])('rule 15: with TRUST_PROXY=%s a forwarded request is from %s', async (TRUST_PROXY, address) => {
+])('with TRUST_PROXY=%s a forwarded request is from %s', async (TRUST_PROXY, address) => {
   await restartWith(server, { TRUST_PROXY });
   const { admin } = await server.company();
   await server.guest.post('/auth/sign-in', admin.credentials, { 'x-forwarded-for': '203.0.113.9' });

@@ -53,7 +53,7 @@ const anyTodo = fc.record({
   done: fc.boolean(),
 });
 
-describe.each(['csv', 'ics'])('rule 27: %s', (format) => {
+describe.each(['csv', 'ics'])('%s', (format) => {
   test('export then import gives the same to-dos', async () => {
     const { admin } = await server.company({ timeZone: 'Pacific/Auckland' });
     for (const { schedule, done, ...fields } of fc.sample(anyTodo, { seed: 27, numRuns: 120 })) {
@@ -90,7 +90,7 @@ describe.each(['csv', 'ics'])('rule 27: %s', (format) => {
   });
 });
 
-test('rule 27: a formula stays text in a spreadsheet', async () => {
+test('a formula stays text in a spreadsheet', async () => {
   const { admin } = await server.company();
   await admin.post('/todos', { title: '=SUM(A1)', notes: '@cmd', labels: ['+1'] });
   const { headers, bytes } = await admin.send('GET', '/todos/export?format=csv');

@@ -10,7 +10,7 @@ const commentsOf = async (member, { id }) =>
   (await member.list(`/todos/${id}/history`)).map(({ text }) => text).reverse();
 const sheet = fixture('sheet.csv');
 
-describe('rule 25: import', () => {
+describe('import', () => {
   test('Todoist: sections, labels, sub-tasks, notes and dates in words', async () => {
     const { member, body, named } = await imported(fixture('todoist.csv'));
     expect(named).toMatchObject({
@@ -176,7 +176,7 @@ describe('rule 25: import', () => {
   });
 });
 
-describe('rule 26: a file as people save it', async () => {
+describe('a file as people save it', async () => {
   const clean = essence((await imported(sheet)).todos);
   const separatedBy = (separator) => sheet.replace(/,(?! )/g, separator);
   const dated = (spell) =>
@@ -274,7 +274,7 @@ describe('rule 26: a file as people save it', async () => {
   });
 });
 
-describe('rule 28: limits of an import', () => {
+describe('limits of an import', () => {
   test('a row past a to-do’s limits is named, with the limit', async () => {
     const many = (count, separator) => Array.from({ length: count }, (_, n) => n).join(separator);
     const rows = [

@@ -8,7 +8,7 @@ import { assigned, expectStatus, noticeKinds, notices, team, titles } from './te
 const server = await sharedServer();
 const DAY = 86_400_000;
 
-test('rule 1: Mine, Assigned by me with counts, Done newest first, and the tile’s counts', async () => {
+test('Mine, Assigned by me with counts, Done newest first, and the tile’s counts', async () => {
   const { ada, omar, path } = await assigned(server, { title: 'late', due: '2027-02-26' });
   await ada.post('/todos', { title: 'his', assigneeId: omar.id, due: '2027-03-01' });
   await omar.post(`${path}/progress`, { blockedBy: 'Legal' });
@@ -27,7 +27,7 @@ test('rule 1: Mine, Assigned by me with counts, Done newest first, and the tile�
   expect(await ada.get('/todos/counts')).toEqual({ today: 0, overdue: 0 });
 });
 
-test('rule 2: by day, then moment, then priority, then oldest; undated last', async () => {
+test('by day, then moment, then priority, then oldest; undated last', async () => {
   const { admin } = await server.company();
   const due = '2027-03-10';
   const inOrder = [
@@ -53,7 +53,7 @@ const anyTodo = fc.record({
   labels: fc.subarray(['Sales', 'ops']),
 });
 
-test('rule 2: pages joined hold every row that stayed put, once and in order', async () => {
+test('pages joined hold every row that stayed put, once and in order', async () => {
   const { admin } = await server.company();
   const run = async (first, between, limit) => {
     for (const todo of first) await admin.post('/todos', todo);
@@ -81,7 +81,7 @@ test('rule 2: pages joined hold every row that stayed put, once and in order', a
   });
 });
 
-test('rule 6: a device filters and orders its copy of a list as the server does', async () => {
+test('a device filters and orders its copy of a list as the server does', async () => {
   const { company, ada, omar } = await team(server);
   const people = [ada, omar, await company.hire('Mina Park')];
   const all = [];
@@ -117,7 +117,7 @@ test('rule 6: a device filters and orders its copy of a list as the server does'
   }
 });
 
-test('rule 3: search looks inside titles, notes and labels in any script', async () => {
+test('search looks inside titles, notes and labels in any script', async () => {
   const { admin } = await server.company();
   for (const title of [
     'Überstunden',
@@ -147,7 +147,7 @@ test('rule 3: search looks inside titles, notes and labels in any script', async
   expect(await titles(admin, `q=${'x+'.repeat(250)}`)).toEqual(['axb 1000']);
 });
 
-test('rule 3: any part of a title is found, and nothing else', async () => {
+test('any part of a title is found, and nothing else', async () => {
   const { admin } = await server.company();
   const unit = fc.constantFrom(...'abcdefghiklmnorstu 보고서𠮷');
   const all = fc.sample(fc.string({ unit, minLength: 12, maxLength: 60, size: 'max' }), {
@@ -164,7 +164,7 @@ test('rule 3: any part of a title is found, and nothing else', async () => {
   }
 });
 
-test('rule 3: filters take a whole label, a priority or a person', async () => {
+test('filters take a whole label, a priority or a person', async () => {
   const { ada, omar } = await assigned(server, { title: 'his', labels: ['Sales ops'] });
   await ada.post('/todos', { title: 'a', labels: [' Sales ', 'sales'], priority: 'high' });
   await omar.post('/todos', { title: 'b', labels: ['presales', '%'], assigneeId: ada.id });
@@ -176,7 +176,7 @@ test('rule 3: filters take a whole label, a priority or a person', async () => {
   expect(await ada.list('/todos/labels')).toEqual(['%', 'presales', 'Sales', 'Sales ops']);
 });
 
-test('rule 3: the labels on offer are those on what each person can see, after any change', async () => {
+test('the labels on offer are those on what each person can see, after any change', async () => {
   const { ada, omar } = await team(server);
   const labels = fc.subarray(['a', 'b', 'c', 'd', 'e', 'f'], { maxLength: 2 });
   const change = fc.oneof(
@@ -201,7 +201,7 @@ test('rule 3: the labels on offer are those on what each person can see, after a
   }
 });
 
-test('rules 4 and 23: a bulk change says what it left, and notifies each person once', async () => {
+test('a bulk change says what it left, and notifies each person once', async () => {
   const { ada, omar, todo: given } = await assigned(server);
   const own = await atOnce(3, (index) => omar.post('/todos', { title: `own ${index}` }));
   const ids = [given.id, ...own.map(({ id }) => id)];
@@ -224,7 +224,7 @@ test('rules 4 and 23: a bulk change says what it left, and notifies each person 
   await expectStatus(omar.send('POST', '/todos/bulk', { ids, action: 'move' }), 422);
 });
 
-test('rule 4: moving all overdue names those that only their creator can move', async () => {
+test('moving all overdue names those that only their creator can move', async () => {
   const { omar } = await assigned(server, { due: '2027-02-20' });
   await omar.post('/todos', { title: 'late', due: '2027-02-25', dueTime: '17:00' });
   await omar.post('/todos', { title: 'later', due: '2027-03-09' });
@@ -234,7 +234,7 @@ test('rule 4: moving all overdue names those that only their creator can move', 
   });
 });
 
-test('rule 5: a deleted to-do comes back whole for 30 days, and is then gone', async () => {
+test('a deleted to-do comes back whole for 30 days, and is then gone', async () => {
   const { ada, omar, path } = await assigned(server, {
     notes: 'n',
     steps: [{ title: 's' }],
@@ -265,7 +265,7 @@ test('rule 5: a deleted to-do comes back whole for 30 days, and is then gone', a
   expect(await kept.execute()).toEqual([]);
 });
 
-test('rule 6: a change reaches the devices of both people, each with its own permissions', async () => {
+test('a change reaches the devices of both people, each with its own permissions', async () => {
   const { ada, omar, path, todo } = await assigned(server);
   const [lead, member] = [await ada.connect(), await omar.connect()];
   await ada.patch(path, { title: 'Renamed' });
@@ -280,7 +280,7 @@ test('rule 6: a change reaches the devices of both people, each with its own per
   expect(JSON.stringify(await notices(omar))).not.toContain('Secret');
 });
 
-test('rule 9: a repeated key makes one to-do and one notification', async () => {
+test('a repeated key makes one to-do and one notification', async () => {
   const { ada, omar } = await team(server);
   const todo = { title: 'Invoice', assigneeId: omar.id };
   const answers = await atOnce(3, () => ada.post('/todos', todo, { 'idempotency-key': 'tap' }));
@@ -289,7 +289,7 @@ test('rule 9: a repeated key makes one to-do and one notification', async () => 
   expect(await notices(omar)).toMatchObject([{ kind: 'todo_assigned', refId: answers[0].id }]);
 });
 
-test('rule 28: each limit holds exactly, with a clear refusal past it', async () => {
+test('each limit holds exactly, with a clear refusal past it', async () => {
   const { admin } = await server.company();
   const many = (count) => Array.from({ length: count }, (_, index) => `item ${index}`);
   const sized = (extra) => ({

@@ -38,7 +38,7 @@ const LISTS = [
   '/workloads',
 ];
 
-test('rule 18: for anyone but its creator and assignee, a to-do does not exist by any route', async () => {
+test('for anyone but its creator and assignee, a to-do does not exist by any route', async () => {
   const { company, ada, omar } = await team(server);
   const people = [ada, omar, await company.hire('Hana Sato', { role: 'hr' })];
   await ada.patch(`/people/${omar.id}`, { managerId: people[2].id });
@@ -94,7 +94,7 @@ test('rule 18: for anyone but its creator and assignee, a to-do does not exist b
   await expectStatus(stranger.send('POST', '/todos', { title: 'x', assigneeId: omar.id }), 422);
 });
 
-test('rule 19: the assignee works on it, and only the creator changes or deletes it', async () => {
+test('the assignee works on it, and only the creator changes or deletes it', async () => {
   const { ada, omar, path, todo } = await assigned(server, { due });
   expect(todo.can).toEqual({
     edit: true,
@@ -142,7 +142,7 @@ test('rule 19: the assignee works on it, and only the creator changes or deletes
   });
 });
 
-test('rule 20: steps ticked at once all count, and can be renamed, reordered and removed', async () => {
+test('steps ticked at once all count, and can be renamed, reordered and removed', async () => {
   const steps = [...'abcdefgh'].map((title) => ({ title }));
   const { ada, omar, path, todo } = await assigned(server, { steps });
   const stepPath = (index) => `${path}/steps/${todo.steps[index].id}`;
@@ -155,7 +155,7 @@ test('rule 20: steps ticked at once all count, and can be renamed, reordered and
   await expectStatus(omar.send('PATCH', stepPath(1), { done: false }), 404);
 });
 
-test('rule 21: one timeline, and a blocker stays until the next update', async () => {
+test('one timeline, and a blocker stays until the next update', async () => {
   const { ada, omar, path } = await assigned(server, { due });
   await ada.patch(path, { due: '2027-03-12', title: 'Invoice' });
   const comment = await omar.post(`${path}/comments`, { text: 'Which rate, @Ada?' });
@@ -184,7 +184,7 @@ test('rule 21: one timeline, and a blocker stays until the next update', async (
   expect((await ada.get(path)).commentCount).toBe(1);
 });
 
-test('rule 22: one request at a time; approval moves the day and keeps the original', async () => {
+test('one request at a time; approval moves the day and keeps the original', async () => {
   const { ada, omar, path } = await assigned(server, { due, dueTime: '15:00' });
   const ask = (day) => omar.send('POST', `${path}/extensions`, { due: day, reason: 'Rates' });
   const decide = (who, { id }, decision) =>
@@ -212,7 +212,7 @@ test('rule 22: one request at a time; approval moves the day and keeps the origi
   expect((await ada.patch(path, { due: '2027-03-23' })).extension).toBeNull();
 });
 
-test('rule 23: each act notifies the other person, never the one who acted', async () => {
+test('each act notifies the other person, never the one who acted', async () => {
   const { company, ada, omar, path, todo } = await assigned(server, { due });
   const mina = await company.hire('Mina Park');
   await omar.post(`${path}/comments`, { text: 'On it' });
@@ -233,7 +233,7 @@ test('rule 23: each act notifies the other person, never the one who acted', asy
   ]);
 });
 
-test('rule 24: different fields both stand; the same field tells the second', async () => {
+test('different fields both stand; the same field tells the second', async () => {
   const { ada, omar, path } = await assigned(server, {
     labels: ['a'],
     repeat: { rule: 'FREQ=DAILY' },
@@ -256,7 +256,7 @@ test('rule 24: different fields both stand; the same field tells the second', as
   }
 });
 
-test('rule 33: an exit returns open to-dos to their creators and passes given ones on', async () => {
+test('an exit returns open to-dos to their creators and passes given ones on', async () => {
   const { company, ada, omar } = await team(server);
   const [mina, lena] = [await company.hire('Mina Park'), await company.hire('Lena Berg')];
   await ada.patch(`/people/${omar.id}`, { managerId: mina.id });

@@ -13,7 +13,7 @@ async function remindersAt(instant, member, on = server) {
     .map(({ body }) => body);
 }
 
-test('rule 10: a due day is the same everywhere, and ends where the assignee is', async () => {
+test('a due day is the same everywhere, and ends where the assignee is', async () => {
   const { ada, omar, path } = await assigned(server, { due }, { timeZone: 'Asia/Seoul' });
   await omar.patch('/me', { timeZone: 'America/Los_Angeles' });
   server.clock.set('2027-03-11T07:59:59Z');
@@ -23,7 +23,7 @@ test('rule 10: a due day is the same everywhere, and ends where the assignee is'
   await expectStatus(omar.send('POST', '/todos', { title: 'x', due: '2027-02-30' }), 422);
 });
 
-test('rule 10: with a time it is one moment, listed under the assignee’s own day', async () => {
+test('with a time it is one moment, listed under the assignee’s own day', async () => {
   const { omar } = await assigned(server, { due, dueTime: '08:00' }, { timeZone: 'Asia/Seoul' });
   await omar.patch('/me', { timeZone: 'America/Los_Angeles' });
   await omar.post('/todos', { title: 'The 9th', due: '2027-03-09' });
@@ -33,7 +33,7 @@ test('rule 10: with a time it is one moment, listed under the assignee’s own d
   ]);
 });
 
-test('rule 11: another day keeps the time, and adding or removing the time keeps the day', async () => {
+test('another day keeps the time, and adding or removing the time keeps the day', async () => {
   const { ada, path, todo } = await assigned(server, { due }, { timeZone: 'Asia/Seoul' });
   expect(await ada.patch(path, { dueTime: '00:20' })).toMatchObject({ due, dueTime: '00:20' });
   expect(await ada.patch(path, { due: '2027-03-12' })).toMatchObject({ dueTime: '00:20' });
@@ -51,7 +51,7 @@ test('rule 11: another day keeps the time, and adding or removing the time keeps
   });
 });
 
-test('rule 12: a timed to-do reminds by default, an untimed one at 09:00 if asked', async () => {
+test('a timed to-do reminds by default, an untimed one at 09:00 if asked', async () => {
   const { admin } = await server.company({ timeZone: 'Europe/Berlin' });
   const add = (title, fields) => admin.post('/todos', { title, due, ...fields });
   await add('timed', { dueTime: '12:00' });
@@ -77,7 +77,7 @@ test('rule 12: a timed to-do reminds by default, an untimed one at 09:00 if aske
   ]);
 });
 
-test('rule 12: it moves with the to-do and its assignee, and never comes once done or deleted', async () => {
+test('it moves with the to-do and its assignee, and never comes once done or deleted', async () => {
   const { ada, omar } = await team(server);
   const add = async (title) =>
     `/todos/${(await ada.post('/todos', { title, due, dueTime: '12:00' })).id}`;
@@ -95,7 +95,7 @@ test('rule 12: it moves with the to-do and its assignee, and never comes once do
   expect(await remindersAt('2027-03-11T12:00:00Z', ada)).toEqual(['restored', 'moved']);
 });
 
-test('rule 12: travelling neither repeats a reminder nor loses one', async () => {
+test('travelling neither repeats a reminder nor loses one', async () => {
   const { ada, omar } = await team(server, { timeZone: 'Europe/Berlin' });
   for (const member of [ada, omar])
     await member.post('/todos', { title: 'x', due, remindBeforeMin: 0 });
@@ -107,7 +107,7 @@ test('rule 12: travelling neither repeats a reminder nor loses one', async () =>
   expect(await remindersAt('2027-03-11T00:00:00Z', ada)).toEqual(['x']);
 });
 
-test('rule 12: in quiet hours it goes to the list alone', async () => {
+test('in quiet hours it goes to the list alone', async () => {
   const { admin } = await server.company();
   await admin.patch('/me', { quietFrom: '22:00', quietTo: '07:00' });
   await admin.post('/todos', { title: 'Early', due, dueTime: '06:00' });
@@ -119,7 +119,7 @@ test('rule 12: in quiet hours it goes to the list alone', async () => {
   });
 });
 
-test('rule 12: one that fell due while the server was down comes once, on any number of processes', async () => {
+test('one that fell due while the server was down comes once, on any number of processes', async () => {
   const own = await ownServer();
   const { admin } = await own.company();
   await admin.post('/todos', { title: 'Missed', due, dueTime: '12:00' });

@@ -43,7 +43,7 @@ test.each([
   expect((await daysAfter(admin, due, { rule }, 4)).join(' ')).toBe(expected);
 });
 
-test('rule 13: finishing keeps it in Done and opens exactly one next, ready to start', async () => {
+test('finishing keeps it in Done and opens exactly one next, ready to start', async () => {
   const fields = { due: '2027-03-02', dueTime: '10:00', remindBeforeMin: 15, labels: ['ops'] };
   const steps = [{ title: 'Check', done: true }];
   const { ada, omar, path } = await assigned(server, {
@@ -60,7 +60,7 @@ test('rule 13: finishing keeps it in Done and opens exactly one next, ready to s
   expect((await noticeKinds(omar)).filter((kind) => kind === 'todo_assigned')).toHaveLength(1);
 });
 
-test('rule 14: Monday 00:20 in Berlin stays so when the clocks change', async () => {
+test('Monday 00:20 in Berlin stays so when the clocks change', async () => {
   const { admin } = await server.company({ timeZone: 'Europe/Berlin' });
   const repeat = { rule: 'FREQ=WEEKLY;BYDAY=MO' };
   const todo = await admin.post('/todos', {
@@ -77,7 +77,7 @@ test('rule 14: Monday 00:20 in Berlin stays so when the clocks change', async ()
   });
 });
 
-test('rule 15: a late repeat jumps to its first day from today on', async () => {
+test('a late repeat jumps to its first day from today on', async () => {
   server.clock.set('2027-03-16T16:00:00Z');
   const { admin } = await server.company({ timeZone: 'Asia/Seoul' });
   const next = async (repeat) => (await daysAfter(admin, '2027-03-01', repeat, 1))[0];
@@ -86,7 +86,7 @@ test('rule 15: a late repeat jumps to its first day from today on', async () => 
   expect(await next({ rule: 'FREQ=DAILY;INTERVAL=7', from: 'done' })).toBe('2027-03-24');
 });
 
-test('rule 16: weekends and holidays move or skip one, without shifting the series', async () => {
+test('weekends and holidays move or skip one, without shifting the series', async () => {
   const { admin } = await server.company();
   for (const date of ['2027-03-08', '2027-05-31'])
     await admin.post('/holidays', { date, name: 'Off' });
@@ -118,7 +118,7 @@ test('moving one keeps its series, and editing its day starts the series anew', 
   expect((await finish(admin, edited)).due).toBe('2027-05-02');
 });
 
-test('rule 17: undo reopens it as it was and removes an untouched next', async () => {
+test('undo reopens it as it was and removes an untouched next', async () => {
   const { omar, path } = await assigned(server, {
     due: '2027-03-02',
     dueTime: '10:00',
@@ -143,7 +143,7 @@ test.each([
     (member, { id, steps }) => member.patch(`/todos/${id}/steps/${steps[0].id}`, { done: true }),
   ],
   ['commented on', (member, { id }) => member.post(`/todos/${id}/comments`, { text: 'Hi' })],
-])('rule 17: a next that was %s stays, and finishing again makes no copy', async (_, touch) => {
+])('a next that was %s stays, and finishing again makes no copy', async (_, touch) => {
   const { admin } = await server.company();
   const todo = await admin.post('/todos', {
     title: 'x',
@@ -172,7 +172,7 @@ const KEEPS_ANCHOR = {
     monthsBetween(anchor, day) % (12 * every) === 0 && isMonthDayOf(anchor, day),
 };
 
-test('rules 13 to 16: a repeat always moves forward and keeps its anchor', async () => {
+test('a repeat always moves forward and keeps its anchor', async () => {
   const isWorkingDay = async (day) => weekdayOf(day) % 6 !== 0;
   async function run(anchor, frequency, every, nonWorkingDay, delays) {
     const repeat = { rule: `FREQ=${frequency};INTERVAL=${every}`, from: 'due', nonWorkingDay };
