@@ -38,8 +38,8 @@ export const messagesQuery = (roomId: string) => ({
   ...LIVE,
 });
 
-export const roomShelfQuery = (roomId: string, shelf: 'notices' | 'shared') => ({
-  ...pagedQuery<Message>(['rooms', roomId, shelf], `/rooms/${roomId}/${shelf}`),
+export const roomCollectionQuery = (roomId: string, collection: 'notices' | 'shared') => ({
+  ...pagedQuery<Message>(['rooms', roomId, collection], `/rooms/${roomId}/${collection}`),
   ...LIVE,
 });
 

@@ -14,17 +14,17 @@ export const todoKeys = {
 const SETTLE_MS = 100;
 
 /** What the user has asked of a to-do, shown until the server has had its say. */
-const useWishes = create<Record<string, Partial<Todo> | undefined>>(() => ({}));
+const usePendingChanges = create<Record<string, Partial<Todo> | undefined>>(() => ({}));
 
-export const wishFor = (id: string) => useWishes.getState()[id];
+export const pendingChangeOf = (id: string) => usePendingChanges.getState()[id];
 
 /** The to-do as the user last left it. Only the component that shows this one renders again. */
-export function useWished(todo: Todo): Todo {
-  const wish = useWishes((wishes) => wishes[todo.id]);
-  return wish ? { ...todo, ...wish } : todo;
+export function useWithPendingChange(todo: Todo): Todo {
+  const pending = usePendingChanges((changes) => changes[todo.id]);
+  return pending ? { ...todo, ...pending } : todo;
 }
 
-/** For each to-do with a wish: its last write, and the news that waits for that to end. */
+/** For each to-do with a pending change: its last write, and the news that waits for that to end. */
 const underWay = new Map<string, { write: Promise<unknown>; news?: Todo | null }>();
 const touchedIds = new Set<string>();
 
@@ -66,18 +66,20 @@ function refreshAround() {
 }
 
 /**
- * Shows wishes at once and sends the write after earlier ones to the same to-dos, so that the last
- * tap wins. The rows stay put until `lingerMs` after it; a refusal takes the wishes back.
+ * Shows pending changes at once and sends the write after earlier ones to the same to-dos, so that the last
+ * tap wins. The rows stay put until `lingerMs` after it; a refusal takes the pending changes back.
  */
 export function optimistically<Result>(
-  wishes: Record<string, Partial<Todo>>,
+  changes: Record<string, Partial<Todo>>,
   send: () => Promise<Result>,
   lingerMs = 0,
 ): Promise<Result> {
-  const ids = Object.keys(wishes);
+  const ids = Object.keys(changes);
   const write = Promise.allSettled(ids.flatMap((id) => underWay.get(id)?.write ?? [])).then(send);
   for (const id of ids) underWay.set(id, { ...underWay.get(id), write });
-  useWishes.setState(Object.fromEntries(ids.map((id) => [id, { ...wishFor(id), ...wishes[id] }])));
+  usePendingChanges.setState(
+    Object.fromEntries(ids.map((id) => [id, { ...pendingChangeOf(id), ...changes[id] }])),
+  );
 
   const settle = () => release(ids.filter((id) => underWay.get(id)?.write === write));
   const lingered = new Promise((resolve) => setTimeout(resolve, lingerMs));
@@ -92,9 +94,9 @@ function release(ids: string[]) {
   receiveTodos(todos, goneIds);
   // With the cache's own notifications, or the old state would show for a frame.
   notifyManager.schedule(() => {
-    const open = Object.entries(useWishes.getState()).filter(
+    const open = Object.entries(usePendingChanges.getState()).filter(
       ([id]) => underWay.has(id) || !ids.includes(id),
     );
-    useWishes.setState(Object.fromEntries(open), true);
+    usePendingChanges.setState(Object.fromEntries(open), true);
   });
 }

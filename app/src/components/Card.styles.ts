@@ -33,5 +33,5 @@ export const useStyles = themedStyles((colors) => ({
   toggle: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   toggleOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.card },
-  notice: { padding: space.md, borderRadius: radius.control },
+  callout: { padding: space.md, borderRadius: radius.control },
 }));

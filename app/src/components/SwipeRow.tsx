@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { HoldTabs } from './TopTabs';
+import { PauseTabSwipe } from './TopTabs';
 
 /** How far a row must travel to act: further than a scrolling thumb drifts. */
 const THRESHOLD = 72;
@@ -35,12 +35,12 @@ interface Props extends PropsWithChildren {
  */
 export function SwipeRow({ start, end, children }: Props) {
   const row = useRef<SwipeableMethods>(null);
-  const holdTabs = use(HoldTabs);
-  const letGo = () => holdTabs(false);
+  const pauseTabSwipe = use(PauseTabSwipe);
+  const letGo = () => pauseTabSwipe(false);
   // A row that goes from under the finger hears no end of the touch.
-  useEffect(() => () => holdTabs(false), [holdTabs]);
+  useEffect(() => () => pauseTabSwipe(false), [pauseTabSwipe]);
   return (
-    <View onTouchStart={() => holdTabs(true)} onTouchEnd={letGo} onTouchCancel={letGo}>
+    <View onTouchStart={() => pauseTabSwipe(true)} onTouchEnd={letGo} onTouchCancel={letGo}>
       <Swipeable
         ref={row}
         enabled={Boolean(start ?? end)}

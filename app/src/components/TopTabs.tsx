@@ -7,7 +7,7 @@ import { space, typography } from '../styles/tokens';
 const Tabs = createMaterialTopTabNavigator();
 
 /** Lets a row that is under a finger keep sideways swipes for itself. */
-export const HoldTabs = createContext<(held: boolean) => void>(() => undefined);
+export const PauseTabSwipe = createContext<(held: boolean) => void>(() => undefined);
 
 export interface TopTab {
   name: string;
@@ -20,7 +20,7 @@ export function TopTabs({ tabs }: { tabs: TopTab[] }) {
   const colors = usePalette();
   const [held, setHeld] = useState(false);
   return (
-    <HoldTabs value={setHeld}>
+    <PauseTabSwipe value={setHeld}>
       <Tabs.Navigator
         backBehavior="none"
         screenOptions={{
@@ -39,6 +39,6 @@ export function TopTabs({ tabs }: { tabs: TopTab[] }) {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-    </HoldTabs>
+    </PauseTabSwipe>
   );
 }

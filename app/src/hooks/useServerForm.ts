@@ -28,7 +28,7 @@ export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Va
   /** The fields on the screen, each of which shows its own error. */
   shownFields: Set<string>;
   /** By field, a reason why the form cannot be sent yet, such as an upload under way. */
-  holds: Map<string, string>;
+  blockers: Map<string, string>;
   keepsDraft: boolean;
 }
 
@@ -41,7 +41,7 @@ export function useServerForm<Values extends FieldValues, Result>(
   const discardDraft = useDraft(form, options.draft);
   const [failure, setFailure] = useState<string | null>(null);
   const [shownFields] = useState(() => new Set<string>());
-  const [holds] = useState(() => new Map<string, string>());
+  const [blockers] = useState(() => new Map<string, string>());
   const attempt = useRef({ sending: false, payload: '', key: '' });
 
   function showErrors(fields: Record<string, string | undefined>, fallback: string) {
@@ -73,7 +73,7 @@ export function useServerForm<Values extends FieldValues, Result>(
   }
 
   function submit() {
-    const [reason] = holds.values();
+    const [reason] = blockers.values();
     if (reason) return setFailure(reason);
     if (attempt.current.sending) return;
     attempt.current.sending = true;
@@ -88,7 +88,15 @@ export function useServerForm<Values extends FieldValues, Result>(
   }
 
   const busy = form.formState.isSubmitting;
-  return { ...form, submit, busy, failure, shownFields, holds, keepsDraft: Boolean(options.draft) };
+  return {
+    ...form,
+    submit,
+    busy,
+    failure,
+    shownFields,
+    blockers,
+    keepsDraft: Boolean(options.draft),
+  };
 }
 
 /** A field's message, or that of the first item at fault within it. */

@@ -6,23 +6,23 @@ import { approvalScreens } from '../screens/Approvals';
 import { attendanceScreens } from '../screens/Attendance';
 import { calendarScreens } from '../screens/Calendar';
 import { chatScreens } from '../screens/Chat';
-import { ChatBridge } from '../screens/Chat/ChatBridge';
+import { ChatBackground } from '../screens/Chat/ChatBackground';
 import { driveScreens } from '../screens/Drive';
 import { feedScreens } from '../screens/Feed';
 import { leaveScreens } from '../screens/Leave';
 import { mailScreens } from '../screens/Mail';
 import { meetingScreens } from '../screens/Meeting';
 import { notificationScreens } from '../screens/Notifications';
-import { PushBridge } from '../screens/Notifications/PushBridge';
+import { PushBackground } from '../screens/Notifications/PushBackground';
 import { onboardingScreens } from '../screens/Onboarding';
 import { payrollScreens } from '../screens/Payroll';
 import { peopleScreens } from '../screens/People';
 import { securityScreens } from '../screens/Security';
-import { SecurityBridge } from '../screens/Security/SecurityBridge';
+import { SecurityBackground } from '../screens/Security/SecurityBackground';
 import { settingsScreens } from '../screens/Settings';
 import { todoTransferScreens } from '../screens/TodoTransfer';
 import { todoScreens } from '../screens/Todos';
-import { TodosBridge } from '../screens/Todos/TodosBridge';
+import { TodosBackground } from '../screens/Todos/TodosBackground';
 import { workdayScreens } from '../screens/Workdays';
 import { homeLinks, homeScreens } from './HomeTabs';
 import { ScreenStack } from './ScreenStack';
@@ -50,16 +50,16 @@ const screens = {
   ...workdayScreens,
 };
 
-/** A bridge draws nothing: it runs its feature's background work while someone is signed in. */
+/** The `…Background` parts draw nothing: each runs its feature's live work while someone is signed in. */
 export function SignedInStack() {
   useServerSync();
   return (
     <GestureHandlerRootView>
       <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<OfflineBanner />}>
-        <SecurityBridge />
-        <PushBridge />
-        <TodosBridge />
-        <ChatBridge />
+        <SecurityBackground />
+        <PushBackground />
+        <TodosBackground />
+        <ChatBackground />
       </ScreenStack>
     </GestureHandlerRootView>
   );

@@ -20,12 +20,12 @@ export function AttachmentsField<Values extends FieldValues>(
     { onePhoto: photo },
   );
 
-  const { holds } = form;
+  const { blockers } = form;
   useEffect(() => {
     if (!tray.busy) return;
-    holds.set(name, t('files.waitForUploads'));
-    return () => void holds.delete(name);
-  }, [holds, name, tray.busy]);
+    blockers.set(name, t('files.waitForUploads'));
+    return () => void blockers.delete(name);
+  }, [blockers, name, tray.busy]);
 
   return (
     <Field {...frame}>

@@ -4,9 +4,9 @@ import type { ServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { Button } from '../Button';
 import { Column } from '../Layout';
-import { Notice } from '../Notice';
+import { Callout } from '../Callout';
 import { confirm } from '../overlays/prompts';
-import { Sheet } from '../overlays/Sheet';
+import { BottomSheet } from '../overlays/BottomSheet';
 
 interface Props<Values extends FieldValues> {
   form: ServerForm<Values>;
@@ -20,7 +20,7 @@ export function Submit<Values extends FieldValues>({
 }: Props<Values>) {
   return (
     <Column gap="sm">
-      {form.failure !== null && <Notice tone="danger">{form.failure}</Notice>}
+      {form.failure !== null && <Callout tone="danger">{form.failure}</Callout>}
       <Button label={label} busy={form.busy} onPress={form.submit} />
     </Column>
   );
@@ -49,8 +49,8 @@ export function FormSheet<Values extends FieldValues>({
     if (!wouldLoseText || (await confirm(question))) onClose();
   }
   return (
-    <Sheet title={title} onClose={close} footer={<Submit form={form} label={label} />}>
+    <BottomSheet title={title} onClose={close} footer={<Submit form={form} label={label} />}>
       {children}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -10,7 +10,7 @@ import { SearchBox } from '../SearchBox';
 import { EmptyState } from '../States';
 import { useStyles } from './overlays.styles';
 import { present } from './overlayStore';
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 export interface Option<Value> {
   value: Value;
@@ -38,13 +38,13 @@ export function chooseOne<Value>(title: string, options: Option<Value>[], curren
 
 function ShortList<Value>(props: Props<Value>) {
   return (
-    <Sheet title={props.title} onClose={props.close}>
+    <BottomSheet title={props.title} onClose={props.close}>
       <Section>
         {props.options.map((option, index) => (
           <OptionRow key={index} {...props} option={option} />
         ))}
       </Section>
-    </Sheet>
+    </BottomSheet>
   );
 }
 
@@ -56,7 +56,7 @@ function LongList<Value>(props: Props<Value>) {
     words.every((word) => fold(`${label} ${hint}`).includes(word)),
   );
   return (
-    <Sheet holdsList title={props.title} onClose={props.close}>
+    <BottomSheet bodyIsList title={props.title} onClose={props.close}>
       <View style={styles.body}>
         <SearchBox search={search} />
       </View>
@@ -67,7 +67,7 @@ function LongList<Value>(props: Props<Value>) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
-    </Sheet>
+    </BottomSheet>
   );
 }
 

@@ -13,7 +13,7 @@ import { ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { SearchBox } from '../SearchBox';
 import { present } from './overlayStore';
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 interface Request {
   title: string;
@@ -54,8 +54,8 @@ function PeoplePicker({ title, chosen: initial = [], excluded, several, close }:
   }
 
   return (
-    <Sheet
-      holdsList
+    <BottomSheet
+      bodyIsList
       title={title}
       onClose={close}
       footer={
@@ -83,6 +83,6 @@ function PeoplePicker({ title, chosen: initial = [], excluded, several, close }:
           </Card>
         )}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { present } from './overlayStore';
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 interface Question {
   title: string;
@@ -17,7 +17,7 @@ interface Question {
 
 export async function confirm({ title, message, confirmLabel, destructive }: Question) {
   const answer = await present<true>((close) => (
-    <Sheet
+    <BottomSheet
       title={title}
       onClose={close}
       footer={
@@ -33,7 +33,7 @@ export async function confirm({ title, message, confirmLabel, destructive }: Que
       }
     >
       {message !== undefined && <Text color="muted">{message}</Text>}
-    </Sheet>
+    </BottomSheet>
   ));
   return answer === true;
 }
@@ -51,7 +51,7 @@ export interface MenuItem {
 /** A sheet of actions. `false` entries are left out, so that each can have its condition. */
 export async function showMenu(title: string, items: (MenuItem | false)[]) {
   const chosen = await present<MenuItem>((close) => (
-    <Sheet title={title} onClose={close}>
+    <BottomSheet title={title} onClose={close}>
       <Section>
         {items.map(
           (item) =>
@@ -67,7 +67,7 @@ export async function showMenu(title: string, items: (MenuItem | false)[]) {
             ),
         )}
       </Section>
-    </Sheet>
+    </BottomSheet>
   ));
   await chosen?.run();
 }

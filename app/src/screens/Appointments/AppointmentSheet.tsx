@@ -8,7 +8,7 @@ import { DepartmentField } from '../../components/form/DepartmentField';
 import { PersonField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { present } from '../../components/overlays/overlayStore';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
@@ -63,7 +63,7 @@ function AppointmentSheet({ userId, close }: { userId?: string; close: () => voi
         mode="date"
         label={t(kind === 'exit' ? 'appointments.lastDay' : 'appointments.effective')}
       />
-      {kind === 'exit' && <Notice tone="warning">{t('appointments.exitNote')}</Notice>}
+      {kind === 'exit' && <Callout tone="warning">{t('appointments.exitNote')}</Callout>}
       {placesPerson(kind) && (
         <>
           <DepartmentField

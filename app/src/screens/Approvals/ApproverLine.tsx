@@ -3,14 +3,14 @@ import { currentStep } from '@groupware/core/approvals';
 import { Avatar, Chip } from '../../components/Badges';
 import { Section } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
 import { StateChip } from './DocumentCard';
 
 export function ApproverLine({ doc }: { doc: ApprovalDoc }) {
-  if (doc.steps.length === 0) return <Notice>{t('approvals.noApprovers')}</Notice>;
+  if (doc.steps.length === 0) return <Callout>{t('approvals.noApprovers')}</Callout>;
   return (
     <Section title={t('approvals.line')}>
       {doc.steps.map((step, index) => (

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import type { IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { confirm } from '../../components/overlays/prompts';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -76,9 +76,9 @@ function Clock({ date, record }: AttendanceToday) {
           />
         </Row>
         {record?.outsideSite && (
-          <Notice tone="warning">
+          <Callout tone="warning">
             {t(record.lat === null ? 'attendance.noPositionNote' : 'attendance.outsideNote')}
-          </Notice>
+          </Callout>
         )}
         {user.timeZone !== workspace.timeZone && (
           <Text variant="caption" color="muted">

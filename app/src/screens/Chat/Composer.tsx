@@ -12,7 +12,7 @@ import { Dock } from '../../components/Dock';
 import { Column, Row } from '../../components/Layout';
 import { MentionSuggestions } from '../../components/MentionSuggestions';
 import { MessageBox } from '../../components/MessageBox';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { useIdentity } from '../../context/session';
 import { useDraft } from '../../hooks/useDraft';
 import { t } from '../../i18n';
@@ -101,7 +101,7 @@ export function Composer({ room, replyTo, onReplyEnd }: Props) {
           <AttachmentTray tray={tray} />
         </ScrollView>
       )}
-      {excess > 0 && <Notice tone="danger">{t('chat.tooLong', { count: excess })}</Notice>}
+      {excess > 0 && <Callout tone="danger">{t('chat.tooLong', { count: excess })}</Callout>}
       <MessageBox
         ref={input}
         aria-label={t('chat.message')}

@@ -1,7 +1,7 @@
 import { excerptOf } from '@groupware/core/chat';
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { roomShelfQuery } from '../../api/chat';
+import { roomCollectionQuery } from '../../api/chat';
 import { itemsOf } from '../../api/paged';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -14,7 +14,7 @@ import { describe } from './wording';
 export function NoticeBar({ roomId }: { roomId: string }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const [latest] = itemsOf(useInfiniteQuery(roomShelfQuery(roomId, 'notices')).data);
+  const [latest] = itemsOf(useInfiniteQuery(roomCollectionQuery(roomId, 'notices')).data);
   const text = latest ? describe(excerptOf(latest)) : '';
   return (
     <Touchable

@@ -1,21 +1,21 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { roomShelfQuery, setNotice } from '../../api/chat';
+import { roomCollectionQuery, setNotice } from '../../api/chat';
 import { IconButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
 import { MessageContent } from './MessageContent';
-import { ShelfCard } from './ShelfCard';
+import { CollectedMessageCard } from './CollectedMessageCard';
 
 export function NoticesScreen({ route }: ScreenProps<'RoomNotices'>) {
   const remove = useAction((id: string) => setNotice(id, false), { refreshes: ['rooms'] });
   return (
     <PagedList
-      query={useInfiniteQuery(roomShelfQuery(route.params.id, 'notices'))}
+      query={useInfiniteQuery(roomCollectionQuery(route.params.id, 'notices'))}
       empty={{ icon: 'megaphone-outline', hint: t('chat.noticesHint') }}
       renderItem={(message) => (
-        <ShelfCard
+        <CollectedMessageCard
           message={message}
           action={
             <IconButton
@@ -26,7 +26,7 @@ export function NoticesScreen({ route }: ScreenProps<'RoomNotices'>) {
           }
         >
           <MessageContent message={message} />
-        </ShelfCard>
+        </CollectedMessageCard>
       )}
     />
   );

@@ -4,7 +4,7 @@ import { react } from '../../api/chat';
 import { ChoiceChip } from '../../components/Badges';
 import { Row } from '../../components/Layout';
 import { present } from '../../components/overlays/overlayStore';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIdentity } from '../../context/session';
@@ -43,7 +43,7 @@ export function Reactions({ message, atEnd }: { message: Message; atEnd: boolean
 
 export const pickReaction = () =>
   present<Reaction>((close) => (
-    <Sheet title={t('chat.react')} onClose={close}>
+    <BottomSheet title={t('chat.react')} onClose={close}>
       <Row gap="xxs" justify="space-between">
         {REACTIONS.map((emoji) => (
           <Touchable key={emoji} aria-label={emoji} onPress={() => close(emoji)}>
@@ -53,5 +53,5 @@ export const pickReaction = () =>
           </Touchable>
         ))}
       </Row>
-    </Sheet>
+    </BottomSheet>
   ));

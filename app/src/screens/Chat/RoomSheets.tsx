@@ -8,7 +8,7 @@ import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../components/overlays/overlayStore';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
@@ -52,7 +52,7 @@ function RenameSheet({ room, close }: { room: Room; close: () => void }) {
 
 export const showMembers = ({ members, ownerId, type }: RoomDetail) =>
   present((close) => (
-    <Sheet title={t('chat.members')} onClose={close}>
+    <BottomSheet title={t('chat.members')} onClose={close}>
       <Section>
         {members.map(({ id, name }) => (
           <ListRow
@@ -65,5 +65,5 @@ export const showMembers = ({ members, ownerId, type }: RoomDetail) =>
           />
         ))}
       </Section>
-    </Sheet>
+    </BottomSheet>
   ));

@@ -1,6 +1,6 @@
 import { linksIn } from '@groupware/core/chat';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { roomShelfQuery } from '../../api/chat';
+import { roomCollectionQuery } from '../../api/chat';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Section } from '../../components/Card';
 import { openWebLink } from '../../components/LinkedText';
@@ -8,22 +8,22 @@ import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigations/screens';
-import { ShelfCard } from './ShelfCard';
+import { CollectedMessageCard } from './CollectedMessageCard';
 
 export function SharedScreen({ route }: ScreenProps<'RoomShared'>) {
   return (
     <PagedList
-      query={useInfiniteQuery(roomShelfQuery(route.params.id, 'shared'))}
+      query={useInfiniteQuery(roomCollectionQuery(route.params.id, 'shared'))}
       empty={{ icon: 'link-outline', hint: t('chat.sharedHint') }}
       renderItem={(message) => (
-        <ShelfCard message={message}>
+        <CollectedMessageCard message={message}>
           <Section>
             {linksIn(message.text).map((url) => (
               <ListRow key={url} icon="link" title={url} onPress={() => openWebLink(url)} />
             ))}
           </Section>
           <AttachmentList files={message.attachments} />
-        </ShelfCard>
+        </CollectedMessageCard>
       )}
     />
   );

@@ -1,7 +1,7 @@
 import { excerptOf } from '@groupware/core/chat';
 import type { Message, Poll, Room, RoomDetail } from '@groupware/core/chat';
 import type { QueryKey } from '@tanstack/react-query';
-import { messagesQuery, roomQuery, roomShelfQuery, roomsQuery } from '../../api/chat';
+import { messagesQuery, roomQuery, roomCollectionQuery, roomsQuery } from '../../api/chat';
 import { itemsOf, withItems } from '../../api/paged';
 import type { Paged } from '../../api/paged';
 import { queryClient, refresh } from '../../api/queryClient';
@@ -58,7 +58,7 @@ export function replaceMessage(changed: Message) {
 }
 
 export function replacePoll(poll: Poll) {
-  for (const list of [messagesQuery(poll.roomId), roomShelfQuery(poll.roomId, 'notices')]) {
+  for (const list of [messagesQuery(poll.roomId), roomCollectionQuery(poll.roomId, 'notices')]) {
     patchItems<Message>(list, (message) =>
       message.pollId === poll.id ? { ...message, poll } : message,
     );

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../components/overlays/overlayStore';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { PagedList } from '../../components/PagedList';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
@@ -30,8 +30,8 @@ function MoveSheet({ entry, close }: { entry: DriveEntry; close: () => void }) {
   });
   const label = t('files.moveTo', { name: here?.name ?? t('files.drive') });
   return (
-    <Sheet
-      holdsList
+    <BottomSheet
+      bodyIsList
       title={t('files.moveTitle', { name: entry.name })}
       onClose={close}
       footer={<Button label={label} busy={move.busy} onPress={move.run} />}
@@ -59,6 +59,6 @@ function MoveSheet({ entry, close }: { entry: DriveEntry; close: () => void }) {
           </Card>
         )}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

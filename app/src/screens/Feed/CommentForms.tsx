@@ -4,7 +4,7 @@ import { addComment, editComment } from '../../api/feed';
 import { Dock } from '../../components/Dock';
 import { Field, useField } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/Submit';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { present } from '../../components/overlays/overlayStore';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
@@ -48,7 +48,7 @@ export function CommentComposer({ post }: { post: PostSummary }) {
   const problem = frame.error ?? form.failure;
   return (
     <Dock>
-      {problem ? <Notice tone="danger">{problem}</Notice> : null}
+      {problem ? <Callout tone="danger">{problem}</Callout> : null}
       <MentionInput
         {...box}
         placeholder={t('feed.writeComment')}

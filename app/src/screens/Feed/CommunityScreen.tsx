@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { useIdentity } from '../../context/session';
@@ -84,7 +84,7 @@ function Joining({ community: { id, myState } }: { community: Community }) {
   });
   return (
     <>
-      <Notice>{t(hasAsked ? 'feed.awaitingOwner' : 'feed.membersOnly')}</Notice>
+      <Callout>{t(hasAsked ? 'feed.awaitingOwner' : 'feed.membersOnly')}</Callout>
       <Button
         kind={hasAsked ? 'secondary' : 'primary'}
         label={t(hasAsked ? 'feed.withdraw' : 'feed.join')}

@@ -11,7 +11,7 @@ import { ProgressBar } from '../../components/Badges';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { YearStepper } from '../../components/PeriodStepper';
 import { Bone, isWithdrawn } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -28,7 +28,7 @@ export function BalanceCard({ userId }: { userId: string }) {
     ...(!isMine && NOT_KEPT),
   });
   const pending = error ? (
-    <Notice tone="warning">{messageOf(error)}</Notice>
+    <Callout tone="warning">{messageOf(error)}</Callout>
   ) : (
     <Bone width="100%" height={68} />
   );

@@ -5,7 +5,7 @@ import { Avatar } from '../../components/Badges';
 import { Button } from '../../components/Button';
 import { Card, Section, SectionTitle } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { confirm } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
@@ -64,7 +64,7 @@ function Details({ request }: { request: LeaveRequest }) {
       {can.cancel && (
         <Button kind="danger" label={t('leave.cancel')} busy={cancel.busy} onPress={askToCancel} />
       )}
-      {isMine && stands && !can.cancel && <Notice>{t('leave.askHr')}</Notice>}
+      {isMine && stands && !can.cancel && <Callout>{t('leave.askHr')}</Callout>}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Avatar } from '../../components/Badges';
 import { Button, HeaderButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -48,9 +48,9 @@ function Message({ mail }: { mail: MailMessage }) {
         {mail.subject || t('mail.noSubject')}
       </Text>
       {undelivered.length > 0 && (
-        <Notice tone="danger">{t('mail.undeliveredTo', listed(undelivered))}</Notice>
+        <Callout tone="danger">{t('mail.undeliveredTo', listed(undelivered))}</Callout>
       )}
-      {pending.length > 0 && <Notice>{t('mail.sendingTo', listed(pending))}</Notice>}
+      {pending.length > 0 && <Callout>{t('mail.sendingTo', listed(pending))}</Callout>}
       <Card>
         <Row gap="md">
           <Avatar name={mail.fromName} />

@@ -2,7 +2,7 @@ import type { Devices } from '@groupware/core/meetings';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Column, Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Text } from '../../components/Text';
 import { hasWebRtc, StreamView } from '../../helpers/webrtc';
 import { t } from '../../i18n';
@@ -24,11 +24,11 @@ export function Call(props: Props) {
   const missing = participants.flatMap(({ lacks = [] }) => lacks);
   return (
     <Column grow gap="sm">
-      {!hasWebRtc && <Notice>{t('meetings.samples')}</Notice>}
+      {!hasWebRtc && <Callout>{t('meetings.samples')}</Callout>}
       {missing.map((device) => (
-        <Notice key={device} tone="warning">
+        <Callout key={device} tone="warning">
           {t(`meetings.unavailable.${device}`)}
-        </Notice>
+        </Callout>
       ))}
       {inRows(participants).map((row, index) => (
         <Row key={index} grow align="stretch">

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { roomQuery } from '../../api/chat';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
@@ -36,7 +36,7 @@ export function MeetingScreen({ route, navigation }: ScreenProps<'Meeting'>) {
 
   return (
     <View style={[styles.screen, { paddingBottom: useBottomInset() + space.lg }]}>
-      {endReason !== undefined && <Notice tone="danger">{endReason}</Notice>}
+      {endReason !== undefined && <Callout tone="danger">{endReason}</Callout>}
       {inCall ? <Call key={id} roomId={id} {...devices} onEnded={end} /> : <Preview {...devices} />}
       <Row gap="md">
         {(['camera', 'mic'] as const).map((device) => (

@@ -1,7 +1,7 @@
 import type { Devices } from '@groupware/core/meetings';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { StyleSheet } from 'react-native';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { t } from '../../i18n';
 import { Tile } from './Tile';
 
@@ -12,7 +12,7 @@ export function Preview({ camera, mic }: Devices) {
   return (
     <>
       {permission?.granted === false && (
-        <Notice tone="warning">{t('meetings.cameraRefused')}</Notice>
+        <Callout tone="warning">{t('meetings.cameraRefused')}</Callout>
       )}
       <Tile name={t('meetings.you')} isMe state="connected" camera={showsPicture} mic={mic}>
         {showsPicture && <CameraView facing="front" style={StyleSheet.absoluteFill} />}

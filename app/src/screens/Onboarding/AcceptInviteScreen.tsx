@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { Submit } from '../../components/form/Submit';
 import { PasswordField, TextField } from '../../components/form/TextFields';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Loaded } from '../../components/States';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
 import { isPhoneBrowser, servedFrom } from '../../helpers/host';
@@ -42,7 +42,7 @@ export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInv
         <Loaded query={preview}>{() => null}</Loaded>
       ) : (
         <>
-          <Notice tone="accent">{t('onboarding.otherServer', { server: linkedServer })}</Notice>
+          <Callout tone="accent">{t('onboarding.otherServer', { server: linkedServer })}</Callout>
           <Button label={t('onboarding.useServer')} onPress={() => switchServer(linkedServer)} />
         </>
       )}

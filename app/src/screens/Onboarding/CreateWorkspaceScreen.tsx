@@ -8,7 +8,7 @@ import { RegionFields } from '../../components/form/RegionFields';
 import { Submit } from '../../components/form/Submit';
 import { EMAIL_INPUT, PasswordField, TextField } from '../../components/form/TextFields';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { useSession } from '../../context/session';
 import { deviceRegion } from '../../helpers/region';
 import { useServerForm } from '../../hooks/useServerForm';
@@ -32,7 +32,7 @@ export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspa
       intro={closed ? undefined : t('onboarding.createIntro')}
     >
       {closed ? (
-        <Notice tone="accent">{t('onboarding.signupClosed')}</Notice>
+        <Callout tone="accent">{t('onboarding.signupClosed')}</Callout>
       ) : (
         <Column gap="md">
           <TextField

@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { useIdentity, useSession } from '../../context/session';
 import { t } from '../../i18n';
@@ -11,7 +11,7 @@ export function InviteWhileSignedInScreen({ route, navigation }: ScreenProps<'Ac
   const { signOut } = useSession();
   return (
     <Page>
-      <Notice>{t('onboarding.alreadySignedIn', { email: user.email })}</Notice>
+      <Callout>{t('onboarding.alreadySignedIn', { email: user.email })}</Callout>
       <Button label={t('onboarding.staySignedIn')} onPress={navigation.goBack} />
       <Button
         kind="secondary"

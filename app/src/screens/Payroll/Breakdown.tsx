@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Card, Section } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatMonth } from '../../i18n/format';
@@ -37,7 +37,7 @@ export function Breakdown({ payslip }: { payslip: Payslip }) {
           {money(payslip.net)}
         </Text>
       </Card>
-      {payslip.replaced && <Notice tone="warning">{t('payroll.replacedNote')}</Notice>}
+      {payslip.replaced && <Callout tone="warning">{t('payroll.replacedNote')}</Callout>}
       <Section>
         {line(
           t('payroll.base'),
@@ -69,7 +69,7 @@ export function Breakdown({ payslip }: { payslip: Payslip }) {
         )}
         {line(t('payroll.net'), payslip.net, null)}
       </Section>
-      {baseNote !== null && <Notice>{baseNote}</Notice>}
+      {baseNote !== null && <Callout>{baseNote}</Callout>}
       {replacesId && (
         <Section>
           <ListRow

@@ -10,7 +10,7 @@ import {
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { confirm } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
 import { EmptyState, Loaded } from '../../components/States';
@@ -30,9 +30,9 @@ export function PayslipScreen({ route }: ScreenProps<'Payslip'>) {
         {(payslip) => (
           <>
             {payslip.flags.map((flag) => (
-              <Notice key={flag} tone="warning">
+              <Callout key={flag} tone="warning">
                 {t(`payroll.flags.${flag}`)}
-              </Notice>
+              </Callout>
             ))}
             <Breakdown payslip={payslip} />
             {isHr && !payslip.replaced && <HrActions payslip={payslip} />}

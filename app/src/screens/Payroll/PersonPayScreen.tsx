@@ -4,7 +4,7 @@ import { payProfileQuery, payslipsQuery } from '../../api/payroll';
 import { Button } from '../../components/Button';
 import { Section, SectionTitle } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { PagedList } from '../../components/PagedList';
 import { PersonHeading } from '../../components/PersonHeading';
 import { Loaded } from '../../components/States';
@@ -27,7 +27,7 @@ export function PersonPayScreen({ route: { params } }: ScreenProps<'PersonPay'>)
           <Loaded query={profile}>
             {(rates) => (
               <>
-                {rates ? <Rates {...rates} /> : <Notice>{t('payroll.noProfile')}</Notice>}
+                {rates ? <Rates {...rates} /> : <Callout>{t('payroll.noProfile')}</Callout>}
                 <Button
                   kind={rates ? 'secondary' : 'primary'}
                   label={t(rates ? 'payroll.editPayItems' : 'payroll.setPayItems')}

@@ -5,7 +5,7 @@ import { Chip } from '../../components/Badges';
 import { Button } from '../../components/Button';
 import { Card, SectionTitle } from '../../components/Card';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { confirm } from '../../components/overlays/prompts';
 import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
@@ -56,7 +56,7 @@ export function RunCard({ run }: { run: PayrollRun }) {
         </Text>
       </Row>
       {notYetRun > 0 && (
-        <Notice tone="warning">{t('payroll.notYetRun', { count: notYetRun })}</Notice>
+        <Callout tone="warning">{t('payroll.notYetRun', { count: notYetRun })}</Callout>
       )}
       <Row>
         <Button grow kind="secondary" label={t('payroll.runAgain')} {...runButton} />

@@ -5,7 +5,7 @@ import { DepartmentField } from '../../components/form/DepartmentField';
 import { PersonField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
@@ -67,7 +67,7 @@ export function OwnProfileSheet({ person, close }: Props) {
       {ownMobileEditable ? (
         <TextField form={form} name="mobile" label={t('people.mobile')} {...PHONE_INPUT} />
       ) : (
-        <Notice>{t('people.mobileLocked')}</Notice>
+        <Callout>{t('people.mobileLocked')}</Callout>
       )}
     </FormSheet>
   );

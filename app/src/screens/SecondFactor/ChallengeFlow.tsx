@@ -4,12 +4,12 @@ import { resumeChallenge } from '../../api/auth';
 import { failedWith } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { ErrorState, Skeletons } from '../../components/States';
 import type { SavedChallenge } from '../../context/savedChallenge';
 import { t } from '../../i18n';
 import { EnrollmentStep } from './EnrollmentStep';
-import { LockNotice, useLock } from './Lock';
+import { LockCallout, useLock } from './Lock';
 import { NewPasswordStep } from './NewPasswordStep';
 import { SignInStep } from './SignInStep';
 
@@ -44,11 +44,11 @@ export function ChallengeFlow({ start, onDone, onOver }: Props) {
     });
   }, [mustAsk, start.challengeId, catches, onOver]);
 
-  if (lock.until) return <LockNotice until={lock.until} onEnd={onOver} />;
+  if (lock.until) return <LockCallout until={lock.until} onEnd={onOver} />;
   if (failedWith(failure, 'challenge_expired')) {
     return (
       <Column gap="md">
-        <Notice tone="danger">{failure.message}</Notice>
+        <Callout tone="danger">{failure.message}</Callout>
         <Button label={t('common.continue')} onPress={onOver} />
       </Column>
     );

@@ -1,7 +1,7 @@
 import type { Challenge, SignedIn } from '@groupware/core/auth';
 import { refresh } from '../../api/queryClient';
 import { present } from '../../components/overlays/overlayStore';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { savedChallenge } from '../../context/savedChallenge';
 import type { SavedChallenge } from '../../context/savedChallenge';
 import { t } from '../../i18n';
@@ -13,9 +13,9 @@ export async function presentChallenge(start: Challenge | SavedChallenge) {
   const signedIn = await present<SignedIn>((close) => {
     const giveUp = () => close();
     return (
-      <Sheet title={t('signIn.secondFactor')} onClose={giveUp}>
+      <BottomSheet title={t('signIn.secondFactor')} onClose={giveUp}>
         <ChallengeFlow start={start} onDone={close} onOver={giveUp} />
-      </Sheet>
+      </BottomSheet>
     );
   });
   await savedChallenge.remove();

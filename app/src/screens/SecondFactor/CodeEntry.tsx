@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { Input } from '../../components/form/Input';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { DigitBoxes } from './DigitBoxes';
@@ -68,7 +68,7 @@ export function CodeEntry(props: Props) {
       ) : (
         <DigitBoxes digits={code} onChange={typeDigits} autoFocus={autoFocus} />
       )}
-      {failure !== null && <Notice tone="danger">{failure}</Notice>}
+      {failure !== null && <Callout tone="danger">{failure}</Callout>}
       <Text aria-live="polite" variant="small" color="muted" centered>
         {t('signIn.triesLeft', { count: attemptsLeft })}
       </Text>

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { failedWith } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Text } from '../../components/Text';
 import { savedChallenge } from '../../context/savedChallenge';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -39,7 +39,7 @@ export function CodePrompt({ challenge, method, sent, onChange, onDone, intercep
           : t(`signIn.prompts.${method}`)}
       </Text>
       {code && <TimeLeft key={code.expiresAt} expiresAt={code.expiresAt} />}
-      {sent.failure !== undefined && <Notice tone="danger">{sent.failure}</Notice>}
+      {sent.failure !== undefined && <Callout tone="danger">{sent.failure}</Callout>}
       <CodeEntry
         key={`${method} ${code?.expiresAt}`}
         challengeId={challengeId}
@@ -64,7 +64,7 @@ export function CodePrompt({ challenge, method, sent, onChange, onDone, intercep
 
 function TimeLeft({ expiresAt }: Pick<CodeOnItsWay, 'expiresAt'>) {
   const seconds = useCountdown(expiresAt);
-  if (seconds === 0) return <Notice tone="warning">{t('signIn.codeExpired')}</Notice>;
+  if (seconds === 0) return <Callout tone="warning">{t('signIn.codeExpired')}</Callout>;
   return (
     <Text role="timer" variant="label" centered>
       {t('signIn.expiresIn', { time: formatCountdown(seconds) })}

@@ -22,7 +22,7 @@ export function useLock() {
   return { until, clear, catches };
 }
 
-export function LockNotice({ until, onEnd }: { until: number; onEnd: () => void }) {
+export function LockCallout({ until, onEnd }: { until: number; onEnd: () => void }) {
   const secondsLeft = useCountdown(until);
   useEffect(() => {
     if (secondsLeft === 0) onEnd();

@@ -3,7 +3,7 @@ import { proposePassword } from '../../api/auth';
 import { Submit } from '../../components/form/Submit';
 import { PasswordField } from '../../components/form/TextFields';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { StepProps } from './step';
@@ -17,7 +17,7 @@ export function NewPasswordStep({ challenge: { challengeId }, onChange }: StepPr
   });
   return (
     <Column gap="md">
-      <Notice tone="accent">{t('signIn.newPasswordNeeded')}</Notice>
+      <Callout tone="accent">{t('signIn.newPasswordNeeded')}</Callout>
       <PasswordField form={form} name="password" label={t('signIn.newPassword')} isNew />
       <Submit form={form} label={t('common.continue')} />
     </Column>

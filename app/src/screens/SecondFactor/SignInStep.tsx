@@ -3,7 +3,7 @@ import { isSentMethod } from '@groupware/core/auth';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { chooseOne } from '../../components/overlays/prompts';
 import { t } from '../../i18n';
 import { CodePrompt } from './CodePrompt';
@@ -34,9 +34,9 @@ export function SignInStep(props: StepProps & { resumedMethod: ProofMethod | nul
   return (
     <Column gap="md">
       {challenge.methods.length === 0 && (
-        <Notice tone="accent">
+        <Callout tone="accent">
           {t(challenge.recoveryOnly ? 'signIn.recoveryOnly' : 'signIn.noMethod')}
-        </Notice>
+        </Callout>
       )}
       <CodePrompt {...props} method={method} sent={sent} />
       <Column>

@@ -3,10 +3,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { copyText } from '../../components/CopyRow';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { present } from '../../components/overlays/overlayStore';
 import { confirm } from '../../components/overlays/prompts';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 
@@ -25,7 +25,7 @@ export function showRecoveryCodes(codes: string[]) {
       confirmLabel: t('common.close'),
     });
   return present((close) => (
-    <Sheet
+    <BottomSheet
       title={t('security.recoveryTitle')}
       onClose={async () => (await confirmLeaving()) && close()}
       footer={
@@ -46,18 +46,18 @@ export function showRecoveryCodes(codes: string[]) {
           {lines}
         </Text>
       </Card>
-    </Sheet>
+    </BottomSheet>
   ));
 }
 
 const showResetNotice = (notice: string) =>
   present((close) => (
-    <Sheet
+    <BottomSheet
       title={t('security.noticeTitle')}
       onClose={close}
       footer={<Button label={t('common.continue')} onPress={close} />}
     >
-      <Notice tone="warning">{notice}</Notice>
+      <Callout tone="warning">{notice}</Callout>
       <Text color="muted">{t('security.noticeHint')}</Text>
-    </Sheet>
+    </BottomSheet>
   ));

@@ -8,7 +8,7 @@ import { copyText } from '../../components/CopyRow';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../components/overlays/overlayStore';
 import { confirm } from '../../components/overlays/prompts';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { showToast } from '../../components/overlays/toast';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
@@ -71,7 +71,7 @@ function ActionRow({
 
 const showLink = (name: string, { link, expiresAt }: IssuedLink) =>
   present((close) => (
-    <Sheet
+    <BottomSheet
       title={t('security.linkFor', { name })}
       onClose={close}
       footer={
@@ -84,5 +84,5 @@ const showLink = (name: string, { link, expiresAt }: IssuedLink) =>
           {link}
         </Text>
       </Card>
-    </Sheet>
+    </BottomSheet>
   ));

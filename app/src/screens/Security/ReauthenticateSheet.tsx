@@ -4,7 +4,7 @@ import { reauthenticate } from '../../api/auth';
 import { Submit } from '../../components/form/Submit';
 import { PasswordField } from '../../components/form/TextFields';
 import { present } from '../../components/overlays/overlayStore';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Text } from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
@@ -25,13 +25,13 @@ function ReauthenticateSheet({ close }: { close: (answer?: SignInAnswer) => void
     onSaved: close,
   });
   return (
-    <Sheet
+    <BottomSheet
       title={t('security.confirmTitle')}
       onClose={() => close()}
       footer={<Submit form={form} label={t('common.continue')} />}
     >
       <Text color="muted">{t('security.confirmIntro')}</Text>
       <PasswordField form={form} name="password" label={t('signIn.password')} autoFocus />
-    </Sheet>
+    </BottomSheet>
   );
 }

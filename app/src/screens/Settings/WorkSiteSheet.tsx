@@ -6,7 +6,7 @@ import { NumberField } from '../../components/form/NumberField';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { Column, Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { readPosition } from '../../helpers/location';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
@@ -56,7 +56,7 @@ export function WorkSiteSheet({ site, save, close }: Props) {
         busy={locating.isPending}
         onPress={() => locating.mutate()}
       />
-      {locating.data === null && <Notice tone="warning">{t('settings.noPosition')}</Notice>}
+      {locating.data === null && <Callout tone="warning">{t('settings.noPosition')}</Callout>}
       <Row align="flex-start" gap="md">
         {AXES.map(({ name, label }) => (
           <Column key={name} grow>

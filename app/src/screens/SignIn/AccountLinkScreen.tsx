@@ -6,7 +6,7 @@ import { BrandPage } from '../../components/BrandPage';
 import { Button } from '../../components/Button';
 import { Submit } from '../../components/form/Submit';
 import { PasswordField } from '../../components/form/TextFields';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { showToast } from '../../components/overlays/toast';
 import { Loaded } from '../../components/States';
 import { lastSignIn } from '../../context/savedSession';
@@ -37,7 +37,9 @@ export function AccountLinkScreen({ route, navigation }: ScreenProps<'AccountLin
       const path = `/link?token=${encodeURIComponent(token)}`;
       return (
         <>
-          <Notice tone="accent">{t('signIn.linkSignedIn', { email: identity.user.email })}</Notice>
+          <Callout tone="accent">
+            {t('signIn.linkSignedIn', { email: identity.user.email })}
+          </Callout>
           <Button label={t('onboarding.signOutToAccept')} onPress={() => signOut(path)} />
         </>
       );

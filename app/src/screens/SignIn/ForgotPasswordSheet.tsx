@@ -5,9 +5,9 @@ import { forgotPassword } from '../../api/auth';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/Submit';
 import { EMAIL_INPUT, TextField, VERBATIM } from '../../components/form/TextFields';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { present } from '../../components/overlays/overlayStore';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 
@@ -25,9 +25,9 @@ function ForgotPasswordSheet({ typed, close }: { typed: AccountName; close: () =
   const frame = { title: t('signIn.forgot'), onClose: close };
   if (answer) {
     return (
-      <Sheet {...frame} footer={<Button label={t('common.done')} onPress={close} />}>
-        <Notice>{t(answer.mailSetUp ? 'signIn.resetMailed' : 'signIn.resetByAdmin')}</Notice>
-      </Sheet>
+      <BottomSheet {...frame} footer={<Button label={t('common.done')} onPress={close} />}>
+        <Callout>{t(answer.mailSetUp ? 'signIn.resetMailed' : 'signIn.resetByAdmin')}</Callout>
+      </BottomSheet>
     );
   }
   return (

@@ -8,7 +8,7 @@ import { useSession } from '../../context/session';
 import { t } from '../../i18n';
 import { showAftermath } from '../SecondFactor/aftermath';
 import { ChallengeFlow } from '../SecondFactor/ChallengeFlow';
-import { LockNotice, useLock } from '../SecondFactor/Lock';
+import { LockCallout, useLock } from '../SecondFactor/Lock';
 
 /**
  * Takes someone from a right password to a session. `secondStep` is the page to show in place of
@@ -44,7 +44,7 @@ export function useAdmission() {
   }, [clear]);
 
   const step = until ? (
-    <LockNotice until={until} onEnd={startAgain} />
+    <LockCallout until={until} onEnd={startAgain} />
   ) : (
     challenge && <ChallengeFlow start={challenge} onDone={enter} onOver={startAgain} />
   );

@@ -6,7 +6,7 @@ import { Section } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { Skeletons } from '../../components/States';
 import { t } from '../../i18n';
@@ -33,7 +33,7 @@ export function ImportReview({ file, preview, choose, add }: Props) {
           action={<IconButton icon="close" label={t('common.cancel')} onPress={preview.reset} />}
         />
       </Section>
-      {error && <Notice tone={needsOrder ? 'warning' : 'danger'}>{messageOf(error)}</Notice>}
+      {error && <Callout tone={needsOrder ? 'warning' : 'danger'}>{messageOf(error)}</Callout>}
       {(needsOrder || file.dateOrder) && (
         <Field label={t('todoTransfer.dateOrder')}>
           <Row wrap style={{ rowGap: 0 }}>

@@ -2,7 +2,7 @@ import type { ImportResult, PreviewTodo, Skipped } from '@groupware/core/todos/t
 import { useState } from 'react';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Callout } from '../../components/Callout';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { TextKey } from '../../i18n';
@@ -18,8 +18,10 @@ export function PreviewLists({ result }: { result: ImportResult }) {
   const faults = skipped.filter(({ alreadyHere }) => !alreadyHere);
   return (
     <>
-      {alreadyHere > 0 && <Notice>{t('todoTransfer.alreadyHere', { count: alreadyHere })}</Notice>}
-      {added + skipped.length === 0 && <Notice>{t('todoTransfer.nothingToAdd')}</Notice>}
+      {alreadyHere > 0 && (
+        <Callout>{t('todoTransfer.alreadyHere', { count: alreadyHere })}</Callout>
+      )}
+      {added + skipped.length === 0 && <Callout>{t('todoTransfer.nothingToAdd')}</Callout>}
       <SkippedList title="todoTransfer.willSkip" entries={faults.filter(({ field }) => !field)} />
       <SkippedList title="todoTransfer.willChange" entries={faults.filter(({ field }) => field)} />
       <Section title={t('todoTransfer.willAdd', { total: added })}>

@@ -10,7 +10,7 @@ import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../components/overlays/overlayStore';
 import type { MenuItem } from '../../components/overlays/prompts';
-import { Sheet } from '../../components/overlays/Sheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { DateTimeInput } from '../../helpers/DateTimeInput';
@@ -18,7 +18,7 @@ import { t } from '../../i18n';
 import { currentDay, formatDay } from '../../i18n/format';
 import { moveTodos } from './actions';
 import { useStyles } from './todos.styles';
-import { DayNotice, useWarnings } from './warnings/DayNotice';
+import { DayCallout, useWarnings } from './warnings/DayCallout';
 
 interface Props {
   todos: Todo[];
@@ -75,7 +75,7 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
 
   const label = t('todos.actions.otherDay');
   return (
-    <Sheet title={title} onClose={close}>
+    <BottomSheet title={title} onClose={close}>
       <Field label={t('todos.actions.moveTo')}>
         <Row align="stretch">
           {usual.map((tile) => {
@@ -96,7 +96,7 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
       <Field label={label}>
         <Column gap="sm">
           <DateTimeInput mode="date" label={label} value={picked} onChange={setPicked} />
-          <DayNotice day={picked} assigneeIds={assigneeIds} onPick={move} />
+          <DayCallout day={picked} assigneeIds={assigneeIds} onPick={move} />
           {picked !== null && isDay(picked) && (
             <Button label={t('todos.actions.move')} onPress={() => move(picked)} />
           )}
@@ -114,7 +114,7 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
           />
         ))}
       </Section>
-    </Sheet>
+    </BottomSheet>
   );
 }
 

@@ -4,7 +4,7 @@ import { localDate, localTime } from '@groupware/core/time';
 import type { BulkChange, BulkResult, Todo, TodoStatus } from '@groupware/core/todos';
 import { dueDayHere } from '@groupware/core/todos';
 import { selectionAsync } from 'expo-haptics';
-import { optimistically, wishFor } from '../../api/todoCache';
+import { optimistically, pendingChangeOf } from '../../api/todoCache';
 import { changeTodo, changeTodos, moveOverdueToToday } from '../../api/todos';
 import { pickPerson } from '../../components/overlays/peoplePicker';
 import { showError, showToast } from '../../components/overlays/toast';
@@ -22,7 +22,7 @@ type Request = Omit<BulkChange, 'ids'>;
 interface Plan {
   request: Request;
   /** How a to-do looks once it has worked. */
-  wish: (todo: Todo) => Partial<Todo>;
+  pending: (todo: Todo) => Partial<Todo>;
   /** The request that takes it back, given the to-do as it was. */
   reverse?: (todo: Todo) => Request;
   /** Where they go, for the toast. */
@@ -31,18 +31,18 @@ interface Plan {
 
 const idsOf = (todos: Todo[]) => todos.map(({ id }) => id);
 
-async function carryOut(todos: Todo[], { request, wish, reverse, to = '' }: Plan) {
+async function carryOut(todos: Todo[], { request, pending, reverse, to = '' }: Plan) {
   const isTick = request.action === 'finish' || request.action === 'reopen';
   const allowed = todos.filter(({ can }) => isTick || can.edit || can.restore);
-  const wishes = Object.fromEntries(allowed.map((todo) => [todo.id, wish(todo)]));
+  const changes = Object.fromEntries(allowed.map((todo) => [todo.id, pending(todo)]));
   async function send() {
     // A tick that a later tap has overruled need not be sent, nor told to anyone.
     const isOverruled =
-      isTick && todos.every(({ id }) => wishFor(id)?.status !== wishes[id]?.status);
+      isTick && todos.every(({ id }) => pendingChangeOf(id)?.status !== changes[id]?.status);
     return isOverruled ? undefined : changeTodos({ ...request, ids: idsOf(todos) });
   }
   try {
-    const result = await optimistically(wishes, send, isTick ? LINGER_MS : 0);
+    const result = await optimistically(changes, send, isTick ? LINGER_MS : 0);
     if (!result) return;
     const changed = todos.filter(({ id }) => result.items.some((item) => item.id === id));
     const next = todos.length === 1 ? result.items[1] : undefined;
@@ -64,8 +64,8 @@ async function undo(todos: Todo[], reverse: (todo: Todo) => Request) {
   }
   const sends = [...groups].map(([key, group]) => {
     const request = { ...(JSON.parse(key) as Request), ids: idsOf(group) };
-    const wishes = Object.fromEntries(group.map(({ id, status }) => [id, { status }]));
-    return optimistically(wishes, () => changeTodos(request));
+    const changes = Object.fromEntries(group.map(({ id, status }) => [id, { status }]));
+    return optimistically(changes, () => changeTodos(request));
   });
   await Promise.all(sends).catch(showError);
 }
@@ -85,18 +85,18 @@ export function setStatus(todos: Todo[], status: TodoStatus) {
   const isDone = status === 'done';
   return carryOut(todos, {
     request: { action: isDone ? 'finish' : 'reopen' },
-    wish: () => ({ status }),
+    pending: () => ({ status }),
     reverse: () => ({ action: isDone ? 'reopen' : 'finish' }),
   });
 }
 
 export const toggleStatus = (todo: Todo) =>
-  setStatus([todo], (wishFor(todo.id)?.status ?? todo.status) === 'done' ? 'open' : 'done');
+  setStatus([todo], (pendingChangeOf(todo.id)?.status ?? todo.status) === 'done' ? 'open' : 'done');
 
 export const moveTodos = (todos: Todo[], due: Day) =>
   carryOut(todos, {
     request: { action: 'move', due },
-    wish: ({ dueAt }) => {
+    pending: ({ dueAt }) => {
       const moved = dueAt && localDate(due, localTime(new Date(dueAt))).toISOString();
       return { due, dueAt: moved, overdueAt: moved };
     },
@@ -112,7 +112,7 @@ export async function assignTodos(todos: Todo[], chosen: PersonRef[] = []) {
   for (const [day, moving] of moves) void moveTodos(moving, day);
   void carryOut(todos, {
     request: { action: 'assign', assigneeId: assignee.id },
-    wish: () => ({ assignee, assigneeId: assignee.id }),
+    pending: () => ({ assignee, assigneeId: assignee.id }),
     reverse: ({ assigneeId }) => ({ action: 'assign', assigneeId }),
     to: assignee.name,
   });
@@ -122,12 +122,12 @@ export async function assignTodos(todos: Todo[], chosen: PersonRef[] = []) {
 export const deleteTodos = (todos: Todo[]) =>
   carryOut(todos, {
     request: { action: 'delete' },
-    wish: () => ({ deletedAt: new Date().toISOString() }),
+    pending: () => ({ deletedAt: new Date().toISOString() }),
     reverse: () => ({ action: 'restore' }),
   });
 
 export const restoreTodos = (todos: Todo[]) =>
-  carryOut(todos, { request: { action: 'restore' }, wish: () => ({}) });
+  carryOut(todos, { request: { action: 'restore' }, pending: () => ({}) });
 
 /** For the fields that the assignee may set too. */
 export const setOwnFields = (

@@ -37,7 +37,7 @@ export async function createAppointment(work: Acting<Work>, details: NewAppointm
 }
 
 export async function cancelAppointment(work: Acting<Work>, id: string) {
-  const row = await holdAppointment(work, id);
+  const row = await appointmentForUpdate(work, id);
   if (row.state !== 'scheduled') {
     throw refused('not_scheduled', 'Only an appointment that is still to come can be cancelled.');
   }
@@ -47,7 +47,7 @@ export async function cancelAppointment(work: Acting<Work>, id: string) {
 }
 
 export async function reverseExit(work: Acting<Work>, id: string) {
-  const row = await holdAppointment(work, id);
+  const row = await appointmentForUpdate(work, id);
   if (row.kind !== 'exit' || row.state !== 'applied') {
     throw refused('not_reversible', 'Only an exit that has taken effect can be reversed.');
   }
@@ -56,7 +56,7 @@ export async function reverseExit(work: Acting<Work>, id: string) {
   return setState(work, row, 'reversed');
 }
 
-async function holdAppointment(work: Acting<Work>, id: string) {
+async function appointmentForUpdate(work: Acting<Work>, id: string) {
   await lockWorkspace(work, work.actor.workspaceId);
   const row = await findAppointment(work, id);
   requireUndoable(row, await historyOf(work, row.userId));

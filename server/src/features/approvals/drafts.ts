@@ -24,21 +24,21 @@ export async function createDraft(work: Acting<Work>, details: NewApproval) {
 }
 
 export async function changeDraft(work: Acting<Work>, id: string, changes: ApprovalChanges) {
-  const draft = await holdDraft(work, id);
+  const draft = await draftForUpdate(work, id);
   const { title = draft.title, body = draft.body, approverIds } = changes;
   const steps = approverIds ? await lineOf(work, approverIds) : draft.steps;
   return saveDoc(work, { ...draft, title: title.trim(), body, steps });
 }
 
 export async function deleteDraft(work: Acting<Work>, id: string) {
-  const draft = await holdDraft(work, id);
+  const draft = await draftForUpdate(work, id);
   await work.db.deleteFrom('approvals').where('id', '=', id).execute();
   markStale(work, [draft.authorId], 'approvals');
   return draft;
 }
 
 export async function submitDraft(work: Acting<Work>, id: string) {
-  const draft = await holdDraft(work, id);
+  const draft = await draftForUpdate(work, id);
   if (draft.steps.length === 0) throw invalidField('approverIds', 'Add at least one approver.');
   // People have come and gone since the draft was saved.
   const steps = await lineOf(
@@ -48,15 +48,15 @@ export async function submitDraft(work: Acting<Work>, id: string) {
   return saveDoc(work, { ...draft, steps, state: 'in_review', submittedAt: work.now });
 }
 
-export async function holdOwnDoc(work: Acting<Work>, id: string) {
+export async function ownDocForUpdate(work: Acting<Work>, id: string) {
   await lockDocs(work, [id]);
   const doc = await findDoc(work, id);
   if (doc.authorId !== work.actor.id) throw forbidden('Only its author can do that.');
   return doc;
 }
 
-async function holdDraft(work: Acting<Work>, id: string) {
-  const doc = await holdOwnDoc(work, id);
+async function draftForUpdate(work: Acting<Work>, id: string) {
+  const doc = await ownDocForUpdate(work, id);
   if (doc.state !== 'draft') throw conflict('This document has been submitted already.');
   return doc;
 }

@@ -5,7 +5,7 @@ import { conflict, forbidden, refused } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
 import { notify } from '../notifications';
 import { findStandIn, getUser, trimmedOrNull, userExited } from '../people';
-import { holdOwnDoc } from './drafts';
+import { ownDocForUpdate } from './drafts';
 import { findDoc } from './reading';
 import { aboutDoc, lockDocs, saveDoc, saveDocs, withSteps } from './store';
 import type { StoredDoc } from './store';
@@ -37,7 +37,7 @@ export async function decide(
 }
 
 export async function withdraw(work: Acting<Work>, id: string) {
-  const doc = await holdOwnDoc(work, id);
+  const doc = await ownDocForUpdate(work, id);
   if (!isWithdrawable(doc)) {
     const message = 'A document can be withdrawn only while its first step is pending.';
     throw refused('not_withdrawable', message);

@@ -31,7 +31,7 @@ export const findAccount = async ({ db }: Scope, userId: string) =>
  * Holds a user's account row until the transaction ends. Whatever checks or changes their way in
  * does this first, and so happens one at a time on any number of processes.
  */
-export const holdAccount = ({ db }: Work, userId: string): Promise<AccountRow> =>
+export const accountForUpdate = ({ db }: Work, userId: string): Promise<AccountRow> =>
   db
     .updateTable('accounts')
     .set(noChangeTo('wrongCodes'))
@@ -40,8 +40,8 @@ export const holdAccount = ({ db }: Work, userId: string): Promise<AccountRow> =
     .executeTakeFirstOrThrow();
 
 /** Also looks at the session again, which a reset may have ended while this request waited. */
-export async function holdOwnAccount(work: Acting<Work>) {
-  const account = await holdAccount(work, work.actor.id);
+export async function ownAccountForUpdate(work: Acting<Work>) {
+  const account = await accountForUpdate(work, work.actor.id);
   const session = await work.db
     .selectFrom('sessions')
     .select(['passedSecondFactor', 'authenticatedAt'])

@@ -30,7 +30,7 @@ export async function createEvent(work: Acting<Work>, details: NewEvent) {
 }
 
 export async function changeEvent(work: Acting<Work>, id: string, changes: EventChanges) {
-  const before = await holdOwnEvent(work, id);
+  const before = await ownEventForUpdate(work, id);
   const { title, place, reminderMin, workspaceWide } = { ...before, ...changes };
   const after = { ...before, title, place, reminderMin, workspaceWide: bit(!!workspaceWide) };
   if (changes.attendeeIds) {
@@ -44,7 +44,7 @@ export async function changeEvent(work: Acting<Work>, id: string, changes: Event
 }
 
 export async function cancelEvent(work: Acting<Work>, id: string) {
-  const event = await holdOwnEvent(work, id);
+  const event = await ownEventForUpdate(work, id);
   await work.db.deleteFrom('events').where('id', '=', id).execute();
   await reminder.cancel(work, id);
   await tellAttendees(work, event);
@@ -82,7 +82,7 @@ export const releaseLeaver = userExited.on(async (work, { user, successorId }) =
   await reminder.cancel(work, ...events.map(({ id }) => id).filter((id) => !keptIds.has(id)));
 });
 
-async function holdOwnEvent(work: Acting<Work>, id: string) {
+async function ownEventForUpdate(work: Acting<Work>, id: string) {
   const row = work.db.updateTable('events').where('id', '=', id);
   await row.set(noChangeTo('allDay')).execute();
   const event = await findEvent(work, id);

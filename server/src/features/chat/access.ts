@@ -29,7 +29,7 @@ const touchRoom = prepared((db, { id }: { id: string }) =>
 );
 
 /** Every change to a room or its messages starts here, so they happen one after another. */
-export async function holdRoom(work: Work & { actor: { id: string } }, id: string) {
+export async function roomForUpdate(work: Work & { actor: { id: string } }, id: string) {
   const [row] = await touchRoom(work.db, { id });
   const room: StoredRoom | undefined = row && parseRoom(row);
   if (!room?.memberIds.includes(work.actor.id)) throw notFound('room');
@@ -48,12 +48,12 @@ export const roomIdOfMessage = async (scope: Acting<Scope>, id: string) =>
   (await visibleMessage(scope, id).executeTakeFirst())?.roomId;
 
 /** A message that someone wrote, as it stands once its room is held. */
-export async function holdMessage(work: Acting<Work>, id: string, what = 'message') {
+export async function messageForUpdate(work: Acting<Work>, id: string, what = 'message') {
   const find = () =>
     visibleMessage(work, id)
       .where('kind', '=', 'text')
       .executeTakeFirstOrThrow(() => notFound(what));
-  const room = await holdRoom(work, (await find()).roomId);
+  const room = await roomForUpdate(work, (await find()).roomId);
   return { room, message: await find() };
 }
 

@@ -13,6 +13,6 @@ export const chat: Feature = {
   receivers,
 };
 
-export { holdRoom, roomIdOfMessage } from './access';
+export { roomForUpdate, roomIdOfMessage } from './access';
 export { roomsLeft } from './membership';
 export { postLine } from './posting';

@@ -50,7 +50,7 @@ async function connectedHere({ db, platform }: Scope, audience: Audience) {
   const { onlyId, exceptId } = audience;
   const [room] = await membersOf(db, audience);
   return (JSON.parse(room?.memberIds ?? '[]') as string[]).filter(
-    (id) => id === (onlyId ?? id) && id !== exceptId && platform.sockets.holds(id),
+    (id) => id === (onlyId ?? id) && id !== exceptId && platform.sockets.isConnected(id),
   );
 }
 

@@ -6,7 +6,7 @@ import { defineEvent } from '../../platform/events';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { requireColleagues, userExited } from '../people';
-import { holdRoom } from './access';
+import { roomForUpdate } from './access';
 import { postLine } from './posting';
 import { parseRoom } from './tables';
 import type { StoredRoom } from './tables';
@@ -34,7 +34,7 @@ export async function admit(work: Work, room: StoredRoom, userIds: string[]) {
 }
 
 export async function addMembers(work: Acting<Work>, roomId: string, userIds: string[]) {
-  const room = await holdRoom(work, roomId);
+  const room = await roomForUpdate(work, roomId);
   requireGroup(room, 'A direct room has two members. Start a new room for more.');
   const people = await requireColleagues(work, userIds, 'memberIds');
   const newcomers = people.filter(({ id }) => !room.memberIds.includes(id));
@@ -50,7 +50,7 @@ export async function addMembers(work: Acting<Work>, roomId: string, userIds: st
 }
 
 export async function leaveRoom(work: Acting<Work>, id: string, quiet = false) {
-  const room = await holdRoom(work, id);
+  const room = await roomForUpdate(work, id);
   if (room.type === 'direct') return hideUpTo(work, id, room.lastSeq);
   await remove(work, [room], work.actor.id);
   if (!quiet) await postLine(work, room, 'left', 'left the room');

@@ -2,7 +2,7 @@ import type { ReactionChange } from '@groupware/core/chat';
 import { forbidden } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
-import { holdMessage, messageFiles } from './access';
+import { messageForUpdate, messageFiles } from './access';
 import { NO_CONTENT } from './append';
 import { publishMessage } from './live';
 import { notifyMentioned, resolveMentions } from './mentions';
@@ -18,7 +18,7 @@ interface Held {
 }
 
 export async function editMessage(work: Acting<Work>, id: string, typed: string) {
-  const held = await holdOwnMessage(work, id);
+  const held = await ownMessageForUpdate(work, id);
   const { room, message } = held;
   const content = withText(typed, message);
   const before = mentionsOf(message);
@@ -30,14 +30,14 @@ export async function editMessage(work: Acting<Work>, id: string, typed: string)
 
 /** The row stays, empty, so that replies keep their place and a resend is still recognised. */
 export async function deleteMessage(work: Acting<Work>, id: string) {
-  const held = await holdOwnMessage(work, id);
+  const held = await ownMessageForUpdate(work, id);
   await messageFiles.detach(work, [id]);
   await dropNotice(work, held.room, id);
   return save(work, held, { ...NO_CONTENT, deleted: 1 });
 }
 
 export async function react(work: Acting<Work>, id: string, { emoji, on }: ReactionChange) {
-  const held = await holdMessage(work, id);
+  const held = await messageForUpdate(work, id);
   const reactions = reactionsOf(held.message);
   const others = (reactions[emoji] ?? []).filter((userId) => userId !== work.actor.id);
   reactions[emoji] = on ? [...others, work.actor.id] : others;
@@ -45,8 +45,8 @@ export async function react(work: Acting<Work>, id: string, { emoji, on }: React
   return save(work, held, { reactions: JSON.stringify(reactions) });
 }
 
-async function holdOwnMessage(work: Acting<Work>, id: string) {
-  const held = await holdMessage(work, id);
+async function ownMessageForUpdate(work: Acting<Work>, id: string) {
+  const held = await messageForUpdate(work, id);
   if (held.message.senderId !== work.actor.id) {
     throw forbidden('Only the person who wrote a message can change it.');
   }

@@ -3,7 +3,7 @@ import type { Message } from '@groupware/core/chat';
 import { refused } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { findRoom, holdMessage } from './access';
+import { findRoom, messageForUpdate } from './access';
 import { loadMessages, messagePresenter } from './messageViews';
 import type { StoredRoom } from './tables';
 
@@ -19,7 +19,7 @@ export async function listNotices(scope: Acting<Scope>, roomId: string): Promise
 
 /** Any member may put a message on the notice list, or take it off. Gives the room's id. */
 export async function setNotice(work: Acting<Work>, messageId: string, listed: boolean) {
-  const { room } = await holdMessage(work, messageId);
+  const { room } = await messageForUpdate(work, messageId);
   await (listed ? addNotice : dropNotice)(work, room, messageId);
   return room.id;
 }

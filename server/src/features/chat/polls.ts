@@ -4,7 +4,7 @@ import { toInstant } from '@groupware/core/time';
 import { forbidden, invalidField, notFound, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { holdMessage } from './access';
+import { messageForUpdate } from './access';
 import { publishMessage } from './live';
 import { pollOf } from './tables';
 
@@ -23,7 +23,7 @@ export function newPoll({ now }: Scope, details: NewPoll): Omit<Poll, 'id' | 'ro
 
 /** Replaces the actor's last vote. No options withdraws it. */
 export async function vote(work: Acting<Work>, { pollId, optionIds }: Vote) {
-  const { poll } = await holdOpenPoll(work, pollId);
+  const { poll } = await openPollForUpdate(work, pollId);
   const chosen = new Set(optionIds);
   if (poll.options.filter(({ id }) => chosen.has(id)).length < chosen.size) {
     throw invalidField('optionIds', 'That is not an option of this poll.');
@@ -39,13 +39,13 @@ export async function vote(work: Acting<Work>, { pollId, optionIds }: Vote) {
 }
 
 export async function closePoll(work: Acting<Work>, id: string) {
-  const { poll, authorId } = await holdOpenPoll(work, id);
+  const { poll, authorId } = await openPollForUpdate(work, id);
   if (authorId !== work.actor.id) throw forbidden('Only the person who made a poll can close it.');
   return save(work, { ...poll, closesAt: toInstant(work.now) });
 }
 
-async function holdOpenPoll(work: Acting<Work>, id: string) {
-  const { message } = await holdMessage(work, id, 'poll');
+async function openPollForUpdate(work: Acting<Work>, id: string) {
+  const { message } = await messageForUpdate(work, id, 'poll');
   const poll = pollOf(message);
   if (!poll) throw notFound('poll');
   if (isClosed(poll, work.now)) throw refused('poll_closed', 'This poll is closed.');

@@ -5,7 +5,7 @@ import { prepared } from '../../platform/database/prepared';
 import { invalidField, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
-import { holdRoom, messageFiles } from './access';
+import { roomForUpdate, messageFiles } from './access';
 import { append } from './append';
 import { publishMessage } from './live';
 import { notifyMentioned, resolveMentions } from './mentions';
@@ -14,7 +14,7 @@ import type { MessageRow, StoredRoom } from './tables';
 
 export async function sendMessage(work: Acting<Work>, details: NewMessage) {
   const { clientId, roomId, replyToId = null, attachmentIds = [], poll } = details;
-  const room = await holdRoom(work, roomId);
+  const room = await roomForUpdate(work, roomId);
   if (await confirmIfStored(work, clientId)) return;
   if (room.closed) throw refused('room_closed', 'This person has left the company.');
   if (replyToId !== null) await requireInRoom(work, roomId, replyToId);

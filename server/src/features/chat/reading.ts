@@ -1,13 +1,13 @@
 import type { ReadMark } from '@groupware/core/chat';
 import { notFound } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
-import { holdRoom } from './access';
+import { roomForUpdate } from './access';
 import { publishActivity } from './live';
 
 /** Moves the actor's read position forward, and never back. */
 export async function markRead(work: Acting<Work>, { roomId, ...mark }: ReadMark) {
   const { db, actor } = work;
-  const room = await holdRoom(work, roomId);
+  const room = await roomForUpdate(work, roomId);
   const messageId = mark.messageId ?? room.lastMessageId;
   if (messageId === null) return;
   const inRoom = db.selectFrom('messages').where('roomId', '=', roomId);

@@ -6,7 +6,7 @@ import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { notify } from '../notifications';
 import { requireColleagues } from '../people';
-import { holdRoom } from './access';
+import { roomForUpdate } from './access';
 import { admit, hideUpTo, requireGroup } from './membership';
 import { parseRoom } from './tables';
 
@@ -44,7 +44,7 @@ export async function createRoom(work: Acting<Work>, details: NewRoom) {
 }
 
 export async function changeRoom(work: Acting<Work>, id: string, changes: RoomChanges) {
-  const room = await holdRoom(work, id);
+  const room = await roomForUpdate(work, id);
   requireGroup(room, 'A direct room cannot be renamed or handed over.');
   if (room.ownerId !== work.actor.id) {
     throw forbidden('Only the room’s owner can rename it or hand it over.');

@@ -34,7 +34,7 @@ export const findCommunity = (scope: Acting<Scope>, id: string): Promise<SeenCom
     .executeTakeFirstOrThrow(() => notFound('community'));
 
 /** Holds its row, so that its members and counts change one at a time. */
-export async function holdCommunity(work: Acting<Work>, id: string) {
+export async function communityForUpdate(work: Acting<Work>, id: string) {
   const row = work.db.updateTable('communities').where('id', '=', id);
   await row.set(noChangeTo('memberCount')).execute();
   return findCommunity(work, id);
@@ -105,15 +105,15 @@ export const findPost = (scope: Acting<Scope>, id: string, among = visiblePosts(
   among.where('posts.id', '=', id).executeTakeFirstOrThrow(() => notFound('post'));
 
 /** Holds its row, so that its counts change one at a time. */
-export async function holdPost(work: Acting<Work>, id: string, among = visiblePosts(work)) {
+export async function postForUpdate(work: Acting<Work>, id: string, among = visiblePosts(work)) {
   const row = work.db.updateTable('posts').where('id', '=', id);
   await row.set(noChangeTo('likeCount')).execute();
   return findPost(work, id, among);
 }
 
 /** An admin can remove a reported post without being able to read its community. */
-export const holdPostToRemove = (work: Acting<Work>, id: string) =>
-  holdPost(work, id, work.actor.role === 'admin' ? workspacePosts(work) : undefined);
+export const removablePostForUpdate = (work: Acting<Work>, id: string) =>
+  postForUpdate(work, id, work.actor.role === 'admin' ? workspacePosts(work) : undefined);
 
 /** What the actor may do with a post, or with a comment under it. */
 export function rightsOver(

@@ -7,7 +7,7 @@ import { newId } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { notify } from '../notifications';
 import { loadNames } from '../people';
-import { findPost, holdPost, membersAmong, rightsOver } from './access';
+import { findPost, postForUpdate, membersAmong, rightsOver } from './access';
 import type { SeenPost } from './access';
 import { markStaleForMembers, recount } from './live';
 import { aboutPost, mentionMembers } from './mentions';
@@ -50,7 +50,7 @@ async function publish(work: Acting<Work>, post: SeenPost, comment: CommentRow) 
 }
 
 export async function addComment(work: Acting<Work>, postId: string, input: CommentInput) {
-  const post = await holdPost(work, postId);
+  const post = await postForUpdate(work, postId);
   const text = input.text.trim();
   const mentions = await mentionMembers(work, post, { text, picked: input.mentions });
   const comment: CommentRow = {
@@ -74,8 +74,8 @@ export async function addComment(work: Acting<Work>, postId: string, input: Comm
   return publish(work, post, comment);
 }
 
-async function holdComment(work: Acting<Work>, { id, commentId }: CommentAddress) {
-  const post = await holdPost(work, id);
+async function commentForUpdate(work: Acting<Work>, { id, commentId }: CommentAddress) {
+  const post = await postForUpdate(work, id);
   const comment = await commentsOn(work, id)
     .where('id', '=', commentId)
     .executeTakeFirstOrThrow(() => notFound('comment'));
@@ -87,7 +87,7 @@ export async function editComment(
   address: CommentAddress,
   input: CommentInput,
 ) {
-  const { post, comment, can } = await holdComment(work, address);
+  const { post, comment, can } = await commentForUpdate(work, address);
   if (!can.edit) throw forbidden('Only its author can edit a comment.');
   const text = input.text.trim();
   const told = mentionsOf(comment);
@@ -98,7 +98,7 @@ export async function editComment(
 }
 
 export async function removeComment(work: Acting<Work>, address: CommentAddress) {
-  const { post, comment, can } = await holdComment(work, address);
+  const { post, comment, can } = await commentForUpdate(work, address);
   if (!can.remove) {
     throw forbidden('Only its author, the community’s owner or an admin can remove a comment.');
   }

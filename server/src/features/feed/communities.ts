@@ -17,7 +17,7 @@ import { workspaceCreated } from '../workspace';
 import {
   coverFiles,
   findCommunity,
-  holdCommunity,
+  communityForUpdate,
   manages,
   myCommunities,
   postFiles,
@@ -111,7 +111,7 @@ export async function createCommunity(work: Acting<Work>, { name, coverFileId }:
 }
 
 export async function changeCommunity(work: Acting<Work>, id: string, changes: CommunityChanges) {
-  requireManager(work.actor, await holdCommunity(work, id));
+  requireManager(work.actor, await communityForUpdate(work, id));
   if (changes.coverFileId !== undefined) await setCover(work, id, changes.coverFileId);
   if (changes.name) {
     const row = work.db.updateTable('communities').where('id', '=', id);
@@ -132,7 +132,7 @@ async function setCover(work: Acting<Work>, id: string, fileId: string | null) {
 }
 
 export async function deleteCommunity(work: Acting<Work>, id: string) {
-  const community = await holdCommunity(work, id);
+  const community = await communityForUpdate(work, id);
   requireManager(work.actor, community);
   if (community.isGeneral) throw refused('general', 'General holds everyone, so it stays.');
   const posts = work.db.deleteFrom('posts').where('communityId', '=', id).returning('id');

@@ -1,12 +1,12 @@
 import type { Acting, Scope, Work } from '../../platform/work';
-import { holdPost } from './access';
+import { postForUpdate } from './access';
 import { recount } from './live';
 
 const MAX_LIKERS_LISTED = 2000;
 
 /** Setting it to what it already is changes nothing. */
 export async function setLike(work: Acting<Work>, postId: string, liked: boolean) {
-  await holdPost(work, postId);
+  await postForUpdate(work, postId);
   const like = { postId, userId: work.actor.id };
   const changed = await (liked
     ? work.db

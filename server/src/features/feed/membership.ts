@@ -7,7 +7,7 @@ import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { notify, notifyEach } from '../notifications';
 import { activeUsers, fewWhoMayMatch, userExited } from '../people';
-import { findCommunity, holdCommunity, requireManager } from './access';
+import { findCommunity, communityForUpdate, requireManager } from './access';
 import { markStaleForMembers } from './live';
 import { passToSeniors, setMembership, stateOf } from './roster';
 import type { CommunityRow } from './tables';
@@ -36,7 +36,7 @@ export async function listMembers(scope: Acting<Scope>, communityId: string, que
 }
 
 export async function askToJoin(work: Acting<Work>, id: string) {
-  const community = await holdCommunity(work, id);
+  const community = await communityForUpdate(work, id);
   if (community.myState) return id;
   await move(work, [community], work.actor.id, 'pending');
   const title = `${work.actor.name} asks to join ${community.name}`;
@@ -50,7 +50,7 @@ export async function askToJoin(work: Acting<Work>, id: string) {
 
 export async function decide(work: Acting<Work>, address: MemberAddress, decision: JoinDecision) {
   const { id, userId } = address;
-  const community = await holdCommunity(work, id);
+  const community = await communityForUpdate(work, id);
   requireManager(work.actor, community);
   if ((await stateOf(work, id, userId)) !== 'pending') {
     throw conflict('This request has been withdrawn or answered.');
@@ -64,7 +64,7 @@ export async function decide(work: Acting<Work>, address: MemberAddress, decisio
 
 /** Leaving, withdrawing one's request, or being removed by whoever manages it. */
 export async function removeMember(work: Acting<Work>, { id, userId }: MemberAddress) {
-  const community = await holdCommunity(work, id);
+  const community = await communityForUpdate(work, id);
   if (userId !== work.actor.id) requireManager(work.actor, community);
   if (community.isGeneral) throw refused('general', 'General holds everyone in the workspace.');
   if (userId === community.ownerId && userId !== work.actor.id) {

@@ -8,9 +8,9 @@ import type { Acting, Scope, Work } from '../../platform/work';
 import { loadNames } from '../people';
 import {
   findPost,
-  holdCommunity,
-  holdPost,
-  holdPostToRemove,
+  communityForUpdate,
+  postForUpdate,
+  removablePostForUpdate,
   postFiles,
   requireMember,
   rightsOver,
@@ -71,7 +71,7 @@ async function presenter(scope: Acting<Scope>, posts: SeenPost[]) {
 }
 
 export async function createPost(work: Acting<Work>, { communityId, ...content }: NewPost) {
-  requireMember(await holdCommunity(work, communityId));
+  requireMember(await communityForUpdate(work, communityId));
   const blank: PostRow = {
     id: newId(),
     communityId,
@@ -89,7 +89,7 @@ export async function createPost(work: Acting<Work>, { communityId, ...content }
 }
 
 export async function changePost(work: Acting<Work>, id: string, changes: PostChanges) {
-  const post = await holdPost(work, id);
+  const post = await postForUpdate(work, id);
   if (!rightsOver(work.actor, post).edit) throw forbidden('Only its author can edit a post.');
   const content = await takeContent(work, post, changes);
   await work.db
@@ -115,7 +115,7 @@ async function takeContent(work: Acting<Work>, post: PostRow, changes: PostChang
 }
 
 export async function removePost(work: Acting<Work>, id: string) {
-  const post = await holdPostToRemove(work, id);
+  const post = await removablePostForUpdate(work, id);
   if (!rightsOver(work.actor, post).remove) {
     throw forbidden('Only its author, the community’s owner or an admin can remove a post.');
   }

@@ -72,7 +72,7 @@ export function defineAttachments(kind: string, canSee: CanSee) {
       (file) => fileIds.includes(file.id) || file.ownerId !== work.actor.id,
     );
     const addedIds = [...new Set(fileIds)].filter((id) => !kept.some((file) => file.id === id));
-    const files = [...kept, ...(await holdAttachable(work, addedIds, field))];
+    const files = [...kept, ...(await attachableFilesForUpdate(work, addedIds, field))];
     if (before.length > 0) await detach(work, [recordId]);
     await link(work, [{ id: recordId, files }]);
     return files;
@@ -94,7 +94,7 @@ export function defineAttachments(kind: string, canSee: CanSee) {
 }
 
 /** Holds the rows, so that none is deleted between this check and the commit. */
-async function holdAttachable({ db, actor }: Acting<Work>, ids: string[], field: string) {
+async function attachableFilesForUpdate({ db, actor }: Acting<Work>, ids: string[], field: string) {
   if (ids.length === 0) return [];
   const rows = await db
     .updateTable('files')

@@ -6,7 +6,7 @@ import { forbidden } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { findFile, findOwnFile } from './access';
 import { release } from './cleanUp';
-import { findFolder, holdDestination, markDriveStale, toFolder } from './folders';
+import { findFolder, destinationForUpdate, markDriveStale, toFolder } from './folders';
 import { nameColumns, toFile, TOP } from './tables';
 import type { FileRow } from './tables';
 import { markFailed } from './uploadState';
@@ -70,7 +70,9 @@ export async function changeFile(work: Acting<Work>, id: string, changes: FileCh
   const { name, folderId, uploadState } = changes;
   await updateOwnFile(work, id, {
     ...(name !== undefined && nameColumns(name)),
-    ...(folderId !== undefined && { folderId: await holdDestination(work, folderId, 'folderId') }),
+    ...(folderId !== undefined && {
+      folderId: await destinationForUpdate(work, folderId, 'folderId'),
+    }),
   });
   if (uploadState) await markFailed(work, id);
   return toFile(await findOwnFile(work, id));

@@ -24,7 +24,7 @@ export const findFolder = ({ db, actor }: Acting<Scope>, id: string) =>
     .where((folder) => folder.and({ id, ownerId: actor.id }))
     .executeTakeFirstOrThrow(() => notFound('folder'));
 
-const hold = ({ db, actor }: Acting<Work>, id: string, missing: () => Error) =>
+const folderForUpdate = ({ db, actor }: Acting<Work>, id: string, missing: () => Error) =>
   db
     .updateTable('folders')
     .set(noChangeTo('name'))
@@ -36,17 +36,17 @@ const notInDrive = (field: string) => () =>
   invalidField(field, 'This folder is not in your Drive.');
 
 /** Checks where a caller wants something put, and keeps that folder from being deleted meanwhile. */
-export const holdDestination = async (
+export const destinationForUpdate = async (
   work: Acting<Work>,
   id: string | null | undefined,
   field: string,
-) => (id ? (await hold(work, id, notInDrive(field))).id : TOP);
+) => (id ? (await folderForUpdate(work, id, notInDrive(field))).id : TOP);
 
 export async function createFolder(work: Acting<Work>, { name, parentId }: NewFolder) {
   const folder = {
     id: newId(),
     ownerId: work.actor.id,
-    parentId: await holdDestination(work, parentId, 'parentId'),
+    parentId: await destinationForUpdate(work, parentId, 'parentId'),
     ...nameColumns(name),
   };
   await work.db.insertInto('folders').values(folder).execute();
@@ -55,14 +55,14 @@ export async function createFolder(work: Acting<Work>, { name, parentId }: NewFo
 }
 
 export async function changeFolder(work: Acting<Work>, id: string, changes: FolderChanges) {
-  const folder = await hold(work, id, () => notFound('folder'));
+  const folder = await folderForUpdate(work, id, () => notFound('folder'));
   if (changes.name !== undefined) Object.assign(folder, nameColumns(changes.name));
   if (changes.parentId !== undefined) {
     folder.parentId = changes.parentId ?? TOP;
     // Each ancestor is held, so that two moves at once cannot close a loop.
     for (let above = folder.parentId; above !== TOP;) {
       if (above === id) throw invalidField('parentId', 'A folder cannot be moved into itself.');
-      above = (await hold(work, above, notInDrive('parentId'))).parentId;
+      above = (await folderForUpdate(work, above, notInDrive('parentId'))).parentId;
     }
   }
   await work.db.updateTable('folders').set(folder).where('id', '=', id).execute();
@@ -73,7 +73,7 @@ export async function changeFolder(work: Acting<Work>, id: string, changes: Fold
 /** Deletes a folder with all that is in it, a level at a time. */
 export async function deleteFolder(work: Acting<Work>, id: string) {
   const { db, actor } = work;
-  const folder = await hold(work, id, () => notFound('folder'));
+  const folder = await folderForUpdate(work, id, () => notFound('folder'));
   await db.deleteFrom('folders').where('id', '=', id).execute();
   const levels = [[id]];
   for (const parentIds of levels) {

@@ -5,7 +5,7 @@ import { defineJob } from '../../platform/jobs/define';
 import type { Acting, Work } from '../../platform/work';
 import { notify } from '../notifications';
 import { release } from './cleanUp';
-import { holdDestination, markDriveStale } from './folders';
+import { destinationForUpdate, markDriveStale } from './folders';
 import { nameColumns } from './tables';
 
 /** How long an upload may hear nothing from its device before it counts as failed. */
@@ -31,7 +31,7 @@ export async function beginUpload(
       ...nameColumns(filename.replace(/[/\\]/g, '_')),
       ownerId: work.actor.id,
       place: purpose,
-      folderId: await holdDestination(work, folderId, 'folderId'),
+      folderId: await destinationForUpdate(work, folderId, 'folderId'),
       received: 0,
       uploadState: 'uploading',
       failures: 0,

@@ -73,7 +73,7 @@ export async function changeBalance(
 }
 
 /** Requests that overlap share a year, so holding these also makes them take turns. */
-export async function holdBalances(work: Acting<Work>, leave: DayRange & { userId: string }) {
+export async function balancesForUpdate(work: Acting<Work>, leave: DayRange & { userId: string }) {
   const balances: LeaveBalance[] = [];
   for (let year = yearOf(leave.start); year <= yearOf(leave.end); year++) {
     balances.push(await writeBalance(work, leave.userId, year));

@@ -7,7 +7,7 @@ import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { findStandIn, getUser } from '../people';
 import { workingCalendar } from '../workdays';
-import { announceChange, book, holdBalances, requireEnough } from './balances';
+import { announceChange, book, balancesForUpdate, requireEnough } from './balances';
 import { askApprovers, tellOfCancelling, tellRequester } from './notices';
 import { findRequest, mayCancel, mayDecide, stands, workspaceToday } from './reading';
 import type { LeaveRow } from './tables';
@@ -49,7 +49,7 @@ export async function requestLeave(work: Acting<Work>, details: NewLeaveRequest)
     comment: '',
     createdAt: work.now,
   };
-  const balances = await holdBalances(work, row);
+  const balances = await balancesForUpdate(work, row);
   await refuseOverlap(work, row);
   requireEnough(balances, row);
   await work.db.insertInto('leaveRequests').values(row).execute();
@@ -67,7 +67,7 @@ const update = ({ db }: Work, id: string, changes: Partial<LeaveRow>) =>
     .executeTakeFirstOrThrow();
 
 /** Of two calls at once, the second waits here and then sees what the first did. */
-async function holdRequest(work: Acting<Work>, id: string) {
+async function requestForUpdate(work: Acting<Work>, id: string) {
   await findRequest(work, id);
   return update(work, id, { id });
 }
@@ -75,7 +75,7 @@ async function holdRequest(work: Acting<Work>, id: string) {
 const alreadySettled = ({ state }: LeaveRow) => conflict(`This request is already ${state}.`);
 
 export async function decide(work: Acting<Work>, id: string, answer: LeaveDecision) {
-  const waiting = await holdRequest(work, id);
+  const waiting = await requestForUpdate(work, id);
   if (waiting.state !== 'pending') throw alreadySettled(waiting);
   if (!mayDecide(work.actor, waiting)) throw forbidden('Someone else decides this request.');
 
@@ -88,7 +88,7 @@ export async function decide(work: Acting<Work>, id: string, answer: LeaveDecisi
     dates: approved ? await workingDates(work, waiting) : waiting.dates,
   });
   if (approved) {
-    const balances = await holdBalances(work, row);
+    const balances = await balancesForUpdate(work, row);
     requireEnough(balances, row);
     await book(work, balances, row, 1);
   }
@@ -98,14 +98,14 @@ export async function decide(work: Acting<Work>, id: string, answer: LeaveDecisi
 }
 
 export async function cancel(work: Acting<Work>, id: string) {
-  const before = await holdRequest(work, id);
+  const before = await requestForUpdate(work, id);
   if (!stands(before)) throw alreadySettled(before);
   if (!mayCancel(work.actor, before, await workspaceToday(work))) {
     throw forbidden('Only HR can cancel someone else’s leave, or leave that has begun.');
   }
   const row = await update(work, id, { state: 'cancelled' });
   if (before.state === 'approved') {
-    await book(work, await holdBalances(work, row), row, -1);
+    await book(work, await balancesForUpdate(work, row), row, -1);
     const requester = await getUser(work, row.userId);
     const standIn = await findStandIn(work, requester);
     if (standIn) await tellOfCancelling(work, row, standIn.id, requester.name);

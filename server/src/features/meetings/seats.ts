@@ -5,7 +5,7 @@ import { refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Connection } from '../../platform/sockets/hub';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { holdRoom, postLine } from '../chat';
+import { roomForUpdate, postLine } from '../chat';
 import { loadNames } from '../people';
 import { tell } from './live';
 import type { SeatRow } from './tables';
@@ -33,7 +33,7 @@ export async function join(work: Acting<Work>, details: JoinMeeting, connection:
   const { clientId, roomId } = details;
   const userId = work.actor.id;
   await vacate(work, { connectionId: connection.id });
-  const room = await holdRoom(work, roomId);
+  const room = await roomForUpdate(work, roomId);
   const lapsed = await dropLapsed(work, roomId);
   const taken = await seatsIn(work, roomId);
   if (taken.filter((seat) => seat.userId !== userId).length >= MAX_PARTICIPANTS) {
@@ -56,7 +56,7 @@ export async function join(work: Acting<Work>, details: JoinMeeting, connection:
 
 export async function updateSeat(work: Acting<Work>, devices: Devices, connection: Connection) {
   const { id, roomId } = await seatOf(work, connection);
-  await holdRoom(work, roomId);
+  await roomForUpdate(work, roomId);
   await work.db
     .updateTable('meetingSeats')
     .set(renewed(work, devices))
@@ -79,7 +79,7 @@ export async function vacate(work: Work, which: Partial<SeatRow>) {
     .where((row) => row.and(which))
     .executeTakeFirst();
   if (!seat) return;
-  await holdRoom({ ...work, actor: { id: seat.userId } }, seat.roomId);
+  await roomForUpdate({ ...work, actor: { id: seat.userId } }, seat.roomId);
   await work.db.deleteFrom('meetingSeats').where('id', '=', seat.id).execute();
   await announce(work, seat.roomId, [seat]);
 }

@@ -51,7 +51,7 @@ export async function notifyEach(work: Work & { actor?: Actor }, notices: Notice
 
 export const deliverLive = created.on(async (scope, notifications) => {
   const { sockets } = scope.platform;
-  const ids = notifications.filter(({ userId }) => sockets.holds(userId)).map(({ id }) => id);
+  const ids = notifications.filter(({ userId }) => sockets.isConnected(userId)).map(({ id }) => id);
   if (ids.length === 0) return;
   const rows = await scope.db
     .selectFrom('notifications')

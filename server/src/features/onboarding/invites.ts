@@ -112,7 +112,7 @@ async function mailInvites(work: Acting<Work>, rows: InviteRow[]) {
   await markInvitesStale(work, workspace.id);
 }
 
-async function holdOpenInvite({ db, actor }: Acting<Work>, id: string) {
+async function openInviteForUpdate({ db, actor }: Acting<Work>, id: string) {
   const invite = await db
     .updateTable('invites')
     .set(noChangeTo('acceptedAt'))
@@ -124,7 +124,7 @@ async function holdOpenInvite({ db, actor }: Acting<Work>, id: string) {
 }
 
 export async function resendInvite(work: Acting<Work>, id: string) {
-  const invite = await holdOpenInvite(work, id);
+  const invite = await openInviteForUpdate(work, id);
   const link = newLink(work, invite);
   await work.db.updateTable('invites').set(link).where('id', '=', id).execute();
   const renewed = { ...invite, ...link };
@@ -133,7 +133,7 @@ export async function resendInvite(work: Acting<Work>, id: string) {
 }
 
 export async function revokeInvite(work: Acting<Work>, id: string) {
-  const { workspaceId } = await holdOpenInvite(work, id);
+  const { workspaceId } = await openInviteForUpdate(work, id);
   await work.db.deleteFrom('invites').where('id', '=', id).execute();
   await cancelMail(work, id);
   await markInvitesStale(work, workspaceId);

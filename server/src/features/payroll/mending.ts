@@ -6,24 +6,24 @@ import type { Acting, Work } from '../../platform/work';
 import { loadFacts } from './facts';
 import { findPayslip } from './payslips';
 import { announceChange } from './profiles';
-import { holdMonth } from './runs';
+import { monthForUpdate } from './runs';
 import type { PayslipRow } from './tables';
 
-async function holdPayslip(work: Acting<Work>, id: string) {
-  await holdMonth(work, (await findPayslip(work, id)).month);
+async function payslipForUpdate(work: Acting<Work>, id: string) {
+  await monthForUpdate(work, (await findPayslip(work, id)).month);
   await announceChange(work);
   return findPayslip(work, id);
 }
 
-async function holdDraft(work: Acting<Work>, id: string) {
-  const payslip = await holdPayslip(work, id);
+async function draftForUpdate(work: Acting<Work>, id: string) {
+  const payslip = await payslipForUpdate(work, id);
   if (payslip.state === 'draft') return payslip;
   throw refused('published', 'This payslip is published. Reopen it to change it.');
 }
 
 /** Setting the base back to the profile's undoes the change. */
 export async function changeBase(work: Acting<Work>, id: string, { base, note }: BaseChange) {
-  const draft = await holdDraft(work, id);
+  const draft = await draftForUpdate(work, id);
   const baseNote = base === draft.baseMonthly ? null : note.trim();
   return work.db
     .updateTable('payslips')
@@ -34,7 +34,7 @@ export async function changeBase(work: Acting<Work>, id: string, { base, note }:
 }
 
 export async function discardDraft(work: Acting<Work>, id: string) {
-  await holdDraft(work, id);
+  await draftForUpdate(work, id);
   await work.db.deleteFrom('payslips').where('id', '=', id).execute();
 }
 
@@ -43,7 +43,7 @@ export async function discardDraft(work: Acting<Work>, id: string) {
  * payslip's own rates, so that a later raise does not reach back.
  */
 export async function reopen(work: Acting<Work>, id: string) {
-  const payslip = await holdPayslip(work, id);
+  const payslip = await payslipForUpdate(work, id);
   const { userId, month } = payslip;
   if (payslip.state === 'draft') throw refused('not_published', 'This payslip is still a draft.');
   const correction = await work.db

@@ -20,7 +20,7 @@ const monthName = new Intl.DateTimeFormat('en', {
 });
 
 /** Every change to a month's payslips holds the month first, so that they take turns. */
-export const holdMonth = ({ db, actor }: Acting<Work>, month: Month) =>
+export const monthForUpdate = ({ db, actor }: Acting<Work>, month: Month) =>
   db
     .updateTable('payrollMonths')
     .set(noChangeTo('ranAt'))
@@ -75,7 +75,7 @@ export async function runPayroll(work: Acting<Work>, month: Month) {
 /** Publishes the drafts as HR saw them. Nothing is calculated again. */
 export async function publishMonth(work: Acting<Work>, month: Month) {
   const { db, actor } = work;
-  await holdMonth(work, month);
+  await monthForUpdate(work, month);
   const published = await db
     .updateTable('payslips')
     .set({ state: 'published', publishedAt: work.now })

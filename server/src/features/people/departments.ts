@@ -69,13 +69,13 @@ export async function createDepartment(work: Acting<Work>, details: NewDepartmen
 }
 
 export async function changeDepartment(work: Acting<Work>, id: string, changes: DepartmentChanges) {
-  const before = await holdDepartment(work, id);
+  const before = await departmentForUpdate(work, id);
   return save(work, { ...before, ...changes }, before);
 }
 
 export async function deleteDepartment(work: Acting<Work>, id: string) {
   const { db, now } = work;
-  const department = await holdDepartment(work, id);
+  const department = await departmentForUpdate(work, id);
   const member = await activeUsers(db).where('departmentId', '=', id).limit(1).executeTakeFirst();
   const child = await ownDepartments(work).where('parentId', '=', id).limit(1).executeTakeFirst();
   if (member || child) {
@@ -93,7 +93,7 @@ export async function deleteDepartment(work: Acting<Work>, id: string) {
 }
 
 /** The tree changes under the workspace's lock, so that two moves at once cannot form a loop. */
-async function holdDepartment(work: Acting<Work>, id: string) {
+async function departmentForUpdate(work: Acting<Work>, id: string) {
   await lockWorkspace(work, work.actor.workspaceId);
   return ownDepartments(work)
     .where('id', '=', id)

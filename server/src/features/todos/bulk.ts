@@ -9,14 +9,14 @@ import { commit } from './commit';
 import type { Change } from './commit';
 import { withStatus } from './finishing';
 import { presentTodos } from './presenting';
-import { fromRow, holdTodos, holdVisible } from './stored';
+import { fromRow, todosForUpdate, visibleTodosForUpdate } from './stored';
 import type { StoredTodo } from './stored';
 import { todayOf } from './summaries';
 import { deleting, isRestorable, restoring } from './trash';
 
 /** Changes those that the caller may change. */
 export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkChange) {
-  const visible = await holdVisible(work, ids);
+  const visible = await visibleTodosForUpdate(work, ids);
   const todos = visible.filter((todo) =>
     request.action === 'restore' ? isRestorable(todo, work.now) : todo.deletedAt === null,
   );
@@ -27,7 +27,7 @@ export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkCh
 
 export async function moveOverdueToToday(work: Acting<Work>) {
   const today = todayOf(work);
-  const overdue = await holdTodos(work.db)
+  const overdue = await todosForUpdate(work.db)
     .where((todo) => todo.and({ assigneeId: work.actor.id, shelf: 'open' }))
     .where('sortKey', '<', today)
     .execute();

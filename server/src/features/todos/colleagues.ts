@@ -3,12 +3,12 @@ import { unchanged } from './changes';
 import { commit } from './commit';
 import type { Change } from './commit';
 import { returnedToCreator } from './requests';
-import { fromRow, holdTodos } from './stored';
+import { fromRow, todosForUpdate } from './stored';
 
 /** A day ends where the assignee is, so their dated to-dos follow them to another zone. */
 export const followAssigneeZone = userChanged.on(async (work, { before: was, after: user }) => {
   if (was.timeZone === user.timeZone) return;
-  const rows = await holdTodos(work.db)
+  const rows = await todosForUpdate(work.db)
     .where((todo) => todo.and({ assigneeId: user.id, shelf: 'open' }))
     .where('due', 'is not', null)
     .execute();
@@ -18,7 +18,7 @@ export const followAssigneeZone = userChanged.on(async (work, { before: was, aft
 
 /** What a leaver had to do returns to its creators; what they gave others passes to a successor. */
 export const passOnAtExit = userExited.on(async (work, { user, successorId }) => {
-  const rows = await holdTodos(work.db)
+  const rows = await todosForUpdate(work.db)
     .where((todo) => todo.or({ creatorId: user.id, assigneeId: user.id }))
     .where('status', '=', 'open')
     .whereRef('creatorId', '!=', 'assigneeId')

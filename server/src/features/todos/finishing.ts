@@ -10,7 +10,7 @@ import { publish } from './live';
 import { reminder } from './reminders';
 import { nextOccurrence, workingDaysOf } from './repeats';
 import type { Occurrence } from './repeats';
-import { fromRow, holdTodos } from './stored';
+import { fromRow, todosForUpdate } from './stored';
 import type { StoredTodo } from './stored';
 
 /**
@@ -81,7 +81,7 @@ const copyFor = (occurrence: Occurrence, todo: StoredTodo, now: number): StoredT
 async function removeUntouchedNext(work: Work, todos: StoredTodo[]) {
   const nextIds = todos.flatMap(({ nextId }) => nextId ?? []);
   if (nextIds.length === 0) return [];
-  const untouched = await holdTodos(work.db)
+  const untouched = await todosForUpdate(work.db)
     .where('id', 'in', nextIds)
     .where('version', '=', 0)
     .execute();

@@ -28,7 +28,7 @@ export const publishReload = (work: Work, userId: string) =>
 
 export const deliverChanges = changed.on(async (scope, { userId, ids }) => {
   const { sockets } = scope.platform;
-  if (!sockets.holds(userId)) return;
+  if (!sockets.isConnected(userId)) return;
   if (!ids) return sockets.send([userId], 'todos.reload', {});
 
   const rows = await selectTodos(scope.db).where('id', 'in', ids).execute();

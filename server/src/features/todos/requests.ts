@@ -4,11 +4,11 @@ import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { commit, commitOne } from './commit';
 import { requireCreator } from './permissions';
-import { holdTodo } from './stored';
+import { todoForUpdate } from './stored';
 import type { StoredTodo } from './stored';
 
-async function holdAsAssignee(work: Acting<Work>, id: string) {
-  const todo = await holdTodo(work, id);
+async function assignedTodoForUpdate(work: Acting<Work>, id: string) {
+  const todo = await todoForUpdate(work, id);
   if (todo.creatorId === work.actor.id) {
     throw forbidden('This is your own to-do, so you can change it yourself.');
   }
@@ -24,7 +24,7 @@ export const returnedToCreator = (todo: StoredTodo): StoredTodo => ({
 });
 
 export async function handBack(work: Acting<Work>, id: string, reason: string) {
-  const before = await holdAsAssignee(work, id);
+  const before = await assignedTodoForUpdate(work, id);
   const entry = { kind: 'handedBack', reason: reason.trim() } as const;
   return commitOne(work, { before, after: returnedToCreator(before), entries: [entry] });
 }
@@ -45,7 +45,7 @@ export async function askForTime(
   todoId: string,
   { due, reason }: NewExtension,
 ) {
-  const todo = await holdAsAssignee(work, todoId);
+  const todo = await assignedTodoForUpdate(work, todoId);
   if (!todo.due) throw invalidField('due', 'This to-do has no day to move.');
   if (due <= todo.due) throw invalidField('due', 'Choose a day after the present one.');
   if (todo.extension) throw refused('request_open', 'Your last request still waits for an answer.');
@@ -63,12 +63,12 @@ export async function decideRequest(
   id: string,
   decision: ExtensionDecision,
 ) {
-  const todo = await holdTodo(work, todoId);
+  const todo = await todoForUpdate(work, todoId);
   requireCreator(work, todo);
   return record(work, todo, { ...openRequest(todo, id), state: decision });
 }
 
 export async function withdrawRequest(work: Acting<Work>, todoId: string, id: string) {
-  const todo = await holdAsAssignee(work, todoId);
+  const todo = await assignedTodoForUpdate(work, todoId);
   return record(work, todo, { ...openRequest(todo, id), state: 'withdrawn' });
 }

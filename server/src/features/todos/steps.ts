@@ -4,7 +4,7 @@ import { invalidField, notFound } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
 import { commitOne } from './commit';
-import { holdTodo } from './stored';
+import { todoForUpdate } from './stored';
 import type { StoredTodo } from './stored';
 
 const STEPS_EDITED: EntryContent = { kind: 'changed', changes: [{ field: 'steps' }] };
@@ -16,15 +16,15 @@ const saveSteps = (
   entry: EntryContent = STEPS_EDITED,
 ) => commitOne(work, { before, after: { ...before, steps }, entries: [entry] });
 
-async function holdStep(work: Acting<Work>, todoId: string, stepId: string) {
-  const todo = await holdTodo(work, todoId);
+async function stepForUpdate(work: Acting<Work>, todoId: string, stepId: string) {
+  const todo = await todoForUpdate(work, todoId);
   const step = todo.steps.find(({ id }) => id === stepId);
   if (!step) throw notFound('step');
   return { todo, step, others: todo.steps.filter((other) => other !== step) };
 }
 
 export async function addStep(work: Acting<Work>, todoId: string, title: string) {
-  const todo = await holdTodo(work, todoId);
+  const todo = await todoForUpdate(work, todoId);
   if (todo.steps.length >= TODO_LIMITS.steps) {
     throw invalidField('title', `A to-do can have at most ${TODO_LIMITS.steps} steps.`);
   }
@@ -37,7 +37,7 @@ export async function changeStep(
   stepId: string,
   changes: StepChanges,
 ) {
-  const { todo, step, others } = await holdStep(work, todoId, stepId);
+  const { todo, step, others } = await stepForUpdate(work, todoId, stepId);
   const place = todo.steps.indexOf(step);
   const { done = step.done, position = place } = changes;
   const title = changes.title?.trim() ?? step.title;
@@ -47,6 +47,6 @@ export async function changeStep(
 }
 
 export async function removeStep(work: Acting<Work>, todoId: string, stepId: string) {
-  const { todo, others } = await holdStep(work, todoId, stepId);
+  const { todo, others } = await stepForUpdate(work, todoId, stepId);
   return saveSteps(work, todo, others);
 }

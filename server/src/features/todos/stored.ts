@@ -71,7 +71,7 @@ export const fromRow = (row: ReadRow): StoredTodo => ({
 export const selectTodos = (db: Db) => db.selectFrom('todos').select(READ_COLUMNS);
 
 /** Holds the rows, so that two writes at once both stand. */
-export const holdTodos = (db: Db) =>
+export const todosForUpdate = (db: Db) =>
   db.updateTable('todos').set(noChangeTo('version')).returning(READ_COLUMNS);
 
 /** A to-do exists for its creator and its assignee; in the trash, for its creator alone. */
@@ -92,21 +92,21 @@ export async function findTodo({ db, actor }: Acting<Scope>, id: string) {
 }
 
 /** Holds those of these to-dos that the caller can see, the trash included. */
-export async function holdVisible({ db, actor }: Acting<Work>, ids: string[]) {
-  const rows = await holdTodos(db)
+export async function visibleTodosForUpdate({ db, actor }: Acting<Work>, ids: string[]) {
+  const rows = await todosForUpdate(db)
     .where('id', 'in', ids)
     .where((todo) => todo.or({ creatorId: actor.id, assigneeId: actor.id }))
     .execute();
   return rows.map(fromRow).filter((todo) => isVisibleTo(todo, actor.id));
 }
 
-const holdOne = prepared((db, { id, me }: { id: string; me: string }) =>
-  holdTodos(db)
+const oneForUpdate = prepared((db, { id, me }: { id: string; me: string }) =>
+  todosForUpdate(db)
     .where('id', '=', id)
     .where((todo) => todo.or({ creatorId: me, assigneeId: me })),
 );
 
-export async function holdTodo({ db, actor }: Acting<Work>, id: string) {
-  const [row] = await holdOne(db, { id, me: actor.id });
+export async function todoForUpdate({ db, actor }: Acting<Work>, id: string) {
+  const [row] = await oneForUpdate(db, { id, me: actor.id });
   return existing(row && fromRow(row));
 }

@@ -9,7 +9,7 @@ import type { Acting, Scope, Work } from '../../platform/work';
 import { getUsers, loadNames } from '../people';
 import { commit } from './commit';
 import { peopleOf } from './presenting';
-import { findTodo, holdTodo } from './stored';
+import { findTodo, todoForUpdate } from './stored';
 import type { StoredTodo } from './stored';
 import type { EntryRow } from './tables';
 
@@ -51,13 +51,13 @@ async function toComment(work: Acting<Work>, todo: StoredTodo, comment: TodoComm
 }
 
 export async function addComment(work: Acting<Work>, todoId: string, comment: TodoComment) {
-  const todo = await holdTodo(work, todoId);
+  const todo = await todoForUpdate(work, todoId);
   const after = { ...todo, commentCount: todo.commentCount + 1 };
   return post(work, todo, after, await toComment(work, todo, comment));
 }
 
 export async function removeComment(work: Acting<Work>, todoId: string, id: string) {
-  const before = await holdTodo(work, todoId);
+  const before = await todoForUpdate(work, todoId);
   const row = await work.db
     .deleteFrom('todoEntries')
     .where((entry) => entry.and({ id, todoId }))
@@ -74,7 +74,7 @@ export async function removeComment(work: Acting<Work>, todoId: string, id: stri
 const filled = (part?: string | null) => part?.trim() || null;
 
 export async function addProgress(work: Acting<Work>, todoId: string, update: ProgressInput) {
-  const todo = await holdTodo(work, todoId);
+  const todo = await todoForUpdate(work, todoId);
   const blockedBy = filled(update.blockedBy);
   const progress = { done: filled(update.done), next: filled(update.next), blockedBy };
   return post(work, todo, { ...todo, blockedBy }, { kind: 'progress', ...progress });

@@ -10,7 +10,7 @@ import { todoFiles } from './attachments';
 import { commitOne } from './commit';
 import type { Change } from './commit';
 import { requireCreator } from './permissions';
-import { holdTodo, holdVisible } from './stored';
+import { todoForUpdate, visibleTodosForUpdate } from './stored';
 import type { StoredTodo } from './stored';
 
 /** What was deleted at or before this moment is gone for good. */
@@ -32,13 +32,13 @@ export const restoring = (before: StoredTodo): Change => ({
 });
 
 export async function deleteTodo(work: Acting<Work>, id: string) {
-  const todo = await holdTodo(work, id);
+  const todo = await todoForUpdate(work, id);
   requireCreator(work, todo);
   return commitOne(work, deleting(todo, work.now));
 }
 
 export async function restoreTodo(work: Acting<Work>, id: string) {
-  const [todo] = await holdVisible(work, [id]);
+  const [todo] = await visibleTodosForUpdate(work, [id]);
   if (todo?.deletedAt === null) return todo;
   if (!todo || !isRestorable(todo, work.now)) throw notFound('to-do');
   return commitOne(work, restoring(todo));

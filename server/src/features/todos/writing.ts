@@ -11,7 +11,7 @@ import { withStatus } from './finishing';
 import { requireCreator } from './permissions';
 import { presentTodo } from './presenting';
 import { checkedSource } from './sources';
-import { holdTodo } from './stored';
+import { todoForUpdate } from './stored';
 import type { StoredTodo } from './stored';
 
 const ASSIGNEE_FIELDS: (keyof Fields)[] = ['steps', 'attachmentIds', 'remindBeforeMin'];
@@ -27,7 +27,7 @@ export async function createTodo(work: Acting<Work>, { source, ...details }: New
 
 export async function changeTodo(work: Acting<Work>, id: string, changes: TodoChanges) {
   const { expected, status, ...given } = changes;
-  const before = await holdTodo(work, id);
+  const before = await todoForUpdate(work, id);
   const edits = tidyEdits(given, before.steps);
   const edited = differingFields(before, edits);
   if (edited.some((field) => !ASSIGNEE_FIELDS.includes(field))) requireCreator(work, before);

@@ -40,7 +40,7 @@ export class SocketHub {
     });
   }
 
-  holds(userId: string) {
+  isConnected(userId: string) {
     return this.byUser.has(userId);
   }
 

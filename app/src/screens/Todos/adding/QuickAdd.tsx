@@ -9,7 +9,7 @@ import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
 import { openNewForm } from '../form/NewTodoSheet';
 import { useStyles } from '../todos.styles';
-import { DayNotice } from '../warnings/DayNotice';
+import { DayCallout } from '../warnings/DayCallout';
 import { wrappingLine } from '../wrappingLine';
 import { splitLines, withDay } from './lines';
 import { UnderstoodChips } from './UnderstoodChips';
@@ -37,7 +37,7 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
         <MentionSuggestions text={text} people={people} onPick={setText} />
       )}
       {count === 1 && (
-        <DayNotice day={todo.due} assigneeIds={[todo.assigneeId ?? user.id]} onPick={pickDay} />
+        <DayCallout day={todo.due} assigneeIds={[todo.assigneeId ?? user.id]} onPick={pickDay} />
       )}
       <Input
         aria-label={t('todos.quickAdd.line')}

@@ -4,7 +4,7 @@ import { addComment } from '../../../api/todos';
 import { Dock } from '../../../components/Dock';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { MessageBox } from '../../../components/MessageBox';
-import { Notice } from '../../../components/Notice';
+import { Callout } from '../../../components/Callout';
 import { t } from '../../../i18n';
 import { useComposer } from './useComposer';
 
@@ -19,7 +19,7 @@ export function CommentBox({ todo }: { todo: Todo }) {
   return (
     <Dock>
       <MentionSuggestions text={text} people={people} onPick={(completed) => setText(completed)} />
-      {failure !== null && <Notice tone="danger">{failure}</Notice>}
+      {failure !== null && <Callout tone="danger">{failure}</Callout>}
       <MessageBox
         aria-label={t('todos.timeline.comment')}
         placeholder={t('todos.timeline.placeholder')}

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { LinkedText } from '../../../components/LinkedText';
-import { Notice } from '../../../components/Notice';
+import { Callout } from '../../../components/Callout';
 import { Text } from '../../../components/Text';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
@@ -47,7 +47,7 @@ export function Overview({ todo }: { todo: Todo }) {
       )}
       {notes !== null && <LinkedText selectable>{notes}</LinkedText>}
       {blockedBy !== null && (
-        <Notice tone="danger">{t('todos.teamwork.blockedBy', { reason: blockedBy })}</Notice>
+        <Callout tone="danger">{t('todos.teamwork.blockedBy', { reason: blockedBy })}</Callout>
       )}
       {extension && <RequestCard todo={todo} extension={extension} />}
     </Column>

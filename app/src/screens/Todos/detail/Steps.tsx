@@ -1,6 +1,6 @@
 import type { Step, StepChanges, Todo } from '@groupware/core/todos';
 import { newStepSchema, stepTitle } from '@groupware/core/todos';
-import { optimistically, wishFor } from '../../../api/todoCache';
+import { optimistically, pendingChangeOf } from '../../../api/todoCache';
 import { addStep, changeStep, removeStep } from '../../../api/todos';
 import { IconButton } from '../../../components/Button';
 import { Section, SectionTitle } from '../../../components/Card';
@@ -8,7 +8,7 @@ import { Input } from '../../../components/form/Input';
 import { FormSheet } from '../../../components/form/Submit';
 import { TextField } from '../../../components/form/TextFields';
 import { Column, Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
+import { Callout } from '../../../components/Callout';
 import { present } from '../../../components/overlays/overlayStore';
 import { showMenu } from '../../../components/overlays/prompts';
 import { showError } from '../../../components/overlays/toast';
@@ -57,7 +57,7 @@ export function Steps({ todo }: { todo: Todo }) {
           )
         }
       />
-      {failure !== null && <Notice tone="danger">{failure}</Notice>}
+      {failure !== null && <Callout tone="danger">{failure}</Callout>}
     </Column>
   );
 }
@@ -73,7 +73,8 @@ function StepRow({ todo, step }: StepProps) {
   const place = todo.steps.indexOf(step);
   const showing = (steps: Step[], send: () => Promise<unknown>) =>
     optimistically({ [todo.id]: { steps } }, send).catch(showError);
-  const others = () => (wishFor(todo.id)?.steps ?? todo.steps).filter(({ id }) => id !== step.id);
+  const others = () =>
+    (pendingChangeOf(todo.id)?.steps ?? todo.steps).filter(({ id }) => id !== step.id);
 
   function change(changes: Pick<StepChanges, 'done' | 'position'>) {
     const steps = others();

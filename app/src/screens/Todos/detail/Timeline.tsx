@@ -6,7 +6,7 @@ import { historyQuery } from '../../../api/todos';
 import { Button } from '../../../components/Button';
 import { SectionTitle } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
+import { Callout } from '../../../components/Callout';
 import { CardSkeleton } from '../../../components/States';
 import { t } from '../../../i18n';
 import { styles } from './detail.styles';
@@ -27,7 +27,7 @@ export function Timeline({ todo }: { todo: Todo }) {
           onPress={() => openProgress(todo)}
         />
       </Row>
-      {!data && (error ? <Notice>{messageOf(error)}</Notice> : <CardSkeleton />)}
+      {!data && (error ? <Callout>{messageOf(error)}</Callout> : <CardSkeleton />)}
       {itemsOf(data).map((entry) => (
         <TimelineEntry key={entry.id} todo={todo} entry={entry} />
       ))}

@@ -1,6 +1,6 @@
 import type { Todo } from '@groupware/core/todos';
 import { useQuery } from '@tanstack/react-query';
-import { useWished } from '../../../api/todoCache';
+import { useWithPendingChange } from '../../../api/todoCache';
 import { todoQuery } from '../../../api/todos';
 import { HeaderButton } from '../../../components/Button';
 import { showMenu } from '../../../components/overlays/prompts';
@@ -53,7 +53,7 @@ export function TodoScreen({ route, navigation }: ScreenProps<'Todo'>) {
 }
 
 function Body({ saved }: { saved: Todo }) {
-  const todo = useWished(saved);
+  const todo = useWithPendingChange(saved);
   return (
     <>
       <Overview todo={todo} />

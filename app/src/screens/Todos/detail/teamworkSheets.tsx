@@ -19,7 +19,7 @@ import { showToast } from '../../../components/overlays/toast';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { currentDay } from '../../../i18n/format';
-import { DayNotice } from '../warnings/DayNotice';
+import { DayCallout } from '../warnings/DayCallout';
 
 interface Props {
   todo: Todo;
@@ -85,7 +85,7 @@ function AskForTimeSheet({ todo, suggested, close }: Props & { suggested?: Day }
       onClose={close}
     >
       <DateTimeField form={form} name="due" mode="date" label={t('todos.teamwork.newDay')} />
-      <DayNotice
+      <DayCallout
         day={asked}
         assigneeIds={[todo.assigneeId]}
         after={dueHere}

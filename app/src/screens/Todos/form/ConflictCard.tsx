@@ -1,7 +1,7 @@
 import type { Todo } from '@groupware/core/todos';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Notice } from '../../../components/Notice';
+import { Callout } from '../../../components/Callout';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { describeValue } from '../wording';
@@ -16,7 +16,7 @@ interface Props {
 /** Shows what someone else saved, above the user's own draft. */
 export const ConflictCard = ({ current, fields, onTakeTheirs }: Props) => (
   <Card>
-    <Notice tone="warning">{t('todos.form.conflictHint')}</Notice>
+    <Callout tone="warning">{t('todos.form.conflictHint')}</Callout>
     {fields.map((field) => (
       <Text key={field} selectable>
         {t('todos.form.conflict', {

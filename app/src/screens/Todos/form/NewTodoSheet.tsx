@@ -1,7 +1,7 @@
 import type { NewTodo, Todo } from '@groupware/core/todos';
 import { createTodo } from '../../../api/todos';
 import { FormSheet } from '../../../components/form/Submit';
-import { Notice } from '../../../components/Notice';
+import { Callout } from '../../../components/Callout';
 import { present } from '../../../components/overlays/overlayStore';
 import { useIdentity } from '../../../context/session';
 import { deviceTimeZone } from '../../../helpers/region';
@@ -27,7 +27,7 @@ function NewTodoSheet({ start, close }: { start?: NewTodo; close: (saved?: Todo)
   });
   return (
     <FormSheet form={form} title={t('todos.quickAdd.open')} onClose={close}>
-      {start?.source && <Notice>{t(`todos.sources.hint.${start.source.kind}`)}</Notice>}
+      {start?.source && <Callout>{t(`todos.sources.hint.${start.source.kind}`)}</Callout>}
       <TodoFields form={form} />
     </FormSheet>
   );

@@ -13,7 +13,7 @@ import type { ServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { currentDay } from '../../../i18n/format';
 import { useStyles } from '../todos.styles';
-import { DayNotice } from '../warnings/DayNotice';
+import { DayCallout } from '../warnings/DayCallout';
 import { describeReminder, priorityOptions, reminderOptions } from '../wording';
 import { wrappingLine } from '../wrappingLine';
 import type { FormField, TodoFormValues } from './editing';
@@ -49,7 +49,7 @@ export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; t
       <PersonField {...field('assigneeId')} />
       <DateTimeField {...field('due')} mode="date" nullable />
       {assigneeId && todo?.status !== 'done' && (
-        <DayNotice day={due} assigneeIds={[assigneeId]} onPick={repeat ? undefined : setDue} />
+        <DayCallout day={due} assigneeIds={[assigneeId]} onPick={repeat ? undefined : setDue} />
       )}
       {(isDated || dueTime) && (
         <DateTimeField {...field('dueTime')} mode="time" hint={zone} nullable />

@@ -1,7 +1,7 @@
 import type { Todo } from '@groupware/core/todos';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useWished } from '../../../api/todoCache';
+import { useWithPendingChange } from '../../../api/todoCache';
 import { Avatar } from '../../../components/Badges';
 import { IconButton } from '../../../components/Button';
 import { Column, Row } from '../../../components/Layout';
@@ -60,7 +60,7 @@ function swipesFor(todo: Todo): { start: SwipeAction; end: SwipeAction } {
 export const TodoCard = memo(function TodoCard(props: { todo: Todo }) {
   const styles = useStyles();
   const { struck } = useSharedStyles();
-  const todo = useWished(props.todo);
+  const todo = useWithPendingChange(props.todo);
   const { id, title } = todo;
   const selecting = useIsSelecting();
   const selected = useIsSelected(id);

@@ -7,10 +7,10 @@ import { warningsQuery } from '../../../api/todos';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { present } from '../../../components/overlays/overlayStore';
-import { Sheet } from '../../../components/overlays/Sheet';
+import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
-import { WarningsNotice } from './DayNotice';
+import { WarningsCallout } from './DayCallout';
 
 /** To-dos by the day that they move to. */
 type Moves = Map<Day, Todo[]>;
@@ -40,7 +40,7 @@ export async function checkAssignment(
     : first && t('todos.warnings.assignOn', { day: formatDay(first) });
 
   return present<Moves>((close) => (
-    <Sheet
+    <BottomSheet
       title={t('todos.warnings.assignTitle', { name: assignee.name })}
       onClose={close}
       footer={
@@ -54,7 +54,7 @@ export async function checkAssignment(
         </Column>
       }
     >
-      <WarningsNotice warnings={warnings} />
-    </Sheet>
+      <WarningsCallout warnings={warnings} />
+    </BottomSheet>
   ));
 }

@@ -4,7 +4,7 @@ import { isStaff, STAFF_ROLES } from '@groupware/core/people';
 import { toInstant } from '@groupware/core/time';
 import type { Work } from '../../../platform/work';
 import { changeUser } from '../../people';
-import { changeAccount, holdAccount, NO_WRONG_CODES } from '../accounts';
+import { changeAccount, accountForUpdate, NO_WRONG_CODES } from '../accounts';
 import { deleteAllFactors } from '../factors/factors';
 import { issueLink, voidLinks } from '../links/links';
 import { tellOwner, tellRoles } from '../messages/notices';
@@ -15,19 +15,22 @@ import type { AccountRow } from '../tables';
 
 /** The run of wrong codes goes on, so that unlocking cannot give a guesser tries without end. */
 export async function unlock(work: Witness, user: User) {
-  await changeAccount(work, await holdAccount(work, user.id), { wrongCodes: 0, lockedUntil: null });
+  await changeAccount(work, await accountForUpdate(work, user.id), {
+    wrongCodes: 0,
+    lockedUntil: null,
+  });
   await logChange(work, user, 'unlocked');
 }
 
 export async function signOut(work: Witness, user: User) {
-  await holdAccount(work, user.id);
+  await accountForUpdate(work, user.id);
   await signOutEverywhere(work, user.id);
   await logChange(work, user, 'signed_out');
 }
 
 /** For a lost phone. The link is never mailed, since the mailbox may be on that phone. */
 export async function resetFactors(work: Witness, user: User): Promise<IssuedLink> {
-  const account = await holdAccount(work, user.id);
+  const account = await accountForUpdate(work, user.id);
   await signOutEverywhere(work, user.id);
   await deleteAllFactors(work, user.id);
   await voidLinks(work, user.id, 'email');
@@ -40,7 +43,7 @@ export async function resetFactors(work: Witness, user: User): Promise<IssuedLin
 
 /** The old password works until the link is used; the admin never learns either. */
 export async function issuePasswordLink(work: Witness, user: User): Promise<IssuedLink> {
-  const account = await holdAccount(work, user.id);
+  const account = await accountForUpdate(work, user.id);
   await logChange(work, user, 'password_link_issued');
   await announceReset(work, user, account, (whose) => `issued a link to reset ${whose} password`);
   return replaceLink(work, user, 'password');

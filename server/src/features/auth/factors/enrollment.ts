@@ -5,7 +5,7 @@ import { forbidden, invalidField } from '../../../platform/errors';
 import type { Acting, Work } from '../../../platform/work';
 import { changeUser } from '../../people';
 import { getWorkspace } from '../../workspace';
-import { holdOwnAccount } from '../accounts';
+import { ownAccountForUpdate } from '../accounts';
 import { voidLinks } from '../links/links';
 import { logChange } from '../messages/securityLog';
 import { openChallenge, withFactors } from '../signIn/challenges';
@@ -21,7 +21,7 @@ import { replaceRecoveryCodes } from './recoveryCodes';
 
 export async function openOwnEnrollment(work: Acting<Work>) {
   const { actor: user } = work;
-  const { account } = await holdOwnAccount(work);
+  const { account } = await ownAccountForUpdate(work);
   refuseIfLocked(account, work.now);
   const enrolled = await factorsOf(work, user.id);
   return openChallenge(work, { user, account, enrolled }, 'enroll', user.sessionId);

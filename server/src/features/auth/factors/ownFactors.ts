@@ -4,7 +4,7 @@ import { notFound, refused, sessionInvalid } from '../../../platform/errors';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { changeUser } from '../../people';
 import { getWorkspace, lockWorkspace } from '../../workspace';
-import { findAccount, holdOwnAccount } from '../accounts';
+import { findAccount, ownAccountForUpdate } from '../accounts';
 import { logChange } from '../messages/securityLog';
 import type { Visit } from '../visit';
 import { enrollmentOptions, usableFactors } from './availability';
@@ -28,8 +28,8 @@ export async function describeOwnFactors(scope: Acting<Scope>): Promise<OwnFacto
   };
 }
 
-async function holdOwnFactor(work: Acting<Work>, method: string) {
-  const { account } = await holdOwnAccount(work);
+async function ownFactorForUpdate(work: Acting<Work>, method: string) {
+  const { account } = await ownAccountForUpdate(work);
   const factors = await factorsOf(work, work.actor.id);
   const factor = factors.find((candidate) => candidate.method === method);
   if (!factor) throw notFound('factor');
@@ -37,13 +37,13 @@ async function holdOwnFactor(work: Acting<Work>, method: string) {
 }
 
 export async function preferFactor(work: Acting<Work>, method: string) {
-  const { factor } = await holdOwnFactor(work, method);
+  const { factor } = await ownFactorForUpdate(work, method);
   return changeUser(work, work.actor.id, { mfaMethod: factor.method });
 }
 
 export async function removeFactor(work: Visit<Acting<Work>>, method: string) {
   const { db, actor: user } = work;
-  const { account, factor, others } = await holdOwnFactor(work, method);
+  const { account, factor, others } = await ownFactorForUpdate(work, method);
   const usable = await usableFactors(work, { user, account }, others);
   if (usable.length === 0 && (await lockWorkspace(work, user.workspaceId)).mfaRequired) {
     throw refused('last_factor', 'Your company requires a second factor. Add another one first.');
@@ -72,7 +72,7 @@ async function returnToPasswordOnly(work: Work, userId: string) {
 
 export async function renewRecoveryCodes(work: Visit<Acting<Work>>) {
   const { actor } = work;
-  await holdOwnAccount(work);
+  await ownAccountForUpdate(work);
   if ((await factorsOf(work, actor.id)).length === 0) {
     throw refused('factor_needed', 'Recovery codes come with your first second factor.');
   }

@@ -2,7 +2,7 @@ import { enrollSchema } from '@groupware/core/auth';
 import { authenticate, requireFreshSignIn } from '../../../platform/http/access';
 import { publicRoute, route, writeRoute } from '../../../platform/http/route';
 import { answerWithCode } from '../signIn/answers';
-import { holdChallenge } from '../signIn/challenges';
+import { challengeForUpdate } from '../signIn/challenges';
 import { commit, visit } from '../visit';
 import { openOwnEnrollment, proposeFactor } from './enrollment';
 import { describeOwnFactors, preferFactor, removeFactor, renewRecoveryCodes } from './ownFactors';
@@ -18,7 +18,7 @@ export const factorRoutes = [
       const { challengeId } = body;
       if (challengeId) {
         return answerWithCode(scope, async (work) =>
-          proposeFactor(work, await holdChallenge(work, challengeId), body),
+          proposeFactor(work, await challengeForUpdate(work, challengeId), body),
         );
       }
       const acting = { ...scope, actor: await authenticate(scope, request.headers.authorization) };

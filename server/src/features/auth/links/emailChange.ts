@@ -5,13 +5,13 @@ import { invalidField, tooFast } from '../../../platform/errors';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { changeUser, everyUser } from '../../people';
 import { lockWorkspace } from '../../workspace';
-import { holdOwnAccount } from '../accounts';
+import { ownAccountForUpdate } from '../accounts';
 import { obstructed } from '../factors/availability';
 import { hasSender } from '../messages/delivery';
 import { tellOwner } from '../messages/notices';
 import { logChange } from '../messages/securityLog';
 import type { Visit } from '../visit';
-import { holdLink, mailLink, voidLinks } from './links';
+import { linkForUpdate, mailLink, voidLinks } from './links';
 
 const REQUESTS_PER_HOUR = 5;
 
@@ -27,7 +27,7 @@ export async function requestEmailChange(work: Acting<Work>, typed: string) {
   const { actor } = work;
   const email = canonical(typed);
   if (!hasSender(work, 'email')) throw obstructed('email', 'not_set_up');
-  await holdOwnAccount(work);
+  await ownAccountForUpdate(work);
   await requireFreeAddress(work, actor.workspaceId, email);
   const { count, expiresAt } = await countHits(work, `email-change:${actor.id}`, HOUR);
   if (count > REQUESTS_PER_HOUR) throw tooFast(expiresAt - work.now);
@@ -40,7 +40,7 @@ export async function requestEmailChange(work: Acting<Work>, typed: string) {
 }
 
 export async function confirmEmailChange(work: Visit<Work>, token: string) {
-  const { link, user } = await holdLink(work, token, 'email');
+  const { link, user } = await linkForUpdate(work, token, 'email');
   const email = link.mailedTo ?? user.email;
   await lockWorkspace(work, user.workspaceId);
   await requireFreeAddress(work, user.workspaceId, email);

@@ -6,7 +6,7 @@ import { hashToken, newToken } from '../../../platform/ids';
 import type { Scope, Work } from '../../../platform/work';
 import { getUser } from '../../people';
 import { getWorkspace } from '../../workspace';
-import { holdAccount } from '../accounts';
+import { accountForUpdate } from '../accounts';
 import { queueMail } from '../messages/queuedMail';
 
 const LIFETIMES_MS = { password: 30 * MINUTE, email: 30 * MINUTE, enroll: DAY };
@@ -53,9 +53,9 @@ export async function openLink(scope: Scope, token: string, purpose?: LinkPurpos
 }
 
 /** A live link, with its user's account held. Whatever the link allows voids it. */
-export async function holdLink(work: Work, token: string, purpose: LinkPurpose) {
+export async function linkForUpdate(work: Work, token: string, purpose: LinkPurpose) {
   const { user } = await openLink(work, token, purpose);
-  const account = await holdAccount(work, user.id);
+  const account = await accountForUpdate(work, user.id);
   // Read again: a parallel request may have used it while this one waited.
   return { ...(await openLink(work, token, purpose)), account };
 }

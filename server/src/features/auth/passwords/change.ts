@@ -3,7 +3,7 @@ import type { User } from '@groupware/core/people';
 import { invalidField } from '../../../platform/errors';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { getWorkspace } from '../../workspace';
-import { changeAccount, findAccount, holdOwnAccount } from '../accounts';
+import { changeAccount, findAccount, ownAccountForUpdate } from '../accounts';
 import { voidLinks } from '../links/links';
 import { logChange } from '../messages/securityLog';
 import { signOutEverywhere } from '../revocation';
@@ -40,7 +40,7 @@ export async function changePassword(
   const passwordHash = await hashNextPassword(scope, scope.actor, password);
   return commit(scope, async (work) => {
     const { user } = await settle(work);
-    const own = await holdOwnAccount(work);
+    const own = await ownAccountForUpdate(work);
     const account = await replacePassword(work, own.account, passwordHash);
     await logChange(work, user, 'password_changed');
     return startSession(work, { user, account }, own.session);

@@ -1,7 +1,7 @@
 import type { User } from '@groupware/core/people';
 import { ApiError } from '../../../platform/errors';
 import type { Acting, Scope, Work } from '../../../platform/work';
-import { findAccount, holdAccount } from '../accounts';
+import { findAccount, accountForUpdate } from '../accounts';
 import { logAttempt } from '../messages/securityLog';
 import type { AccountRow } from '../tables';
 import { commit } from '../visit';
@@ -38,7 +38,7 @@ export async function provePassword(scope: Visit<Scope>, claim: Claim) {
     throw refusal();
   }
   return async (work: Work): Promise<Holder> => {
-    const held = await holdAccount(work, user.id);
+    const held = await accountForUpdate(work, user.id);
     await countRightPassword(work, allowance);
     // It may have been reset while it was being hashed.
     if (held.passwordHash !== account?.passwordHash) throw refusal();

@@ -6,7 +6,7 @@ import type { Scope } from '../../../platform/work';
 import { findUserByEmail } from '../../people';
 import { findWorkspaceByCode, getWorkspace } from '../../workspace';
 import { changeAccount } from '../accounts';
-import { holdLink, mailLink, openLink } from '../links/links';
+import { linkForUpdate, mailLink, openLink } from '../links/links';
 import { hasSender } from '../messages/delivery';
 import { logChange } from '../messages/securityLog';
 import { commit } from '../visit';
@@ -41,7 +41,7 @@ export async function resetPassword(scope: Visit<Scope>, { token, password }: Li
   const { user } = await openLink(scope, token, 'password');
   const passwordHash = await hashNextPassword(scope, user, password);
   await commit(scope, async (work) => {
-    const { link, account } = await holdLink(work, token, 'password');
+    const { link, account } = await linkForUpdate(work, token, 'password');
     await replacePassword(work, account, passwordHash);
     await changeAccount(work, account, { emailCodesBarred: bit(link.mailedTo !== null) });
     const { code: workspaceCode } = await getWorkspace(work, user.workspaceId);

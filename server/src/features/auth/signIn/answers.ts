@@ -14,7 +14,7 @@ import { enrollmentOptions } from '../factors/availability';
 import { deliverCode, lastSentCode, reserveCode } from '../factors/sentCodes';
 import type { ReservedCode } from '../factors/sentCodes';
 import { commit } from '../visit';
-import { holdChallenge, offeredFactor } from './challenges';
+import { challengeForUpdate, offeredFactor } from './challenges';
 import type { HeldChallenge } from './challenges';
 import { attemptsLeft, isRecoveryOnly } from './lockout';
 
@@ -47,7 +47,7 @@ async function describeEnrollment(scope: Scope, held: HeldChallenge) {
 
 /** A challenge as it stands now, for an app that was closed meanwhile. It sends nothing. */
 export async function resumeChallenge(work: Work, challengeId: string): Promise<Challenge> {
-  const held = await holdChallenge(work, challengeId);
+  const held = await challengeForUpdate(work, challengeId);
   const sent = await lastSentCode(work, held.challenge, held.offered);
   return { ...(await describeChallenge(work, held)), sent };
 }
@@ -88,7 +88,7 @@ export async function answerWithCode<Context extends Scope>(
 
 export async function sendCode(scope: Scope, request: CodeRequest): Promise<SentCode> {
   const { challenge, code } = await commit(scope, async (work) => {
-    const held = await holdChallenge(work, request.challengeId);
+    const held = await challengeForUpdate(work, request.challengeId);
     const code = await reserveFor(work, held, request.method);
     return { challenge: await describeChallenge(work, held), code };
   });

@@ -47,7 +47,7 @@ export async function openChallenge(
   return withFactors(work, { ...holder, challengeId, challenge });
 }
 
-export async function holdChallenge(work: Work, challengeId: string) {
+export async function challengeForUpdate(work: Work, challengeId: string) {
   const { db } = work;
   const named = db.selectFrom('challenges').where('idHash', '=', hashToken(challengeId));
   const account = await db

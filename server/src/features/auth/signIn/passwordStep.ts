@@ -1,8 +1,8 @@
 import type { ChallengePassword, Credentials, LinkAndPassword } from '@groupware/core/auth';
 import { ApiError, forbidden } from '../../../platform/errors';
 import type { Acting, Scope } from '../../../platform/work';
-import { findAccount, holdOwnAccount } from '../accounts';
-import { holdLink, openLink } from '../links/links';
+import { findAccount, ownAccountForUpdate } from '../accounts';
+import { linkForUpdate, openLink } from '../links/links';
 import { hashNextPassword } from '../passwords/change';
 import { isKnownDevice } from '../passwords/knownDevices';
 import { proveOwnPassword, provePassword, provePasswordOf } from '../passwords/proof';
@@ -12,7 +12,7 @@ import { commit } from '../visit';
 import type { Visit } from '../visit';
 import { admit } from './admission';
 import { answerWithCode, resumeChallenge } from './answers';
-import { holdChallenge, openChallenge } from './challenges';
+import { challengeForUpdate, openChallenge } from './challenges';
 import { refuseIfLocked } from './lockout';
 
 const wrongCredentials = () =>
@@ -36,7 +36,7 @@ export async function reauthenticate(scope: Visit<Acting<Scope>>, password: stri
   const settle = await proveOwnPassword(scope, 'password', password);
   return answerWithCode(scope, async (work) => {
     const holder = await settle(work);
-    await holdOwnAccount(work);
+    await ownAccountForUpdate(work);
     return admit(work, holder, work.actor.sessionId);
   });
 }
@@ -47,7 +47,7 @@ export async function enrollByLink(scope: Visit<Scope>, { token, password }: Lin
   const settle = await provePasswordOf(scope, user, { field: 'password', password, holder: token });
   return answerWithCode(scope, async (work) => {
     const holder = await settle(work);
-    await holdLink(work, token, 'enroll');
+    await linkForUpdate(work, token, 'enroll');
     refuseIfLocked(holder.account, work.now);
     return openChallenge(work, { ...holder, enrolled: [] }, 'enroll');
   });
@@ -56,12 +56,12 @@ export async function enrollByLink(scope: Visit<Scope>, { token, password }: Lin
 /** Only stores it on the challenge: whoever was guessing knows the old password too. */
 export async function proposePassword(scope: Scope, { challengeId, password }: ChallengePassword) {
   const { user, account, challenge } = await commit(scope, (work) =>
-    holdChallenge(work, challengeId),
+    challengeForUpdate(work, challengeId),
   );
   if (!account.needsNewPassword) throw forbidden('Sign in first, and then change your password.');
   const newPasswordHash = await hashNextPassword(scope, user, password);
   return commit(scope, async (work) => {
-    await holdChallenge(work, challengeId);
+    await challengeForUpdate(work, challengeId);
     await work.db
       .updateTable('challenges')
       .set({ newPasswordHash })

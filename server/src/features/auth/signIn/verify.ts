@@ -12,7 +12,7 @@ import { replacePassword } from '../passwords/change';
 import { commit } from '../visit';
 import type { Visit } from '../visit';
 import { completeSignIn } from './admission';
-import { closeChallenge, holdChallenge, offeredFactor } from './challenges';
+import { closeChallenge, challengeForUpdate, offeredFactor } from './challenges';
 import type { HeldChallenge } from './challenges';
 import { countWrongCode } from './lockout';
 
@@ -20,7 +20,7 @@ import { countWrongCode } from './lockout';
 export function verifyCode(scope: Visit<Scope>, typed: CodeAttempt): Promise<SignedIn> {
   const attempt = { ...typed, code: wellFormedCode(typed) };
   return commit(scope, async (work) => {
-    const held = await holdChallenge(work, attempt.challengeId);
+    const held = await challengeForUpdate(work, attempt.challengeId);
     switch (await spendCode(work, held, attempt)) {
       case 'right':
         return finish(work, held, attempt);

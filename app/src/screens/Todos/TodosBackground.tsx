@@ -7,7 +7,7 @@ import { scheduleLocalReminders } from '../../helpers/localReminders';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 
 /** Keeps the cached to-dos live, and the phone's own reminders equal to the server's. */
-export function TodosBridge() {
+export function TodosBackground() {
   useLiveEvent('todos.changed', ({ todos, goneIds }) => receiveTodos(todos, goneIds));
   useLiveEvent('todos.reload', reloadTodos);
   useLiveEvent('open', reloadTodos);

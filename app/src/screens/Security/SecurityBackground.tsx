@@ -5,7 +5,7 @@ import { presentChallenge } from '../SecondFactor/ChallengeSheet';
 import { askToReauthenticate } from './ReauthenticateSheet';
 
 /** Asks for a fresh sign-in when a call needs one, and reopens a challenge that was under way. */
-export function SecurityBridge() {
+export function SecurityBackground() {
   useEffect(() => reauthenticateWith(askToReauthenticate), []);
   useEffect(() => void savedChallenge.read().then((saved) => saved && presentChallenge(saved)), []);
   return null;

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { warningsQuery } from '../../../api/todos';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
+import { Callout } from '../../../components/Callout';
 import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
@@ -17,9 +17,9 @@ export function useWarnings(days: Day[], assigneeIds: string[]) {
   return useQuery({ ...query, enabled: days.length > 0 }).data ?? [];
 }
 
-export function WarningsNotice({ warnings }: { warnings: DayWarning[] }) {
+export function WarningsCallout({ warnings }: { warnings: DayWarning[] }) {
   const { user } = useIdentity();
-  return <Notice tone="warning">{describeWarnings(warnings, user.id)}</Notice>;
+  return <Callout tone="warning">{describeWarnings(warnings, user.id)}</Callout>;
 }
 
 interface Props {
@@ -32,13 +32,13 @@ interface Props {
 }
 
 /** Says that a chosen day is a holiday or in an assignee's leave. Draws nothing otherwise. */
-export function DayNotice({ day, assigneeIds, onPick, after = '' }: Props) {
+export function DayCallout({ day, assigneeIds, onPick, after = '' }: Props) {
   const warnings = useWarnings(day && isDay(day) ? [day] : [], assigneeIds);
   if (warnings.length === 0) return null;
   const dayBefore = warnings[0]?.dayBefore;
   return (
     <Column gap="xxs">
-      <WarningsNotice warnings={warnings} />
+      <WarningsCallout warnings={warnings} />
       {onPick && dayBefore && dayBefore > after && (
         <Button
           kind="plain"

@@ -6,7 +6,7 @@ import { addMessage, moveReadPosition, replaceMessage, replacePoll } from './liv
 import { outbox } from './outbox';
 
 /** Keeps cached rooms in step with the socket, and sends what is in the outbox. */
-export function ChatBridge() {
+export function ChatBackground() {
   const userId = useIdentity().user.id;
   useLiveEvent('message.new', (message) => addMessage(message, userId));
   useLiveEvent('message.updated', replaceMessage);

@@ -12,7 +12,11 @@ interface Props extends PropsWithChildren {
 }
 
 /** A message away from its room, under who sent it and when. */
-export const ShelfCard = ({ message: { sender, createdAt }, action, children }: Props) => (
+export const CollectedMessageCard = ({
+  message: { sender, createdAt },
+  action,
+  children,
+}: Props) => (
   <Card>
     <Row>
       <Avatar name={sender.name} />

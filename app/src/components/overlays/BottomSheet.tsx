@@ -19,17 +19,17 @@ import { OverlayHost } from './OverlayHost';
 import { useStyles } from './overlays.styles';
 import { useOverlays } from './overlayStore';
 
-export interface SheetProps extends PropsWithChildren {
+export interface BottomSheetProps extends PropsWithChildren {
   title: string;
   onClose: () => unknown;
   /** Buttons that stay in view under the body. */
   footer?: ReactNode;
   /** The body is a list that scrolls by itself. */
-  holdsList?: boolean;
+  bodyIsList?: boolean;
 }
 
 /** A bottom sheet. Open one with `present`. */
-export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
+export function BottomSheet({ title, onClose, footer, bodyIsList, children }: BottomSheetProps) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
   const id = useId();
@@ -52,14 +52,14 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
           onPress={close}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, holdsList && styles.tall, { paddingBottom }]}>
+        <View style={[styles.sheet, bodyIsList && styles.tall, { paddingBottom }]}>
           <Row style={styles.heading}>
             <Text role="heading" variant="heading" grow numberOfLines={2}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={close} />
           </Row>
-          {holdsList ? (
+          {bodyIsList ? (
             <Column grow>{children}</Column>
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

@@ -22,7 +22,7 @@ async function ring({ id, kind, refId, title, body, link }: Notification) {
 }
 
 /** Rings for new notifications, and opens the subject of one that is tapped. */
-export function PushBridge() {
+export function PushBackground() {
   const { quietFrom, quietTo } = useIdentity().user;
   const openLink = useOpenLink();
   const openNotification = useOpenNotification();
