@@ -1,12 +1,12 @@
 import type { Feature } from '../../platform/feature';
-import { followAssigneeZone, passOnAtExit } from './colleagues';
-import { deliverChanges } from './live';
-import { reminder } from './reminders';
+import { followAssigneeZone, passOnAtExit } from './teamwork/colleagues';
+import { deliverChanges } from './views/live';
+import { reminder } from './timing/reminders';
 import { routes } from './routes';
-import { discardStaged } from './staging';
-import { migrations } from './tables';
+import { discardStaged } from './transfer/staging';
+import { migrations } from './storage/tables';
 import { teamworkRoutes } from './teamworkRoutes';
-import { purgeExpired } from './trash';
+import { purgeExpired } from './editing/trash';
 
 export const todos: Feature = {
   migrations,
@@ -16,10 +16,10 @@ export const todos: Feature = {
   jobs: [reminder, discardStaged],
 };
 
-export type { ReadyChange } from './commit';
-export { inExportOrder, mineAmong, myDueSpans } from './exporting';
-export type { ExportedTodo } from './exporting';
-export { personalTodoMaker } from './importing';
-export type { ImportedTodo } from './importing';
-export { Staging } from './staging';
-export type { StoredTodo } from './stored';
+export type { ReadyChange } from './editing/commit';
+export { inExportOrder, mineAmong, myDueSpans } from './transfer/exporting';
+export type { ExportedTodo } from './transfer/exporting';
+export { personalTodoMaker } from './transfer/importing';
+export type { ImportedTodo } from './transfer/importing';
+export { Staging } from './transfer/staging';
+export type { StoredTodo } from './storage/stored';

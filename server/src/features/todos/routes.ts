@@ -7,17 +7,17 @@ import {
   todoQuerySchema,
 } from '@groupware/core/todos';
 import { route, writeRoute } from '../../platform/http/route';
-import { changeMany, moveOverdueToToday } from './bulk';
-import { listLabels } from './labels';
-import { presentTodo } from './presenting';
-import { listTodos } from './reading';
-import { upcomingReminders } from './reminders';
-import { sourceOf } from './sources';
-import { findTodo } from './stored';
-import { countDue, listWorkloads } from './summaries';
-import { deleteTodo, emptyTrash, restoreTodo } from './trash';
-import { warningsFor } from './warnings';
-import { changeTodo, createTodo } from './writing';
+import { changeMany, moveOverdueToToday } from './editing/bulk';
+import { listLabels } from './storage/labels';
+import { presentTodo } from './views/presenting';
+import { listTodos } from './views/reading';
+import { upcomingReminders } from './timing/reminders';
+import { sourceOf } from './editing/sources';
+import { findTodo } from './storage/stored';
+import { countDue, listWorkloads } from './views/summaries';
+import { deleteTodo, emptyTrash, restoreTodo } from './editing/trash';
+import { warningsFor } from './timing/warnings';
+import { changeTodo, createTodo } from './editing/writing';
 
 const whole = async <Item>(items: Promise<Item[]>) => ({ items: await items, nextCursor: null });
 

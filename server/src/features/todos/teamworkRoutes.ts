@@ -9,10 +9,10 @@ import {
   todoCommentSchema,
 } from '@groupware/core/todos';
 import { route, writeRoute } from '../../platform/http/route';
-import { presentTodo } from './presenting';
-import { askForTime, decideRequest, handBack, withdrawRequest } from './requests';
-import { addStep, changeStep, removeStep } from './steps';
-import { addComment, addProgress, listHistory, removeComment } from './timeline';
+import { presentTodo } from './views/presenting';
+import { askForTime, decideRequest, handBack, withdrawRequest } from './teamwork/requests';
+import { addStep, changeStep, removeStep } from './editing/steps';
+import { addComment, addProgress, listHistory, removeComment } from './teamwork/timeline';
 
 export const teamworkRoutes = [
   writeRoute(

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, weekdayOf } from '@groupware/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { nextOccurrence } from '../../../src/features/todos/repeats';
+import { nextOccurrence } from '../../../src/features/todos/timing/repeats';
 import { atOnce, sharedServer } from '../../support';
 import { assigned, noticeKinds } from '../team';
 

@@ -1,0 +1,84 @@
+import type { Day } from '@groupware/core/time';
+import { addDays, daysBetween } from '@groupware/core/time';
+import type { BulkChange, BulkResult } from '@groupware/core/todos';
+import { wallClock } from '../../../platform/clock';
+import type { Acting, Work } from '../../../platform/work';
+import { requireColleague } from '../../people';
+import { editing, unchanged } from './changes';
+import { commit } from './commit';
+import type { Change } from './commit';
+import { withStatus } from './finishing';
+import { presentTodos } from '../views/presenting';
+import { fromRow, todosForUpdate, visibleTodosForUpdate } from '../storage/stored';
+import type { StoredTodo } from '../storage/stored';
+import { todayOf } from '../views/summaries';
+import { deleting, isRestorable, restoring } from './trash';
+
+/** Changes those that the caller may change. */
+export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkChange) {
+  const visible = await visibleTodosForUpdate(work, ids);
+  const todos = visible.filter((todo) =>
+    request.action === 'restore' ? isRestorable(todo, work.now) : todo.deletedAt === null,
+  );
+  const foundIds = new Set(visible.map(({ id }) => id));
+  const missingIds = ids.filter((id) => !foundIds.has(id));
+  return { ...(await applyToMany(work, todos, request)), missingIds };
+}
+
+export async function moveOverdueToToday(work: Acting<Work>) {
+  const today = todayOf(work);
+  const overdue = await todosForUpdate(work.db)
+    .where((todo) => todo.and({ assigneeId: work.actor.id, shelf: 'open' }))
+    .where('sortKey', '<', today)
+    .execute();
+  return applyToMany(work, overdue.map(fromRow), { action: 'move', due: today });
+}
+
+type Request = Omit<BulkChange, 'ids'>;
+
+async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Request) {
+  const isOpenToBoth = request.action === 'finish' || request.action === 'reopen';
+  const isAllowed = (todo: StoredTodo) => isOpenToBoth || todo.creatorId === work.actor.id;
+  const changes = await plan(work, todos.filter(isAllowed), request);
+  const saved = await commit(
+    work,
+    changes.filter(({ entries }) => entries.length > 0),
+  );
+  const refused = todos.filter((todo) => !isAllowed(todo));
+  return {
+    items: await presentTodos(
+      work,
+      saved.map(({ after }) => after),
+    ),
+    refused: await presentTodos(work, refused),
+    missingIds: [],
+  } satisfies BulkResult;
+}
+
+async function plan(work: Acting<Work>, todos: StoredTodo[], request: Request): Promise<Change[]> {
+  const { action, due = null, assigneeId = work.actor.id } = request;
+  switch (action) {
+    case 'finish':
+      return withStatus(work, todos.map(unchanged), 'done');
+    case 'reopen':
+      return withStatus(work, todos.map(unchanged), 'open');
+    case 'delete':
+      return todos.map((todo) => deleting(todo, work.now));
+    case 'restore':
+      return todos.map(restoring);
+    case 'move':
+      return Promise.all(todos.map((todo) => moving(work, todo, due)));
+    case 'assign': {
+      const assignee = await requireColleague(work, assigneeId, 'assigneeId');
+      return Promise.all(todos.map((todo) => editing(work, todo, { assigneeId }, assignee)));
+    }
+  }
+}
+
+/** Moves this one to a day as the caller sees it, keeping its time and the series that it is in. */
+async function moving(work: Acting<Work>, todo: StoredTodo, day: Day | null): Promise<Change> {
+  const seen = todo.dueAt === null ? todo.due : wallClock(todo.dueAt, work.actor.timeZone).day;
+  const due = day && seen && todo.due ? addDays(todo.due, daysBetween(seen, day)) : day;
+  const change = await editing(work, todo, { due });
+  return { ...change, after: { ...change.after, series: due ? todo.series : null } };
+}

@@ -1,0 +1,77 @@
+import type { User } from '@groupware/core/people';
+import type { EntryContent } from '@groupware/core/todos';
+import { inBatches } from '../../../platform/database';
+import { newId } from '../../../platform/ids';
+import type { Scope, Work } from '../../../platform/work';
+import { getUsers } from '../../people';
+import { recountLabels } from '../storage/labels';
+import { publish } from '../views/live';
+import { sendNotices } from '../teamwork/notifications';
+import { syncReminders } from '../timing/reminders';
+import { toRow, withMoments } from '../timing/schedule';
+import type { StoredTodo } from '../storage/stored';
+import type { EntryRow, TodoRow } from '../storage/tables';
+import { upsertRows } from '../storage/upsert';
+
+/** With the person in whose name it writes. */
+type Authored<Context> = Context & { actor: User };
+
+/** What happens to one to-do. A new one has no `before`. */
+export interface Change {
+  before?: StoredTodo;
+  after: StoredTodo;
+  /** For its timeline, and the source of notifications. */
+  entries: EntryContent[];
+}
+
+/** A change with all that is to be stored worked out. */
+export interface ReadyChange extends Change {
+  row: TodoRow;
+  entryRows: EntryRow[];
+}
+
+export function makeReady({ actor, now }: Authored<Scope>, change: Change, assigneeZone: string) {
+  const { before, entries } = change;
+  // Following a person to another zone hands back the very same to-do: nobody has edited it.
+  const version = before ? before.version + Number(change.after !== before) : 0;
+  const after = withMoments({ ...change.after, version }, { before, assigneeZone, now });
+  const entryRows = entries.map((entry): EntryRow => {
+    const content = JSON.stringify(entry);
+    return { id: newId(), todoId: after.id, authorId: actor.id, content, createdAt: now };
+  });
+  return { before, after, entries, row: toRow(after, assigneeZone), entryRows };
+}
+
+/** The one way in which to-dos are written. Each table takes one statement a batch. */
+export async function writeRows(work: Work, changes: ReadyChange[]) {
+  await upsertRows(
+    work.db,
+    changes.map(({ row }) => row),
+  );
+  for (const batch of inBatches(changes.flatMap(({ entryRows }) => entryRows))) {
+    await work.db.insertInto('todoEntries').values(batch).execute();
+  }
+  await syncReminders(work, changes);
+}
+
+/** Each person gets one notification, whether one to-do changes or thousands. */
+export async function commit(work: Authored<Work>, changes: Change[]): Promise<ReadyChange[]> {
+  const others = changes.map(({ after }) => after.assigneeId).filter((id) => id !== work.actor.id);
+  const zones = new Map((await getUsers(work, others)).map(({ id, timeZone }) => [id, timeZone]));
+  const ready = changes.map((change) =>
+    makeReady(work, change, zones.get(change.after.assigneeId) ?? work.actor.timeZone),
+  );
+  await writeRows(work, ready);
+  const were = ready.flatMap(({ before }) => before ?? []);
+  const are = ready.map(({ after }) => after);
+  await recountLabels(work, were, are);
+  await sendNotices(work, work.actor, ready);
+  publish(work, [...were, ...are]);
+  return ready;
+}
+
+/** Commits one to-do's change, with whatever follows from it, and gives the to-do as saved. */
+export async function commitOne(work: Authored<Work>, change: Change, ...consequences: Change[]) {
+  const [saved = change] = await commit(work, [change, ...consequences]);
+  return saved.after;
+}

@@ -1,0 +1,81 @@
+import type { PageQuery } from '@groupware/core/api';
+import { findMentions } from '@groupware/core/mentions';
+import type { PersonRef } from '@groupware/core/people';
+import { toInstant } from '@groupware/core/time';
+import type { EntryContent, ProgressInput, TodoComment, TodoEntry } from '@groupware/core/todos';
+import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/paging';
+import { forbidden, notFound } from '../../../platform/errors';
+import type { Acting, Scope, Work } from '../../../platform/work';
+import { getUsers, loadNames } from '../../people';
+import { commit } from '../editing/commit';
+import { peopleOf } from '../views/presenting';
+import { findTodo, todoForUpdate } from '../storage/stored';
+import type { StoredTodo } from '../storage/stored';
+import type { EntryRow } from '../storage/tables';
+
+const toEntry = ({ content, createdAt, ...row }: EntryRow, author: PersonRef): TodoEntry => ({
+  ...row,
+  ...(JSON.parse(content) as EntryContent),
+  author: { id: author.id, name: author.name },
+  createdAt: toInstant(createdAt),
+});
+
+export async function listHistory(scope: Acting<Scope>, todoId: string, query: PageQuery) {
+  await findTodo(scope, todoId);
+  const entries = scope.db.selectFrom('todoEntries').selectAll().where('todoId', '=', todoId);
+  const page = await paginate(scope, entries, NEWEST_FIRST, query);
+  const nameOf = await loadNames(
+    scope,
+    page.items.map(({ authorId }) => authorId),
+  );
+  return mapPage(page, (row) => toEntry(row, nameOf(row.authorId)));
+}
+
+async function post(
+  work: Acting<Work>,
+  before: StoredTodo,
+  after: StoredTodo,
+  entry: EntryContent,
+) {
+  const [saved] = await commit(work, [{ before, after, entries: [entry] }]);
+  return saved?.entryRows.map((row) => toEntry(row, work.actor))[0];
+}
+
+/** Only the to-do's two people can be mentioned: by id, or as `@` and their name. */
+async function toComment(work: Acting<Work>, todo: StoredTodo, comment: TodoComment) {
+  const text = comment.text.trim();
+  const people = await getUsers(work, peopleOf(todo));
+  const named = [...findMentions(text, people), ...(comment.mentions ?? [])];
+  const mentions = people.map(({ id }) => id).filter((id) => named.includes(id));
+  return { kind: 'comment', text, mentions } satisfies EntryContent;
+}
+
+export async function addComment(work: Acting<Work>, todoId: string, comment: TodoComment) {
+  const todo = await todoForUpdate(work, todoId);
+  const after = { ...todo, commentCount: todo.commentCount + 1 };
+  return post(work, todo, after, await toComment(work, todo, comment));
+}
+
+export async function removeComment(work: Acting<Work>, todoId: string, id: string) {
+  const before = await todoForUpdate(work, todoId);
+  const row = await work.db
+    .deleteFrom('todoEntries')
+    .where((entry) => entry.and({ id, todoId }))
+    .returningAll()
+    .executeTakeFirst();
+  const entry = row && toEntry(row, work.actor);
+  if (entry?.kind !== 'comment') throw notFound('comment');
+  if (entry.authorId !== work.actor.id) throw forbidden('You can delete only your own comments.');
+  const after = { ...before, commentCount: before.commentCount - 1 };
+  await commit(work, [{ before, after, entries: [] }]);
+  return entry;
+}
+
+const filled = (part?: string | null) => part?.trim() || null;
+
+export async function addProgress(work: Acting<Work>, todoId: string, update: ProgressInput) {
+  const todo = await todoForUpdate(work, todoId);
+  const blockedBy = filled(update.blockedBy);
+  const progress = { done: filled(update.done), next: filled(update.next), blockedBy };
+  return post(work, todo, { ...todo, blockedBy }, { kind: 'progress', ...progress });
+}

@@ -1,0 +1,47 @@
+import type { Page, PageQuery } from '@groupware/core/api';
+import { addDays } from '@groupware/core/time';
+import type { TodoCounts, Workload } from '@groupware/core/todos';
+import { wallClock } from '../../../platform/clock';
+import { mapPage, paginate } from '../../../platform/database/paging';
+import type { Acting, Scope } from '../../../platform/work';
+import { loadNames } from '../../people';
+import { PERSONAL } from '../timing/schedule';
+
+export const todayOf = ({ now, actor }: Acting<Scope>) => wallClock(now, actor.timeZone).day;
+
+/** Counted from the index alone: an open to-do's sort key starts with its day. */
+export function countDue(scope: Acting<Scope>): Promise<TodoCounts> {
+  const today = todayOf(scope);
+  return scope.db
+    .selectFrom('todos')
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('sortKey', '>=', today).as('today'),
+      fn.countAll<number>().filterWhere('sortKey', '<', today).as('overdue'),
+    ])
+    .where((todo) => todo.and({ assigneeId: scope.actor.id, shelf: 'open' }))
+    .where('sortKey', '<', addDays(today, 1))
+    .executeTakeFirstOrThrow();
+}
+
+export async function listWorkloads(
+  scope: Acting<Scope>,
+  query: PageQuery,
+): Promise<Page<Workload>> {
+  const counts = scope.db
+    .selectFrom('todos')
+    .select(({ fn }) => [
+      'groupKey',
+      fn.countAll<number>().as('open'),
+      fn.countAll<number>().filterWhere('overdueAt', '<=', scope.now).as('overdue'),
+      fn.count<number>('blockedBy').as('blocked'),
+    ])
+    .where((todo) => todo.and({ creatorId: scope.actor.id, shelf: 'open' }))
+    .$if(!query.cursor, (given) => given.where('groupKey', '>', PERSONAL))
+    .groupBy('groupKey');
+  const page = await paginate(scope, counts, { by: ['groupKey'] }, query);
+  const nameOf = await loadNames(
+    scope,
+    page.items.map(({ groupKey }) => groupKey),
+  );
+  return mapPage(page, ({ groupKey, ...count }) => ({ ...nameOf(groupKey), ...count }));
+}
