@@ -8,12 +8,34 @@ import typescript from 'typescript-eslint';
 
 const SOURCE = ['{app,core,server}/src/**/*.{ts,tsx}', '{demo,scripts}/**/*.ts'];
 
-const FEATURES = readdirSync(new URL('server/src/features', import.meta.url));
+/** The folders of app/src from the bottom up. Each imports only from those before it. */
+const APP_LAYERS = [
+  'styles',
+  'i18n',
+  'helpers',
+  'routing',
+  'api',
+  'stores',
+  'context',
+  'hooks',
+  'components',
+  'screens',
+  'navigations',
+];
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const outside = (...folders) => ({
   regex: `(^|/)(${folders.join('|')})(/|$)`,
   message: 'Imports point one way: app → core ← server, and features → platform.',
+});
+const above = (layer) => ({
+  regex: `^(\\.\\./)+(${[...APP_LAYERS.slice(APP_LAYERS.indexOf(layer) + 1), 'App'].join('|')})(/|$)`,
+  message: `The app’s imports point one way: ${APP_LAYERS.join(' ← ')}.`,
+});
+const insideFeaturesOf = (folder) => ({
+  regex: `^(\\.\\./)+(screens/)?(${readdirSync(new URL(folder, import.meta.url)).join('|')})/`,
+  caseSensitive: true,
+  message: 'Use the other feature’s index.',
 });
 
 const missingInHermes = [
@@ -69,15 +91,15 @@ export default defineConfig(
       'no-restricted-globals': ['error', 'Temporal', 'Iterator'],
     },
   },
-  { files: ['app/src/**'], rules: forbidImports(outside('server')) },
+  ...APP_LAYERS.map((layer) => ({
+    files: [`app/src/${layer}/**`],
+    rules: forbidImports(outside('server'), above(layer), insideFeaturesOf('app/src/screens')),
+  })),
   { files: ['core/src/**'], rules: forbidImports(outside('app', 'server', 'node:.*')) },
   { files: ['server/src/platform/**'], rules: forbidImports(outside('app', 'features')) },
   {
     files: ['server/src/features/**'],
-    rules: forbidImports(outside('app'), {
-      regex: `^(\\.\\./)+(${FEATURES.join('|')})/`,
-      message: 'Use the other feature’s index.',
-    }),
+    rules: forbidImports(outside('app'), insideFeaturesOf('server/src/features')),
   },
   {
     files: SOURCE,

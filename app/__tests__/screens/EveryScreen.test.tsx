@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { TOUR } from '../../../e2e/support/tour';
-import { navigationRef } from '../../src/navigations/links';
+import { navigationRef } from '../../src/routing/links';
 import { launch, server } from '../support/app';
 
 const registered = new Set();

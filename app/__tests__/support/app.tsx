@@ -7,7 +7,7 @@ import { Client } from '../../../demo/kit/Client';
 import { useConnection } from '../../src/api/connection';
 import { wipeDeviceCache } from '../../src/api/deviceCache';
 import { App } from '../../src/App';
-import { hideToast } from '../../src/components/overlays/toast';
+import { hideToast } from '../../src/stores/toast';
 
 export const server = {
   url: process.env.TEST_SERVER_URL,

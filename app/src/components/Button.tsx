@@ -3,7 +3,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import type { Color } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
-import { CountBadge } from './Badges';
+import { CountBadge } from './CountBadge';
 import { useStyles } from './Button.styles';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';

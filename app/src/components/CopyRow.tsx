@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { t } from '../i18n';
 import { IconButton } from './Button';
 import { ListRow } from './ListRow';
-import { showToast } from './overlays/toast';
+import { showToast } from '../stores/toast';
 
 export async function copyText(text: string) {
   await setStringAsync(text);

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { raiseToasts } from './overlays/toast';
+import { raiseToasts } from '../stores/toast';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { space } from '../styles/tokens';
 import { useStyles } from './Dock.styles';

@@ -1,7 +1,7 @@
 import { splitAtLinks } from '@groupware/core/chat';
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
-import { showError } from './overlays/toast';
+import { showError } from '../stores/toast';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,6 +1,6 @@
 import { completeMention, mentionBeingTyped, peopleMatching } from '@groupware/core/mentions';
 import type { PersonRef } from '@groupware/core/people';
-import { Avatar } from './Badges';
+import { Avatar } from './Avatar';
 import { Section } from './Card';
 import { ListRow } from './ListRow';
 

@@ -1,5 +1,5 @@
 import { useNames } from '../hooks/useNames';
-import { Avatar } from './Badges';
+import { Avatar } from './Avatar';
 import { Row } from './Layout';
 import { Text } from './Text';
 

@@ -5,7 +5,7 @@ import { endOwnSession } from '../api/auth';
 import { useConnection } from '../api/connection';
 import { meQuery } from '../api/people';
 import { workspaceQuery } from '../api/workspace';
-import { dismissOverlays } from '../components/overlays/overlayStore';
+import { dismissOverlays } from '../stores/overlays';
 import { wipeUnsentWork } from '../helpers/storage';
 import { forgetSession, restoreSession, saveSession, saveToken } from './savedSession';
 import { SessionContext } from './session';

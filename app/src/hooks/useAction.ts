@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { refresh } from '../api/queryClient';
-import { showError, showToast } from '../components/overlays/toast';
+import { showError, showToast } from '../stores/toast';
 
 interface Options<Result> {
   /** The first word of each query key that the action makes stale. */

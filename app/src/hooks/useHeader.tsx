@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import type { ReactNode } from 'react';
-import { Row } from '../components/Layout';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../styles/tokens';
 
 /** Sets the screen's header from inside it: a title, and `HeaderButton`s on the right. */
 export function useHeader({ title, actions }: { title?: string; actions?: ReactNode }) {
@@ -9,7 +10,12 @@ export function useHeader({ title, actions }: { title?: string; actions?: ReactN
   useLayoutEffect(() => {
     navigation.setOptions({
       ...(title && { title }),
-      headerRight: () => <Row gap="xxs">{actions}</Row>,
+      // iOS 26 draws a pill around whatever is here, even an empty view.
+      headerRight: actions ? () => <View style={styles.actions}>{actions}</View> : undefined,
     });
   }, [navigation, title, actions]);
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+});

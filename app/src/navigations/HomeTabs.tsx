@@ -4,16 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { OfflineBanner, ScreenFrame } from '../components/Page';
 import { t } from '../i18n';
-import { CalendarTab } from '../screens/Calendar/CalendarTab';
-import { ChatTab } from '../screens/Chat/ChatTab';
-import { FeedTab } from '../screens/Feed/FeedTab';
-import { MoreTab } from '../screens/More/MoreTab';
-import { NotificationBell } from '../screens/Notifications/NotificationBell';
-import { ServicesTab } from '../screens/Services/ServicesTab';
+import { CalendarTab } from '../screens/Calendar';
+import { ChatTab } from '../screens/Chat';
+import { FeedTab } from '../screens/Feed';
+import { MoreTab } from '../screens/More';
+import { NotificationBell } from '../screens/Notifications';
+import { ServicesTab } from '../screens/Services';
 import { usePalette } from '../styles/theme';
 import { space, typography } from '../styles/tokens';
 import { FaultBoundary } from './FaultBoundary';
-import type { Screens } from './screens';
+import type { Screens } from '../routing/screens';
 import { headerOptions } from './ScreenStack';
 
 const TABS = [
@@ -28,7 +28,7 @@ const TAB_BAR_HEIGHT = 58;
 
 type TabParams = Record<(typeof TABS)[number]['name'], undefined>;
 
-declare module './screens' {
+declare module '../routing/screens' {
   interface ScreenParams {
     Home: NavigatorScreenParams<TabParams> | undefined;
   }

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useSession } from '../context/session';
-import { prefetchSignedInApp, SignedInApp } from '../helpers/SignedInApp';
-import { onboardingEntryScreens } from '../screens/Onboarding/entry';
+import { prefetchSignedInApp, SignedInApp } from './SignedInApp';
+import { joiningScreens } from '../screens/Joining';
 import { signInScreens } from '../screens/SignIn';
 import { ScreenStack } from './ScreenStack';
 import { Starting } from './Starting';
 
-const signedOutScreens = { ...signInScreens, ...onboardingEntryScreens };
+const signedOutScreens = { ...signInScreens, ...joiningScreens };
 
 /** Picks what the app shows: loading, sign-in or the workspace. */
 export function RootGate() {

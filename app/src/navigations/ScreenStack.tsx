@@ -6,16 +6,16 @@ import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { ScreenFrame } from '../components/Page';
 import { useSession } from '../context/session';
 import { basePath } from '../helpers/host';
-import { stackHeaderOptions } from '../helpers/stackHeader';
+import { stackHeaderOptions } from './stackHeader';
 import { t } from '../i18n';
 import { darkPalette } from '../styles/palettes';
 import type { Palette } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
 import { typography } from '../styles/tokens';
 import { FaultBoundary } from './FaultBoundary';
-import { linkConfig, LinkConfigContext, navigationRef, stateAt } from './links';
-import type { LinkConfig } from './links';
-import type { ParamList, Screens } from './screens';
+import { linkConfig, LinkConfigContext, navigationRef, stateAt } from '../routing/links';
+import type { LinkConfig } from '../routing/links';
+import type { ParamList, Screens } from '../routing/screens';
 
 const Stack = createNativeStackNavigator();
 

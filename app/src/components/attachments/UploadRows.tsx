@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { t } from '../../i18n';
-import { ProgressBar } from '../Badges';
+import { ProgressBar } from '../ProgressBar';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
 import { Emblem } from '../Emblem';

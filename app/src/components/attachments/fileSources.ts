@@ -2,7 +2,7 @@ import { pickDocuments, pickPhotos } from '../../helpers/pickFiles';
 import type { PickedFile } from '../../helpers/pickFiles';
 import { t } from '../../i18n';
 import type { MenuItem } from '../overlays/prompts';
-import { showError } from '../overlays/toast';
+import { showError } from '../../stores/toast';
 
 /** Menu entries for each place that files can come from. */
 export const fileSources = (onPicked: (files: PickedFile[]) => unknown): MenuItem[] => [

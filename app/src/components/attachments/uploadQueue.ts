@@ -8,7 +8,7 @@ import { sendFile } from '../../api/uploads';
 import type { Destination } from '../../api/uploads';
 import type { PickedFile } from '../../helpers/pickFiles';
 import { t } from '../../i18n';
-import { showToast } from '../overlays/toast';
+import { showToast } from '../../stores/toast';
 
 interface UploadRequest {
   /** Names the form or folder that shows it. */

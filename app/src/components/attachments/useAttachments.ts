@@ -7,7 +7,7 @@ import { pickPhotos } from '../../helpers/pickFiles';
 import type { PickedFile } from '../../helpers/pickFiles';
 import { t } from '../../i18n';
 import { showMenu } from '../overlays/prompts';
-import { showError, showToast } from '../overlays/toast';
+import { showError, showToast } from '../../stores/toast';
 import { fileSources } from './fileSources';
 import { cancelGroup, enqueueUpload, useUploadQueue } from './uploadQueue';
 

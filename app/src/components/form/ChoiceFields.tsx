@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
-import { DateTimeInput } from '../../helpers/DateTimeInput';
-import type { DateTimeInputProps } from '../../helpers/DateTimeInput.types';
-import { ChoiceChip } from '../Badges';
+import { DateTimeInput } from './DateTimeInput';
+import type { DateTimeInputProps } from './DateTimeInput.types';
+import { ChoiceChip } from '../Chips';
 import { Card } from '../Card';
 import { Row } from '../Layout';
 import { SwitchRow } from '../ListRow';

@@ -5,7 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { createDepartment, departmentsQuery } from '../../api/people';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { present } from '../overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { SelectField } from './ChoiceFields';
 import type { FieldProps } from './Field';
 import { FormSheet } from './Submit';

@@ -17,7 +17,7 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { OverlayHost } from './OverlayHost';
 import { useStyles } from './overlays.styles';
-import { useOverlays } from './overlayStore';
+import { useOverlays } from '../../stores/overlays';
 
 export interface BottomSheetProps extends PropsWithChildren {
   title: string;

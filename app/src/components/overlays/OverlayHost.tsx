@@ -1,5 +1,5 @@
 import { Fragment, useLayoutEffect } from 'react';
-import { dismissOverlays, useOverlays } from './overlayStore';
+import { dismissOverlays, useOverlays } from '../../stores/overlays';
 import { ToastHost } from './ToastHost';
 
 export function OverlayHost({ id = 'root' }: { id?: string }) {

@@ -9,7 +9,7 @@ import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useStyles } from './overlays.styles';
-import { hideToast, useToast } from './toast';
+import { hideToast, useToast } from '../../stores/toast';
 
 /** Above the tab bar and the create button. */
 const CLEARANCE = 88;

@@ -9,7 +9,7 @@ import { ListRow } from '../ListRow';
 import { SearchBox } from '../SearchBox';
 import { EmptyState } from '../States';
 import { useStyles } from './overlays.styles';
-import { present } from './overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from './BottomSheet';
 
 export interface Option<Value> {

@@ -6,13 +6,13 @@ import { peopleQuery } from '../../api/people';
 import { useIdentity } from '../../context/session';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
-import { Avatar } from '../Badges';
+import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { SearchBox } from '../SearchBox';
-import { present } from './overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from './BottomSheet';
 
 interface Request {

@@ -5,7 +5,7 @@ import type { IconName } from '../Icon';
 import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
-import { present } from './overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from './BottomSheet';
 
 interface Question {

@@ -1,7 +1,7 @@
 import type { Appointment, AppointmentState } from '@groupware/core/appointments';
 import { addDays } from '@groupware/core/time';
 import { APPOINTMENT_EFFECTS, undoAppointment } from '../../api/appointments';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';

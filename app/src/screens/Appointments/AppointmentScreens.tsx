@@ -6,7 +6,7 @@ import { CreateButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { AppointmentCard } from './AppointmentCard';
 import { openAppointmentForm } from './AppointmentSheet';
 

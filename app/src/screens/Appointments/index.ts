@@ -1,11 +1,11 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import {
   AllAppointmentsScreen,
   MyAppointmentsScreen,
   PersonAppointmentsScreen,
 } from './AppointmentScreens';
 
-declare module '../../navigations/screens' {
+declare module '../../routing/screens' {
   interface ScreenParams {
     MyAppointments: undefined;
     AllAppointments: undefined;

@@ -6,7 +6,7 @@ import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { ApproverLine } from './ApproverLine';
 import { AuthorActions } from './AuthorActions';
 import { DecisionButtons } from './DecisionButtons';

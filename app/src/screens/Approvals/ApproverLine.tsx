@@ -1,6 +1,7 @@
 import type { ApprovalDoc, ApprovalStep } from '@groupware/core/approvals';
 import { currentStep } from '@groupware/core/approvals';
-import { Avatar, Chip } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chips';
 import { Section } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Callout } from '../../components/Callout';

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { Row } from '../../components/Layout';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';

@@ -1,7 +1,7 @@
 import type { ApprovalDoc, ApprovalState } from '@groupware/core/approvals';
 import { currentStep } from '@groupware/core/approvals';
 import { useNavigation } from '@react-navigation/native';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

@@ -1,5 +1,5 @@
-import { useWaitingLeaveCount, WaitingLeave } from '../Leave/WaitingLeave';
-import { useWaitingExtensionCount, WaitingExtensions } from '../Todos/WaitingExtensions';
+import { useWaitingLeaveCount, WaitingLeave } from '../Leave';
+import { useWaitingExtensionCount, WaitingExtensions } from '../Todos';
 
 /** What waits for a decision besides documents. Each feature draws and decides its own. */
 export const OtherRequests = () => (

@@ -1,8 +1,10 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { ApprovalScreen } from './ApprovalScreen';
 import { ApprovalsScreen } from './ApprovalsScreen';
 
-declare module '../../navigations/screens' {
+export { ApprovalsTile } from './ApprovalsTile';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Approvals: undefined;
     Approval: { id: string };

@@ -1,6 +1,6 @@
 import type { ApprovalDoc } from '@groupware/core/approvals';
 import { useNavigation } from '@react-navigation/native';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { showMenu } from '../../components/overlays/prompts';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';

@@ -2,7 +2,7 @@ import { isStaff } from '@groupware/core/people';
 import { TopTabs } from '../../components/TopTabs';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { ClockCard } from './ClockCard';
 import { CompanyAttendance } from './CompanyAttendance';
 import { MonthList } from './MonthList';

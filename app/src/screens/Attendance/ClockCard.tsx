@@ -2,7 +2,7 @@ import type { AttendanceToday } from '@groupware/core/attendance';
 import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 import { clockIn, clockOut, watchedTodayQuery } from '../../api/attendance';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import type { IconName } from '../../components/Icon';

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { confirm } from '../../components/overlays/prompts';
 import { PersonHeading } from '../../components/PersonHeading';
 import { useIdentity } from '../../context/session';

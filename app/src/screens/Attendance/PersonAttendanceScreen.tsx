@@ -3,7 +3,7 @@ import { CreateButton } from '../../components/Button';
 import { PersonHeading } from '../../components/PersonHeading';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { openCorrection } from './CorrectionSheet';
 import { MonthList } from './MonthList';
 

@@ -1,6 +1,6 @@
 import type { AttendanceRecord } from '@groupware/core/attendance';
 import { isStaff } from '@groupware/core/people';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

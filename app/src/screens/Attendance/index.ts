@@ -1,8 +1,10 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { AttendanceScreen, MyMonthScreen } from './AttendanceScreen';
 import { PersonAttendanceScreen } from './PersonAttendanceScreen';
 
-declare module '../../navigations/screens' {
+export { AttendanceTile } from './AttendanceTile';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Attendance: undefined;
     AttendanceMonth: { month: string };

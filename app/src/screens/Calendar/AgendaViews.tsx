@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import { formatRelativeDay, formatTimeOfDay } from '../../i18n/format';
-import { useOpenLink } from '../../navigations/links';
+import { useOpenLink } from '../../routing/links';
 import type { AgendaEntry, EntriesOn } from './agenda';
 import { useStyles } from './AgendaViews.styles';
 

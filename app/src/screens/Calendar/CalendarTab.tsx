@@ -10,7 +10,7 @@ import {
 import type { Day, TimeOfDay } from '@groupware/core/time';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { Button, CreateButton, IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { ErrorState, Skeletons } from '../../components/States';

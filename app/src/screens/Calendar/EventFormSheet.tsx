@@ -10,7 +10,7 @@ import { PeopleField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { Column, Row } from '../../components/Layout';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ServerForm } from '../../hooks/useServerForm';

@@ -2,7 +2,7 @@ import type { CalendarEvent } from '@groupware/core/calendar';
 import { daysOfEvent } from '@groupware/core/calendar';
 import { useQuery } from '@tanstack/react-query';
 import { cancelEvent, eventQuery } from '../../api/calendar';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -15,7 +15,7 @@ import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatRelativeDay } from '../../i18n/format';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { editEvent } from './EventFormSheet';
 import { describeReminder, describeSpan } from './eventText';
 

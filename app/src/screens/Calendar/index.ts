@@ -1,7 +1,9 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { EventScreen } from './EventScreen';
 
-declare module '../../navigations/screens' {
+export { CalendarTab } from './CalendarTab';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Event: { id: string };
   }

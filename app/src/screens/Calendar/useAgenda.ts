@@ -6,7 +6,7 @@ import { eventsQuery } from '../../api/calendar';
 import { holidaysQuery } from '../../api/workdays';
 import { t } from '../../i18n';
 import { formatTime } from '../../i18n/format';
-import { useDueTodos } from '../Todos/useDueTodos';
+import { useDueTodos } from '../Todos';
 import type { AgendaSource, EntriesOn } from './agenda';
 import { describeSpan } from './eventText';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { useIdentity } from '../../context/session';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 import { addMessage, moveReadPosition, replaceMessage, replacePoll } from './liveCache';

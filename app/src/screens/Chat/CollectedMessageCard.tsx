@@ -1,6 +1,6 @@
 import type { Message } from '@groupware/core/chat';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

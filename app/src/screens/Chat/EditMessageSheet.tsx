@@ -3,7 +3,7 @@ import type { Message } from '@groupware/core/chat';
 import { editMessage } from '../../api/chat';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 

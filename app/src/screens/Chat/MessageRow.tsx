@@ -3,7 +3,7 @@ import { localDay } from '@groupware/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

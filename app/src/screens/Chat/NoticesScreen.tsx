@@ -4,7 +4,7 @@ import { IconButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { MessageContent } from './MessageContent';
 import { CollectedMessageCard } from './CollectedMessageCard';
 

@@ -3,7 +3,7 @@ import type { Poll } from '@groupware/core/chat';
 import { SECOND } from '@groupware/core/time';
 import { useSyncExternalStore } from 'react';
 import { vote } from '../../api/chat';
-import { ProgressBar } from '../../components/Badges';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

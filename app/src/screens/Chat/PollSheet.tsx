@@ -6,7 +6,7 @@ import { Button, IconButton } from '../../components/Button';
 import { ChipsField, SwitchField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { outbox } from './outbox';

@@ -1,9 +1,9 @@
 import { REACTIONS } from '@groupware/core/chat';
 import type { Message, Reaction } from '@groupware/core/chat';
 import { react } from '../../api/chat';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { Row } from '../../components/Layout';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';

@@ -1,6 +1,7 @@
 import type { Room } from '@groupware/core/chat';
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, CountBadge } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
+import { CountBadge } from '../../components/CountBadge';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { SwipeRow } from '../../components/SwipeRow';

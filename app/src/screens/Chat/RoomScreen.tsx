@@ -5,7 +5,7 @@ import { roomQuery } from '../../api/chat';
 import { Page } from '../../components/Page';
 import { isWithdrawn, Loaded } from '../../components/States';
 import { useHeader } from '../../hooks/useHeader';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { NoticeBar } from './NoticeBar';

@@ -1,13 +1,14 @@
 import { newRoomSchema, roomChangesSchema } from '@groupware/core/chat';
 import type { Room, RoomDetail } from '@groupware/core/chat';
 import { changeRoom, createRoom } from '../../api/chat';
-import { Avatar, Chip } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chips';
 import { Section } from '../../components/Card';
 import { PeopleField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';

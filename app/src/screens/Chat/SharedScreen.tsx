@@ -7,7 +7,7 @@ import { openWebLink } from '../../components/LinkedText';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { CollectedMessageCard } from './CollectedMessageCard';
 
 export function SharedScreen({ route }: ScreenProps<'RoomShared'>) {

@@ -1,9 +1,12 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { NoticesScreen } from './NoticesScreen';
 import { RoomScreen } from './RoomScreen';
 import { SharedScreen } from './SharedScreen';
 
-declare module '../../navigations/screens' {
+export { ChatBackground } from './ChatBackground';
+export { ChatTab } from './ChatTab';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Room: { id: string };
     RoomNotices: { id: string };

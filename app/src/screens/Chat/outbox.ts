@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { backoffMs, socket } from '../../api/socket';
 import type { LiveEvents } from '../../api/socket';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { unsentWork } from '../../helpers/storage';
 import { t } from '../../i18n';
 

@@ -9,7 +9,7 @@ import { showMenu } from '../../components/overlays/prompts';
 import { PagedList } from '../../components/PagedList';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { folderGroup, uploadToDrive, useUploadingIds } from './driveUploads';
 import { EntryRow } from './EntryRow';
 import { askForNewFolder } from './NameSheet';

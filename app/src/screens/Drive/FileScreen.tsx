@@ -10,7 +10,7 @@ import { EmptyState, isWithdrawn, Loaded } from '../../components/States';
 import { PdfView } from '../../helpers/PdfView';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { RenderedPages } from './RenderedPages';
 import { useDownload } from './useDownload';
 

@@ -6,7 +6,7 @@ import { withItems } from '../../api/paged';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { PagedList } from '../../components/PagedList';
 import { useAction } from '../../hooks/useAction';

@@ -3,7 +3,7 @@ import type { DriveEntry } from '@groupware/core/files';
 import { createFolder, renameEntry } from '../../api/files';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 

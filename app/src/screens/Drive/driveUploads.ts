@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { refresh } from '../../api/queryClient';
 import { enqueueUpload, useUploadQueue } from '../../components/attachments/uploadQueue';
 import { confirm } from '../../components/overlays/prompts';
-import { showError, showToast } from '../../components/overlays/toast';
+import { showError, showToast } from '../../stores/toast';
 import { pickDocuments } from '../../helpers/pickFiles';
 import type { PickedFile } from '../../helpers/pickFiles';
 import { t } from '../../i18n';

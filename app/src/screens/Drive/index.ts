@@ -1,8 +1,10 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { DriveScreen } from './DriveScreen';
 import { FileScreen } from './FileScreen';
 
-declare module '../../navigations/screens' {
+export { DriveTile } from './DriveTile';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Drive: { folderId?: string } | undefined;
     File: { id: string };

@@ -1,6 +1,6 @@
 import type { StoredFile } from '@groupware/core/files';
 import { downloadFile } from '../../api/files';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 

@@ -1,5 +1,5 @@
 import type { Comment } from '@groupware/core/feed';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

@@ -5,7 +5,7 @@ import { Dock } from '../../components/Dock';
 import { Field, useField } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/Submit';
 import { Callout } from '../../components/Callout';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { MentionInput, usePickedPeople } from './MentionInput';

@@ -15,7 +15,7 @@ import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { CommunityMenuButton } from './CommunityMenuButton';
 import { describeSize } from './describeSize';
 import { useStyles } from './Feed.styles';

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { myCommunitiesQuery } from '../../api/feed';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { t } from '../../i18n';

@@ -2,7 +2,7 @@ import type { JoinDecision } from '@groupware/core/feed';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { decideRequest, membersQuery } from '../../api/feed';
 import { itemsOf } from '../../api/paged';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Row } from '../../components/Layout';

@@ -8,7 +8,7 @@ import { openURL } from 'expo-linking';
 import { useMemo } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { showError } from '../../components/overlays/toast';
+import { showError } from '../../stores/toast';
 import type { Palette } from '../../styles/palettes';
 import { usePalette } from '../../styles/theme';
 import { radius, space, typography } from '../../styles/tokens';

@@ -1,7 +1,7 @@
 import type { CommunityMember } from '@groupware/core/feed';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { communityQuery, membersQuery, removeMember } from '../../api/feed';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -12,7 +12,7 @@ import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 
 export function MembersScreen({ route }: ScreenProps<'CommunityMembers'>) {
   const { id } = route.params;

@@ -7,7 +7,7 @@ import { AttachmentsField } from '../../components/attachments/AttachmentsField'
 import { SelectField } from '../../components/form/ChoiceFields';
 import { Field, useField } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/Submit';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';

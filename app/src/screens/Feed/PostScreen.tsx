@@ -8,7 +8,7 @@ import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { Byline } from './Byline';
 import { CommentComposer, openCommentEditor } from './CommentForms';
 import { copyItem } from './copyItem';

@@ -1,10 +1,12 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { CommunitiesScreen } from './CommunitiesScreen';
 import { CommunityScreen } from './CommunityScreen';
 import { MembersScreen } from './MembersScreen';
 import { PostScreen } from './PostScreen';
 
-declare module '../../navigations/screens' {
+export { FeedTab } from './FeedTab';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Post: { id: string };
     Communities: undefined;

@@ -1,7 +1,7 @@
 import type { PostSummary } from '@groupware/core/feed';
 import { useMutation } from '@tanstack/react-query';
 import { patchCachedPost, setLike } from '../../api/feed';
-import { showError } from '../../components/overlays/toast';
+import { showError } from '../../stores/toast';
 import { useIdentity } from '../../context/session';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 

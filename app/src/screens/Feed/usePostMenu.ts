@@ -4,7 +4,7 @@ import { removePost } from '../../api/feed';
 import { confirm, showMenu } from '../../components/overlays/prompts';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { makeTodoItem } from '../Todos/fromSource';
+import { makeTodoItem } from '../Todos';
 import { copyItem } from './copyItem';
 import { editPost } from './PostFormSheet';
 

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { messageOf } from '../../api/errors';
 import { leaveBalanceQuery } from '../../api/leave';
 import { NOT_KEPT } from '../../api/paged';
-import { ProgressBar } from '../../components/Badges';
+import { ProgressBar } from '../../components/ProgressBar';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';

@@ -3,7 +3,7 @@ import { balanceChangesSchema, leaveSettingsSchema } from '@groupware/core/leave
 import { changeBalance, changeLeaveSettings } from '../../api/leave';
 import { NumberField } from '../../components/form/NumberField';
 import { FormSheet } from '../../components/form/Submit';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 

@@ -1,6 +1,7 @@
 import type { DayRange, LeaveRequest, LeaveState } from '@groupware/core/leave';
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Chip } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';

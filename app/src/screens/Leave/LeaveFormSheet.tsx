@@ -6,11 +6,11 @@ import { requestLeave } from '../../api/leave';
 import { ChipsField, DateTimeField, SwitchField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { currentDay } from '../../i18n/format';
-import { DueDuringLeave } from '../Todos/DueDuringLeave';
+import { DueDuringLeave } from '../Todos';
 
 export const openLeaveForm = () => present((close) => <LeaveFormSheet close={() => close()} />);
 

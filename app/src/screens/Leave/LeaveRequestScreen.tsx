@@ -1,7 +1,7 @@
 import type { LeaveRequest } from '@groupware/core/leave';
 import { useQuery } from '@tanstack/react-query';
 import { cancelLeave, leaveRequestQuery } from '../../api/leave';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card, Section, SectionTitle } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { DecisionButtons } from './DecisionButtons';
 import { formatRange, StateChip } from './LeaveCard';
 

@@ -8,7 +8,7 @@ import { PersonHeading } from '../../components/PersonHeading';
 import { TopTabs } from '../../components/TopTabs';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { BalanceCard } from './BalanceCard';
 import { CompanyLeave } from './CompanyLeave';
 import { LeaveCard } from './LeaveCard';

@@ -1,8 +1,11 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { LeaveRequestScreen } from './LeaveRequestScreen';
 import { LeaveScreen, PersonLeaveScreen } from './LeaveScreen';
 
-declare module '../../navigations/screens' {
+export { LeaveTile } from './LeaveTile';
+export { useWaitingLeaveCount, WaitingLeave } from './WaitingLeave';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Leave: undefined;
     LeaveRequest: { id: string };

@@ -9,7 +9,7 @@ import type { FieldProps } from '../../components/form/Field';
 import { Input } from '../../components/form/Input';
 import { EMAIL_INPUT } from '../../components/form/TextFields';
 import { pickPeople } from '../../components/overlays/peoplePicker';
-import { showError } from '../../components/overlays/toast';
+import { showError } from '../../stores/toast';
 import { t } from '../../i18n';
 
 /** The form's value is a list of addresses, typed with commas between or picked by name. */

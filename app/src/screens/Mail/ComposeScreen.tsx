@@ -8,14 +8,14 @@ import { AttachmentsField } from '../../components/attachments/AttachmentsField'
 import { Button, HeaderButton } from '../../components/Button';
 import { Submit } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { Page } from '../../components/Page';
 import { Loaded, Skeletons } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { useHeader } from '../../hooks/useHeader';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import type { ScreenParams, ScreenProps } from '../../navigations/screens';
+import type { ScreenParams, ScreenProps } from '../../routing/screens';
 import { AddressField } from './AddressField';
 import { styles } from './ComposeScreen.styles';
 import { replyTo } from './replyTo';

@@ -1,7 +1,8 @@
 import type { MailMessage } from '@groupware/core/mail';
 import { excerpt } from '@groupware/core/text';
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Chip } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

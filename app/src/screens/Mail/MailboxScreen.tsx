@@ -6,7 +6,7 @@ import { CreateButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { TopTabs } from '../../components/TopTabs';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { MailCard } from './MailCard';
 
 export function MailboxScreen({ navigation }: ScreenProps<'Mailbox'>) {

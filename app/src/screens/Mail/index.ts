@@ -1,9 +1,11 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { ComposeScreen } from './ComposeScreen';
 import { MailboxScreen } from './MailboxScreen';
 import { MessageScreen } from './MessageScreen';
 
-declare module '../../navigations/screens' {
+export { MailTile } from './MailTile';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Mailbox: undefined;
     MailMessage: { id: string };

@@ -1,6 +1,6 @@
 import { eraseMail, markMailRead, restoreMail, trashMail } from '../../api/mail';
 import { confirm } from '../../components/overlays/prompts';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 

@@ -9,7 +9,7 @@ import { Callout } from '../../components/Callout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { space } from '../../styles/tokens';
 import { Call } from './Call';
 import { DeviceToggle } from './DeviceToggle';

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Avatar, Chip } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chips';
 import { Row } from '../../components/Layout';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';

@@ -1,7 +1,7 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { MeetingScreen } from './MeetingScreen';
 
-declare module '../../navigations/screens' {
+declare module '../../routing/screens' {
   interface ScreenParams {
     /** `id` is the room's. */
     Meeting: { id: string };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
-import { HolidaysRow } from '../Workdays/HolidaysRow';
+import { HolidaysRow } from '../Workdays';
 
 const STAFF_PLACES = [
   { screen: 'OrgChart', icon: 'people-outline', title: 'home.employees' },

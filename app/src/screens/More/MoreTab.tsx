@@ -1,15 +1,14 @@
 import { isStaff } from '@groupware/core/people';
 import { useNavigation } from '@react-navigation/native';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import { QuietHoursRow } from '../Notifications/QuietHoursRow';
-import { AccountSection } from '../Security/AccountSection';
-import { SignOutRow } from '../Security/SignOutRow';
+import { QuietHoursRow } from '../Notifications';
+import { AccountSection, SignOutRow } from '../Security';
 import { Administration } from './Administration';
 import { StatusRow } from './StatusRow';
 

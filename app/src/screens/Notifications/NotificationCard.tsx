@@ -1,5 +1,5 @@
 import type { Notification } from '@groupware/core/notifications';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Emblem } from '../../components/Emblem';
 import type { Look } from '../../components/Emblem';

@@ -9,7 +9,7 @@ import {
   clearLocalReminders,
   keepRemindersOutOf,
 } from '../../helpers/localReminders';
-import { useOpenLink } from '../../navigations/links';
+import { useOpenLink } from '../../routing/links';
 import { localPushGateway } from './pushGateway';
 import { useOpenNotification } from './useOpenNotification';
 

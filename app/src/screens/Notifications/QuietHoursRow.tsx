@@ -1,5 +1,5 @@
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { formatTimeOfDay } from '../../i18n/format';

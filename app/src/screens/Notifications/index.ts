@@ -1,7 +1,11 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { NotificationsScreen } from './NotificationsScreen';
 
-declare module '../../navigations/screens' {
+export { NotificationBell } from './NotificationBell';
+export { PushBackground } from './PushBackground';
+export { QuietHoursRow } from './QuietHoursRow';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Notifications: undefined;
   }

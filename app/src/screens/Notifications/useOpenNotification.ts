@@ -1,6 +1,6 @@
 import type { Notification } from '@groupware/core/notifications';
 import { markNotificationRead } from '../../api/notifications';
-import { useOpenLink } from '../../navigations/links';
+import { useOpenLink } from '../../routing/links';
 
 export function useOpenNotification() {
   const openLink = useOpenLink();

@@ -1,12 +1,12 @@
 import type { Invite } from '@groupware/core/onboarding';
 import { resendInvite, revokeInvite } from '../../api/onboarding';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { copyText } from '../../components/CopyRow';
 import { ListRow } from '../../components/ListRow';
 import { confirm, showMenu } from '../../components/overlays/prompts';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 

@@ -7,14 +7,14 @@ import { ChipsField } from '../../components/form/ChoiceFields';
 import { DepartmentField } from '../../components/form/DepartmentField';
 import { Submit } from '../../components/form/Submit';
 import { EMAIL_INPUT, TextField } from '../../components/form/TextFields';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { PagedList } from '../../components/PagedList';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
 import { useIdentity } from '../../context/session';
 import { useHeader } from '../../hooks/useHeader';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { inviteFormSchema, splitAddresses } from './inviteForm';
 import { InviteRow } from './InviteRow';
 

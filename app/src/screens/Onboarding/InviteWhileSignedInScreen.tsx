@@ -3,8 +3,8 @@ import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { useIdentity, useSession } from '../../context/session';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
-import { invitePath } from './invitePath';
+import type { ScreenProps } from '../../routing/screens';
+import { invitePath } from '../Joining';
 
 export function InviteWhileSignedInScreen({ route, navigation }: ScreenProps<'AcceptInvite'>) {
   const { user } = useIdentity();

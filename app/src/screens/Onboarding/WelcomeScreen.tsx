@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/States';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { workspace } = useIdentity();

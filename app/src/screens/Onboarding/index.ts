@@ -1,9 +1,9 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { InviteUsersScreen } from './InviteUsersScreen';
 import { InviteWhileSignedInScreen } from './InviteWhileSignedInScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
-declare module '../../navigations/screens' {
+declare module '../../routing/screens' {
   interface ScreenParams {
     InviteUsers: undefined;
     Welcome: undefined;

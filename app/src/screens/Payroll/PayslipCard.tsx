@@ -1,6 +1,6 @@
 import type { Payslip } from '@groupware/core/payroll';
 import { useNavigation } from '@react-navigation/native';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';

@@ -17,7 +17,7 @@ import { EmptyState, Loaded } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { Breakdown } from './Breakdown';
 import { openBaseForm } from './PaySheets';
 

@@ -11,7 +11,7 @@ import { Loaded } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { formatMoney, formatPercent } from '../../i18n/quantities';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { openPayProfileForm } from './PaySheets';
 import { PayslipCard } from './PayslipCard';
 

@@ -1,7 +1,7 @@
 import type { PayrollRun } from '@groupware/core/payroll';
 import { payrollRunQuery, publishPayroll, runPayroll } from '../../api/payroll';
 import { queryClient } from '../../api/queryClient';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Button } from '../../components/Button';
 import { Card, SectionTitle } from '../../components/Card';
 import { Row } from '../../components/Layout';

@@ -1,9 +1,11 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { PayrollScreen } from './PayrollScreen';
 import { MyPayslipScreen, PayslipScreen } from './PayslipScreen';
 import { PersonPayScreen } from './PersonPayScreen';
 
-declare module '../../navigations/screens' {
+export { PayrollTile } from './PayrollTile';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Payroll: undefined;
     Payslip: { id: string };

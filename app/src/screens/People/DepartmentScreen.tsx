@@ -10,7 +10,7 @@ import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { openDepartmentForm } from './DepartmentSheet';
 import { PersonCard } from './PersonRow';
 import { Subdepartments } from './Subdepartments';

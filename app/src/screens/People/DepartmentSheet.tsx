@@ -4,7 +4,7 @@ import { changeDepartment, createDepartment } from '../../api/people';
 import { SelectField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { useDepartmentTree } from './useDepartmentTree';

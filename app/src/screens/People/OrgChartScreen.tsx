@@ -3,7 +3,7 @@ import { isStaff, SEARCH_FIELDS } from '@groupware/core/people';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { peopleQuery } from '../../api/people';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { CreateButton } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';

@@ -1,5 +1,5 @@
 import type { Profile } from '@groupware/core/people';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { Card, SectionTitle } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';

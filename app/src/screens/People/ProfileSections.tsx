@@ -8,7 +8,7 @@ import { Section } from '../../components/Card';
 import { CopyRow } from '../../components/CopyRow';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { showError } from '../../components/overlays/toast';
+import { showError } from '../../stores/toast';
 import { Text } from '../../components/Text';
 import { useNames } from '../../hooks/useNames';
 import { t } from '../../i18n';

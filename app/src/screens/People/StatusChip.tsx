@@ -1,5 +1,5 @@
 import type { Profile, UserStatus } from '@groupware/core/people';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { t } from '../../i18n';
 import type { Tone } from '../../styles/palettes';
 

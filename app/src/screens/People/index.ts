@@ -1,10 +1,12 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { DepartmentScreen } from './DepartmentScreen';
 import { FormerPeopleScreen } from './FormerPeopleScreen';
 import { OrgChartScreen } from './OrgChartScreen';
 import { PersonScreen } from './PersonScreen';
 
-declare module '../../navigations/screens' {
+export { OrgChartTile } from './OrgChartTile';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     OrgChart: undefined;
     Department: { id: string };

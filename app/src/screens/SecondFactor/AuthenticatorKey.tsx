@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { Button } from '../../components/Button';
 import { copyText } from '../../components/CopyRow';
 import { Column } from '../../components/Layout';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { radius, space } from '../../styles/tokens';

@@ -1,6 +1,6 @@
 import type { Challenge, SignedIn } from '@groupware/core/auth';
 import { refresh } from '../../api/queryClient';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { savedChallenge } from '../../context/savedChallenge';
 import type { SavedChallenge } from '../../context/savedChallenge';

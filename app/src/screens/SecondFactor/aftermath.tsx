@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { copyText } from '../../components/CopyRow';
 import { Column } from '../../components/Layout';
 import { Callout } from '../../components/Callout';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { confirm } from '../../components/overlays/prompts';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Text } from '../../components/Text';

@@ -1,7 +1,7 @@
 import type { Challenge, EnrollmentOptions, MfaMethod } from '@groupware/core/auth';
 import { useMutation } from '@tanstack/react-query';
 import { startEnrollment } from '../../api/auth';
-import { showError } from '../../components/overlays/toast';
+import { showError } from '../../stores/toast';
 import { t } from '../../i18n';
 import { askForMobile } from './MobileSheet';
 

@@ -1,5 +1,6 @@
 import type { AccountState } from '@groupware/core/auth';
-import { Avatar, Chip } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

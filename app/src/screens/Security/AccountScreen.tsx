@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { copyText } from '../../components/CopyRow';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { confirm } from '../../components/overlays/prompts';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -17,7 +17,7 @@ import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { AccountRow } from './AccountRow';
 
 const ICONS = {

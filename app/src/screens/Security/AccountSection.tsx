@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { EmailSheet, PasswordSheet } from './CredentialSheets';

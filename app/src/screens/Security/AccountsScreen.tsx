@@ -3,13 +3,13 @@ import { ACCOUNT_FILTERS } from '@groupware/core/auth';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { accountsQuery } from '../../api/security';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { SearchBox } from '../../components/SearchBox';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { AccountRow } from './AccountRow';
 
 export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {

@@ -2,7 +2,7 @@ import { emailChangeSchema, passwordChangeSchema } from '@groupware/core/auth';
 import { changePassword, requestEmailChange } from '../../api/auth';
 import { FormSheet } from '../../components/form/Submit';
 import { EMAIL_INPUT, PasswordField, TextField } from '../../components/form/TextFields';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 

@@ -2,7 +2,7 @@ import type { Device } from '@groupware/core/auth';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { itemsOf } from '../../api/paged';
 import { devicesQuery, endDevice, endOtherDevices } from '../../api/security';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';

@@ -3,7 +3,7 @@ import { LOG_CATEGORIES } from '@groupware/core/auth';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { activityQuery, securityLogQuery } from '../../api/security';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';

@@ -15,10 +15,13 @@ import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { showRecoveryCodes } from '../SecondFactor/aftermath';
-import { presentChallenge } from '../SecondFactor/ChallengeSheet';
-import { FactorChoices, METHOD_ICONS } from '../SecondFactor/FactorChoices';
-import { useFactorSetUp } from '../SecondFactor/useFactorSetUp';
+import {
+  FactorChoices,
+  METHOD_ICONS,
+  presentChallenge,
+  showRecoveryCodes,
+  useFactorSetUp,
+} from '../SecondFactor';
 
 const refreshes = ['account', 'me'];
 

@@ -3,12 +3,12 @@ import { reauthenticateSchema } from '@groupware/core/auth';
 import { reauthenticate } from '../../api/auth';
 import { Submit } from '../../components/form/Submit';
 import { PasswordField } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Text } from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { presentChallenge } from '../SecondFactor/ChallengeSheet';
+import { presentChallenge } from '../SecondFactor';
 
 /** The password, then a code if one is due. Resolves to whether the session is now fresh. */
 export async function askToReauthenticate() {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { reauthenticateWith } from '../../api/client';
 import { savedChallenge } from '../../context/savedChallenge';
-import { presentChallenge } from '../SecondFactor/ChallengeSheet';
+import { presentChallenge } from '../SecondFactor';
 import { askToReauthenticate } from './ReauthenticateSheet';
 
 /** Asks for a fresh sign-in when a call needs one, and reopens a challenge that was under way. */

@@ -9,7 +9,7 @@ import { Loaded } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { SenderSection } from './SenderSection';
 
 export function SecurityScreen({ navigation: { navigate } }: ScreenProps<'Security'>) {

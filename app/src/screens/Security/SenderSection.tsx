@@ -4,11 +4,11 @@ import { sendTest, switchSender } from '../../api/security';
 import { Section } from '../../components/Card';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { confirm } from '../../components/overlays/prompts';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
-import { askForMobile } from '../SecondFactor/MobileSheet';
+import { askForMobile } from '../SecondFactor';
 
 export function SenderSection({ method, setUp, allowed, peopleEnrolled, lastError }: SenderState) {
   const title = t(`security.codesBy.${method}`);

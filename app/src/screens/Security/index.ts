@@ -1,4 +1,4 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { signInScreens } from '../SignIn';
 import { AccountScreen } from './AccountScreen';
 import { AccountsScreen } from './AccountsScreen';
@@ -7,7 +7,11 @@ import { ActivityScreen, AuditLogScreen } from './LogScreens';
 import { MyFactorsScreen } from './MyFactorsScreen';
 import { SecurityScreen } from './SecurityScreen';
 
-declare module '../../navigations/screens' {
+export { AccountSection } from './AccountSection';
+export { SecurityBackground } from './SecurityBackground';
+export { SignOutRow } from './SignOutRow';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     MyFactors: undefined;
     Devices: undefined;

@@ -1,13 +1,13 @@
 import { Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
-import { ApprovalsTile } from '../Approvals/ApprovalsTile';
-import { AttendanceTile } from '../Attendance/AttendanceTile';
-import { DriveTile } from '../Drive/DriveTile';
-import { LeaveTile } from '../Leave/LeaveTile';
-import { MailTile } from '../Mail/MailTile';
-import { PayrollTile } from '../Payroll/PayrollTile';
-import { OrgChartTile } from '../People/OrgChartTile';
-import { TodosTile } from '../Todos/TodosTile';
+import { ApprovalsTile } from '../Approvals';
+import { AttendanceTile } from '../Attendance';
+import { DriveTile } from '../Drive';
+import { LeaveTile } from '../Leave';
+import { MailTile } from '../Mail';
+import { PayrollTile } from '../Payroll';
+import { OrgChartTile } from '../People';
+import { TodosTile } from '../Todos';
 
 export function ServicesTab() {
   return (

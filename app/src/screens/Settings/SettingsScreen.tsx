@@ -1,6 +1,6 @@
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { Page } from '../../components/Page';
 import { EmptyState } from '../../components/States';
 import { useIdentity } from '../../context/session';

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { confirm } from '../../components/overlays/prompts';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';

@@ -1,7 +1,7 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { SettingsScreen } from './SettingsScreen';
 
-declare module '../../navigations/screens' {
+declare module '../../routing/screens' {
   interface ScreenParams {
     Settings: undefined;
   }

@@ -7,14 +7,14 @@ import { Button } from '../../components/Button';
 import { Submit } from '../../components/form/Submit';
 import { PasswordField } from '../../components/form/TextFields';
 import { Callout } from '../../components/Callout';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { Loaded } from '../../components/States';
 import { lastSignIn } from '../../context/savedSession';
 import { useSession } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { useEntryByLink } from './useEntryByLink';
 
 interface LinkProps extends LinkPreview {

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/Submit';
 import { EMAIL_INPUT, TextField, VERBATIM } from '../../components/form/TextFields';
 import { Callout } from '../../components/Callout';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';

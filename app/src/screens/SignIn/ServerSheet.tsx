@@ -2,7 +2,7 @@ import { shape, textThat } from '@groupware/core/validation';
 import { parseServerUrl, switchServer, useConnection } from '../../api/connection';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField, VERBATIM } from '../../components/form/TextFields';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 

@@ -11,7 +11,7 @@ import { lastSignIn } from '../../context/savedSession';
 import { servedFrom } from '../../helpers/host';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { askForResetLink } from './ForgotPasswordSheet';
 import { Logo } from './Logo';
 import { askForServer, withServer } from './ServerSheet';

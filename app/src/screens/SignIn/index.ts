@@ -1,8 +1,10 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { AccountLinkScreen } from './AccountLinkScreen';
 import { SignInScreen } from './SignInScreen';
 
-declare module '../../navigations/screens' {
+export { useEntryByLink } from './useEntryByLink';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     SignIn: undefined;
     AccountLink: { token?: string } | undefined;

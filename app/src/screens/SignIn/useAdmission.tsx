@@ -6,9 +6,7 @@ import { savedChallenge } from '../../context/savedChallenge';
 import type { SavedChallenge } from '../../context/savedChallenge';
 import { useSession } from '../../context/session';
 import { t } from '../../i18n';
-import { showAftermath } from '../SecondFactor/aftermath';
-import { ChallengeFlow } from '../SecondFactor/ChallengeFlow';
-import { LockCallout, useLock } from '../SecondFactor/Lock';
+import { ChallengeFlow, LockCallout, showAftermath, useLock } from '../SecondFactor';
 
 /**
  * Takes someone from a right password to a session. `secondStep` is the page to show in place of

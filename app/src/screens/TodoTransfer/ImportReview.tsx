@@ -1,6 +1,6 @@
 import { DATE_ORDERS } from '@groupware/core/todos/transfer';
 import { failedWith, messageOf, RequestError } from '../../api/errors';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { Button, IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Field } from '../../components/form/Field';

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { TextKey } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
-import { priorityName } from '../Todos/wording';
+import { priorityName } from '../Todos';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 50;

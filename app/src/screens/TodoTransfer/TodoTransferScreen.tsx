@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { EmptyState } from '../../components/States';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 import { ExportSection } from './ExportSection';
 import { ImportReview } from './ImportReview';
 import { useImport } from './useImport';

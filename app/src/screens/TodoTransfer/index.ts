@@ -1,7 +1,7 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { TodoTransferScreen } from './TodoTransferScreen';
 
-declare module '../../navigations/screens' {
+declare module '../../routing/screens' {
   interface ScreenParams {
     TodoTransfer: undefined;
   }

@@ -2,7 +2,7 @@ import type { ImportQuery } from '@groupware/core/todos/transfer';
 import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
 import { useMutation } from '@tanstack/react-query';
 import { importTodos } from '../../api/todoTransfer';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { pickDocuments, readWhole } from '../../helpers/pickFiles';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';

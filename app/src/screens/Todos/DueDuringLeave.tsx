@@ -2,7 +2,7 @@ import type { DayRange } from '@groupware/core/leave';
 import type { Day } from '@groupware/core/time';
 import { addDays, weekdayOf } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
-import { Chip } from '../../components/Badges';
+import { Chip } from '../../components/Chips';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useIdentity } from '../../context/session';

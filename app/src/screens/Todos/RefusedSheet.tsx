@@ -1,7 +1,7 @@
 import type { Todo } from '@groupware/core/todos';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { t } from '../../i18n';
 

@@ -1,5 +1,5 @@
 import type { Step } from '@groupware/core/todos';
-import { ProgressBar } from '../../components/Badges';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { itemsOf } from '../../api/paged';
 import { todosQuery } from '../../api/todoLists';
-import { Avatar } from '../../components/Badges';
+import { Avatar } from '../../components/Avatar';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';

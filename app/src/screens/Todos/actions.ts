@@ -7,7 +7,7 @@ import { selectionAsync } from 'expo-haptics';
 import { optimistically, pendingChangeOf } from '../../api/todoCache';
 import { changeTodo, changeTodos, moveOverdueToToday } from '../../api/todos';
 import { pickPerson } from '../../components/overlays/peoplePicker';
-import { showError, showToast } from '../../components/overlays/toast';
+import { showError, showToast } from '../../stores/toast';
 import { t } from '../../i18n';
 import { currentDay, formatRelativeDay } from '../../i18n/format';
 import { showRefused } from './RefusedSheet';

@@ -1,9 +1,9 @@
 import { excerpt } from '@groupware/core/text';
 import type { TodoSource } from '@groupware/core/todos';
 import type { MenuItem } from '../../components/overlays/prompts';
-import { showToast } from '../../components/overlays/toast';
+import { showToast } from '../../stores/toast';
 import { t } from '../../i18n';
-import { navigationRef } from '../../navigations/links';
+import { navigationRef } from '../../routing/links';
 import { openNewForm } from './form/NewTodoSheet';
 
 const TITLE_LENGTH = 120;

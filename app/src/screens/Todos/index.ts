@@ -1,9 +1,17 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { TodoScreen } from './detail/TodoScreen';
 import { TodosScreen } from './TodosScreen';
 import { TrashScreen } from './TrashScreen';
 
-declare module '../../navigations/screens' {
+export { DueDuringLeave } from './DueDuringLeave';
+export { makeTodoItem } from './fromSource';
+export { TodosBackground } from './TodosBackground';
+export { TodosTile } from './TodosTile';
+export { useDueTodos } from './useDueTodos';
+export { useWaitingExtensionCount, WaitingExtensions } from './WaitingExtensions';
+export { priorityName } from './wording';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Todos: undefined;
     Todo: { id: string };

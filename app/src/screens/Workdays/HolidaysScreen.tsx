@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { holidaysQuery } from '../../api/workdays';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { present } from '../../components/overlays/overlayStore';
+import { present } from '../../stores/overlays';
 import { Page } from '../../components/Page';
 import { YearStepper } from '../../components/PeriodStepper';
 import { EmptyState, Loaded } from '../../components/States';

@@ -1,6 +1,6 @@
 import { addDays, localDate } from '@groupware/core/time';
 import { changeWorkspace } from '../../api/workspace';
-import { ChoiceChip } from '../../components/Badges';
+import { ChoiceChip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

@@ -1,7 +1,9 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { HolidaysScreen } from './HolidaysScreen';
 
-declare module '../../navigations/screens' {
+export { HolidaysRow } from './HolidaysRow';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     Holidays: undefined;
   }

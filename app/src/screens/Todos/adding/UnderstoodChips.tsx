@@ -1,7 +1,7 @@
 import type { PersonRef } from '@groupware/core/people';
 import type { Chip, ChipKind } from '@groupware/core/todos/quickAdd';
 import { ScrollView } from 'react-native';
-import { ChoiceChip } from '../../../components/Badges';
+import { ChoiceChip } from '../../../components/Chips';
 import type { IconName } from '../../../components/Icon';
 import { formatRelativeDay, formatTimeOfDay } from '../../../i18n/format';
 import { describeRepeat } from '../repeatWording';

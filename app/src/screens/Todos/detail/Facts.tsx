@@ -1,12 +1,13 @@
 import type { Todo } from '@groupware/core/todos';
 import { useQuery } from '@tanstack/react-query';
 import { sourceQuery } from '../../../api/todos';
-import { Avatar, Chip } from '../../../components/Badges';
+import { Avatar } from '../../../components/Avatar';
+import { Chip } from '../../../components/Chips';
 import { Section } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { chooseOne } from '../../../components/overlays/prompts';
 import { t } from '../../../i18n';
-import { useOpenLink } from '../../../navigations/links';
+import { useOpenLink } from '../../../routing/links';
 import { assignTodos, setOwnFields } from '../actions';
 import { openEditForm } from '../form/EditTodoSheet';
 import { showMoveSheet } from '../MoveSheet';

@@ -1,6 +1,6 @@
 import type { Extension, ExtensionDecision, Todo } from '@groupware/core/todos';
 import { decideExtension, withdrawExtension } from '../../../api/todos';
-import { Chip } from '../../../components/Badges';
+import { Chip } from '../../../components/Chips';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';

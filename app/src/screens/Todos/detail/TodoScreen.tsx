@@ -8,7 +8,7 @@ import { Page } from '../../../components/Page';
 import { isWithdrawn, Loaded } from '../../../components/States';
 import { useHeader } from '../../../hooks/useHeader';
 import { t } from '../../../i18n';
-import type { ScreenProps } from '../../../navigations/screens';
+import type { ScreenProps } from '../../../routing/screens';
 import { openEditForm } from '../form/EditTodoSheet';
 import { menuItemsFor } from '../menuItems';
 import { CommentBox } from './CommentBox';

@@ -12,13 +12,13 @@ import {
 import { choice, day, listOf, text, wholeNumber } from '@groupware/core/validation';
 import { useWatch } from 'react-hook-form';
 import type { InferType } from 'yup';
-import { ChoiceChip } from '../../../components/Badges';
+import { ChoiceChip } from '../../../components/Chips';
 import { ChipsField, DateTimeField, SelectField } from '../../../components/form/ChoiceFields';
 import { Field } from '../../../components/form/Field';
 import { NumberField } from '../../../components/form/NumberField';
 import { FormSheet } from '../../../components/form/Submit';
 import { Row } from '../../../components/Layout';
-import { present } from '../../../components/overlays/overlayStore';
+import { present } from '../../../stores/overlays';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { weekdayName } from '../repeatWording';

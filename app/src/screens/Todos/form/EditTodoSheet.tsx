@@ -7,7 +7,7 @@ import { receiveTodos } from '../../../api/todoCache';
 import { changeTodo, todoQuery } from '../../../api/todos';
 import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/form/Submit';
-import { present } from '../../../components/overlays/overlayStore';
+import { present } from '../../../stores/overlays';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { ConflictCard } from './ConflictCard';

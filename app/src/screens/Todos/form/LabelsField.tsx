@@ -2,7 +2,7 @@ import { tidyLabels, TODO_LIMITS } from '@groupware/core/todos';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { labelsQuery } from '../../../api/todos';
-import { ChoiceChip } from '../../../components/Badges';
+import { ChoiceChip } from '../../../components/Chips';
 import { IconButton } from '../../../components/Button';
 import { Field, useField } from '../../../components/form/Field';
 import type { FieldProps } from '../../../components/form/Field';

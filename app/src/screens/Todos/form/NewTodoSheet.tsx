@@ -2,7 +2,7 @@ import type { NewTodo, Todo } from '@groupware/core/todos';
 import { createTodo } from '../../../api/todos';
 import { FormSheet } from '../../../components/form/Submit';
 import { Callout } from '../../../components/Callout';
-import { present } from '../../../components/overlays/overlayStore';
+import { present } from '../../../stores/overlays';
 import { useIdentity } from '../../../context/session';
 import { deviceTimeZone } from '../../../helpers/region';
 import { useServerForm } from '../../../hooks/useServerForm';

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { labelsQuery } from '../../../api/todos';
-import { ChoiceChip } from '../../../components/Badges';
+import { ChoiceChip } from '../../../components/Chips';
 import { pickPerson } from '../../../components/overlays/peoplePicker';
 import { chooseOne } from '../../../components/overlays/prompts';
 import { SearchBox } from '../../../components/SearchBox';

@@ -1,6 +1,6 @@
 import type { Todo } from '@groupware/core/todos';
 import type { ComponentProps } from 'react';
-import { Chip } from '../../../components/Badges';
+import { Chip } from '../../../components/Chips';
 import { Row } from '../../../components/Layout';
 import { t } from '../../../i18n';
 import { formatInstant } from '../../../i18n/format';

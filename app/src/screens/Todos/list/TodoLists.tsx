@@ -4,7 +4,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { todosQuery } from '../../../api/todoLists';
-import { ChoiceChip } from '../../../components/Badges';
+import { ChoiceChip } from '../../../components/Chips';
 import { Column, Row } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
 import { useToday } from '../../../hooks/useToday';

@@ -1,7 +1,7 @@
 import type { Todo } from '@groupware/core/todos';
 import { TODO_LIMITS } from '@groupware/core/todos';
 import { create } from 'zustand';
-import { showToast } from '../../../components/overlays/toast';
+import { showToast } from '../../../stores/toast';
 import { t } from '../../../i18n';
 
 /** Outside the tree, so that selecting a card renders that card alone. Null while not selecting. */

@@ -6,7 +6,7 @@ import { queryClient } from '../../../api/queryClient';
 import { warningsQuery } from '../../../api/todos';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
-import { present } from '../../../components/overlays/overlayStore';
+import { present } from '../../../stores/overlays';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { messageOf } from '../../api/errors';
+import { messageOf } from '../api/errors';
 
 export interface Toast {
   message: string;

@@ -2,10 +2,10 @@ import { localDate, localDay, localTime } from '@groupware/core/time';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { Button } from '../components/Button';
-import { PickerBox } from '../components/form/PickerBox';
-import { t } from '../i18n';
-import { currentDay, formatDay, formatTimeOfDay } from '../i18n/format';
+import { Button } from '../Button';
+import { PickerBox } from './PickerBox';
+import { t } from '../../i18n';
+import { currentDay, formatDay, formatTimeOfDay } from '../../i18n/format';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 
 const MODES = {

@@ -1,8 +1,10 @@
-import type { Screens } from '../../navigations/screens';
+import type { Screens } from '../../routing/screens';
 import { AcceptInviteScreen } from './AcceptInviteScreen';
 import { CreateWorkspaceScreen } from './CreateWorkspaceScreen';
 
-declare module '../../navigations/screens' {
+export { invitePath } from './invitePath';
+
+declare module '../../routing/screens' {
   interface ScreenParams {
     CreateWorkspace: undefined;
     /** `server` is set by "Open in the app". */
@@ -11,7 +13,7 @@ declare module '../../navigations/screens' {
 }
 
 /** The ways into a workspace, for someone who is signed out. */
-export const onboardingEntryScreens: Screens = {
+export const joiningScreens: Screens = {
   CreateWorkspace: {
     component: CreateWorkspaceScreen,
     path: 'create',

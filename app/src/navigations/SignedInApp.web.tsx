@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { BrandPage } from '../components/BrandPage';
 import { Button } from '../components/Button';
 import { t } from '../i18n';
-import { Starting } from '../navigations/Starting';
+import { Starting } from './Starting';
 
 const useDownload = create<{ Stack?: ComponentType; failed: boolean }>(() => ({ failed: false }));
 
@@ -12,7 +12,7 @@ const useDownload = create<{ Stack?: ComponentType; failed: boolean }>(() => ({ 
 async function download() {
   useDownload.setState({ failed: false });
   try {
-    const { SignedInStack } = await import('../navigations/SignedInStack');
+    const { SignedInStack } = await import('./SignedInStack');
     useDownload.setState({ Stack: SignedInStack });
   } catch {
     useDownload.setState({ failed: true });

@@ -16,8 +16,8 @@ import { WorkspaceAddress } from '../../components/WorkspaceAddress';
 import { isPhoneBrowser, servedFrom } from '../../helpers/host';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
-import { useEntryByLink } from '../SignIn/useEntryByLink';
+import type { ScreenProps } from '../../routing/screens';
+import { useEntryByLink } from '../SignIn';
 import { invitePath } from './invitePath';
 
 export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInvite'>) {

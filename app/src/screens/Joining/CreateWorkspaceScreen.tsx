@@ -13,7 +13,7 @@ import { useSession } from '../../context/session';
 import { deviceRegion } from '../../helpers/region';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigations/screens';
+import type { ScreenProps } from '../../routing/screens';
 
 export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspace'>) {
   const { begin } = useSession();

@@ -24,27 +24,4 @@ export const useStyles = themedStyles((colors) => ({
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentFill },
   bounded: { maxWidth: '100%' },
-  count: {
-    minWidth: 20,
-    paddingHorizontal: 5,
-    paddingVertical: space.xxs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.attention,
-  },
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  track: {
-    height: 6,
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-    backgroundColor: colors.border,
-  },
-  progress: { height: '100%', backgroundColor: colors.accent },
-  emblem: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    overflow: 'hidden',
-  },
 }));

@@ -1,6 +1,6 @@
-import { useIsDark, usePalette } from '../styles/theme';
-import { space, TOUCH_TARGET, typography } from '../styles/tokens';
-import { InputFrame } from '../components/form/InputFrame';
+import { useIsDark, usePalette } from '../../styles/theme';
+import { space, TOUCH_TARGET, typography } from '../../styles/tokens';
+import { InputFrame } from './InputFrame';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 
 export function DateTimeInput({

@@ -1,4 +1,4 @@
 // A phone has all of its code from the start. The web fetches this part later.
-export { SignedInStack as SignedInApp } from '../navigations/SignedInStack';
+export { SignedInStack as SignedInApp } from './SignedInStack';
 
 export const prefetchSignedInApp = (): void => undefined;
