@@ -6,7 +6,7 @@ import type { Bus } from './bus';
 import { postgresBus } from './bus/postgresBus';
 import type { Clock } from './clock';
 import { systemClock } from './clock';
-import { openDatabase } from './database';
+import { openDatabase } from './database/open';
 import type { Db } from './database';
 import { migrate } from './database/migrations';
 import type { Migrations } from './database/migrations';

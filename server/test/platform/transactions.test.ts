@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../../src/platform/database';
+import { openDatabase } from '../../src/platform/database/open';
 import { prepared } from '../../src/platform/database/prepared';
 import { transact } from '../../src/platform/work';
 import { sharedServer } from '../support';

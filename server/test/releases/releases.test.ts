@@ -2,7 +2,7 @@ import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, inject, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../../src/platform/database';
+import { openDatabase } from '../../src/platform/database/open';
 import { readSettings } from '../../src/platform/settings';
 import { Member } from '../support/Company';
 import { TestServer } from '../support/TestServer';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
-import { inBatches } from '.';
+import { inBatches } from './batches';
 import type { Db, Tables } from '.';
 
 const eachOf = <Column extends string>(columns: Column[], source: (column: Column) => string) =>
