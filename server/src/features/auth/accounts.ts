@@ -1,4 +1,3 @@
-import { prepared } from '../../platform/database/prepared';
 import { noChangeTo } from '../../platform/database/updates';
 import { sessionInvalid } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
@@ -20,12 +19,8 @@ export const createAccount = ({ db }: Work, userId: string, passwordHash: string
     .returningAll()
     .executeTakeFirstOrThrow();
 
-const accountOf = prepared((db, { userId }: { userId: string }) =>
-  db.selectFrom('accounts').selectAll().where('userId', '=', userId),
-);
-
-export const findAccount = async ({ db }: Scope, userId: string) =>
-  (await accountOf(db, { userId }))[0];
+export const findAccount = ({ db }: Scope, userId: string) =>
+  db.selectFrom('accounts').selectAll().where('userId', '=', userId).executeTakeFirst();
 
 /**
  * Holds a user's account row until the transaction ends. Whatever checks or changes their way in

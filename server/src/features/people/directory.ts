@@ -2,7 +2,6 @@ import type { PersonRef, Role, User } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
 import { inBatches } from '../../platform/database';
 import type { Db } from '../../platform/database';
-import { prepared } from '../../platform/database/prepared';
 import { invalidField } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 
@@ -47,12 +46,10 @@ export async function getUsers({ db }: Scope, ids: Iterable<string>, among = eve
   return users;
 }
 
-const byEmail = prepared((db, { workspaceId, email }: Pick<User, 'workspaceId' | 'email'>) =>
-  activeUsers(db).where((user) => user.and({ workspaceId, email })),
-);
-
-export const findUserByEmail = async ({ db }: Scope, workspaceId: string, email: string) =>
-  (await byEmail(db, { workspaceId, email: canonical(email) }))[0];
+export const findUserByEmail = ({ db }: Scope, workspaceId: string, email: string) =>
+  activeUsers(db)
+    .where((user) => user.and({ workspaceId, email: canonical(email) }))
+    .executeTakeFirst();
 
 export const usersWithRole = ({ db }: Scope, workspaceId: string, ...roles: Role[]) =>
   activeUsers(db)

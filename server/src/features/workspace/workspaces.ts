@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 import { canonical, fold } from '@groupware/core/text';
 import type { Workspace, WorkspaceChanges, WorkSite } from '@groupware/core/workspace';
 import { bit } from '../../platform/database';
-import { prepared } from '../../platform/database/prepared';
 import { noChangeTo } from '../../platform/database/updates';
 import { ApiError } from '../../platform/errors';
 import { defineEvent } from '../../platform/events';
@@ -57,12 +56,9 @@ export async function lockWorkspace({ db }: Work, id: string): Promise<Workspace
   return fromRow(await query.executeTakeFirstOrThrow());
 }
 
-const byCode = prepared((db, { code }: { code: string }) =>
-  db.selectFrom('workspaces').selectAll().where('code', '=', code),
-);
-
 export async function findWorkspaceByCode({ db }: Scope, code: string) {
-  const [row] = await byCode(db, { code: canonical(code) });
+  const query = db.selectFrom('workspaces').selectAll().where('code', '=', canonical(code));
+  const row = await query.executeTakeFirst();
   return row && fromRow(row);
 }
 

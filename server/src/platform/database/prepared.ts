@@ -6,8 +6,8 @@ class Slot {
 }
 
 /**
- * For the hottest queries, where building the SQL costs more than running it. `build` is called
- * once, with stand-ins for the values: it may pass them to Kysely, but never compute with them.
+ * Builds a query's SQL once. Use it only where a profile shows the gain (docs/performance.md).
+ * `build` gets stand-ins for the values: it may pass them to Kysely, but never compute with them.
  */
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,

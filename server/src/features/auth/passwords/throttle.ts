@@ -1,7 +1,6 @@
 import type { AccountName } from '@groupware/core/auth';
 import { canonical } from '@groupware/core/text';
 import { DAY, SECOND } from '@groupware/core/time';
-import { prepared } from '../../../platform/database/prepared';
 import { tooFast } from '../../../platform/errors';
 import type { Scope, Work } from '../../../platform/work';
 
@@ -25,21 +24,13 @@ function refuseIfWaiting(tally: { count: number; lastAt: number } | undefined, n
   if (left > 0) throw tooFast(left, 'Too many wrong passwords.');
 }
 
-const tallyOf = prepared((db, { key }: { key: string }) =>
-  db.selectFrom('wrongPasswords').selectAll().where('key', '=', key),
-);
-
-const dropTally = prepared((db, { key }: { key: string }) =>
-  db.deleteFrom('wrongPasswords').where('key', '=', key).returningAll(),
-);
-
 /**
  * Spares the hashing while the wait lasts. Both outcomes below check again, with the row held, so
  * that a burst of guesses learns no more than one guess after another would.
  */
 export async function requireAllowance({ db, now }: Scope, key: string) {
-  const [tally] = await tallyOf(db, { key });
-  refuseIfWaiting(tally, now);
+  const tally = db.selectFrom('wrongPasswords').selectAll().where('key', '=', key);
+  refuseIfWaiting(await tally.executeTakeFirst(), now);
 }
 
 export async function countWrongPassword({ db, now }: Work, key: string) {
@@ -61,5 +52,5 @@ export async function countRightPassword(work: Work, key: string) {
   refuseIfWaiting(await restoreAllowance(work, key), work.now);
 }
 
-export const restoreAllowance = async ({ db }: Work, key: string) =>
-  (await dropTally(db, { key }))[0];
+export const restoreAllowance = ({ db }: Work, key: string) =>
+  db.deleteFrom('wrongPasswords').where('key', '=', key).returningAll().executeTakeFirst();
