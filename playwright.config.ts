@@ -8,8 +8,6 @@ export default defineConfig({
   // A test spends much of its time waiting, so two pay even on two cores.
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
-  // A test that passes only on its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

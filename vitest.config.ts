@@ -5,8 +5,6 @@ const shared = {
   // Loading the server takes longer than most files' tests, so a worker's files share its modules.
   isolate: false,
   restoreMocks: true,
-  // As in the screen and browser tests; the report names a test that needed it.
-  retry: process.env.CI ? 1 : 0,
   testTimeout: 60_000,
   hookTimeout: 60_000,
 };

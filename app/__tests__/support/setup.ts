@@ -3,8 +3,6 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 // The server answers when it likes, which no `act` can wrap.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
