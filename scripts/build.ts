@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { chmodSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseEnv } from 'node:util';
 import { buildSync } from 'esbuild';
 import { dependencies } from '../package.json';
 import { filesIn } from './files';
@@ -17,15 +16,6 @@ const WEB_INPUTS = [
   'app/metro.config.js',
   'scripts/webBundle.ts',
 ];
-
-const LAUNCH_SETTINGS = 'server/launch.env';
-
-/** Two lines that are both shell and JavaScript. `env -S` would do, but Alpine's has no -S. */
-function launcher() {
-  const settings = Object.entries(parseEnv(readFileSync(LAUNCH_SETTINGS, 'utf8')));
-  const defaults = settings.map(([name, value]) => `${name}="\${${name}-${value}}"`);
-  return `#!/bin/sh\n':' //; ${defaults.join(' ')} exec node "$0" "$@"`;
-}
 
 /** Bundled CommonJS packages call `require`, which an ES module lacks. */
 const DEFINE_REQUIRE =
@@ -48,7 +38,7 @@ async function buildIfStale(name: string, inputs: string[], build: (outDir: stri
   writeFileSync(stamp, wanted);
 }
 
-await buildIfStale('server', ['server/src', LAUNCH_SETTINGS], (outdir) => {
+await buildIfStale('server', ['server/src'], (outdir) => {
   buildSync({
     entryPoints: {
       main: 'server/src/cli/main.ts',
@@ -63,11 +53,8 @@ await buildIfStale('server', ['server/src', LAUNCH_SETTINGS], (outdir) => {
     target: 'node20',
     // The root package depends on just those that hold native code or load files of their own.
     external: [...Object.keys(dependencies), 'pg-native'],
-    // The process keeps its source in memory. Names stay, for stack traces.
-    minifyWhitespace: true,
-    minifySyntax: true,
     legalComments: 'external',
-    banner: { js: [launcher(), DEFINE_REQUIRE].join('\n') },
+    banner: { js: DEFINE_REQUIRE },
   });
   chmodSync(join(outdir, 'main.js'), 0o755);
 });

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { StartupError } from '../platform/errors';
 import { readSettings } from '../platform/settings';
 import type { Settings } from '../platform/settings';

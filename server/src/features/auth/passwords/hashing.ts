@@ -9,11 +9,8 @@ import { newToken } from '../../../platform/ids';
 /** Argon2id is the library's default algorithm. It runs on the thread pool. */
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
-/**
- * Two more than the pool has threads (`launch.env`): a thread that finishes finds the next hash
- * while the main one waits for the disk, and work on files never queues behind more than two.
- */
-const inTurn = pLimit(5);
+/** Node's pool has four threads. A burst of sign-ins leaves one of them for work on files. */
+const inTurn = pLimit(3);
 
 const commonPasswords = new Set(
   dictionary['passwords-common'].filter(({ length }) => length >= MIN_PASSWORD_LENGTH),
