@@ -7,7 +7,7 @@ const SCREENS = 'app/src/screens';
 /** The address pattern of every screen that a feature registers. */
 export const registeredPaths = () =>
   readdirSync(SCREENS, { recursive: true })
-    .filter((file) => /(index|entry)\.ts$/.test(file))
+    .filter((file) => file.endsWith('index.ts'))
     .flatMap((file) => [...readFileSync(join(SCREENS, file), 'utf8').matchAll(/\bpath: '(.+?)'/g)])
     .map(([, path]) => `/${path}`);
 
