@@ -7,4 +7,13 @@ config.transformer.getTransformOptions = async (_, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
+// The web build names a font with only the icons in use (scripts/webBundle.ts).
+const { ICON_FONT } = process.env;
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    ICON_FONT && name.endsWith('/Ionicons.ttf') ? ICON_FONT : name,
+    platform,
+  );
+
 module.exports = config;

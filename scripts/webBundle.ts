@@ -1,18 +1,23 @@
 import { createHash } from 'node:crypto';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { basename, dirname, join } from 'node:path';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import subsetFont from 'subset-font';
+import { ICON_NAMES } from '../app/src/components/icons';
 import { filesIn } from './files';
 import { expo } from './run';
 
 const SCRIPTS = '_expo/static/js/web';
+const WHOLE_ICON_FONT =
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+/** app/metro.config.js bundles this in place of the whole font. */
+const ICON_FONT = resolve('app/generated/Ionicons.ttf');
 
 const readText = (path: string) => readFileSync(path, 'utf8');
 
-const hashOf = (content: string | Buffer) =>
-  createHash('sha256').update(content).digest('hex').slice(0, 32);
+const hashOf = (content: string) => createHash('sha256').update(content).digest('hex').slice(0, 32);
 
 function fileLike(folder: string, fits: (name: string) => boolean) {
   const file = filesIn(folder).find((path) => fits(basename(path)));
@@ -21,39 +26,18 @@ function fileLike(folder: string, fits: (name: string) => boolean) {
 }
 
 export async function buildWebBundle(outDir: string) {
-  expo(`export --platform web --output-dir ../${outDir}`);
-  await trimIconFont(outDir);
+  await writeIconFont();
+  expo(`export --platform web --output-dir ../${outDir}`, { ICON_FONT });
   preloadWhenSignedIn(outDir);
   for (const file of filesIn(outDir).filter((path) => /\.(js|ttf)$/.test(path))) compress(file);
 }
 
-/** The icons that the source names in a string, each also with any ending that it appends. */
-function iconsInUse() {
-  const source = ['app/src', 'core/src'].flatMap(filesIn).map(readText).join();
-  const words = source.match(/(?<=['"])[a-z-]+(?=['"])/g) ?? [];
-  const endings = ['', ...(source.match(/(?<=\})-[a-z-]+(?=`)/g) ?? [])];
-  const names = new Set(words.flatMap((word) => endings.map((ending) => word + ending)));
-  return Object.entries(glyphs)
-    .filter(([name]) => names.has(name))
-    .map(([, codePoint]) => String.fromCodePoint(codePoint))
-    .join('');
-}
-
-async function trimIconFont(outDir: string) {
-  const font = fileLike(outDir, (name) => name.startsWith('Ionicons.'));
-  const fontName = supersede(font, await subsetFont(readFileSync(font), iconsInUse()));
-  const page = join(outDir, 'index.html');
-  const entry = fileLike(outDir, (name) => name.endsWith('.js') && readText(page).includes(name));
-  const entryName = supersede(entry, readText(entry).replace(basename(font), fontName));
-  writeFileSync(page, readText(page).replace(basename(entry), entryName));
-}
-
-/** Browsers keep a file for a year, so new content needs a new name. Gives that name. */
-function supersede(file: string, content: string | Buffer) {
-  const name = basename(file).replace(/[\da-f]{32}/, hashOf(content));
-  rmSync(file);
-  writeFileSync(join(dirname(file), name), content);
-  return name;
+/** Of the font's 1,300 icons, keeps those that the app draws. */
+async function writeIconFont() {
+  const whole = readFileSync(fileURLToPath(import.meta.resolve(WHOLE_ICON_FONT)));
+  const drawn = String.fromCodePoint(...ICON_NAMES.map((name) => glyphs[name]));
+  mkdirSync(dirname(ICON_FONT), { recursive: true });
+  writeFileSync(ICON_FONT, await subsetFont(whole, drawn));
 }
 
 /** Someone who is signed in needs both parts of the app at once, so they are fetched side by side. */

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Color } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
+import type { ICON_NAMES } from './icons';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = (typeof ICON_NAMES)[number];
 
 interface Props {
   name: IconName;
