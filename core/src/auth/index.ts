@@ -1,3 +1,4 @@
+export * from '../mfaMethods';
 export * from './codes';
 export * from './records';
 export * from './schemas';

@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
+import { MFA_METHODS, SENT_METHODS } from '../mfaMethods';
 import { choice, email, filledText, flag, id, shape, text, textThat } from '../validation';
-import { MFA_METHODS, SENT_METHODS } from './records';
 import { ACCOUNT_FILTERS, LOG_CATEGORIES } from './security';
 
 export const MIN_PASSWORD_LENGTH = 12;

@@ -1,6 +1,6 @@
+import type { MfaMethod, ProofMethod, SentMethod } from '../mfaMethods';
 import type { PersonRef, Role } from '../people';
 import type { Instant } from '../time';
-import type { MfaMethod, ProofMethod, SentMethod } from './records';
 
 /** Where a request came from. */
 export interface Origin {

@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
-import type { MfaMethod } from '../auth';
+import type { MfaMethod } from '../mfaMethods';
 import type { TimeOfDay } from '../time';
 import { isTimeOfDay } from '../time';
 import { choice, filledText, id, shape, text, textThat, timeZone } from '../validation';
