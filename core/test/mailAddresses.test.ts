@@ -1,15 +1,5 @@
 import { expect, test } from 'vitest';
-import { replyRecipients, splitAddresses } from '../src/mail';
-
-test.each([
-  ['a@x.test,b@x.test; c@x.test d@x.test, ', ['a@x.test', 'b@x.test', 'c@x.test', 'd@x.test']],
-  ['Ana Ruiz <a@x.test>; "Okafor, Ben" <b@x.test>', ['a@x.test', 'b@x.test']],
-  ['<a@x.test>', ['a@x.test']],
-  ['Ana', ['Ana']],
-  [' ', []],
-])('the addresses in %j', (line, addresses) => {
-  expect(splitAddresses(line)).toEqual(addresses);
-});
+import { replyRecipients } from '../src/mail';
 
 test.each([
   ['ben', false, { to: ['ana'], cc: [] }],

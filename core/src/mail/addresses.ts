@@ -1,12 +1,5 @@
 import type { MailMessage } from './records';
 
-/** The addresses in a line as people type or paste it, with any `Name <…>` wrappers taken off. */
-export const splitAddresses = (line: string) =>
-  line
-    .replace(/(^|[,;\n])\s*(?:"[^"]*"\s*|[^,;\n<>@"]*)<([^<>]*)>/g, '$1$2')
-    .split(/[\s,;]+/)
-    .filter(Boolean);
-
 /** Who a reply goes to. One to my own mail goes to the people that it went to. */
 export function replyRecipients(
   { from, to, cc }: Pick<MailMessage, 'from' | 'to' | 'cc'>,

@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
-import { choice, email, isEmail, listOf, text, textThat } from '@groupware/core/validation';
+import { mailbox } from '@groupware/core/addresses';
+import { choice, email, listOf, text, textThat } from '@groupware/core/validation';
 import { mixed, object, ValidationError } from 'yup';
 import { StartupError } from './errors';
 
@@ -37,8 +38,6 @@ function parseIceServers(json: string) {
   }
 }
 
-const isMailbox = (from: string) => isEmail(/<([^<>]+)>\s*$/.exec(from)?.[1] ?? from);
-
 const hasNoLogin = (address = '') => !URL.canParse(address) || new URL(address).username === '';
 
 function parseHeader(line = ''): [string, string] | undefined {
@@ -60,7 +59,7 @@ const environmentSchema = object({
     4000,
   ),
   SMTP_URL: url('smtp', 'smtps'),
-  MAIL_FROM: textThat(isMailbox, 'Use an address, such as Groupware <no-reply@example.com>.'),
+  MAIL_FROM: mailbox('Use an address, such as Groupware <no-reply@example.com>.'),
   SMS_URL: url('http', 'https').test({
     message: 'Put the user name and password in SMS_HEADER, or in the query.',
     test: hasNoLogin,

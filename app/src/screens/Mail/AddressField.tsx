@@ -1,4 +1,4 @@
-import { splitAddresses } from '@groupware/core/mail';
+import { readAddresses } from '@groupware/core/addresses';
 import type { MailDraft } from '@groupware/core/mail';
 import { useState } from 'react';
 import { personQuery } from '../../api/people';
@@ -19,7 +19,7 @@ export function AddressField(props: FieldProps<MailDraft>) {
   const addresses = value ?? [];
   // What was typed stays as it is, until the value changes in some other way.
   const [typed, setTyped] = useState('');
-  const isAsTyped = splitAddresses(typed).join() === addresses.join();
+  const isAsTyped = readAddresses(typed).join() === addresses.join();
 
   async function addColleagues() {
     const picked = (await pickPeople({ title: label })) ?? [];
@@ -39,7 +39,7 @@ export function AddressField(props: FieldProps<MailDraft>) {
         value={isAsTyped ? typed : addresses.join(', ')}
         onChangeText={(text) => {
           setTyped(text);
-          setValue(splitAddresses(text));
+          setValue(readAddresses(text));
         }}
         action={
           <IconButton

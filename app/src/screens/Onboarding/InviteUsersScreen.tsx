@@ -1,3 +1,4 @@
+import { readAddresses } from '@groupware/core/addresses';
 import { ROLES } from '@groupware/core/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { createInvites, invitesQuery } from '../../api/onboarding';
@@ -15,7 +16,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
-import { inviteFormSchema, splitAddresses } from './inviteForm';
+import { inviteFormSchema } from './inviteForm';
 import { InviteRow } from './InviteRow';
 
 export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
@@ -45,7 +46,7 @@ function InviteForm() {
     schema: inviteFormSchema,
     defaultValues: { emails: '', role: 'employee', departmentId: null },
     send: ({ emails, ...rest }, key) =>
-      createInvites({ ...rest, emails: splitAddresses(emails) }, key),
+      createInvites({ ...rest, emails: readAddresses(emails) }, key),
     refreshes: ['invites'],
     onSaved({ items, mailed }) {
       form.resetField('emails');

@@ -1,4 +1,4 @@
-import { splitAddresses } from '@groupware/core/mail';
+import { readAddresses } from '@groupware/core/addresses';
 import { canonical } from '@groupware/core/text';
 import { SECOND } from '@groupware/core/time';
 import type { Platform } from '../../platform/platform';
@@ -22,7 +22,7 @@ interface Refusal {
 export function outsideRoute({ senders, settings: { userMailFrom, smtp } }: Platform) {
   if (!senders.mail || !smtp || !userMailFrom) return undefined;
   const address = canonical(userMailFrom);
-  if (splitAddresses(canonical(smtp.from)).includes(address)) return undefined;
+  if (readAddresses(canonical(smtp.from)).includes(address)) return undefined;
   return { sender: senders.mail, address };
 }
 
