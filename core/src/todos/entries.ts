@@ -1,14 +1,17 @@
 import type { PersonRef } from '../people';
 import type { Instant } from '../time';
-import type { Extension, Todo } from './records';
+import type { FieldWith } from './fields';
+import type { Extension, TodoFields } from './records';
 
-type Shown = 'title' | 'due' | 'dueTime' | 'timeZone' | 'priority' | 'labels' | 'repeat';
+export type QuotedField = Exclude<FieldWith<{ timeline: 'quoted' }>, 'assigneeId'>;
 
 /** One field's change. Long fields say only that they changed. */
 export type FieldChange =
-  | { [Field in Shown]: { field: Field; from: Todo[Field]; to: Todo[Field] } }[Shown]
+  | {
+      [Field in QuotedField]: { field: Field; from: TodoFields[Field]; to: TodoFields[Field] };
+    }[QuotedField]
   | { field: 'assigneeId'; from: string; to: string; toName: string }
-  | { field: 'notes' | 'steps' | 'attachmentIds' | 'remindBeforeMin' };
+  | { field: FieldWith<{ timeline: 'named' }> };
 
 export interface Progress {
   done: string | null;

@@ -1,4 +1,5 @@
 export * from './entries';
+export * from './fields';
 export * from './links';
 export * from './listing';
 export * from './records';

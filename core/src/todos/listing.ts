@@ -68,9 +68,5 @@ function isDueWithin({ dueFrom, dueTo }: TodoQuery, todo: Todo) {
   return day !== null && day >= (dueFrom ?? day) && day <= (dueTo ?? day);
 }
 
-function isInView({ view = 'mine', status = 'open' }: TodoQuery, todo: Todo) {
-  if (view === 'trash' || !todo.can.work) return view === 'trash' && todo.can.restore;
-  if (view === 'requests') return todo.can.decide;
-  const isGivenAway = todo.can.edit && todo.assigneeId !== todo.creatorId;
-  return todo.status === status && isGivenAway === (view === 'assigned');
-}
+const isInView = ({ view = 'mine', status = 'open' }: TodoQuery, todo: Todo) =>
+  todo.views.includes(view) && (view === 'trash' || todo.status === status);

@@ -4,6 +4,9 @@ import type { Day, Instant, TimeOfDay } from '../time';
 export const TODO_STATUSES = ['open', 'done'] as const;
 export type TodoStatus = (typeof TODO_STATUSES)[number];
 
+export const TODO_VIEWS = ['mine', 'assigned', 'requests', 'trash'] as const;
+export type TodoView = (typeof TODO_VIEWS)[number];
+
 /** Most pressing first. */
 export const PRIORITIES = ['urgent', 'high', 'medium', 'low'] as const;
 export type Priority = (typeof PRIORITIES)[number];
@@ -59,22 +62,28 @@ export interface TodoPermissions {
   restore: boolean;
 }
 
-export interface Todo {
-  id: string;
+/** What a caller can set. Each has its rules in `TODO_FIELDS`. */
+export interface TodoFields {
   title: string;
   notes: string | null;
   assigneeId: string;
-  assignee: PersonRef;
-  creatorId: string;
-  creator: PersonRef;
-  status: TodoStatus;
+  due: Day | null;
+  dueTime: TimeOfDay | null;
+  timeZone: string;
   priority: Priority | null;
   labels: string[];
   steps: Step[];
   attachmentIds: string[];
-  due: Day | null;
-  dueTime: TimeOfDay | null;
-  timeZone: string;
+  repeat: Repeat | null;
+  remindBeforeMin: number | null;
+}
+
+export interface Todo extends TodoFields {
+  id: string;
+  assignee: PersonRef;
+  creatorId: string;
+  creator: PersonRef;
+  status: TodoStatus;
   /** The moment that `due` and `dueTime` name; null without a time. */
   dueAt: Instant | null;
   overdue: boolean;
@@ -84,10 +93,8 @@ export interface Todo {
   originalDue: Day | null;
   /** The request for more time that waits for an answer. */
   extension: Extension | null;
-  repeat: Repeat | null;
   /** The to-do that finishing this one opened. */
   nextId: string | null;
-  remindBeforeMin: number | null;
   blocked: boolean;
   /** What the latest progress update says that it waits for. */
   blockedBy: string | null;
@@ -99,6 +106,8 @@ export interface Todo {
   version: number;
   /** What the caller may do with it. */
   can: TodoPermissions;
+  /** The caller's views that hold it. None, if it is no longer theirs to see. */
+  views: TodoView[];
 }
 
 export interface TodoCounts {

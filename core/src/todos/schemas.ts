@@ -1,60 +1,11 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
-import { attachmentIds } from '../files';
-import {
-  choice,
-  day,
-  filledText,
-  flag,
-  id,
-  listOf,
-  shape,
-  text,
-  textThat,
-  timeOfDay,
-  timeZone,
-  wholeNumber,
-} from '../validation';
+import { choice, day, filledText, flag, id, listOf, shape, text, wholeNumber } from '../validation';
+import { fieldTraits, stepTitle } from './fields';
 import { SOURCE_KINDS } from './links';
-import {
-  NON_WORKING_DAY_CHOICES,
-  PRIORITIES,
-  REPEAT_BASES,
-  TODO_LIMITS as LIMITS,
-  TODO_STATUSES,
-} from './records';
-import { parseRule } from './repeatRule';
+import { PRIORITIES, TODO_LIMITS as LIMITS, TODO_STATUSES, TODO_VIEWS } from './records';
 
-export const repeatSchema = shape({
-  rule: textThat(
-    (rule) => parseRule(rule) !== null,
-    'Use a daily, weekly, monthly or yearly rule, such as FREQ=WEEKLY;BYDAY=MO.',
-  ).required(),
-  from: choice(REPEAT_BASES),
-  nonWorkingDay: choice(NON_WORKING_DAY_CHOICES),
-});
-export type RepeatInput = InferType<typeof repeatSchema>;
-
-export const stepTitle = () => filledText(LIMITS.title);
-
-/** With the `id` of a step that is there, it keeps that step's tick unless `done` says otherwise. */
-const stepSchema = shape({ id: id(), title: stepTitle().required(), done: flag() });
-export type StepInput = InferType<typeof stepSchema>;
-
-const editableFields = {
-  title: filledText(LIMITS.title),
-  notes: text(LIMITS.notes).nullable(),
-  assigneeId: id(),
-  due: day().nullable(),
-  dueTime: timeOfDay().nullable(),
-  timeZone: timeZone(),
-  priority: choice(PRIORITIES).nullable(),
-  labels: listOf(filledText(LIMITS.label).required(), LIMITS.labels).nullable(),
-  steps: listOf(stepSchema, LIMITS.steps).nullable(),
-  attachmentIds: attachmentIds().nullable(),
-  repeat: repeatSchema.optional().nullable().default(undefined),
-  remindBeforeMin: wholeNumber(0, LIMITS.remindBeforeMin).nullable(),
-};
+const editableFields = fieldTraits('schema');
 
 const sourceSchema = shape({ kind: choice(SOURCE_KINDS).required(), id: id().required() });
 
@@ -77,7 +28,7 @@ export type TodoEdits = Partial<Omit<NewTodo, 'source'>>;
 
 export const todoQuerySchema = shape({
   ...pageFields,
-  view: choice(['mine', 'assigned', 'requests', 'trash']),
+  view: choice(TODO_VIEWS),
   status: choice(TODO_STATUSES),
   q: text(LIMITS.title),
   label: text(LIMITS.label),

@@ -36,6 +36,7 @@ test.each(readdirSync(FIXTURES))('what release %s stored opens whole', async (re
   server.clock.set(at);
   await server.listen();
   // A migration that moves data must say here where it went.
+  stored.todos = stored.todos.map(({ searchBits, shelf, ...todo }) => ({ ...todo, state: shelf }));
   expect(await rowsByTable(environment)).toMatchObject(stored);
   for (const [path, answer] of Object.entries(answers)) {
     const { body, bytes } = await server.as(token).send('GET', path);

@@ -4,7 +4,7 @@ import { deliverChanges } from './views/live';
 import { reminder } from './timing/reminders';
 import { routes } from './routes';
 import { discardStaged } from './transfer/staging';
-import { migrations } from './storage/tables';
+import { migrations } from './storage/migrations';
 import { teamworkRoutes } from './teamworkRoutes';
 import { purgeExpired } from './editing/trash';
 
@@ -16,10 +16,10 @@ export const todos: Feature = {
   jobs: [reminder, discardStaged],
 };
 
-export type { ReadyChange } from './editing/commit';
+export type { ReadyChange } from './editing/change';
 export { inExportOrder, mineAmong, myDueSpans } from './transfer/exporting';
 export type { ExportedTodo } from './transfer/exporting';
 export { personalTodoMaker } from './transfer/importing';
 export type { ImportedTodo } from './transfer/importing';
 export { Staging } from './transfer/staging';
-export type { StoredTodo } from './storage/stored';
+export type { StoredTodo } from './storage/record';

@@ -28,11 +28,16 @@ export class Schema {
     options: { unique?: boolean; onlyWith?: string } = {},
   ) {
     const { unique, onlyWith } = options;
-    const name = [table, ...columns, ...(onlyWith ? ['with', onlyWith] : [])].join('_');
+    const name = indexName(table, columns, onlyWith);
     let index = this.db.schema.createIndex(name).on(table).columns(columns);
     if (unique) index = index.unique();
     if (onlyWith) index = index.where(sql.ref(onlyWith), 'is not', null);
     await index.execute();
+  }
+
+  /** Takes what `createIndex` was given. */
+  async dropIndex(table: string, columns: string[], options: { onlyWith?: string } = {}) {
+    await this.db.schema.dropIndex(indexName(table, columns, options.onlyWith)).execute();
   }
 
   private column(name: string, definition: string) {
@@ -42,6 +47,9 @@ export class Schema {
     return sql`${sql.id(name)} ${sql.raw(type)}`;
   }
 }
+
+const indexName = (table: string, columns: string[], onlyWith?: string) =>
+  [table, ...columns, ...(onlyWith ? ['with', onlyWith] : [])].join('_');
 
 const names = (columns: string[]) => sql.join(columns.map((column) => sql.id(column)));
 

@@ -1,11 +1,10 @@
-import type { Todo } from '@groupware/core/todos';
+import type { FormField, Todo } from '@groupware/core/todos';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Callout } from '../../../components/Callout';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { describeValue } from '../wording';
-import type { FormField } from './editing';
 
 interface Props {
   current: Todo;

@@ -1,4 +1,5 @@
-import type { Todo } from '@groupware/core/todos';
+import type { FormField, Todo } from '@groupware/core/todos';
+import { FORM_FIELDS } from '@groupware/core/todos';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,8 +12,8 @@ import { present } from '../../../stores/overlays';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { ConflictCard } from './ConflictCard';
-import { changesIn, differs, editedFields, FORM_FIELDS, formSchema, formValuesOf } from './editing';
-import type { FormField, TodoFormValues } from './editing';
+import { changesIn, differs, editedFields, formSchema, formValuesOf } from './editing';
+import type { TodoFormValues } from './editing';
 import { TodoFields } from './TodoFields';
 
 export const openEditForm = (todo: Todo) =>

@@ -1,5 +1,5 @@
 import type { Day } from '@groupware/core/time';
-import type { Todo } from '@groupware/core/todos';
+import type { FormField, Todo } from '@groupware/core/todos';
 import { useWatch } from 'react-hook-form';
 import { ChipsField, DateTimeField } from '../../../components/form/ChoiceFields';
 import { Field, useField } from '../../../components/form/Field';
@@ -16,7 +16,7 @@ import { useStyles } from '../todos.styles';
 import { DayCallout } from '../warnings/DayCallout';
 import { describeReminder, priorityOptions, reminderOptions } from '../wording';
 import { wrappingLine } from '../wrappingLine';
-import type { FormField, TodoFormValues } from './editing';
+import type { TodoFormValues } from './editing';
 import { LabelsField } from './LabelsField';
 import { RepeatField } from './RepeatField';
 

@@ -1,22 +1,10 @@
-import type { Todo, TodoChanges } from '@groupware/core/todos';
-import { newTodoSchema, todoChangesSchema } from '@groupware/core/todos';
+import type { FormField, Todo, TodoChanges } from '@groupware/core/todos';
+import { FORM_FIELDS, newTodoSchema, todoChangesSchema } from '@groupware/core/todos';
 import type { InferType } from 'yup';
 import { deviceTimeZone } from '../../../helpers/region';
 
 export const formSchema = newTodoSchema.concat(todoChangesSchema.pick(['expected']));
 export type TodoFormValues = InferType<typeof formSchema>;
-
-export const FORM_FIELDS = [
-  'title',
-  'notes',
-  'assigneeId',
-  'due',
-  'dueTime',
-  'priority',
-  'labels',
-  'repeat',
-] as const;
-export type FormField = (typeof FORM_FIELDS)[number];
 
 const pick = (values: TodoChanges, fields: readonly FormField[]): TodoChanges =>
   Object.fromEntries(fields.map((field) => [field, values[field]]));

@@ -1,17 +1,21 @@
 import type { Day } from '@groupware/core/time';
 import { addDays, daysBetween } from '@groupware/core/time';
 import type { BulkChange, BulkResult } from '@groupware/core/todos';
+import { TODO_FIELDS } from '@groupware/core/todos';
 import { wallClock } from '../../../platform/clock';
 import type { Acting, Work } from '../../../platform/work';
 import { requireColleague } from '../../people';
-import { editing, unchanged } from './changes';
-import { commit } from './commit';
-import type { Change } from './commit';
-import { withStatus } from './finishing';
+import { inView, permissionsOf } from '../policy';
+import type { Permission } from '../policy';
+import type { StoredTodo } from '../storage/record';
+import { lockTodos, visibleTodosForUpdate } from '../storage/stored';
+import { todayOf } from '../timing/moments';
 import { presentTodos } from '../views/presenting';
-import { fromRow, todosForUpdate, visibleTodosForUpdate } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
-import { todayOf } from '../views/summaries';
+import { unchanged } from './change';
+import type { Change } from './change';
+import { commit } from './commit';
+import { editing } from './edits';
+import { withStatus } from './finishing';
 import { deleting, isRestorable, restoring } from './trash';
 
 /** Changes those that the caller may change. */
@@ -27,18 +31,25 @@ export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkCh
 
 export async function moveOverdueToToday(work: Acting<Work>) {
   const today = todayOf(work);
-  const overdue = await todosForUpdate(work.db)
-    .where((todo) => todo.and({ assigneeId: work.actor.id, shelf: 'open' }))
-    .where('sortKey', '<', today)
-    .execute();
-  return applyToMany(work, overdue.map(fromRow), { action: 'move', due: today });
+  const overdue = await lockTodos(work, (todo) =>
+    todo.and([inView(work.actor.id, 'mine')(todo), todo('sortKey', '<', today)]),
+  );
+  return applyToMany(work, overdue, { action: 'move', due: today });
 }
 
 type Request = Omit<BulkChange, 'ids'>;
 
+const NEEDS: Record<Request['action'], Permission> = {
+  finish: 'work',
+  reopen: 'work',
+  move: TODO_FIELDS.due.needs,
+  assign: TODO_FIELDS.assigneeId.needs,
+  delete: 'edit',
+  restore: 'restore',
+};
+
 async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Request) {
-  const isOpenToBoth = request.action === 'finish' || request.action === 'reopen';
-  const isAllowed = (todo: StoredTodo) => isOpenToBoth || todo.creatorId === work.actor.id;
+  const isAllowed = (todo: StoredTodo) => permissionsOf(todo, work.actor.id)[NEEDS[request.action]];
   const changes = await plan(work, todos.filter(isAllowed), request);
   const saved = await commit(
     work,

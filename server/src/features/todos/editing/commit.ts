@@ -1,34 +1,22 @@
 import type { User } from '@groupware/core/people';
-import type { EntryContent } from '@groupware/core/todos';
 import { inBatches } from '../../../platform/database';
 import { newId } from '../../../platform/ids';
 import type { Scope, Work } from '../../../platform/work';
 import { getUsers } from '../../people';
 import { recountLabels } from '../storage/labels';
-import { publish } from '../views/live';
-import { sendNotices } from '../teamwork/notifications';
-import { syncReminders } from '../timing/reminders';
-import { toRow, withMoments } from '../timing/schedule';
-import type { StoredTodo } from '../storage/stored';
-import type { EntryRow, TodoRow } from '../storage/tables';
+import type { StoredTodo } from '../storage/record';
+import { toRow } from '../storage/rows';
+import type { EntryRow } from '../storage/tables';
 import { upsertRows } from '../storage/upsert';
+import { sendNotices } from '../teamwork/notifications';
+import { withMoments } from '../timing/moments';
+import { reminder, syncReminders } from '../timing/reminders';
+import { publish } from '../views/live';
+import { todoFiles } from './attachments';
+import type { Change, ReadyChange } from './change';
 
 /** With the person in whose name it writes. */
 type Authored<Context> = Context & { actor: User };
-
-/** What happens to one to-do. A new one has no `before`. */
-export interface Change {
-  before?: StoredTodo;
-  after: StoredTodo;
-  /** For its timeline, and the source of notifications. */
-  entries: EntryContent[];
-}
-
-/** A change with all that is to be stored worked out. */
-export interface ReadyChange extends Change {
-  row: TodoRow;
-  entryRows: EntryRow[];
-}
 
 export function makeReady({ actor, now }: Authored<Scope>, change: Change, assigneeZone: string) {
   const { before, entries } = change;
@@ -74,4 +62,15 @@ export async function commit(work: Authored<Work>, changes: Change[]): Promise<R
 export async function commitOne(work: Authored<Work>, change: Change, ...consequences: Change[]) {
   const [saved = change] = await commit(work, [change, ...consequences]);
   return saved.after;
+}
+
+/** Removes locked to-dos for good, with no stay in the trash. */
+export async function erase(work: Work, todos: StoredTodo[]) {
+  const ids = todos.map(({ id }) => id);
+  if (ids.length === 0) return;
+  await work.db.deleteFrom('todos').where('id', 'in', ids).execute();
+  await todoFiles.detach(work, ids);
+  await reminder.cancel(work, ...ids);
+  await recountLabels(work, todos, []);
+  publish(work, todos);
 }

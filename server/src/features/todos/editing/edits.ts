@@ -1,65 +1,27 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Repeat, RepeatInput, Step, StepInput, TodoEdits } from '@groupware/core/todos';
-import { tidyLabels } from '@groupware/core/todos';
+import type { PersonRef } from '@groupware/core/people';
+import type {
+  FieldChange,
+  FieldName,
+  Repeat,
+  RepeatInput,
+  Step,
+  StepInput,
+  TodoEdits,
+  TodoFields,
+} from '@groupware/core/todos';
+import { tidyLabels, TODO_FIELDS } from '@groupware/core/todos';
 import { invalidField } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Acting, Scope } from '../../../platform/work';
+import { fieldsOf } from '../storage/record';
+import type { StoredTodo } from '../storage/record';
+import { todayOf } from '../timing/moments';
 import { firstOccurrence, workingDaysOf } from '../timing/repeats';
-import type { StoredTodo } from '../storage/stored';
-import { todayOf } from '../views/summaries';
+import type { Change } from './change';
 
-/** A personal to-do with nothing filled in. */
-export const blankTodo = ({ actor, now }: Acting<Scope>): StoredTodo => ({
-  id: newId(),
-  creatorId: actor.id,
-  assigneeId: actor.id,
-  title: '',
-  notes: null,
-  status: 'open',
-  priority: null,
-  due: null,
-  dueTime: null,
-  timeZone: actor.timeZone,
-  originalDue: null,
-  nextId: null,
-  remindBeforeMin: null,
-  reminderChosen: 0,
-  blockedBy: null,
-  commentCount: 0,
-  createdAt: now,
-  doneAt: null,
-  deletedAt: null,
-  version: 0,
-  labels: [],
-  steps: [],
-  attachmentIds: [],
-  series: null,
-  extension: null,
-  source: null,
-  dueAt: null,
-  overdueAt: null,
-  remindAt: null,
-});
-
-/** The fields that a caller can set, in the form in which they are stored. */
-export const fieldsOf = (todo: StoredTodo) => ({
-  title: todo.title,
-  notes: todo.notes,
-  assigneeId: todo.assigneeId,
-  due: todo.due,
-  dueTime: todo.dueTime,
-  timeZone: todo.timeZone,
-  priority: todo.priority,
-  labels: todo.labels,
-  steps: todo.steps,
-  attachmentIds: todo.attachmentIds,
-  repeat: todo.series?.repeat ?? null,
-  remindBeforeMin: todo.remindBeforeMin,
-});
-export type Fields = ReturnType<typeof fieldsOf>;
-
-/** What a caller sent, in that same form. Fields that were left out stay out. */
-export function tidyEdits(edits: TodoEdits, presentSteps: Step[]): Partial<Fields> {
+/** What a caller sent, in that same form. TodoFields that were left out stay out. */
+export function tidyEdits(edits: TodoEdits, presentSteps: Step[]): Partial<TodoFields> {
   const { title, notes, labels, steps, attachmentIds, repeat } = edits;
   const tidy = {
     ...edits,
@@ -87,14 +49,18 @@ function tidySteps(given: StepInput[], present: Step[]): Step[] {
 }
 
 /** The names of the given fields whose values are not the to-do's. */
-export function differingFields(todo: StoredTodo, given: Partial<Fields>) {
+export function differingFields(todo: StoredTodo, given: Partial<TodoFields>) {
   const present = fieldsOf(todo);
-  const names = Object.keys(given) as (keyof Fields)[];
+  const names = Object.keys(given) as FieldName[];
   return names.filter((name) => !isDeepStrictEqual(given[name], present[name]));
 }
 
 /** Applies edits, and whatever must follow from them. */
-export async function applyEdits(scope: Acting<Scope>, before: StoredTodo, edits: Partial<Fields>) {
+export async function applyEdits(
+  scope: Acting<Scope>,
+  before: StoredTodo,
+  edits: Partial<TodoFields>,
+) {
   const cleared = edits.due === null && before.due !== null && { dueTime: null, repeat: null };
   const { repeat, ...fields } = { ...fieldsOf(before), ...cleared, ...edits };
   const todo: StoredTodo = { ...before, ...fields };
@@ -122,3 +88,23 @@ export async function applyEdits(scope: Acting<Scope>, before: StoredTodo, edits
 
 export const seriesStart = (scope: Acting<Scope>, repeat: Repeat, timeZone: string) =>
   firstOccurrence(repeat, { today: todayOf(scope), timeZone, isWorkingDay: workingDaysOf(scope) });
+
+/** Edits as a change, with a timeline entry that says what differs. `assignee` is a new one. */
+export async function editing(
+  scope: Acting<Scope>,
+  before: StoredTodo,
+  edits: Partial<TodoFields>,
+  assignee?: PersonRef,
+): Promise<Change> {
+  const after = await applyEdits(scope, before, edits);
+  const [from, to] = [fieldsOf(before), fieldsOf(after)];
+  const changes = differingFields(before, to)
+    // A reminder that only follows the time is not news.
+    .filter((field) => field !== 'remindBeforeMin' || field in edits)
+    .map((field) => {
+      if (TODO_FIELDS[field].timeline === 'named') return { field };
+      const change = { field, from: from[field], to: to[field] };
+      return field === 'assigneeId' ? { ...change, toName: assignee?.name } : change;
+    }) as FieldChange[];
+  return { before, after, entries: changes.length > 0 ? [{ kind: 'changed', changes }] : [] };
+}

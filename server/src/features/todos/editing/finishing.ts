@@ -3,15 +3,13 @@ import { wallClock } from '../../../platform/clock';
 import { newId } from '../../../platform/ids';
 import type { Acting, Work } from '../../../platform/work';
 import { getUsers } from '../../people';
-import { todoFiles } from './attachments';
-import type { Change } from './commit';
-import { recountLabels } from '../storage/labels';
-import { publish } from '../views/live';
-import { reminder } from '../timing/reminders';
+import type { StoredTodo } from '../storage/record';
+import { lockTodos } from '../storage/stored';
 import { nextOccurrence, workingDaysOf } from '../timing/repeats';
 import type { Occurrence } from '../timing/repeats';
-import { fromRow, todosForUpdate } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
+import { todoFiles } from './attachments';
+import type { Change } from './change';
+import { erase } from './commit';
 
 /**
  * Adds finishing or reopening to each change whose to-do is not in that state yet. Gives the
@@ -81,15 +79,9 @@ const copyFor = (occurrence: Occurrence, todo: StoredTodo, now: number): StoredT
 async function removeUntouchedNext(work: Work, todos: StoredTodo[]) {
   const nextIds = todos.flatMap(({ nextId }) => nextId ?? []);
   if (nextIds.length === 0) return [];
-  const untouched = await todosForUpdate(work.db)
-    .where('id', 'in', nextIds)
-    .where('version', '=', 0)
-    .execute();
-  const ids = untouched.map(({ id }) => id);
-  if (ids.length > 0) await work.db.deleteFrom('todos').where('id', 'in', ids).execute();
-  await todoFiles.detach(work, ids);
-  await reminder.cancel(work, ...ids);
-  await recountLabels(work, untouched.map(fromRow), []);
-  publish(work, untouched.map(fromRow));
-  return ids;
+  const untouched = await lockTodos(work, (todo) =>
+    todo('id', 'in', nextIds).and('version', '=', 0),
+  );
+  await erase(work, untouched);
+  return untouched.map(({ id }) => id);
 }

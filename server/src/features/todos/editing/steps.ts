@@ -3,9 +3,9 @@ import { TODO_LIMITS } from '@groupware/core/todos';
 import { invalidField, notFound } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Acting, Work } from '../../../platform/work';
-import { commitOne } from './commit';
+import type { StoredTodo } from '../storage/record';
 import { todoForUpdate } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
+import { commitOne } from './commit';
 
 const STEPS_EDITED: EntryContent = { kind: 'changed', changes: [{ field: 'steps' }] };
 

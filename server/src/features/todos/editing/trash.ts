@@ -1,17 +1,16 @@
 import { DAY } from '@groupware/core/time';
 import { TODO_LIMITS } from '@groupware/core/todos';
-import type { ExpressionOrFactory, SqlBool } from 'kysely';
-import type { Tables } from '../../../platform/database';
 import { notFound } from '../../../platform/errors';
 import { sweepDue } from '../../../platform/jobs/sweep';
 import { markStale } from '../../../platform/sockets/signals';
 import type { Acting, Work } from '../../../platform/work';
-import { todoFiles } from './attachments';
-import { commitOne } from './commit';
-import type { Change } from './commit';
-import { requireCreator } from '../policy';
+import { inView, requireAllowed } from '../policy';
+import type { Condition } from '../policy';
+import type { StoredTodo } from '../storage/record';
 import { todoForUpdate, visibleTodosForUpdate } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
+import { todoFiles } from './attachments';
+import type { Change } from './change';
+import { commitOne } from './commit';
 
 /** What was deleted at or before this moment is gone for good. */
 export const trashCutoff = (now: number) => now - TODO_LIMITS.trashDays * DAY;
@@ -32,8 +31,7 @@ export const restoring = (before: StoredTodo): Change => ({
 });
 
 export async function deleteTodo(work: Acting<Work>, id: string) {
-  const todo = await todoForUpdate(work, id);
-  requireCreator(work, todo);
+  const todo = await todoForUpdate(work, id, 'edit');
   return commitOne(work, deleting(todo, work.now));
 }
 
@@ -41,10 +39,11 @@ export async function restoreTodo(work: Acting<Work>, id: string) {
   const [todo] = await visibleTodosForUpdate(work, [id]);
   if (todo?.deletedAt === null) return todo;
   if (!todo || !isRestorable(todo, work.now)) throw notFound('to-do');
+  requireAllowed(work.actor, todo, 'restore');
   return commitOne(work, restoring(todo));
 }
 
-async function purge(work: Work, which: ExpressionOrFactory<Tables, 'todos', SqlBool>) {
+async function purge(work: Work, which: Condition) {
   const purged = await work.db.deleteFrom('todos').where(which).returning('id').execute();
   await todoFiles.detach(
     work,
@@ -53,7 +52,7 @@ async function purge(work: Work, which: ExpressionOrFactory<Tables, 'todos', Sql
 }
 
 export async function emptyTrash(work: Acting<Work>) {
-  await purge(work, (todo) => todo.and({ creatorId: work.actor.id, shelf: 'trash' }));
+  await purge(work, inView(work.actor.id, 'trash'));
   markStale(work, [work.actor.id], 'todos', 'list', 'trash');
 }
 

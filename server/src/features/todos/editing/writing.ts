@@ -1,20 +1,18 @@
 import type { NewTodo, TodoChanges } from '@groupware/core/todos';
+import { TODO_FIELDS } from '@groupware/core/todos';
 import { conflict } from '../../../platform/errors';
 import type { Acting, Work } from '../../../platform/work';
 import { requireColleague } from '../../people';
-import { withFilesAttached } from './attachments';
-import { editing } from './changes';
-import { commitOne } from './commit';
-import { applyEdits, blankTodo, differingFields, tidyEdits } from './edits';
-import type { Fields } from './edits';
-import { withStatus } from './finishing';
-import { requireCreator } from '../policy';
-import { presentTodo } from '../views/presenting';
-import { checkedSource } from './sources';
+import { requireAllowed } from '../policy';
+import { blankTodo } from '../storage/record';
+import type { StoredTodo } from '../storage/record';
 import { todoForUpdate } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
-
-const ASSIGNEE_FIELDS: (keyof Fields)[] = ['steps', 'attachmentIds', 'remindBeforeMin'];
+import { presentTodo } from '../views/presenting';
+import { withFilesAttached } from './attachments';
+import { commitOne } from './commit';
+import { applyEdits, differingFields, editing, tidyEdits } from './edits';
+import { withStatus } from './finishing';
+import { checkedSource } from './sources';
 
 export async function createTodo(work: Acting<Work>, { source, ...details }: NewTodo) {
   if (details.assigneeId) await requireColleague(work, details.assigneeId, 'assigneeId');
@@ -30,7 +28,7 @@ export async function changeTodo(work: Acting<Work>, id: string, changes: TodoCh
   const before = await todoForUpdate(work, id);
   const edits = tidyEdits(given, before.steps);
   const edited = differingFields(before, edits);
-  if (edited.some((field) => !ASSIGNEE_FIELDS.includes(field))) requireCreator(work, before);
+  requireAllowed(work.actor, before, ...edited.map((field) => TODO_FIELDS[field].needs));
   if (expected) await requireAsExpected(work, before, expected);
 
   const assignee =

@@ -1,7 +1,8 @@
 import { tidyLabels } from '@groupware/core/todos';
 import { inBatches } from '../../../platform/database';
 import type { Acting, Scope, Work } from '../../../platform/work';
-import type { StoredTodo } from './stored';
+import { peopleOf } from '../policy';
+import type { StoredTodo } from './record';
 import type { LabelRow } from './tables';
 
 type Labelled = Pick<StoredTodo, 'labels' | 'creatorId' | 'assigneeId' | 'deletedAt'>;
@@ -9,9 +10,9 @@ type Labelled = Pick<StoredTodo, 'labels' | 'creatorId' | 'assigneeId' | 'delete
 /** Keeps each person's count of each label, so that listing them reads none of their to-dos. */
 export async function recountLabels({ db }: Work, before: Labelled[], after: Labelled[]) {
   const changes = new Map<string, LabelRow>();
-  function count({ labels, creatorId, assigneeId, deletedAt }: Labelled, step: number) {
-    for (const label of deletedAt === null ? labels : []) {
-      for (const userId of new Set([creatorId, assigneeId])) {
+  function count(todo: Labelled, step: number) {
+    for (const label of todo.deletedAt === null ? todo.labels : []) {
+      for (const userId of peopleOf(todo)) {
         const uses = (changes.get(userId + label)?.uses ?? 0) + step;
         changes.set(userId + label, { userId, label, uses });
       }

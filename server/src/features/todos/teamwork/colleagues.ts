@@ -1,29 +1,29 @@
 import { userChanged, userExited } from '../../people';
-import { unchanged } from '../editing/changes';
+import { unchanged } from '../editing/change';
+import type { Change } from '../editing/change';
 import { commit } from '../editing/commit';
-import type { Change } from '../editing/commit';
+import { lockTodos } from '../storage/stored';
 import { returnedToCreator } from './requests';
-import { fromRow, todosForUpdate } from '../storage/stored';
 
 /** A day ends where the assignee is, so their dated to-dos follow them to another zone. */
 export const followAssigneeZone = userChanged.on(async (work, { before: was, after: user }) => {
   if (was.timeZone === user.timeZone) return;
-  const rows = await todosForUpdate(work.db)
-    .where((todo) => todo.and({ assigneeId: user.id, shelf: 'open' }))
-    .where('due', 'is not', null)
-    .execute();
-  const changes = rows.map(fromRow).map(unchanged);
-  await commit({ ...work, actor: user }, changes);
+  const todos = await lockTodos(work, (todo) =>
+    todo.and({ assigneeId: user.id, state: 'open' }).and('due', 'is not', null),
+  );
+  await commit({ ...work, actor: user }, todos.map(unchanged));
 });
 
 /** What a leaver had to do returns to its creators; what they gave others passes to a successor. */
 export const passOnAtExit = userExited.on(async (work, { user, successorId }) => {
-  const rows = await todosForUpdate(work.db)
-    .where((todo) => todo.or({ creatorId: user.id, assigneeId: user.id }))
-    .where('status', '=', 'open')
-    .whereRef('creatorId', '!=', 'assigneeId')
-    .execute();
-  const changes = rows.map(fromRow).map((before): Change => {
+  const todos = await lockTodos(work, (todo) =>
+    todo.and([
+      todo.or({ creatorId: user.id, assigneeId: user.id }),
+      todo('status', '=', 'open'),
+      todo('creatorId', '!=', todo.ref('assigneeId')),
+    ]),
+  );
+  const changes = todos.map((before): Change => {
     const passed = before.creatorId === user.id ? { ...before, creatorId: successorId } : before;
     const staysAssigned = ![user.id, passed.creatorId].includes(passed.assigneeId);
     const after = staysAssigned ? passed : returnedToCreator(passed);

@@ -2,9 +2,9 @@ import type { PersonRef } from '@groupware/core/people';
 import type { EntryContent } from '@groupware/core/todos';
 import type { Work } from '../../../platform/work';
 import { notifyEach } from '../../notifications';
-import type { Change } from '../editing/commit';
-import { isVisibleTo } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
+import type { Change } from '../editing/change';
+import { isVisibleTo } from '../policy';
+import type { StoredTodo } from '../storage/record';
 
 /** What someone did, by kind of notification. `%` stands for "a to-do" or "12 to-dos". */
 const DEEDS = {

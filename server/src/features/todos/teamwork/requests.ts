@@ -1,17 +1,15 @@
 import type { Extension, ExtensionDecision, NewExtension } from '@groupware/core/todos';
-import { conflict, forbidden, invalidField, refused } from '../../../platform/errors';
+import { conflict, invalidField, refused } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Acting, Work } from '../../../platform/work';
 import { commit, commitOne } from '../editing/commit';
-import { requireCreator } from '../policy';
+import { requireGivenTo } from '../policy';
+import type { StoredTodo } from '../storage/record';
 import { todoForUpdate } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
 
 async function assignedTodoForUpdate(work: Acting<Work>, id: string) {
   const todo = await todoForUpdate(work, id);
-  if (todo.creatorId === work.actor.id) {
-    throw forbidden('This is your own to-do, so you can change it yourself.');
-  }
+  requireGivenTo(work.actor, todo);
   if (todo.status === 'done') throw refused('already_done', 'This to-do is already done.');
   return todo;
 }
@@ -63,8 +61,7 @@ export async function decideRequest(
   id: string,
   decision: ExtensionDecision,
 ) {
-  const todo = await todoForUpdate(work, todoId);
-  requireCreator(work, todo);
+  const todo = await todoForUpdate(work, todoId, 'edit');
   return record(work, todo, { ...openRequest(todo, id), state: decision });
 }
 

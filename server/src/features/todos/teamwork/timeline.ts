@@ -8,9 +8,9 @@ import { forbidden, notFound } from '../../../platform/errors';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { getUsers, loadNames } from '../../people';
 import { commit } from '../editing/commit';
-import { peopleOf } from '../views/presenting';
+import { peopleOf } from '../policy';
+import type { StoredTodo } from '../storage/record';
 import { findTodo, todoForUpdate } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
 import type { EntryRow } from '../storage/tables';
 
 const toEntry = ({ content, createdAt, ...row }: EntryRow, author: PersonRef): TodoEntry => ({

@@ -3,7 +3,8 @@ import type { UpcomingReminder } from '@groupware/core/todos';
 import { defineJob } from '../../../platform/jobs/define';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { notify } from '../../notifications';
-import type { Change } from '../editing/commit';
+import type { Change } from '../editing/change';
+import { visibleTo } from '../policy';
 
 /** iOS keeps 64 scheduled notifications an app. */
 const MAX_UPCOMING = 50;
@@ -12,7 +13,7 @@ export const reminder = defineJob<string>('todo.reminder', async (work, id) => {
   const todo = await work.db
     .selectFrom('todos')
     .select(['assigneeId', 'title'])
-    .where((todo) => todo.and({ id, shelf: 'open' }))
+    .where((todo) => todo.and({ id, state: 'open' }))
     .where('remindAt', '<=', work.now)
     .executeTakeFirst();
   if (!todo) return;
@@ -45,7 +46,7 @@ export async function upcomingReminders(scope: Acting<Scope>): Promise<UpcomingR
     .select(['id', 'title', 'remindAt'])
     .where('assigneeId', '=', scope.actor.id)
     .where('remindAt', '>', scope.now)
-    .where('shelf', '!=', 'staged')
+    .where(visibleTo(scope.actor.id))
     .$narrowType<{ remindAt: number }>()
     .orderBy('remindAt')
     .limit(MAX_UPCOMING)

@@ -6,7 +6,7 @@ import { wallClock } from '../../../platform/clock';
 import { ruleDays } from '../../../platform/ruleDays';
 import type { Acting, Scope } from '../../../platform/work';
 import { workingCalendar } from '../../workdays';
-import type { Series } from '../storage/stored';
+import type { Series } from '../storage/record';
 
 /** How far a day may move to reach a working day. */
 const MAX_SHIFT_DAYS = 21;

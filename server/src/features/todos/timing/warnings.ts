@@ -5,7 +5,7 @@ import type { Acting, Scope } from '../../../platform/work';
 import { approvedAbsences } from '../../leave';
 import { requireColleagues } from '../../people';
 import { workingCalendar } from '../../workdays';
-import { todayOf } from '../views/summaries';
+import { todayOf } from './moments';
 
 /** Each year's holidays take time to work out, and nobody's leave is booked this far ahead. */
 const HORIZON_DAYS = 5 * 366;

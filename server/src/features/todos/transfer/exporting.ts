@@ -2,8 +2,9 @@ import type { Day } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
 import { inBatches } from '../../../platform/database';
 import type { Acting, Scope } from '../../../platform/work';
+import { fromRow } from '../storage/rows';
+import { selectTodos } from '../storage/stored';
 import { presentTodos } from '../views/presenting';
-import { fromRow, selectTodos } from '../storage/stored';
 
 /** Few, since each may hold 20,000 characters of notes. */
 const BATCH_SIZE = 50;
@@ -15,7 +16,7 @@ export interface ExportedTodo extends Todo {
 
 /** What an export holds: every to-do that is the caller's to do, open or done. */
 const mine = ({ db, actor }: Acting<Scope>) =>
-  selectTodos(db).where('assigneeId', '=', actor.id).where('shelf', 'in', ['open', 'done']);
+  selectTodos(db).where('assigneeId', '=', actor.id).where('state', 'in', ['open', 'done']);
 
 /** Looks up by id alone: given the assignee too, SQLite would walk through all of their to-dos. */
 async function loadMine({ db, actor }: Acting<Scope>, ids: string[]) {
@@ -38,7 +39,7 @@ export async function* inExportOrder(scope: Acting<Scope>): AsyncGenerator<Expor
   const listed = await mine(scope)
     .clearSelect()
     .select('id')
-    .orderBy('shelf', 'desc')
+    .orderBy('state', 'desc')
     .orderBy('sortKey')
     .orderBy('id')
     .execute();

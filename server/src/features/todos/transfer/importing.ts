@@ -2,9 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Day } from '@groupware/core/time';
 import type { NewTodo, Repeat, TodoStatus } from '@groupware/core/todos';
 import type { Acting, Scope } from '../../../platform/work';
+import type { Change } from '../editing/change';
 import { makeReady } from '../editing/commit';
-import type { Change } from '../editing/commit';
-import { applyEdits, blankTodo, seriesStart, tidyEdits } from '../editing/edits';
+import { applyEdits, seriesStart, tidyEdits } from '../editing/edits';
+import { blankTodo } from '../storage/record';
 import type { Occurrence } from '../timing/repeats';
 
 /** Its fields must already pass `newTodoSchema`. */

@@ -4,35 +4,37 @@ import { newId } from '../../../platform/ids';
 import { defineJob } from '../../../platform/jobs/define';
 import { transact } from '../../../platform/work';
 import type { Acting, Scope, Work } from '../../../platform/work';
+import type { ReadyChange } from '../editing/change';
 import { writeRows } from '../editing/commit';
-import type { ReadyChange } from '../editing/commit';
 import { recountLabels } from '../storage/labels';
+import { PERSONAL } from '../storage/rows';
 import { publishReload } from '../views/live';
-import { PERSONAL } from '../timing/schedule';
 
 interface Place {
   creatorId: string;
-  shelf: 'staged';
+  state: 'staged';
   groupKey: string;
 }
 
 /** Clears away what an import left when it failed, or its process died. */
-export const discardStaged = defineJob<Place>('todo.discardStaged', ({ db }, place) =>
-  db
-    .deleteFrom('todos')
-    .where((todo) => todo.and(place))
-    .execute(),
+export const discardStaged = defineJob<Place>(
+  'todo.discardStaged',
+  ({ db }, { creatorId, groupKey }) =>
+    db
+      .deleteFrom('todos')
+      .where((todo) => todo.and({ creatorId, state: 'staged', groupKey }))
+      .execute(),
 );
 
 /**
  * Adds many personal to-dos together or not at all, without one long transaction: they are written
- * in batches onto a shelf that no list shows, and then moved off it at once.
+ * in batches into staging, which no view shows, and then moved out of it at once.
  */
 export class Staging {
   private readonly place: Place;
 
   constructor(private readonly scope: Acting<Scope>) {
-    this.place = { creatorId: scope.actor.id, shelf: 'staged', groupKey: newId() };
+    this.place = { creatorId: scope.actor.id, state: 'staged', groupKey: newId() };
   }
 
   async add(todos: ReadyChange[]) {
@@ -55,7 +57,7 @@ export class Staging {
     }
     const rows = await work.db
       .updateTable('todos')
-      .set(({ ref }) => ({ shelf: ref('status'), groupKey: PERSONAL }))
+      .set(({ ref }) => ({ state: ref('status'), groupKey: PERSONAL }))
       .where((todo) => todo.and(place))
       .returning('labels')
       .execute();

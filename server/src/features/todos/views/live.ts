@@ -1,9 +1,11 @@
 import { defineSignal } from '../../../platform/events';
 import type { Work } from '../../../platform/work';
 import { loadNames } from '../../people';
-import { peopleOf, toTodo } from './presenting';
-import { fromRow, isVisibleTo, selectTodos } from '../storage/stored';
-import type { StoredTodo } from '../storage/stored';
+import { isVisibleTo, peopleOf } from '../policy';
+import type { StoredTodo } from '../storage/record';
+import { fromRow } from '../storage/rows';
+import { selectTodos } from '../storage/stored';
+import { toTodo } from './presenting';
 
 /** Past this many, loading a first page again is cheaper than sending each. */
 const MAX_SENT = 100;

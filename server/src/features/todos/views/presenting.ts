@@ -3,8 +3,9 @@ import { toInstant, toInstantOrNull } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
 import type { Acting, Scope } from '../../../platform/work';
 import { loadNames } from '../../people';
-import { permissionsOf } from '../policy';
-import type { StoredTodo } from '../storage/stored';
+import { peopleOf, permissionsOf, viewsOf } from '../policy';
+import { fieldsOf } from '../storage/record';
+import type { StoredTodo } from '../storage/record';
 
 type NameOf = (id: string) => PersonRef;
 
@@ -12,20 +13,11 @@ export function toTodo(todo: StoredTodo, viewerId: string, nameOf: NameOf, now: 
   const isOpen = todo.status === 'open';
   return {
     id: todo.id,
-    title: todo.title,
-    notes: todo.notes,
-    assigneeId: todo.assigneeId,
+    ...fieldsOf(todo),
     assignee: nameOf(todo.assigneeId),
     creatorId: todo.creatorId,
     creator: nameOf(todo.creatorId),
     status: todo.status,
-    priority: todo.priority,
-    labels: todo.labels,
-    steps: todo.steps,
-    attachmentIds: todo.attachmentIds,
-    due: todo.due,
-    dueTime: todo.dueTime,
-    timeZone: todo.timeZone,
     dueAt: toInstantOrNull(todo.dueAt),
     overdue: isOpen && todo.overdueAt !== null && todo.overdueAt <= now,
     overdueAt: toInstantOrNull(todo.overdueAt),
@@ -34,19 +26,16 @@ export function toTodo(todo: StoredTodo, viewerId: string, nameOf: NameOf, now: 
     extension: isOpen ? todo.extension : null,
     blocked: isOpen && todo.blockedBy !== null,
     blockedBy: isOpen ? todo.blockedBy : null,
-    repeat: todo.series?.repeat ?? null,
     nextId: todo.nextId,
-    remindBeforeMin: todo.remindBeforeMin,
     commentCount: todo.commentCount,
     createdAt: toInstant(todo.createdAt),
     doneAt: toInstantOrNull(todo.doneAt),
     deletedAt: toInstantOrNull(todo.deletedAt),
     version: todo.version,
     can: permissionsOf(todo, viewerId),
+    views: viewsOf(todo, viewerId),
   };
 }
-
-export const peopleOf = ({ creatorId, assigneeId }: StoredTodo) => [creatorId, assigneeId];
 
 /** To-dos as the caller sees them. Personal ones need no query for names. */
 export async function presentTodos(scope: Acting<Scope>, todos: StoredTodo[]): Promise<Todo[]> {

@@ -6,31 +6,23 @@ import type { SqlBool } from 'kysely';
 import { containsWords } from '../../../platform/database';
 import { paginate } from '../../../platform/database/paging';
 import type { Acting, Scope } from '../../../platform/work';
-import { presentTodos } from './presenting';
-import { labelKey, PERSONAL, UNGROUPED } from '../timing/schedule';
-import { mayMatch } from '../storage/searchBits';
-import { fromRow, selectTodos } from '../storage/stored';
-import type { TodoRow } from '../storage/tables';
 import { trashCutoff } from '../editing/trash';
+import { inView } from '../policy';
+import { fromRow, labelKey, PERSONAL, UNGROUPED } from '../storage/rows';
+import { selectTodos } from '../storage/stored';
+import { presentTodos } from './presenting';
 
-function inView({ db, actor, now }: Acting<Scope>, query: TodoQuery) {
+/** The view's to-dos, bounded so that the index gives them in order. */
+function selectView({ db, actor, now }: Acting<Scope>, query: TodoQuery) {
   const { view = 'mine', status = 'open', cursor } = query;
-  const todos = selectTodos(db).select(['groupKey', 'sortKey']);
-  const created = (shelf: TodoRow['shelf']) =>
-    todos.where((todo) => todo.and({ creatorId: actor.id, shelf }));
-
-  if (view === 'mine') {
-    return todos.where((todo) => todo.and({ assigneeId: actor.id, shelf: status }));
-  }
-  if (view === 'trash') {
-    const oldest = toInstant(trashCutoff(now));
-    return created('trash').where('groupKey', '=', UNGROUPED).where('sortKey', '>', oldest);
-  }
-  const given =
-    view === 'requests' ? created(status).where('extension', 'is not', null) : created(status);
-  if (status === 'done') return given.where('groupKey', '=', UNGROUPED);
+  const todos = selectTodos(db)
+    .select(['groupKey', 'sortKey'])
+    .where(inView(actor.id, view, status));
+  if (view === 'mine') return todos;
   // A cursor is already past the personal ones, and SQLite would seek by this bound instead.
-  return cursor ? given : given.where('groupKey', '>', PERSONAL);
+  if (!isNewestFirst(query)) return cursor ? todos : todos.where('groupKey', '>', PERSONAL);
+  const closed = todos.where('groupKey', '=', UNGROUPED);
+  return view === 'trash' ? closed.where('sortKey', '>', toInstant(trashCutoff(now))) : closed;
 }
 
 function hasLabel(label: string) {
@@ -46,14 +38,14 @@ function isDueWithin({ dueFrom = '0', dueTo = '9999', ...query }: TodoQuery) {
 
 export async function listTodos(scope: Acting<Scope>, query: TodoQuery) {
   const { q, label, priority, assigneeId, personId } = query;
-  let todos = inView(scope, query);
+  let todos = selectView(scope, query);
   if (assigneeId) todos = todos.where('assigneeId', '=', assigneeId);
   if (personId)
     todos = todos.where((todo) => todo.or({ creatorId: personId, assigneeId: personId }));
   if (priority) todos = todos.where('priority', '=', priority);
   if (label) todos = todos.where(hasLabel(label));
   if (query.dueFrom ?? query.dueTo) todos = todos.where(isDueWithin(query));
-  if (q) todos = todos.where(mayMatch(q)).where(containsWords('searchText', q));
+  if (q) todos = todos.where(containsWords('searchText', q));
 
   const by = isByPerson(query) ? ['groupKey', 'sortKey', 'id'] : ['sortKey', 'id'];
   const direction = isNewestFirst(query) ? 'desc' : 'asc';

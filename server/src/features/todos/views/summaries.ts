@@ -1,13 +1,12 @@
 import type { Page, PageQuery } from '@groupware/core/api';
 import { addDays } from '@groupware/core/time';
 import type { TodoCounts, Workload } from '@groupware/core/todos';
-import { wallClock } from '../../../platform/clock';
 import { mapPage, paginate } from '../../../platform/database/paging';
 import type { Acting, Scope } from '../../../platform/work';
 import { loadNames } from '../../people';
-import { PERSONAL } from '../timing/schedule';
-
-export const todayOf = ({ now, actor }: Acting<Scope>) => wallClock(now, actor.timeZone).day;
+import { inView } from '../policy';
+import { PERSONAL } from '../storage/rows';
+import { todayOf } from '../timing/moments';
 
 /** Counted from the index alone: an open to-do's sort key starts with its day. */
 export function countDue(scope: Acting<Scope>): Promise<TodoCounts> {
@@ -18,7 +17,7 @@ export function countDue(scope: Acting<Scope>): Promise<TodoCounts> {
       fn.countAll<number>().filterWhere('sortKey', '>=', today).as('today'),
       fn.countAll<number>().filterWhere('sortKey', '<', today).as('overdue'),
     ])
-    .where((todo) => todo.and({ assigneeId: scope.actor.id, shelf: 'open' }))
+    .where(inView(scope.actor.id, 'mine'))
     .where('sortKey', '<', addDays(today, 1))
     .executeTakeFirstOrThrow();
 }
@@ -35,7 +34,7 @@ export async function listWorkloads(
       fn.countAll<number>().filterWhere('overdueAt', '<=', scope.now).as('overdue'),
       fn.count<number>('blockedBy').as('blocked'),
     ])
-    .where((todo) => todo.and({ creatorId: scope.actor.id, shelf: 'open' }))
+    .where(inView(scope.actor.id, 'assigned'))
     .$if(!query.cursor, (given) => given.where('groupKey', '>', PERSONAL))
     .groupBy('groupKey');
   const page = await paginate(scope, counts, { by: ['groupKey'] }, query);
