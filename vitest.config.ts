@@ -31,6 +31,7 @@ const inZone = (TZ) => ({
 export default defineConfig({
   test: {
     maxWorkers: '100%',
+    globalSetup: 'scripts/replySchemas.ts',
     projects: [
       { test: { ...shared, name: 'core', include: ['core/test/**/*.test.ts'] } },
       { test: { ...api, name: 'sqlite' } },

@@ -13,6 +13,10 @@ export async function startDemoServer(dataDir: string, port?: string) {
     DATA_DIR: dataDir,
     WORKSPACE_SIGNUP: 'open',
   });
-  const server = await startGroupware({ settings, webRoot: resolve('dist/web') });
+  const server = await startGroupware({
+    settings,
+    webRoot: resolve('dist/web'),
+    replySchemasFile: resolve('dist/contract/replies.json'),
+  });
   return { ...server, senders, stop: () => server.stop().then(senders.stop) };
 }

@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
-import { chmodSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 import { dependencies } from '../package.json';
-import { filesIn } from './files';
+import { buildIfStale } from './buildIfStale';
+import buildReplySchemas from './replySchemas';
 import { buildWebBundle } from './webBundle';
 
-const SHARED_INPUTS = ['package-lock.json', 'scripts/build.ts', 'core/src'];
 const WEB_INPUTS = [
   'app/src',
   'app/assets',
@@ -21,24 +20,9 @@ const WEB_INPUTS = [
 const DEFINE_REQUIRE =
   "const require = process.getBuiltinModule('module').createRequire(import.meta.url);";
 
-/** Builds into `dist/<name>`, unless that was already built from these very inputs. */
-async function buildIfStale(name: string, inputs: string[], build: (outDir: string) => unknown) {
-  const hash = createHash('sha256');
-  for (const file of [...SHARED_INPUTS, ...inputs].flatMap(filesIn))
-    hash.update(file).update(readFileSync(file));
-  const wanted = hash.digest('hex');
-  const outDir = join('dist', name);
-  const stamp = join(outDir, '.built');
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+await buildReplySchemas();
 
-  console.log(`Building the ${name} bundle`);
-  rmSync(outDir, { recursive: true, force: true });
-  mkdirSync(outDir, { recursive: true });
-  await build(outDir);
-  writeFileSync(stamp, wanted);
-}
-
-await buildIfStale('server', ['server/src'], (outdir) => {
+await buildIfStale('server', ['server/src', 'package.json'], (outdir) => {
   buildSync({
     entryPoints: {
       main: 'server/src/cli/main.ts',

@@ -9,7 +9,11 @@ export const tokenOf = (link: string) => new URL(link).searchParams.get('token')
 
 /** Calls the API over real HTTP. `get`, `post` and the like throw on an error; `send` does not. */
 export class Client {
-  readonly server: { url: string; agent?: Agent };
+  readonly server: {
+    url: string;
+    agent?: Agent;
+    onReply?: (method: string, path: string, reply: { status: number; body: unknown }) => void;
+  };
   token?: string;
 
   constructor(server: Client['server'], token?: string) {
@@ -38,7 +42,14 @@ export class Client {
     const isJson =
       bytes.length > 0 && response.headers['content-type']?.startsWith('application/json');
     const answer: unknown = isJson ? JSON.parse(bytes.toString()) : undefined;
-    return { status: response.statusCode ?? 0, headers: response.headers, body: answer, bytes };
+    const reply = {
+      status: response.statusCode ?? 0,
+      headers: response.headers,
+      body: answer,
+      bytes,
+    };
+    this.server.onReply?.(method, path, reply);
+    return reply;
   }
 
   async succeed<Answer>(...call: Parameters<Client['send']>) {

@@ -1,18 +1,19 @@
-import type { Appointment, AppointmentQuery, NewAppointment } from '@groupware/core/appointments';
-import { http } from './client';
-import { NOT_KEPT, pagedQuery } from './paged';
+import type { AppointmentQuery, NewAppointment } from '@groupware/core/appointments';
+import { call } from './client';
+import { pagedQuery } from './paged';
+import { SAVED_OFFLINE } from './queryClient';
 
 /** Only one's own stay on the device: other people's include exits that are not yet announced. */
 export const appointmentsQuery = (filter: AppointmentQuery) => ({
-  ...pagedQuery<Appointment>(['appointments'], '/appointments', filter),
-  ...(filter.view !== 'mine' && NOT_KEPT),
+  ...pagedQuery(['appointments', 'list'], 'GET /appointments', { query: filter }),
+  ...(filter.view === 'mine' && SAVED_OFFLINE),
 });
 
 /** The query keys that an appointment can make stale. */
-export const APPOINTMENT_EFFECTS = ['appointments', 'people', 'departments'];
+export const APPOINTMENT_EFFECTS = ['appointments', 'people', 'departments'] as const;
 
-export const createAppointment = (details: NewAppointment, key: string) =>
-  http.post<Appointment>('/appointments', details, key);
+export const createAppointment = (details: NewAppointment, idempotencyKey: string) =>
+  call('POST /appointments', { body: details, idempotencyKey });
 
 export const undoAppointment = (id: string, how: 'cancel' | 'reverse') =>
-  http.post<Appointment>(`/appointments/${id}/${how}`);
+  call(`POST /appointments/:id/${how}`, { params: { id } });

@@ -6,39 +6,45 @@ import type {
   NewApproval,
 } from '@groupware/core/approvals';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { findListed, pagedQuery } from './paged';
+import { SAVED_OFFLINE } from './queryClient';
 
-const LISTS = ['approvals', 'list'];
+const LISTS = ['approvals', 'list'] as const;
 
-export const approvalsQuery = (view: ApprovalView) =>
-  pagedQuery<ApprovalDoc>(LISTS, '/approvals', { view });
+export const approvalsQuery = (view: ApprovalView) => ({
+  ...pagedQuery(LISTS, 'GET /approvals', { query: { view } }),
+  ...SAVED_OFFLINE,
+});
 
 export const waitingApprovalsQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['approvals', 'waiting'],
-  queryFn: () => http.get<{ count: number }>('/approvals/waiting'),
+  queryFn: () => call('GET /approvals/waiting'),
 });
 
 /** Starts from whichever list has shown it, so that it opens at once and offline. */
 export const approvalQuery = (id: string) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['approvals', 'one', id],
-    queryFn: () => http.get<ApprovalDoc>(`/approvals/${id}`),
+    queryFn: () => call('GET /approvals/:id', { params: { id } }),
     initialData: () => findListed<ApprovalDoc>(LISTS, id),
     refetchOnMount: 'always',
   });
 
-export const createDraft = (draft: NewApproval, key: string) =>
-  http.post<ApprovalDoc>('/approvals', draft, key);
+export const createDraft = (draft: NewApproval, idempotencyKey: string) =>
+  call('POST /approvals', { body: draft, idempotencyKey });
 
 export const changeDraft = (id: string, changes: ApprovalChanges) =>
-  http.patch<ApprovalDoc>(`/approvals/${id}`, changes);
+  call('PATCH /approvals/:id', { params: { id }, body: changes });
 
-export const deleteDraft = (id: string) => http.delete(`/approvals/${id}`);
+export const deleteDraft = (id: string) => call('DELETE /approvals/:id', { params: { id } });
 
-export const submitDraft = (id: string) => http.post(`/approvals/${id}/submit`);
+export const submitDraft = (id: string) => call('POST /approvals/:id/submit', { params: { id } });
 
-export const withdrawApproval = (id: string) => http.post(`/approvals/${id}/withdraw`);
+export const withdrawApproval = (id: string) =>
+  call('POST /approvals/:id/withdraw', { params: { id } });
 
-export const decideApproval = (id: string, decision: ApprovalDecision, key: string) =>
-  http.post(`/approvals/${id}/decision`, decision, key);
+export const decideApproval = (id: string, decision: ApprovalDecision, idempotencyKey: string) =>
+  call('POST /approvals/:id/decision', { params: { id }, body: decision, idempotencyKey });

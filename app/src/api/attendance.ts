@@ -1,18 +1,15 @@
-import type {
-  AttendanceRecord,
-  AttendanceToday,
-  ClockIn,
-  Correction,
-} from '@groupware/core/attendance';
+import type { ClockIn, Correction } from '@groupware/core/attendance';
 import type { Month } from '@groupware/core/months';
 import { MINUTE } from '@groupware/core/time';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
-import { NOT_KEPT, pagedQuery } from './paged';
+import { call } from './client';
+import { pagedQuery } from './paged';
+import { SAVED_OFFLINE } from './queryClient';
 
 export const todayQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['attendance', 'today'],
-  queryFn: () => http.get<AttendanceToday>('/attendance/today'),
+  queryFn: () => call('GET /attendance/today'),
 });
 
 /** Midnight, and a shift that runs out, change today's answer without any write. */
@@ -20,21 +17,20 @@ export const watchedTodayQuery = { ...todayQuery, refetchInterval: MINUTE };
 
 /** Mine, or with `userId` someone else's. */
 export const attendanceMonthQuery = (month: Month, userId?: string) => ({
-  ...pagedQuery<AttendanceRecord>(['attendance', 'month'], '/attendance', { month, userId }),
-  ...(userId ? NOT_KEPT : undefined),
+  ...pagedQuery(['attendance', 'month'], 'GET /attendance', { query: { month, userId } }),
+  ...(!userId && SAVED_OFFLINE),
 });
 
-export const forgottenShiftsQuery = {
-  ...pagedQuery<AttendanceRecord>(['attendance', 'forgotten'], '/attendance/forgotten'),
-  ...NOT_KEPT,
-};
+export const forgottenShiftsQuery = pagedQuery(
+  ['attendance', 'forgotten'],
+  'GET /attendance/forgotten',
+);
 
-export const clockIn = (position: ClockIn) =>
-  http.post<AttendanceRecord>('/attendance/clock-in', position);
+export const clockIn = (position: ClockIn) => call('POST /attendance/clock-in', { body: position });
 
-export const clockOut = () => http.post<AttendanceRecord>('/attendance/clock-out');
+export const clockOut = () => call('POST /attendance/clock-out');
 
-export const correctDay = (correction: Correction, key: string) =>
-  http.post<AttendanceRecord>('/attendance/corrections', correction, key);
+export const correctDay = (correction: Correction, idempotencyKey: string) =>
+  call('POST /attendance/corrections', { body: correction, idempotencyKey });
 
-export const deleteAttendance = (id: string) => http.delete(`/attendance/${id}`);
+export const deleteAttendance = (id: string) => call('DELETE /attendance/:id', { params: { id } });

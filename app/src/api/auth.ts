@@ -1,23 +1,18 @@
 import type {
   AccountName,
-  Challenge,
   ChallengePassword,
   CodeAttempt,
   CodeRequest,
   Credentials,
   EnrollRequest,
   LinkAndPassword,
-  LinkPreview,
   PasswordChange,
-  SentCode,
-  SignedIn,
   SignInAnswer,
 } from '@groupware/core/auth';
 import { queryOptions } from '@tanstack/react-query';
 import { vault } from '../helpers/vault';
-import { http, replacingToken } from './client';
+import { call, replacingToken } from './client';
 import { useConnection } from './connection';
-import { NOT_KEPT } from './paged';
 
 const DEVICE_KEY = 'device-token';
 
@@ -26,13 +21,13 @@ export const rememberDevice = (deviceToken: string) => vault.write(DEVICE_KEY, d
 
 export async function submitPassword(credentials: Credentials) {
   const deviceToken = (await vault.read(DEVICE_KEY)) ?? undefined;
-  return http.post<SignInAnswer>('/auth/sign-in', { ...credentials, deviceToken });
+  return call('POST /auth/sign-in', { body: { ...credentials, deviceToken } });
 }
 
 /** For a call that, made while signed in, may replace the session: its token is used at once. */
-const adoptingToken = <Answer extends SignInAnswer>(call: Promise<Answer>) =>
+const adoptingToken = <Answer extends SignInAnswer>(pending: Promise<Answer>) =>
   replacingToken(
-    call.then(async (answer) => {
+    pending.then(async (answer) => {
       if ('token' in answer && useConnection.getState().token) {
         useConnection.setState({ token: answer.token });
         await rememberDevice(answer.deviceToken);
@@ -42,45 +37,45 @@ const adoptingToken = <Answer extends SignInAnswer>(call: Promise<Answer>) =>
   );
 
 export const submitCode = (attempt: CodeAttempt) =>
-  adoptingToken(http.post<SignedIn>('/auth/mfa/verify', attempt));
+  adoptingToken(call('POST /auth/mfa/verify', { body: attempt }));
 
 export const reauthenticate = (proof: { password: string }) =>
-  adoptingToken(http.post<SignInAnswer>('/auth/reauthenticate', proof));
+  adoptingToken(call('POST /auth/reauthenticate', { body: proof }));
 
 export const changePassword = (change: PasswordChange) =>
-  adoptingToken(http.post<SignedIn>('/auth/password/change', change));
+  adoptingToken(call('POST /auth/password/change', { body: change }));
 
-export const sendCode = (request: CodeRequest) => http.post<SentCode>('/auth/mfa/send', request);
+export const sendCode = (request: CodeRequest) => call('POST /auth/mfa/send', { body: request });
 
 export const resumeChallenge = (challengeId: string) =>
-  http.post<Challenge>('/auth/mfa/status', { challengeId });
+  call('POST /auth/mfa/status', { body: { challengeId } });
 
 export const proposePassword = (details: ChallengePassword) =>
-  http.post<Challenge>('/auth/mfa/password', details);
+  call('POST /auth/mfa/password', { body: details });
 
 export const startEnrollment = (details: EnrollRequest) =>
-  http.post<Challenge>('/auth/mfa/enroll', details);
+  call('POST /auth/mfa/enroll', { body: details });
 
 export const enrollByLink = (details: LinkAndPassword) =>
-  http.post<Challenge>('/auth/mfa/link', details);
+  call('POST /auth/mfa/link', { body: details });
 
 export const forgotPassword = (account: AccountName) =>
-  http.post<{ mailSetUp: boolean }>('/auth/password/forgot', account);
+  call('POST /auth/password/forgot', { body: account });
 
 export const resetPassword = (details: LinkAndPassword) =>
-  http.post('/auth/password/reset', details);
+  call('POST /auth/password/reset', { body: details });
 
-export const requestEmailChange = (details: { email: string }, key: string) =>
-  http.post('/auth/email/change', details, key);
+export const requestEmailChange = (details: { email: string }, idempotencyKey: string) =>
+  call('POST /auth/email/change', { body: details, idempotencyKey });
 
-export const confirmEmail = (token: string) => http.post('/auth/email/confirm', { token });
+export const confirmEmail = (token: string) =>
+  call('POST /auth/email/confirm', { body: { token } });
 
 export const linkPreviewQuery = (token: string) =>
   queryOptions({
-    queryKey: ['linkPreview', token],
-    queryFn: () => http.post<LinkPreview>('/auth/links/preview', { token }),
+    queryKey: ['links', 'account', token],
+    queryFn: () => call('POST /auth/links/preview', { body: { token } }),
     staleTime: 'static',
-    ...NOT_KEPT,
   });
 
-export const endOwnSession = () => http.post('/auth/sign-out');
+export const endOwnSession = () => call('POST /auth/sign-out');

@@ -1,31 +1,23 @@
-import type {
-  Message,
-  NewRoom,
-  Poll,
-  ReactionChange,
-  Room,
-  RoomChanges,
-  RoomDetail,
-} from '@groupware/core/chat';
+import type { NewRoom, ReactionChange, Room, RoomChanges, RoomDetail } from '@groupware/core/chat';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { offlineError } from './errors';
 import { findListed, pagedQuery } from './paged';
-import { queryClient } from './queryClient';
+import { queryClient, SAVED_OFFLINE } from './queryClient';
 import { socket } from './socket';
 
 /** Live events patch these while the app runs, and may have been missed, so each visit asks again. */
-const LIVE = { staleTime: 0 };
+const LIVE = { ...SAVED_OFFLINE, staleTime: 0 };
 
-const ROOM_LIST = ['rooms', 'list'];
+const ROOM_LIST = ['rooms', 'list'] as const;
 
-export const roomsQuery = { ...pagedQuery<Room>(ROOM_LIST, '/rooms'), ...LIVE };
+export const roomsQuery = { ...pagedQuery(ROOM_LIST, 'GET /rooms'), ...LIVE };
 
 /** Starts from the list, so that a room never opened before can be written to offline. */
 export const roomQuery = (id: string) =>
   queryOptions({
     queryKey: ['rooms', id],
-    queryFn: () => http.get<RoomDetail>(`/rooms/${id}`),
+    queryFn: () => call('GET /rooms/:id', { params: { id } }),
     initialData() {
       const listed = findListed<Room>(ROOM_LIST, id);
       return listed && { ...listed, members: [] };
@@ -34,12 +26,17 @@ export const roomQuery = (id: string) =>
   });
 
 export const messagesQuery = (roomId: string) => ({
-  ...pagedQuery<Message>(['messages', roomId], `/rooms/${roomId}/messages`, { readBy: false }),
+  ...pagedQuery(['messages', roomId], 'GET /rooms/:id/messages', {
+    params: { id: roomId },
+    query: { readBy: 'false' },
+  }),
   ...LIVE,
 });
 
 export const roomCollectionQuery = (roomId: string, collection: 'notices' | 'shared') => ({
-  ...pagedQuery<Message>(['rooms', roomId, collection], `/rooms/${roomId}/${collection}`),
+  ...pagedQuery(['rooms', roomId, collection], `GET /rooms/:id/${collection}`, {
+    params: { id: roomId },
+  }),
   ...LIVE,
 });
 
@@ -49,31 +46,34 @@ async function remember(answer: Promise<RoomDetail>) {
   return room;
 }
 
-export const createRoom = (room: NewRoom, key: string) => remember(http.post('/rooms', room, key));
+export const createRoom = (room: NewRoom, idempotencyKey: string) =>
+  remember(call('POST /rooms', { body: room, idempotencyKey }));
 
 export const changeRoom = (id: string, changes: RoomChanges) =>
-  remember(http.patch(`/rooms/${id}`, changes));
+  remember(call('PATCH /rooms/:id', { params: { id }, body: changes }));
 
 export const addMembers = (id: string, memberIds: string[]) =>
-  remember(http.post(`/rooms/${id}/members`, { memberIds }));
+  remember(call('POST /rooms/:id/members', { params: { id }, body: { memberIds } }));
 
-export const leaveRoom = (id: string, quiet: boolean) => http.post(`/rooms/${id}/leave`, { quiet });
+export const leaveRoom = (id: string, quiet: boolean) =>
+  call('POST /rooms/:id/leave', { params: { id }, body: { quiet } });
 
 export async function setNotice(messageId: string, listed: boolean) {
-  const url = `/messages/${messageId}/notice`;
-  const room = await (listed ? http.put<Room>(url, {}) : http.delete<Room>(url));
+  const room = await call(`${listed ? 'PUT' : 'DELETE'} /messages/:id/notice`, {
+    params: { id: messageId },
+  });
   queryClient.setQueryData(roomQuery(room.id).queryKey, (known) => known && { ...known, ...room });
 }
 
 export const editMessage = (id: string, text: string) =>
-  http.patch<Message>(`/messages/${id}`, { text });
+  call('PATCH /messages/:id', { params: { id }, body: { text } });
 
-export const deleteMessage = (id: string) => http.delete<Message>(`/messages/${id}`);
+export const deleteMessage = (id: string) => call('DELETE /messages/:id', { params: { id } });
 
 export const react = (id: string, change: ReactionChange) =>
-  http.patch<Message>(`/messages/${id}/reactions`, change);
+  call('PATCH /messages/:id/reactions', { params: { id }, body: change });
 
-export const closePoll = (id: string) => http.post<Poll>(`/polls/${id}/close`);
+export const closePoll = (id: string) => call('POST /polls/:id/close', { params: { id } });
 
 export const vote = (pollId: string, optionIds: string[]) =>
   socket.send('poll.vote', { pollId, optionIds })

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@groupware/core/api';
+import type { BodyOf, Endpoint, ParamsOf, QueryOf, ReplyOf } from '@groupware/core/contract';
 import { create, isAxiosError, isCancel } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
 import { t } from '../i18n';
@@ -11,9 +12,9 @@ const client = create({ timeout: 20_000 });
 let tokenChange: Promise<unknown> = Promise.resolve();
 
 /** Runs a call that ends this session and starts its successor, without signing out in between. */
-export function replacingToken<Result>(call: Promise<Result>): Promise<Result> {
-  tokenChange = Promise.allSettled([tokenChange, call]);
-  return call;
+export function replacingToken<Result>(answer: Promise<Result>): Promise<Result> {
+  tokenChange = Promise.allSettled([tokenChange, answer]);
+  return answer;
 }
 
 let reauthenticate: (() => Promise<boolean>) | undefined;
@@ -25,11 +26,57 @@ export function reauthenticateWith(ask: () => Promise<boolean>) {
   return () => void (reauthenticate = undefined);
 }
 
+/** A part that is left out where the route has none, or needs none of its fields. */
+type Part<Name extends string, Value> = [keyof Value] extends [never]
+  ? { [_ in Name]?: undefined }
+  : object extends Value
+    ? { [_ in Name]?: Value }
+    : { [_ in Name]: Value };
+
+export type CallInput<Name extends Endpoint> = Part<'params', ParamsOf<Name>> &
+  Part<'query', QueryOf<Name>> &
+  Part<'body', BodyOf<Name>> & {
+    /** With the same key, a repeat gives the first answer and creates nothing. */
+    idempotencyKey?: string;
+    /** The body of a route that takes a file. */
+    bytes?: ArrayBuffer;
+    timeout?: number;
+    /** For a route that answers with a file. */
+    responseType?: 'arraybuffer';
+  };
+
+export type CallArguments<Name extends Endpoint> =
+  object extends CallInput<Name> ? [input?: CallInput<Name>] : [input: CallInput<Name>];
+
+function pathOf(endpoint: Endpoint, params: Record<string, string> = {}) {
+  const path = endpoint.slice(endpoint.indexOf('/'));
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+}
+
+/** The address of a route on this device's server, for what fetches by itself. */
+export const addressOf = <Name extends Endpoint>(endpoint: Name, params: ParamsOf<Name>) =>
+  useConnection.getState().serverUrl + pathOf(endpoint, params);
+
 /**
  * Every call to the server. It fails with a `RequestError`, at once if the device is offline. A
  * call that needs a fresher sign-in asks for one and carries on.
  */
-export async function request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+export function call<Name extends Endpoint>(endpoint: Name, ...[input]: CallArguments<Name>) {
+  const { params, query, body, bytes, idempotencyKey, ...options } = input ?? {};
+  return request<ReplyOf<Name>>({
+    ...options,
+    method: endpoint.slice(0, endpoint.indexOf(' ')),
+    url: pathOf(endpoint, params),
+    params: query,
+    data: bytes ?? body,
+    headers: {
+      'Idempotency-Key': idempotencyKey,
+      'Content-Type': bytes ? 'application/octet-stream' : 'application/json',
+    },
+  });
+}
+
+async function request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
   try {
     return await requestOnce<Answer>(config);
   } catch (error) {
@@ -72,13 +119,3 @@ function toRequestError(cause: unknown): RequestError {
   if (!response || response.status >= 502) return offlineError();
   return new RequestError(response.status, { code: 'unexpected', message: t('common.unexpected') });
 }
-
-export const http = {
-  get: <Answer>(url: string, params?: object) => request<Answer>({ url, params }),
-  /** With the same `idempotencyKey`, a repeat gives the first answer and creates nothing. */
-  post: <Answer>(url: string, data: object = {}, idempotencyKey?: string) =>
-    request<Answer>({ method: 'POST', url, data, headers: { 'Idempotency-Key': idempotencyKey } }),
-  patch: <Answer>(url: string, data: object) => request<Answer>({ method: 'PATCH', url, data }),
-  put: <Answer>(url: string, data: object) => request<Answer>({ method: 'PUT', url, data }),
-  delete: <Answer>(url: string) => request<Answer>({ method: 'DELETE', url }),
-};

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { storedKeys } from '../helpers/storage';
-import { CACHE_MS, queryClient } from './queryClient';
+import { queryClient, SAVED_OFFLINE } from './queryClient';
 
 const PREFIX = 'cache/';
 const MAX_ENTRIES = 200;
@@ -36,7 +36,7 @@ export async function openDeviceCache(userId: string) {
     changed.clear();
   };
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.query.meta?.persist === false) return;
+    if (event.type !== 'updated' || !event.query.meta?.savedOffline) return;
     changed.add(event.query as Query);
     timer ??= setTimeout(flush, WRITE_DELAY_MS);
   });
@@ -61,7 +61,7 @@ async function restore(prefix: string) {
     .map(([key, json]) => ({ key, ...(JSON.parse(json ?? '{}') as Entry) }))
     .sort((a, b) => b.updatedAt - a.updatedAt);
   const kept = saved
-    .filter(({ updatedAt }) => updatedAt > Date.now() - CACHE_MS)
+    .filter(({ updatedAt }) => updatedAt > Date.now() - SAVED_OFFLINE.gcTime)
     .slice(0, MAX_ENTRIES);
   for (const { queryKey, data, updatedAt } of kept)
     queryClient.setQueryData(queryKey, data, { updatedAt });

@@ -1,10 +1,7 @@
 import type {
   Comment,
   CommentInput,
-  Community,
   CommunityChanges,
-  CommunityMember,
-  CommunitySummary,
   JoinDecision,
   MemberQuery,
   NewCommunity,
@@ -13,57 +10,70 @@ import type {
   PostSummary,
 } from '@groupware/core/feed';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { fetchAll, findListed, itemsOf, pagedQuery, withItems } from './paged';
 import type { Paged } from './paged';
-import { queryClient } from './queryClient';
+import { queryClient, SAVED_OFFLINE } from './queryClient';
 
-const POST_LISTS = ['posts', 'list'];
-const POSTS_PER_PAGE = 20;
+const POST_LISTS = ['posts', 'list'] as const;
+const POSTS_PER_PAGE = '20';
 
-export const communitiesQuery = pagedQuery<CommunitySummary>(
-  ['communities', 'list'],
-  '/communities',
-);
+export const communitiesQuery = {
+  ...pagedQuery(['communities', 'list'], 'GET /communities'),
+  ...SAVED_OFFLINE,
+};
 
 export const myCommunitiesQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['communities', 'mine'],
-  queryFn: () => fetchAll<CommunitySummary>('/communities', { view: 'mine' }),
+  queryFn: () => fetchAll('GET /communities', { query: { view: 'mine' } }),
 });
 
 export const communityQuery = (id: string) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['communities', 'one', id],
-    queryFn: () => http.get<Community>(`/communities/${id}`),
+    queryFn: () => call('GET /communities/:id', { params: { id } }),
   });
 
-export const membersQuery = (id: string, filter: MemberQuery) =>
-  pagedQuery<CommunityMember>(['communities', 'members', id], `/communities/${id}/members`, filter);
+export const membersQuery = (id: string, filter: MemberQuery) => ({
+  ...pagedQuery(['communities', 'members', id], 'GET /communities/:id/members', {
+    params: { id },
+    query: filter,
+  }),
+  ...SAVED_OFFLINE,
+});
 
-export const createCommunity = (details: NewCommunity, key: string) =>
-  http.post<Community>('/communities', details, key);
+export const createCommunity = (details: NewCommunity, idempotencyKey: string) =>
+  call('POST /communities', { body: details, idempotencyKey });
 
 export const changeCommunity = (id: string, changes: CommunityChanges) =>
-  http.patch<Community>(`/communities/${id}`, changes);
+  call('PATCH /communities/:id', { params: { id }, body: changes });
 
-export const deleteCommunity = (id: string) => http.delete(`/communities/${id}`);
+export const deleteCommunity = (id: string) => call('DELETE /communities/:id', { params: { id } });
 
-export const askToJoin = (id: string) => http.post<Community>(`/communities/${id}/join`);
+export const askToJoin = (id: string) => call('POST /communities/:id/join', { params: { id } });
 
 export const decideRequest = (id: string, userId: string, decision: JoinDecision) =>
-  http.post<Community>(`/communities/${id}/members/${userId}/decision`, { decision });
+  call('POST /communities/:id/members/:userId/decision', {
+    params: { id, userId },
+    body: { decision },
+  });
 
 export const removeMember = (id: string, userId: string) =>
-  http.delete<Community>(`/communities/${id}/members/${userId}`);
+  call('DELETE /communities/:id/members/:userId', { params: { id, userId } });
 
-export const postsQuery = (communityId?: string) =>
-  pagedQuery<PostSummary>(POST_LISTS, '/posts', { communityId, limit: POSTS_PER_PAGE });
+export const postsQuery = (communityId?: string) => ({
+  ...pagedQuery(POST_LISTS, 'GET /posts', { query: { communityId, limit: POSTS_PER_PAGE } }),
+  ...SAVED_OFFLINE,
+});
 
 /** Starts from whichever feed has already shown it, so that it also opens offline. */
 export const postQuery = (id: string) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['posts', 'one', id],
-    queryFn: () => http.get<PostSummary>(`/posts/${id}`),
+    queryFn: (): Promise<PostSummary> => call('GET /posts/:id', { params: { id } }),
     initialData: () => findListed<PostSummary>(POST_LISTS, id),
     initialDataUpdatedAt: 0,
   });
@@ -82,25 +92,30 @@ export function patchCachedPost(id: string, changes: Partial<PostSummary>) {
   }
 }
 
-export const createPost = (post: NewPost, key: string) =>
-  http.post<PostSummary>('/posts', post, key);
+export const createPost = (post: NewPost, idempotencyKey: string) =>
+  call('POST /posts', { body: post, idempotencyKey });
 
 export const changePost = (id: string, changes: PostChanges) =>
-  http.patch<PostSummary>(`/posts/${id}`, changes);
+  call('PATCH /posts/:id', { params: { id }, body: changes });
 
-export const removePost = (id: string) => http.delete(`/posts/${id}`);
+export const removePost = (id: string) => call('DELETE /posts/:id', { params: { id } });
 
 export const setLike = (id: string, liked: boolean) =>
-  (liked ? http.post : http.delete)<PostSummary>(`/posts/${id}/like`);
+  call(`${liked ? 'POST' : 'DELETE'} /posts/:id/like`, { params: { id } });
 
-export const commentsQuery = (postId: string) =>
-  pagedQuery<Comment>(['comments', postId], `/posts/${postId}/comments`);
+export const commentsQuery = (postId: string) => ({
+  ...pagedQuery(['comments', postId], 'GET /posts/:id/comments', { params: { id: postId } }),
+  ...SAVED_OFFLINE,
+});
 
-export const addComment = (postId: string, comment: CommentInput, key: string) =>
-  http.post<Comment>(`/posts/${postId}/comments`, comment, key);
+export const addComment = (postId: string, comment: CommentInput, idempotencyKey: string) =>
+  call('POST /posts/:id/comments', { params: { id: postId }, body: comment, idempotencyKey });
 
 export const editComment = ({ postId, id }: Comment, changes: CommentInput) =>
-  http.patch<Comment>(`/posts/${postId}/comments/${id}`, changes);
+  call('PATCH /posts/:id/comments/:commentId', {
+    params: { id: postId, commentId: id },
+    body: changes,
+  });
 
 export const removeComment = ({ postId, id }: Comment) =>
-  http.delete(`/posts/${postId}/comments/${id}`);
+  call('DELETE /posts/:id/comments/:commentId', { params: { id: postId, commentId: id } });

@@ -1,53 +1,70 @@
-import type { DriveEntry, DriveQuery, Folder, NewFolder, StoredFile } from '@groupware/core/files';
+import type {
+  DriveEntry,
+  DriveQuery,
+  NewFolder,
+  PreviewSize,
+  StoredFile,
+} from '@groupware/core/files';
 import { MINUTE } from '@groupware/core/time';
 import { queryOptions } from '@tanstack/react-query';
 import { shareDownload } from '../helpers/saveFile';
-import { http, request } from './client';
+import { addressOf, call } from './client';
 import { useConnection } from './connection';
-import { NOT_KEPT, pagedQuery } from './paged';
+import { pagedQuery } from './paged';
+import { SAVED_OFFLINE } from './queryClient';
 
-export const driveQuery = (filter: DriveQuery) =>
-  pagedQuery<DriveEntry>(['drive', 'list'], '/files', filter);
+export const driveQuery = (filter: DriveQuery) => ({
+  ...pagedQuery(['drive', 'list'], 'GET /files', { query: filter }),
+  ...SAVED_OFFLINE,
+});
 
-export const folderQuery = (id: string | undefined) =>
+export const folderQuery = (id = '') =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['drive', 'folder', id],
-    queryFn: () => http.get<Folder>(`/folders/${id}`),
-    enabled: id !== undefined,
+    queryFn: () => call('GET /folders/:id', { params: { id } }),
+    enabled: id !== '',
   });
 
 export const fileQuery = (id: string) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['drive', 'file', id],
-    queryFn: () => http.get<StoredFile>(`/files/${id}`),
+    queryFn: () => call('GET /files/:id', { params: { id } }),
   });
 
 /** Waits while the server draws the first page. */
 export const pageCountQuery = (id: string) =>
   queryOptions({
     queryKey: ['previews', id],
-    queryFn: () => request<{ count: number }>({ url: `/files/${id}/pages`, timeout: 2 * MINUTE }),
-    ...NOT_KEPT,
+    queryFn: () => call('GET /files/:id/pages', { params: { id }, timeout: 2 * MINUTE }),
   });
 
+export const contentAddress = (id: string) => addressOf('GET /files/:id/content', { id });
+
+export const previewAddress = (id: string, size: PreviewSize, page: number) =>
+  `${addressOf('GET /files/:id/preview', { id })}?size=${size}&page=${page}`;
+
 export const markUploadFailed = (id: string) =>
-  http.patch(`/files/${id}`, { uploadState: 'failed' });
+  call('PATCH /files/:id', { params: { id }, body: { uploadState: 'failed' } });
 
-export const deleteFile = (id: string) => http.delete(`/files/${id}`);
+export const deleteFile = (id: string) => call('DELETE /files/:id', { params: { id } });
 
-export const createFolder = (folder: NewFolder, key: string) =>
-  http.post<Folder>('/folders', folder, key);
+export const createFolder = (folder: NewFolder, idempotencyKey: string) =>
+  call('POST /folders', { body: folder, idempotencyKey });
 
-const pathOf = ({ kind, id }: DriveEntry) => `/${kind}s/${id}`;
+export const renameEntry = ({ kind, id }: DriveEntry, name: string) =>
+  call(`PATCH /${kind}s/:id`, { params: { id }, body: { name } });
 
-export const renameEntry = (entry: DriveEntry, name: string) => http.patch(pathOf(entry), { name });
+export const moveEntry = ({ kind, id }: DriveEntry, folderId: string | null): Promise<unknown> =>
+  kind === 'file'
+    ? call('PATCH /files/:id', { params: { id }, body: { folderId } })
+    : call('PATCH /folders/:id', { params: { id }, body: { parentId: folderId } });
 
-export const moveEntry = (entry: DriveEntry, folderId: string | null) =>
-  http.patch(pathOf(entry), entry.kind === 'file' ? { folderId } : { parentId: folderId });
-
-export const deleteEntry = (entry: DriveEntry) => http.delete(pathOf(entry));
+export const deleteEntry = ({ kind, id }: DriveEntry) =>
+  call(`DELETE /${kind}s/:id`, { params: { id } });
 
 export async function downloadFile({ id, name, mime }: StoredFile) {
-  const { url } = await http.post<{ url: string }>(`/files/${id}/address`);
+  const { url } = await call('POST /files/:id/address', { params: { id } });
   await shareDownload(name, mime, useConnection.getState().serverUrl + url);
 }

@@ -8,27 +8,24 @@ import type {
   NewLeaveRequest,
 } from '@groupware/core/leave';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
-import { itemsOf, NOT_KEPT, pagedQuery } from './paged';
+import { call } from './client';
+import { itemsOf, pagedQuery } from './paged';
 import type { Paged } from './paged';
-import { queryClient } from './queryClient';
+import { queryClient, SAVED_OFFLINE } from './queryClient';
 
-const LISTS = ['leave', 'list'];
+const LISTS = ['leave', 'list'] as const;
 
-export const myLeaveQuery = pagedQuery<LeaveRequest>(LISTS, '/leave/requests');
+export const myLeaveQuery = { ...pagedQuery(LISTS, 'GET /leave/requests'), ...SAVED_OFFLINE };
 
 /** Other people's reasons stay off the device. */
-export const othersLeaveQuery = (filter: LeaveQuery) => ({
-  ...pagedQuery<LeaveRequest>(LISTS, '/leave/requests', filter),
-  ...NOT_KEPT,
-});
+export const othersLeaveQuery = (filter: LeaveQuery) =>
+  pagedQuery(LISTS, 'GET /leave/requests', { query: filter });
 
 /** Starts from whichever list has shown it, so that one's own can be read offline. */
 export const leaveRequestQuery = (id: string) =>
   queryOptions({
-    ...NOT_KEPT,
     queryKey: ['leave', 'one', id],
-    queryFn: () => http.get<LeaveRequest>(`/leave/requests/${id}`),
+    queryFn: () => call('GET /leave/requests/:id', { params: { id } }),
     initialDataUpdatedAt: 0,
     initialData: () =>
       queryClient
@@ -38,31 +35,38 @@ export const leaveRequestQuery = (id: string) =>
   });
 
 export const waitingLeaveCountQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['leave', 'waiting'],
-  queryFn: () => http.get<{ count: number }>('/leave/waiting'),
+  queryFn: () => call('GET /leave/waiting'),
 });
 
 export const leaveBalanceQuery = (userId: string, year: number) =>
   queryOptions({
     queryKey: ['leave', 'balance', userId, year],
-    queryFn: () => http.get<LeaveBalance>(`/leave/balances/${userId}/${year}`),
+    queryFn: () =>
+      call('GET /leave/balances/:userId/:year', { params: { userId, year: String(year) } }),
   });
 
 export const leaveSettingsQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['leave', 'settings'],
-  queryFn: () => http.get<LeaveSettings>('/leave/settings'),
+  queryFn: () => call('GET /leave/settings'),
 });
 
-export const requestLeave = (request: NewLeaveRequest, key: string) =>
-  http.post<LeaveRequest>('/leave/requests', request, key);
+export const requestLeave = (request: NewLeaveRequest, idempotencyKey: string) =>
+  call('POST /leave/requests', { body: request, idempotencyKey });
 
 export const decideLeave = (id: string, decision: LeaveDecision) =>
-  http.post<LeaveRequest>(`/leave/requests/${id}/decision`, decision);
+  call('POST /leave/requests/:id/decision', { params: { id }, body: decision });
 
-export const cancelLeave = (id: string) => http.post<LeaveRequest>(`/leave/requests/${id}/cancel`);
+export const cancelLeave = (id: string) =>
+  call('POST /leave/requests/:id/cancel', { params: { id } });
 
 export const changeBalance = ({ userId, year }: LeaveBalance, changes: BalanceChanges) =>
-  http.patch<LeaveBalance>(`/leave/balances/${userId}/${year}`, changes);
+  call('PATCH /leave/balances/:userId/:year', {
+    params: { userId, year: String(year) },
+    body: changes,
+  });
 
 export const changeLeaveSettings = (settings: LeaveSettings) =>
-  http.patch<LeaveSettings>('/leave/settings', settings);
+  call('PATCH /leave/settings', { body: settings });

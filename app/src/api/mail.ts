@@ -1,39 +1,48 @@
 import type { MailDraft, MailFolder, MailMessage } from '@groupware/core/mail';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { findListed, pagedQuery } from './paged';
+import { SAVED_OFFLINE } from './queryClient';
 
-const LISTS = ['mail', 'list'];
+const LISTS = ['mail', 'list'] as const;
 
-export const mailListQuery = (folder: MailFolder) =>
-  pagedQuery<MailMessage>(LISTS, '/mail', { folder });
+export const mailListQuery = (folder: MailFolder) => ({
+  ...pagedQuery(LISTS, 'GET /mail', { query: { folder } }),
+  ...SAVED_OFFLINE,
+});
 
 /** Starts from a list that holds the mail, so that it opens at once and offline too. */
 export const mailQuery = (id: string) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['mail', 'one', id],
-    queryFn: () => http.get<MailMessage>(`/mail/${id}`),
+    queryFn: () => call('GET /mail/:id', { params: { id } }),
     initialData: () => findListed<MailMessage>(LISTS, id),
     initialDataUpdatedAt: 0,
   });
 
 export const unreadMailQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['mail', 'unread'],
-  queryFn: () => http.get<{ count: number }>('/mail/unread'),
+  queryFn: () => call('GET /mail/unread'),
 });
 
-export const sendMail = (mail: MailDraft, key: string, draftId?: string) =>
-  http.post<MailMessage>('/mail', { ...mail, draftId }, key);
+export const sendMail = (
+  { to = [], ...mail }: MailDraft,
+  idempotencyKey: string,
+  draftId?: string,
+) => call('POST /mail', { body: { ...mail, to, draftId }, idempotencyKey });
 
-export const saveDraft = (draft: MailDraft, key: string, draftId?: string) =>
+export const saveDraft = (draft: MailDraft, idempotencyKey: string, draftId?: string) =>
   draftId
-    ? http.put<MailMessage>(`/mail/drafts/${draftId}`, draft)
-    : http.post<MailMessage>('/mail/drafts', draft, key);
+    ? call('PUT /mail/drafts/:id', { params: { id: draftId }, body: draft })
+    : call('POST /mail/drafts', { body: draft, idempotencyKey });
 
-export const markMailRead = (id: string, read: boolean) => http.patch(`/mail/${id}`, { read });
+export const markMailRead = (id: string, read: boolean) =>
+  call('PATCH /mail/:id', { params: { id }, body: { read } });
 
-export const trashMail = (id: string) => http.delete<MailMessage>(`/mail/${id}`);
+export const trashMail = (id: string) => call('DELETE /mail/:id', { params: { id } });
 
-export const restoreMail = (id: string) => http.post(`/mail/${id}/restore`);
+export const restoreMail = (id: string) => call('POST /mail/:id/restore', { params: { id } });
 
-export const eraseMail = (id: string) => http.delete(`/mail/trash/${id}`);
+export const eraseMail = (id: string) => call('DELETE /mail/trash/:id', { params: { id } });

@@ -1,18 +1,20 @@
-import type { Notification } from '@groupware/core/notifications';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { pagedQuery } from './paged';
+import { SAVED_OFFLINE } from './queryClient';
 
-export const notificationsQuery = pagedQuery<Notification>(
-  ['notifications', 'list'],
-  '/notifications',
-);
+export const notificationsQuery = {
+  ...pagedQuery(['notifications', 'list'], 'GET /notifications'),
+  ...SAVED_OFFLINE,
+};
 
 export const unreadNotificationsQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['notifications', 'unread'],
-  queryFn: () => http.get<{ count: number }>('/notifications/unread'),
+  queryFn: () => call('GET /notifications/unread'),
 });
 
-export const markNotificationRead = (id: string) => http.post(`/notifications/${id}/read`);
+export const markNotificationRead = (id: string) =>
+  call('POST /notifications/:id/read', { params: { id } });
 
-export const markAllNotificationsRead = () => http.post('/notifications/read');
+export const markAllNotificationsRead = () => call('POST /notifications/read');

@@ -1,44 +1,33 @@
-import type { SignedIn, SignInAnswer } from '@groupware/core/auth';
-import type {
-  Invite,
-  InviteAcceptance,
-  InvitePreview,
-  NewInvites,
-  NewWorkspace,
-  SentInvites,
-} from '@groupware/core/onboarding';
+import type { InviteAcceptance, NewInvites, NewWorkspace } from '@groupware/core/onboarding';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
-import { NOT_KEPT, pagedQuery } from './paged';
+import { call } from './client';
+import { pagedQuery } from './paged';
 
 export const signupQuery = (serverUrl: string) =>
   queryOptions({
     queryKey: ['signup', serverUrl],
-    queryFn: () => http.get<{ open: boolean }>('/signup'),
-    ...NOT_KEPT,
+    queryFn: () => call('GET /signup'),
   });
 
 export const createWorkspace = (details: NewWorkspace) =>
-  http.post<SignedIn>('/workspaces', details);
+  call('POST /workspaces', { body: details });
 
 // An invite's link grants access, so the list stays off the device.
-export const invitesQuery = { ...pagedQuery<Invite>(['invites'], '/invites'), ...NOT_KEPT };
+export const invitesQuery = pagedQuery(['invites', 'list'], 'GET /invites');
 
-export const createInvites = (details: NewInvites, key: string) =>
-  http.post<SentInvites>('/invites', details, key);
+export const createInvites = (details: NewInvites, idempotencyKey: string) =>
+  call('POST /invites', { body: details, idempotencyKey });
 
-export const resendInvite = (id: string) =>
-  http.post<Invite & Pick<SentInvites, 'mailed'>>(`/invites/${id}/resend`);
+export const resendInvite = (id: string) => call('POST /invites/:id/resend', { params: { id } });
 
-export const revokeInvite = (id: string) => http.delete(`/invites/${id}`);
+export const revokeInvite = (id: string) => call('DELETE /invites/:id', { params: { id } });
 
 export const invitePreviewQuery = (token: string) =>
   queryOptions({
-    queryKey: ['invitePreview', token],
-    queryFn: () => http.post<InvitePreview>('/invites/preview', { token }),
+    queryKey: ['links', 'invite', token],
+    queryFn: () => call('POST /invites/preview', { body: { token } }),
     staleTime: 'static',
-    ...NOT_KEPT,
   });
 
 export const acceptInvite = (details: InviteAcceptance) =>
-  http.post<SignInAnswer>('/invites/accept', details);
+  call('POST /invites/accept', { body: details });

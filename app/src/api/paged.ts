@@ -1,35 +1,45 @@
-import type { Page } from '@groupware/core/api';
+import type { CacheKey, Page, PageQuery, SectionKey } from '@groupware/core/api';
 import { MAX_PAGE_SIZE } from '@groupware/core/api';
-import { MINUTE } from '@groupware/core/time';
+import type { EndpointWith, ReplyOf } from '@groupware/core/contract';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
+import type { CallArguments, CallInput } from './client';
 import { queryClient } from './queryClient';
 
 export type Paged<Item> = InfiniteData<Page<Item>>;
 
-/** Query options for an answer that must not stay on the device. */
-export const NOT_KEPT = { meta: { persist: false }, gcTime: MINUTE };
+type ListEndpoint = EndpointWith<{ reply: { body?: Page<unknown> } }>;
 
-/** A cursor-paged list, cached under `[...key, params]`. A search (`q`) is not kept. */
-export const pagedQuery = <Item>(
-  key: string[],
-  url: string,
-  params: Record<string, unknown> = {},
+type ItemOf<Name extends ListEndpoint> = ReplyOf<Name> extends Page<infer Item> ? Item : never;
+
+function fetchPage<Name extends ListEndpoint>(
+  endpoint: Name,
+  input: CallInput<Name> | undefined,
+  page: PageQuery,
+) {
+  const paged = { ...input, query: { ...input?.query, ...page } } as CallInput<Name>;
+  return call(endpoint, ...([paged] as CallArguments<Name>)) as Promise<Page<ItemOf<Name>>>;
+}
+
+/** A cursor-paged list, cached under `[...key, query]`. */
+export const pagedQuery = <Name extends ListEndpoint>(
+  key: SectionKey,
+  endpoint: Name,
+  ...[input]: CallArguments<Name>
 ) =>
   infiniteQueryOptions({
-    queryKey: [...key, params],
-    queryFn: ({ pageParam }) => http.get<Page<Item>>(url, { ...params, cursor: pageParam }),
+    queryKey: [...key, input?.query ?? {}] as SectionKey,
+    queryFn: ({ pageParam }) => fetchPage(endpoint, input, { cursor: pageParam ?? undefined }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    ...(params.q ? NOT_KEPT : undefined),
   });
 
 export const itemsOf = <Item>(data: Paged<Item> | undefined) =>
   data?.pages.flatMap((page) => page.items) ?? [];
 
 /** An item that a cached list under this key has shown, for its own screen to start from. */
-export const findListed = <Item extends { id: string }>(queryKey: string[], id: string) =>
+export const findListed = <Item extends { id: string }>(queryKey: CacheKey, id: string) =>
   queryClient
     .getQueriesData<Paged<Item>>({ queryKey })
     .flatMap(([, list]) => itemsOf(list))
@@ -40,13 +50,16 @@ export const withItems = <Item>(data: Paged<Item> | undefined, change: (items: I
   data && { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) };
 
 /** Every page of a list that is known to be short. */
-export async function fetchAll<Item>(url: string, params: object = {}): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null = null;
+export async function fetchAll<Name extends ListEndpoint>(
+  endpoint: Name,
+  ...[input]: CallArguments<Name>
+) {
+  const items: ItemOf<Name>[] = [];
+  let cursor: string | undefined;
   do {
-    const page: Page<Item> = await http.get(url, { ...params, cursor, limit: MAX_PAGE_SIZE });
+    const page = await fetchPage(endpoint, input, { cursor, limit: String(MAX_PAGE_SIZE) });
     items.push(...page.items);
-    cursor = page.nextCursor;
+    cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return items;
 }

@@ -2,39 +2,37 @@ import type { Month } from '@groupware/core/months';
 import type {
   BaseChange,
   FlaggedPayslip,
-  PayProfile,
   PayProfileChanges,
-  PayrollRun,
   Payslip,
   PayslipQuery,
 } from '@groupware/core/payroll';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { failedWith } from './errors';
-import { fetchAll, itemsOf, NOT_KEPT, pagedQuery } from './paged';
+import { fetchAll, itemsOf, pagedQuery } from './paged';
 import type { Paged } from './paged';
-import { queryClient } from './queryClient';
+import { queryClient, SAVED_OFFLINE } from './queryClient';
 
-const MINE = ['payroll', 'mine'];
+const MINE = ['payroll', 'mine'] as const;
 
 /** Always fetched on opening: flags follow attendance and leave, which do not mark payroll stale. */
-const LIVE_AND_NOT_KEPT = { ...NOT_KEPT, staleTime: 0 };
+const ALWAYS_FETCHED = { staleTime: 0 };
 
 /** The only pay that is kept on the device. */
-export const myPayslipsQuery = (userId: string) =>
-  pagedQuery<Payslip>(MINE, '/payslips', { userId, state: 'published' });
-
-export const payslipsQuery = (filter: PayslipQuery) => ({
-  ...pagedQuery<Payslip>(['payroll', 'list'], '/payslips', filter),
-  ...NOT_KEPT,
+export const myPayslipsQuery = (userId: string) => ({
+  ...pagedQuery(MINE, 'GET /payslips', { query: { userId, state: 'published' } }),
+  ...SAVED_OFFLINE,
 });
+
+export const payslipsQuery = (filter: PayslipQuery) =>
+  pagedQuery(['payroll', 'list'], 'GET /payslips', { query: filter });
 
 /** One's own starts from the list, so that it can be read offline. */
 export const payslipQuery = (id: string) =>
   queryOptions({
-    ...LIVE_AND_NOT_KEPT,
+    ...ALWAYS_FETCHED,
     queryKey: ['payroll', 'payslip', id],
-    queryFn: () => http.get<FlaggedPayslip>(`/payslips/${id}`),
+    queryFn: () => call('GET /payslips/:id', { params: { id } }),
     initialData: () =>
       queryClient
         .getQueriesData<Paged<Payslip>>({ queryKey: MINE })
@@ -45,47 +43,49 @@ export const payslipQuery = (id: string) =>
 
 export const publishedPayslipQuery = (userId: string, month: Month) =>
   queryOptions({
-    ...LIVE_AND_NOT_KEPT,
+    ...ALWAYS_FETCHED,
     queryKey: ['payroll', 'published', userId, month],
     queryFn: async () =>
-      (await fetchAll<Payslip>('/payslips', { userId, month, state: 'published' }))[0] ?? null,
+      (await fetchAll('GET /payslips', { query: { userId, month, state: 'published' } }))[0] ??
+      null,
   });
 
 export const payrollRunQuery = (month: Month) =>
   queryOptions({
-    ...LIVE_AND_NOT_KEPT,
+    ...ALWAYS_FETCHED,
     queryKey: ['payroll', 'run', month],
-    queryFn: () => http.get<PayrollRun>(`/payroll/runs/${month}`),
+    queryFn: () => call('GET /payroll/runs/:month', { params: { month } }),
   });
 
 /** Null for someone who has none yet. */
 export const payProfileQuery = (userId: string) =>
   queryOptions({
-    ...LIVE_AND_NOT_KEPT,
+    ...ALWAYS_FETCHED,
     queryKey: ['payroll', 'profile', userId],
     queryFn: () =>
-      http.get<PayProfile>(`/pay-profiles/${userId}`).catch((error: unknown) => {
+      call('GET /pay-profiles/:userId', { params: { userId } }).catch((error: unknown) => {
         if (failedWith(error, 'no_pay_profile')) return null;
         throw error;
       }),
   });
 
 export const payrollStatusQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['payroll', 'status'],
-  queryFn: () => http.get<{ hasHr: boolean }>('/payroll/status'),
+  queryFn: () => call('GET /payroll/status'),
 });
 
 export const changePayProfile = (userId: string, changes: PayProfileChanges) =>
-  http.patch<PayProfile>(`/pay-profiles/${userId}`, changes);
+  call('PATCH /pay-profiles/:userId', { params: { userId }, body: changes });
 
-export const runPayroll = (month: Month) => http.post<PayrollRun>('/payroll/runs', { month });
+export const runPayroll = (month: Month) => call('POST /payroll/runs', { body: { month } });
 
 export const publishPayroll = (month: Month) =>
-  http.post<PayrollRun>(`/payroll/runs/${month}/publish`);
+  call('POST /payroll/runs/:month/publish', { params: { month } });
 
 export const changeBase = (id: string, change: BaseChange) =>
-  http.patch<Payslip>(`/payslips/${id}`, change);
+  call('PATCH /payslips/:id', { params: { id }, body: change });
 
-export const discardDraft = (id: string) => http.delete(`/payslips/${id}`);
+export const discardDraft = (id: string) => call('DELETE /payslips/:id', { params: { id } });
 
-export const reopenPayslip = (id: string) => http.post<Payslip>(`/payslips/${id}/reopen`);
+export const reopenPayslip = (id: string) => call('POST /payslips/:id/reopen', { params: { id } });

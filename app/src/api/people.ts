@@ -1,52 +1,58 @@
 import type {
-  Department,
   DepartmentChanges,
-  DepartmentListing,
   NewDepartment,
   OwnProfileChanges,
   PeopleQuery,
   PersonChanges,
   Profile,
-  User,
 } from '@groupware/core/people';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { fetchAll, findListed, pagedQuery } from './paged';
-import { queryClient, refresh } from './queryClient';
+import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
 
-const LISTS = ['people', 'list'];
+const LISTS = ['people', 'list'] as const;
 
-export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => http.get<User>('/me') });
+export const meQuery = queryOptions({
+  ...SAVED_OFFLINE,
+  queryKey: ['me'],
+  queryFn: () => call('GET /me'),
+});
 
 export async function changeOwnProfile(changes: OwnProfileChanges) {
-  queryClient.setQueryData(meQuery.queryKey, await http.patch<User>('/me', changes));
+  queryClient.setQueryData(meQuery.queryKey, await call('PATCH /me', { body: changes }));
 }
 
-export const peopleQuery = (filter: PeopleQuery) => pagedQuery<Profile>(LISTS, '/people', filter);
+export const peopleQuery = (filter: PeopleQuery) => ({
+  ...pagedQuery(LISTS, 'GET /people', { query: filter }),
+  ...(!filter.q && SAVED_OFFLINE),
+});
 
 /** Starts from whichever list has already shown this person. */
 export const personQuery = (id: string) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['people', 'one', id],
-    queryFn: () => http.get<Profile>(`/people/${id}`),
+    queryFn: () => call('GET /people/:id', { params: { id } }),
     initialData: () => findListed<Profile>(LISTS, id),
   });
 
 export const changePerson = (id: string, changes: PersonChanges) =>
-  http.patch<Profile>(`/people/${id}`, changes);
+  call('PATCH /people/:id', { params: { id }, body: changes });
 
 export const departmentsQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['departments'],
-  queryFn: () => fetchAll<DepartmentListing>('/departments'),
+  queryFn: () => fetchAll('GET /departments'),
 });
 
-export async function createDepartment(details: NewDepartment, key: string) {
-  const department = await http.post<Department>('/departments', details, key);
+export async function createDepartment(details: NewDepartment, idempotencyKey: string) {
+  const department = await call('POST /departments', { body: details, idempotencyKey });
   await refresh('departments');
   return department;
 }
 
 export const changeDepartment = (id: string, changes: DepartmentChanges) =>
-  http.patch<Department>(`/departments/${id}`, changes);
+  call('PATCH /departments/:id', { params: { id }, body: changes });
 
-export const deleteDepartment = (id: string) => http.delete(`/departments/${id}`);
+export const deleteDepartment = (id: string) => call('DELETE /departments/:id', { params: { id } });

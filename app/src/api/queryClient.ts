@@ -1,20 +1,25 @@
-import { DAY, SECOND } from '@groupware/core/time';
+import type { CacheKey } from '@groupware/core/api';
+import { DAY, MINUTE, SECOND } from '@groupware/core/time';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `persist: false` keeps an answer off the device: for searches and for what is sensitive. */
-    queryMeta: { persist?: boolean };
+    queryKey: CacheKey;
+    queryMeta: { savedOffline?: boolean };
   }
 }
 
-export const CACHE_MS = 21 * DAY;
+/**
+ * Query options for an answer that is saved on the device, to be read offline. Never for searches,
+ * for what grants access, or for other people's private records.
+ */
+export const SAVED_OFFLINE = { meta: { savedOffline: true }, gcTime: 21 * DAY };
 
 // The client refuses at once when offline, so react-query must never pause or queue a call.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', retry: false, staleTime: 15 * SECOND, gcTime: CACHE_MS },
+    queries: { networkMode: 'always', retry: false, staleTime: 15 * SECOND, gcTime: MINUTE },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
@@ -22,4 +27,6 @@ export const queryClient = new QueryClient({
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 
 /** Fetches again everything whose query key starts like this. */
-export const refresh = (...queryKey: string[]) => queryClient.invalidateQueries({ queryKey });
+export const refresh = (...queryKey: CacheKey) => queryClient.invalidateQueries({ queryKey });
+
+export const refreshEverything = () => queryClient.invalidateQueries();

@@ -1,59 +1,75 @@
 import type {
   AccountsQuery,
   AccountState,
-  Device,
   IssuedLink,
   LogCategory,
   MfaMethod,
-  OwnFactors,
-  SecurityEvent,
-  SecuritySummary,
   SentMethod,
 } from '@groupware/core/auth';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
-import { NOT_KEPT, pagedQuery } from './paged';
+import { call } from './client';
+import { pagedQuery } from './paged';
 
 // Nothing here is saved on the device, and each screen asks afresh when it opens.
-const PRIVATE = { ...NOT_KEPT, staleTime: 0 };
+const ALWAYS_FETCHED = { staleTime: 0 };
 
-const privateQuery = <Answer>(queryKey: string[], url: string) =>
-  queryOptions({ queryKey, queryFn: () => http.get<Answer>(url), ...PRIVATE });
-
-const privateList = <Item>(key: string[], url: string, params?: Record<string, unknown>) => ({
-  ...pagedQuery<Item>(key, url, params),
-  ...PRIVATE,
+export const ownFactorsQuery = queryOptions({
+  ...ALWAYS_FETCHED,
+  queryKey: ['account', 'factors'],
+  queryFn: () => call('GET /auth/factors'),
 });
 
-export const ownFactorsQuery = privateQuery<OwnFactors>(['account', 'factors'], '/auth/factors');
-export const devicesQuery = privateList<Device>(['account', 'devices'], '/auth/devices');
-export const activityQuery = privateList<SecurityEvent>(['account', 'activity'], '/auth/activity');
+export const devicesQuery = {
+  ...pagedQuery(['account', 'devices'], 'GET /auth/devices'),
+  ...ALWAYS_FETCHED,
+};
 
-export const preferFactor = (method: MfaMethod) => http.post(`/auth/factors/${method}/prefer`);
-export const removeFactor = (method: MfaMethod) => http.delete(`/auth/factors/${method}`);
-export const renewRecoveryCodes = () =>
-  http.post<{ recoveryCodes: string[] }>('/auth/recovery-codes');
-export const endDevice = (id: string) => http.delete(`/auth/devices/${id}`);
-export const endOtherDevices = () => http.delete('/auth/devices');
+export const activityQuery = {
+  ...pagedQuery(['account', 'activity'], 'GET /auth/activity'),
+  ...ALWAYS_FETCHED,
+};
 
-export const securityQuery = privateQuery<SecuritySummary>(['security', 'summary'], '/security');
+export const preferFactor = (method: MfaMethod) =>
+  call('POST /auth/factors/:method/prefer', { params: { method } });
+export const removeFactor = (method: MfaMethod) =>
+  call('DELETE /auth/factors/:method', { params: { method } });
+export const renewRecoveryCodes = () => call('POST /auth/recovery-codes');
+export const endDevice = (id: string) => call('DELETE /auth/devices/:id', { params: { id } });
+export const endOtherDevices = () => call('DELETE /auth/devices');
 
-export const accountsQuery = (filter: AccountsQuery) =>
-  privateList<AccountState>(['security', 'people'], '/security/people', filter);
+export const securityQuery = queryOptions({
+  ...ALWAYS_FETCHED,
+  queryKey: ['security', 'summary'],
+  queryFn: () => call('GET /security'),
+});
+
+export const accountsQuery = (query: AccountsQuery) => ({
+  ...pagedQuery(['security', 'people'], 'GET /security/people', { query }),
+  ...ALWAYS_FETCHED,
+});
 
 export const accountQuery = (id: string) =>
-  privateQuery<AccountState>(['security', 'person', id], `/security/people/${id}`);
+  queryOptions({
+    ...ALWAYS_FETCHED,
+    queryKey: ['security', 'person', id],
+    queryFn: () => call('GET /security/people/:id', { params: { id } }),
+  });
 
-export const securityLogQuery = (category: LogCategory) =>
-  privateList<SecurityEvent>(['security', 'log'], '/security/log', { category });
+export const securityLogQuery = (category: LogCategory) => ({
+  ...pagedQuery(['security', 'log'], 'GET /security/log', { query: { category } }),
+  ...ALWAYS_FETCHED,
+});
 
 export type AccountAction = 'unlock' | 'sign-out' | 'reset' | 'password-link';
 
-export const actOnAccount = (id: string, action: AccountAction) =>
-  http.post<AccountState & Partial<IssuedLink>>(`/security/people/${id}/${action}`);
+export const actOnAccount = (
+  id: string,
+  action: AccountAction,
+): Promise<AccountState & Partial<IssuedLink>> =>
+  call(`POST /security/people/:id/${action}`, { params: { id } });
 
 export const switchSender = (method: SentMethod, allowed: boolean) =>
-  http.patch(`/security/senders/${method}`, { allowed });
+  call('PATCH /security/senders/:method', { params: { method }, body: { allowed } });
 
 export const sendTest = (method: SentMethod, details: { mobile?: string } = {}) =>
-  http.post<{ destination: string }>(`/security/senders/${method}/test`, details);
+  call('POST /security/senders/:method/test', { params: { method }, body: details });

@@ -1,7 +1,8 @@
 import type { ServerEvents } from '@groupware/core/api';
+import type { ClientEvents } from '@groupware/core/contract';
 import { SECOND } from '@groupware/core/time';
 import { AppState } from 'react-native';
-import { http } from './client';
+import { call } from './client';
 import { useConnection } from './connection';
 
 /** The server's events, and the socket's own comings and goings. */
@@ -48,7 +49,7 @@ class LiveSocket {
   }
 
   /** False if the socket is down. */
-  send(event: string, data: object): boolean {
+  send<Name extends keyof ClientEvents>(event: Name, data: ClientEvents[Name]): boolean {
     if (this.isOpen) this.socket?.send(JSON.stringify({ event, data }));
     return this.isOpen;
   }
@@ -63,7 +64,7 @@ class LiveSocket {
   private async connect() {
     const attempt = ++this.attempt;
     // An ended session shows here too: the ticket is refused, which signs the app out.
-    const answer = await http.post<{ ticket: string }>('/auth/socket-ticket').catch(() => null);
+    const answer = await call('POST /auth/socket-ticket').catch(() => null);
     if (attempt !== this.attempt) return;
     if (!answer) return this.reconnectLater();
 

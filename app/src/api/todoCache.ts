@@ -5,9 +5,9 @@ import { queryClient, refresh } from './queryClient';
 import { isLatest, placeInLists, supersedes } from './todoLists';
 
 export const todoKeys = {
-  one: (id: string) => ['todos', 'one', id],
-  history: (id: string) => ['todos', 'history', id],
-  summaries: ['todos', 'summary'],
+  one: (id: string) => ['todos', 'one', id] as const,
+  history: (id: string) => ['todos', 'history', id] as const,
+  summaries: ['todos', 'summary'] as const,
 };
 
 /** A write's answer and its socket event come close together, and need one refetch between them. */

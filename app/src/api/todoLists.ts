@@ -3,11 +3,11 @@ import type { Todo, TodoQuery } from '@groupware/core/todos';
 import { belongsIn, isNewestFirst, positionIn } from '@groupware/core/todos';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
-import { http } from './client';
-import { itemsOf, NOT_KEPT } from './paged';
-import { queryClient, refresh } from './queryClient';
+import { call } from './client';
+import { itemsOf } from './paged';
+import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
 
-const LISTS = ['todos', 'list'];
+const LISTS = ['todos', 'list'] as const;
 /** How much of a list is loaded again when changes may have been missed. */
 const RELOADED_PAGES = 3;
 
@@ -23,7 +23,7 @@ export function todosQuery(filter: TodoQuery) {
   return infiniteQueryOptions({
     queryKey: [...LISTS, view, filter] as const,
     async queryFn({ pageParam: cursor }): Promise<TodoPage> {
-      const page = await http.get<Page<Todo>>('/todos', { ...filter, cursor });
+      const page = await call('GET /todos', { query: { ...filter, cursor: cursor ?? undefined } });
       const last = page.items.at(-1);
       return { ...page, end: last && page.nextCursor ? positionIn(filter, last) : null };
     },
@@ -32,7 +32,7 @@ export function todosQuery(filter: TodoQuery) {
     staleTime: Infinity,
     // It compares rows by index, and so would copy every row below one that has gone.
     structuralSharing: false,
-    ...([q, label, priority, assigneeId, personId].some(Boolean) ? NOT_KEPT : undefined),
+    ...(![q, label, priority, assigneeId, personId].some(Boolean) && SAVED_OFFLINE),
   });
 }
 

@@ -1,22 +1,15 @@
 import { MINUTE } from '@groupware/core/time';
-import type { ExportFormat, ImportQuery, ImportResult } from '@groupware/core/todos/transfer';
-import { request } from './client';
+import type { ExportFormat, ImportQuery } from '@groupware/core/todos/transfer';
+import { call } from './client';
 
 /** Ten megabytes on a slow network. */
 const timeout = 5 * MINUTE;
 
-export const importTodos = (data: ArrayBuffer, params: ImportQuery) =>
-  request<ImportResult>({
-    method: 'POST',
-    url: '/todos/import',
-    headers: { 'Content-Type': 'application/octet-stream' },
-    params,
-    data,
-    timeout,
-  });
+export const importTodos = (bytes: ArrayBuffer, query: ImportQuery) =>
+  call('POST /todos/import', { query, bytes, timeout });
 
 /** As bytes, since text would lose the byte-order mark that Excel needs. */
-export async function exportTodos(format: ExportFormat) {
-  const config = { params: { format }, responseType: 'arraybuffer', timeout } as const;
-  return new Uint8Array(await request<ArrayBuffer>({ url: '/todos/export', ...config }));
-}
+export const exportTodos = async (format: ExportFormat) =>
+  new Uint8Array(
+    await call('GET /todos/export', { query: { format }, responseType: 'arraybuffer', timeout }),
+  );

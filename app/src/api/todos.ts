@@ -1,86 +1,76 @@
-import type { Page } from '@groupware/core/api';
-import type { Person } from '@groupware/core/people';
 import type { Day } from '@groupware/core/time';
 import type {
   BulkChange,
   BulkResult,
   DayCheck,
-  DayWarning,
   Extension,
   ExtensionDecision,
   NewExtension,
   NewTodo,
   ProgressInput,
-  SourceLink,
   StepChanges,
   Todo,
   TodoChanges,
   TodoComment,
-  TodoCounts,
   TodoEntry,
-  UpcomingReminder,
-  Workload,
 } from '@groupware/core/todos';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
-import { fetchAll, NOT_KEPT, pagedQuery } from './paged';
-import { refresh } from './queryClient';
+import { call } from './client';
+import { fetchAll, pagedQuery } from './paged';
+import { refresh, SAVED_OFFLINE } from './queryClient';
 import { receiveTodos, todoKeys } from './todoCache';
 import { findListedTodo } from './todoLists';
 
 /** Opens at once from whichever list has shown it. */
 export const todoQuery = (id: string) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: todoKeys.one(id),
-    queryFn: () => http.get<Todo>(`/todos/${id}`),
+    queryFn: () => call('GET /todos/:id', { params: { id } }),
     initialData: () => findListedTodo(id),
     initialDataUpdatedAt: 0,
   });
 
-export const historyQuery = (id: string) =>
-  pagedQuery<TodoEntry>(todoKeys.history(id), `/todos/${id}/history`);
+export const historyQuery = (id: string) => ({
+  ...pagedQuery(todoKeys.history(id), 'GET /todos/:id/history', { params: { id } }),
+  ...SAVED_OFFLINE,
+});
 
-/** Not kept, since the right to see a source can end at any time. */
+/** Not saved, since the right to see a source can end at any time. */
 export const sourceQuery = (id: string) =>
   queryOptions({
     queryKey: ['todos', 'source', id],
-    queryFn: async () =>
-      (await http.get<{ source: SourceLink | null }>(`/todos/${id}/source`)).source,
+    queryFn: async () => (await call('GET /todos/:id/source', { params: { id } })).source,
     staleTime: 0,
-    ...NOT_KEPT,
   });
 
 export const warningsQuery = ({ days, assigneeIds }: DayCheck) => {
   const check = { days: [...new Set(days)], assigneeIds: [...new Set(assigneeIds)] };
   return queryOptions({
     queryKey: ['todos', 'warnings', check],
-    queryFn: async () => (await http.post<Page<DayWarning>>('/todos/warnings', check)).items,
-    ...NOT_KEPT,
+    queryFn: async () => (await call('POST /todos/warnings', { body: check })).items,
   });
 };
 
-const summaryQuery = <Item>(name: string) =>
-  queryOptions({
-    queryKey: [...todoKeys.summaries, name],
-    queryFn: () => fetchAll<Item>(`/todos/${name}`),
-  });
+const summaryQuery = <Summary>(name: string, queryFn: () => Promise<Summary>) =>
+  queryOptions({ ...SAVED_OFFLINE, queryKey: [...todoKeys.summaries, name], queryFn });
 
-export const workloadsQuery = summaryQuery<Workload>('workloads');
-export const labelsQuery = summaryQuery<string>('labels');
-export const remindersQuery = summaryQuery<UpcomingReminder>('reminders');
+export const workloadsQuery = summaryQuery('workloads', () => fetchAll('GET /todos/workloads'));
+export const labelsQuery = summaryQuery('labels', () => fetchAll('GET /todos/labels'));
+export const remindersQuery = summaryQuery('reminders', () => fetchAll('GET /todos/reminders'));
 
 export const countsQuery = (today: Day) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: [...todoKeys.summaries, 'counts', today],
-    queryFn: () => http.get<TodoCounts>('/todos/counts'),
+    queryFn: () => call('GET /todos/counts'),
   });
 
 /** The colleagues whom a typed `@word` could mean. */
 export const namesakesQuery = (word: string) =>
   queryOptions({
     queryKey: ['people', 'namesakes', word],
-    queryFn: async () => (await http.get<Page<Person>>('/people', { q: word })).items,
-    ...NOT_KEPT,
+    queryFn: async () => (await call('GET /people', { query: { q: word } })).items,
   });
 
 async function received(answer: Promise<Todo>) {
@@ -98,47 +88,66 @@ async function receivedMany(answer: Promise<BulkResult>) {
 /** For writes that answer with something other than the to-do. */
 async function touching<Answer>(id: string, answer: Promise<Answer>) {
   const result = await answer;
-  void received(http.get(`/todos/${id}`)).catch(() => refresh(...todoKeys.one(id)));
+  void received(call('GET /todos/:id', { params: { id } })).catch(() =>
+    refresh(...todoKeys.one(id)),
+  );
   return result;
 }
 
-export const createTodo = (todo: NewTodo, key: string) => received(http.post('/todos', todo, key));
+export const createTodo = (todo: NewTodo, idempotencyKey: string) =>
+  received(call('POST /todos', { body: todo, idempotencyKey }));
 
 export const changeTodo = (id: string, changes: TodoChanges) =>
-  received(http.patch(`/todos/${id}`, changes));
+  received(call('PATCH /todos/:id', { params: { id }, body: changes }));
 
-export const changeTodos = (change: BulkChange) => receivedMany(http.post('/todos/bulk', change));
+export const changeTodos = (change: BulkChange) =>
+  receivedMany(call('POST /todos/bulk', { body: change }));
 
-export const moveOverdueToToday = () => receivedMany(http.post('/todos/move-overdue'));
+export const moveOverdueToToday = () => receivedMany(call('POST /todos/move-overdue'));
 
-export const emptyTrash = () => http.delete('/todos/trash');
+export const emptyTrash = () => call('DELETE /todos/trash');
 
-export const addStep = (id: string, title: string, key: string) =>
-  received(http.post(`/todos/${id}/steps`, { title }, key));
+export const addStep = (id: string, title: string, idempotencyKey: string) =>
+  received(call('POST /todos/:id/steps', { params: { id }, body: { title }, idempotencyKey }));
 
 export const changeStep = (id: string, stepId: string, changes: StepChanges) =>
-  received(http.patch(`/todos/${id}/steps/${stepId}`, changes));
+  received(call('PATCH /todos/:id/steps/:stepId', { params: { id, stepId }, body: changes }));
 
 export const removeStep = (id: string, stepId: string) =>
-  received(http.delete(`/todos/${id}/steps/${stepId}`));
+  received(call('DELETE /todos/:id/steps/:stepId', { params: { id, stepId } }));
 
-export const addComment = (id: string, comment: TodoComment, key: string) =>
-  touching(id, http.post(`/todos/${id}/comments`, comment, key));
+export const addComment = (id: string, comment: TodoComment, idempotencyKey: string) =>
+  touching(id, call('POST /todos/:id/comments', { params: { id }, body: comment, idempotencyKey }));
 
 export const removeComment = ({ id, todoId }: TodoEntry) =>
-  touching(todoId, http.delete(`/todos/${todoId}/comments/${id}`));
+  touching(
+    todoId,
+    call('DELETE /todos/:id/comments/:commentId', { params: { id: todoId, commentId: id } }),
+  );
 
-export const addProgress = (id: string, update: ProgressInput, key: string) =>
-  touching(id, http.post(`/todos/${id}/progress`, update, key));
+export const addProgress = (id: string, update: ProgressInput, idempotencyKey: string) =>
+  touching(id, call('POST /todos/:id/progress', { params: { id }, body: update, idempotencyKey }));
 
-export const handBack = (id: string, reason: string, key: string) =>
-  received(http.post(`/todos/${id}/hand-back`, { reason }, key));
+export const handBack = (id: string, reason: string, idempotencyKey: string) =>
+  received(call('POST /todos/:id/hand-back', { params: { id }, body: { reason }, idempotencyKey }));
 
-export const askForTime = (id: string, request: NewExtension, key: string) =>
-  touching(id, http.post(`/todos/${id}/extensions`, request, key));
+export const askForTime = (id: string, request: NewExtension, idempotencyKey: string) =>
+  touching(
+    id,
+    call('POST /todos/:id/extensions', { params: { id }, body: request, idempotencyKey }),
+  );
 
 export const decideExtension = ({ id, todoId }: Extension, decision: ExtensionDecision) =>
-  touching(todoId, http.post(`/todos/${todoId}/extensions/${id}/decision`, { decision }));
+  touching(
+    todoId,
+    call('POST /todos/:id/extensions/:extensionId/decision', {
+      params: { id: todoId, extensionId: id },
+      body: { decision },
+    }),
+  );
 
 export const withdrawExtension = ({ id, todoId }: Extension) =>
-  touching(todoId, http.delete(`/todos/${todoId}/extensions/${id}`));
+  touching(
+    todoId,
+    call('DELETE /todos/:id/extensions/:extensionId', { params: { id: todoId, extensionId: id } }),
+  );

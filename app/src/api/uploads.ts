@@ -5,6 +5,7 @@ import { MINUTE, SECOND } from '@groupware/core/time';
 import { Upload } from 'tus-js-client';
 import type { DetailedError, HttpResponse } from 'tus-js-client';
 import type { PickedFile } from '../helpers/pickFiles';
+import { addressOf } from './client';
 import { useConnection } from './connection';
 import { offlineError, RequestError } from './errors';
 
@@ -71,7 +72,6 @@ export const sendFile = ({ signal, onCreated, onProgress, ...file }: Transfer) =
   });
 
 function tusOptions({ source, destination, fileId }: Outgoing): Upload['options'] {
-  const { serverUrl } = useConnection.getState();
   const { name: filename, mime: filetype, fingerprint, size, read } = source;
   const { folderId = '', purpose = '' } = destination;
   const slice = (start: number, end: number) =>
@@ -81,8 +81,8 @@ function tusOptions({ source, destination, fileId }: Outgoing): Upload['options'
     fileReader: { openFile: () => Promise.resolve({ size, slice, close: () => undefined }) },
     fingerprint: () => Promise.resolve(fingerprint),
     storeFingerprintForResuming: false,
-    endpoint: `${serverUrl}/files`,
-    uploadUrl: fileId && `${serverUrl}/files/uploads/${fileId}`,
+    endpoint: addressOf('POST /files', {}),
+    uploadUrl: fileId && addressOf('PATCH /files/uploads/:id', { id: fileId }),
     metadata: { filename, filetype, fingerprint, folderId, purpose },
     chunkSize: CHUNK_BYTES,
     retryDelays: RETRY_DELAYS,

@@ -1,18 +1,20 @@
-import type { Holiday, HolidayChanges, NewHoliday } from '@groupware/core/workdays';
+import type { HolidayChanges, NewHoliday } from '@groupware/core/workdays';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
+import { call } from './client';
 import { fetchAll } from './paged';
+import { SAVED_OFFLINE } from './queryClient';
 
 export const holidaysQuery = (year: number) =>
   queryOptions({
+    ...SAVED_OFFLINE,
     queryKey: ['holidays', year],
-    queryFn: () => fetchAll<Holiday>('/holidays', { year }),
+    queryFn: () => fetchAll('GET /holidays', { query: { year: String(year) } }),
   });
 
 export const addHoliday = (holiday: NewHoliday, idempotencyKey: string) =>
-  http.post<Holiday>('/holidays', holiday, idempotencyKey);
+  call('POST /holidays', { body: holiday, idempotencyKey });
 
 export const changeHoliday = (id: string, changes: HolidayChanges) =>
-  http.patch<Holiday>(`/holidays/${id}`, changes);
+  call('PATCH /holidays/:id', { params: { id }, body: changes });
 
-export const removeHoliday = (id: string) => http.delete<Holiday>(`/holidays/${id}`);
+export const removeHoliday = (id: string) => call('DELETE /holidays/:id', { params: { id } });

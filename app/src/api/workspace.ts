@@ -1,16 +1,17 @@
-import type { Workspace, WorkspaceChanges } from '@groupware/core/workspace';
+import type { WorkspaceChanges } from '@groupware/core/workspace';
 import { queryOptions } from '@tanstack/react-query';
-import { http } from './client';
-import { queryClient } from './queryClient';
+import { call } from './client';
+import { queryClient, SAVED_OFFLINE } from './queryClient';
 
 export const workspaceQuery = queryOptions({
+  ...SAVED_OFFLINE,
   queryKey: ['workspace'],
-  queryFn: () => http.get<Workspace>('/workspace'),
+  queryFn: () => call('GET /workspace'),
 });
 
 export async function changeWorkspace(changes: WorkspaceChanges) {
   queryClient.setQueryData(
     workspaceQuery.queryKey,
-    await http.patch<Workspace>('/workspace', changes),
+    await call('PATCH /workspace', { body: changes }),
   );
 }

@@ -1,10 +1,11 @@
+import type { CacheTopic } from '@groupware/core/api';
 import { useMutation } from '@tanstack/react-query';
 import { refresh } from '../api/queryClient';
 import { showError, showToast } from '../stores/toast';
 
 interface Options<Result> {
-  /** The first word of each query key that the action makes stale. */
-  refreshes?: string[];
+  /** The cached topics that the action makes stale. */
+  refreshes?: readonly CacheTopic[];
   /** A toast for when it has worked. */
   success?: string;
   onDone?: (result: Result) => unknown;

@@ -1,3 +1,4 @@
+import type { CacheTopic } from '@groupware/core/api';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
@@ -13,8 +14,8 @@ interface Options<Values extends FieldValues, Result> {
   schema: Schema<Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
   send: (values: Values, idempotencyKey: string) => Promise<Result>;
-  /** The first word of each query key that saving makes stale. */
-  refreshes?: string[];
+  /** The cached topics that saving makes stale. */
+  refreshes?: readonly CacheTopic[];
   onSaved?: (result: Result) => unknown;
   /** Keeps what is typed on the device, under this name, until it is saved. */
   draft?: string;

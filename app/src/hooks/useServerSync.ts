@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { changeOwnProfile } from '../api/people';
-import { refresh } from '../api/queryClient';
+import { refresh, refreshEverything } from '../api/queryClient';
 import { socket } from '../api/socket';
 import { useIdentity } from '../context/session';
 import { deviceTimeZone } from '../helpers/region';
@@ -9,7 +9,7 @@ import { useLiveEvent } from './useLiveEvent';
 /** Keeps the socket up and the cache fresh, and the user's time zone equal to the phone's. */
 export function useServerSync() {
   useEffect(() => socket.start(), []);
-  useLiveEvent('open', () => refresh());
+  useLiveEvent('open', refreshEverything);
   useLiveEvent('stale', ({ key }) => refresh(...key));
   useLiveEvent('notification.new', () => refresh('notifications'));
 

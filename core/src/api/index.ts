@@ -1,9 +1,22 @@
 import type { InferType } from 'yup';
+import type { Instant } from '../time';
 import { shape, text, textThat } from '../validation';
+import type { CacheKey } from './cacheKeys';
+
+export type * from './cacheKeys';
 
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
+}
+
+export interface Count {
+  count: number;
+}
+
+export interface About {
+  version: string;
+  time: Instant;
 }
 
 export const DEFAULT_PAGE_SIZE = 50;
@@ -35,7 +48,8 @@ export interface ErrorBody {
  */
 export interface ServerEvents {
   /** Cached data under this query key is out of date. */
-  stale: { key: string[] };
+  stale: { key: CacheKey };
+  pong: Record<string, never>;
   /** A refusal of a client's event. */
   error: ErrorBody & { status: number; event?: string; clientId?: string };
 }

@@ -39,8 +39,6 @@ export type JoinMeeting = InferType<typeof joinMeetingSchema>;
 
 export const seatUpdateSchema = shape(deviceFields);
 
-export const leaveMeetingSchema = shape({});
-
 /** A step of WebRTC's handshake, for the seat `to`. The server passes it on unread. */
 export const peerSignalSchema = shape({
   to: id().required(),

@@ -2,10 +2,15 @@ import { fileURLToPath } from 'node:url';
 import { startGroupware } from '../groupware';
 import type { Settings } from '../platform/settings';
 
+/** A path in `dist/`, found from the bundle, `dist/server/main.js`. */
+const built = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
 export async function serve(settings: Settings) {
-  // Relative to the bundle, `dist/server/main.js`.
-  const webRoot = fileURLToPath(new URL('../web', import.meta.url));
-  const server = await startGroupware({ settings, webRoot });
+  const server = await startGroupware({
+    settings,
+    webRoot: built('web'),
+    replySchemasFile: built('contract/replies.json'),
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
   console.log(`Groupware is running. Open ${server.platform.publicUrl}/app/`);
 }

@@ -3,6 +3,7 @@ import type { BusMessage } from './bus';
 import { blameSetting } from './errors';
 import type { Feature } from './feature';
 import { createHttpServer } from './http/httpServer';
+import { withServerRoutes } from './http/serverRoutes';
 import { serveWebApp } from './http/webApp';
 import { JobRunner } from './jobs/runner';
 import { scheduleSweep, sweep } from './jobs/sweep';
@@ -15,6 +16,8 @@ import { scopeOf, transact } from './work';
 export interface ServerOptions extends PlatformOptions {
   /** The folder of the web export; without it, only the API is served. */
   webRoot?: string;
+  /** What the build derived from the reply types, for `/openapi.json`. */
+  replySchemasFile?: string;
   /** Off, timed work runs only at `jobs.runDue()`: for a clock that is moved by hand. */
   looksForJobs?: boolean;
 }
@@ -38,13 +41,16 @@ export async function runServer(options: ServerOptions): Promise<RunningServer> 
 }
 
 async function serve(platform: Platform, options: ServerOptions) {
-  const { features, settings, webRoot, looksForJobs = true } = options;
+  const { features, settings, webRoot, replySchemasFile, looksForJobs = true } = options;
   const all = <Part>(part: (feature: Feature) => Part[] | undefined) =>
     features.flatMap((feature) => part(feature) ?? []);
 
   const http = createHttpServer(
     platform,
-    all(({ routes }) => routes),
+    withServerRoutes(
+      all(({ routes }) => routes),
+      replySchemasFile,
+    ),
   );
   await mountSockets(
     http,

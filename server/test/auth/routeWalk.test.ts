@@ -8,6 +8,7 @@ const server = await sharedServer();
 /** Every other route, of any feature, must turn a stranger away. */
 const PUBLIC = [
   'GET /health',
+  'GET /about',
   'GET /openapi.json',
   'GET /signup',
   // It takes a short-lived signed link, which only someone who may read the file can ask for.

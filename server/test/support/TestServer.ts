@@ -8,6 +8,8 @@ import { readSettings } from '../../src/platform/settings';
 import { Client } from '../../../demo/kit/Client';
 import { Company } from './Company';
 
+export const REPLY_SCHEMAS_FILE = 'dist/contract/replies.json';
+
 /** A clock that stands still, or with `running` keeps pace with the real one, until it is moved. */
 export function testClock({ running = false } = {}) {
   const base = running ? () => Date.now() : () => 0;
@@ -29,6 +31,7 @@ export class TestServer {
     this.environment = environment;
     this.options = options;
     this.clock = options.clock;
+    this.onReply = options.onReply;
   }
 
   static async start(options) {
@@ -54,6 +57,7 @@ export class TestServer {
       ...this.options,
       settings: readSettings(this.environment),
       logTo,
+      replySchemasFile: REPLY_SCHEMAS_FILE,
       // Looking by the real clock would run jobs at a different point of a test each time.
       looksForJobs: this.clock.running,
     });

@@ -1,9 +1,11 @@
 import { afterAll, beforeEach, inject, onTestFinished } from 'vitest';
+import { checkReply } from './replyCheck';
 import { testClock, TestServer } from './TestServer';
 
 export { authenticatorCode, Member, PASSWORD, tokenOf } from './Company';
 
-const start = (env) => TestServer.start({ env, postgresUrl: inject('postgresUrl') });
+const start = (env) =>
+  TestServer.start({ env, postgresUrl: inject('postgresUrl'), onReply: checkReply });
 
 /** One server for a whole file, on the project's database. Each test starts at the same moment. */
 export async function sharedServer(env = {}) {

@@ -3,18 +3,12 @@ import { Image } from 'expo-image';
 import type { ImageProps } from 'expo-image';
 import { useMemo } from 'react';
 import { useConnection } from '../../api/connection';
+import { previewAddress } from '../../api/files';
 
-/** Where a native view fetches part of a file from, with the session's header. */
-export function useFileSource(fileId: string, part: string) {
-  const serverUrl = useConnection((connection) => connection.serverUrl);
+/** What a native view needs to fetch an address by itself: the session's header. */
+export function useFileSource(uri: string) {
   const token = useConnection((connection) => connection.token);
-  return useMemo(
-    () => ({
-      uri: `${serverUrl}/files/${fileId}/${part}`,
-      headers: { Authorization: `Bearer ${token}` },
-    }),
-    [serverUrl, token, fileId, part],
-  );
+  return useMemo(() => ({ uri, headers: { Authorization: `Bearer ${token}` } }), [uri, token]);
 }
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'onError'> {
@@ -27,7 +21,7 @@ interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'on
 
 /** The server's rendition of an image or a PDF page. It is never written to the phone's disk. */
 export function FileImage({ fileId, label = '', size = 'large', page = 1, ...image }: Props) {
-  const source = useFileSource(fileId, `preview?size=${size}&page=${page}`);
+  const source = useFileSource(previewAddress(fileId, size, page));
   return (
     <Image
       {...image}

@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { useDrafting } from './useDrafting';
 
-const refreshes = ['approvals'];
+const refreshes = ['approvals'] as const;
 
 export function AuthorActions({ doc }: { doc: ApprovalDoc }) {
   const { copy } = useDrafting();

@@ -29,7 +29,7 @@ export const ClockCard = () => (
 
 function Clock({ date, record }: AttendanceToday) {
   const { user, workspace } = useIdentity();
-  const refreshes = ['attendance'];
+  const refreshes = ['attendance'] as const;
   const arrive = useAction(async () => clockIn((await readPosition()) ?? {}), { refreshes });
   const depart = useAction(clockOut, { refreshes });
   const state = !record ? 'notIn' : record.clockOut ? 'done' : 'working';

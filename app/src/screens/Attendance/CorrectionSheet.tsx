@@ -14,7 +14,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 
-const refreshes = ['attendance', 'payroll'];
+const refreshes = ['attendance', 'payroll'] as const;
 
 /** Corrects a record, or without one adds a day. */
 export const openCorrection = (userId: string, record?: AttendanceRecord) =>

@@ -1,7 +1,7 @@
 import { previewKind } from '@groupware/core/files';
 import type { StoredFile } from '@groupware/core/files';
 import { useQuery } from '@tanstack/react-query';
-import { fileQuery } from '../../api/files';
+import { contentAddress, fileQuery } from '../../api/files';
 import { useFileSource } from '../../components/attachments/FileImage';
 import { formatSize } from '../../components/attachments/formatSize';
 import { HeaderButton } from '../../components/Button';
@@ -25,7 +25,7 @@ export function FileScreen({ route }: ScreenProps<'File'>) {
 }
 
 function FilePreview({ file }: { file: StoredFile }) {
-  const source = useFileSource(file.id, 'content');
+  const source = useFileSource(contentAddress(file.id));
   const { run, busy } = useDownload();
   const download = { label: t('files.download'), onPress: () => run(file) };
   useHeader({

@@ -15,7 +15,7 @@ interface Props {
 export function CommunityMenuButton({ community, onDeleted }: Props) {
   const { user } = useIdentity();
   const { id, name, ownerId, isGeneral, myState, memberCount, can } = community;
-  const refreshes = ['communities', 'posts'];
+  const refreshes = ['communities', 'posts'] as const;
   const leave = useAction(() => removeMember(id, user.id), { refreshes });
   const remove = useAction(() => deleteCommunity(id), { refreshes, onDone: onDeleted });
   const canLeave = myState === 'member' && !isGeneral && memberCount > 1;

@@ -6,7 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { messageOf } from '../../api/errors';
 import { leaveBalanceQuery } from '../../api/leave';
-import { NOT_KEPT } from '../../api/paged';
+import { SAVED_OFFLINE } from '../../api/queryClient';
 import { ProgressBar } from '../../components/ProgressBar';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -25,7 +25,7 @@ export function BalanceCard({ userId }: { userId: string }) {
   const isMine = useIdentity().user.id === userId;
   const { data, error } = useQuery({
     ...leaveBalanceQuery(userId, year),
-    ...(!isMine && NOT_KEPT),
+    ...(isMine && SAVED_OFFLINE),
   });
   const pending = error ? (
     <Callout tone="warning">{messageOf(error)}</Callout>

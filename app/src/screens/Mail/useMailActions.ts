@@ -4,7 +4,7 @@ import { showToast } from '../../stores/toast';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 
-const refreshes = ['mail'];
+const refreshes = ['mail'] as const;
 
 /** Each takes a mail's id. `onDone` runs once the mail has been put away. */
 export function useMailActions(onDone?: () => void) {

@@ -59,7 +59,7 @@ export function MyPayslipScreen({ route }: ScreenProps<'MyPayslip'>) {
 function HrActions({ payslip }: { payslip: Payslip }) {
   const { id, userId, month } = payslip;
   const { navigate, dispatch, goBack } = useNavigation();
-  const refreshes = ['payroll'];
+  const refreshes = ['payroll'] as const;
   const discard = useAction(() => discardDraft(id), { refreshes, onDone: () => goBack() });
   const reopen = useAction(() => reopenPayslip(id), {
     refreshes,

@@ -20,7 +20,7 @@ export async function presentChallenge(start: Challenge | SavedChallenge) {
   });
   await savedChallenge.remove();
   if (!signedIn) return false;
-  for (const key of ['me', 'account']) void refresh(key);
+  for (const key of ['me', 'account'] as const) void refresh(key);
   await showAftermath(signedIn);
   return true;
 }

@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
 
-const ending = () => ({ refreshes: ['account'], success: t('security.signedOut') });
+const ending = () => ({ refreshes: ['account'] as const, success: t('security.signedOut') });
 
 export function DevicesScreen() {
   const query = useInfiniteQuery(devicesQuery);

@@ -23,7 +23,7 @@ import {
   useFactorSetUp,
 } from '../SecondFactor';
 
-const refreshes = ['account', 'me'];
+const refreshes = ['account', 'me'] as const;
 
 export function MyFactorsScreen() {
   const query = useQuery(ownFactorsQuery);

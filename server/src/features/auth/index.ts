@@ -41,6 +41,6 @@ export { recoverAdmin } from './admin/resets';
 export { cancelMail, queueMail } from './messages/queuedMail';
 export { hashNewPassword } from './passwords/hashing';
 export { authenticator } from './sessions/authenticator';
-export { openAccount } from './signIn/admission';
+export { openAccount, openFoundersAccount } from './signIn/admission';
 export { commit, visit } from './visit';
 export type { Visit } from './visit';

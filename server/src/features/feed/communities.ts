@@ -140,7 +140,7 @@ export async function deleteCommunity(work: Acting<Work>, id: string) {
   await postFiles.detach(work, postIds);
   await coverFiles.detach(work, [id]);
   await work.db.deleteFrom('communities').where('id', '=', id).execute();
-  for (const key of ['communities', 'posts'])
+  for (const key of ['communities', 'posts'] as const)
     markStaleForWorkspace(work, community.workspaceId, key);
   return { id };
 }

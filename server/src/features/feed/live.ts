@@ -1,13 +1,14 @@
+import type { CacheKey } from '@groupware/core/api';
 import type { PostCounts } from '@groupware/core/feed';
 import { defineSignal } from '../../platform/events';
 import type { Scope, Work } from '../../platform/work';
 import { membersAmong } from './access';
 
 // These name a community and not its members, so a write costs the same at any size.
-const outdated = defineSignal<{ communityId: string; key: string[] }>('feed.outdated');
+const outdated = defineSignal<{ communityId: string; key: CacheKey }>('feed.outdated');
 const counted = defineSignal<{ communityId: string; counts: PostCounts }>('feed.counted');
 
-export const markStaleForMembers = (work: Work, communityId: string, ...key: string[]) =>
+export const markStaleForMembers = (work: Work, communityId: string, ...key: CacheKey) =>
   work.broadcast(outdated, { communityId, key });
 
 /** Moves a post's count by one, and tells open feeds. */

@@ -124,7 +124,7 @@ async function move(
   const ids = communities.map(({ id }) => id);
   await setMembership(work, ids, userId, state);
   for (const id of ids) markStaleForMembers(work, id, 'communities');
-  for (const key of ['communities', 'posts', 'comments']) markStale(work, [userId], key);
+  for (const key of ['communities', 'posts', 'comments'] as const) markStale(work, [userId], key);
 }
 
 const about = (id: string, kind: string, title: string) => ({

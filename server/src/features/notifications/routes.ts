@@ -1,4 +1,3 @@
-import { pageQuerySchema } from '@groupware/core/api';
 import { mapPage, NEWEST_FIRST, paginate } from '../../platform/database/paging';
 import { notFound } from '../../platform/errors';
 import { route, writeRoute } from '../../platform/http/route';
@@ -18,40 +17,29 @@ function markingRead(work: Acting<Work>) {
 }
 
 export const routes = [
-  route(
-    'GET /notifications',
-    { summary: 'My notifications, newest first', query: pageQuerySchema },
-    async (scope, { query }) =>
-      mapPage(await paginate(scope, mine(scope).selectAll(), NEWEST_FIRST, query), toNotification),
+  route('GET /notifications', async (scope, { query }) =>
+    mapPage(await paginate(scope, mine(scope).selectAll(), NEWEST_FIRST, query), toNotification),
   ),
 
-  route(
-    'GET /notifications/unread',
-    { summary: 'How many I have not read, up to 100' },
-    async (scope) => {
-      const unread = await mine(scope)
-        .select('read')
-        .where('read', '=', 0)
-        .limit(MAX_COUNTED)
-        .execute();
-      return { count: unread.length };
-    },
-  ),
+  route('GET /notifications/unread', async (scope) => {
+    const unread = await mine(scope)
+      .select('read')
+      .where('read', '=', 0)
+      .limit(MAX_COUNTED)
+      .execute();
+    return { count: unread.length };
+  }),
 
-  writeRoute('POST /notifications/read', { summary: 'Mark all as read' }, async (work) => {
+  writeRoute('POST /notifications/read', async (work) => {
     await markingRead(work).where('read', '=', 0).execute();
   }),
 
-  writeRoute(
-    'POST /notifications/:id/read',
-    { summary: 'Mark one as read' },
-    async (work, { params }) => {
-      const row = await markingRead(work)
-        .where('id', '=', params.id)
-        .returningAll()
-        .executeTakeFirst();
-      if (!row) throw notFound('notification');
-      return toNotification(row);
-    },
-  ),
+  writeRoute('POST /notifications/:id/read', async (work, { params }) => {
+    const row = await markingRead(work)
+      .where('id', '=', params.id)
+      .returningAll()
+      .executeTakeFirst();
+    if (!row) throw notFound('notification');
+    return toNotification(row);
+  }),
 ];

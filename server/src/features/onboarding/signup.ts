@@ -1,6 +1,6 @@
 import type { NewWorkspace } from '@groupware/core/onboarding';
 import type { Scope } from '../../platform/work';
-import { commit, hashNewPassword, openAccount } from '../auth';
+import { commit, hashNewPassword, openFoundersAccount } from '../auth';
 import type { Visit } from '../auth';
 import { createUser } from '../people';
 import { createWorkspace, isSignupOpen, signupClosed } from '../workspace';
@@ -25,6 +25,6 @@ export async function signUp(scope: Visit<Scope>, details: NewWorkspace) {
       departmentId: null,
       timeZone,
     });
-    return openAccount(work, admin, passwordHash);
+    return openFoundersAccount(work, admin, passwordHash);
   });
 }

@@ -1,10 +1,5 @@
 import { Readable } from 'node:stream';
-import {
-  EXPORT_TYPES,
-  exportQuerySchema,
-  IMPORT_LIMITS,
-  importQuerySchema,
-} from '@groupware/core/todos/transfer';
+import { EXPORT_TYPES } from '@groupware/core/todos/transfer';
 import { refused } from '../../platform/errors';
 import { route } from '../../platform/http/route';
 import { importFile } from './importFile';
@@ -14,31 +9,19 @@ import { paced } from './paced';
 const WRITERS = { csv: () => import('./csv/write'), ics: () => import('./ics/write') };
 
 export const routes = [
-  route(
-    'POST /todos/import',
-    {
-      summary: 'Add the to-dos of a CSV or iCalendar file, or preview that',
-      query: importQuerySchema,
-      maxBytes: IMPORT_LIMITS.bytes,
-    },
-    async (scope, { query, request }) => {
-      const upload = request.body ?? Readable.from([]);
-      if (!(upload instanceof Readable)) {
-        throw refused('invalid', 'Send the file’s bytes as application/octet-stream.');
-      }
-      return importFile(scope, upload, query);
-    },
-  ),
+  route('POST /todos/import', async (scope, { query, request }) => {
+    const upload = request.body ?? Readable.from([]);
+    if (!(upload instanceof Readable)) {
+      throw refused('invalid', 'Send the file’s bytes as application/octet-stream.');
+    }
+    return importFile(scope, upload, query);
+  }),
 
-  route(
-    'GET /todos/export',
-    { summary: 'My open and done to-dos as a file', query: exportQuerySchema },
-    async (scope, { query: { format = 'csv' }, reply }) => {
-      const { writeFile } = await WRITERS[format]();
-      void reply
-        .type(`${EXPORT_TYPES[format]}; charset=utf-8`)
-        .header('content-disposition', `attachment; filename="todos.${format}"`);
-      return Readable.from(paced(writeFile(scope)), { objectMode: false });
-    },
-  ),
+  route('GET /todos/export', async (scope, { query: { format = 'csv' }, reply }) => {
+    const { writeFile } = await WRITERS[format]();
+    void reply
+      .type(`${EXPORT_TYPES[format]}; charset=utf-8`)
+      .header('content-disposition', `attachment; filename="todos.${format}"`);
+    return Readable.from(paced(writeFile(scope)), { objectMode: false });
+  }),
 ];

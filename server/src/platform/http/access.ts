@@ -1,7 +1,7 @@
+import type { RouteSpec } from '@groupware/core/contract';
 import { MINUTE } from '@groupware/core/time';
 import { ApiError, forbidden, sessionInvalid } from '../errors';
 import type { Acting, Actor, Scope } from '../work';
-import type { RouteOptions } from './route';
 
 const FRESH_MS = 10 * MINUTE;
 
@@ -14,7 +14,7 @@ export async function authenticate(scope: Scope, authorization = ''): Promise<Ac
   return actor;
 }
 
-export function authorize({ now }: Scope, actor: Actor, { roles, fresh }: RouteOptions) {
+export function authorize({ now }: Scope, actor: Actor, { roles, fresh }: RouteSpec) {
   if (roles && !roles.includes(actor.role)) throw forbidden();
   if (fresh) requireFreshSignIn({ now, actor });
 }

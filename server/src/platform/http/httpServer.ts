@@ -9,8 +9,6 @@ import type { Actor } from '../work';
 import { authenticate, authorize } from './access';
 import { acceptBodies, MAX_JSON_BYTES, skipRest, tooLarge } from './bodies';
 import { errorAnswer } from './errorAnswer';
-import { openApiDocument } from './openApi';
-import { publicRoute } from './route';
 import type { Route } from './route';
 import { refuseUnreadable } from './unreadableRequest';
 
@@ -24,7 +22,7 @@ declare module 'fastify' {
   }
 }
 
-export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
+export function createHttpServer(platform: Platform, routes: Route[]) {
   const sendError = (error: unknown, request: FastifyRequest, reply: FastifyReply) => {
     const isTooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
     const cause = isTooLarge ? tooLarge(request.routeOptions.bodyLimit) : error;
@@ -52,14 +50,6 @@ export function createHttpServer(platform: Platform, featureRoutes: Route[]) {
   });
   acceptBodies(http);
 
-  const routes: Route[] = [
-    ...featureRoutes,
-    publicRoute('GET /health', { summary: 'Answers 200 once ready' }, async ({ db }) => {
-      await db.selectFrom('jobs').select('key').limit(1).execute();
-      return { status: 'ok' };
-    }),
-    publicRoute('GET /openapi.json', { summary: 'This document' }, () => openApiDocument(routes)),
-  ];
   for (const route of routes) mountRoute(http, platform, route);
   return http;
 }
@@ -71,7 +61,7 @@ function mountRoute(http: FastifyInstance, platform: Platform, route: Route) {
     bodyLimit: route.maxBytes,
     // Before the body is read, so that a stranger cannot make the server buffer one.
     async onRequest(request) {
-      if (route.isPublic) return;
+      if (route.public) return;
       const scope = scopeOf(platform);
       request.actor = await authenticate(scope, request.headers.authorization);
       authorize(scope, request.actor, route);
@@ -82,9 +72,9 @@ function mountRoute(http: FastifyInstance, platform: Platform, route: Route) {
         throw new ApiError(400, 'bad_request', 'The body is not JSON.');
       }
       const input = {
-        params: request.params as Record<string, string>,
-        query: route.query && validate(route.query, { ...(request.query as object) }),
-        body: route.body && validate(route.body, request.body ?? {}),
+        params: request.params as object,
+        query: route.query && validate<unknown>(route.query, { ...(request.query as object) }),
+        body: route.body && validate<unknown>(route.body, request.body ?? {}),
         request,
         reply,
       };

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { SchemaDescription, SchemaFieldDescription } from 'yup';
 import type { Route } from './route';
 
@@ -9,23 +10,34 @@ const BOUNDS: Record<string, Record<string, string>> = {
   array: { min: 'minItems', max: 'maxItems' },
 };
 
-/** Describes the routes from the very schemas that validate them. */
-export function openApiDocument(routes: Route[]) {
+/** What `scripts/replySchemas.ts` writes. */
+interface ReplySchemas {
+  replies: Record<string, JsonSchema>;
+  schemas: Record<string, JsonSchema>;
+}
+
+/** Describes requests from the schemas that validate them, and replies from their types. */
+export async function openApiDocument(routes: Route[], version: string, replySchemasFile?: string) {
+  const json = replySchemasFile ? await readFile(replySchemasFile, 'utf8') : '{}';
+  const { replies, schemas } = JSON.parse(json) as Partial<ReplySchemas>;
   const paths: Record<string, Record<string, object>> = {};
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
-    (paths[path] ??= {})[route.method.toLowerCase()] = operation(route);
+    (paths[path] ??= {})[route.method.toLowerCase()] = {
+      ...request(route),
+      responses: responses(route, replies?.[route.endpoint]),
+    };
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Groupware', version: '1' },
-    components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    info: { title: 'Groupware', version },
+    components: { schemas, securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     security: [{ session: [] }],
     paths,
   };
 }
 
-function operation({ path, summary, isPublic, roles, query, body, maxBytes, creates }: Route) {
+function request({ path, summary, public: isPublic, roles, query, body, maxBytes }: Route) {
   const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => {
     return { name, in: 'path', required: true, schema: { type: 'string' } };
   });
@@ -41,11 +53,18 @@ function operation({ path, summary, isPublic, roles, query, body, maxBytes, crea
     'x-roles': roles,
     parameters: [...inPath, ...inQuery],
     requestBody: content ? { required: true, content } : undefined,
-    responses: {
-      [creates ? 201 : 200]: { description: 'Done' },
-      default: { description: 'An error: `{code, message, fields?}`' },
-    },
   };
+}
+
+function responses({ creates, reply }: Route, schema?: JsonSchema) {
+  const json = (shape?: JsonSchema) => ({ 'application/json': { schema: shape } });
+  const success = {
+    json: { [creates ? 201 : 200]: { description: 'Done', content: json(schema) } },
+    file: { '2XX': { description: 'The file, or the range asked for', content: { '*/*': {} } } },
+    tus: { '2XX': { description: 'The headers of tus 1.0' } },
+  };
+  const error = json({ $ref: '#/components/schemas/ErrorBody' });
+  return { ...success[reply.format], default: { description: 'A refusal', content: error } };
 }
 
 const fieldsOf = (description?: SchemaFieldDescription) =>

@@ -1,66 +1,67 @@
-import type { Role } from '@groupware/core/people';
+import type { Readable } from 'node:stream';
+import { ROUTES } from '@groupware/core/contract';
+import type {
+  BodyOf,
+  Endpoint,
+  EndpointWith,
+  ParamsOf,
+  QueryOf,
+  ReplyOf,
+  RouteSpec,
+} from '@groupware/core/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Schema } from 'yup';
 import { transact } from '../work';
 import type { Acting, Actor, Scope, Work } from '../work';
 import { oncePerKey } from './idempotency';
 
-type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
-  ? Name | ParamNames<Rest>
-  : Path extends `${string}:${infer Name}`
-    ? Name
-    : never;
-
-type Endpoint = `${'GET' | 'HEAD' | 'OPTIONS' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
-
-export interface RouteOptions<Query = unknown, Body = unknown> {
-  summary: string;
-  /** Who may call it; by default anyone who is signed in. */
-  roles?: readonly Role[];
-  /** Needs a sign-in under ten minutes old. */
-  fresh?: boolean;
-  query?: Schema<Query>;
-  body?: Schema<Body>;
-  /** Takes up to this many raw bytes in place of JSON. `request.body` is then their stream. */
-  maxBytes?: number;
-  /** Answers 201. */
-  creates?: boolean;
-}
-
-export interface RouteInput<Path = string, Query = unknown, Body = unknown> {
-  params: Record<ParamNames<Path>, string>;
+export interface RouteInput<Params = object, Query = unknown, Body = unknown> {
+  params: Params;
   query: Query;
   body: Body;
+  /** For a route that takes raw bytes, `request.body` is their stream. */
   request: FastifyRequest;
   reply: FastifyReply;
 }
 
-export interface Route extends RouteOptions {
+export interface Route extends RouteSpec {
+  endpoint: Endpoint;
   method: string;
   path: string;
-  isPublic: boolean;
   run(scope: Scope & { actor?: Actor }, input: RouteInput): unknown;
 }
 
+/** What a handler gives: a file as a stream, and nothing for an empty object. */
+type Outcome<Reply> = [Reply] extends [ArrayBuffer]
+  ? Readable
+  : [Reply] extends [Record<string, never>]
+    ? void
+    : Reply;
+
+type Handler<Context, Name extends Endpoint> = (
+  context: Context,
+  input: RouteInput<ParamsOf<Name>, QueryOf<Name>, BodyOf<Name>>,
+) => Outcome<ReplyOf<Name>> | Promise<Outcome<ReplyOf<Name>>>;
+
 type Run<Context> = (context: Context, input: RouteInput) => unknown;
 
-function routeKind<Context>(isPublic: boolean, wrap: (handle: Run<Context>) => Run<Acting<Scope>>) {
-  return <Path extends Endpoint, Query = undefined, Body = undefined>(
-    endpoint: Path,
-    options: RouteOptions<Query, Body>,
-    handle: (context: Context, input: RouteInput<Path, Query, Body>) => unknown,
-  ): Route => {
+function routeKind<Context, Names extends Endpoint>(
+  wrap: (handle: Run<Context>) => Run<Acting<Scope>>,
+) {
+  return <Name extends Names>(endpoint: Name, handle: Handler<Context, Name>): Route => {
     const [method = '', path = ''] = endpoint.split(' ');
-    return { ...options, method, path, isPublic, run: wrap(handle as Run<Context>) };
+    const spec: RouteSpec = ROUTES[endpoint];
+    return { ...spec, endpoint, method, path, run: wrap(handle as Run<Context>) };
   };
 }
 
+type Public = EndpointWith<{ public: true }>;
+type Private = Exclude<Endpoint, Public>;
+
 /** Needs a session and runs outside any transaction: for reads, and for work that hashes or sends. */
-export const route = routeKind<Acting<Scope>>(false, (handle) => handle);
+export const route = routeKind<Acting<Scope>, Private>((handle) => handle);
 
 /** Needs a session, runs in one transaction and honours `Idempotency-Key`. */
-export const writeRoute = routeKind<Acting<Work>>(
-  false,
+export const writeRoute = routeKind<Acting<Work>, Private>(
   (handle) =>
     ({ platform, actor }, input) =>
       transact(platform, (work) => {
@@ -70,4 +71,4 @@ export const writeRoute = routeKind<Acting<Work>>(
 );
 
 /** Open to anyone. */
-export const publicRoute = routeKind<Scope>(true, (handle) => handle);
+export const publicRoute = routeKind<Scope, Public>((handle) => handle);

@@ -18,6 +18,7 @@ import type { SocketEvent } from './socketEvent';
 const MAX_FRAME_BYTES = 64 * 1024;
 const HEARTBEAT_MS = 30 * SECOND;
 const CLOSE_WAIT_MS = 2 * SECOND;
+const PONG = encodeFrame('pong', {});
 
 interface Frame {
   event?: unknown;
@@ -45,6 +46,8 @@ export async function mountSockets(
     let frame: Frame = {};
     try {
       frame = parseFrame(text);
+      // Every open app asks this all day, so it touches neither the database nor the request limit.
+      if (frame.event === 'ping') return sendFrame(connection.socket, PONG);
       const actor = await currentActor(connection);
       if (!actor) return;
       const scope = { ...scopeOf(platform), actor };

@@ -1,3 +1,5 @@
+import { CLIENT_EVENTS } from '@groupware/core/contract';
+import type { ClientEvents } from '@groupware/core/contract';
 import type { Schema } from 'yup';
 import { defineEvent } from '../events';
 import { transact } from '../work';
@@ -11,15 +13,20 @@ export interface SocketEvent {
 }
 
 /** An event that clients send. Like a write route, it is validated and runs in one transaction. */
-export const socketEvent = <Data>(
-  name: string,
-  schema: Schema<Data>,
-  handle: (work: Acting<Work>, data: Data, connection: Connection) => Promise<unknown>,
+export const socketEvent = <Name extends keyof ClientEvents>(
+  name: Name,
+  handle: (
+    work: Acting<Work>,
+    data: ClientEvents[Name],
+    connection: Connection,
+  ) => Promise<unknown>,
 ): SocketEvent => ({
   name,
-  schema,
+  schema: CLIENT_EVENTS[name],
   run: ({ platform, actor }, data, connection) =>
-    transact(platform, (work) => handle({ ...work, actor }, data as Data, connection)),
+    transact(platform, (work) =>
+      handle({ ...work, actor }, data as ClientEvents[Name], connection),
+    ),
 });
 
 export const socketClosed = defineEvent<{ connectionId: string; userId: string }>('socket.closed');

@@ -3,6 +3,7 @@ import { ask } from './steps';
 
 export async function* starting({ guest, admin, worker }) {
   yield ask(guest, 'GET /health');
+  yield ask(guest, 'GET /about');
   yield ask(guest, 'GET /openapi.json');
   yield ask(guest, 'GET /signup');
   yield ask(guest, 'POST /workspaces', {

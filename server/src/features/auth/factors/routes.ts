@@ -1,4 +1,3 @@
-import { enrollSchema } from '@groupware/core/auth';
 import { authenticate, requireFreshSignIn } from '../../../platform/http/access';
 import { publicRoute, route, writeRoute } from '../../../platform/http/route';
 import { answerWithCode } from '../signIn/answers';
@@ -8,45 +7,32 @@ import { openOwnEnrollment, proposeFactor } from './enrollment';
 import { describeOwnFactors, preferFactor, removeFactor, renewRecoveryCodes } from './ownFactors';
 
 export const factorRoutes = [
-  publicRoute(
-    'POST /auth/mfa/enroll',
-    {
-      summary: 'Start a new factor, with a fresh token or an enrolling challenge',
-      body: enrollSchema,
-    },
-    async (scope, { body, request }) => {
-      const { challengeId } = body;
-      if (challengeId) {
-        return answerWithCode(scope, async (work) =>
-          proposeFactor(work, await challengeForUpdate(work, challengeId), body),
-        );
-      }
-      const acting = { ...scope, actor: await authenticate(scope, request.headers.authorization) };
-      requireFreshSignIn(acting);
-      return answerWithCode(acting, async (work) =>
-        proposeFactor(work, await openOwnEnrollment(work), body),
+  publicRoute('POST /auth/mfa/enroll', async (scope, { body, request }) => {
+    const { challengeId } = body;
+    if (challengeId) {
+      return answerWithCode(scope, async (work) =>
+        proposeFactor(work, await challengeForUpdate(work, challengeId), body),
       );
-    },
+    }
+    const acting = { ...scope, actor: await authenticate(scope, request.headers.authorization) };
+    requireFreshSignIn(acting);
+    return answerWithCode(acting, async (work) =>
+      proposeFactor(work, await openOwnEnrollment(work), body),
+    );
+  }),
+
+  route('GET /auth/factors', describeOwnFactors),
+
+  writeRoute('POST /auth/factors/:method/prefer', (work, { params }) =>
+    preferFactor(work, params.method),
   ),
 
-  route('GET /auth/factors', { summary: 'My factors, and which I can add' }, describeOwnFactors),
-
-  writeRoute(
-    'POST /auth/factors/:method/prefer',
-    { summary: 'Start sign-in with this factor', fresh: true },
-    (work, { params }) => preferFactor(work, params.method),
-  ),
-
-  writeRoute(
-    'DELETE /auth/factors/:method',
-    { summary: 'Remove one of my factors', fresh: true },
-    (work, { params, request }) => removeFactor(visit(work, request), params.method),
+  writeRoute('DELETE /auth/factors/:method', (work, { params, request }) =>
+    removeFactor(visit(work, request), params.method),
   ),
 
   // Not a write route, which would keep the codes for a repeated `Idempotency-Key`.
-  route(
-    'POST /auth/recovery-codes',
-    { summary: 'Replace my recovery codes', fresh: true },
-    (scope, { request }) => commit(visit(scope, request), renewRecoveryCodes),
+  route('POST /auth/recovery-codes', (scope, { request }) =>
+    commit(visit(scope, request), renewRecoveryCodes),
   ),
 ];

@@ -66,3 +66,9 @@ export async function openAccount(
   const outcome = await admit(work, { user, account });
   return 'token' in outcome ? outcome : describeChallenge(work, outcome);
 }
+
+/** A new workspace has no policy yet, so its founder is signed in at once. */
+export async function openFoundersAccount(work: Visit<Work>, user: User, passwordHash: string) {
+  const account = await createAccount(work, user.id, passwordHash);
+  return completeSignIn(work, { user, account }, null, null);
+}

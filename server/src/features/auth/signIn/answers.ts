@@ -70,6 +70,14 @@ async function send(scope: Scope, code: ReservedCode | ApiError, { methods }: Ch
  * Runs a step that ends in a session or a challenge. If the challenge starts with SMS or e-mail,
  * its code is reserved in the same commit and sent after it; a failure still gives the challenge.
  */
+export function answerWithCode<Context extends Scope>(
+  scope: Context,
+  step: (work: Context & Work) => Promise<HeldChallenge>,
+): Promise<Challenge>;
+export function answerWithCode<Context extends Scope>(
+  scope: Context,
+  step: (work: Context & Work) => Promise<SignedIn | HeldChallenge>,
+): Promise<SignInAnswer>;
 export async function answerWithCode<Context extends Scope>(
   scope: Context,
   step: (work: Context & Work) => Promise<SignedIn | HeldChallenge>,

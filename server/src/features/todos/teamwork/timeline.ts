@@ -5,6 +5,7 @@ import { toInstant } from '@groupware/core/time';
 import type { EntryContent, ProgressInput, TodoComment, TodoEntry } from '@groupware/core/todos';
 import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/paging';
 import { forbidden, notFound } from '../../../platform/errors';
+import { only } from '../../../platform/only';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { getUsers, loadNames } from '../../people';
 import { commit } from '../editing/commit';
@@ -37,8 +38,8 @@ async function post(
   after: StoredTodo,
   entry: EntryContent,
 ) {
-  const [saved] = await commit(work, [{ before, after, entries: [entry] }]);
-  return saved?.entryRows.map((row) => toEntry(row, work.actor))[0];
+  const saved = only(await commit(work, [{ before, after, entries: [entry] }]));
+  return toEntry(only(saved.entryRows), work.actor);
 }
 
 /** Only the to-do's two people can be mentioned: by id, or as `@` and their name. */

@@ -1,6 +1,7 @@
 import type { PersonRef } from '@groupware/core/people';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
+import { only } from '../../../platform/only';
 import type { Acting, Scope } from '../../../platform/work';
 import { loadNames } from '../../people';
 import { peopleOf, permissionsOf, viewsOf } from '../policy';
@@ -47,4 +48,4 @@ export async function presentTodos(scope: Acting<Scope>, todos: StoredTodo[]): P
 }
 
 export const presentTodo = async (scope: Acting<Scope>, todo: StoredTodo) =>
-  (await presentTodos(scope, [todo]))[0];
+  only(await presentTodos(scope, [todo]));

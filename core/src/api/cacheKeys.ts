@@ -1,0 +1,49 @@
+/**
+ * The app caches each answer under a key: a topic, one of its sections, and then whatever tells
+ * answers apart. Naming the start of a key marks all that is under it stale.
+ */
+interface Sections {
+  about: never;
+  account: 'factors' | 'devices' | 'activity';
+  appointments: 'list';
+  approvals: 'list' | 'one' | 'waiting';
+  attendance: 'today' | 'month' | 'forgotten';
+  /** By post. */
+  comments: string;
+  communities: 'list' | 'mine' | 'one' | 'members';
+  departments: never;
+  drive: 'list' | 'folder' | 'file';
+  events: 'list' | 'one';
+  /** By year. */
+  holidays: number;
+  invites: 'list';
+  leave: 'list' | 'one' | 'waiting' | 'balance' | 'settings';
+  /** What an invite's or an account's link leads to. */
+  links: 'invite' | 'account';
+  mail: 'list' | 'one' | 'unread';
+  me: never;
+  /** By room. */
+  messages: string;
+  notifications: 'list' | 'unread';
+  payroll: 'mine' | 'list' | 'payslip' | 'published' | 'run' | 'profile' | 'status';
+  people: 'list' | 'one' | 'namesakes';
+  posts: 'list' | 'one';
+  /** By file. */
+  previews: string;
+  /** `list`, or by room. */
+  rooms: string;
+  security: 'summary' | 'people' | 'person' | 'log';
+  /** By server. */
+  signup: string;
+  todos: 'list' | 'one' | 'history' | 'source' | 'warnings' | 'summary';
+  workspace: never;
+}
+
+export type CacheTopic = keyof Sections;
+
+/** A key that goes on past its topic. */
+export type SectionKey = {
+  [Topic in CacheTopic]: readonly [Topic, Sections[Topic], ...unknown[]];
+}[CacheTopic];
+
+export type CacheKey = readonly [CacheTopic] | SectionKey;

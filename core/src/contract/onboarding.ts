@@ -1,0 +1,54 @@
+import { pageQuerySchema } from '../api';
+import type { Page } from '../api';
+import { tokenSchema } from '../auth';
+import type { SignedIn, SignInAnswer } from '../auth';
+import { acceptInviteSchema, newInvitesSchema, newWorkspaceSchema } from '../onboarding';
+import type { Invite, InvitePreview, SentInvites } from '../onboarding';
+import { DONE, replyOf } from './route';
+import type { RouteSpecs } from './route';
+
+export const onboardingRoutes = {
+  'GET /signup': {
+    summary: 'Whether a workspace can be created here',
+    public: true,
+    reply: replyOf<{ open: boolean }>(),
+  },
+  'POST /workspaces': {
+    summary: 'Create a workspace and its first admin',
+    public: true,
+    body: newWorkspaceSchema,
+    creates: true,
+    reply: replyOf<SignedIn>(),
+  },
+  'GET /invites': {
+    summary: 'List invites, newest first',
+    roles: ['admin'],
+    query: pageQuerySchema,
+    reply: replyOf<Page<Invite>>(),
+  },
+  'POST /invites': {
+    summary: 'Invite people',
+    roles: ['admin'],
+    body: newInvitesSchema,
+    creates: true,
+    reply: replyOf<SentInvites>(),
+  },
+  'POST /invites/:id/resend': {
+    summary: 'Replace an invite’s link, and mail the new one',
+    roles: ['admin'],
+    reply: replyOf<Invite & Pick<SentInvites, 'mailed'>>(),
+  },
+  'DELETE /invites/:id': { summary: 'Revoke an invite', roles: ['admin'], reply: DONE },
+  'POST /invites/preview': {
+    summary: 'Read an invite without using it up',
+    public: true,
+    body: tokenSchema,
+    reply: replyOf<InvitePreview>(),
+  },
+  'POST /invites/accept': {
+    summary: 'Join a workspace and sign in',
+    public: true,
+    body: acceptInviteSchema,
+    reply: replyOf<SignInAnswer>(),
+  },
+} satisfies RouteSpecs;

@@ -1,0 +1,44 @@
+import { appointmentRoutes } from './appointments';
+import { approvalRoutes } from './approvals';
+import { attendanceRoutes } from './attendance';
+import { authRoutes } from './auth';
+import { calendarRoutes } from './calendar';
+import { chatRoutes } from './chat';
+import { feedRoutes } from './feed';
+import { fileRoutes } from './files';
+import { leaveRoutes } from './leave';
+import { mailRoutes } from './mail';
+import { notificationRoutes } from './notifications';
+import { onboardingRoutes } from './onboarding';
+import { payrollRoutes } from './payroll';
+import { peopleRoutes } from './people';
+import { securityRoutes } from './security';
+import { serverRoutes } from './server';
+import { todoTransferRoutes } from './todoTransfer';
+import { todoRoutes } from './todos';
+import { workdayRoutes } from './workdays';
+import { workspaceRoutes } from './workspace';
+
+/** Every route of the API, by its method and path. */
+export const ROUTES = {
+  ...appointmentRoutes,
+  ...approvalRoutes,
+  ...attendanceRoutes,
+  ...authRoutes,
+  ...calendarRoutes,
+  ...chatRoutes,
+  ...feedRoutes,
+  ...fileRoutes,
+  ...leaveRoutes,
+  ...mailRoutes,
+  ...notificationRoutes,
+  ...onboardingRoutes,
+  ...payrollRoutes,
+  ...peopleRoutes,
+  ...securityRoutes,
+  ...serverRoutes,
+  ...todoTransferRoutes,
+  ...todoRoutes,
+  ...workdayRoutes,
+  ...workspaceRoutes,
+};

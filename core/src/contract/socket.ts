@@ -1,0 +1,24 @@
+import type { InferType } from 'yup';
+import { inRoomSchema, newMessageSchema, readSchema, voteSchema } from '../chat';
+import { joinMeetingSchema, peerSignalSchema, seatUpdateSchema } from '../meetings';
+import { shape } from '../validation';
+
+const nothing = shape({});
+
+/** What clients send over the socket. `ServerEvents` has the other direction. */
+export const CLIENT_EVENTS = {
+  /** Answered with `pong`. A browser cannot see the protocol's own pings. */
+  ping: nothing,
+  'message.send': newMessageSchema,
+  'poll.vote': voteSchema,
+  read: readSchema,
+  typing: inRoomSchema,
+  'meeting.join': joinMeetingSchema,
+  'meeting.update': seatUpdateSchema,
+  'meeting.signal': peerSignalSchema,
+  'meeting.leave': nothing,
+};
+
+export type ClientEvents = {
+  [Name in keyof typeof CLIENT_EVENTS]: InferType<(typeof CLIENT_EVENTS)[Name]>;
+};

@@ -1,0 +1,19 @@
+import { toInstant } from '@groupware/core/time';
+import { version } from '../../../../package.json';
+import { openApiDocument } from './openApi';
+import { publicRoute } from './route';
+import type { Route } from './route';
+
+/** Adds the routes in which the server speaks of itself. */
+export function withServerRoutes(featureRoutes: Route[], replySchemasFile?: string) {
+  const routes: Route[] = [
+    ...featureRoutes,
+    publicRoute('GET /health', async ({ db }) => {
+      await db.selectFrom('jobs').select('key').limit(1).execute();
+      return { status: 'ok' } as const;
+    }),
+    publicRoute('GET /about', ({ now }) => ({ version, time: toInstant(now) })),
+    publicRoute('GET /openapi.json', () => openApiDocument(routes, version, replySchemasFile)),
+  ];
+  return routes;
+}
