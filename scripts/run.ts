@@ -7,8 +7,7 @@ export function run(command: string, options: { cwd?: string; env?: Record<strin
   if (status !== 0) process.exit(status ?? 1);
 }
 
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 export const expo = (args: string, env: Record<string, string> = {}) =>
-  run(`expo ${args}`, {
-    cwd: 'app',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
-  });
+  run(`expo ${args}`, { cwd: 'app', env: { ...EXPO_ENV, CI: '1', ...env } });
