@@ -6,29 +6,48 @@ import { expect, onTestFinished, test } from 'vitest';
 import { atOnce } from '../test/support';
 import { ServerProcess } from '../test/support/ServerProcess';
 
-const MEMORY_LIMIT_MB = 200;
-
 async function start() {
   const server = await ServerProcess.start();
   onTestFinished(() => server.dispose());
   return { server, company: await server.company() };
 }
 
-test('5,000 sockets are held, and each hears a message', async () => {
-  const { server, company } = await start();
+/**
+ * The peak memory, with child processes, of a new server for each of two sizes of a task. Both
+ * sizes must be large enough for the garbage collector to have settled.
+ */
+async function peaksOf(task, sizes) {
+  const peaks = [];
+  for (const size of sizes) {
+    const { server, company } = await start();
+    const peakMemory = server.watchMemory();
+    await task(company, size, server);
+    peaks.push(peakMemory());
+    await server.stop('SIGKILL');
+  }
+  console.log(task.name, sizes.map((size, n) => `${size}: ${Math.round(peaks[n])} MB`).join(', '));
+  return peaks;
+}
+
+test('5,000 sockets each hear a message, and take under 40 kB each', async () => {
+  const [few, many] = await peaksOf(holdSockets, [500, 5000]);
+  expect(((many - few) * 1024) / 4500).toBeLessThan(40);
+});
+
+async function holdSockets(company, count) {
   const members = await atOnce(50, (n) => company.hire(`Member${n}`));
   const room = await company.admin.post('/rooms', {
     name: 'All',
     memberIds: members.map(({ id }) => id),
   });
   const sockets = [];
-  for (const member of members) sockets.push(...(await atOnce(100, () => member.connect())));
+  for (const member of members)
+    sockets.push(...(await atOnce(count / members.length, () => member.connect())));
 
   sockets[0].emitEvent('message.send', { clientId: 'one', roomId: room.id, text: 'Hello, all' });
   const heard = await Promise.all(sockets.map((socket) => socket.next('message.new')));
-  expect(heard.filter(({ text }) => text === 'Hello, all')).toHaveLength(5000);
-  expect(server.peakMemory()).toBeLessThan(MEMORY_LIMIT_MB);
-});
+  expect(heard.filter(({ text }) => text === 'Hello, all')).toHaveLength(count);
+}
 
 test('a client that stops reading is dropped, and the others go on', async () => {
   const { company } = await start();
@@ -56,15 +75,20 @@ const vtodo = (n) =>
   `BEGIN:VTODO\nUID:${n}\nSUMMARY:Row ${n}\nDESCRIPTION:${'word '.repeat(75)}\nDUE:20300101T090000Z\nEND:VTODO\n`;
 const rows = (count, row) => Array.from({ length: count }, (_, n) => row(n)).join('');
 
-test('the largest files are imported and exported in bounded memory', async () => {
-  const { server, company } = await start();
+test('importing and exporting ten times as much takes under twice the memory', async () => {
+  const [small, large] = await peaksOf(importAndExport, [2000, 20_000]);
+  expect(large / small).toBeLessThan(2);
+});
+
+async function importAndExport(company, count) {
+  const longNotes = count / 40;
   const files = [
     [
-      20_000,
-      `Title,Notes,Due\n${rows(20_000, (n) => `Row ${n},${'word '.repeat(99)},2030-01-01\n`)}`,
+      count,
+      `Title,Notes,Due\n${rows(count, (n) => `Row ${n},${'word '.repeat(99)},2030-01-01\n`)}`,
     ],
-    [500, `Title,Notes\n${rows(500, (n) => `Row ${n},${'word '.repeat(3999)}\n`)}`],
-    [20_000, `BEGIN:VCALENDAR\n${rows(20_000, vtodo)}END:VCALENDAR\n`],
+    [longNotes, `Title,Notes\n${rows(longNotes, (n) => `Row ${n},${'word '.repeat(3999)}\n`)}`],
+    [count, `BEGIN:VCALENDAR\n${rows(count, vtodo)}END:VCALENDAR\n`],
   ];
   for (const [index, [added, text]] of files.entries()) {
     const member = await company.hire(`Member${index}`);
@@ -77,12 +101,14 @@ test('the largest files are imported and exported in bounded memory', async () =
       expect(bytes.toString().match(/Row \d+/g).length).toBeGreaterThanOrEqual(added);
     }
   }
-  expect(server.peakMemory()).toBeLessThan(MEMORY_LIMIT_MB);
+}
+
+test('a 2 GB file goes up and comes back the same, in the memory that a tenth of it takes', async () => {
+  const [small, large] = await peaksOf(uploadAndDownload, [200, 2048]);
+  expect(large / small).toBeLessThan(1.25);
 });
 
-test('a 2 GB file goes up and comes back the same, in bounded memory', async () => {
-  const { server, company } = await start();
-  const megabytes = 2048;
+async function uploadAndDownload(company, megabytes, server) {
   const headers = { authorization: `Bearer ${company.admin.token}`, 'tus-resumable': '1.0.0' };
   const created = await company.admin.send('POST', '/files', undefined, {
     ...headers,
@@ -111,5 +137,4 @@ test('a 2 GB file goes up and comes back the same, in bounded memory', async () 
   const received = createHash('sha256');
   for await (const chunk of download) received.update(chunk);
   expect(received.digest('hex')).toBe(sent.digest('hex'));
-  expect(server.peakMemory()).toBeLessThan(MEMORY_LIMIT_MB);
-});
+}

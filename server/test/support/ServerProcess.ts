@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { Client } from '../../../demo/kit/Client';
+import { watchPeakMemory } from './peakMemory';
 import { TestServer } from './TestServer';
 
 /** The built server as an operator runs it: a process of its own, on the real clock. */
@@ -31,11 +31,8 @@ export class ServerProcess extends TestServer {
     return (await this.exited)[0];
   }
 
-  /** The most memory that it has held so far, in MB. Linux only. */
-  peakMemory() {
-    return (
-      Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${this.child.pid}/status`, 'utf8'))[1]) /
-      1024
-    );
+  /** Starts to follow its memory, child processes included. Gives a function for the peak in MB. */
+  watchMemory() {
+    return watchPeakMemory(this.child);
   }
 }
