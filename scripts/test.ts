@@ -8,6 +8,7 @@ if (missing.length > 0 && process.env.REQUIRE_ALL_TESTS) {
 }
 
 run('npm run --silent test:api');
+run('npm run --silent test:crashes');
 run('npm run --silent test:screens');
 if (tools.Chromium) run('npm run --silent test:browser');
 

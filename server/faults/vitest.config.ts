@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-// Slow, and they need the built server, so they run apart from `npm test`.
+// These need the built server. `npm test` runs the crash tests; the others take many minutes.
 export default defineConfig({
   test: {
     include: ['server/faults/*.test.ts'],
