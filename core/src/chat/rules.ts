@@ -5,6 +5,9 @@ const EXCERPT_LENGTH = 120;
 
 export const roomPath = (roomId: string) => `/rooms/${roomId}`;
 
+export const messagePath = ({ id, roomId }: Pick<Message, 'id' | 'roomId'>) =>
+  `${roomPath(roomId)}?message=${id}`;
+
 /** The members who have read a message. Its sender always has. */
 export const readersOf = (
   { seq, senderId }: Pick<Message, 'seq' | 'senderId'>,

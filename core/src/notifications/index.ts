@@ -13,6 +13,8 @@ export interface Notification {
   /** The path in the app that shows its subject. */
   link: string;
   read: boolean;
+  /** Its subject was removed or is out of my sight: it has no body, and counts as read. */
+  gone: boolean;
   createdAt: Instant;
 }
 

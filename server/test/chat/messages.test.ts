@@ -79,7 +79,11 @@ test('mentions, typed or picked, notify members only', async () => {
   const typed = await say(ben, room, '@Ada hi, and @Cy');
   expect(typed.mentions).toEqual([ada.id]);
   expect(await mentionsOf(ada)).toMatchObject([
-    { refId: typed.id, link: `/rooms/${room.id}`, title: 'Ben Okafor mentioned you in Launch' },
+    {
+      refId: typed.id,
+      link: `/rooms/${room.id}?message=${typed.id}`,
+      title: 'Ben Okafor mentioned you in Launch',
+    },
   ]);
   const picked = await say(ada, room, 'Look', { mentions: [ben.id, cy.id] });
   expect(picked.mentions).toEqual([ben.id]);

@@ -131,7 +131,9 @@ test('comments are counted, announced, and changed by the right people', async (
   const comment = await dee.post(`${post}/comments`, { text: '@Ben are you in?' });
   expect(comment).toMatchObject({ authorId: dee.id, mentions: [ben.id] });
   await atOnce(5, (index) => cho.post(`${post}/comments`, { text: `Reply ${index}` }));
-  expect(await newsOf(cho, 'post_comment')).toMatchObject([{ body: comment.text, link: post }]);
+  expect(await newsOf(cho, 'post_comment')).toMatchObject([
+    { body: comment.text, link: `${post}?comment=${comment.id}` },
+  ]);
   expect(await ben.get(post)).toMatchObject({ commentCount: 6 });
 
   const path = `${post}/comments/${comment.id}`;

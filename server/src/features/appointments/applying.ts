@@ -3,9 +3,9 @@ import type { Workspace } from '@groupware/core/workspace';
 import { momentOf } from '../../platform/clock';
 import { defineJob } from '../../platform/jobs/define';
 import type { Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { activeUsers, changeUser, exitUser, getUser, isLastAdmin, reinstateUser } from '../people';
 import { lockWorkspace, workspaceChanged } from '../workspace';
+import { tellOfRefusedExit } from './notifications';
 import { historyOf, standingAppointments } from './reading';
 import { setState, staffIds } from './states';
 import type { AppointmentRow } from './tables';
@@ -76,12 +76,6 @@ async function applyExit(work: Work, row: AppointmentRow, user: User) {
     return setState(work, { ...row, handover }, 'applied');
   }
   // The other admins went after this exit was scheduled.
-  await notify(work, await staffIds(work, row), {
-    kind: 'appointment',
-    refId: row.id,
-    title: `The exit of ${user.name} was cancelled`,
-    body: 'They are the last admin. Make someone else an admin, then record the exit again.',
-    link: `/people/${user.id}/appointments`,
-  });
+  await tellOfRefusedExit(work, row, await staffIds(work, row));
   return setState(work, row, 'cancelled');
 }

@@ -18,7 +18,7 @@ export const standingAppointments = ({ db }: Scope) =>
 export const historyOf = (scope: Scope, userId: string) =>
   standingAppointments(scope).where('userId', '=', userId).execute();
 
-function visibleAppointments({ db, actor }: Acting<Scope>) {
+export function visibleAppointments({ db, actor }: Acting<Scope>) {
   const all = db
     .selectFrom('appointments')
     .selectAll()

@@ -7,9 +7,10 @@ import { departmentDeleted, reinstateUser, trimmedOrNull } from '../people';
 import type { Handover } from '../people';
 import { lockWorkspace } from '../workspace';
 import { applyDue, applyJob, schedule } from './applying';
+import { tellPerson } from './notifications';
 import { findAppointment, historyOf, standingAppointments } from './reading';
 import { checkAppointment, hireReplacedBy, requireUndoable } from './rules';
-import { markAppointmentsStale, setState, tellPerson } from './states';
+import { markAppointmentsStale, setState } from './states';
 import type { AppointmentRow } from './tables';
 
 export async function createAppointment(work: Acting<Work>, details: NewAppointment) {
@@ -29,7 +30,7 @@ export async function createAppointment(work: Acting<Work>, details: NewAppointm
   if (replaced) await setState(work, replaced, 'cancelled');
 
   await work.db.insertInto('appointments').values(row).execute();
-  await tellPerson(work, row, 'was recorded');
+  await tellPerson(work, row, 'recorded');
   await markAppointmentsStale(work, row);
   await schedule(work, workspace, [row]);
   await applyDue(work, workspace, row.userId);
@@ -42,7 +43,7 @@ export async function cancelAppointment(work: Acting<Work>, id: string) {
     throw refused('not_scheduled', 'Only an appointment that is still to come can be cancelled.');
   }
   await applyJob.cancel(work, id);
-  await tellPerson(work, row, 'was cancelled');
+  await tellPerson(work, row, 'cancelled');
   return setState(work, row, 'cancelled');
 }
 
@@ -52,7 +53,7 @@ export async function reverseExit(work: Acting<Work>, id: string) {
     throw refused('not_reversible', 'Only an exit that has taken effect can be reversed.');
   }
   await reinstateUser(work, row.userId, JSON.parse(row.handover) as Handover);
-  await tellPerson(work, row, 'was reversed');
+  await tellPerson(work, row, 'reversed');
   return setState(work, row, 'reversed');
 }
 

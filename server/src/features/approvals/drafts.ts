@@ -4,9 +4,9 @@ import { newId } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { activeUsers, requireColleagues } from '../people';
+import type { Step } from './docs';
 import { findDoc } from './reading';
 import { lockDocs, saveDoc } from './store';
-import type { Step } from './store';
 
 export async function createDraft(work: Acting<Work>, details: NewApproval) {
   const { title, body = '', approverIds = [] } = details;

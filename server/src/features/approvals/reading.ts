@@ -5,12 +5,12 @@ import { NEWEST_FIRST, paginate } from '../../platform/database/paging';
 import { notFound } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
-import { loadDoc, readersOf, withSteps } from './store';
-import type { StoredDoc } from './store';
+import { visibleDocs, withSteps } from './docs';
+import type { StoredDoc } from './docs';
 
 export async function findDoc(scope: Acting<Scope>, id: string) {
-  const doc = await loadDoc(scope, id);
-  if (!doc || !readersOf(doc).includes(scope.actor.id)) throw notFound('document');
+  const [doc] = await visibleDocs(scope, [id]);
+  if (!doc) throw notFound('document');
   return doc;
 }
 

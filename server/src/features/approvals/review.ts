@@ -3,12 +3,13 @@ import { currentStep, isWithdrawable } from '@groupware/core/approvals';
 import { inBatches } from '../../platform/database';
 import { conflict, forbidden, refused } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { findStandIn, getUser, trimmedOrNull, userExited } from '../people';
+import { withSteps } from './docs';
+import type { StoredDoc } from './docs';
 import { ownDocForUpdate } from './drafts';
+import { aboutDoc } from './notifications';
 import { findDoc } from './reading';
-import { aboutDoc, lockDocs, saveDoc, saveDocs, withSteps } from './store';
-import type { StoredDoc } from './store';
+import { lockDocs, saveDoc, saveDocs } from './store';
 
 export async function decide(
   work: Acting<Work>,
@@ -31,8 +32,7 @@ export async function decide(
 
   Object.assign(step, { decision, comment: trimmedOrNull(comment), at: now });
   if (decision === 'approved' && currentStep(doc)) return saveDoc(work, doc);
-  const title = `${actor.name} ${decision} your document`;
-  await notify(work, [doc.authorId], { ...aboutDoc(doc), kind: 'approval_decided', title });
+  await aboutDoc.notify(work, [doc.authorId], { kind: 'approval_decided', refId: id, decision });
   return saveDoc(work, { ...doc, state: decision });
 }
 

@@ -2,34 +2,11 @@ import { currentStep } from '@groupware/core/approvals';
 import { inBatches } from '../../platform/database';
 import { asInserted, noChangeTo } from '../../platform/database/updates';
 import { markStale } from '../../platform/sockets/signals';
-import type { Scope, Work } from '../../platform/work';
-import { notifyEach } from '../notifications';
-import { loadNames } from '../people';
-import type { ApprovalRow, StepRow } from './tables';
-
-export type Step = Omit<StepRow, 'approvalId' | 'position'>;
-
-export interface StoredDoc extends ApprovalRow {
-  steps: Step[];
-}
-
-export async function withSteps({ db }: Scope, rows: ApprovalRow[]): Promise<StoredDoc[]> {
-  if (rows.length === 0) return [];
-  const docs = new Map(rows.map((row): [string, StoredDoc] => [row.id, { ...row, steps: [] }]));
-  const steps = await db
-    .selectFrom('approvalSteps')
-    .selectAll()
-    .where('approvalId', 'in', [...docs.keys()])
-    .orderBy('position')
-    .execute();
-  for (const { approvalId, position: _, ...step } of steps) docs.get(approvalId)?.steps.push(step);
-  return [...docs.values()];
-}
-
-export async function loadDoc(scope: Scope, id: string): Promise<StoredDoc | undefined> {
-  const rows = await scope.db.selectFrom('approvals').selectAll().where('id', '=', id).execute();
-  return (await withSteps(scope, rows))[0];
-}
+import type { Work } from '../../platform/work';
+import { readersOf } from './docs';
+import type { StoredDoc } from './docs';
+import { aboutDoc } from './notifications';
+import type { ApprovalRow } from './tables';
 
 /** Holds documents' rows, so that decisions, edits and a withdrawal happen one at a time. */
 export const lockDocs = ({ db }: Work, ids: string[]) =>
@@ -39,16 +16,6 @@ export const lockDocs = ({ db }: Work, ids: string[]) =>
     .where('id', 'in', ids)
     .returningAll()
     .execute();
-
-/** A draft is its author's alone; once submitted, its approvers see it too. */
-export const readersOf = ({ authorId, state, steps }: StoredDoc) =>
-  state === 'draft' ? [authorId] : [authorId, ...steps.map(({ approverId }) => approverId)];
-
-export const aboutDoc = ({ id, title }: StoredDoc) => ({
-  refId: id,
-  body: title,
-  link: `/approvals/${id}`,
-});
 
 const waitingOn = (doc: StoredDoc) => currentStep(doc)?.approverId ?? null;
 
@@ -74,16 +41,14 @@ export async function saveDocs(work: Work, docs: StoredDoc[]) {
     const userId = waitingOn(doc);
     return userId && userId !== doc.waitingOnId ? { doc, userId } : [];
   });
-  const nameOf = await loadNames(
+  await aboutDoc.notifyEach(
     work,
-    turns.map(({ doc }) => doc.authorId),
-  );
-  await notifyEach(
-    work,
-    turns.map(({ doc, userId }) => {
-      const title = `${nameOf(doc.authorId).name} asks for your approval`;
-      return { ...aboutDoc(doc), userId, kind: 'approval_waiting', title };
-    }),
+    turns.map(({ doc, userId }) => ({
+      kind: 'approval_waiting',
+      refId: doc.id,
+      byId: doc.authorId,
+      userId,
+    })),
   );
 }
 

@@ -1,16 +1,16 @@
 import type { Correction } from '@groupware/core/attendance';
 import { wholeMinutes } from '@groupware/core/attendance';
-import { monthOf } from '@groupware/core/months';
 import { addDays } from '@groupware/core/time';
+import type { Day } from '@groupware/core/time';
 import { momentOf } from '../../platform/clock';
 import { describeDay } from '../../platform/dayWording';
 import { invalidField, notFound } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { findProfile } from '../people';
 import { lockWorkspace } from '../workspace';
 import { announceChange } from './clocking';
+import { aboutRecord } from './notifications';
 import { presentRecord, recordsOf } from './reading';
 import type { AttendanceRow } from './tables';
 
@@ -42,15 +42,9 @@ async function refuseOverlap(work: Work, { userId, date }: Correction, shift: Sh
   throw invalidField(field, `This overlaps the shift of ${describeDay(clash.date)}.`, 'overlap');
 }
 
-async function tellOwner(work: Acting<Work>, row: AttendanceRow, title: string, body?: string) {
-  const link = `/attendance/months/${monthOf(row.date)}`;
-  await notify(work, [row.userId], {
-    kind: 'attendance_corrected',
-    refId: row.id,
-    title,
-    body,
-    link,
-  });
+async function tellOwner(work: Acting<Work>, row: AttendanceRow, removed?: Day) {
+  const news = { kind: 'attendance_corrected', refId: row.id, removed } as const;
+  await aboutRecord.notify(work, [row.userId], news);
   await announceChange(work, row.userId);
 }
 
@@ -74,12 +68,7 @@ export async function correctDay(work: Acting<Work>, correction: Correction) {
     .onConflict((existing) => existing.columns(['userId', 'date']).doUpdateSet(changes))
     .returningAll()
     .executeTakeFirstOrThrow();
-  await tellOwner(
-    work,
-    row,
-    `Your attendance on ${describeDay(date)} was corrected`,
-    changes.correctionNote,
-  );
+  await tellOwner(work, row);
   return presentRecord(work, timeZone, row);
 }
 
@@ -89,5 +78,5 @@ export async function deleteRecord(work: Acting<Work>, id: string) {
     .where((record) => record.and({ id, workspaceId: work.actor.workspaceId }))
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('attendance record'));
-  await tellOwner(work, row, `Your attendance on ${describeDay(row.date)} was removed`);
+  await tellOwner(work, row, row.date);
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../../platform/feature';
-import { reminder } from './notices';
+import { reminder } from './reminders';
 import { routes } from './routes';
 import { migrations } from './tables';
 import { releaseLeaver } from './writing';

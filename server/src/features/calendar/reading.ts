@@ -16,12 +16,14 @@ const onMyCalendars = ({ db, actor }: Acting<Scope>) =>
     .select('eventId')
     .where('calendarId', 'in', [actor.id, actor.workspaceId]);
 
-export const findEvent = (scope: Acting<Scope>, id: string) =>
+export const visibleEvents = (scope: Acting<Scope>, ids: string[]) =>
   scope.db
     .selectFrom('events')
     .selectAll()
-    .where('id', 'in', onMyCalendars(scope).where('eventId', '=', id))
-    .executeTakeFirstOrThrow(() => notFound('event'));
+    .where('id', 'in', onMyCalendars(scope).where('eventId', 'in', ids));
+
+export const findEvent = (scope: Acting<Scope>, id: string) =>
+  visibleEvents(scope, [id]).executeTakeFirstOrThrow(() => notFound('event'));
 
 /** Every event that overlaps these days, as they fall in the caller's time zone. */
 export async function listEvents(scope: Acting<Scope>, query: EventQuery) {

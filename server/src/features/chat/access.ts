@@ -36,12 +36,16 @@ export async function roomForUpdate(work: Work & { actor: { id: string } }, id: 
   return room;
 }
 
-const visibleMessage = ({ db, actor }: Acting<Scope>, id: string) =>
+/** To be narrowed by id. */
+export const visibleMessages = ({ db, actor }: Acting<Scope>) =>
   db
     .selectFrom('messages')
     .innerJoin('roomMembers', 'roomMembers.roomId', 'messages.roomId')
     .selectAll('messages')
-    .where((message) => message.and({ id, userId: actor.id, deleted: 0 }));
+    .where((message) => message.and({ userId: actor.id, deleted: 0 }));
+
+const visibleMessage = (scope: Acting<Scope>, id: string) =>
+  visibleMessages(scope).where('id', '=', id);
 
 /** Undefined unless the message is still there, in a room that the actor is a member of. */
 export const roomIdOfMessage = async (scope: Acting<Scope>, id: string) =>

@@ -90,6 +90,7 @@ async function remove(work: Work, rooms: StoredRoom[], userId: string) {
     rooms.map((room) => ({ ...room, memberIds: room.memberIds.filter((id) => id !== userId) })),
   );
   markStale(work, [userId], 'rooms');
+  markStale(work, [userId], 'notifications');
 }
 
 /** A room whose owner is gone passes to its longest-standing member. */

@@ -1,9 +1,7 @@
-import { roomPath } from '@groupware/core/chat';
 import { findMentions } from '@groupware/core/mentions';
-import type { Acting, Scope, Work } from '../../platform/work';
-import { notify } from '../notifications';
+import type { Scope } from '../../platform/work';
 import { loadNames } from '../people';
-import type { MessageRow, StoredRoom } from './tables';
+import type { StoredRoom } from './tables';
 
 /** The members who were picked from the list, or whom the text names beyond doubt. */
 export async function resolveMentions(
@@ -17,17 +15,3 @@ export async function resolveMentions(
   const mentioned = new Set([...picked, ...typed]);
   return memberIds.filter((id) => mentioned.has(id));
 }
-
-export const notifyMentioned = (
-  work: Acting<Work>,
-  room: StoredRoom,
-  message: MessageRow,
-  userIds: string[],
-) =>
-  notify(work, userIds, {
-    kind: 'mention',
-    refId: message.id,
-    title: `${work.actor.name} mentioned you${room.name === null ? '' : ` in ${room.name}`}`,
-    body: message.text,
-    link: roomPath(room.id),
-  });

@@ -2,12 +2,14 @@ import type { ReactionChange } from '@groupware/core/chat';
 import { forbidden } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
+import { rewordNotifications } from '../notifications';
 import { messageForUpdate, messageFiles } from './access';
 import { NO_CONTENT } from './append';
 import { publishMessage } from './live';
-import { notifyMentioned, resolveMentions } from './mentions';
+import { resolveMentions } from './mentions';
 import { presentMessage } from './messageViews';
 import { dropNotice } from './notices';
+import { aboutMessage } from './notifications';
 import { withText } from './posting';
 import { mentionsOf, reactionsOf } from './tables';
 import type { MessageRow, StoredRoom } from './tables';
@@ -24,7 +26,8 @@ export async function editMessage(work: Acting<Work>, id: string, typed: string)
   const before = mentionsOf(message);
   const mentions = await resolveMentions(work, room, content.text, before);
   const added = mentions.filter((userId) => !before.includes(userId));
-  await notifyMentioned(work, room, { ...message, ...content }, added);
+  await rewordNotifications(work, [id]);
+  await aboutMessage.notify(work, added, { kind: 'mention', refId: id });
   return save(work, held, { ...content, mentions: JSON.stringify(mentions), editedAt: work.now });
 }
 
@@ -33,6 +36,7 @@ export async function deleteMessage(work: Acting<Work>, id: string) {
   const held = await ownMessageForUpdate(work, id);
   await messageFiles.detach(work, [id]);
   await dropNotice(work, held.room, id);
+  await rewordNotifications(work, [id]);
   return save(work, held, { ...NO_CONTENT, deleted: 1 });
 }
 

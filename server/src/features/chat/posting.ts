@@ -8,7 +8,8 @@ import type { Acting, Work } from '../../platform/work';
 import { roomForUpdate, messageFiles } from './access';
 import { append } from './append';
 import { publishMessage } from './live';
-import { notifyMentioned, resolveMentions } from './mentions';
+import { resolveMentions } from './mentions';
+import { aboutMessage } from './notifications';
 import { newPoll } from './polls';
 import type { MessageRow, StoredRoom } from './tables';
 
@@ -26,14 +27,14 @@ export async function sendMessage(work: Acting<Work>, details: NewMessage) {
   });
   const mentions = await resolveMentions(work, room, content.text, details.mentions);
   if (content.hasFiles) await messageFiles.attach(work, id, attachmentIds);
-  const row = await append(work, room, {
+  await append(work, room, {
     ...content,
     id,
     clientId,
     replyToId,
     mentions: JSON.stringify(mentions),
   });
-  await notifyMentioned(work, room, row, mentions);
+  await aboutMessage.notify(work, mentions, { kind: 'mention', refId: id });
 }
 
 /** Posts a line about what the actor did, in a room that this transaction holds. */

@@ -1,6 +1,8 @@
 import type { ReadMark } from '@groupware/core/chat';
+import { expressionBuilder } from 'kysely';
 import { notFound } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
+import { markSubjectRead } from '../notifications';
 import { roomForUpdate } from './access';
 import { publishActivity } from './live';
 
@@ -15,6 +17,9 @@ export async function markRead(work: Acting<Work>, { roomId, ...mark }: ReadMark
     .select('seq')
     .where('id', '=', messageId)
     .executeTakeFirstOrThrow(() => notFound('message'));
+  await markSubjectRead(work, (refId) =>
+    expressionBuilder().exists(inRoom.select('id').where('id', '=', refId).where('seq', '<=', seq)),
+  );
 
   const sentSince = inRoom
     .select(({ fn }) =>

@@ -1,13 +1,12 @@
-import { roomPath } from '@groupware/core/chat';
 import type { NewRoom, RoomChanges } from '@groupware/core/chat';
 import { forbidden, invalidField } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { requireColleagues } from '../people';
 import { roomForUpdate } from './access';
 import { admit, hideUpTo, requireGroup } from './membership';
+import { aboutRoom } from './notifications';
 import { parseRoom } from './tables';
 
 const tidyName = (name: string | null | undefined) => name?.trim() || null;
@@ -56,10 +55,5 @@ export async function changeRoom(work: Acting<Work>, id: string, changes: RoomCh
   const name = changes.name === undefined ? room.name : tidyName(changes.name);
   await work.db.updateTable('rooms').set({ name, ownerId }).where('id', '=', id).execute();
   markStale(work, room.memberIds, 'rooms');
-  await notify(work, [ownerId], {
-    kind: 'room_handed_over',
-    refId: id,
-    title: `${work.actor.name} made you the owner of ${name ?? 'a room'}`,
-    link: roomPath(id),
-  });
+  await aboutRoom.notify(work, [ownerId], { kind: 'room_handed_over', refId: id });
 }

@@ -5,12 +5,13 @@ import { mapPage, NEWEST_FIRST, paginate } from '../../platform/database/paging'
 import { forbidden, notFound } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { notify } from '../notifications';
+import { rewordNotifications } from '../notifications';
 import { loadNames } from '../people';
 import { findPost, postForUpdate, membersAmong, rightsOver } from './access';
 import type { SeenPost } from './access';
 import { markStaleForMembers, recount } from './live';
-import { aboutPost, mentionMembers } from './mentions';
+import { mentionMembers } from './mentions';
+import { aboutPost } from './notifications';
 import { mentionsOf } from './tables';
 import type { CommentRow } from './tables';
 
@@ -52,9 +53,10 @@ async function publish(work: Acting<Work>, post: SeenPost, comment: CommentRow) 
 export async function addComment(work: Acting<Work>, postId: string, input: CommentInput) {
   const post = await postForUpdate(work, postId);
   const text = input.text.trim();
-  const mentions = await mentionMembers(work, post, { text, picked: input.mentions });
+  const commentId = newId();
+  const mentions = await mentionMembers(work, post, { text, picked: input.mentions, commentId });
   const comment: CommentRow = {
-    id: newId(),
+    id: commentId,
     postId,
     authorId: work.actor.id,
     text,
@@ -65,11 +67,8 @@ export async function addComment(work: Acting<Work>, postId: string, input: Comm
   await work.db.insertInto('postComments').values(comment).execute();
   await recount(work, postId, 'commentCount', 1);
   if (!mentions.includes(post.authorId)) {
-    await notify(work, await membersAmong(work, post.communityId, [post.authorId]), {
-      ...aboutPost(post, text),
-      kind: 'post_comment',
-      title: `${work.actor.name} commented on your post`,
-    });
+    const author = await membersAmong(work, post.communityId, [post.authorId]);
+    await aboutPost.notify(work, author, { kind: 'post_comment', refId: postId, commentId });
   }
   return publish(work, post, comment);
 }
@@ -91,7 +90,9 @@ export async function editComment(
   if (!can.edit) throw forbidden('Only its author can edit a comment.');
   const text = input.text.trim();
   const told = mentionsOf(comment);
-  const mentions = await mentionMembers(work, post, { text, picked: input.mentions, told });
+  await rewordNotifications(work, [post.id]);
+  const writing = { text, picked: input.mentions, told, commentId: comment.id };
+  const mentions = await mentionMembers(work, post, writing);
   const changes = { text, mentions: JSON.stringify(mentions), editedAt: work.now };
   await work.db.updateTable('postComments').set(changes).where('id', '=', comment.id).execute();
   return publish(work, post, { ...comment, ...changes });
@@ -104,5 +105,6 @@ export async function removeComment(work: Acting<Work>, address: CommentAddress)
   }
   await work.db.deleteFrom('postComments').where('id', '=', comment.id).execute();
   await recount(work, post.id, 'commentCount', -1);
+  await rewordNotifications(work, [post.id]);
   return publish(work, post, comment);
 }

@@ -13,6 +13,7 @@ import { invalidField, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
+import { rewordNotifications } from '../notifications';
 import { workspaceCreated } from '../workspace';
 import {
   coverFiles,
@@ -138,6 +139,7 @@ export async function deleteCommunity(work: Acting<Work>, id: string) {
   const posts = work.db.deleteFrom('posts').where('communityId', '=', id).returning('id');
   const postIds = (await posts.execute()).map((post) => post.id);
   await postFiles.detach(work, postIds);
+  await rewordNotifications(work, [id, ...postIds]);
   await coverFiles.detach(work, [id]);
   await work.db.deleteFrom('communities').where('id', '=', id).execute();
   for (const key of ['communities', 'posts'] as const)

@@ -5,10 +5,10 @@ import { mapPage, paginate } from '../../platform/database/paging';
 import { conflict, refused } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { notify, notifyEach } from '../notifications';
 import { activeUsers, fewWhoMayMatch, userExited } from '../people';
 import { findCommunity, communityForUpdate, requireManager } from './access';
 import { markStaleForMembers } from './live';
+import { aboutCommunity } from './notifications';
 import { passToSeniors, setMembership, stateOf } from './roster';
 import type { CommunityRow } from './tables';
 
@@ -39,12 +39,8 @@ export async function askToJoin(work: Acting<Work>, id: string) {
   const community = await communityForUpdate(work, id);
   if (community.myState) return id;
   await move(work, [community], work.actor.id, 'pending');
-  const title = `${work.actor.name} asks to join ${community.name}`;
-  await notify(
-    work,
-    community.ownerId ? [community.ownerId] : [],
-    about(id, 'community_request', title),
-  );
+  const owner = community.ownerId ? [community.ownerId] : [];
+  await aboutCommunity.notify(work, owner, { kind: 'community_request', refId: id });
   return id;
 }
 
@@ -57,8 +53,7 @@ export async function decide(work: Acting<Work>, address: MemberAddress, decisio
   }
   const approved = decision === 'approved';
   await move(work, [community], userId, approved ? 'member' : null);
-  const title = `Your request to join ${community.name} was ${approved ? 'approved' : 'declined'}`;
-  await notify(work, [userId], about(id, 'community_decision', title));
+  await aboutCommunity.notify(work, [userId], { kind: 'community_decision', refId: id, approved });
   return id;
 }
 
@@ -106,12 +101,9 @@ async function depart(work: Work, communities: CommunityRow[], userId: string) {
     passed.map(({ ownerId }) => ownerId),
     'posts',
   );
-  await notifyEach(
+  await aboutCommunity.notifyEach(
     work,
-    passed.map(({ id, name, ownerId }) => ({
-      ...about(id, 'community_owner', `You now own ${name}`),
-      userId: ownerId,
-    })),
+    passed.map(({ id, ownerId }) => ({ kind: 'community_owner', refId: id, userId: ownerId })),
   );
 }
 
@@ -124,12 +116,7 @@ async function move(
   const ids = communities.map(({ id }) => id);
   await setMembership(work, ids, userId, state);
   for (const id of ids) markStaleForMembers(work, id, 'communities');
-  for (const key of ['communities', 'posts', 'comments'] as const) markStale(work, [userId], key);
+  for (const key of ['communities', 'posts', 'comments', 'notifications'] as const) {
+    markStale(work, [userId], key);
+  }
 }
-
-const about = (id: string, kind: string, title: string) => ({
-  kind,
-  title,
-  refId: id,
-  link: `/communities/${id}`,
-});

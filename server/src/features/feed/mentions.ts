@@ -2,9 +2,9 @@ import { MAX_MENTIONS } from '@groupware/core/feed';
 import { findMentions } from '@groupware/core/mentions';
 import { fold } from '@groupware/core/text';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { activeUsers } from '../people';
 import { membersAmong } from './access';
+import { aboutPost } from './notifications';
 import type { PostRow } from './tables';
 
 const LAST_CHARACTER = '\u{10FFFF}';
@@ -37,27 +37,22 @@ interface Writing {
   picked?: string[];
   /** Who was mentioned before an edit, and so has been told. */
   told?: string[];
+  commentId?: string;
 }
 
 /** Gives the members whom a post or its comment mentions, and tells those who are new. */
 export async function mentionMembers(
   work: Acting<Work>,
   post: Pick<PostRow, 'id' | 'communityId'>,
-  { text, picked = [], told = [] }: Writing,
+  { text, picked = [], told = [], commentId }: Writing,
 ) {
   const typed = findMentions(text, await candidatesFor(work, post.communityId, text));
   const chosen = await membersAmong(work, post.communityId, picked);
   const mentions = [...new Set([...chosen, ...typed])].slice(0, MAX_MENTIONS);
-  await notify(
+  await aboutPost.notify(
     work,
     mentions.filter((id) => !told.includes(id)),
-    { ...aboutPost(post, text), kind: 'mention', title: `${work.actor.name} mentioned you` },
+    { kind: 'mention', refId: post.id, commentId },
   );
   return mentions;
 }
-
-export const aboutPost = ({ id }: { id: string }, body: string) => ({
-  refId: id,
-  link: `/posts/${id}`,
-  body,
-});

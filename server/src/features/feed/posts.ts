@@ -5,6 +5,7 @@ import { mapPage } from '../../platform/database/paging';
 import { forbidden, invalidField } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
+import { rewordNotifications } from '../notifications';
 import { loadNames } from '../people';
 import {
   findPost,
@@ -91,6 +92,7 @@ export async function createPost(work: Acting<Work>, { communityId, ...content }
 export async function changePost(work: Acting<Work>, id: string, changes: PostChanges) {
   const post = await postForUpdate(work, id);
   if (!rightsOver(work.actor, post).edit) throw forbidden('Only its author can edit a post.');
+  await rewordNotifications(work, [id]);
   const content = await takeContent(work, post, changes);
   await work.db
     .updateTable('posts')
@@ -120,6 +122,7 @@ export async function removePost(work: Acting<Work>, id: string) {
     throw forbidden('Only its author, the community’s owner or an admin can remove a post.');
   }
   await postFiles.detach(work, [id]);
+  await rewordNotifications(work, [id]);
   await work.db.deleteFrom('posts').where('id', '=', id).execute();
   markStaleForMembers(work, post.communityId, 'posts');
   return { id };

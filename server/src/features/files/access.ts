@@ -7,12 +7,16 @@ export type CanSee = (scope: Acting<Scope>, recordId: string) => Promise<boolean
 /** Who may see a record, by the kind of record that files are attached to. */
 export const viewers = new Map<string, CanSee>();
 
-export const findOwnFile = ({ db, actor }: Acting<Scope>, id: string) =>
+export const ownFiles = ({ db, actor }: Acting<Scope>) =>
   db
     .selectFrom('files')
     .selectAll()
-    .where((file) => file.and({ id, ownerId: actor.id }))
-    .where('place', '!=', 'deleted')
+    .where('ownerId', '=', actor.id)
+    .where('place', '!=', 'deleted');
+
+export const findOwnFile = (scope: Acting<Scope>, id: string) =>
+  ownFiles(scope)
+    .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('file'));
 
 /** A file exists for its owner, and for whoever may see something that it is attached to. */

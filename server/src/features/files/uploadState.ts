@@ -3,9 +3,9 @@ import type { UploadMetadata } from '@groupware/core/files';
 import { DAY, HOUR } from '@groupware/core/time';
 import { defineJob } from '../../platform/jobs/define';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { release } from './cleanUp';
 import { destinationForUpdate, markDriveStale } from './folders';
+import { aboutUpload } from './notifications';
 import { nameColumns } from './tables';
 
 /** How long an upload may hear nothing from its device before it counts as failed. */
@@ -84,11 +84,5 @@ export async function markFailed(work: Work, id: string) {
   // An attachment's failure shows in the form that it was picked in, and nowhere else.
   if (file?.place !== 'drive') return;
   markDriveStale(work, file.ownerId);
-  await notify(work, [file.ownerId], {
-    kind: 'upload_failed',
-    refId: id,
-    title: 'An upload failed',
-    body: `Resume “${file.name}” in Drive.`,
-    link: file.folderId ? `/drive/${file.folderId}` : '/drive',
-  });
+  await aboutUpload.notify(work, [file.ownerId], { kind: 'upload_failed', refId: id });
 }

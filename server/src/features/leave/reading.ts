@@ -7,7 +7,7 @@ import { wallClock } from '../../platform/clock';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { forbidden, notFound } from '../../platform/errors';
 import type { Acting, Actor, Scope } from '../../platform/work';
-import { findOverseen, loadNames, overseersOf } from '../people';
+import { findOverseen, getUsers, loadNames, oversees } from '../people';
 import { getWorkspace } from '../workspace';
 import type { LeaveRow } from './tables';
 import { leaveOf } from './tables';
@@ -55,10 +55,21 @@ async function presenter(scope: Acting<Scope>, rows: LeaveRow[]) {
 export const presentRequest = async (scope: Acting<Scope>, row: LeaveRow) =>
   (await presenter(scope, [row]))(row);
 
+export async function visibleRequests(scope: Acting<Scope>, ids: string[]) {
+  const { actor } = scope;
+  const rows = await requests(scope).selectAll().where('id', 'in', ids).execute();
+  const requesters = await getUsers(
+    scope,
+    rows.filter(({ workspaceId }) => workspaceId === actor.workspaceId).map(({ userId }) => userId),
+  );
+  const overseen = requesters.filter((user) => oversees(actor, user)).map(({ id }) => id);
+  return rows.filter(({ userId }) => overseen.includes(userId));
+}
+
 export async function findRequest(scope: Acting<Scope>, id: string) {
-  const row = await requests(scope).selectAll().where('id', '=', id).executeTakeFirst();
-  if (row && (await overseersOf(scope, row.userId)).includes(scope.actor.id)) return row;
-  throw notFound('leave request');
+  const [row] = await visibleRequests(scope, [id]);
+  if (!row) throw notFound('leave request');
+  return row;
 }
 
 const waitingFor = ({ actor }: Acting<Scope>) =>

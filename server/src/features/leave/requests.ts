@@ -8,7 +8,7 @@ import type { Acting, Work } from '../../platform/work';
 import { findStandIn, getUser } from '../people';
 import { workingCalendar } from '../workdays';
 import { announceChange, book, balancesForUpdate, requireEnough } from './balances';
-import { askApprovers, tellOfCancelling, tellRequester } from './notices';
+import { askApprovers, tellOfState } from './notifications';
 import { findRequest, mayCancel, mayDecide, stands, workspaceToday } from './reading';
 import type { LeaveRow } from './tables';
 
@@ -92,7 +92,7 @@ export async function decide(work: Acting<Work>, id: string, answer: LeaveDecisi
     requireEnough(balances, row);
     await book(work, balances, row, 1);
   }
-  await tellRequester(work, row);
+  await tellOfState(work, row, row.userId);
   await announceChange(work, row.userId);
   return row;
 }
@@ -106,11 +106,10 @@ export async function cancel(work: Acting<Work>, id: string) {
   const row = await update(work, id, { state: 'cancelled' });
   if (before.state === 'approved') {
     await book(work, await balancesForUpdate(work, row), row, -1);
-    const requester = await getUser(work, row.userId);
-    const standIn = await findStandIn(work, requester);
-    if (standIn) await tellOfCancelling(work, row, standIn.id, requester.name);
+    const standIn = await findStandIn(work, await getUser(work, row.userId));
+    if (standIn) await tellOfState(work, row, standIn.id);
   }
-  await tellRequester(work, row);
+  await tellOfState(work, row, row.userId);
   await announceChange(work, row.userId);
   return row;
 }

@@ -13,7 +13,7 @@ import {
   userJoined,
   userReturned,
 } from '../people';
-import { askApprovers } from './notices';
+import { askApprovers } from './notifications';
 
 /** The pending requests that a change to these people may affect. */
 function affectedBy({ db }: Work, workspaceId: string, userIds: string[]) {

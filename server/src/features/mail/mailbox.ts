@@ -6,6 +6,7 @@ import { noChangeTo } from '../../platform/database/updates';
 import { notFound, refused } from '../../platform/errors';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
+import { markSubjectRead } from '../notifications';
 import { mailFiles } from './reading';
 import { addressesIn } from './tables';
 
@@ -24,8 +25,10 @@ export function changeCopy(
     .executeTakeFirstOrThrow(() => notFound('mail'));
 }
 
-export const markRead = (work: Acting<Work>, id: string, read: boolean) =>
-  changeCopy(work, id, { read: bit(read) });
+export async function markRead(work: Acting<Work>, id: string, read: boolean) {
+  if (read) await markSubjectRead(work, id);
+  return changeCopy(work, id, { read: bit(read) });
+}
 
 export const trashMail = (work: Acting<Work>, id: string) =>
   changeCopy(work, id, { folder: 'trash' });
@@ -40,6 +43,7 @@ export async function eraseCopy(work: Acting<Work>, mailId: string) {
     .deleteFrom('mailCopies')
     .where((copy) => copy.and({ mailId, userId }))
     .execute();
+  markStale(work, [userId], 'notifications');
   await eraseIfUnheld(work, mailId);
 }
 

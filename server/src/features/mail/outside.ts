@@ -6,8 +6,8 @@ import { defineSlowJob } from '../../platform/jobs/define';
 import { markStale } from '../../platform/sockets/signals';
 import { transact } from '../../platform/work';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { eraseIfUnheld } from './mailbox';
+import { aboutMail } from './notifications';
 import { handOver, outsideRoute } from './smtp';
 import { addressesIn } from './tables';
 
@@ -63,13 +63,7 @@ export const deliverOutside = defineSlowJob<string>('mail.deliver', async (scope
       .execute();
     markStale(work, [mail.senderId], 'mail');
     if (lost.length > 0) {
-      await notify(work, [mail.senderId], {
-        kind: 'mail_failed',
-        refId: id,
-        title: `Not delivered: ${mail.subject || 'your mail'}`,
-        body: `It did not reach ${lost.join(', ')}.`,
-        link: `/mail/${id}`,
-      });
+      await aboutMail.notify(work, [mail.senderId], { kind: 'mail_failed', refId: id });
     }
     await eraseIfUnheld(work, id);
   });

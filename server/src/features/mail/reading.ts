@@ -11,7 +11,7 @@ import type { MailCopyRow, MailRow } from './tables';
 const ownCopies = ({ db, actor }: Acting<Scope>) =>
   db.selectFrom('mailCopies').where('userId', '=', actor.id);
 
-const ownMail = (scope: Acting<Scope>) =>
+export const ownMail = (scope: Acting<Scope>) =>
   ownCopies(scope).innerJoin('mails', 'mails.id', 'mailCopies.mailId').selectAll();
 
 /** A mail exists for those who hold a copy, and for nobody else. */

@@ -4,9 +4,9 @@ import { conflict } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { activeUsers } from '../people';
 import { changeCopy } from './mailbox';
+import { aboutMail } from './notifications';
 import { sendOutside } from './outside';
 import { mailFiles } from './reading';
 import type { MailCopyRow } from './tables';
@@ -55,13 +55,7 @@ export async function sendMail(work: Acting<Work>, { draftId, ...mail }: NewMail
   await changeCopy(work, id, { folder: home, home, outgoing: 1 });
   const recipientIds = colleagues.map((user) => user.id).filter((userId) => userId !== actor.id);
   await addCopies(work, id, recipientIds, 'inbox');
-  await notify(work, recipientIds, {
-    kind: 'mail',
-    refId: id,
-    title: `Mail from ${actor.name}`,
-    body: mail.subject,
-    link: `/mail/${id}`,
-  });
+  await aboutMail.notify(work, recipientIds, { kind: 'mail', refId: id });
   return id;
 }
 

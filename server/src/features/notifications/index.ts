@@ -1,9 +1,20 @@
 import type { Feature } from '../../platform/feature';
-import { deliverLive } from './notify';
+import { deliverLive } from './live';
+import { deleteOld } from './reading';
 import { routes } from './routes';
 import { migrations } from './tables';
 
-export const notifications: Feature = { migrations, routes, receivers: [deliverLive] };
+export const notifications: Feature = {
+  migrations,
+  routes,
+  listeners: [deleteOld],
+  receivers: [deliverLive],
+};
 
-export { notify, notifyEach } from './notify';
-export type { Notice } from './notify';
+export { rewordNotifications } from './live';
+export { defineNotifications } from './notify';
+export { onRecord } from './onRecord';
+export type { OnRecord } from './onRecord';
+export { markSubjectRead } from './reading';
+export { byId, gone, refIdsOf } from './subjects';
+export type { Told } from './subjects';

@@ -1,71 +1,54 @@
-import type { Notification } from '@groupware/core/notifications';
-import { isQuietAt } from '@groupware/core/notifications';
-import { excerpt } from '@groupware/core/text';
-import { toInstant } from '@groupware/core/time';
-import { wallClock } from '../../platform/clock';
 import { inBatches } from '../../platform/database';
-import { defineSignal } from '../../platform/events';
 import { newId } from '../../platform/ids';
 import type { Actor, Work } from '../../platform/work';
-import { getUsers } from '../people';
+import { announce } from './live';
+import { subjects } from './subjects';
+import type { News, Subject } from './subjects';
 import type { NotificationRow } from './tables';
 
-type Content = Pick<Notification, 'kind' | 'refId' | 'title' | 'link'> & { body?: string };
-export type Notice = Content & { userId: string };
+type Telling = Work & { actor?: Pick<Actor, 'id'> };
 
-const created = defineSignal<{ id: string; userId: string }[]>('notifications.created');
+/** `byId` is for a deed that is not the actor's. */
+type About<Of extends News> = Of & { refId: string; byId?: string };
 
-export const toNotification = (row: NotificationRow): Notification => ({
-  ...row,
-  read: row.read === 1,
-  createdAt: toInstant(row.createdAt),
-});
+/**
+ * Declares the notifications about one type of record. None stores a word of its subject: each is
+ * worded when it is read, so it follows every edit, deletion and change of access.
+ */
+export function defineNotifications<Of extends News>(name: string, subject: Subject<Of>) {
+  // It is only ever handed the rows that were stored below, under its own name.
+  subjects.set(name, subject as unknown as Subject<News>);
 
-/** Tells these people, in their list and live. Whoever acted is never told of their own act. */
-export const notify = (work: Work, userIds: Iterable<string>, content: Content) =>
-  notifyEach(
-    work,
-    [...new Set(userIds)].map((userId) => ({ ...content, userId })),
-  );
+  /** Tells each person something else. Whoever acted is never told of their own act. */
+  const notifyEach = (work: Telling, items: (About<Of> & { userId: string })[]) =>
+    store(work, name, items);
 
-/** The same, where each is told something else. */
-export async function notifyEach(work: Work & { actor?: Actor }, notices: Notice[]) {
-  const rows = notices
+  /** Tells these people the same, in their list and live. */
+  const notify = (work: Telling, userIds: Iterable<string>, news: About<Of>) =>
+    notifyEach(
+      work,
+      [...new Set(userIds)].map((userId) => ({ ...news, userId })),
+    );
+
+  return { notify, notifyEach };
+}
+
+async function store(work: Telling, subject: string, items: (About<News> & { userId: string })[]) {
+  const rows = items
     .filter(({ userId }) => userId !== work.actor?.id)
-    .map(({ title, body = '', ...subject }): NotificationRow => ({
-      ...subject,
-      title: excerpt(title, 200),
-      body: excerpt(body, 200),
+    .map(({ userId, kind, refId, byId = work.actor?.id, ...facts }): NotificationRow => ({
       id: newId(),
+      userId,
+      subject,
+      kind,
+      refId,
+      byId: byId ?? null,
+      facts: JSON.stringify(facts),
       read: 0,
       createdAt: work.now,
     }));
   for (const batch of inBatches(rows)) {
     await work.db.insertInto('notifications').values(batch).execute();
-    work.broadcast(
-      created,
-      batch.map(({ id, userId }) => ({ id, userId })),
-    );
+    announce(work, batch);
   }
 }
-
-export const deliverLive = created.on(async (scope, notifications) => {
-  const { sockets } = scope.platform;
-  const ids = notifications.filter(({ userId }) => sockets.isConnected(userId)).map(({ id }) => id);
-  if (ids.length === 0) return;
-  const rows = await scope.db
-    .selectFrom('notifications')
-    .selectAll()
-    .where('id', 'in', ids)
-    .execute();
-  const users = await getUsers(
-    scope,
-    rows.map(({ userId }) => userId),
-  );
-  const resting = users.filter((user) => isQuietAt(user, wallClock(scope.now, user.timeZone).time));
-  const quietIds = new Set(resting.map(({ id }) => id));
-  for (const row of rows) {
-    const quiet = quietIds.has(row.userId);
-    sockets.send([row.userId], 'notification.new', { ...toNotification(row), quiet });
-  }
-});

@@ -6,18 +6,12 @@ import { noChangeTo } from '../../platform/database/updates';
 import { refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
-import { notify } from '../notifications';
 import { getWorkspace } from '../workspace';
 import { loadFacts } from './facts';
+import { aboutPayslip } from './notifications';
 import { announceChange } from './profiles';
 import { latestPayslips, reviewMonth } from './review';
 import type { PayslipRow } from './tables';
-
-const monthName = new Intl.DateTimeFormat('en', {
-  month: 'long',
-  year: 'numeric',
-  timeZone: 'UTC',
-});
 
 /** Every change to a month's payslips holds the month first, so that they take turns. */
 export const monthForUpdate = ({ db, actor }: Acting<Work>, month: Month) =>
@@ -89,14 +83,8 @@ export async function publishMonth(work: Acting<Work>, month: Month) {
   const ownersOf = (corrections: boolean) =>
     published.filter((row) => Boolean(row.replacesId) === corrections).map((row) => row.userId);
   const [paid, corrected] = [ownersOf(false), ownersOf(true)];
-  const payslip = `Your payslip for ${monthName.format(new Date(month))}`;
-  const subject = { refId: month, link: `/payroll/mine/${month}` };
-  await notify(work, paid, { ...subject, kind: 'payslip_published', title: `${payslip} is ready` });
-  await notify(work, corrected, {
-    ...subject,
-    kind: 'payslip_corrected',
-    title: `${payslip} was corrected`,
-  });
+  await aboutPayslip.notify(work, paid, { kind: 'payslip_published', refId: month });
+  await aboutPayslip.notify(work, corrected, { kind: 'payslip_corrected', refId: month });
   await announceChange(work, [...paid, ...corrected]);
   return reviewMonth(work, month);
 }

@@ -8,7 +8,7 @@ export { departmentDeleted, loadDepartmentNames, requireDepartment } from './dep
 export { exitUser, reinstateUser } from './exits';
 export type { Handover } from './exits';
 export { findStandIn, isLastAdmin, loadStandIns } from './hierarchy';
-export { findOverseen, overseersOf } from './oversight';
+export { findOverseen, oversees, overseersOf } from './oversight';
 export { findProfile } from './profiles';
 export { colleaguesAmong, fewWhoMayMatch } from './searchIndex';
 export {

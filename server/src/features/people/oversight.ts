@@ -1,14 +1,17 @@
 import { isStaff, STAFF_ROLES } from '@groupware/core/people';
+import type { User } from '@groupware/core/people';
 import { notFound } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 import { getUser, usersWithRole } from './directory';
 import { findProfile } from './profiles';
 
-/** Someone whose work records the caller may read: their own, a report's, or anyone's for staff. */
+/** Whether someone may read a colleague's work records: their own, a report's, or all for staff. */
+export const oversees = (reader: User, colleague: Pick<User, 'id' | 'managerId'>) =>
+  isStaff(reader.role) || reader.id === colleague.id || reader.id === colleague.managerId;
+
 export async function findOverseen(scope: Acting<Scope>, id: string) {
-  const { actor } = scope;
   const person = await findProfile(scope, id);
-  if (isStaff(actor.role) || actor.id === person.id || actor.id === person.managerId) return person;
+  if (oversees(scope.actor, person)) return person;
   throw notFound('person');
 }
 

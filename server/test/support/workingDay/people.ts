@@ -106,5 +106,8 @@ export async function* catchingUp({ manager, worker, todo }) {
   const { items } = yield ask(worker, 'GET /notifications');
   yield ask(worker, 'GET /notifications/unread');
   yield ask(worker, 'POST /notifications/:id/read', { id: items[0].id });
+  yield ask(worker, 'POST /notifications/read#about one record', {
+    query: { refId: items[0].refId },
+  });
   yield ask(worker, 'POST /notifications/read');
 }

@@ -92,7 +92,7 @@ test('it moves with the to-do and its assignee, and never comes once done or del
   expect(await remindersAt('2027-03-10T12:00:00Z', ada)).toEqual(['restored']);
   await ada.patch(restored, { status: 'done' });
   await ada.patch(restored, { status: 'open', title: 'edited' });
-  expect(await remindersAt('2027-03-11T12:00:00Z', ada)).toEqual(['restored', 'moved']);
+  expect(await remindersAt('2027-03-11T12:00:00Z', ada)).toEqual(['edited', 'moved']);
 });
 
 test('travelling neither repeats a reminder nor loses one', async () => {

@@ -7,7 +7,7 @@ import { changeUser } from '../../people';
 import { changeAccount, accountForUpdate, NO_WRONG_CODES } from '../accounts';
 import { deleteAllFactors } from '../factors/factors';
 import { issueLink, voidLinks } from '../links/links';
-import { tellOwner, tellRoles } from '../messages/notices';
+import { tellOwner, tellRoles } from '../messages/notifications';
 import { logChange } from '../messages/securityLog';
 import type { Witness } from '../messages/securityLog';
 import { signOutEverywhere } from '../revocation';

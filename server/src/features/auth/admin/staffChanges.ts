@@ -2,7 +2,7 @@ import type { User } from '@groupware/core/people';
 import { isStaff, STAFF_ROLES } from '@groupware/core/people';
 import { userChanged, userExited, userJoined } from '../../people';
 import { voidLinks } from '../links/links';
-import { tellRoles } from '../messages/notices';
+import { tellRoles } from '../messages/notifications';
 import { logChange } from '../messages/securityLog';
 import type { Witness } from '../messages/securityLog';
 import { signOutEverywhere } from '../revocation';

@@ -8,7 +8,7 @@ import { lockWorkspace } from '../../workspace';
 import { ownAccountForUpdate } from '../accounts';
 import { obstructed } from '../factors/availability';
 import { hasSender } from '../messages/delivery';
-import { tellOwner } from '../messages/notices';
+import { tellOwner } from '../messages/notifications';
 import { logChange } from '../messages/securityLog';
 import type { Visit } from '../visit';
 import { linkForUpdate, mailLink, voidLinks } from './links';

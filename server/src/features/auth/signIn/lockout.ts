@@ -5,7 +5,7 @@ import { MINUTE, SECOND, toInstant } from '@groupware/core/time';
 import { ApiError } from '../../../platform/errors';
 import type { Work } from '../../../platform/work';
 import { changeAccount } from '../accounts';
-import { tellOwner, tellRoles } from '../messages/notices';
+import { tellOwner, tellRoles } from '../messages/notifications';
 import { logAttempt, logChange } from '../messages/securityLog';
 import type { Holder } from '../passwords/proof';
 import type { AccountRow } from '../tables';

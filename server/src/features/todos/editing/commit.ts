@@ -8,7 +8,7 @@ import type { StoredTodo } from '../storage/record';
 import { toRow } from '../storage/rows';
 import type { EntryRow } from '../storage/tables';
 import { upsertRows } from '../storage/upsert';
-import { sendNotices } from '../teamwork/notifications';
+import { tellOfChanges } from '../teamwork/notifications';
 import { withMoments } from '../timing/moments';
 import { reminder, syncReminders } from '../timing/reminders';
 import { publish } from '../views/live';
@@ -53,7 +53,7 @@ export async function commit(work: Authored<Work>, changes: Change[]): Promise<R
   const were = ready.flatMap(({ before }) => before ?? []);
   const are = ready.map(({ after }) => after);
   await recountLabels(work, were, are);
-  await sendNotices(work, work.actor, ready);
+  await tellOfChanges(work, work.actor, ready);
   publish(work, [...were, ...are]);
   return ready;
 }

@@ -2,9 +2,9 @@ import { toInstant } from '@groupware/core/time';
 import type { UpcomingReminder } from '@groupware/core/todos';
 import { defineJob } from '../../../platform/jobs/define';
 import type { Acting, Scope, Work } from '../../../platform/work';
-import { notify } from '../../notifications';
 import type { Change } from '../editing/change';
 import { visibleTo } from '../policy';
+import { aboutTodo } from '../teamwork/wording';
 
 /** iOS keeps 64 scheduled notifications an app. */
 const MAX_UPCOMING = 50;
@@ -12,18 +12,12 @@ const MAX_UPCOMING = 50;
 export const reminder = defineJob<string>('todo.reminder', async (work, id) => {
   const todo = await work.db
     .selectFrom('todos')
-    .select(['assigneeId', 'title'])
+    .select('assigneeId')
     .where((todo) => todo.and({ id, state: 'open' }))
     .where('remindAt', '<=', work.now)
     .executeTakeFirst();
   if (!todo) return;
-  await notify(work, [todo.assigneeId], {
-    kind: 'todo_reminder',
-    refId: id,
-    title: 'Reminder',
-    body: todo.title,
-    link: `/todos/${id}`,
-  });
+  await aboutTodo.notify(work, [todo.assigneeId], { kind: 'todo_reminder', refId: id });
 });
 
 /** Touches only the jobs whose moment has changed, so one that is due but not yet run survives. */

@@ -1,23 +1,20 @@
 import type { Role, User } from '@groupware/core/people';
-import { notify } from '../../notifications';
+import { onRecord } from '../../notifications';
+import type { OnRecord } from '../../notifications';
 import { usersWithRole } from '../../people';
 import { queueMail } from './queuedMail';
 import type { Witness } from './securityLog';
 
-interface Notice {
-  kind: string;
-  title: string;
-  body?: string;
-}
+type Warning = Required<Omit<OnRecord, 'link'>>;
 
 /** Tells someone what has happened to their account: in the app, and by mail where it is set up. */
-export async function tellOwner(work: Witness, user: User, notice: Required<Notice>) {
-  await notify(work, [user.id], { ...notice, refId: user.id, link: '/activity' });
+export async function tellOwner(work: Witness, user: User, warning: Warning) {
+  await onRecord.notify(work, [user.id], { ...warning, refId: user.id, link: '/activity' });
   await queueMail(work, {
     workspaceId: user.workspaceId,
     to: user.email,
-    subject: notice.title,
-    text: `${notice.title}.\n\n${notice.body}\n`,
+    subject: warning.title,
+    text: `${warning.title}.\n\n${warning.body}\n`,
   });
 }
 
@@ -26,9 +23,9 @@ export async function tellRoles(
   work: Witness,
   roles: readonly Role[],
   about: User,
-  notice: Notice & { link: string },
+  warning: OnRecord,
 ) {
   const told = await usersWithRole(work, about.workspaceId, ...roles);
   const ids = told.map(({ id }) => id).filter((id) => id !== about.id);
-  await notify(work, ids, { ...notice, refId: about.id });
+  await onRecord.notify(work, ids, { ...warning, refId: about.id });
 }

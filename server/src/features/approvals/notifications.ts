@@ -1,0 +1,23 @@
+import type { ApprovalDecision } from '@groupware/core/approvals';
+import { byId, defineNotifications, gone, refIdsOf } from '../notifications';
+import { visibleDocs } from './docs';
+
+type DocNews =
+  | { kind: 'approval_waiting' }
+  | { kind: 'approval_decided'; decision: ApprovalDecision['decision'] };
+
+export const aboutDoc = defineNotifications<DocNews>('approval', {
+  home: '/approvals',
+  async describe(scope, rows) {
+    const docs = byId(await visibleDocs(scope, refIdsOf(rows)));
+    return (news) => {
+      const deed =
+        news.kind === 'approval_waiting'
+          ? 'asks for your approval'
+          : `${news.decision} your document`;
+      const title = `${news.by} ${deed}`;
+      const doc = docs.get(news.refId);
+      return doc ? { title, body: doc.title, link: `/approvals/${doc.id}` } : gone(title);
+    };
+  },
+});
