@@ -1,11 +1,11 @@
 const { availableParallelism } = require('node:os');
 
-const expo = (platform, names = '*') => {
+const expo = (platform, ...files) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     rootDir: __dirname,
-    testMatch: [`<rootDir>/__tests__/**/${names}.test.{ts,tsx}`],
+    testMatch: files.map((file) => `<rootDir>/__tests__/${file}.test.{ts,tsx}`),
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     transformIgnorePatterns: [
@@ -16,7 +16,10 @@ const expo = (platform, names = '*') => {
 
 module.exports = {
   // Android opens every screen, and repeats the flows that reach code of its own.
-  projects: [expo('ios'), expo('android', '{EveryScreen,Calendar,Notifications,Todos,WorkAndPay}')],
+  projects: [
+    expo('ios', '**/*'),
+    expo('android', 'phone/*', 'screens/{EveryScreen,Calendar,Notifications,Todos,WorkAndPay}'),
+  ],
   globalSetup: '<rootDir>/__tests__/support/startServer.js',
   globalTeardown: '<rootDir>/__tests__/support/stopServer.js',
   // Jest's default leaves a core free, which on two cores doubles the time.

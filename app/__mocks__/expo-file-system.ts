@@ -1,24 +1,60 @@
 import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { Platform } from 'react-native';
 
-/** The phone's disk: bytes by address. */
+const { PathUtilities } = jest.requireActual(
+  '../../node_modules/expo-file-system/src/pathUtilities',
+);
+
+/** The phone's disk and Android's document providers: bytes by address. */
 export const disk = new Map();
 
-export const Paths = { cache: 'file:///cache' };
 export const FileMode = { ReadOnly: 'r' };
 
-export class Directory {
-  exists = false;
-  constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join('/');
-  }
-  create() {}
+/** On Android a `file:` address goes through `URI.create`, which is stricter than a URL. */
+function onDisk(uri) {
+  if (!uri.startsWith('file:')) return uri;
+  if (Platform.OS === 'android' && /[[\]|^{}`<>" ]/.test(uri))
+    throw new Error(`Illegal character in path: ${uri}`);
+  if (Buffer.byteLength(decodeURIComponent(uri.split('/').at(-1))) > 255)
+    throw new Error('File name too long');
+  return uri;
 }
 
-export class File extends Directory {
+const within = (folder) => [...disk.keys()].filter((uri) => uri.startsWith(folder.uri));
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = PathUtilities.join(...parts).replace(/\/?$/, '/');
+  }
+  get exists() {
+    return within(this).length > 0;
+  }
+  create() {}
+  list() {
+    const children = within(this).map((uri) => /^[^/]+\/?/.exec(uri.slice(this.uri.length))[0]);
+    return [...new Set(children)].map(
+      (child) => new (child.endsWith('/') ? Directory : File)(this.uri + child),
+    );
+  }
+  delete() {
+    if (this.uri.endsWith('/Snapshots/')) throw new Error('No permission');
+    for (const uri of within(this)) disk.delete(uri);
+  }
+}
+
+export class File {
   static async downloadFileAsync(url, file) {
     file.write(await buffer(await new Promise((resolve) => get(url, resolve))));
     return file;
+  }
+
+  constructor(...parts) {
+    this.uri = PathUtilities.join(...parts);
+  }
+
+  get exists() {
+    return disk.has(this.uri);
   }
 
   get size() {
@@ -26,10 +62,20 @@ export class File extends Directory {
   }
 
   write(content) {
-    disk.set(this.uri, Buffer.from(content));
+    disk.set(onDisk(this.uri), Buffer.from(content));
+  }
+
+  async copy(destination) {
+    destination.write(disk.get(this.uri));
+  }
+
+  delete() {
+    disk.delete(this.uri);
   }
 
   open() {
+    // A cloud drive answers through a pipe.
+    if (this.uri.startsWith('content://cloud.')) throw new Error('Illegal seek');
     const bytes = disk.get(this.uri);
     return {
       offset: 0,
@@ -40,3 +86,5 @@ export class File extends Directory {
     };
   }
 }
+
+export const Paths = { cache: new Directory('file:///cache') };

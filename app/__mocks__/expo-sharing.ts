@@ -4,5 +4,5 @@ import { disk } from 'expo-file-system';
 export const shared = [];
 
 export async function shareAsync(uri, { mimeType }) {
-  shared.push({ name: uri.split('/').at(-1), mimeType, bytes: disk.get(uri) });
+  shared.push({ name: decodeURIComponent(uri.split('/').at(-1)), mimeType, bytes: disk.get(uri) });
 }

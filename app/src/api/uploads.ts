@@ -74,8 +74,10 @@ export const sendFile = ({ signal, onCreated, onProgress, ...file }: Transfer) =
 function tusOptions({ source, destination, fileId }: Outgoing): Upload['options'] {
   const { name: filename, mime: filetype, fingerprint, size, read } = source;
   const { folderId = '', purpose = '' } = destination;
-  const slice = (start: number, end: number) =>
-    Promise.resolve({ value: read(start, end), done: false });
+  const slice = async (start: number, end: number) => ({
+    value: await read(start, end),
+    done: false,
+  });
   return {
     // Its own reader would load a phone's whole file. With this one, the input goes unused.
     fileReader: { openFile: () => Promise.resolve({ size, slice, close: () => undefined }) },

@@ -2,6 +2,7 @@ import type { SignedIn } from '@groupware/core/auth';
 import { rememberDevice } from '../api/auth';
 import { restoreServer, useConnection } from '../api/connection';
 import { openDeviceCache, wipeDeviceCache } from '../api/deviceCache';
+import { wipeCachedFiles } from '../helpers/cachedFiles';
 import { stored, wipeUnsentWork } from '../helpers/storage';
 import { vault } from '../helpers/vault';
 import { savedChallenge } from './savedChallenge';
@@ -29,6 +30,7 @@ export async function restoreSession(): Promise<Identity | null> {
 
 export async function saveSession({ token, user, workspace, deviceToken }: SignedIn) {
   // What someone else left on this device, a half-finished sign-in included, is not this user's.
+  wipeCachedFiles();
   await Promise.all([
     wipeDeviceCache(),
     savedChallenge.remove(),
@@ -51,4 +53,5 @@ export async function forgetSession() {
     savedIdentity.remove(),
     wipeDeviceCache(),
   ]);
+  wipeCachedFiles();
 }

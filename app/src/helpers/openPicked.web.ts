@@ -1,6 +1,7 @@
 import type { FileBytes, PickedAsset } from './openPicked.types';
 
-export function openPicked({ file }: PickedAsset): FileBytes {
+export function openPicked({ file }: PickedAsset): Promise<FileBytes> {
   if (!file) throw new Error('The picker gave no file');
-  return { size: file.size, read: (start, end) => file.slice(start, end) };
+  const read = (start: number, end: number) => Promise.resolve(file.slice(start, end));
+  return Promise.resolve({ size: file.size, read });
 }

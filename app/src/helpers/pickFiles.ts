@@ -1,8 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { openPicked } from './openPicked';
 import type { FileBytes } from './openPicked.types';
 
@@ -13,34 +16,64 @@ export interface PickedFile extends FileBytes {
   fingerprint: string;
 }
 
+const JPEG_QUALITY = 0.9;
+
+const isAndroid = Platform.OS === 'android';
+
 /** Gives nothing if the user backs out. */
 export async function pickDocuments(options: { multiple?: boolean; type?: string[] } = {}) {
-  const { assets } = await getDocumentAsync({ ...options, base64: false });
-  return (assets ?? []).map((asset): PickedFile => {
-    const { name, mimeType = '', lastModified } = asset;
-    const bytes = openPicked(asset);
-    return { ...bytes, name, mime: mimeType, fingerprint: `${name} ${bytes.size} ${lastModified}` };
+  const { assets } = await getDocumentAsync({
+    ...options,
+    base64: false,
+    // Android would copy the whole file on its main thread.
+    copyToCacheDirectory: !isAndroid,
   });
+  const files = (assets ?? []).map(async (asset): Promise<PickedFile> => {
+    const { name, mimeType, lastModified } = asset;
+    const bytes = await openPicked(asset);
+    const fingerprint = `${name} ${bytes.size} ${lastModified}`;
+    return { ...bytes, name, mime: mimeType ?? '', fingerprint };
+  });
+  return Promise.all(files);
 }
 
+/** A HEIC photo, which browsers cannot draw, comes as JPEG. */
 export async function pickPhotos({ multiple = false } = {}) {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: multiple,
-    // JPEG in place of HEIC, which the server cannot draw.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    quality: 0.9,
+    // Below 1, Android turns every kind into a still JPEG and goes on reporting the source's type.
+    quality: isAndroid ? 1 : JPEG_QUALITY,
   });
-  return (assets ?? []).map((asset): PickedFile => {
-    const { fileName, mimeType = '', assetId, uri } = asset;
-    const bytes = openPicked(asset);
-    const name = fileName ?? uri.slice(uri.lastIndexOf('/') + 1);
-    return { ...bytes, name, mime: mimeType, fingerprint: `${assetId ?? uri} ${bytes.size}` };
-  });
+  const photos: PickedFile[] = [];
+  // One at a time, since a photo that is being converted fills much memory.
+  for (const picked of assets ?? []) {
+    const asset = isAndroid && isHeic(picked) ? await asJpeg(picked) : picked;
+    const bytes = await openPicked(asset);
+    const fingerprint = `${asset.assetId ?? asset.uri} ${bytes.size}`;
+    photos.push({ ...bytes, name: nameOf(asset), mime: asset.mimeType ?? '', fingerprint });
+  }
+  return photos;
+}
+
+const nameOf = ({ fileName, uri }: ImagePickerAsset) =>
+  fileName ?? uri.slice(uri.lastIndexOf('/') + 1);
+
+const isHeic = ({ mimeType = '' }: ImagePickerAsset) => /^image\/hei[cf]/.test(mimeType);
+
+async function asJpeg(photo: ImagePickerAsset): Promise<ImagePickerAsset> {
+  const context = ImageManipulator.manipulate(photo.uri);
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  context.release();
+  image.release();
+  const fileName = nameOf(photo).replace(/(\.\w+)?$/, '.jpg');
+  return { ...photo, uri, fileName, mimeType: 'image/jpeg' };
 }
 
 /** For files that are known to be small. */
 export async function readWhole({ read, size }: PickedFile): Promise<ArrayBuffer> {
-  const bytes = read(0, size);
+  const bytes = await read(0, size);
   return 'buffer' in bytes ? bytes.buffer : bytes.arrayBuffer();
 }
