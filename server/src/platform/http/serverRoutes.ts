@@ -1,5 +1,5 @@
 import { toInstant } from '@groupware/core/time';
-import { version } from '../../../../package.json';
+import manifest from '../../../../package.json' with { type: 'json' };
 import { openApiDocument } from './openApi';
 import { publicRoute } from './route';
 import type { Route } from './route';
@@ -12,8 +12,10 @@ export function withServerRoutes(featureRoutes: Route[], replySchemasFile?: stri
       await db.selectFrom('jobs').select('key').limit(1).execute();
       return { status: 'ok' } as const;
     }),
-    publicRoute('GET /about', ({ now }) => ({ version, time: toInstant(now) })),
-    publicRoute('GET /openapi.json', () => openApiDocument(routes, version, replySchemasFile)),
+    publicRoute('GET /about', ({ now }) => ({ version: manifest.version, time: toInstant(now) })),
+    publicRoute('GET /openapi.json', () =>
+      openApiDocument(routes, manifest.version, replySchemasFile),
+    ),
   ];
   return routes;
 }
