@@ -5,6 +5,7 @@ import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { noBareText } from './scripts/noBareText.js';
 
 const SOURCE = ['{app,core,server}/src/**/*.{ts,tsx}', '{demo,scripts}/**/*.ts'];
 
@@ -90,6 +91,11 @@ export default defineConfig(
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-globals': ['error', 'Temporal', 'Iterator'],
     },
+  },
+  {
+    files: ['app/src/**/*.tsx'],
+    plugins: { phones: { rules: { 'no-bare-text': noBareText } } },
+    rules: { 'phones/no-bare-text': 'error' },
   },
   ...APP_LAYERS.map((layer) => ({
     files: [`app/src/${layer}/**`],

@@ -22,6 +22,32 @@ async function closeSheets(page) {
   }).toPass();
 }
 
+/** Opens each of a screen's tabs, and reloads every address that differs from the one it was opened at. */
+async function expectAddressesToReload(page, openedAt) {
+  const topTabs = page.getByTestId('screen').getByRole('tab').filter({ visible: true });
+  const shown = async () => ({
+    address: page.url(),
+    title: await page.title(),
+    tab: await page.getByRole('tab', { selected: true }).allInnerTexts(),
+    failures: await page.getByTestId('failure').count(),
+  });
+  async function reload() {
+    await settle(page);
+    if (page.url() === openedAt) return;
+    const before = await shown();
+    await page.reload();
+    await settle(page);
+    expect(await shown()).toEqual({ ...before, failures: 0 });
+  }
+
+  const tabs = await topTabs.all();
+  if (tabs.length === 0) await reload();
+  for (const each of tabs) {
+    await each.click();
+    await reload();
+  }
+}
+
 test('the tour leaves out no screen', () => {
   const toured = TOURED_PATHS.map(shapeOf);
   expect(registeredPaths().length).toBeGreaterThan(50);
@@ -75,6 +101,7 @@ for (const [leg, stops] of Object.entries(TOUR)) {
         await audit(path, trail);
         await closeSheets(page);
       }
+      await expectAddressesToReload(page, address);
     }
   });
 }

@@ -15,6 +15,12 @@ test('the address follows the screen, so a reload stays where it was', async ({
   await page.reload();
   await expect(button(page, 'Mark all as read')).toBeVisible();
   await expect(page).toHaveURL(`${server.url}/app/notifications`);
+
+  await page.goto(`${server.url}/app/todos/mine`);
+  await tab(page, 'Done').click();
+  await expect(page).toHaveURL(`${server.url}/app/todos/done`);
+  await page.reload();
+  await expect(tab(page, 'Done')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a long list that another screen covers does not mount every row', async ({

@@ -6,6 +6,7 @@ import { testClock, TestServer } from '../../server/test/support/TestServer';
 import { savedSession } from './savedSession';
 
 export { authenticatorCode, PASSWORD } from '../../server/test/support/Company';
+export { swipe } from './finger';
 export { expect };
 
 export const test = base.extend({
@@ -72,22 +73,6 @@ export async function fill(page, values) {
 export async function signIn(page, { workspaceCode, email, password = PASSWORD }) {
   await fill(page, { 'Workspace code': workspaceCode, 'E-mail': email, Password: password });
   await button(page, 'Sign in').click();
-}
-
-/** Swipes a row sideways with a finger; a mouse drag would also press it. */
-export async function swipe(locator, distance) {
-  const { x, y, width, height } = await locator.boundingBox();
-  const input = await locator.page().context().newCDPSession(locator.page());
-  const touch = (type, ...offsets) => {
-    const touchPoints = offsets.map((offset) => ({
-      x: x + width / 2 - distance / 2 + offset,
-      y: y + height / 2,
-    }));
-    return input.send('Input.dispatchTouchEvent', { type, touchPoints });
-  };
-  await touch('touchStart', 0);
-  for (let step = 1; step <= 10; step++) await touch('touchMove', (distance * step) / 10);
-  await touch('touchEnd');
 }
 
 /** Marks a state worth seeing. With `SCREENSHOTS=<folder>` it is saved, light and dark. */

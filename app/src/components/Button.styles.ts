@@ -1,6 +1,8 @@
 import { brandPalette } from '../styles/palettes';
 import { themedStyles } from '../styles/theme';
-import { radius, space } from '../styles/tokens';
+import { foot, radius, space } from '../styles/tokens';
+
+const CREATE_BUTTON_SIZE = foot.createButton - space.xl;
 
 export const useStyles = themedStyles((colors) => ({
   button: {
@@ -21,9 +23,9 @@ export const useStyles = themedStyles((colors) => ({
   corner: { position: 'absolute', top: space.xxs, right: 0 },
   floating: {
     position: 'absolute',
-    right: space.xl,
-    width: 56,
-    height: 56,
+    alignSelf: 'center',
+    width: CREATE_BUTTON_SIZE,
+    height: CREATE_BUTTON_SIZE,
     alignItems: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.attention,

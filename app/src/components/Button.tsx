@@ -1,8 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useToastsAbove } from '../hooks/useToastsAbove';
 import type { Color } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
-import { space } from '../styles/tokens';
+import { foot, space } from '../styles/tokens';
 import { CountBadge } from './CountBadge';
 import { useStyles } from './Button.styles';
 import { Icon } from './Icon';
@@ -66,14 +67,18 @@ interface IconButtonProps extends Pressed {
   icon: IconName;
   color?: Color;
   count?: number;
+  /** Every one of a run of quick taps counts, as on a stepper. */
+  repeatable?: boolean;
 }
 
-export function IconButton({ label, onPress, disabled, icon, color, count = 0 }: IconButtonProps) {
+export function IconButton(props: IconButtonProps) {
+  const { label, onPress, disabled, repeatable, icon, color, count = 0 } = props;
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => onPress()}
       style={styles.iconOnly}
     >
@@ -87,13 +92,11 @@ export function IconButton({ label, onPress, disabled, icon, color, count = 0 }:
 
 export const HeaderButton = (props: IconButtonProps) => <IconButton color="onHeader" {...props} />;
 
-/** Lets the last row scroll clear of the create button. */
-export const CREATE_BUTTON_ROOM = 96;
-
-/** The pink button that creates whatever its screen lists. */
+/** The pink button that creates whatever its screen lists. Rows have their controls at the sides. */
 export function CreateButton({ label, onPress, icon = 'add' }: Pressed & { icon?: IconName }) {
   const styles = useStyles();
   const bottom = useBottomInset() + space.xl;
+  useToastsAbove(foot.createButton);
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.floating, { bottom }]}>
       <Icon name={icon} size={28} color="onAttention" />

@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { raiseToasts } from '../stores/toast';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useToastsAbove } from '../hooks/useToastsAbove';
 import { space } from '../styles/tokens';
 import { useStyles } from './Dock.styles';
 
@@ -12,12 +11,7 @@ export function Dock({ children }: PropsWithChildren) {
   const styles = useStyles();
   const inset = useBottomInset();
   const [height, setHeight] = useState(0);
-  useFocusEffect(
-    useCallback(() => {
-      raiseToasts(height);
-      return () => raiseToasts(0);
-    }, [height]),
-  );
+  useToastsAbove(height);
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - inset)}

@@ -5,8 +5,8 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useIsOffline } from '../api/connection';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { t } from '../i18n';
-import { space } from '../styles/tokens';
-import { CREATE_BUTTON_ROOM, CreateButton } from './Button';
+import { foot } from '../styles/tokens';
+import { CreateButton } from './Button';
 import type { Pressed } from './Button';
 import { useStyles } from './Page.styles';
 import { Text } from './Text';
@@ -41,7 +41,7 @@ export function OfflineBanner() {
 /** The scrolling body of a screen that is not a list. */
 export function Page({ create, children }: PropsWithChildren<{ create?: Pressed }>) {
   const styles = useStyles();
-  const paddingBottom = useBottomInset() + (create ? CREATE_BUTTON_ROOM : space.xl);
+  const paddingBottom = useBottomInset() + foot.room;
   return (
     <>
       <ScrollView

@@ -5,9 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { itemsOf } from '../api/paged';
 import type { Paged } from '../api/paged';
+import { ListRowId } from '../context/listRow';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { space } from '../styles/tokens';
-import { CREATE_BUTTON_ROOM } from './Button';
+import { foot, space } from '../styles/tokens';
 import { Column } from './Layout';
 import { CardSkeleton, EmptyState, ErrorState, isWithdrawn, Skeletons } from './States';
 import type { EmptyStateProps } from './States';
@@ -30,7 +30,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const [pulled, setPulled] = useState(false);
   const withdrawn = isWithdrawn(error);
   const items = useMemo(() => (withdrawn ? [] : itemsOf(data)), [data, withdrawn]);
-  const paddingBottom = useBottomInset() + CREATE_BUTTON_ROOM;
+  const paddingBottom = useBottomInset() + foot.room;
 
   const whenEmpty = () => {
     if (data && !withdrawn) return empty && <EmptyState {...empty} />;
@@ -48,7 +48,9 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: space.sm }}>{renderItem(item, items[index - 1])}</View>
+        <ListRowId value={item.id}>
+          <View style={{ paddingBottom: space.sm }}>{renderItem(item, items[index - 1])}</View>
+        </ListRowId>
       )}
       ListHeaderComponent={
         <Column gap="lg" style={{ paddingBottom: header ? space.md : 0 }}>

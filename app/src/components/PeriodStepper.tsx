@@ -17,11 +17,23 @@ function Stepper(props: { unit: 'month' | 'year'; label: string; step: (by: 1 | 
   const next = t(`attendance.periods.${unit}.next`);
   return (
     <Row>
-      <IconButton icon="chevron-back" color="accent" label={previous} onPress={() => step(-1)} />
+      <IconButton
+        repeatable
+        icon="chevron-back"
+        color="accent"
+        label={previous}
+        onPress={() => step(-1)}
+      />
       <Text role="heading" aria-live="polite" variant="heading" centered grow>
         {label}
       </Text>
-      <IconButton icon="chevron-forward" color="accent" label={next} onPress={() => step(1)} />
+      <IconButton
+        repeatable
+        icon="chevron-forward"
+        color="accent"
+        label={next}
+        onPress={() => step(1)}
+      />
     </Row>
   );
 }

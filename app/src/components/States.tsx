@@ -47,7 +47,6 @@ export function EmptyState({
 
 export const ErrorState = ({ error, retry }: { error: unknown; retry: () => unknown }) => (
   <View testID="failure">
-    {' '}
     <EmptyState
       icon={failedWith(error, 'offline') ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={messageOf(error)}

@@ -10,6 +10,7 @@ const Tabs = createMaterialTopTabNavigator();
 export const PauseTabSwipe = createContext<(held: boolean) => void>(() => undefined);
 
 export interface TopTab {
+  /** One of the `tabs` in its screen's entry, or its address would not reload. */
   name: string;
   title: string;
   content: ReactNode;

@@ -15,6 +15,7 @@ import { space, typography } from '../styles/tokens';
 import { FaultBoundary } from './FaultBoundary';
 import type { Screens } from '../routing/screens';
 import { headerOptions } from './ScreenStack';
+import { TabButton } from './TabButton';
 
 const TABS = [
   { name: 'Chat', icon: 'chatbubbles', component: ChatTab },
@@ -47,6 +48,7 @@ function HomeTabs() {
         headerRight: () => <NotificationBell />,
         headerRightContainerStyle: { paddingRight: space.sm },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.caption,
         // Five labels have no room to grow. A long press enlarges one on iOS.

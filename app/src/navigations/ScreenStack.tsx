@@ -6,6 +6,7 @@ import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { ScreenFrame } from '../components/Page';
 import { useSession } from '../context/session';
 import { basePath } from '../helpers/host';
+import { guardLastTap } from '../stores/tapGuard';
 import { stackHeaderOptions } from './stackHeader';
 import { t } from '../i18n';
 import { darkPalette } from '../styles/palettes';
@@ -85,6 +86,7 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
       theme={navigationTheme(colors)}
       linking={linking}
       initialState={initialState}
+      onStateChange={guardLastTap}
     >
       <LinkConfigContext value={config}>
         <Stack.Navigator

@@ -17,7 +17,10 @@ export interface LinkConfig {
 }
 
 export function linkConfig(screens: Screens, nestedLinks?: LinkConfig['screens']): LinkConfig {
-  const paths = Object.entries(screens).map(([name, { path }]) => [name, path] as const);
+  const paths = Object.entries(screens).map(([name, { path, tabs }]) => {
+    const ofTabs = tabs && Object.fromEntries(tabs.map((tab) => [tab, tab]));
+    return [name, { path, screens: ofTabs }] as const;
+  });
   return {
     path: basePath || undefined,
     initialRouteName: Object.keys(screens)[0] as keyof ParamList,

@@ -19,6 +19,8 @@ interface ScreenEntry<Name extends keyof ParamList> {
   component: ComponentType<ScreenProps<Name>>;
   /** Its address, on the web and after `groupware://`. */
   path: string;
+  /** The names of its `TopTabs`, each of which has an address under the screen's. */
+  tabs?: readonly string[];
   title: TextKey;
   /** It draws its own heading. */
   headerless?: boolean;

@@ -8,17 +8,29 @@ export interface Toast {
   action?: { label: string; onPress: () => unknown };
 }
 
+/** A control at the foot of the screen. */
+interface Obstacle {
+  height: number;
+}
+
 const BRIEF_MS = 3000;
 const LONG_MS = 6000;
 
 /** Kept outside the tree, so that a toast outlives the sheet that raised it. */
-export const useToast = create<{ toast: Toast | null; raisedBy: number }>(() => ({
+export const useToast = create<{ toast: Toast | null; obstacles: Obstacle[] }>(() => ({
   toast: null,
-  raisedBy: 0,
+  obstacles: [],
 }));
 
-/** Keeps toasts clear of a bar of this height at the foot of the screen; 0 lowers them again. */
-export const raiseToasts = (raisedBy: number) => useToast.setState({ raisedBy });
+/** Keeps toasts above this height, and gives the function that lowers them again. */
+export function raiseToasts(height: number) {
+  const obstacle = { height };
+  useToast.setState(({ obstacles }) => ({ obstacles: [...obstacles, obstacle] }));
+  return () =>
+    useToast.setState(({ obstacles }) => ({
+      obstacles: obstacles.filter((other) => other !== obstacle),
+    }));
+}
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 

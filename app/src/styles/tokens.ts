@@ -6,6 +6,16 @@ export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+/** Heights above the foot of a screen. */
+export const foot = {
+  /** The top of the create button. */
+  createButton: 76,
+  /** What a scrolling body leaves at its end, to scroll clear of that button and of a toast. */
+  room: 152,
+} as const;
+
+export const SLIDE_MS = 250;
+
 export const typography = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },
   headline: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

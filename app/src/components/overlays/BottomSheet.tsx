@@ -1,23 +1,20 @@
 import { useId } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { space } from '../../styles/tokens';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { OverlayHost } from './OverlayHost';
 import { useStyles } from './overlays.styles';
 import { useOverlays } from '../../stores/overlays';
+import { SlideIn } from './SlideIn';
+
+/** Above the tallest sheet, so that a toast does not cover its Close button. */
+const TOAST_ROOM = 64;
 
 export interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -31,7 +28,7 @@ export interface BottomSheetProps extends PropsWithChildren {
 /** A bottom sheet. Open one with `present`. */
 export function BottomSheet({ title, onClose, footer, bodyIsList, children }: BottomSheetProps) {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + space.lg;
+  const { top, bottom } = useSafeAreaInsets();
   const id = useId();
   const isCovered = useOverlays(({ hosts }) => hosts.slice(0, -1).includes(id));
   const close = () => onClose();
@@ -45,14 +42,20 @@ export function BottomSheet({ title, onClose, footer, bodyIsList, children }: Bo
       aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={close}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        <Pressable
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, { paddingTop: top + TOAST_ROOM }]}
+      >
+        <Touchable
+          role="none"
           accessible={false}
           tabIndex={-1}
           onPress={close}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, bodyIsList && styles.tall, { paddingBottom }]}>
+        <SlideIn
+          style={[styles.sheet, bodyIsList && styles.tall, { paddingBottom: bottom + space.lg }]}
+        >
           <Row style={styles.heading}>
             <Text role="heading" variant="heading" grow numberOfLines={2}>
               {title}
@@ -67,7 +70,7 @@ export function BottomSheet({ title, onClose, footer, bodyIsList, children }: Bo
             </ScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </SlideIn>
       </KeyboardAvoidingView>
       <OverlayHost id={id} />
     </Modal>

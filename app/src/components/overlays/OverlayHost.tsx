@@ -1,9 +1,12 @@
 import { Fragment, useLayoutEffect } from 'react';
 import { dismissOverlays, useOverlays } from '../../stores/overlays';
+import { guardLastTap } from '../../stores/tapGuard';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 export function OverlayHost({ id = 'root' }: { id?: string }) {
   useLayoutEffect(() => {
+    guardLastTap();
     useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
     return () => {
       const { hosts } = useOverlays.getState();
@@ -13,6 +16,7 @@ export function OverlayHost({ id = 'root' }: { id?: string }) {
   }, [id]);
 
   const { hosts, overlays } = useOverlays();
+  const isInFront = hosts.at(-1) === id;
   return (
     <>
       {overlays
@@ -20,7 +24,8 @@ export function OverlayHost({ id = 'root' }: { id?: string }) {
         .map((overlay) => (
           <Fragment key={overlay.id}>{overlay.element}</Fragment>
         ))}
-      {hosts.at(-1) === id && <ToastHost overSheet={hosts.length > 1} />}
+      <ToastHost isInFront={isInFront} overSheet={hosts.length > 1} />
+      {isInFront && <TapShield />}
     </>
   );
 }

@@ -1,39 +1,46 @@
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import { hideToast, useToast } from '../../stores/toast';
+import type { Toast } from '../../stores/toast';
 import { darkPalette } from '../../styles/palettes';
 import { PaletteOverride } from '../../styles/theme';
-import { space } from '../../styles/tokens';
+import { foot, space } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useStyles } from './overlays.styles';
-import { hideToast, useToast } from '../../stores/toast';
 
-/** Above the tab bar and the create button. */
-const CLEARANCE = 88;
-
-const config = { app: () => <ToastBody /> };
-
-/** Over a sheet, a toast stands at the top, clear of its fields and buttons. */
-export function ToastHost({ overSheet }: { overSheet: boolean }) {
-  const { toast, raisedBy } = useToast();
-  const { top, bottom } = useSafeAreaInsets();
-  const position = overSheet ? 'top' : 'bottom';
-  const topOffset = top + space.sm;
-  const bottomOffset = bottom + Math.max(CLEARANCE, raisedBy + space.sm);
-  useEffect(() => {
-    if (toast) Toast.show({ type: 'app', autoHide: false, position, topOffset, bottomOffset });
-  }, [toast, position, topOffset, bottomOffset]);
-  return toast && <Toast config={config} />;
+interface Props {
+  isInFront: boolean;
+  overSheet: boolean;
 }
 
-function ToastBody() {
+/**
+ * A toast stands above the controls at the foot of the screen, or at the top when a sheet is open.
+ * It appears in place: on its way in, it would pass over them and take their taps.
+ */
+export function ToastHost({ isInFront, overSheet }: Props) {
   const styles = useStyles();
-  const { toast } = useToast();
-  if (!toast) return null;
-  const { message, isError, action } = toast;
+  const { toast, obstacles } = useToast();
+  const { top, bottom } = useSafeAreaInsets();
+  const clearance = Math.max(foot.createButton, ...obstacles.map(({ height }) => height));
+  const place = overSheet
+    ? { marginTop: top + space.sm, marginBottom: 'auto' as const }
+    : { marginBottom: bottom + clearance + space.sm };
+  // Mounted even when it is empty, so that it hears the keyboard open.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.toastStage}>
+      {isInFront && toast && (
+        <View style={place}>
+          <ToastBody {...toast} />
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function ToastBody({ message, isError, action }: Toast) {
+  const styles = useStyles();
   return (
     <PaletteOverride value={darkPalette}>
       <View role={isError ? 'alert' : 'status'} style={styles.toast}>

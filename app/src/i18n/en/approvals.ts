@@ -50,6 +50,7 @@ export const approvals = {
   deleteTitle: 'Delete this draft?',
   copy: 'Copy to a new draft',
   decide: { approved: 'Approve', rejected: 'Reject' },
+  decided: { approved: 'Approved %{name}’s “%{title}”', rejected: 'Rejected %{name}’s “%{title}”' },
   comment: 'Comment',
   commentHint: 'Optional. The author and the other approvers see it.',
 };

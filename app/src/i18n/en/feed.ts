@@ -50,6 +50,7 @@ export const feed = {
   awaitingOwner: 'Your request is waiting for the owner’s approval.',
   approve: 'Approve %{name}',
   decline: 'Decline %{name}',
+  decided: { approved: 'Approved %{name}’s request', rejected: 'Declined %{name}’s request' },
   leave: 'Leave community',
   leaveQuestion: 'Leave %{name}?',
   leaveWarning: 'Your posts stay. To come back, you will have to ask again.',

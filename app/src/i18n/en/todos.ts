@@ -218,6 +218,7 @@ export const todos = {
     myRequest: 'You asked for %{day}',
     approve: 'Approve',
     decline: 'Decline',
+    decided: { approved: 'Approved %{name}’s request', rejected: 'Declined %{name}’s request' },
     withdraw: 'Withdraw',
     waiting: 'More time for to-dos',
     handBack: 'Hand back',

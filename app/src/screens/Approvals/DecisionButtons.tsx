@@ -9,6 +9,7 @@ import { present } from '../../stores/overlays';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
+import { showToast } from '../../stores/toast';
 
 type Decision = ApprovalDecision['decision'];
 
@@ -36,7 +37,10 @@ function DecisionSheet(props: { doc: ApprovalDoc; decision: Decision; close: () 
     defaultValues: { decision, comment: '' },
     send: (values, key) => decideApproval(doc.id, values, key),
     refreshes: ['approvals'],
-    onSaved: () => close(),
+    onSaved() {
+      showToast(t(`approvals.decided.${decision}`, { name: doc.author.name, title: doc.title }));
+      close();
+    },
   });
   return (
     <FormSheet

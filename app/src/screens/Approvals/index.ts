@@ -1,3 +1,4 @@
+import { APPROVAL_VIEWS } from '@groupware/core/approvals';
 import type { Screens } from '../../routing/screens';
 import { ApprovalScreen } from './ApprovalScreen';
 import { ApprovalsScreen } from './ApprovalsScreen';
@@ -12,6 +13,11 @@ declare module '../../routing/screens' {
 }
 
 export const approvalScreens: Screens = {
-  Approvals: { component: ApprovalsScreen, path: 'approvals', title: 'approvals.title' },
+  Approvals: {
+    component: ApprovalsScreen,
+    path: 'approvals',
+    tabs: APPROVAL_VIEWS,
+    title: 'approvals.title',
+  },
   Approval: { component: ApprovalScreen, path: 'approvals/:id', title: 'approvals.document' },
 };

@@ -15,7 +15,7 @@ declare module '../../routing/screens' {
 const title = 'attendance.title';
 
 export const attendanceScreens: Screens = {
-  Attendance: { component: AttendanceScreen, path: 'attendance', title },
+  Attendance: { component: AttendanceScreen, path: 'attendance', tabs: ['mine', 'company'], title },
   AttendanceMonth: { component: MyMonthScreen, path: 'attendance/months/:month', title },
   PersonAttendance: { component: PersonAttendanceScreen, path: 'attendance/people/:userId', title },
 };

@@ -58,11 +58,13 @@ export function CalendarTab() {
               {formatMonth(day.slice(0, 7))}
             </Text>
             <IconButton
+              repeatable
               icon="chevron-back"
               label={t(`calendar.previous.${view}`)}
               onPress={() => setPicked(turnPage(view, day, -1))}
             />
             <IconButton
+              repeatable
               icon="chevron-forward"
               label={t(`calendar.next.${view}`)}
               onPress={() => setPicked(turnPage(view, day, 1))}

@@ -4,6 +4,7 @@ import { useIdentity } from '../../context/session';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 import { addMessage, moveReadPosition, replaceMessage, replacePoll } from './liveCache';
 import { outbox } from './outbox';
+import { forgetVotes, resendVotes, settleVotes } from './pendingVotes';
 
 /** Keeps cached rooms in step with the socket, and sends what is in the outbox. */
 export function ChatBackground() {
@@ -11,10 +12,17 @@ export function ChatBackground() {
   useLiveEvent('message.new', (message) => addMessage(message, userId));
   useLiveEvent('message.updated', replaceMessage);
   useLiveEvent('message.read', (mark) => moveReadPosition(mark, userId));
-  useLiveEvent('poll.updated', replacePoll);
-  useLiveEvent('error', ({ event, message }) => {
-    if (event === 'poll.vote') showToast(message, { isError: true });
+  useLiveEvent('poll.updated', (poll) => {
+    replacePoll(poll);
+    settleVotes(poll, userId);
   });
+  useLiveEvent('open', () => void resendVotes());
+  useLiveEvent('error', ({ event, message }) => {
+    if (event !== 'poll.vote') return;
+    forgetVotes();
+    showToast(message, { isError: true });
+  });
+  useEffect(() => forgetVotes, []);
   useEffect(() => outbox.start(userId), [userId]);
   return null;
 }

@@ -2,7 +2,6 @@ import { isClosed } from '@groupware/core/chat';
 import type { Poll } from '@groupware/core/chat';
 import { SECOND } from '@groupware/core/time';
 import { useSyncExternalStore } from 'react';
-import { vote } from '../../api/chat';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -11,7 +10,8 @@ import { Touchable } from '../../components/Touchable';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
-import { useMessageAction } from './useMessageAction';
+import { showError } from '../../stores/toast';
+import { toggleOption, useOptionsWithMyVote } from './pendingVotes';
 
 function everySecond(check: () => void) {
   const timer = setInterval(check, SECOND);
@@ -22,17 +22,11 @@ const useIsClosed = (poll: Poll) =>
   useSyncExternalStore(everySecond, () => isClosed(poll, Date.now()));
 
 export function PollCard({ poll }: { poll: Poll }) {
-  const { options, multi, closesAt } = poll;
+  const { multi, closesAt } = poll;
   const myId = useIdentity().user.id;
-  const run = useMessageAction();
+  const options = useOptionsWithMyVote(poll, myId);
   const closed = useIsClosed(poll);
   const voters = new Set(options.flatMap(({ votes }) => votes)).size;
-  const chosen = options.filter(({ votes }) => votes.includes(myId)).map(({ id }) => id);
-
-  function toggle(optionId: string) {
-    const kept = multi ? chosen.filter((id) => id !== optionId) : [];
-    run(() => vote(poll.id, chosen.includes(optionId) ? kept : [...kept, optionId]));
-  }
 
   const rule = t(multi ? 'chat.chooseAny' : 'chat.chooseOne');
   const deadline = closesAt && t('chat.closesAt', { when: formatInstant(closesAt) });
@@ -43,7 +37,7 @@ export function PollCard({ poll }: { poll: Poll }) {
         {closed ? t('chat.pollClosed') : [rule, deadline].filter(Boolean).join(' · ')}
       </Text>
       {options.map(({ id, label, votes }) => {
-        const checked = chosen.includes(id);
+        const checked = votes.includes(myId);
         const count = t('chat.votes', { count: votes.length });
         return (
           <Touchable
@@ -52,7 +46,7 @@ export function PollCard({ poll }: { poll: Poll }) {
             aria-label={`${label}, ${count}`}
             aria-checked={checked}
             disabled={closed}
-            onPress={() => toggle(id)}
+            onPress={() => toggleOption(poll, id, myId).catch(showError)}
           >
             <Column gap="xs">
               <Row>

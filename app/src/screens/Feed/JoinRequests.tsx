@@ -23,9 +23,12 @@ export function JoinRequests({ communityId }: { communityId: string }) {
     membersQuery(communityId, { state: 'pending', limit: REQUESTS_SHOWN }),
   );
   const answer = useAction(
-    ({ userId, decision }: { userId: string; decision: JoinDecision }) =>
+    ({ userId, decision }: { userId: string; name: string; decision: JoinDecision }) =>
       decideRequest(communityId, userId, decision),
-    { refreshes: ['communities'] },
+    {
+      refreshes: ['communities'],
+      success: ({ name, decision }) => t(`feed.decided.${decision}`, { name }),
+    },
   );
   return (
     <Section title={t('feed.requests')}>
@@ -42,8 +45,8 @@ export function JoinRequests({ communityId }: { communityId: string }) {
                   {...look}
                   key={decision}
                   label={t(label, { name })}
-                  disabled={answer.busy}
-                  onPress={() => answer.run({ userId: id, decision })}
+                  disabled={answer.sending?.userId === id}
+                  onPress={() => answer.run({ userId: id, name, decision })}
                 />
               ))}
             </Row>

@@ -1,4 +1,5 @@
 import { leaveDecisionSchema } from '@groupware/core/leave';
+import type { LeaveRequest } from '@groupware/core/leave';
 import { decideLeave } from '../../api/leave';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/Submit';
@@ -8,31 +9,49 @@ import { present } from '../../stores/overlays';
 import { useAction } from '../../hooks/useAction';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
+import { showToast } from '../../stores/toast';
 
-export function DecisionButtons({ id }: { id: string }) {
+export function DecisionButtons({ request }: { request: LeaveRequest }) {
+  const { id, user } = request;
   const approve = useAction(() => decideLeave(id, { decision: 'approved' }), {
     refreshes: ['leave', 'payroll'],
-    success: t('leave.states.approved'),
+    success: t('leave.decided.approved', { name: user.name }),
   });
-  const reject = () => present((close) => <RejectionSheet id={id} close={() => close()} />);
+  const reject = () =>
+    present((close) => <RejectionSheet request={request} close={() => close()} />);
   return (
     <Row>
-      <Button grow kind="secondary" label={t('leave.reject')} onPress={reject} />
+      <Button
+        grow
+        kind="secondary"
+        label={t('leave.reject')}
+        disabled={approve.busy}
+        onPress={reject}
+      />
       <Button grow label={t('leave.approve')} busy={approve.busy} onPress={() => approve.run()} />
     </Row>
   );
 }
 
-function RejectionSheet({ id, close }: { id: string; close: () => void }) {
+function RejectionSheet({ request, close }: { request: LeaveRequest; close: () => void }) {
+  const { id, user } = request;
   const form = useServerForm({
     schema: leaveDecisionSchema,
     defaultValues: { decision: 'rejected', comment: '' },
     send: (decision) => decideLeave(id, decision),
     refreshes: ['leave'],
-    onSaved: close,
+    onSaved() {
+      showToast(t('leave.decided.rejected', { name: user.name }));
+      close();
+    },
   });
   return (
-    <FormSheet form={form} title={t('leave.rejectTitle')} label={t('leave.reject')} onClose={close}>
+    <FormSheet
+      form={form}
+      title={t('leave.rejectTitle', { name: user.name })}
+      label={t('leave.reject')}
+      onClose={close}
+    >
       <TextField form={form} name="comment" label={t('leave.comment')} multiline />
     </FormSheet>
   );

@@ -55,7 +55,7 @@ export function UndecidedLeaveCard({ request }: { request: LeaveRequest }) {
       />
       {request.can.decide && (
         <Column padding="md" style={{ paddingTop: 0 }}>
-          <DecisionButtons id={request.id} />
+          <DecisionButtons request={request} />
         </Column>
       )}
     </Card>

@@ -60,7 +60,7 @@ function Details({ request }: { request: LeaveRequest }) {
       </Section>
       <Remark title={t('leave.reason')} text={request.reason} />
       <Remark title={t('leave.comment')} text={request.comment} />
-      {can.decide && <DecisionButtons id={id} />}
+      {can.decide && <DecisionButtons request={request} />}
       {can.cancel && (
         <Button kind="danger" label={t('leave.cancel')} busy={cancel.busy} onPress={askToCancel} />
       )}

@@ -14,7 +14,7 @@ declare module '../../routing/screens' {
 }
 
 export const leaveScreens: Screens = {
-  Leave: { component: LeaveScreen, path: 'leave', title: 'leave.title' },
+  Leave: { component: LeaveScreen, path: 'leave', tabs: ['mine', 'company'], title: 'leave.title' },
   LeaveRequest: {
     component: LeaveRequestScreen,
     path: 'leave/requests/:id',

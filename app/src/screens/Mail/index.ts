@@ -1,3 +1,4 @@
+import { MAIL_FOLDERS } from '@groupware/core/mail';
 import type { Screens } from '../../routing/screens';
 import { ComposeScreen } from './ComposeScreen';
 import { MailboxScreen } from './MailboxScreen';
@@ -15,7 +16,7 @@ declare module '../../routing/screens' {
 }
 
 export const mailScreens: Screens = {
-  Mailbox: { component: MailboxScreen, path: 'mail', title: 'mail.title' },
+  Mailbox: { component: MailboxScreen, path: 'mail', tabs: MAIL_FOLDERS, title: 'mail.title' },
   MailCompose: { component: ComposeScreen, path: 'mail/compose', title: 'mail.new' },
   MailMessage: { component: MessageScreen, path: 'mail/:id', title: 'mail.title' },
 };

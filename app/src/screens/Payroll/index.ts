@@ -15,7 +15,12 @@ declare module '../../routing/screens' {
 }
 
 export const payrollScreens: Screens = {
-  Payroll: { component: PayrollScreen, path: 'payroll', title: 'payroll.title' },
+  Payroll: {
+    component: PayrollScreen,
+    path: 'payroll',
+    tabs: ['company', 'mine'],
+    title: 'payroll.title',
+  },
   Payslip: { component: PayslipScreen, path: 'payslips/:id', title: 'payroll.payslip' },
   MyPayslip: { component: MyPayslipScreen, path: 'payroll/mine/:month', title: 'payroll.payslip' },
   PersonPay: { component: PersonPayScreen, path: 'payroll/people/:userId', title: 'payroll.title' },

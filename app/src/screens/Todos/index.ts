@@ -20,7 +20,12 @@ declare module '../../routing/screens' {
 }
 
 export const todoScreens: Screens = {
-  Todos: { component: TodosScreen, path: 'todos', title: 'todos.title' },
+  Todos: {
+    component: TodosScreen,
+    path: 'todos',
+    tabs: ['mine', 'assigned', 'done'],
+    title: 'todos.title',
+  },
   Todo: { component: TodoScreen, path: 'todos/:id', title: 'todos.one' },
   TodoTrash: { component: TrashScreen, path: 'todos/trash', title: 'todos.trash.title' },
 };

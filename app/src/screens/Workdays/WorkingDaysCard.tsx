@@ -16,12 +16,13 @@ const WEEKDAY_NAMES = Array.from({ length: 7 }, (_, weekday) =>
 );
 
 export function WorkingDaysCard() {
-  const { workingDays } = useIdentity().workspace;
-  const save = useAction((days: number[]) => changeWorkspace({ workingDays: days }));
+  const { workspace } = useIdentity();
+  const save = useAction((days: number[]) => changeWorkspace({ workingDays: days }), {
+    inOrder: true,
+  });
+  const workingDays = save.sending ?? workspace.workingDays;
 
   function toggle(weekday: number) {
-    // A second change would start from the week as it was before the first.
-    if (save.busy) return;
     const others = workingDays.filter((each) => each !== weekday);
     if (others.length > 0) save.run(workingDays.includes(weekday) ? others : [...others, weekday]);
   }

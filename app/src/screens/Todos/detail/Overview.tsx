@@ -55,7 +55,9 @@ export function Overview({ todo }: { todo: Todo }) {
 }
 
 function RequestCard({ todo, extension }: { todo: Todo; extension: Extension }) {
-  const decide = useAction((decision: ExtensionDecision) => decideExtension(extension, decision));
+  const decide = useAction((decision: ExtensionDecision) => decideExtension(extension, decision), {
+    success: (decision) => t(`todos.teamwork.decided.${decision}`, { name: todo.assignee.name }),
+  });
   const withdraw = useAction(() => withdrawExtension(extension));
   const deciding = (decision: ExtensionDecision) => {
     return { grow: true, disabled: decide.busy, onPress: () => decide.run(decision) };

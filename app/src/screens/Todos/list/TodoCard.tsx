@@ -90,6 +90,7 @@ export const TodoCard = memo(function TodoCard(props: { todo: Todo }) {
         <Touchable
           onPress={selecting ? select : () => navigationRef.navigate('Todo', { id })}
           onLongPress={select}
+          repeatable={selecting}
           style={styles.body}
         >
           <Row align="flex-start" style={styles.titleRow}>
