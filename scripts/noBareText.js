@@ -10,8 +10,8 @@ const PRINTED = ts.TypeFlags.StringLike | ts.TypeFlags.NumberLike;
 /** @param {ts.Type} type */
 function mayPrint(type) {
   const kinds = type.isUnion() ? type.types : [type];
-  // `ReactNode` admits text too, but what is passed as one is checked where it is written.
-  if (kinds.some((kind) => kind.getSymbol()?.name === 'ReactPortal')) return false;
+  // A `ReactNode`, known by its `bigint`, is a slot for elements, though its type admits text.
+  if (kinds.some(({ flags }) => flags & ts.TypeFlags.BigInt)) return false;
   return kinds.some(({ flags }) => flags & PRINTED);
 }
 

@@ -70,7 +70,7 @@ export function Breakdown({ payslip }: { payslip: Payslip }) {
         {line(t('payroll.net'), payslip.net, null)}
       </Section>
       {baseNote !== null && <Callout>{baseNote}</Callout>}
-      {replacesId && (
+      {replacesId !== null && (
         <Section>
           <ListRow
             icon="document-text-outline"

@@ -32,7 +32,7 @@ export function OrgChartScreen() {
           <>
             <Column gap="xs">
               <SearchBox search={search} label={t('people.searchPeople')} />
-              {q && (
+              {Boolean(q) && (
                 <Row wrap style={{ rowGap: 0 }}>
                   {SEARCH_FIELDS.map((name) => (
                     <ChoiceChip

@@ -48,10 +48,10 @@ export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; t
       <TextField {...field('notes')} multiline nullable />
       <PersonField {...field('assigneeId')} />
       <DateTimeField {...field('due')} mode="date" nullable />
-      {assigneeId && todo?.status !== 'done' && (
+      {!!assigneeId && todo?.status !== 'done' && (
         <DayCallout day={due} assigneeIds={[assigneeId]} onPick={repeat ? undefined : setDue} />
       )}
-      {(isDated || dueTime) && (
+      {(isDated || Boolean(dueTime)) && (
         <DateTimeField {...field('dueTime')} mode="time" hint={zone} nullable />
       )}
       {isDated && !todo && (

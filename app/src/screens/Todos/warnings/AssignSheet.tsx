@@ -45,7 +45,7 @@ export async function checkAssignment(
       onClose={close}
       footer={
         <Column gap="sm">
-          {moveLabel && <Button label={moveLabel} onPress={() => close(moves)} />}
+          {!!moveLabel && <Button label={moveLabel} onPress={() => close(moves)} />}
           <Button
             kind="secondary"
             label={t('todos.warnings.assignAnyway')}

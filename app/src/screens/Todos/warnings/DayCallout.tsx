@@ -39,7 +39,7 @@ export function DayCallout({ day, assigneeIds, onPick, after = '' }: Props) {
   return (
     <Column gap="xxs">
       <WarningsCallout warnings={warnings} />
-      {onPick && dayBefore && dayBefore > after && (
+      {onPick && !!dayBefore && dayBefore > after && (
         <Button
           kind="plain"
           icon="arrow-undo-outline"
