@@ -1,5 +1,5 @@
 import type { Challenge, SentMethod, SignedIn } from '@groupware/core/auth';
-import type { Platform } from '../server/src/platform/platform';
+import type { Platform } from '../server/src/platform/work';
 import { foundCompany, hire } from './accounts';
 import type { Account } from './accounts';
 import { postInGeneral } from './company/feed';

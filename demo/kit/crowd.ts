@@ -1,6 +1,6 @@
 import { setLike } from '../../server/src/features/feed';
 import { createUser } from '../../server/src/features/people';
-import type { Platform } from '../../server/src/platform/platform';
+import type { Platform } from '../../server/src/platform/work';
 import { transact } from '../../server/src/platform/work';
 
 /**

@@ -1,11 +1,17 @@
 import { sql } from 'kysely';
-import type { Scope } from './work';
+import type { Db } from './database';
+
+/** As much of a `Scope` as counting needs. */
+export interface Counting {
+  db: Db;
+  now: number;
+}
 
 /**
  * Adds to a counter that all processes share, in one atomic statement. It starts again from zero
  * `windowMs` after its first hit.
  */
-export function countHits({ db, now }: Scope, key: string, windowMs: number, hits = 1) {
+export function countHits({ db, now }: Counting, key: string, windowMs: number, hits = 1) {
   const expired = sql`counters."expiresAt" <= ${now}`;
   return db
     .insertInto('counters')

@@ -1,19 +1,6 @@
+import { topic } from './topic';
+import type { Topic } from './topic';
 import type { Scope, Work } from './work';
-
-export interface Handler<Context> {
-  name: string;
-  handle(context: Context, payload: unknown): unknown;
-}
-
-interface Topic<Context, Payload> {
-  name: string;
-  on(handle: (context: Context, payload: Payload) => unknown): Handler<Context>;
-}
-
-const topic = <Context, Payload>(name: string): Topic<Context, Payload> => ({
-  name,
-  on: (handle) => ({ name, handle }),
-});
 
 /** Something that other features react to, inside the transaction that caused it. */
 export type DomainEvent<Payload> = Topic<Work, Payload>;

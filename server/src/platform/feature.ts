@@ -1,12 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type { Db } from './database';
 import type { Migrations } from './database/migrations';
-import type { Handler } from './events';
 import type { Route } from './http/route';
 import type { JobHandler } from './jobs/define';
-import type { Platform } from './platform';
 import type { SocketEvent } from './sockets/socketEvent';
-import type { Actor, Scope, Work } from './work';
+import type { Handler } from './topic';
+import type { Platform, Scope, Work } from './work';
 
 /** All that a feature hands to the server. */
 export interface Feature {
@@ -22,11 +21,4 @@ export interface Feature {
   storedSecret?(db: Db): Promise<string | undefined>;
   /** For what a route cannot express, such as another protocol's handler. */
   mount?(http: FastifyInstance, platform: Platform): Promise<void> | void;
-}
-
-/** How the platform learns who is calling. Each gives nothing for a session that has ended. */
-export interface Authenticator {
-  byToken(scope: Scope, token: string): Promise<Actor | undefined>;
-  bySocketToken(scope: Scope, token: string): Promise<Actor | undefined>;
-  bySession(scope: Scope, sessionId: string): Promise<Actor | undefined>;
 }

@@ -1,44 +1,22 @@
 import { mkdir } from 'node:fs/promises';
 import { pino } from 'pino';
-import type { DestinationStream, Logger } from 'pino';
+import type { DestinationStream } from 'pino';
 import { localBus } from './bus';
-import type { Bus } from './bus';
 import { postgresBus } from './bus/postgresBus';
 import type { Clock } from './clock';
 import { systemClock } from './clock';
 import { openDatabase } from './database/open';
-import type { Db } from './database';
 import { migrate } from './database/migrations';
 import type { Migrations } from './database/migrations';
 import { blameSetting } from './errors';
-import type { Handler } from './events';
-import type { Authenticator, Feature } from './feature';
+import type { Feature } from './feature';
 import { RateLimiter } from './http/rateLimiter';
 import { loadSecrets } from './secrets';
-import type { Secrets } from './secrets';
 import { openSenders } from './senders';
-import type { Senders } from './senders';
 import type { Settings } from './settings';
 import { SocketHub } from './sockets/hub';
 import { platformMigrations } from './tables';
-import type { Work } from './work';
-
-/** What one server process shares among its features. */
-export interface Platform {
-  settings: Settings;
-  /** The base of links that are sent to people. */
-  publicUrl: string;
-  db: Db;
-  clock: Clock;
-  log: Logger;
-  secrets: Secrets;
-  senders: Senders;
-  bus: Bus;
-  sockets: SocketHub;
-  rateLimiter: RateLimiter;
-  authenticator: Authenticator;
-  listeners: Handler<Work>[];
-}
+import type { Authenticator, Platform } from './work';
 
 export interface PlatformOptions {
   settings: Settings;

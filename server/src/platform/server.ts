@@ -8,10 +8,11 @@ import { serveWebApp } from './http/webApp';
 import { JobRunner } from './jobs/runner';
 import { scheduleSweep, sweep } from './jobs/sweep';
 import { closePlatform, listeningUrl, openPlatform } from './platform';
-import type { Platform, PlatformOptions } from './platform';
+import type { PlatformOptions } from './platform';
 import { mountSockets } from './sockets/endpoint';
 import { socketReceivers } from './sockets/signals';
 import { scopeOf, transact } from './work';
+import type { Platform } from './work';
 
 export interface ServerOptions extends PlatformOptions {
   /** The folder of the web export; without it, only the API is served. */

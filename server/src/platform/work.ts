@@ -1,8 +1,38 @@
 import type { User } from '@groupware/core/people';
+import type { Logger } from 'pino';
+import type { Bus, BusMessage } from './bus';
+import type { Clock } from './clock';
 import type { Db } from './database';
-import type { DomainEvent, Signal } from './events';
-import type { BusMessage } from './bus';
-import type { Platform } from './platform';
+import type { RateLimiter } from './http/rateLimiter';
+import type { Secrets } from './secrets';
+import type { Senders } from './senders';
+import type { Settings } from './settings';
+import type { SocketHub } from './sockets/hub';
+import type { Handler, Topic } from './topic';
+
+/** What one server process shares among its features. */
+export interface Platform {
+  settings: Settings;
+  /** The base of links that are sent to people. */
+  publicUrl: string;
+  db: Db;
+  clock: Clock;
+  log: Logger;
+  secrets: Secrets;
+  senders: Senders;
+  bus: Bus;
+  sockets: SocketHub;
+  rateLimiter: RateLimiter;
+  authenticator: Authenticator;
+  listeners: Handler<Work>[];
+}
+
+/** How the platform learns who is calling. Each gives nothing for a session that has ended. */
+export interface Authenticator {
+  byToken(scope: Scope, token: string): Promise<Actor | undefined>;
+  bySocketToken(scope: Scope, token: string): Promise<Actor | undefined>;
+  bySession(scope: Scope, sessionId: string): Promise<Actor | undefined>;
+}
 
 /** The signed-in user behind a request. */
 export interface Actor extends User {
@@ -21,9 +51,9 @@ export interface Scope {
 /** One transaction. Nothing slow belongs inside: hash and send before or after it. */
 export interface Work extends Scope {
   /** Runs other features' listeners in this transaction; any of them may refuse by throwing. */
-  emit<Payload>(event: DomainEvent<Payload>, payload: Payload): Promise<void>;
+  emit<Payload>(event: Topic<Work, Payload>, payload: Payload): Promise<void>;
   /** Tells every server process, once this transaction has committed. */
-  broadcast<Payload>(signal: Signal<Payload>, payload: Payload): void;
+  broadcast<Payload>(signal: Topic<Scope, Payload>, payload: Payload): void;
   afterCommit(callback: () => void): void;
 }
 

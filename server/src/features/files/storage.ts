@@ -1,7 +1,7 @@
 import { mkdir, open, rm, statfs } from 'node:fs/promises';
 import type { FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../platform/work';
 
 /** Uploads leave this much free, so that the database can still write. */
 const RESERVED_BYTES = 64 * 1024 ** 2;

@@ -1,8 +1,7 @@
 import { readAddresses } from '@groupware/core/addresses';
 import { canonical } from '@groupware/core/text';
 import { SECOND } from '@groupware/core/time';
-import type { Platform } from '../../platform/platform';
-import type { Scope } from '../../platform/work';
+import type { Platform, Scope } from '../../platform/work';
 import { contentPath } from '../files';
 import { getUser } from '../people';
 import { mailFiles } from './reading';

@@ -1,4 +1,9 @@
-import type { Work } from '../work';
+import type { Db } from '../database';
+
+interface Transaction {
+  db: Db;
+  afterCommit(callback: () => void): void;
+}
 
 export interface BusMessage {
   name: string;
@@ -14,7 +19,7 @@ export interface BusSubscriber {
 export interface Bus {
   subscribe(subscriber: BusSubscriber): Promise<void>;
   /** Delivers to every process if, and only if, the transaction commits. */
-  publish(work: Work, messages: BusMessage[]): Promise<void> | void;
+  publish(transaction: Transaction, messages: BusMessage[]): Promise<void> | void;
   close(): Promise<void> | void;
 }
 
@@ -26,7 +31,8 @@ export function localBus(): Bus {
       subscriber = next;
       return Promise.resolve();
     },
-    publish: (work, messages) => work.afterCommit(() => subscriber?.receive(messages)),
+    publish: (transaction, messages) =>
+      transaction.afterCommit(() => subscriber?.receive(messages)),
     close() {
       subscriber = undefined;
     },

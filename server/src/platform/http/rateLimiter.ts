@@ -1,8 +1,8 @@
 import { MINUTE } from '@groupware/core/time';
 import { LRUCache } from 'lru-cache';
 import { countHits } from '../counters';
+import type { Counting } from '../counters';
 import { tooFast } from '../errors';
-import type { Scope } from '../work';
 
 interface Tally {
   shared: number;
@@ -19,7 +19,7 @@ export class RateLimiter {
 
   constructor(private readonly limit: number) {}
 
-  async admit(scope: Scope, caller: string) {
+  async admit(scope: Counting, caller: string) {
     if (this.limit === 0) return;
     let tally = this.tallies.get(caller);
     if (!tally || tally.expiresAt <= scope.now) {

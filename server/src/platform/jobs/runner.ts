@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND } from '@groupware/core/time';
 import type { Db } from '../database';
-import type { Platform } from '../platform';
+import type { Platform } from '../work';
 import type { JobRow } from '../tables';
 import { scopeOf, transact } from '../work';
 import type { JobHandler } from './define';

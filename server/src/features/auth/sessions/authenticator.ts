@@ -1,8 +1,7 @@
 import { MINUTE, SECOND } from '@groupware/core/time';
 import { prepared } from '../../../platform/database/prepared';
-import type { Authenticator } from '../../../platform/feature';
 import { hashToken, newToken } from '../../../platform/ids';
-import type { Acting, Scope, Work } from '../../../platform/work';
+import type { Acting, Authenticator, Scope, Work } from '../../../platform/work';
 import { activeUsers } from '../../people';
 import { isLive, liveAt } from './sessions';
 
