@@ -27,7 +27,7 @@ await buildIfStale('server', ['server/src', 'package.json'], (outdir) => {
     entryPoints: {
       main: 'server/src/cli/main.ts',
       renderPreview: 'server/src/features/files/renderPreview.ts',
-      readerProcess: 'server/src/features/todoTransfer/readerProcess.ts',
+      todoReader: 'server/src/features/todoTransfer/todoReader.ts',
     },
     outdir,
     bundle: true,

@@ -23,4 +23,5 @@ export const tools = {
   /** The folder of its programs. */
   PostgreSQL: findPostgres(),
   oathtool: find(['oathtool']),
+  todoman: find(['todoman']),
 };

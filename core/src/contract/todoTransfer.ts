@@ -5,7 +5,7 @@ import type { RouteSpecs } from './route';
 
 export const todoTransferRoutes = {
   'POST /todos/import': {
-    summary: 'Add the to-dos of a CSV or iCalendar file, or preview that',
+    summary: 'Add the to-dos of a sheet, a calendar or another app’s backup, or preview that',
     query: importQuerySchema,
     maxBytes: IMPORT_LIMITS.bytes,
     reply: replyOf<ImportResult>(),

@@ -26,6 +26,7 @@ const schedule = fc.record({
     .date({ min: new Date('2026-01-01'), max: new Date('2029-01-01'), noInvalidDate: true })
     .map((date) => date.toISOString().slice(0, 10)),
   dueTime: maybe(fc.constantFrom('00:00', '02:30', '23:59')),
+  remindBeforeMin: fc.constantFrom(undefined, null, 0, 30, 540, 1440),
   timeZone: fc.constantFrom('UTC', 'Asia/Seoul', 'America/Los_Angeles', 'Australia/Lord_Howe'),
   repeat: maybe(
     fc.record({
@@ -77,6 +78,37 @@ describe.each(['csv', 'ics'])('%s', (format) => {
     expect(todos).toMatchObject([{ title: 'Given', creatorId: member.id, assigneeId: member.id }]);
   });
 
+  test('in full it also holds what I gave others, with assignees and comments', async () => {
+    const company = await server.company();
+    const [{ admin }, omar] = [company, await company.hire('Omar')];
+    await omar.post('/todos', { title: 'Private' });
+    const { id } = await admin.post('/todos', { title: 'Given', assigneeId: omar.id });
+    await omar.post(`/todos/${id}/comments`, { text: 'Which one?\n\n=A1, or B2' });
+    await admin.post(`/todos/${id}/comments`, { text: 'Both' });
+    expect((await exported(admin, format)).toString()).not.toContain('Given');
+
+    const file = await exported(admin, `${format}&full=true`);
+    expect(file.toString()).toMatch(/Omar.*omar@example\.test/);
+    const { member, todos } = await importAnew(server, file);
+    expect(todos).toMatchObject([{ title: 'Given', assigneeId: member.id }]);
+    expect((await member.list(`/todos/${todos[0].id}/history`)).map(({ text }) => text)).toEqual([
+      'Ada Admin, 2027-03-01: Both',
+      'Omar, 2027-03-01: Which one?\n\n=A1, or B2',
+    ]);
+    expect((await sendFile(admin, file)).body.added).toBe(0);
+  });
+
+  test('importing it does not offer what has gone to my trash since', async () => {
+    const { admin } = await server.company();
+    const { id } = await admin.post('/todos', { title: 'Binned' });
+    const file = await exported(admin, format);
+    await admin.delete(`/todos/${id}`);
+    expect((await sendFile(admin, file)).body).toMatchObject({
+      added: 0,
+      skipped: [{ alreadyHere: true }],
+    });
+  });
+
   test('a repeat on the 31st that stands in February goes back to the 31st', async () => {
     server.clock.set('2027-01-31T09:00:00Z');
     const { admin } = await server.company();
@@ -108,6 +140,7 @@ test('other calendars get our days: February has its 30th, and clocks change', a
   expect(file.replaceAll('\r\n ', '')).toContain(
     'RRULE:FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1;UNTIL=20270630T215900Z',
   );
+  expect(file).toMatch(/DTSTART;.*:20270130T000000\r\nDUE;.*:20270130T002000/);
   const zone = new ICAL.Timezone(ICAL.Component.fromString(file).getFirstSubcomponent('vtimezone'));
   const offsetAt = (time) => zone.utcOffset(ICAL.Time.fromDateTimeString(time)) / 3600;
   expect(['2027-03-28T01:30:00', '2027-03-28T03:30:00'].map(offsetAt)).toEqual([1, 2]);

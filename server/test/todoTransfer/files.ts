@@ -14,10 +14,25 @@ export const allTodos = async (member) => [
 /** The fields that export and import must keep, in an order that does not depend on ids. */
 export const essence = (todos) =>
   todos
-    .map(({ title, notes, status, due, dueTime, dueAt, priority, labels, steps, repeat }) => ({
-      ...{ title, notes, status, due, dueTime, dueAt, priority, labels, repeat },
-      steps: steps.map(({ title, done }) => ({ title, done })),
-    }))
+    .map(
+      ({
+        title,
+        notes,
+        status,
+        due,
+        dueTime,
+        dueAt,
+        priority,
+        labels,
+        steps,
+        repeat,
+        ...rest
+      }) => ({
+        ...{ title, notes, status, due, dueTime, dueAt, priority, labels, repeat },
+        remindBeforeMin: rest.remindBeforeMin,
+        steps: steps.map(({ title, done }) => ({ title, done })),
+      }),
+    )
     .sort((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
 
 /** Imports into a new account. Gives the answer, and the account's to-dos by title. */

@@ -1,4 +1,4 @@
-import type { FileText } from '@groupware/core/todos/transfer';
+import type { FileText } from '@groupware/core/imports';
 import { Section } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';

@@ -1,4 +1,4 @@
-import { DATE_ORDERS } from '@groupware/core/todos/transfer';
+import { DATE_ORDERS } from '@groupware/core/imports';
 import { failedWith, messageOf, RequestError } from '../../api/errors';
 import { ChoiceChip } from '../../components/Chips';
 import { Button, IconButton } from '../../components/Button';

@@ -1,4 +1,5 @@
-import type { ImportResult, PreviewTodo, Skipped } from '@groupware/core/todos/transfer';
+import type { Skipped } from '@groupware/core/imports';
+import type { ImportResult, PreviewTodo } from '@groupware/core/todos/transfer';
 import { useState } from 'react';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';

@@ -1,10 +1,8 @@
-import { excerpt } from '@groupware/core/text';
+import type { DateOrder, Skipped } from '@groupware/core/imports';
 import type { Day } from '@groupware/core/time';
 import { parseRule, TODO_LIMITS } from '@groupware/core/todos';
 import type { RepeatInput } from '@groupware/core/todos';
-import type { DateOrder, Skipped } from '@groupware/core/todos/transfer';
-import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
-import { refused } from '../../platform/errors';
+import { quoted } from '../../platform/sheets/cells';
 import type { ImportedTodo } from '../todos';
 
 /** Who imports, and what they have chosen. */
@@ -12,6 +10,10 @@ export interface ReadContext {
   today: Day;
   timeZone: string;
   dateOrder?: DateOrder;
+  /** Only a list has sections and assignees. */
+  intoList?: boolean;
+  /** Leaves words such as "every friday" unread. */
+  withoutPhrases?: boolean;
 }
 
 export interface Reading {
@@ -19,13 +21,13 @@ export interface Reading {
   ignoredColumns: string[];
 }
 
-export const tooManyRows = () =>
-  refused(
-    'too_many_rows',
-    `This file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Split it, and import each part.`,
-  );
+/** What a row says, and is known by. */
+export type Content = ImportedTodo & { dueWords?: string };
 
-export const quoted = (value: string) => `“${excerpt(value.slice(0, 200), 60)}”`;
+const SCALE_FAULTS = {
+  Status: 'is not known to mean open or done',
+  Priority: 'is not known to mean low, medium, high or urgent',
+};
 
 /** One to-do as it is read from a file, with whatever of it cannot be added. */
 export class Draft {
@@ -35,8 +37,19 @@ export class Draft {
   refusal?: string;
   /** Its id in the account that exported it. */
   sourceId?: string;
+  /** Its list in the program that it comes from. */
+  sourceList?: string;
+  section?: string;
+  /** A name or an e-mail address. */
+  assignee?: string;
   /** Set where its day depends on when it is read, as "tomorrow" does. */
   dueWords?: string;
+
+  // These four are for `formerReadings`.
+  hasPhrase = false;
+  offScale?: Partial<Record<keyof typeof SCALE_FAULTS, string>>;
+  formerly?: Partial<Content>;
+  readonly formerDrafts: Draft[] = [];
 
   constructor(
     readonly row: number,
@@ -44,6 +57,10 @@ export class Draft {
     notes = '',
   ) {
     this.todo = { title: title.trim(), notes };
+  }
+
+  get content(): Content {
+    return { ...this.todo, dueWords: this.dueWords };
   }
 
   refuse(reason: string) {
@@ -61,11 +78,23 @@ export class Draft {
     this.leaveOut(field, `${field} ${quoted(value)} ${fault}, so it is kept in the notes.`);
   }
 
+  /** For a status or a priority on a scale that is not known. It is never guessed. */
+  keepOffScale(field: keyof typeof SCALE_FAULTS, value: string) {
+    this.offScale = { ...this.offScale, [field]: value };
+    this.keepInNotes(field, value, SCALE_FAULTS[field]);
+  }
+
   addLabels(labels: string[]) {
     for (const label of labels.map((typed) => typed.trim()).filter(Boolean)) {
       if (label.length <= TODO_LIMITS.label) (this.todo.labels ??= []).push(label);
       else this.keepInNotes('Label', label, `has more than ${TODO_LIMITS.label} characters`);
     }
+  }
+
+  /** Outside a list, a label stands in for a section. */
+  fileUnder(section: string, { intoList }: ReadContext) {
+    if (intoList) this.section = section;
+    else this.addLabels([section]);
   }
 
   addComment(text: string, row = this.row) {

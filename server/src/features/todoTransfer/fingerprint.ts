@@ -1,24 +1,44 @@
 import { hash } from 'node:crypto';
-import type { Draft } from './draft';
+import type { Content, Draft } from './draft';
+import { formerReadings } from './formerReadings';
 
-/** Leaves out ticks, so that a later export of the same list adds only what is new in it. */
-function contentOf({ todo, dueWords }: Draft) {
-  const { title, notes, due, dueTime, priority, labels, steps, repeat } = todo;
-  const titles = steps?.map((step) => step.title);
-  const content = [title, notes, dueWords ?? [due, dueTime], priority, labels, titles, repeat];
-  return JSON.stringify(content).normalize();
+export interface Fingerprints {
+  fingerprint: string;
+  /** What an earlier release, which read the row otherwise, may have stored for it. */
+  formerFingerprints: string[];
 }
 
-/** Gives a function that names each row of one file by its user and what it says. */
-export function fingerprinter(userId: string) {
+/**
+ * Leaves out ticks, so that a later export of the same list adds only what is new in it. Stored
+ * fingerprints depend on this very text.
+ */
+function textOf(content: Content) {
+  const { title, notes, dueWords, due, dueTime, priority, labels, steps, repeat } = content;
+  const titles = steps?.map((step) => step.title);
+  const when = dueWords ?? [due, dueTime];
+  return JSON.stringify([title, notes, when, priority, labels, titles, repeat]).normalize();
+}
+
+function namer(ownerId: string) {
   const copies = new Map<string, number>();
-  // It keeps one user's rows together in the index, so an import rewrites few of its pages.
-  const prefix = userId.slice(-6);
-  return (draft: Draft) => {
-    const content = hash('sha256', userId + contentOf(draft), 'base64url').slice(0, 22);
+  // It keeps one owner's rows together in the index, so an import rewrites few of its pages.
+  const prefix = ownerId.slice(-6);
+  return (text: string) => {
+    const digest = hash('sha256', ownerId + text, 'base64url').slice(0, 22);
     // Two rows that say the same are two to-dos.
-    const copy = (copies.get(content) ?? 0) + 1;
-    copies.set(content, copy);
-    return `${prefix}${content}${copy}`;
+    const copy = (copies.get(digest) ?? 0) + 1;
+    copies.set(digest, copy);
+    return `${prefix}${digest}${copy}`;
+  };
+}
+
+/** Gives a function that names each row of one file by who gets it and what it says. */
+export function fingerprinter(ownerId: string) {
+  const [name, formerName] = [namer(ownerId), namer(ownerId)];
+  return (draft: Draft): Fingerprints => {
+    const text = textOf(draft.content);
+    const former = new Set(formerReadings(draft).map(textOf));
+    former.delete(text);
+    return { fingerprint: name(text), formerFingerprints: Array.from(former, formerName) };
   };
 }

@@ -1,28 +1,28 @@
 import type { ImportQuery, ImportResult } from '@groupware/core/todos/transfer';
 import { wallClock } from '../../platform/clock';
+import { Reader } from '../../platform/imports/reader';
+import { spooled } from '../../platform/imports/spool';
 import { transact } from '../../platform/work';
 import type { Acting, Scope } from '../../platform/work';
 import { Staging } from '../todos';
 import { ImportPlan } from './importPlan';
-import { Reader } from './reader';
-import { spooled } from './spool';
+import type { ReadJob, ReadRow } from './readFile';
 
-const reader = new Reader();
+const reader = new Reader<ReadJob, ReadRow>({ beside: import.meta.url, name: 'todoReader' });
 
 /** A preview does all that an import does, except write. */
 export async function importFile(
   scope: Acting<Scope>,
-  upload: AsyncIterable<Buffer>,
-  { preview, encoding, dateOrder }: ImportQuery,
+  request: { body?: unknown },
+  { preview, ...choices }: ImportQuery,
 ): Promise<ImportResult> {
   const { platform, actor, now } = scope;
-  const { id: userId, timeZone } = actor;
-  const job = { encoding, userId, today: wallClock(now, timeZone).day, timeZone, dateOrder };
+  const { id: ownerId, timeZone } = actor;
+  const job = { ...choices, ownerId, today: wallClock(now, timeZone).day, timeZone };
   const plan = new ImportPlan(scope);
   const staging = preview === 'true' ? undefined : new Staging(scope);
 
-  // All of the file first, so that a slow upload does not hold the reader.
-  const summary = await spooled(upload, platform.settings.dataDir, (file) =>
+  const summary = await spooled(request, platform.settings.dataDir, (file) =>
     reader.read(job, file, async (rows) => {
       const todos = await plan.take(rows);
       await staging?.add(todos);

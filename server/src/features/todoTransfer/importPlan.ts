@@ -1,4 +1,7 @@
-import type { PreviewTodo, Skipped } from '@groupware/core/todos/transfer';
+import type { Skipped } from '@groupware/core/imports';
+import { toInstantOrNull } from '@groupware/core/time';
+import type { PreviewTodo } from '@groupware/core/todos/transfer';
+import { wallClock } from '../../platform/clock';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { personalTodoMaker } from '../todos';
 import type { ReadyChange, StoredTodo } from '../todos';
@@ -67,14 +70,19 @@ export class ImportPlan {
     const { ready, repeatHasEnded } = await this.makeTodo(details);
     const todo = ready.after;
     if (repeatHasEnded) leftOut.push({ row, ...REPEAT_ENDED });
-    const preview = this.additions.length < SAMPLE_SIZE ? toPreview(row, todo) : undefined;
+    const preview =
+      this.additions.length < SAMPLE_SIZE
+        ? toPreview(row, todo, this.scope.actor.timeZone)
+        : undefined;
     this.additions.push({ row, fingerprint, todoId: todo.id, leftOut, preview });
     return ready;
   }
 }
 
-function toPreview(row: number, todo: StoredTodo): PreviewTodo {
-  const { title, status, due, dueTime, priority, labels, steps, series } = todo;
+function toPreview(row: number, todo: StoredTodo, timeZone: string): PreviewTodo {
+  const { title, status, dueAt, priority, labels, steps, series } = todo;
   const counts = { stepCount: steps.length, repeats: series !== null };
-  return { row, title, status, due, dueTime, priority, labels, ...counts };
+  const { day, time } = dueAt === null ? { day: todo.due, time: null } : wallClock(dueAt, timeZone);
+  const when = { due: day, dueTime: time, dueAt: toInstantOrNull(dueAt) };
+  return { row, title, status, ...when, priority, labels, ...counts };
 }

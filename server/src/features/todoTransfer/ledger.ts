@@ -1,25 +1,25 @@
 import { inBatches } from '../../platform/database';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { mineAmong } from '../todos';
+import { heldAmong } from '../todos';
 import type { ValidRow } from './readFile';
 import type { ImportedRow } from './tables';
 
 /** Those of a batch of rows that the caller has neither imported before nor exported. */
 export async function findNew(scope: Acting<Scope>, rows: ValidRow[]) {
   if (rows.length === 0) return [];
-  const exported = await mineAmong(
+  const exported = await heldAmong(
     scope,
     rows.flatMap(({ sourceId }) => sourceId || []),
   );
-  const fingerprints = rows.map(({ fingerprint }) => fingerprint);
+  const namesOf = (row: ValidRow) => [row.fingerprint, ...row.formerFingerprints];
   const known = await scope.db
     .selectFrom('importedRows')
     .select('fingerprint')
-    .where('fingerprint', 'in', fingerprints)
+    .where('fingerprint', 'in', rows.flatMap(namesOf))
     .execute();
   const imported = new Set(known.map(({ fingerprint }) => fingerprint));
   return rows.filter(
-    ({ fingerprint, sourceId = '' }) => !imported.has(fingerprint) && !exported.has(sourceId),
+    (row) => !namesOf(row).some((name) => imported.has(name)) && !exported.has(row.sourceId ?? ''),
   );
 }
 

@@ -1,54 +1,52 @@
+import type { ReadChoices, Skipped } from '@groupware/core/imports';
 import { newTodoSchema } from '@groupware/core/todos';
-import type { FileText, Skipped } from '@groupware/core/todos/transfer';
-import { ApiError, refused } from '../../platform/errors';
+import { ApiError } from '../../platform/errors';
+import type { OpenFile } from '../../platform/imports/openFile';
 import { validate } from '../../platform/validate';
-import { readCsv } from './csv/read';
-import { decode } from './decode';
-import type { Draft, ReadContext, Reading } from './draft';
+import type { Draft, ReadContext } from './draft';
 import { fingerprinter } from './fingerprint';
+import type { Fingerprints } from './fingerprint';
+import { isJson, readGoogleTasks } from './googleTasks';
 import { isCalendar } from './ics/components';
 import { readCalendar } from './ics/read';
+import { readTable } from './table/read';
 
-const SHOWN_CHARACTERS = 1000;
-
-export interface ReadJob extends ReadContext {
-  encoding?: string;
-  userId: string;
+export interface ReadJob extends ReadContext, ReadChoices {
+  /** The person or the list that gets the to-dos. */
+  ownerId: string;
 }
 
-export type FileSummary = FileText & Pick<Reading, 'ignoredColumns'>;
-
-export type ValidRow = Pick<Draft, 'row' | 'todo' | 'leftOut' | 'sourceId'> & {
-  fingerprint: string;
-};
+export type ValidRow = Fingerprints &
+  Pick<Draft, 'row' | 'todo' | 'leftOut' | 'sourceId' | 'section' | 'assignee'>;
 
 /** A row is either valid, or says why it is not added. */
 export type ReadRow = ValidRow | Skipped;
 
-export async function readFile(bytes: Buffer, { encoding, userId, ...context }: ReadJob) {
-  const decoded = decode(bytes, encoding);
-  const text = decoded.text.replaceAll('\0', '').replace(/\r\n?/g, '\n');
-  const file: FileText = { encoding: decoded.encoding, text: text.slice(0, SHOWN_CHARACTERS) };
-  try {
-    if (text.trim() === '') throw refused('empty_file', 'This file is empty.');
-    const read = isCalendar(text) ? readCalendar : readCsv;
-    const { drafts, ignoredColumns } = await read(text, context);
-    return { rows: checked(drafts, userId), summary: { ...file, ignoredColumns } };
-  } catch (error) {
-    // The cause may be the encoding, which the text then shows.
-    if (error instanceof ApiError) Object.assign(error.body, file);
-    throw error;
-  }
+export async function readFile(file: OpenFile, job: ReadJob) {
+  const { drafts, ignoredColumns } = await readDrafts(file, job);
+  return { rows: checked(drafts, job), ignoredColumns };
 }
 
-function* checked(drafts: Draft[], userId: string): Generator<ReadRow> {
-  const fingerprintOf = fingerprinter(userId);
+async function readDrafts({ text = '', readTable: tableOf }: OpenFile, context: ReadContext) {
+  if (isCalendar(text)) return readCalendar(text, context);
+  if (isJson(text)) return readGoogleTasks(text);
+  return readTable(await tableOf(), context);
+}
+
+function* checked(drafts: Draft[], job: ReadJob): Generator<ReadRow> {
+  const fingerprintsOf = fingerprinter(job.ownerId);
+  const hasSeveralLists = new Set(drafts.flatMap(({ sourceList }) => sourceList || [])).size > 1;
   for (const draft of drafts) {
     refuseIfInvalid(draft);
-    const { row, todo, leftOut, sourceId, refusal } = draft;
-    yield refusal
-      ? { row, reason: refusal }
-      : { row, todo, leftOut, sourceId, fingerprint: fingerprintOf(draft) };
+    const { row, todo, leftOut, sourceId, sourceList, assignee, refusal } = draft;
+    if (refusal) {
+      yield { row, reason: refusal };
+      continue;
+    }
+    const fingerprints = fingerprintsOf(draft);
+    // After the fingerprint, so that a second list in a later backup makes no old row new.
+    if (hasSeveralLists && sourceList) draft.fileUnder(sourceList, job);
+    yield { row, todo, leftOut, sourceId, section: draft.section, assignee, ...fingerprints };
   }
 }
 

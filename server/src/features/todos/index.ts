@@ -17,7 +17,7 @@ export const todos: Feature = {
 };
 
 export type { ReadyChange } from './editing/change';
-export { inExportOrder, mineAmong, myDueSpans } from './transfer/exporting';
+export { heldAmong, TodoExport } from './transfer/exporting';
 export type { ExportedTodo } from './transfer/exporting';
 export { personalTodoMaker } from './transfer/importing';
 export type { ImportedTodo } from './transfer/importing';

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
 import ICAL from 'ical.js';
-import { tooManyRows } from '../draft';
+import { tooManyRows } from '../../../platform/sheets/table';
 
 export type Component = InstanceType<typeof ICAL.Component>;
 
@@ -31,14 +31,14 @@ export function readBlocks(text: string): Block[] {
     const name = match[2]?.toUpperCase() === 'VTODO' ? 'VTODO' : 'VTIMEZONE';
     if (match[1]?.toUpperCase() === 'BEGIN') {
       [open, start] = [{ line, name }, position];
-      if (blocks.push(open) > IMPORT_LIMITS.rows + MAX_ZONES) throw tooManyRows();
+      if (blocks.push(open) > IMPORT_LIMITS.rows + MAX_ZONES) throw tooManyRows(IMPORT_LIMITS.rows);
     } else if (open?.name === name) {
       open.source = text.slice(start, position);
       open = undefined;
     }
   }
   if (blocks.filter(({ name }) => name === 'VTODO').length > IMPORT_LIMITS.rows)
-    throw tooManyRows();
+    throw tooManyRows(IMPORT_LIMITS.rows);
   return blocks;
 }
 

@@ -4,12 +4,13 @@ import type { Priority } from '@groupware/core/todos';
 
 export const UID_SUFFIX = '@groupware';
 
-/** Our own properties, for what a standard rule cannot say. */
+/** Our own properties, for what the standard cannot say. */
 export const OWN = {
   rule: 'x-groupware-rule',
   from: 'x-groupware-repeat-from',
   nonWorkingDay: 'x-groupware-non-working-day',
   anchor: 'x-groupware-repeat-start',
+  section: 'x-groupware-section',
 } as const;
 
 /** The highest number that stands for each priority. 0 is none. */

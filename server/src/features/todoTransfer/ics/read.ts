@@ -2,21 +2,18 @@ import type { Day } from '@groupware/core/time';
 import { refused } from '../../../platform/errors';
 import { Draft } from '../draft';
 import type { ReadContext, Reading } from '../draft';
+import { moveRuleToDueDay } from '../startRule';
+import { foldSubTasks } from '../subTasks';
+import type { Linked } from '../subTasks';
 import { componentOf, readBlocks, textOf } from './components';
 import type { Block, Component } from './components';
 import { dateReader, epochOf, Unreadable, whenAt } from './moments';
 import type { DateReader, When } from './moments';
-import { readTodo } from './readTodo';
+import { readPriority, readTodo } from './readTodo';
 import { passOverDays } from './repeat';
 
-/** Sub-tasks that are nested deeper, or in a circle, become to-dos of their own. */
-const MAX_DEPTH = 20;
-
-/** A draft, with what ties it to the others in its file. */
-interface Item {
-  draft: Draft;
+interface Item extends Linked {
   uid?: string;
-  parentUid?: string;
   start?: When;
   /** Set where it stands for one day of a repeat with the same `uid`. */
   recurrence?: When;
@@ -41,12 +38,16 @@ function readItem(block: Block, datesOf: DateReader): Item {
   const draft = new Draft(line, textOf(component, 'summary'), textOf(component, 'description'));
   try {
     readTodo(draft, component, datesOf);
+    readPriority(draft, block);
+    const uid = textOf(component, 'uid') || undefined;
+    const [recurrence] = datesOf(component, 'recurrence-id');
     return {
       draft,
-      uid: textOf(component, 'uid') || undefined,
-      parentUid: parentOf(component),
+      uid,
+      id: recurrence ? undefined : uid,
+      parentId: parentOf(component),
       start: datesOf(component, 'dtstart')[0] ?? datesOf(component, 'due')[0],
-      recurrence: datesOf(component, 'recurrence-id')[0],
+      recurrence,
       removedDays: datesOf(component, 'exdate'),
     };
   } catch (error) {
@@ -63,6 +64,9 @@ const parentOf = (component: Component) =>
     ?.getFirstValue()
     ?.toString();
 
+const dayIn = (timeZone: string, when: When): Day =>
+  when.time && when.timeZone !== timeZone ? whenAt(epochOf(when), timeZone).day : when.day;
+
 function settleRepeats(items: Item[]) {
   const listedApart = new Map<string | undefined, When[]>();
   for (const { uid, recurrence, draft } of items) {
@@ -74,42 +78,10 @@ function settleRepeats(items: Item[]) {
   }
   for (const { draft, uid, start, removedDays = [] } of items) {
     if (!draft.todo.repeat || !start) continue;
-    const dayOf = (when: When): Day =>
-      when.time && when.timeZone !== start.timeZone
-        ? whenAt(epochOf(when), start.timeZone).day
-        : when.day;
+    const dayOf = (when: When) => dayIn(start.timeZone, when);
     const settled = [...removedDays, ...(listedApart.get(uid) ?? [])];
+    const { due, timeZone = start.timeZone } = draft.todo;
     passOverDays(draft, start.day, new Set(settled.map(dayOf)));
+    if (due) moveRuleToDueDay(draft, dayIn(timeZone, start), due);
   }
-}
-
-/** Sub-tasks at any depth become steps of the to-do at their top, in the order of the file. */
-function foldSubTasks(items: Item[]): Draft[] {
-  const parents = items.filter(
-    ({ uid, recurrence, draft }) => uid && !recurrence && !draft.refusal,
-  );
-  const byUid = new Map(parents.map((item) => [item.uid, item]));
-  function topOf(item: Item) {
-    let top = item;
-    for (let depth = 0; depth < MAX_DEPTH; depth++) {
-      const parent = byUid.get(top.parentUid);
-      if (!parent) return top;
-      top = parent;
-    }
-    return item;
-  }
-
-  return items.flatMap((item) => {
-    const top = topOf(item);
-    const { title, status, notes, due, dueTime, priority, labels, comments = [] } = item.draft.todo;
-    if (top === item || item.draft.refusal || title === '') return item.draft;
-    top.draft.addStep(title, status === 'done', [
-      notes,
-      due && `Due: ${[due, dueTime].join(' ')}`,
-      priority && `Priority: ${priority}`,
-      labels && `Labels: ${labels.join(', ')}`,
-      ...comments,
-    ]);
-    return [];
-  });
 }

@@ -1,28 +1,36 @@
-import { MINUTE, SECOND } from '@groupware/core/time';
-import { PRIORITIES, TODO_LIMITS } from '@groupware/core/todos';
-import ICAL from 'ical.js';
+import { MINUTE } from '@groupware/core/time';
+import { PRIORITIES } from '@groupware/core/todos';
+import { quoted } from '../../../platform/sheets/cells';
+import { minutesOf, setReminder } from '../alarms';
 import type { Draft } from '../draft';
-import type { Component } from './components';
+import type { Block, Component } from './components';
 import { textOf, valuesOf } from './components';
 import { epochOf, whenAt } from './moments';
 import type { DateReader, When } from './moments';
-import { PRIORITY_NUMBERS, UID_SUFFIX } from './names';
+import { OWN, PRIORITY_NUMBERS, UID_SUFFIX } from './names';
 import { readRepeat } from './repeat';
 
 /** What has no field in a to-do, and is worth keeping. */
 const NOTED = { location: 'Location', url: 'Link' };
 
-const msOf = (duration: string) => ICAL.Duration.fromString(duration).toSeconds() * SECOND;
+const STATUSES = ['', 'NEEDS-ACTION', 'IN-PROCESS', 'COMPLETED', 'CANCELLED'];
 
 /** Fills a draft from one VTODO. */
 export function readTodo(draft: Draft, component: Component, datesOf: DateReader) {
   const { todo } = draft;
   const text = (name: string) => textOf(component, name);
+  if (text('uid').endsWith(UID_SUFFIX)) draft.sourceId = text('uid').slice(0, -UID_SUFFIX.length);
   const [start] = datesOf(component, 'dtstart');
   const due = datesOf(component, 'due')[0] ?? (start && dueFrom(start, component));
   if (due) {
     Object.assign(todo, { due: due.day, dueTime: due.time, timeZone: due.timeZone });
-    if (due.time) todo.remindBeforeMin = reminderOf(component, due, start ?? due, datesOf);
+    const alarms = component.getAllSubcomponents('valarm');
+    setReminder(
+      draft,
+      alarms.flatMap((alarm) => minutesAfterDue(alarm, due, start ?? due, datesOf)),
+    );
+    // Our own export has an alarm for every reminder.
+    if (draft.sourceId && due.time) todo.remindBeforeMin ??= null;
   } else if (start) draft.keepInNotes('Start', start.day, 'is not a due day');
 
   const [completed] = datesOf(component, 'completed');
@@ -30,9 +38,13 @@ export function readTodo(draft: Draft, component: Component, datesOf: DateReader
   const isDone = status ? status === 'COMPLETED' : completed || text('percent-complete') === '100';
   if (isDone) Object.assign(todo, { status: 'done', doneAt: completed && epochOf(completed) });
   if (status === 'CANCELLED') draft.refuse('It was cancelled.');
+  if (!STATUSES.includes(status)) {
+    draft.leaveOut(
+      'Status',
+      `Status ${quoted(status)} is not iCalendar’s, so it is added as open.`,
+    );
+  }
 
-  const priority = Number(text('priority'));
-  if (priority > 0) todo.priority = PRIORITIES.find((each) => priority <= PRIORITY_NUMBERS[each]);
   draft.addLabels(valuesOf(component, 'categories').map(String));
   for (const comment of valuesOf(component, 'comment')) draft.addComment(String(comment));
   for (const [name, field] of Object.entries(NOTED)) {
@@ -41,25 +53,35 @@ export function readTodo(draft: Draft, component: Component, datesOf: DateReader
   if (component.hasProperty('attach'))
     draft.leaveOut('Attachment', 'Its attachments are not added.');
   readRepeat(draft, component);
-  if (text('uid').endsWith(UID_SUFFIX)) draft.sourceId = text('uid').slice(0, -UID_SUFFIX.length);
+  draft.section = text(OWN.section) || undefined;
+  draft.assignee = text('attendee').replace(/^mailto:/i, '') || undefined;
 }
 
 /** With no DUE, a to-do is due when its duration ends, or on each day of its repeat. */
 function dueFrom(start: When, component: Component): When | undefined {
   const duration = textOf(component, 'duration');
   if (!duration) return component.hasProperty('rrule') ? start : undefined;
-  const end = whenAt(epochOf(start) + msOf(duration), start.timeZone);
+  const end = whenAt(epochOf(start) + minutesOf(duration) * MINUTE, start.timeZone);
   return { ...end, time: start.time && end.time };
 }
 
-/** By its first alarm; undefined leaves the default, which is at the due time. */
-function reminderOf(component: Component, due: When, start: When, datesOf: DateReader) {
-  const alarm = component.getFirstSubcomponent('valarm');
-  const trigger = alarm?.getFirstProperty('trigger');
-  if (!alarm || !trigger) return undefined;
-  const base = /^end$/i.test(trigger.getFirstParameter('related') ?? '') ? due : start;
-  const [moment] = trigger.type === 'duration' ? [] : datesOf(alarm, 'trigger');
-  const ringsAt = moment ? epochOf(moment) : epochOf(base) + msOf(textOf(alarm, 'trigger'));
-  const minutes = Math.round((epochOf(due) - ringsAt) / MINUTE);
-  return minutes > 0 && minutes <= TODO_LIMITS.remindBeforeMin ? minutes : undefined;
+/** From the text, since the library reads any word as 0, which is no priority. */
+export function readPriority(draft: Draft, { source = '' }: Block) {
+  const written = /^PRIORITY(?:;[^:\n]*)?:(.*)$/im.exec(source)?.[1]?.trim() || '0';
+  if (!/^\+?0?\d$/.test(written)) {
+    draft.leaveOut('Priority', `Priority ${quoted(written)} is not a number from 0 to 9.`);
+  } else if (Number(written) > 0) {
+    draft.todo.priority = PRIORITIES.find((each) => Number(written) <= PRIORITY_NUMBERS[each]);
+  }
+}
+
+function minutesAfterDue(alarm: Component, due: When, start: When, datesOf: DateReader) {
+  const trigger = alarm.getFirstProperty('trigger');
+  // Apple marks "no alarm" with one that does nothing.
+  if (!trigger || textOf(alarm, 'action') === 'NONE') return [];
+  const beginningOf = (when: When) => epochOf({ ...when, time: when.time ?? '00:00' });
+  const since = (when: When) => Math.round((beginningOf(when) - beginningOf(due)) / MINUTE);
+  if (trigger.type !== 'duration') return datesOf(alarm, 'trigger').map(since);
+  const isFromDue = /^end$/i.test(trigger.getFirstParameter('related') ?? '');
+  return (isFromDue ? 0 : since(start)) + minutesOf(textOf(alarm, 'trigger'));
 }

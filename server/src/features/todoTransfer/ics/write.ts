@@ -3,9 +3,8 @@ import { DAY, toInstant } from '@groupware/core/time';
 import type { Step } from '@groupware/core/todos';
 import { parseRule } from '@groupware/core/todos';
 import ICAL from 'ical.js';
-import type { Acting, Scope } from '../../../platform/work';
-import { inExportOrder, myDueSpans } from '../../todos';
-import type { ExportedTodo } from '../../todos';
+import type { ExportedTodo, TodoExport } from '../../todos';
+import { otherWayRound } from '../alarms';
 import { OWN, PRIORITY_NUMBERS, UID_SUFFIX } from './names';
 import { standardRule } from './standardRule';
 import { zoneDefinition } from './zoneDefinition';
@@ -13,10 +12,10 @@ import { zoneDefinition } from './zoneDefinition';
 /** How far past the last due moment a zone's clock changes are listed, for repeats. */
 const ZONE_REACH = 10 * 365 * DAY;
 
-/** A property in jCal form: its name, parameters, type and value. */
-type Property = [string, Record<string, string>, string, unknown];
+/** A property in jCal form: its name, parameters, type and values. */
+type Property = [string, Record<string, string>, string, ...unknown[]];
 
-const text = (name: string, value: string | null): Property[] =>
+const text = (name: string, value?: string | null): Property[] =>
   value ? [[name, {}, 'text', value.replace(/\r\n?/g, '\n')]] : [];
 
 /** Written as it is, with nothing escaped. */
@@ -28,13 +27,13 @@ const moment = (name: string, instant: Instant | null): Property[] =>
 const serialised = (name: string, properties: Property[], children: unknown[] = []) =>
   `${new ICAL.Component([name, properties, children]).toString()}\r\n`;
 
-export async function* writeFile(scope: Acting<Scope>) {
-  const stamp = moment('dtstamp', toInstant(scope.now));
+export async function* writeFile(source: TodoExport) {
+  const stamp = moment('dtstamp', toInstant(source.scope.now));
   yield 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Groupware//To-dos//EN\r\n';
-  for (const { timeZone, from, to } of await myDueSpans(scope)) {
+  for (const { timeZone, from, to } of await source.dueSpans()) {
     yield `${zoneDefinition(timeZone, from - DAY, to + ZONE_REACH).toString()}\r\n`;
   }
-  for await (const todos of inExportOrder(scope)) {
+  for await (const todos of source.batches()) {
     for (const todo of todos) {
       yield serialised('vtodo', [...stamp, ...propertiesOf(todo)], alarmsOf(todo));
       for (const step of todo.steps) yield serialised('vtodo', [...stamp, ...subTask(todo, step)]);
@@ -59,27 +58,46 @@ function propertiesOf(todo: ExportedTodo): Property[] {
   const priority: Property[] = todo.priority
     ? [['priority', {}, 'integer', PRIORITY_NUMBERS[todo.priority]]]
     : [];
+  // Readers take a comma after a backslash as escaped, even if that backslash is itself.
+  const labels = todo.labels.map((label) => label.replace(/\\$/, '$& '));
+  // On one line: todoman stops reading a file at a to-do that has two.
+  const categories: Property[] = labels.length > 0 ? [['categories', {}, 'text', ...labels]] : [];
   return [
     ...basics(todo.id, todo.title, todo.status === 'done'),
     ...text('description', todo.notes),
     ...moment('created', todo.createdAt),
     ...moment('completed', todo.doneAt),
     ...priority,
-    ...todo.labels.flatMap((label) => text('categories', label)),
+    ...categories,
     ...scheduleOf(todo),
+    ...teamworkOf(todo),
   ];
 }
 
+const teamworkOf = ({ assignee, section, comments }: ExportedTodo): Property[] => [
+  ...(assignee ? [attendee(assignee)] : []),
+  ...text(OWN.section, section),
+  ...comments.flatMap((comment) => text('comment', comment)),
+];
+
+const attendee = ({ name, email }: { name: string; email: string }): Property => [
+  'attendee',
+  { cn: name },
+  'cal-address',
+  `mailto:${email}`,
+];
+
 function scheduleOf({ due, dueTime, timeZone, repeat, anchor }: ExportedTodo): Property[] {
   if (!due) return [];
-  const dated = (name: string): Property =>
-    dueTime
-      ? [name, { tzid: timeZone }, 'date-time', `${due}T${dueTime}:00`]
-      : [name, {}, 'date', due];
+  const dated = (name: string, time = dueTime): Property =>
+    time ? [name, { tzid: timeZone }, 'date-time', `${due}T${time}:00`] : [name, {}, 'date', due];
   const rule = repeat && parseRule(repeat.rule);
   if (!repeat || !rule || !anchor) return [dated('due')];
+  // A rule counts from a start, which must come before the due moment. A start on an earlier day
+  // would move the rule's days, so with no earlier time on its own day a to-do goes without.
+  const start = dueTime && dueTime > '00:00' ? [dated('dtstart', '00:00')] : [];
   return [
-    dated('dtstart'),
+    ...start,
     dated('due'),
     ['rrule', {}, 'recur', standardRule(rule, anchor, dueTime ? timeZone : undefined).toJSON()],
     verbatim(OWN.rule, repeat.rule),
@@ -89,8 +107,10 @@ function scheduleOf({ due, dueTime, timeZone, repeat, anchor }: ExportedTodo): P
   ];
 }
 
-function alarmsOf({ title, dueTime, remindBeforeMin }: ExportedTodo) {
-  if (!dueTime || remindBeforeMin === null) return [];
-  const trigger: Property = ['trigger', { related: 'END' }, 'duration', `-PT${remindBeforeMin}M`];
+function alarmsOf({ title, due, dueTime, remindBeforeMin }: ExportedTodo) {
+  if (!due || remindBeforeMin === null) return [];
+  const after = otherWayRound(remindBeforeMin, dueTime !== null);
+  const offset = `${after < 0 ? '-' : ''}PT${Math.abs(after)}M`;
+  const trigger: Property = ['trigger', { related: 'END' }, 'duration', offset];
   return [['valarm', [...text('action', 'DISPLAY'), ...text('description', title), trigger], []]];
 }

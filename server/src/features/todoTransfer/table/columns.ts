@@ -1,4 +1,7 @@
-import { fold } from '@groupware/core/text';
+import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
+import { refused } from '../../../platform/errors';
+import { columnFinder } from '../../../platform/sheets/headings';
+import type { Layout } from '../../../platform/sheets/table';
 
 /** The headings that each value may stand under, best first. Our own export uses the first. */
 export const HEADINGS = {
@@ -23,23 +26,28 @@ export const HEADINGS = {
   remindBeforeMin: 'Remind minutes before',
   doneAt: 'Done at, Date completed, Completed at, Completed date, Completed on, Erledigt am',
   id: 'Groupware id',
+  assignee:
+    'Assignee, Assigned to, Owner, Responsible, Who, Zuständig, Responsable, 담당자, 担当者',
+  assigneeEmail: 'Assignee e-mail',
+  section: 'Section, Section/Column, Bucket, Bucket name, Phase, Abschnitt',
+  comments: 'Comments',
 };
 export type ColumnName = keyof typeof HEADINGS;
 
-/** Letters and digits alone, so that case, accents, spaces and punctuation make no difference. */
-export const keyword = (text: string) => fold(text.slice(0, 100)).replace(/[^\p{L}\p{N}]/gu, '');
+/** One row's text in a column. */
+export type Cell = (name: ColumnName) => string;
 
-/** The keywords of a list such as "Due, Due date". */
-export const keywords = (list: string) => list.split(',').map(keyword);
+export const headingOf = (name: ColumnName) => HEADINGS[name].replace(/,.*/, '');
 
-const KEYWORDS = Object.entries(HEADINGS).map(([name, list]) => [name, keywords(list)] as const);
+export const findColumns = columnFinder(HEADINGS);
 
-/** Where in a header each known column stands. A hint such as "(dd/mm/yyyy)" is passed over. */
-export function findColumns(header: string[]): Partial<Record<ColumnName, number>> {
-  const names = header.map((heading) => keyword(heading.slice(0, 100).replace(/\(.*\)/, '')));
-  const places = KEYWORDS.flatMap(([name, choices]) => {
-    const heading = choices.find((choice) => names.includes(choice));
-    return heading ? [[name, names.indexOf(heading)] as const] : [];
-  });
-  return Object.fromEntries(places);
-}
+export const layout: Layout = {
+  findColumns,
+  keyColumn: 'title',
+  noHeader: () =>
+    refused(
+      'no_title_column',
+      'This is neither iCalendar nor a table with a title column. Name the column that holds the to-dos “Title”, in a row above them.',
+    ),
+  maxRows: IMPORT_LIMITS.rows,
+};

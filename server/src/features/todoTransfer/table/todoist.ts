@@ -1,12 +1,14 @@
 import { PRIORITIES } from '@groupware/core/todos';
-import { Draft, quoted } from '../draft';
+import { quoted, saysNothing } from '../../../platform/sheets/cells';
+import { datesIn, settleDateOrder } from '../../../platform/sheets/dateOrder';
+import { readDate } from '../../../platform/sheets/dates';
+import { keyword } from '../../../platform/sheets/headings';
+import { slippedRow } from '../../../platform/sheets/table';
+import type { Row, Table } from '../../../platform/sheets/table';
+import { Draft } from '../draft';
 import type { ReadContext } from '../draft';
-import { saysNothing } from './cells';
-import { keyword } from './columns';
-import { datesIn, settleDateOrder } from './dateOrder';
-import { readDate } from './dates';
-import { readSchedule, setDue, setTimeZone } from './schedule';
-import type { Row } from './table';
+import { numberIn, priorityByWord } from './scales';
+import { readPhrase, setDue, setTimeZone } from './schedule';
 
 const COLUMNS = [
   'type',
@@ -17,6 +19,7 @@ const COLUMNS = [
   'date',
   'timezone',
   'deadline',
+  'responsible',
 ] as const;
 type Cell = (name: (typeof COLUMNS)[number]) => string;
 
@@ -30,7 +33,7 @@ export const isTodoist = (header: string[]) =>
   ['type', 'content', 'indent'].every((name) => header.map(keyword).includes(name));
 
 /** Each row belongs to those above it: a task to its section, and a sub-task or note to its task. */
-export function readTodoist(header: string[], rows: Row[], given: ReadContext) {
+export function readTodoist({ header, rows }: Table, given: ReadContext) {
   const names = header.map(keyword);
   const dates = ['date', 'deadline'].flatMap((name) => datesIn(rows, names.indexOf(name), true));
   const context = { ...given, dateOrder: settleDateOrder(dates, given.dateOrder) };
@@ -38,31 +41,51 @@ export function readTodoist(header: string[], rows: Row[], given: ReadContext) {
   let section = '';
   let task: Draft | undefined;
   let step = '';
+  let unreadRow: number | undefined;
 
-  for (const { number, cells } of rows) {
+  for (const row of rows) {
+    const { number, cells } = row;
     const cell: Cell = (name) => cells[names.indexOf(name)]?.trim() ?? '';
+    const refuse = (reason: string) => drafts.push(new Draft(number, '').refuse(reason));
     const type = keyword(cell('type'));
-    if (type === 'section') {
-      [section, task] = [cell('content'), undefined];
-    } else if (type === 'task' && task && numberIn(cell('indent')) > 1 && cell('content')) {
+    const fault = faultOf(row, cell);
+    const isSubTask = type === 'task' && numberIn(cell('indent')) > 1 && cell('content') !== '';
+    if (type === 'meta') continue;
+    if (fault) {
+      refuse(fault);
+      // What follows may belong to this row, and must not be added to the one above it.
+      if (type !== 'note') [task, unreadRow] = [undefined, type === 'task' ? number : undefined];
+      if (type === 'section') section = '';
+    } else if (unreadRow && (isSubTask || type === 'note')) {
+      refuse(`${quoted(cell('content'))} may belong to row ${unreadRow}, which is not added.`);
+    } else if (type === 'section') {
+      [section, task, unreadRow] = [cell('content'), undefined, undefined];
+    } else if (task && isSubTask) {
       step = cell('content');
       task.addStep(step, false, detailsOf(cell));
     } else if (type === 'task') {
-      [task, step] = [readTask(number, cell, context), ''];
-      task.addLabels([section]);
+      [task, step, unreadRow] = [readTask(number, cell, context), '', undefined];
+      if (section) task.fileUnder(section, context);
       drafts.push(task);
     } else if (type === 'note' && task) {
       const note = withAttachmentNames(cell('content'));
       task.addComment(step && note ? `${step}:\n${note}` : note, number);
-    } else if (type !== 'meta' && cell('content')) {
-      const reason = `${quoted(cell('content'))} is neither a task nor a note under one.`;
-      drafts.push(new Draft(number, '').refuse(reason));
+    } else if (cell('content')) {
+      refuse(`${quoted(cell('content'))} is neither a task nor a note under one.`);
     }
   }
-  return { drafts, readColumns: [...COLUMNS, ...NOISE].map((name) => names.indexOf(name)) };
+  const read = [...COLUMNS, ...NOISE].filter((name) => context.intoList || name !== 'responsible');
+  return { drafts, readColumns: read.map((name) => names.indexOf(name)) };
 }
 
-const numberIn = (cell: string) => Number(cell.normalize('NFKC').replace(',', '.'));
+/** A row typed without its last commas has room for a bare one, which pushes words to the right. */
+function faultOf({ cells, fault }: Row, cell: Cell) {
+  const isWords = (text: string) => Number.isNaN(numberIn(text)) && !saysNothing(text);
+  const hasSlipped =
+    isWords(cell('indent')) ||
+    (isWords(cell('priority')) && priorityByWord(cell('priority')) === undefined);
+  return fault ?? (hasSlipped ? slippedRow(cells, 'has words where a number belongs') : undefined);
+}
 
 /** 1 is the highest, and 4 is none. */
 const priorityOf = (cell: Cell) => PRIORITIES.slice(0, 3)[numberIn(cell('priority')) - 1];
@@ -85,11 +108,13 @@ function readTask(row: number, cell: Cell, context: ReadContext) {
   const words = cell('date') || cell('deadline');
   if (words) setTimeZone(draft, cell('timezone'));
   const date = readDate(words, context);
-  const schedule = date.kind === 'words' && readSchedule(words, context);
+  const schedule = date.kind === 'words' && readPhrase(draft, words, context);
   if (schedule) {
     Object.assign(draft.todo, schedule);
     draft.dueWords = words;
   } else setDue(draft, words, date, context);
+  // Todoist writes a person as "Lee (8)".
+  if (context.intoList) draft.assignee = cell('responsible').replace(/ \(\d+\)$/, '') || undefined;
   if (cell('date') && cell('deadline')) {
     draft.keepInNotes('Deadline', cell('deadline'), 'is a second date');
   }

@@ -1,10 +1,9 @@
 import type { ChildProcess } from 'node:child_process';
 import { SECOND } from '@groupware/core/time';
 import pLimit from 'p-limit';
-import { forkBeside } from '../../platform/childProcess';
-import { refused } from '../../platform/errors';
-import type { FileSummary, ReadJob, ReadRow } from './readFile';
-import type { Answer, Question } from './readerProcess';
+import { forkBeside } from '../childProcess';
+import { refused } from '../errors';
+import type { Answer, FileSummary, Question } from './serveReads';
 
 const CAPS = { maxMs: 60 * SECOND, maxHeapMb: 512 };
 /** Long enough that an import finds the process that its preview started. */
@@ -17,18 +16,22 @@ const tooComplex = () =>
  * Reads files one at a time, in a child process. The readers' tables alone take 50 MB, which the
  * server would never get back, and a file can keep them busy for seconds.
  */
-export class Reader {
+export class Reader<Job extends object, Row> {
   private readonly inTurn = pLimit(1);
   private child?: ChildProcess;
   private idleTimer?: NodeJS.Timeout;
 
-  constructor(private readonly caps = CAPS) {}
+  /** The entry is a module that calls `serveReads`, named as `forkBeside` takes it. */
+  constructor(
+    private readonly entry: { beside: string; name: string },
+    private readonly caps = CAPS,
+  ) {}
 
   /** Hands the file's rows to `take`, in order, a batch at a time. */
   read(
-    job: ReadJob,
+    job: Job,
     file: AsyncIterable<Buffer>,
-    take: (rows: ReadRow[]) => Promise<void>,
+    take: (rows: Row[]) => unknown,
   ): Promise<FileSummary> {
     return this.inTurn(async () => {
       clearTimeout(this.idleTimer);
@@ -58,16 +61,16 @@ export class Reader {
 
   private start() {
     const nodeFlags = [`--max-old-space-size=${this.caps.maxHeapMb}`, '--max-semi-space-size=4'];
-    this.child = forkBeside(import.meta.url, 'readerProcess', { nodeFlags });
+    this.child = forkBeside(this.entry.beside, this.entry.name, { nodeFlags });
     // An idle reader must not keep the server from ending. It ends with its channel.
     this.child.unref();
     this.child.channel?.unref();
     return this.child;
   }
 
-  private ask(child: ChildProcess, question: Question) {
+  private ask(child: ChildProcess, question: Question<Job>) {
     const deadline = setTimeout(() => this.stop(), this.caps.maxMs);
-    return new Promise<Answer>((resolve, reject) => {
+    return new Promise<Answer<Row>>((resolve, reject) => {
       child.once('message', resolve).once('error', reject);
       // Both caps end it by a signal.
       child.once('exit', (code) =>

@@ -1,12 +1,16 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { Reader } from '../../src/features/todoTransfer/reader';
+import { Reader } from '../../src/platform/imports/reader';
 
-const JOB = { userId: 'ada', today: '2027-03-01', timeZone: 'UTC' };
+const ENTRY = {
+  beside: new URL('../../src/features/todoTransfer/index.ts', import.meta.url).href,
+  name: 'todoReader',
+};
+const JOB = { ownerId: 'ada', today: '2027-03-01', timeZone: 'UTC' };
 const GENEROUS = { maxMs: 60_000, maxHeapMb: 512 };
 const MILLIONS_OF_CELLS = `Title,Due\n${`Row${','.repeat(900_000)}\n`.repeat(11)}`;
 
 function start(caps) {
-  const reader = new Reader(caps);
+  const reader = new Reader(ENTRY, caps);
   onTestFinished(() => reader.stop());
   return async (text) => {
     const batches = [];
@@ -40,7 +44,7 @@ test('files that come at once stay apart, and long rows come few at a time', asy
 });
 
 test('a signal to end does not cut a file short', async () => {
-  const reader = new Reader();
+  const reader = new Reader(ENTRY);
   onTestFinished(() => reader.stop());
   let count = 0;
   await reader.read(JOB, [Buffer.from(`Title\n${'Row\n'.repeat(1000)}`)], async (rows) => {

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { invalidField, refused } from '../../platform/errors';
+import { invalidField, refused } from '../errors';
 
 /** What spreadsheets and calendars write. */
 const includeEncodings = [
@@ -15,7 +15,7 @@ export function decode(bytes: Buffer, chosen?: string) {
   if (name === null) {
     throw refused(
       'not_text',
-      'This is not a text file. Save a spreadsheet as CSV, or a calendar as iCalendar (.ics).',
+      'This is neither text nor a workbook that can be read. Save it as CSV, or as .xlsx with no password.',
     );
   }
   // "-sig" only says that the file starts with a byte-order mark.

@@ -1,13 +1,14 @@
+import type { DateOrder } from '@groupware/core/imports';
 import type { Day, TimeOfDay } from '@groupware/core/time';
 import { addDays, isDay, isTimeOfDay, localDate, twoDigits } from '@groupware/core/time';
 import { de, en, es, fr, nl, pt, ru } from 'chrono-node';
-import type { ReadContext } from '../draft';
 import { saysNothing } from './cells';
 
 export type DateCell =
   | { kind: 'none' | 'words' | 'impossible' }
   | { kind: 'moment'; at: number }
-  | { kind: 'day'; day: Day; time?: TimeOfDay; yearIsGuessed?: boolean };
+  /** `at` is set for midnight with an offset, which may be a moment too. */
+  | { kind: 'day'; day: Day; time?: TimeOfDay; at?: number; yearIsGuessed?: boolean };
 
 const LONGEST_DATE = 80;
 /** Outlook's way to say that there is no date. */
@@ -49,7 +50,10 @@ function timeOfFraction(fractionOfDay: number): TimeOfDay {
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
-export function readDate(cell: string, { today, dateOrder }: ReadContext): DateCell {
+export function readDate(
+  cell: string,
+  { today, dateOrder }: { today: Day; dateOrder?: DateOrder },
+): DateCell {
   const text = tidy(cell);
   if (saysNothing(text)) return { kind: 'none' };
 
@@ -62,14 +66,17 @@ export function readDate(cell: string, { today, dateOrder }: ReadContext): DateC
   if (yearLast) {
     const { first, second, year = '', time } = yearLast;
     const [month, date] = dateOrder === 'mdy' ? [first, second] : [second, first];
-    return fromNumbers(Number(year.padStart(4, '20')), Number(month), Number(date), time);
+    return fromNumbers(fullYear(year), Number(month), Number(date), time);
   }
-  if (/^[3-6]\d{4}([.,]\d+)?$/.test(text)) {
+  if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) {
     const serial = Number(text.replace(',', '.'));
     return dayAt(addDays(SPREADSHEET_DAY_ZERO, Math.floor(serial)), timeOfFraction(serial % 1));
   }
   return fromWords(text, today);
 }
+
+/** Two digits mean a year from 1960 to 2059. */
+const fullYear = (year: string) => Number(year.padStart(4, Number(year) < 60 ? '20' : '19'));
 
 /** Midnight is how programs write a day that has no time. */
 const dayAt = (day: Day, time?: TimeOfDay): DateCell => ({
@@ -85,9 +92,10 @@ function fromNumbers(year: number, month: number, date: number, clock = '00:00')
   const [, wall = clock, offset] = /^(.+?) ?(Z|UTC|[+-]\d\d:?\d\d)$/.exec(clock) ?? [];
   const time = readTime(wall);
   if (!time) return { kind: 'words' };
-  if (!offset || time === '00:00') return dayAt(day, time);
+  if (!offset) return dayAt(day, time);
   const at = Date.parse(`${day}T${time}${offset.replace('UTC', 'Z')}`);
-  return Number.isNaN(at) ? { kind: 'words' } : { kind: 'moment', at };
+  if (Number.isNaN(at)) return { kind: 'words' };
+  return time === '00:00' ? { kind: 'day', day, at } : { kind: 'moment', at };
 }
 
 const LANGUAGES = [en, de, fr, es, pt, nl, ru];
@@ -95,7 +103,7 @@ const LANGUAGES = [en, de, fr, es, pt, nl, ru];
 /** A date with its month's name. With no year, it is the one nearest to today. */
 function fromWords(cell: string, today: Day): DateCell {
   const text = cell.replace(/^(\d\d?)[-/](\p{L}+)[-/](\d+)/u, (_, date, month, year: string) =>
-    [date, month, year.padStart(4, '20')].join(' '),
+    [date, month, fullYear(year)].join(' '),
   );
   // Numbers such as 03/04 are left alone, since the library would guess at their order.
   if (!/\d/.test(text) || /\d[-/]\d/.test(text)) return { kind: 'words' };

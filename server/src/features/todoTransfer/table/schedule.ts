@@ -1,11 +1,12 @@
 import { parseQuickAdd } from '@groupware/core/todos/quickAdd';
+import type { QuickAddFields } from '@groupware/core/todos/quickAdd';
 import { wallClock } from '../../../platform/clock';
-import { quoted } from '../draft';
+import { quoted } from '../../../platform/sheets/cells';
+import type { DateCell } from '../../../platform/sheets/dates';
 import type { Draft, ReadContext } from '../draft';
 import { knownZone } from '../zones';
-import type { DateCell } from './dates';
 
-/** What Todoist's files and plain sheets read alike. */
+/** What every kind of table reads alike. */
 
 export function setTimeZone(draft: Draft, zone: string) {
   if (knownZone(zone)) draft.todo.timeZone = zone;
@@ -33,10 +34,18 @@ export function setDue(draft: Draft, cell: string, date: DateCell, context: Read
   }
 }
 
+export type Schedule = Pick<QuickAddFields, 'due' | 'dueTime' | 'repeat'>;
+
 /** The day, time and repeat that words such as "every friday at 4pm" give, if they hold no more. */
-export function readSchedule(words: string, { today }: ReadContext) {
-  if (words.length > 200) return undefined;
+export function readPhrase(
+  draft: Draft,
+  words: string,
+  { today, withoutPhrases }: ReadContext,
+): Schedule | undefined {
+  if (withoutPhrases || words.length > 200) return undefined;
   const { title, fields } = parseQuickAdd(words, { today });
   const { due, dueTime, repeat, ...others } = fields;
-  return title === '' && Object.keys(others).length === 0 ? { due, dueTime, repeat } : undefined;
+  if (title !== '' || Object.keys(others).length > 0) return undefined;
+  draft.hasPhrase = true;
+  return { due, dueTime, repeat };
 }

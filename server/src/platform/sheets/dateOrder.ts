@@ -1,6 +1,6 @@
-import type { DateOrder } from '@groupware/core/todos/transfer';
-import { refused } from '../../../platform/errors';
-import { quoted } from '../draft';
+import type { DateOrder } from '@groupware/core/imports';
+import { refused } from '../errors';
+import { quoted } from './cells';
 import { yearLastParts } from './dates';
 import type { Row } from './table';
 
@@ -12,8 +12,8 @@ interface DateEvidence {
 }
 
 export const datesIn = (rows: Row[], column: number, isRead: boolean): DateEvidence[] =>
-  rows.flatMap(({ number, cells: { [column]: cell } }) =>
-    cell ? { row: number, cell, isRead } : [],
+  rows.flatMap(({ number, cells: { [column]: cell }, fault }) =>
+    cell && !fault ? { row: number, cell, isRead } : [],
   );
 
 /** One date that can only be read one way settles the order for a whole file. */
