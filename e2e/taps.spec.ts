@@ -10,7 +10,7 @@ import {
   spotOf,
   tapAt,
 } from './support/finger';
-import { controlSocket, holdAnswers, holdCalls, slowCalls } from './support/link';
+import { controlSocket, holdAnswers, holdCalls, loseAnswer, slowCalls } from './support/link';
 import { workplace } from './support/workplace';
 
 const clickAt = (page, { x, y }) => page.mouse.click(x, y);
@@ -129,6 +129,19 @@ test('a second tap on Move to trash, Submit or Clock in repeats nothing', async 
   await expect(button(page, 'Clock out')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect(clockIns).toHaveLength(1);
+});
+
+test('approving again after a lost answer is no error', async ({ server, phone }) => {
+  const { manager, omar, open } = await workplace({ server, phone });
+  const { id } = await omar.post('/leave/requests', leaveOn('2027-04-05'));
+  const page = await open(manager, `/leave/requests/${id}`);
+  const link = await controlSocket(page);
+  link.losesIncoming = true;
+  await loseAnswer(page, 'POST /leave/requests/:id/decision');
+  await button(page, 'Approve').click();
+  await expect(text(page, 'Offline, try again')).toBeVisible();
+  await button(page, 'Approve').click();
+  await expect(text(page, 'Approved Omar Haddad’s leave')).toBeVisible();
 });
 
 test('quick taps all count on a poll, a stepper and the working days, on a slow link', async ({

@@ -41,10 +41,11 @@ export const changeDraft = (id: string, changes: ApprovalChanges) =>
 
 export const deleteDraft = (id: string) => call('DELETE /approvals/:id', { params: { id } });
 
-export const submitDraft = (id: string) => call('POST /approvals/:id/submit', { params: { id } });
+export const submitDraft = (id: string, idempotencyKey: string) =>
+  call('POST /approvals/:id/submit', { params: { id }, idempotencyKey });
 
-export const withdrawApproval = (id: string) =>
-  call('POST /approvals/:id/withdraw', { params: { id } });
+export const withdrawApproval = (id: string, idempotencyKey: string) =>
+  call('POST /approvals/:id/withdraw', { params: { id }, idempotencyKey });
 
 export const decideApproval = (id: string, decision: ApprovalDecision, idempotencyKey: string) =>
   call('POST /approvals/:id/decision', { params: { id }, body: decision, idempotencyKey });

@@ -26,9 +26,11 @@ export const forgottenShiftsQuery = pagedQuery(
   'GET /attendance/forgotten',
 );
 
-export const clockIn = (position: ClockIn) => call('POST /attendance/clock-in', { body: position });
+export const clockIn = (position: ClockIn, idempotencyKey: string) =>
+  call('POST /attendance/clock-in', { body: position, idempotencyKey });
 
-export const clockOut = () => call('POST /attendance/clock-out');
+export const clockOut = (idempotencyKey: string) =>
+  call('POST /attendance/clock-out', { idempotencyKey });
 
 export const correctDay = (correction: Correction, idempotencyKey: string) =>
   call('POST /attendance/corrections', { body: correction, idempotencyKey });

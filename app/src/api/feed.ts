@@ -54,10 +54,16 @@ export const deleteCommunity = (id: string) => call('DELETE /communities/:id', {
 
 export const askToJoin = (id: string) => call('POST /communities/:id/join', { params: { id } });
 
-export const decideRequest = (id: string, userId: string, decision: JoinDecision) =>
+export const decideRequest = (
+  id: string,
+  userId: string,
+  decision: JoinDecision,
+  idempotencyKey: string,
+) =>
   call('POST /communities/:id/members/:userId/decision', {
     params: { id, userId },
     body: { decision },
+    idempotencyKey,
   });
 
 export const removeMember = (id: string, userId: string) =>

@@ -56,11 +56,11 @@ export const leaveSettingsQuery = queryOptions({
 export const requestLeave = (request: NewLeaveRequest, idempotencyKey: string) =>
   call('POST /leave/requests', { body: request, idempotencyKey });
 
-export const decideLeave = (id: string, decision: LeaveDecision) =>
-  call('POST /leave/requests/:id/decision', { params: { id }, body: decision });
+export const decideLeave = (id: string, decision: LeaveDecision, idempotencyKey: string) =>
+  call('POST /leave/requests/:id/decision', { params: { id }, body: decision, idempotencyKey });
 
-export const cancelLeave = (id: string) =>
-  call('POST /leave/requests/:id/cancel', { params: { id } });
+export const cancelLeave = (id: string, idempotencyKey: string) =>
+  call('POST /leave/requests/:id/cancel', { params: { id }, idempotencyKey });
 
 export const changeBalance = ({ userId, year }: LeaveBalance, changes: BalanceChanges) =>
   call('PATCH /leave/balances/:userId/:year', {

@@ -1,6 +1,10 @@
 import type { CacheTopic } from '@groupware/core/api';
-import { replaceEqualDeep, useMutation } from '@tanstack/react-query';
+import { MINUTE } from '@groupware/core/time';
+import { useMutation } from '@tanstack/react-query';
+import { dequal } from 'dequal';
+import { randomUUID } from 'expo-crypto';
 import { use, useId, useRef } from 'react';
+import { failedWith } from '../api/errors';
 import { refresh } from '../api/queryClient';
 import { ListRowId } from '../context/listRow';
 import { showError, showToast } from '../stores/toast';
@@ -18,46 +22,57 @@ interface Options<Input, Result> {
 interface Run<Input> {
   rowId: string | undefined;
   input: Input;
+  idempotencyKey: string;
   perform: () => Promise<void>;
+  /** When it ended without an answer, so that the server may or may not have done it. */
+  lostAt?: number;
 }
 
-const isRepeat = <Input>(run: Run<Input>, earlier: Run<Input> | null) =>
-  earlier !== null &&
-  earlier.rowId === run.rowId &&
-  replaceEqualDeep(earlier.input, run.input) === earlier.input;
+/** Later than this, the same tap is a new write, such as the next day's clock-in. */
+const RETRY_MS = 5 * MINUTE;
 
 /**
  * A write that is not a form. A refusal, or being offline, shows as a toast. It is under way until
- * what it changed has been fetched again, and until then a repeat of it does nothing.
+ * what it changed has been fetched again, and until then a repeat of it does nothing. A repeat
+ * after a lost answer has the same idempotency key.
  */
 export function useAction<Input = void, Result = unknown>(
-  send: (input: Input) => Promise<Result>,
+  send: (input: Input, idempotencyKey: string) => Promise<Result>,
   { refreshes = [], success, onDone, inOrder }: Options<Input, Result> = {},
 ) {
   const id = useId();
   const rowId = use(ListRowId);
-  const underWay = useRef<Run<Input>>(null);
+  const unsettled = useRef<Run<Input>>(null);
   const { mutate, isPending, variables } = useMutation({
     scope: inOrder ? { id } : undefined,
     mutationFn: ({ perform }: Run<Input>) => perform(),
     onError: showError,
-    onSettled(_result, _error, run) {
-      if (underWay.current === run) underWay.current = null;
+    onSettled(_result, error, run) {
+      if (unsettled.current !== run) return;
+      unsettled.current = failedWith(error, 'offline') ? { ...run, lostAt: Date.now() } : null;
     },
   });
 
-  // It holds what was on the screen at the tap, even if the row shows another item by the answer.
+  /** Undefined while the same write is under way. */
+  function keyFor(input: Input) {
+    const last = unsettled.current;
+    if (!last || last.rowId !== rowId || !dequal(last.input, input)) return randomUUID();
+    if (last.lostAt === undefined) return undefined;
+    return Date.now() - last.lostAt < RETRY_MS ? last.idempotencyKey : randomUUID();
+  }
+
   function run(input: Input) {
-    async function perform() {
-      const result = await send(input);
+    const idempotencyKey = keyFor(input);
+    if (!idempotencyKey) return;
+    // This holds what was on the screen at the tap, even if the row soon shows another item.
+    const perform = async () => {
+      const result = await send(input, idempotencyKey);
       if (success) showToast(typeof success === 'string' ? success : success(input));
       onDone?.(result);
       await Promise.all(refreshes.map((key) => refresh(key)));
-    }
-    const next = { rowId, input, perform };
-    if (isRepeat(next, underWay.current)) return;
-    underWay.current = next;
-    mutate(next);
+    };
+    unsettled.current = { rowId, input, idempotencyKey, perform };
+    mutate(unsettled.current);
   }
 
   const busy = isPending && variables.rowId === rowId;

@@ -30,8 +30,10 @@ export const ClockCard = () => (
 function Clock({ date, record }: AttendanceToday) {
   const { user, workspace } = useIdentity();
   const refreshes = ['attendance'] as const;
-  const arrive = useAction(async () => clockIn((await readPosition()) ?? {}), { refreshes });
-  const depart = useAction(clockOut, { refreshes });
+  const arrive = useAction(async (_: void, key) => clockIn((await readPosition()) ?? {}, key), {
+    refreshes,
+  });
+  const depart = useAction((_: void, key) => clockOut(key), { refreshes });
   const state = !record ? 'notIn' : record.clockOut ? 'done' : 'working';
 
   async function askToClockOut() {

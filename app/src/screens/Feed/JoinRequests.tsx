@@ -23,8 +23,8 @@ export function JoinRequests({ communityId }: { communityId: string }) {
     membersQuery(communityId, { state: 'pending', limit: REQUESTS_SHOWN }),
   );
   const answer = useAction(
-    ({ userId, decision }: { userId: string; name: string; decision: JoinDecision }) =>
-      decideRequest(communityId, userId, decision),
+    ({ userId, decision }: { userId: string; name: string; decision: JoinDecision }, key) =>
+      decideRequest(communityId, userId, decision, key),
     {
       refreshes: ['communities'],
       success: ({ name, decision }) => t(`feed.decided.${decision}`, { name }),

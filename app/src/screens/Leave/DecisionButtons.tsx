@@ -1,5 +1,5 @@
 import { leaveDecisionSchema } from '@groupware/core/leave';
-import type { LeaveRequest } from '@groupware/core/leave';
+import type { LeaveDecision, LeaveRequest } from '@groupware/core/leave';
 import { decideLeave } from '../../api/leave';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/Submit';
@@ -13,7 +13,7 @@ import { showToast } from '../../stores/toast';
 
 export function DecisionButtons({ request }: { request: LeaveRequest }) {
   const { id, user } = request;
-  const approve = useAction(() => decideLeave(id, { decision: 'approved' }), {
+  const approve = useAction((decision: LeaveDecision, key) => decideLeave(id, decision, key), {
     refreshes: ['leave', 'payroll'],
     success: t('leave.decided.approved', { name: user.name }),
   });
@@ -28,7 +28,12 @@ export function DecisionButtons({ request }: { request: LeaveRequest }) {
         disabled={approve.busy}
         onPress={reject}
       />
-      <Button grow label={t('leave.approve')} busy={approve.busy} onPress={() => approve.run()} />
+      <Button
+        grow
+        label={t('leave.approve')}
+        busy={approve.busy}
+        onPress={() => approve.run({ decision: 'approved' })}
+      />
     </Row>
   );
 }
@@ -38,7 +43,7 @@ function RejectionSheet({ request, close }: { request: LeaveRequest; close: () =
   const form = useServerForm({
     schema: leaveDecisionSchema,
     defaultValues: { decision: 'rejected', comment: '' },
-    send: (decision) => decideLeave(id, decision),
+    send: (decision, key) => decideLeave(id, decision, key),
     refreshes: ['leave'],
     onSaved() {
       showToast(t('leave.decided.rejected', { name: user.name }));

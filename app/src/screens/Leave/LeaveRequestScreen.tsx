@@ -29,7 +29,7 @@ export function LeaveRequestScreen({ route }: ScreenProps<'LeaveRequest'>) {
 function Details({ request }: { request: LeaveRequest }) {
   const { id, user, state, can } = request;
   const isMine = useIdentity().user.id === user.id;
-  const cancel = useAction(() => cancelLeave(id), { refreshes: ['leave', 'payroll'] });
+  const cancel = useAction(cancelLeave, { refreshes: ['leave', 'payroll'] });
 
   async function askToCancel() {
     const question = {
@@ -38,7 +38,7 @@ function Details({ request }: { request: LeaveRequest }) {
       confirmLabel: t('leave.cancelConfirm'),
       destructive: true,
     };
-    if (await confirm(question)) cancel.run();
+    if (await confirm(question)) cancel.run(id);
   }
 
   const stands = state === 'pending' || state === 'approved';
