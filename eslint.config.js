@@ -40,7 +40,9 @@ const insideFeaturesOf = (folder) => ({
 });
 
 const missingInHermes = [
-  ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({ property })),
+  ...['toSorted', 'toReversed', 'toSpliced', 'groupBy', 'formatRange'].map((property) => ({
+    property,
+  })),
   ...['RelativeTimeFormat', 'PluralRules', 'Segmenter', 'ListFormat', 'DisplayNames'].map(
     (property) => ({
       object: 'Intl',
@@ -48,6 +50,18 @@ const missingInHermes = [
     }),
   ),
 ].map((rule) => ({ ...rule, message: 'Hermes, the engine on phones, lacks this.' }));
+
+const localDateArithmetic = [
+  'NewExpression[callee.name="Date"][arguments.length>1]',
+  'NewExpression[callee.name="Date"] > :matches(Literal[value=/./], TemplateLiteral).arguments',
+  'CallExpression[callee.name="localDate"] > Literal:first-child',
+  'MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]',
+  'MemberExpression[property.name=/^toLocale(Date|Time)String$/]',
+  'MemberExpression[object.name="Intl"][property.name="DateTimeFormat"]',
+].map((selector) => ({
+  selector,
+  message: 'Hermes’s local dates ignore a zone’s history. Use core/time and i18n/format.',
+}));
 
 export default defineConfig(
   globalIgnores(['**/dist', '.cache', '**/.expo', 'app/android', 'app/ios', 'test-results']),
@@ -96,6 +110,11 @@ export default defineConfig(
     files: ['app/src/**/*.tsx'],
     plugins: { phones: { rules: { 'no-bare-text': noBareText } } },
     rules: { 'phones/no-bare-text': 'error' },
+  },
+  {
+    files: ['app/src/**', 'core/src/**'],
+    ignores: ['core/src/time/**', 'app/src/i18n/format.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...localDateArithmetic] },
   },
   ...APP_LAYERS.map((layer) => ({
     files: [`app/src/${layer}/**`],

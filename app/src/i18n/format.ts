@@ -1,17 +1,38 @@
 import type { Day, Instant, TimeOfDay } from '@groupware/core/time';
-import { daysBetween, localDate, localDay, twoDigits } from '@groupware/core/time';
+import { addDays, daysBetween, localDay, twoDigits, utcDate } from '@groupware/core/time';
 import { getLocales } from 'expo-localization';
 import { t } from '.';
 
 export const deviceLocale = getLocales()[0].languageTag;
 
-export const dateFormat = (options: Intl.DateTimeFormatOptions) =>
-  new Intl.DateTimeFormat(deviceLocale, options);
+/** The options that Hermes has on both platforms. */
+type Parts = Pick<
+  Intl.DateTimeFormatOptions,
+  'weekday' | 'day' | 'month' | 'year' | 'hour' | 'minute'
+>;
 
-const withWeekday = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
-const withYear = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
-const monthAndYear = dateFormat({ month: 'long', year: 'numeric' });
-const clockTime = dateFormat({ hour: 'numeric', minute: '2-digit' });
+/** Gives a function that words a day, or a time on it, the same in every zone. */
+export function dayFormat(parts: Parts) {
+  const inUtc = new Intl.DateTimeFormat(deviceLocale, { ...parts, timeZone: 'UTC' });
+  return (day: Day, time?: TimeOfDay) => inUtc.format(utcDate(day, time));
+}
+
+/** Gives a function that words a moment as this device's clock shows it. */
+function instantFormat(parts: Parts) {
+  const here = new Intl.DateTimeFormat(deviceLocale, parts);
+  return (instant: Instant) => here.format(new Date(instant));
+}
+
+const DATE: Parts = { day: 'numeric', month: 'short', year: 'numeric' };
+const CLOCK: Parts = { hour: 'numeric', minute: '2-digit' };
+
+const withWeekday = dayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+const withYear = dayFormat(DATE);
+const monthAndYear = dayFormat({ month: 'long', year: 'numeric' });
+const shortWeekday = dayFormat({ weekday: 'short' });
+const clockTime = dayFormat(CLOCK);
+
+const A_SUNDAY = '2023-01-01';
 
 const NEAR_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
@@ -19,7 +40,7 @@ export const currentDay = () => localDay(new Date());
 
 /** "Wed, 10 Mar", or "10 Mar 2026" in another year. */
 export const formatDay = (day: Day, today = currentDay()) =>
-  (day.slice(0, 4) === today.slice(0, 4) ? withWeekday : withYear).format(localDate(day));
+  (day.slice(0, 4) === today.slice(0, 4) ? withWeekday : withYear)(day);
 
 /** Like `formatDay`, but "Yesterday", "Today" or "Tomorrow" where those fit. */
 export function formatRelativeDay(day: Day, today = currentDay()) {
@@ -28,11 +49,17 @@ export function formatRelativeDay(day: Day, today = currentDay()) {
 }
 
 /** `2027-03` as "March 2027". */
-export const formatMonth = (month: string) => monthAndYear.format(localDate(`${month}-01`));
+export const formatMonth = (month: string) => monthAndYear(`${month}-01`);
 
-export const formatTimeOfDay = (time: TimeOfDay) => clockTime.format(localDate('2000-01-03', time));
+/** 0 is "Sun". */
+export const formatWeekday = (weekday: number) => shortWeekday(addDays(A_SUNDAY, weekday));
 
-export const formatTime = (instant: Instant) => clockTime.format(new Date(instant));
+export const formatTimeOfDay = (time: TimeOfDay) => clockTime(A_SUNDAY, time);
+
+export const formatTime = instantFormat(CLOCK);
+
+/** With its year and never "Today", for text that is read later. */
+export const formatFullInstant = instantFormat({ ...DATE, ...CLOCK });
 
 export const formatInstant = (instant: Instant) =>
   `${formatRelativeDay(localDay(new Date(instant)))}, ${formatTime(instant)}`;

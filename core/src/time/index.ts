@@ -54,3 +54,14 @@ export const localTime = (date: Date): TimeOfDay =>
 
 /** The moment at which this device's clock shows a day and time. */
 export const localDate = (day: Day, time: TimeOfDay = '12:00') => new Date(`${day}T${time}:00`);
+
+/**
+ * The moment at which a clock in UTC shows a day and time. Days and times that belong to no zone
+ * are shown, picked and moved through this: Hermes gives every local date today's standard offset,
+ * while Intl and the system's pickers use the offset of that date.
+ */
+export const utcDate = (day: Day, time: TimeOfDay = '00:00') => new Date(`${day}T${time}:00Z`);
+
+export const utcDay = (date: Date) => dayAt(date.getTime());
+
+export const utcTime = (date: Date): TimeOfDay => date.toISOString().slice(11, 16);

@@ -1,18 +1,18 @@
-import { localDate, localDay, localTime } from '@groupware/core/time';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import { utcDate, utcDay, utcTime } from '@groupware/core/time';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { Button } from '../Button';
-import { PickerBox } from './PickerBox';
 import { t } from '../../i18n';
 import { currentDay, formatDay, formatTimeOfDay } from '../../i18n/format';
+import { Button } from '../Button';
 import type { DateTimeInputProps } from './DateTimeInput.types';
+import { PickerBox } from './PickerBox';
 
 const MODES = {
-  date: { toDate: localDate, fromDate: localDay, format: formatDay, start: currentDay },
+  date: { toDate: utcDate, fromDate: utcDay, format: formatDay, start: currentDay },
   time: {
-    toDate: (time: string) => localDate(currentDay(), time),
-    fromDate: localTime,
+    toDate: (time: string) => utcDate(currentDay(), time),
+    fromDate: utcTime,
     format: formatTimeOfDay,
     start: () => '09:00',
   },
@@ -26,15 +26,28 @@ export function DateTimeInput({
   onChange,
   minuteInterval,
 }: DateTimeInputProps) {
-  const [open, setOpen] = useState(false);
+  const [unfolded, setUnfolded] = useState(false);
   const { toDate, fromDate, format, start } = MODES[mode];
-  const inPlace = Platform.OS === 'ios';
   const shown = value ?? start();
-
-  const finish = (picked: string) => {
-    setOpen(false);
-    onChange(picked);
+  const picker = {
+    mode,
+    minuteInterval,
+    value: toDate(shown),
+    timeZoneName: 'UTC',
+    onValueChange: (_: unknown, date: Date) => onChange(fromDate(date)),
   };
+
+  function open() {
+    Keyboard.dismiss();
+    // As a component, Android's dialog starts again from `value` at every render.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    else setUnfolded(!unfolded);
+  }
+
+  function finish() {
+    setUnfolded(false);
+    onChange(shown);
+  }
 
   return (
     <>
@@ -42,23 +55,13 @@ export function DateTimeInput({
         label={label}
         value={value && format(value)}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(!open);
-        }}
+        onPress={open}
       />
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          value={toDate(shown)}
-          display={inPlace ? 'spinner' : 'default'}
-          minuteInterval={minuteInterval}
-          onValueChange={(_, date) => (inPlace ? onChange : finish)(fromDate(date))}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
-      {open && inPlace && (
-        <Button kind="plain" label={t('common.done')} onPress={() => finish(shown)} />
+      {unfolded && (
+        <>
+          <DateTimePicker {...picker} display="spinner" />
+          <Button kind="plain" label={t('common.done')} onPress={finish} />
+        </>
       )}
     </>
   );

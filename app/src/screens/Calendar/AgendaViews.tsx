@@ -1,6 +1,6 @@
 import { weekOf } from '@groupware/core/calendar';
 import type { Day, TimeOfDay } from '@groupware/core/time';
-import { twoDigits } from '@groupware/core/time';
+import { localTime, twoDigits } from '@groupware/core/time';
 import { Section, SectionTitle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -75,7 +75,7 @@ export function DayHours({ day, entriesOn, onAdd }: Props) {
   const styles = useStyles();
   const entries = entriesOn(day);
   const hourOf = ({ startsAt, days }: AgendaEntry) =>
-    startsAt && days.from === day ? new Date(startsAt).getHours() : null;
+    startsAt && days.from === day ? parseInt(localTime(new Date(startsAt))) : null;
   const startingAt = (hour: number | null) => entries.filter((entry) => hourOf(entry) === hour);
   const hours = [...OFFICE_HOURS, ...entries.flatMap((entry) => hourOf(entry) ?? [])];
   const first = Math.min(...hours);

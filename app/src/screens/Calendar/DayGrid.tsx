@@ -1,13 +1,12 @@
 import { weekOf } from '@groupware/core/calendar';
 import type { Day } from '@groupware/core/time';
-import { localDate } from '@groupware/core/time';
 import { View } from 'react-native';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
-import { dateFormat } from '../../i18n/format';
+import { dayFormat } from '../../i18n/format';
 import { usePalette } from '../../styles/theme';
 import type { AgendaEntry, EntriesOn } from './agenda';
 import { useStyles } from './DayGrid.styles';
@@ -16,8 +15,8 @@ const MAX_MARKS = 3;
 /** Past this, two digits no longer fit in a seventh of a small phone. */
 const MAX_TEXT_SCALE = 1.5;
 
-const weekday = dateFormat({ weekday: 'short' });
-const spokenDay = dateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+const weekday = dayFormat({ weekday: 'short' });
+const spokenDay = dayFormat({ weekday: 'long', day: 'numeric', month: 'long' });
 
 interface Props {
   weeks: Day[][];
@@ -42,7 +41,7 @@ export function DayGrid({ weeks, chosen, entriesOn, onChoose }: Props) {
             grow
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
-            {weekday.format(localDate(day))}
+            {weekday(day)}
           </Text>
         ))}
       </Row>
@@ -80,7 +79,7 @@ function DayCell({ day, entries, isToday, isChosen, inMonth, onPress }: CellProp
   const dayOff = entries.find((entry) => entry.isDayOff);
   const count = entries.filter((entry) => !entry.isDayOff).length;
   const label = [
-    spokenDay.format(localDate(day)),
+    spokenDay(day),
     isToday && t('common.today'),
     dayOff?.title,
     count > 0 && t('calendar.entries', { count }),

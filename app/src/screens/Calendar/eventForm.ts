@@ -2,13 +2,14 @@ import type { CalendarEvent, NewEvent } from '@groupware/core/calendar';
 import { EVENT_STEP_MIN, eventFields, OFF_STEP } from '@groupware/core/calendar';
 import type { Day, TimeOfDay } from '@groupware/core/time';
 import {
-  addDays,
-  daysBetween,
   HOUR,
   isDay,
   localDate,
   localDay,
   localTime,
+  utcDate,
+  utcDay,
+  utcTime,
 } from '@groupware/core/time';
 import { day, shape, timeOfDay } from '@groupware/core/validation';
 import type { InferType } from 'yup';
@@ -41,8 +42,9 @@ const endAt = (date: Date) => ({ end: localDay(date), endTime: localTime(date) }
 
 /** An hour from `time`; by default from 09:00, or from the next full hour if the day is today. */
 export function blankForm(start: Day, time?: TimeOfDay): EventForm {
-  const nextHour = new Date(new Date().setMinutes(60, 0, 0));
-  const startTime = time ?? (localDay(nextHour) === start ? localTime(nextHour) : '09:00');
+  const inAnHour = new Date(Date.now() + HOUR);
+  const nextHour = `${localTime(inAnHour).slice(0, 2)}:00`;
+  const startTime = time ?? (localDay(inAnHour) === start ? nextHour : '09:00');
   return {
     title: '',
     allDay: false,
@@ -78,8 +80,8 @@ export const isWholeStart = ({ start, startTime }: Start) => isDay(start) && Boo
 
 /** Where the end goes when the start has moved from `was`, so that the length stays. */
 export function followingEnd(form: EventForm, was: Start) {
-  if (!isDay(form.end) || !form.endTime) return undefined;
-  const end = localDate(addDays(form.end, daysBetween(was.start, form.start)), form.endTime);
-  const onOneDay = (time: TimeOfDay) => localDate('2000-01-03', time).getTime();
-  return endAt(new Date(end.getTime() + onOneDay(form.startTime) - onOneDay(was.startTime)));
+  if (!isWholeStart(was) || !isDay(form.end) || !form.endTime) return undefined;
+  const moved = +utcDate(form.start, form.startTime) - +utcDate(was.start, was.startTime);
+  const end = new Date(+utcDate(form.end, form.endTime) + moved);
+  return { end: utcDay(end), endTime: utcTime(end) };
 }

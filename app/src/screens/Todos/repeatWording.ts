@@ -1,22 +1,13 @@
-import { addDays, localDate } from '@groupware/core/time';
+import { twoDigits } from '@groupware/core/time';
 import type { Repeat, RuleParts } from '@groupware/core/todos';
 import { parseRule, untilDay, WEEKDAY_CODES } from '@groupware/core/todos';
 import { t } from '../../i18n';
-import { dateFormat, formatDay } from '../../i18n/format';
+import { dayFormat, formatDay, formatWeekday } from '../../i18n/format';
 
-const A_SUNDAY = '2023-01-01';
-const weekdayFormat = dateFormat({ weekday: 'short' });
-const monthFormat = dateFormat({ month: 'long' });
+const monthName = dayFormat({ month: 'long' });
 
 export const weekdayName = (code: string) =>
-  weekdayFormat.format(
-    localDate(
-      addDays(
-        A_SUNDAY,
-        WEEKDAY_CODES.findIndex((known) => known === code),
-      ),
-    ),
-  );
+  formatWeekday(WEEKDAY_CODES.findIndex((known) => known === code));
 
 /** Repeats that people know by a name of their own. */
 export const WORKING_DAY_REPEATS = {
@@ -38,7 +29,7 @@ export function describeRepeat(repeat: Partial<Repeat> & Pick<Repeat, 'rule'>): 
 
   const days = describeDays(parts);
   const months = parts.BYMONTH?.split(',').map((month) =>
-    monthFormat.format(new Date(2023, Number(month) - 1, 15)),
+    monthName(`2023-${twoDigits(Number(month))}-01`),
   );
   const rhythm = [
     t(`todos.repeats.every.${parts.FREQ}`, { count: Number(parts.INTERVAL ?? 1) }),

@@ -13,13 +13,13 @@ import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import { formatDay } from '../../i18n/format';
+import { currentDay, formatDay } from '../../i18n/format';
 import { HolidaySheet } from './HolidaySheet';
 import { WorkingDaysCard } from './WorkingDaysCard';
 
 export function HolidaysScreen() {
   const { user, workspace } = useIdentity();
-  const [year, setYear] = useState(() => new Date().getFullYear());
+  const [year, setYear] = useState(() => yearOf(currentDay()));
   const query = useQuery(holidaysQuery(year));
   const mayEdit = isStaff(user.role);
 

@@ -1,4 +1,3 @@
-import { addDays, localDate } from '@groupware/core/time';
 import { changeWorkspace } from '../../api/workspace';
 import { ChoiceChip } from '../../components/Chips';
 import { Card } from '../../components/Card';
@@ -7,13 +6,9 @@ import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { dateFormat } from '../../i18n/format';
+import { formatWeekday } from '../../i18n/format';
 
-const A_SUNDAY = '2000-01-02';
-const shortWeekday = dateFormat({ weekday: 'short' });
-const WEEKDAY_NAMES = Array.from({ length: 7 }, (_, weekday) =>
-  shortWeekday.format(localDate(addDays(A_SUNDAY, weekday))),
-);
+const WEEKDAY_NAMES = Array.from({ length: 7 }, (_, weekday) => formatWeekday(weekday));
 
 export function WorkingDaysCard() {
   const { workspace } = useIdentity();

@@ -1,13 +1,11 @@
 import type { DayRange } from '@groupware/core/leave';
 import { monthOf } from '@groupware/core/months';
-import { localDate } from '@groupware/core/time';
 import type { Day } from '@groupware/core/time';
 import type { DayWarning } from '@groupware/core/todos';
 import { t } from '../../../i18n';
-import { dateFormat, formatDay } from '../../../i18n/format';
+import { dayFormat, formatDay } from '../../../i18n/format';
 
-const dayAndMonth = dateFormat({ day: 'numeric', month: 'long' });
-const spell = (day: Day) => dayAndMonth.format(localDate(day));
+const spell = dayFormat({ day: 'numeric', month: 'long' });
 const dayNumber = (day: Day) => String(Number(day.slice(8)));
 
 /** "8–12 March" or "March 8–12". Hermes has no `formatRange`. */
