@@ -26,12 +26,14 @@ async function record(postgresUrl) {
   await server.runJobs();
   const at = new Date(server.clock.now());
   const answers = await answersTo(people.omar, ids, at.toISOString().slice(0, 7));
+  const { bytes: api } = await server.guest.send('GET', '/openapi.json');
   await server.stop();
 
   const store = storeOf(postgresUrl);
   const target = join(folder, store.name);
   mkdirSync(target, { recursive: true });
   writeFileSync(join(target, 'database.gz'), gzipSync(store.save(server.environment)));
+  writeFileSync(join(folder, 'openapi.json.gz'), gzipSync(api));
   for (const name of ['files', 'secret.key']) {
     cpSync(join(server.environment.DATA_DIR, name), join(target, 'data', name), {
       recursive: true,
