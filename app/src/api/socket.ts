@@ -9,6 +9,11 @@ import { useConnection } from './connection';
 export type LiveEvents = ServerEvents & { open: undefined; close: undefined };
 type Listener = (data: never) => void;
 
+/** A socket that has been silent for this long is asked for a sign of life. */
+const QUIET_MS = 7 * SECOND;
+/** How long that answer, a ticket or a handshake may take. */
+const PATIENCE_MS = 7 * SECOND;
+
 /** Doubles from half a second up to 30, with jitter so that a restart is not met by a stampede. */
 export const backoffMs = (failures: number) =>
   Math.min(30 * SECOND, 500 * 2 ** failures) * (0.75 + Math.random() / 2);
@@ -18,6 +23,7 @@ class LiveSocket {
   private readonly listeners = new Map<string, Set<Listener>>();
   private socket?: WebSocket;
   private retry?: ReturnType<typeof setTimeout>;
+  private watchdog?: ReturnType<typeof setTimeout>;
   private failures = 0;
   /** Counts attempts, so that a slow one cannot come back to life after its successor. */
   private attempt = 0;
@@ -32,7 +38,9 @@ class LiveSocket {
       if (next.online !== previous.online || next.token !== previous.token) this.restart();
     });
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && !this.isOpen) this.restart();
+      if (state !== 'active') return;
+      if (this.isOpen) this.ping();
+      else this.restart();
     });
     this.restart();
     return () => {
@@ -64,17 +72,22 @@ class LiveSocket {
   private async connect() {
     const attempt = ++this.attempt;
     // An ended session shows here too: the ticket is refused, which signs the app out.
-    const answer = await call('POST /auth/socket-ticket').catch(() => null);
+    const answer = await call('POST /auth/socket-ticket', { timeout: PATIENCE_MS }).catch(
+      () => null,
+    );
     if (attempt !== this.attempt) return;
     if (!answer) return this.reconnectLater();
 
     const base = useConnection.getState().serverUrl.replace(/^http/, 'ws');
     const socket = (this.socket = new WebSocket(`${base}/ws?token=${answer.ticket}`));
+    this.awaitAnswer();
     socket.onopen = () => {
+      this.heard();
       this.failures = 0;
       this.emit('open');
     };
     socket.onmessage = (message) => {
+      this.heard();
       const { event, data } = JSON.parse(message.data as string) as {
         event: string;
         data: unknown;
@@ -82,6 +95,28 @@ class LiveSocket {
       this.emit(event, data);
     };
     socket.onclose = () => this.reconnectLater();
+  }
+
+  private heard() {
+    this.watch(QUIET_MS, () => this.ping());
+  }
+
+  private ping() {
+    this.send('ping', {});
+    this.awaitAnswer();
+  }
+
+  /** A link that dies, as in a handover from Wi-Fi, closes nothing: only silence shows it. */
+  private awaitAnswer() {
+    this.watch(PATIENCE_MS, () => {
+      useConnection.setState({ reachable: false });
+      this.reconnectLater();
+    });
+  }
+
+  private watch(waitMs: number, onSilence: () => void) {
+    clearTimeout(this.watchdog);
+    this.watchdog = setTimeout(onSilence, waitMs);
   }
 
   private reconnectLater() {
@@ -92,6 +127,7 @@ class LiveSocket {
   private disconnect() {
     this.attempt++;
     clearTimeout(this.retry);
+    clearTimeout(this.watchdog);
     const { socket } = this;
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
