@@ -5,6 +5,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { t } from '../i18n';
 import { useConnection } from './connection';
 import { failedWith, offlineError, RequestError } from './errors';
+import { FIRST_RELEASE, noteServerVersion } from './serverVersion';
 
 const client = create({ timeout: 20_000 });
 
@@ -80,12 +81,32 @@ async function request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
   try {
     return await requestOnce<Answer>(config);
   } catch (error) {
+    if (isUnknownToServer(error) && config.url !== '/about') throw await blameVersion(error);
     if (!failedWith(error, 'reauthenticate')) throw error;
     // Calls that are refused together share one sheet.
     reauthentication ??= reauthenticate?.().finally(() => (reauthentication = undefined));
     if (!(await reauthentication)) throw error;
     return requestOnce<Answer>(config);
   }
+}
+
+/** Learns the server's version, and gives what to tell the admin if it is too old for this app. */
+export async function checkServerVersion() {
+  const { version } = await call('GET /about').catch((error: unknown) => {
+    if (failedWith(error, 'not_found')) return { version: FIRST_RELEASE };
+    throw error;
+  });
+  return noteServerVersion(version);
+}
+
+/** How every release refuses a route or a field that it does not have. */
+const isUnknownToServer = (error: unknown): error is RequestError =>
+  failedWith(error, 'invalid', 'not_found') &&
+  /Unknown field: |^This address does not exist/.test(error.message);
+
+async function blameVersion(error: RequestError) {
+  const message = await checkServerVersion().catch(() => null);
+  return message ? new RequestError(error.status, { code: 'server_too_old', message }) : error;
 }
 
 async function requestOnce<Answer>(config: AxiosRequestConfig): Promise<Answer> {

@@ -2,6 +2,7 @@ import type { CacheKey } from '@groupware/core/api';
 import { DAY, MINUTE, SECOND } from '@groupware/core/time';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { failedWith } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,6 +16,9 @@ declare module '@tanstack/react-query' {
  * for what grants access, or for other people's private records.
  */
 export const SAVED_OFFLINE = { meta: { savedOffline: true }, gcTime: 21 * DAY };
+
+/** What was cached stays readable through a failure, unless it is no longer the user's to see. */
+export const isWithdrawn = (error: unknown) => failedWith(error, 'not_found', 'forbidden');
 
 // The client refuses at once when offline, so react-query must never pause or queue a call.
 export const queryClient = new QueryClient({

@@ -3,6 +3,7 @@ import { use } from 'react';
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useIsOffline } from '../api/connection';
+import { useUpgradeAdvice } from '../api/serverVersion';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { t } from '../i18n';
 import { foot } from '../styles/tokens';
@@ -26,13 +27,16 @@ export function ScreenFrame({ children }: PropsWithChildren) {
   );
 }
 
-export function OfflineBanner() {
+/** Says what stands between the app and its server, if anything does. */
+export function ConnectionBanner() {
   const styles = useStyles();
-  if (!useIsOffline()) return null;
+  const upgradeAdvice = useUpgradeAdvice();
+  const message = useIsOffline() ? t('common.offlineBanner') : upgradeAdvice;
+  if (!message) return null;
   return (
     <View role="status" style={styles.banner}>
       <Text variant="caption" color="warning" centered>
-        {t('common.offlineBanner')}
+        {message}
       </Text>
     </View>
   );

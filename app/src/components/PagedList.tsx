@@ -5,11 +5,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { itemsOf } from '../api/paged';
 import type { Paged } from '../api/paged';
+import { isWithdrawn } from '../api/queryClient';
 import { ListRowId } from '../context/listRow';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { foot, space } from '../styles/tokens';
 import { Column } from './Layout';
-import { CardSkeleton, EmptyState, ErrorState, isWithdrawn, Skeletons } from './States';
+import { CardSkeleton, EmptyState, ErrorState, Skeletons } from './States';
 import type { EmptyStateProps } from './States';
 
 interface Props<Item> {

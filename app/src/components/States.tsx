@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DimensionValue } from 'react-native';
 import { failedWith, isFinal, messageOf } from '../api/errors';
+import { isWithdrawn } from '../api/queryClient';
 import { t } from '../i18n';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
@@ -83,9 +84,6 @@ export const Skeletons = ({ of = <CardSkeleton /> }: { of?: ReactNode }) => (
     ))}
   </Column>
 );
-
-/** What was cached stays readable through a failure, unless it is no longer the user's to see. */
-export const isWithdrawn = (error: unknown) => failedWith(error, 'not_found', 'forbidden');
 
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { checkServerVersion } from '../api/client';
 import { changeOwnProfile } from '../api/people';
 import { refresh, refreshEverything } from '../api/queryClient';
 import { socket } from '../api/socket';
@@ -10,6 +11,8 @@ import { useLiveEvent } from './useLiveEvent';
 export function useServerSync() {
   useEffect(() => socket.start(), []);
   useLiveEvent('open', refreshEverything);
+  // An upgrade restarts the server, and so ends in a new socket.
+  useLiveEvent('open', () => checkServerVersion().catch(() => undefined));
   useLiveEvent('stale', ({ key }) => refresh(...key));
   useLiveEvent('notification.new', () => refresh('notifications'));
 

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
-import { OfflineBanner, ScreenFrame } from '../components/Page';
+import { ConnectionBanner, ScreenFrame } from '../components/Page';
 import { t } from '../i18n';
 import { CalendarTab } from '../screens/Calendar';
 import { ChatTab } from '../screens/Chat';
@@ -57,7 +57,7 @@ function HomeTabs() {
       }}
       screenLayout={({ children }) => (
         <ScreenFrame>
-          <OfflineBanner />
+          <ConnectionBanner />
           <FaultBoundary>{children}</FaultBoundary>
         </ScreenFrame>
       )}

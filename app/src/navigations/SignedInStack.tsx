@@ -1,5 +1,5 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { OfflineBanner } from '../components/Page';
+import { ConnectionBanner } from '../components/Page';
 import { useServerSync } from '../hooks/useServerSync';
 import { appointmentScreens } from '../screens/Appointments';
 import { approvalScreens } from '../screens/Approvals';
@@ -51,7 +51,7 @@ export function SignedInStack() {
   useServerSync();
   return (
     <GestureHandlerRootView>
-      <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<OfflineBanner />}>
+      <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<ConnectionBanner />}>
         <SecurityBackground />
         <PushBackground />
         <TodosBackground />

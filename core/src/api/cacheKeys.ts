@@ -3,7 +3,6 @@
  * answers apart. Naming the start of a key marks all that is under it stale.
  */
 interface Sections {
-  about: never;
   account: 'factors' | 'devices' | 'activity';
   appointments: 'list';
   approvals: 'list' | 'one' | 'waiting';

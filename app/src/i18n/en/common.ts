@@ -23,6 +23,8 @@ export const common = {
   noMatch: 'Nothing matches',
   offline: 'Offline, try again',
   offlineBanner: 'Offline. Showing what was last loaded.',
+  serverTooOld:
+    'This app needs Groupware %{needed} or later on the server, which runs %{version}. Ask your administrator to upgrade it.',
   unexpected: 'Something went wrong. Try again.',
   screenFault: 'This screen could not be shown',
   notLoaded: 'Groupware did not finish loading',
