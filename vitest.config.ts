@@ -34,6 +34,7 @@ export default defineConfig({
     globalSetup: 'scripts/replySchemas.ts',
     projects: [
       { test: { ...shared, name: 'core', include: ['core/test/**/*.test.ts'] } },
+      { test: { ...shared, name: 'native', include: ['app/plugins/test/*.test.ts'] } },
       { test: { ...api, name: 'sqlite' } },
       inZone('Asia/Seoul'),
       inZone('America/Los_Angeles'),

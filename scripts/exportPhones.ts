@@ -1,6 +1,8 @@
 import { expo } from './run';
 
-// The bytecode compiler has no build for Arm Linux, and bundling alone proves the imports.
+// Hermes's compiler refuses what a phone could not start. It has no build for Arm Linux.
+const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
+
 expo(
-  'export --platform ios --platform android --no-bytecode --no-minify --output-dir ../.cache/phones',
+  `export --platform ios --platform android ${bytecode} --no-minify --output-dir ../.cache/phones`,
 );
