@@ -3,6 +3,7 @@ export const meetings = {
   start: 'Start meeting',
   join: 'Join meeting',
   leave: 'Leave meeting',
+  underWay: 'You are in a meeting. Tap to go back to it.',
   camera: 'Camera',
   mic: 'Microphone',
   cameraOff: 'Camera off',

@@ -1,4 +1,5 @@
 import type { Devices } from '@groupware/core/meetings';
+import { runCallAudio } from '../../helpers/callAudio';
 import { prepareWebRtc, releaseStream } from '../../helpers/webrtc';
 
 /** Small, since it is sent once to each other participant. */
@@ -9,11 +10,11 @@ const ATTEMPTS = [{ audio: true, video: VIDEO }, { audio: true }, { video: VIDEO
 
 const deviceOf = ({ kind }: MediaStreamTrack) => (kind === 'video' ? 'camera' : 'mic');
 
-/** This device's camera and microphone. */
+/** This device's camera, microphone and loudspeaker. */
 export class OwnMedia {
   stream?: MediaStream;
   private readonly wanted: Devices = { camera: true, mic: true };
-  private closed = false;
+  private readonly closing = new AbortController();
 
   async open() {
     await prepareWebRtc();
@@ -22,7 +23,8 @@ export class OwnMedia {
     }
     this.set({});
     // The user may have left while being asked for permission.
-    if (this.closed) this.close();
+    if (this.closing.signal.aborted) return this.close();
+    await runCallAudio(!this.lacks.includes('mic'), this.closing.signal);
   }
 
   get lacks() {
@@ -43,7 +45,7 @@ export class OwnMedia {
   }
 
   close() {
-    this.closed = true;
+    this.closing.abort();
     if (this.stream) releaseStream(this.stream);
     this.stream = undefined;
   }
