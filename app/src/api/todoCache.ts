@@ -32,7 +32,7 @@ const touchedIds = new Set<string>();
 export function receiveTodos(todos: Todo[], goneIds: string[] = []) {
   const updates = new Map<string, Todo | null>(goneIds.map((id) => [id, null]));
   for (const todo of todos.filter(isLatest)) {
-    updates.set(todo.id, todo.can.work || todo.can.restore ? todo : null);
+    updates.set(todo.id, todo.views.length > 0 || todo.can.restore ? todo : null);
   }
 
   for (const [id, update] of updates) {

@@ -34,7 +34,8 @@ interface Sections {
   security: 'summary' | 'people' | 'person' | 'log';
   /** By server. */
   signup: string;
-  todos: 'list' | 'one' | 'history' | 'source' | 'warnings' | 'summary';
+  /** `list` is a page of to-dos; `shared` is all about the shared lists themselves. */
+  todos: 'list' | 'shared' | 'one' | 'history' | 'source' | 'warnings' | 'summary';
   workspace: never;
 }
 

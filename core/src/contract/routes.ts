@@ -14,6 +14,7 @@ import { payrollRoutes } from './payroll';
 import { peopleRoutes } from './people';
 import { securityRoutes } from './security';
 import { serverRoutes } from './server';
+import { todoListRoutes } from './todoLists';
 import { todoTransferRoutes } from './todoTransfer';
 import { todoRoutes } from './todos';
 import { workdayRoutes } from './workdays';
@@ -37,6 +38,7 @@ export const ROUTES = {
   ...peopleRoutes,
   ...securityRoutes,
   ...serverRoutes,
+  ...todoListRoutes,
   ...todoTransferRoutes,
   ...todoRoutes,
   ...workdayRoutes,

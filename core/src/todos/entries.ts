@@ -10,7 +10,7 @@ export type FieldChange =
   | {
       [Field in QuotedField]: { field: Field; from: TodoFields[Field]; to: TodoFields[Field] };
     }[QuotedField]
-  | { field: 'assigneeId'; from: string; to: string; toName: string }
+  | { field: 'assigneeId'; from: string | null; to: string | null; toName?: string }
   | { field: FieldWith<{ timeline: 'named' }> };
 
 export interface Progress {
@@ -27,7 +27,7 @@ export type EntryContent =
   | ({ kind: 'progress' } & Progress)
   | { kind: 'handedBack'; reason: string }
   | { kind: 'extension'; extension: Extension }
-  | { kind: 'authorLeft' };
+  | { kind: 'authorLeft' | 'leftList' | 'taken' };
 
 /** One line of a to-do's timeline. */
 export type TodoEntry = EntryContent & {

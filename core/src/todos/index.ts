@@ -2,6 +2,7 @@ export * from './entries';
 export * from './fields';
 export * from './links';
 export * from './listing';
+export * from './lists';
 export * from './records';
 export * from './repeatRule';
 export * from './schemas';

@@ -32,19 +32,29 @@ export function tidyLabels(labels: string[]): string[] {
   return [...byKey.values()];
 }
 
-export const isByPerson = ({ view, status }: TodoQuery) =>
-  (view === 'assigned' || view === 'requests') && status !== 'done';
+/** `closed` is the last finished or deleted first; `age` is open ones first, then the newest. */
+export type TodoOrder = 'hand' | 'person' | 'day' | 'closed' | 'age';
 
-export const isNewestFirst = ({ view, status }: TodoQuery) => view === 'trash' || status === 'done';
+export function orderOf({ view, status, listId, order = 'hand' }: TodoQuery): TodoOrder {
+  if (view === 'all') return 'age';
+  if (view === 'trash' || status === 'done') return 'closed';
+  if (view === 'assigned' || view === 'requests') return 'person';
+  return listId && !view ? order : 'day';
+}
 
-/** Text that sorts as the server orders this list, for a device to place a to-do in its copy. */
+export const isNewestFirst = (query: TodoQuery) => ['closed', 'age'].includes(orderOf(query));
+
+/** Text that sorts as the server orders this query, for a device to place a to-do in its copy. */
 export function positionIn(query: TodoQuery, todo: Todo): string {
+  const order = orderOf(query);
+  if (order === 'hand') return `${todo.position} ${todo.id}`;
+  if (order === 'age') return `${todo.status} ${todo.id}`;
   const key = sortKeyOf({
     ...todo,
     day: dueDayHere(todo),
     closedAt: todo.deletedAt ?? todo.doneAt,
   });
-  return `${isByPerson(query) ? todo.assigneeId : ''} ${key} ${todo.id}`;
+  return `${order === 'person' ? (todo.assigneeId ?? '') : ''} ${key} ${todo.id}`;
 }
 
 /** Whether the server would list a to-do for this query, for the person who was sent it. */
@@ -68,5 +78,9 @@ function isDueWithin({ dueFrom, dueTo }: TodoQuery, todo: Todo) {
   return day !== null && day >= (dueFrom ?? day) && day <= (dueTo ?? day);
 }
 
-const isInView = ({ view = 'mine', status = 'open' }: TodoQuery, todo: Todo) =>
-  todo.views.includes(view) && (view === 'trash' || todo.status === status);
+function isInView({ view, status, listId }: TodoQuery, todo: Todo) {
+  if (listId && todo.listId !== listId) return false;
+  if (view === 'trash') return listId ? todo.can.restore : todo.views.includes(view);
+  const wanted = status ?? (view === 'all' ? todo.status : 'open');
+  return todo.status === wanted && todo.views.includes(view ?? (listId ? 'all' : 'mine'));
+}

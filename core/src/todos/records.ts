@@ -4,7 +4,7 @@ import type { Day, Instant, TimeOfDay } from '../time';
 export const TODO_STATUSES = ['open', 'done'] as const;
 export type TodoStatus = (typeof TODO_STATUSES)[number];
 
-export const TODO_VIEWS = ['mine', 'assigned', 'requests', 'trash'] as const;
+export const TODO_VIEWS = ['mine', 'assigned', 'requests', 'trash', 'all'] as const;
 export type TodoView = (typeof TODO_VIEWS)[number];
 
 /** Most pressing first. */
@@ -53,6 +53,8 @@ export interface Extension {
 export interface TodoPermissions {
   /** Change any field, or delete it. */
   edit: boolean;
+  /** Change its title, notes, priority, labels, assignee and section. */
+  revise: boolean;
   /** Finish and reopen it, work on its steps, comment, attach and set its reminder. */
   work: boolean;
   handBack: boolean;
@@ -60,13 +62,21 @@ export interface TodoPermissions {
   /** Approve or decline its open request for more time. */
   decide: boolean;
   restore: boolean;
+  /** Become its assignee, as it has none. */
+  take: boolean;
+  /** Move it within its list. */
+  place: boolean;
+  follow: boolean;
+  /** Move it into or out of a list. */
+  relist: boolean;
 }
 
 /** What a caller can set. Each has its rules in `TODO_FIELDS`. */
 export interface TodoFields {
   title: string;
   notes: string | null;
-  assigneeId: string;
+  /** Only one in a list can have none. */
+  assigneeId: string | null;
   due: Day | null;
   dueTime: TimeOfDay | null;
   timeZone: string;
@@ -76,11 +86,18 @@ export interface TodoFields {
   attachmentIds: string[];
   repeat: Repeat | null;
   remindBeforeMin: number | null;
+  listId: string | null;
+  sectionId: string | null;
 }
 
 export interface Todo extends TodoFields {
   id: string;
-  assignee: PersonRef;
+  assignee: PersonRef | null;
+  list: { id: string; name: string; archived: boolean } | null;
+  /** Text that sorts a list into its order by hand. */
+  position: string | null;
+  /** Members of its list who hear of its changes, beside its creator and its assignee. */
+  followerIds: string[];
   creatorId: string;
   creator: PersonRef;
   status: TodoStatus;
@@ -106,7 +123,7 @@ export interface Todo extends TodoFields {
   version: number;
   /** What the caller may do with it. */
   can: TodoPermissions;
-  /** The caller's views that hold it. None, if it is no longer theirs to see. */
+  /** The caller's views that hold it. With none, it is not theirs to see, unless they can restore it. */
   views: TodoView[];
 }
 
@@ -115,7 +132,16 @@ export interface TodoCounts {
   overdue: number;
 }
 
-/** What someone has open of the to-dos that the caller gave them. */
+/** Of a list. The last three count open to-dos. */
+export interface ListCounts {
+  open: number;
+  done: number;
+  overdue: number;
+  blocked: number;
+  unassigned: number;
+}
+
+/** What someone has open in a list, or of the to-dos that the caller gave them. */
 export interface Workload extends PersonRef {
   open: number;
   overdue: number;
@@ -130,7 +156,7 @@ export interface UpcomingReminder {
 
 export interface BulkResult {
   items: Todo[];
-  /** Those left as they were, because only their creator may make this change. */
+  /** Those left as they were, because the caller may not make this change to them. */
   refused: Todo[];
   /** Those that do not exist, or are not the caller's to see. */
   missingIds: string[];
@@ -138,8 +164,15 @@ export interface BulkResult {
 
 declare module '../api' {
   interface ServerEvents {
-    /** The new state of to-dos; `goneIds` are no longer the receiver's to see. */
-    'todos.changed': { todos: Todo[]; goneIds: string[] };
+    /**
+     * The new state of to-dos. `todos` are in the receiver's own tabs, and `lists` has the rest,
+     * with each list's new counts. `goneIds` are no longer the receiver's to see.
+     */
+    'todos.changed': {
+      todos: Todo[];
+      goneIds: string[];
+      lists?: { id: string; counts: ListCounts; todos: Todo[] }[];
+    };
     /** Too many changed to send them all: load the lists again. */
     'todos.reload': Record<string, never>;
   }

@@ -29,6 +29,10 @@ export type TodoEdits = Partial<Omit<NewTodo, 'source'>>;
 export const todoQuerySchema = shape({
   ...pageFields,
   view: choice(TODO_VIEWS),
+  /** Alone, it gives that list's to-dos; with a `view`, those of the view that are in the list. */
+  listId: id(),
+  /** How a list's open to-dos are ordered. */
+  order: choice(['hand', 'person', 'day']),
   status: choice(TODO_STATUSES),
   q: text(LIMITS.title),
   label: text(LIMITS.label),
@@ -54,7 +58,9 @@ export const bulkChangeSchema = shape({
   due: day()
     .nullable()
     .when('action', { is: 'move', then: (due) => due.defined() }),
-  assigneeId: id().when('action', { is: 'assign', then: (assignee) => assignee.required() }),
+  assigneeId: id()
+    .nullable()
+    .when('action', { is: 'assign', then: (assignee) => assignee.defined() }),
 });
 export type BulkChange = InferType<typeof bulkChangeSchema>;
 

@@ -21,6 +21,11 @@ test.each(readdirSync(FIXTURES))('what release %s stored opens whole', async (re
   await server.listen();
   // A migration that moves data must say here where it went.
   stored.todos = stored.todos.map(({ searchBits, shelf, ...todo }) => ({ ...todo, state: shelf }));
+  stored.todoLabelUses = stored.todoLabels.map(({ userId, ...uses }) => ({
+    ...uses,
+    audienceId: userId,
+  }));
+  delete stored.todoLabels;
   // Sentences are worded from references, which notifications.test.ts compares with them.
   stored.notifications = stored.notifications.map(({ title, body, link, ...row }) => row);
   for (const told of answers['/notifications'].items)

@@ -59,7 +59,7 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
   const { todos, onMoved, suggested = null, items = [], close } = props;
   const [picked, setPicked] = useState<Day | null>(suggested);
   const usual = usualDays(currentDay());
-  const assigneeIds = todos.map(({ assigneeId }) => assigneeId);
+  const assigneeIds = todos.map(({ assigneeId, creatorId }) => assigneeId ?? creatorId);
   const warnings = useWarnings(
     usual.map(({ day }) => day),
     assigneeIds,

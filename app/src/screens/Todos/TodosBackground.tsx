@@ -8,7 +8,9 @@ import { useLiveEvent } from '../../hooks/useLiveEvent';
 
 /** Keeps the cached to-dos live, and the phone's own reminders equal to the server's. */
 export function TodosBackground() {
-  useLiveEvent('todos.changed', ({ todos, goneIds }) => receiveTodos(todos, goneIds));
+  useLiveEvent('todos.changed', ({ todos, goneIds, lists = [] }) =>
+    receiveTodos([...todos, ...lists.flatMap((list) => list.todos)], goneIds),
+  );
   useLiveEvent('todos.reload', reloadTodos);
   useLiveEvent('open', reloadTodos);
 

@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
-import { describeRequest } from './wording';
+import { assigneeName, describeRequest } from './wording';
 
 /** The first page only, which is more than anyone answers at a sitting. */
 const useWaiting = () => itemsOf(useInfiniteQuery(todosQuery({ view: 'requests' })).data);
@@ -23,7 +23,7 @@ export function WaitingExtensions() {
           key={todo.id}
           title={todo.title}
           subtitle={todo.extension && describeRequest(todo, todo.extension)}
-          leading={<Avatar name={todo.assignee.name} />}
+          leading={<Avatar name={assigneeName(todo)} />}
           onPress={() => navigate('Todo', { id: todo.id })}
         />
       ))}

@@ -14,7 +14,7 @@ export function menuItemsFor(todo: Todo, onGone?: () => void): MenuItem[] {
       todo.status === 'open' && {
         label: t('todos.actions.assign'),
         icon: 'person-outline',
-        run: () => assignTodos([todo], [todo.assignee]),
+        run: () => assignTodos([todo], todo.assignee ? [todo.assignee] : []),
       },
     can.askForTime && {
       label: t('todos.teamwork.askForTime'),

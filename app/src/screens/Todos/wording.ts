@@ -14,6 +14,8 @@ export const PRIORITY_TONES = {
   low: 'muted',
 } as const satisfies Record<Priority, Tone>;
 
+export const assigneeName = ({ assignee }: Todo) => assignee?.name ?? t('todos.unassigned');
+
 export const priorityName = (priority: Priority) => t(`todos.priorities.${priority}`);
 
 export const priorityOptions = () =>
@@ -29,7 +31,7 @@ export const describeOtherDay = (todo: Todo, day: Day) =>
 
 export const describeRequest = (todo: Todo, { due }: Extension) =>
   t(todo.can.decide ? 'todos.teamwork.request' : 'todos.teamwork.myRequest', {
-    name: todo.assignee.name,
+    name: assigneeName(todo),
     day: describeOtherDay(todo, due),
   });
 

@@ -14,5 +14,5 @@ export const chat: Feature = {
 };
 
 export { roomForUpdate, roomIdOfMessage } from './access';
-export { roomsLeft } from './membership';
-export { postLine } from './posting';
+export { roomJoined, roomsLeft } from './membership';
+export { postLine, postText } from './posting';

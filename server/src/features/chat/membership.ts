@@ -13,6 +13,8 @@ import type { StoredRoom } from './tables';
 
 const NAMES_IN_LINE = 5;
 
+export const roomJoined = defineEvent<{ roomId: string; userIds: string[] }>('room.joined');
+
 export const roomsLeft = defineEvent<{ roomIds: string[]; userId: string }>('rooms.left');
 
 export function requireGroup({ type }: StoredRoom, refusal: string) {
@@ -31,6 +33,7 @@ export async function admit(work: Work, room: StoredRoom, userIds: string[]) {
     await work.db.insertInto('roomMembers').values(rows).execute();
   }
   await saveMembers(work, [{ ...room, memberIds }]);
+  await work.emit(roomJoined, { roomId: room.id, userIds });
 }
 
 export async function addMembers(work: Acting<Work>, roomId: string, userIds: string[]) {

@@ -47,6 +47,10 @@ export async function postLine(
   await append(work, room, { kind, text: `${work.actor.name} ${deed}` });
 }
 
+/** Posts text that was written for the actor, so an `@` in it mentions nobody. */
+export const postText = (work: Acting<Work>, room: StoredRoom, text: string) =>
+  append(work, room, withText(text, { hasFiles: 0, poll: null }));
+
 /** The columns that follow from a message's text. It may be empty beside a file or a poll. */
 export function withText(typed: string, { hasFiles, poll }: Pick<MessageRow, 'hasFiles' | 'poll'>) {
   const text = typed.trim();

@@ -1,4 +1,9 @@
 import type { Feature } from '../../platform/feature';
+import { deliverListChange } from './lists/audience';
+import { joinWithRoom } from './lists/joining';
+import { leaveListsAtExit, leaveWithRoom } from './lists/leaving';
+import { purgeExpiredLists } from './lists/lifecycle';
+import { listRoutes } from './lists/routes';
 import { followAssigneeZone, passOnAtExit } from './teamwork/colleagues';
 import { deliverChanges } from './views/live';
 import { reminder } from './timing/reminders';
@@ -10,13 +15,24 @@ import { purgeExpired } from './editing/trash';
 
 export const todos: Feature = {
   migrations,
-  routes: [...routes, ...teamworkRoutes],
-  listeners: [followAssigneeZone, passOnAtExit, purgeExpired],
-  receivers: [deliverChanges],
+  routes: [...routes, ...teamworkRoutes, ...listRoutes],
+  listeners: [
+    followAssigneeZone,
+    leaveListsAtExit,
+    passOnAtExit,
+    joinWithRoom,
+    leaveWithRoom,
+    purgeExpired,
+    purgeExpiredLists,
+  ],
+  receivers: [deliverChanges, deliverListChange],
   jobs: [reminder, discardStaged],
 };
 
 export type { ReadyChange } from './editing/change';
+export { addToList } from './lists/adding';
+export type { ListAddition } from './lists/adding';
+export { findList, membersOf } from './lists/stored';
 export { heldAmong, TodoExport } from './transfer/exporting';
 export type { ExportedTodo } from './transfer/exporting';
 export { personalTodoMaker } from './transfer/importing';

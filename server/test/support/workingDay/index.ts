@@ -7,6 +7,7 @@ import * as hr from './hr';
 import * as mail from './mail';
 import * as people from './people';
 import * as signIn from './signIn';
+import * as todoLists from './todoLists';
 import * as todos from './todos';
 
 export { Office } from './Office';
@@ -21,6 +22,7 @@ export const stories = [
   people,
   signIn,
   todos,
+  todoLists,
   chat,
   feed,
   calendar,

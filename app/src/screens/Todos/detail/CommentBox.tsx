@@ -15,7 +15,7 @@ export function CommentBox({ todo }: { todo: Todo }) {
     draft: `todo/${todo.id}/comment`,
   });
   const isShared = todo.assigneeId !== todo.creatorId;
-  const people = isShared ? [todo.can.edit ? todo.assignee : todo.creator] : [];
+  const people = isShared ? [(todo.can.edit && todo.assignee) || todo.creator] : [];
   return (
     <Dock>
       <MentionSuggestions text={text} people={people} onPick={(completed) => setText(completed)} />

@@ -13,7 +13,7 @@ import { openEditForm } from '../form/EditTodoSheet';
 import { showMoveSheet } from '../MoveSheet';
 import { describeRepeat } from '../repeatWording';
 import { useDueState } from '../useDueState';
-import { describeOtherDay, describeReminder, reminderOptions } from '../wording';
+import { assigneeName, describeOtherDay, describeReminder, reminderOptions } from '../wording';
 import { openAskForTime } from './teamworkSheets';
 
 const SOURCE_ICONS = {
@@ -34,7 +34,7 @@ export function Facts({ todo }: { todo: Todo }) {
   const due = useDueState(todo);
   const { data: source } = useQuery(sourceQuery(todo.id));
   const openLink = useOpenLink();
-  const person = can.edit ? assignee : creator;
+  const name = can.edit ? assigneeName(todo) : creator.name;
   const move = () => showMoveSheet({ todos: [todo] });
   const askForTime = can.askForTime ? () => openAskForTime(todo) : undefined;
   const dueNotes = [
@@ -68,10 +68,10 @@ export function Facts({ todo }: { todo: Todo }) {
         />
       )}
       <ListRow
-        leading={<Avatar name={person.name} size={24} />}
-        title={person.name}
+        leading={<Avatar name={name} size={24} />}
+        title={name}
         subtitle={t(can.edit ? 'todos.fields.assigneeId' : 'todos.teamwork.givenBy')}
-        onPress={can.edit ? () => assignTodos([todo], [assignee]) : undefined}
+        onPress={can.edit ? () => assignTodos([todo], assignee ? [assignee] : []) : undefined}
       />
       {source && (
         <ListRow

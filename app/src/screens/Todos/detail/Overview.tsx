@@ -12,7 +12,7 @@ import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
 import { FinishCircle } from '../CheckCircle';
 import { useStyles } from '../todos.styles';
-import { describeRequest, PRIORITY_TONES, priorityName } from '../wording';
+import { assigneeName, describeRequest, PRIORITY_TONES, priorityName } from '../wording';
 import { styles } from './detail.styles';
 
 /** What the to-do is, and whatever holds it up. */
@@ -56,7 +56,7 @@ export function Overview({ todo }: { todo: Todo }) {
 
 function RequestCard({ todo, extension }: { todo: Todo; extension: Extension }) {
   const decide = useAction((decision: ExtensionDecision) => decideExtension(extension, decision), {
-    success: (decision) => t(`todos.teamwork.decided.${decision}`, { name: todo.assignee.name }),
+    success: (decision) => t(`todos.teamwork.decided.${decision}`, { name: assigneeName(todo) }),
   });
   const withdraw = useAction(() => withdrawExtension(extension));
   const deciding = (decision: ExtensionDecision) => {

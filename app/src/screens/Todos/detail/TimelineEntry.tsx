@@ -32,10 +32,14 @@ const ICONS: Record<Event['kind'], IconName> = {
   handedBack: 'return-up-back',
   extension: 'hourglass-outline',
   authorLeft: 'exit-outline',
+  leftList: 'exit-outline',
+  taken: 'hand-left-outline',
 };
 
 function describeChange(change: FieldChange) {
-  if (change.field === 'assigneeId') return t('todos.timeline.assignedTo', { name: change.toName });
+  if (change.field === 'assigneeId') {
+    return t('todos.timeline.assignedTo', { name: change.toName ?? t('todos.unassigned') });
+  }
   const field = t(`todos.fields.${change.field}`);
   if (!('to' in change)) return field;
   const from = describeValue(change.field, change.from);

@@ -87,7 +87,7 @@ function AskForTimeSheet({ todo, suggested, close }: Props & { suggested?: Day }
       <DateTimeField form={form} name="due" mode="date" label={t('todos.teamwork.newDay')} />
       <DayCallout
         day={asked}
-        assigneeIds={[todo.assigneeId]}
+        assigneeIds={[todo.assigneeId ?? todo.creatorId]}
         after={dueHere}
         onPick={(day) => form.setValue('due', day)}
       />

@@ -4,7 +4,7 @@ import { Card } from '../../../components/Card';
 import { Callout } from '../../../components/Callout';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { describeValue } from '../wording';
+import { assigneeName, describeValue } from '../wording';
 
 interface Props {
   current: Todo;
@@ -21,7 +21,7 @@ export const ConflictCard = ({ current, fields, onTakeTheirs }: Props) => (
         {t('todos.form.conflict', {
           field: t(`todos.fields.${field}`),
           value:
-            field === 'assigneeId' ? current.assignee.name : describeValue(field, current[field]),
+            field === 'assigneeId' ? assigneeName(current) : describeValue(field, current[field]),
         })}
       </Text>
     ))}

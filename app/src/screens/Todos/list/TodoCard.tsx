@@ -97,7 +97,7 @@ export const TodoCard = memo(function TodoCard(props: { todo: Todo }) {
             <Text color={isDone ? 'muted' : 'text'} grow numberOfLines={3} style={isDone && struck}>
               {title}
             </Text>
-            {todo.assigneeId !== todo.creatorId && <Avatar name={other.name} size={24} />}
+            {other && todo.assigneeId !== todo.creatorId && <Avatar name={other.name} size={24} />}
           </Row>
           <TodoChips todo={todo} />
           <StepProgress steps={todo.steps} />

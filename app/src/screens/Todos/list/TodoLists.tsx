@@ -40,8 +40,8 @@ export const AssignedList = (props: TabProps) => (
     {...props}
     query={{ view: 'assigned' }}
     hint={t('todos.emptyHints.assigned')}
-    groupOf={(todo) => todo.assigneeId}
-    heading={(todo) => <PersonHeading person={todo.assignee} />}
+    groupOf={(todo) => todo.assigneeId ?? ''}
+    heading={(todo) => <PersonHeading person={todo.assignee ?? todo.creator} />}
   />
 );
 

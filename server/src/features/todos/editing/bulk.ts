@@ -5,6 +5,7 @@ import { TODO_FIELDS } from '@groupware/core/todos';
 import { wallClock } from '../../../platform/clock';
 import type { Acting, Work } from '../../../platform/work';
 import { requireColleague } from '../../people';
+import { loadAssignable } from '../lists/moving';
 import { inView, permissionsOf } from '../policy';
 import type { Permission } from '../policy';
 import type { StoredTodo } from '../storage/record';
@@ -49,7 +50,12 @@ const NEEDS: Record<Request['action'], Permission> = {
 };
 
 async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Request) {
-  const isAllowed = (todo: StoredTodo) => permissionsOf(todo, work.actor.id)[NEEDS[request.action]];
+  const fits =
+    request.action === 'assign'
+      ? await loadAssignable(work, todos, request.assigneeId)
+      : () => true;
+  const isAllowed = (todo: StoredTodo) =>
+    permissionsOf(todo, work.actor.id)[NEEDS[request.action]] && fits(todo);
   const changes = await plan(work, todos.filter(isAllowed), request);
   const saved = await commit(
     work,
@@ -67,7 +73,7 @@ async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Req
 }
 
 async function plan(work: Acting<Work>, todos: StoredTodo[], request: Request): Promise<Change[]> {
-  const { action, due = null, assigneeId = work.actor.id } = request;
+  const { action, due = null, assigneeId = null } = request;
   switch (action) {
     case 'finish':
       return withStatus(work, todos.map(unchanged), 'done');
@@ -80,7 +86,9 @@ async function plan(work: Acting<Work>, todos: StoredTodo[], request: Request): 
     case 'move':
       return Promise.all(todos.map((todo) => moving(work, todo, due)));
     case 'assign': {
-      const assignee = await requireColleague(work, assigneeId, 'assigneeId');
+      const assignee = assigneeId
+        ? await requireColleague(work, assigneeId, 'assigneeId')
+        : undefined;
       return Promise.all(todos.map((todo) => editing(work, todo, { assigneeId }, assignee)));
     }
   }

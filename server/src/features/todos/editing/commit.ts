@@ -3,6 +3,9 @@ import { inBatches } from '../../../platform/database';
 import { newId } from '../../../platform/ids';
 import type { Scope, Work } from '../../../platform/work';
 import { getUsers } from '../../people';
+import { recountLists } from '../lists/counts';
+import { settleInLists } from '../lists/settling';
+import { lockLists } from '../lists/stored';
 import { recountLabels } from '../storage/labels';
 import type { StoredTodo } from '../storage/record';
 import { toRow } from '../storage/rows';
@@ -42,16 +45,32 @@ export async function writeRows(work: Work, changes: ReadyChange[]) {
   await syncReminders(work, changes);
 }
 
-/** Each person gets one notification, whether one to-do changes or thousands. */
-export async function commit(work: Authored<Work>, changes: Change[]): Promise<ReadyChange[]> {
-  const others = changes.map(({ after }) => after.assigneeId).filter((id) => id !== work.actor.id);
-  const zones = new Map((await getUsers(work, others)).map(({ id, timeZone }) => [id, timeZone]));
-  const ready = changes.map((change) =>
-    makeReady(work, change, zones.get(change.after.assigneeId) ?? work.actor.timeZone),
+/** A to-do's day ends where its assignee is or, without one, in its own zone. */
+async function loadZones(work: Authored<Work>, changes: Change[]) {
+  const assigneeIds = changes.flatMap(({ after }) => after.assigneeId ?? []);
+  const others = await getUsers(
+    work,
+    assigneeIds.filter((id) => id !== work.actor.id),
   );
-  await writeRows(work, ready);
+  const zones = new Map<string | null, string>(
+    [work.actor, ...others].map(({ id, timeZone }) => [id, timeZone]),
+  );
+  return (todo: StoredTodo) => zones.get(todo.assigneeId) ?? todo.timeZone;
+}
+
+/** Each person gets one notification, whether one to-do changes or thousands. */
+export async function commit(work: Authored<Work>, proposed: Change[]): Promise<ReadyChange[]> {
+  const lists = await lockLists(
+    work,
+    proposed.flatMap(({ before, after }) => [before?.listId ?? null, after.listId]),
+  );
+  const changes = await settleInLists(work, lists, proposed);
+  const zoneOf = await loadZones(work, changes);
+  const ready = changes.map((change) => makeReady(work, change, zoneOf(change.after)));
   const were = ready.flatMap(({ before }) => before ?? []);
   const are = ready.map(({ after }) => after);
+  await recountLists(work, lists, were, are);
+  await writeRows(work, ready);
   await recountLabels(work, were, are);
   await tellOfChanges(work, work.actor, ready);
   publish(work, [...were, ...are]);
@@ -71,6 +90,15 @@ export async function erase(work: Work, todos: StoredTodo[]) {
   await work.db.deleteFrom('todos').where('id', 'in', ids).execute();
   await todoFiles.detach(work, ids);
   await reminder.cancel(work, ...ids);
+  await recountLists(
+    work,
+    await lockLists(
+      work,
+      todos.map(({ listId }) => listId),
+    ),
+    todos,
+    [],
+  );
   await recountLabels(work, todos, []);
   publish(work, todos);
 }

@@ -20,7 +20,7 @@ import { todayOf } from '../timing/moments';
 import { firstOccurrence, workingDaysOf } from '../timing/repeats';
 import type { Change } from './change';
 
-/** What a caller sent, in that same form. TodoFields that were left out stay out. */
+/** What a caller sent, in the form in which it is stored. Fields that were left out stay out. */
 export function tidyEdits(edits: TodoEdits, presentSteps: Step[]): Partial<TodoFields> {
   const { title, notes, labels, steps, attachmentIds, repeat } = edits;
   const tidy = {
@@ -77,6 +77,11 @@ export async function applyEdits(
   if (todo.dueTime && !todo.due) throw invalidField('due', 'Choose a day for this time.');
   if (edits.remindBeforeMin !== undefined) todo.reminderChosen = 1;
   if (!todo.reminderChosen) todo.remindBeforeMin = todo.dueTime ? 0 : null;
+
+  if (todo.listId !== before.listId) Object.assign(todo, { list: null, followerIds: [] });
+  if (todo.listId !== before.listId || todo.sectionId !== before.sectionId) {
+    Object.assign(todo, { sectionRank: null, orderKey: null });
+  }
 
   const isReassigned = todo.assigneeId !== before.assigneeId;
   if (!todo.due || todo.due === todo.originalDue) todo.originalDue = null;

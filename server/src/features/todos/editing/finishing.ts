@@ -39,7 +39,7 @@ async function openNext(work: Acting<Work>, todos: StoredTodo[]) {
   const repeating = todos.filter(({ series, nextId }) => series && !nextId);
   const assignees = await getUsers(
     work,
-    repeating.map(({ assigneeId }) => assigneeId),
+    repeating.flatMap(({ assigneeId }) => assigneeId ?? []),
   );
   const isWorkingDay = workingDaysOf(work);
   const opened = new Map<string, Change>();

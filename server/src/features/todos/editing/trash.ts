@@ -15,7 +15,7 @@ import { commitOne } from './commit';
 /** What was deleted at or before this moment is gone for good. */
 export const trashCutoff = (now: number) => now - TODO_LIMITS.trashDays * DAY;
 
-export const isRestorable = ({ deletedAt }: StoredTodo, now: number) =>
+export const isRestorable = ({ deletedAt }: Pick<StoredTodo, 'deletedAt'>, now: number) =>
   deletedAt !== null && deletedAt > trashCutoff(now);
 
 export const deleting = (before: StoredTodo, now: number): Change => ({
@@ -43,7 +43,7 @@ export async function restoreTodo(work: Acting<Work>, id: string) {
   return commitOne(work, restoring(todo));
 }
 
-async function purge(work: Work, which: Condition) {
+export async function purge(work: Work, which: Condition) {
   const purged = await work.db.deleteFrom('todos').where(which).returning('id').execute();
   await todoFiles.detach(
     work,

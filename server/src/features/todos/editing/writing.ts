@@ -2,7 +2,7 @@ import type { NewTodo, TodoChanges } from '@groupware/core/todos';
 import { TODO_FIELDS } from '@groupware/core/todos';
 import { conflict } from '../../../platform/errors';
 import type { Acting, Work } from '../../../platform/work';
-import { requireColleague } from '../../people';
+import { lockListsOfMove, withPlacement } from '../lists/moving';
 import { requireAllowed } from '../policy';
 import { blankTodo } from '../storage/record';
 import type { StoredTodo } from '../storage/record';
@@ -15,26 +15,24 @@ import { withStatus } from './finishing';
 import { checkedSource } from './sources';
 
 export async function createTodo(work: Acting<Work>, { source, ...details }: NewTodo) {
-  if (details.assigneeId) await requireColleague(work, details.assigneeId, 'assigneeId');
   const blank = blankTodo(work);
   if (source) blank.source = await checkedSource(work, source);
-  const edits = await withFilesAttached(work, blank.id, tidyEdits(details, []));
-  const after = await applyEdits(work, blank, edits);
+  const unassigned = details.listId ? { assigneeId: null } : undefined;
+  const { edits } = await withPlacement(work, blank, { ...unassigned, ...tidyEdits(details, []) });
+  const after = await applyEdits(work, blank, await withFilesAttached(work, blank.id, edits));
   return commitOne(work, { after, entries: [{ kind: 'created' }] });
 }
 
 export async function changeTodo(work: Acting<Work>, id: string, changes: TodoChanges) {
   const { expected, status, ...given } = changes;
+  if (given.listId) await lockListsOfMove(work, id, given.listId);
   const before = await todoForUpdate(work, id);
-  const edits = tidyEdits(given, before.steps);
-  const edited = differingFields(before, edits);
+  const asked = tidyEdits(given, before.steps);
+  const edited = differingFields(before, asked);
   requireAllowed(work.actor, before, ...edited.map((field) => TODO_FIELDS[field].needs));
   if (expected) await requireAsExpected(work, before, expected);
 
-  const assignee =
-    edits.assigneeId && edited.includes('assigneeId')
-      ? await requireColleague(work, edits.assigneeId, 'assigneeId')
-      : undefined;
+  const { edits, assignee } = await withPlacement(work, before, asked);
   const edit = await editing(work, before, await withFilesAttached(work, id, edits), assignee);
   const [change = edit, ...next] = status ? await withStatus(work, [edit], status) : [];
   const isSame =

@@ -1,20 +1,21 @@
 import { tidyLabels } from '@groupware/core/todos';
 import { inBatches } from '../../../platform/database';
 import type { Acting, Scope, Work } from '../../../platform/work';
-import { peopleOf } from '../policy';
+import { myLists } from '../lists/stored';
+import { audiencesOf } from '../policy';
 import type { StoredTodo } from './record';
 import type { LabelRow } from './tables';
 
-type Labelled = Pick<StoredTodo, 'labels' | 'creatorId' | 'assigneeId' | 'deletedAt'>;
+type Labelled = Pick<StoredTodo, 'labels' | 'creatorId' | 'assigneeId' | 'listId' | 'deletedAt'>;
 
-/** Keeps each person's count of each label, so that listing them reads none of their to-dos. */
+/** Keeps each audience's count of each label, so that listing them reads no to-do. */
 export async function recountLabels({ db }: Work, before: Labelled[], after: Labelled[]) {
   const changes = new Map<string, LabelRow>();
   function count(todo: Labelled, step: number) {
     for (const label of todo.deletedAt === null ? todo.labels : []) {
-      for (const userId of peopleOf(todo)) {
-        const uses = (changes.get(userId + label)?.uses ?? 0) + step;
-        changes.set(userId + label, { userId, label, uses });
+      for (const audienceId of audiencesOf(todo)) {
+        const uses = (changes.get(audienceId + label)?.uses ?? 0) + step;
+        changes.set(audienceId + label, { audienceId, label, uses });
       }
     }
   }
@@ -25,30 +26,32 @@ export async function recountLabels({ db }: Work, before: Labelled[], after: Lab
   const sorted = [...changes.keys()].sort().flatMap((key) => changes.get(key) ?? []);
   for (const batch of inBatches(sorted.filter(({ uses }) => uses !== 0))) {
     await db
-      .insertInto('todoLabels')
+      .insertInto('todoLabelUses')
       .values(batch)
       .onConflict((counted) =>
-        counted.columns(['userId', 'label']).doUpdateSet((row) => ({
-          uses: row('todoLabels.uses', '+', row.ref('excluded.uses')),
+        counted.columns(['audienceId', 'label']).doUpdateSet((row) => ({
+          uses: row('todoLabelUses.uses', '+', row.ref('excluded.uses')),
         })),
       )
       .execute();
-    const userIds = batch.filter(({ uses }) => uses < 0).map(({ userId }) => userId);
-    if (userIds.length === 0) continue;
+    const lessened = batch.filter(({ uses }) => uses < 0).map(({ audienceId }) => audienceId);
+    if (lessened.length === 0) continue;
     await db
-      .deleteFrom('todoLabels')
-      .where('userId', 'in', userIds)
+      .deleteFrom('todoLabelUses')
+      .where('audienceId', 'in', lessened)
       .where('uses', '=', 0)
       .execute();
   }
 }
 
 /** The labels on the to-dos that the caller can see outside the trash. */
-export async function listLabels({ db, actor }: Acting<Scope>) {
-  const rows = await db
-    .selectFrom('todoLabels')
+export async function listLabels(scope: Acting<Scope>) {
+  const listIds = (await myLists(scope)).map(({ id }) => id);
+  const rows = await scope.db
+    .selectFrom('todoLabelUses')
     .select('label')
-    .where('userId', '=', actor.id)
+    .distinct()
+    .where('audienceId', 'in', [scope.actor.id, ...listIds])
     .execute();
   return tidyLabels(rows.map(({ label }) => label).sort((a, b) => a.localeCompare(b, 'en')));
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Migrations } from '../../../platform/database/migrations';
 
 export const migrations: Migrations = {
@@ -65,19 +66,87 @@ export const migrations: Migrations = {
     );
   },
 
-  async '200-todos-plain-indexes'(schema) {
-    const filtered = ['sortKey', 'id', 'searchBits'];
-    await schema.dropIndex('todos', ['assigneeId', 'shelf', ...filtered]);
-    await schema.dropIndex('todos', ['creatorId', 'shelf', 'groupKey', ...filtered]);
-    await schema.dropIndex('todos', ['creatorId', 'shelf', 'groupKey', ...filtered], {
-      onlyWith: 'extension',
+  async '200-todo-lists'(schema) {
+    await schema.createTable('todoLists', {
+      id: 'text primary key',
+      name: 'text not null',
+      nameKey: 'text not null',
+      ownerId: 'text not null references users',
+      roomId: 'text',
+      membersVersion: 'bigint not null',
+      open: 'bigint not null',
+      done: 'bigint not null',
+      blocked: 'bigint not null',
+      unassigned: 'bigint not null',
+      createdAt: 'bigint not null',
+      archivedAt: 'bigint',
+      deletedAt: 'bigint',
+      sections: 'text not null',
     });
-    await schema.db.schema.alterTable('todos').dropColumn('searchBits').execute();
-    await schema.db.schema.alterTable('todos').renameColumn('shelf', 'state').execute();
+    await schema.createIndex('todoLists', ['roomId'], { onlyWith: 'roomId' });
+    await schema.createIndex('todoLists', ['deletedAt'], { onlyWith: 'deletedAt' });
+
+    await schema.createTable(
+      'todoListMembers',
+      {
+        listId: 'text not null references "todoLists" on delete cascade',
+        userId: 'text not null references users',
+        standing: 'bigint not null',
+      },
+      { primaryKey: ['listId', 'userId'] },
+    );
+    await schema.createIndex('todoListMembers', ['userId', 'listId']);
+  },
+
+  async '201-todos-in-lists'(schema) {
+    const todos = schema.db.schema.alterTable('todos');
+    const filtered = ['sortKey', 'id', 'searchBits'];
+    const wasByCreator = ['creatorId', 'shelf', 'groupKey', ...filtered];
+    await schema.dropIndex('todos', ['assigneeId', 'shelf', ...filtered]);
+    await schema.dropIndex('todos', wasByCreator);
+    await schema.dropIndex('todos', wasByCreator, { onlyWith: 'extension' });
+    await schema.dropIndex('todos', ['assigneeId', 'remindAt'], { onlyWith: 'remindAt' });
+    await todos.dropColumn('searchBits').execute();
+    await todos.renameColumn('shelf', 'state').execute();
+
+    // SQLite cannot lift a column's `not null`, so the column is replaced.
+    await todos.renameColumn('assigneeId', 'formerAssigneeId').execute();
+    await schema.addColumn('todos', 'assigneeId', 'text references users');
+    await sql`update todos set "assigneeId" = "formerAssigneeId"`.execute(schema.db);
+    await todos.dropColumn('formerAssigneeId').execute();
+
+    await schema.addColumn('todos', 'listId', 'text references "todoLists"');
+    await schema.addColumn('todos', 'sectionId', 'text');
+    await schema.addColumn('todos', 'sectionRank', 'bigint');
+    await schema.addColumn('todos', 'orderKey', 'text');
+    await schema.addColumn('todos', 'personKey', 'text');
+    await schema.addColumn('todos', 'followerIds', "text not null default '[]'");
 
     const byCreator = ['creatorId', 'state', 'groupKey', 'sortKey', 'id'];
-    await schema.createIndex('todos', ['assigneeId', 'state', 'sortKey', 'id']);
+    await schema.createIndex('todos', ['assigneeId', 'state', 'sortKey', 'id', 'listId']);
     await schema.createIndex('todos', byCreator);
     await schema.createIndex('todos', byCreator, { onlyWith: 'extension' });
+    for (const person of ['assigneeId', 'creatorId']) {
+      await schema.createIndex('todos', [person, 'remindAt'], { onlyWith: 'remindAt' });
+    }
+    for (const order of [
+      ['sectionRank', 'orderKey', 'id'],
+      ['personKey', 'sortKey', 'id'],
+      ['sortKey', 'id', 'overdueAt'],
+    ]) {
+      await schema.createIndex('todos', ['listId', 'state', ...order], { onlyWith: 'listId' });
+    }
+  },
+
+  async '202-labels-of-lists'(schema) {
+    await schema.createTable(
+      'todoLabelUses',
+      { audienceId: 'text not null', label: 'text not null', uses: 'bigint not null' },
+      { primaryKey: ['audienceId', 'label'] },
+    );
+    await sql`insert into "todoLabelUses" select "userId", label, uses from "todoLabels"`.execute(
+      schema.db,
+    );
+    await schema.db.schema.dropTable('todoLabels').execute();
   },
 };

@@ -14,7 +14,14 @@ export interface Series {
   ruleDay: Day;
 }
 
-/** A to-do as the server works with it. Each member is a column. */
+/** What a to-do's rules need to know of its list. */
+export interface ListFacts {
+  name: string;
+  ownerId: string;
+  archivedAt: number | null;
+}
+
+/** A to-do as the server works with it. Each member but `list` is a column. */
 export interface StoredTodo extends Omit<TodoFields, 'repeat'> {
   id: string;
   creatorId: string;
@@ -33,6 +40,13 @@ export interface StoredTodo extends Omit<TodoFields, 'repeat'> {
   doneAt: number | null;
   deletedAt: number | null;
   version: number;
+
+  list: ListFacts | null;
+  /** Its section's place in the list, from 1, or 0 outside any section. */
+  sectionRank: number | null;
+  /** Its place in that section. A commit puts one without a key last. */
+  orderKey: string | null;
+  followerIds: string[];
 
   // These follow from the rest and the assignee's zone: see `timing/moments.ts`.
   dueAt: number | null;
@@ -59,6 +73,10 @@ export const BLANK_TODO: StoredTodo = {
   doneAt: null,
   deletedAt: null,
   version: 0,
+  list: null,
+  sectionRank: null,
+  orderKey: null,
+  followerIds: [],
   dueAt: null,
   overdueAt: null,
   remindAt: null,
@@ -82,3 +100,11 @@ export function fieldsOf(todo: StoredTodo) {
   }
   return fields as TodoFields;
 }
+
+/** In a list it is left for anyone to take; outside one, it returns to its creator. */
+export const withoutAssignee = (todo: StoredTodo): StoredTodo => ({
+  ...todo,
+  assigneeId: todo.listId ? null : todo.creatorId,
+  extension: null,
+  blockedBy: null,
+});

@@ -1,21 +1,40 @@
+import { sql } from 'kysely';
 import type { Db } from '../../../platform/database';
 import { noChangeTo } from '../../../platform/database/updates';
 import { notFound } from '../../../platform/errors';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { requireAllowed, visibleTo } from '../policy';
 import type { Condition, Permission } from '../policy';
-import type { StoredTodo } from './record';
+import type { ListFacts, StoredTodo } from './record';
 import { fromRow, TODO_COLUMNS } from './rows';
 
-export const selectTodos = (db: Db) => db.selectFrom('todos').select(TODO_COLUMNS);
+const ofList = <Value>(column: keyof ListFacts) =>
+  sql<Value | null>`(select ${sql.id(column)} from "todoLists" where id = todos."listId")`;
 
-/** Locks the to-dos that meet a condition, so that two writes at once both stand. */
+const SELECTION = [
+  ...TODO_COLUMNS,
+  ofList<string>('name').as('listName'),
+  ofList<string>('ownerId').as('listOwnerId'),
+  ofList<number>('archivedAt').as('listArchivedAt'),
+] as const;
+
+export const selectTodos = (db: Db) => db.selectFrom('todos').select(SELECTION);
+
+/**
+ * Locks the to-dos that meet a condition, so that two writes at once both stand. Their lists are
+ * locked first, as by every write, so none waits in a circle and a member's removal is seen.
+ */
 export async function lockTodos({ db }: Work, condition: Condition) {
+  await db
+    .updateTable('todoLists')
+    .set(noChangeTo('membersVersion'))
+    .where('id', 'in', db.selectFrom('todos').select('listId').where(condition))
+    .execute();
   const rows = await db
     .updateTable('todos')
     .set(noChangeTo('version'))
     .where(condition)
-    .returning(TODO_COLUMNS)
+    .returning(SELECTION)
     .execute();
   return rows.map(fromRow);
 }

@@ -3,28 +3,22 @@ import { conflict, invalidField, refused } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Acting, Work } from '../../../platform/work';
 import { commit, commitOne } from '../editing/commit';
-import { requireGivenTo } from '../policy';
+import { requireRequester } from '../policy';
+import { withoutAssignee } from '../storage/record';
 import type { StoredTodo } from '../storage/record';
 import { todoForUpdate } from '../storage/stored';
 
 async function assignedTodoForUpdate(work: Acting<Work>, id: string) {
   const todo = await todoForUpdate(work, id);
-  requireGivenTo(work.actor, todo);
+  requireRequester(work.actor, todo);
   if (todo.status === 'done') throw refused('already_done', 'This to-do is already done.');
   return todo;
 }
 
-export const returnedToCreator = (todo: StoredTodo): StoredTodo => ({
-  ...todo,
-  assigneeId: todo.creatorId,
-  extension: null,
-  blockedBy: null,
-});
-
 export async function handBack(work: Acting<Work>, id: string, reason: string) {
-  const before = await assignedTodoForUpdate(work, id);
+  const before = await todoForUpdate(work, id, 'handBack');
   const entry = { kind: 'handedBack', reason: reason.trim() } as const;
-  return commitOne(work, { before, after: returnedToCreator(before), entries: [entry] });
+  return commitOne(work, { before, after: withoutAssignee(before), entries: [entry] });
 }
 
 async function record(work: Acting<Work>, before: StoredTodo, extension: Extension) {

@@ -9,7 +9,8 @@ import { only } from '../../../platform/only';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { getUsers, loadNames } from '../../people';
 import { commit } from '../editing/commit';
-import { peopleOf } from '../policy';
+import { followedBy } from '../lists/following';
+import { viewerIdsOf } from '../lists/moving';
 import type { StoredTodo } from '../storage/record';
 import { findTodo, todoForUpdate } from '../storage/stored';
 import type { EntryRow } from '../storage/tables';
@@ -42,19 +43,26 @@ async function post(
   return toEntry(only(saved.entryRows), work.actor);
 }
 
-/** Only the to-do's two people can be mentioned: by id, or as `@` and their name. */
-async function toComment(work: Acting<Work>, todo: StoredTodo, comment: TodoComment) {
-  const text = comment.text.trim();
-  const people = await getUsers(work, peopleOf(todo));
-  const named = [...findMentions(text, people), ...(comment.mentions ?? [])];
-  const mentions = people.map(({ id }) => id).filter((id) => named.includes(id));
-  return { kind: 'comment', text, mentions } satisfies EntryContent;
+/** Only those who can see the to-do can be mentioned: by id, or as `@` and their name. */
+async function mentionedIn(
+  work: Acting<Work>,
+  todo: StoredTodo,
+  { text, mentions = [] }: TodoComment,
+) {
+  if (mentions.length === 0 && !/[@＠]/.test(text)) return [];
+  const people = await getUsers(work, await viewerIdsOf(work, todo));
+  const named = [...findMentions(text, people), ...mentions];
+  return people.map(({ id }) => id).filter((id) => named.includes(id));
 }
 
 export async function addComment(work: Acting<Work>, todoId: string, comment: TodoComment) {
   const todo = await todoForUpdate(work, todoId);
-  const after = { ...todo, commentCount: todo.commentCount + 1 };
-  return post(work, todo, after, await toComment(work, todo, comment));
+  const mentions = await mentionedIn(work, todo, comment);
+  const after = {
+    ...followedBy(todo, [work.actor.id, ...mentions]),
+    commentCount: todo.commentCount + 1,
+  };
+  return post(work, todo, after, { kind: 'comment', text: comment.text.trim(), mentions });
 }
 
 export async function removeComment(work: Acting<Work>, todoId: string, id: string) {

@@ -2,12 +2,15 @@ import type { EntryContent } from '@groupware/core/todos';
 import type { Acting, Scope } from '../../../platform/work';
 import { byId, defineNotifications, gone } from '../../notifications';
 import type { Told } from '../../notifications';
+import { myLists } from '../lists/stored';
 import { findTodos } from '../storage/stored';
 
 /** What someone did, by kind of notification. `%` stands for "a to-do" or "12 to-dos". */
 const DEEDS = {
   todo_assigned: 'gave you %',
   todo_unassigned: 'took % back',
+  todo_reassigned: 'reassigned %',
+  todo_taken: 'took %',
   todo_moved: 'moved %',
   todo_done: 'finished %',
   todo_reopened: 'reopened %',
@@ -34,6 +37,8 @@ interface DeedNews {
   todoIds: string[];
   /** The first few that it took from them, titled as they knew them. */
   lostTitles: string[];
+  /** The same for those of a list, which show only while the reader is in it. */
+  lostFromLists?: { title: string; listId: string }[];
   /** The timeline's entry, where that holds someone's words. */
   entryId?: string;
 }
@@ -58,7 +63,9 @@ async function loadSubjects(scope: Acting<Scope>, rows: Told<TodoNews>[]) {
     .selectFrom('todoEntries')
     .select(['id', 'content'])
     .where('id', 'in', entryIds);
+  const needsLists = deeds.some(({ lostFromLists }) => lostFromLists?.length);
   return {
+    lists: byId(needsLists ? await myLists(scope) : []),
     todos: byId(todos.filter(({ deletedAt }) => deletedAt === null)),
     entries: byId(entryIds.length > 0 ? await entries.execute() : []),
   };
@@ -67,14 +74,14 @@ async function loadSubjects(scope: Acting<Scope>, rows: Told<TodoNews>[]) {
 export const aboutTodo = defineNotifications<TodoNews>('todo', {
   home: '/todos',
   async describe(scope, rows) {
-    const { todos, entries } = await loadSubjects(scope, rows);
+    const { todos, entries, lists } = await loadSubjects(scope, rows);
     return (news) => {
       const todo = todos.get(news.refId);
       const link = `/todos/${news.refId}`;
       if (news.kind === 'todo_reminder') {
         return todo ? { title: 'Reminder', body: todo.title, link } : gone('Reminder');
       }
-      const { count, todoIds, lostTitles, entryId } = news;
+      const { count, todoIds, lostTitles, lostFromLists = [], entryId } = news;
       const deed = DEEDS[news.kind].replace('%', count === 1 ? 'a to-do' : `${count} to-dos`);
       const title = `${news.by} ${deed}`;
       if (entryId) {
@@ -83,7 +90,11 @@ export const aboutTodo = defineNotifications<TodoNews>('todo', {
         const words = wordsIn(JSON.parse(entry.content) as EntryContent);
         return { title, body: `${todo.title}: ${words}`, link };
       }
-      const titles = [...todoIds.flatMap((id) => todos.get(id)?.title ?? []), ...lostTitles];
+      const titles = [
+        ...todoIds.flatMap((id) => todos.get(id)?.title ?? []),
+        ...lostTitles,
+        ...lostFromLists.flatMap((lost) => (lists.has(lost.listId) ? lost.title : [])),
+      ];
       if (titles.length === 0) return gone(title);
       return { title, body: titles.join(', '), link: count === 1 && todo ? link : '/todos' };
     };

@@ -62,7 +62,11 @@ export class Staging {
       .returning('labels')
       .execute();
     const labels = rows.flatMap((row) => JSON.parse(row.labels) as string[]);
-    await recountLabels(work, [], [{ labels, creatorId, assigneeId: creatorId, deletedAt: null }]);
+    await recountLabels(
+      work,
+      [],
+      [{ labels, creatorId, assigneeId: creatorId, listId: null, deletedAt: null }],
+    );
     await discardStaged.cancel(work, place.groupKey);
     publishReload(work, creatorId);
   }

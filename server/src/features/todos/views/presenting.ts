@@ -1,6 +1,7 @@
 import type { PersonRef } from '@groupware/core/people';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
+import { positionOf } from '@groupware/core/todos';
 import { only } from '../../../platform/only';
 import type { Acting, Scope } from '../../../platform/work';
 import { loadNames } from '../../people';
@@ -11,11 +12,16 @@ import type { StoredTodo } from '../storage/record';
 type NameOf = (id: string) => PersonRef;
 
 export function toTodo(todo: StoredTodo, viewerId: string, nameOf: NameOf, now: number): Todo {
+  const { list, listId, orderKey } = todo;
   const isOpen = todo.status === 'open';
   return {
     id: todo.id,
     ...fieldsOf(todo),
-    assignee: nameOf(todo.assigneeId),
+    assignee: todo.assigneeId === null ? null : nameOf(todo.assigneeId),
+    list:
+      list && listId ? { id: listId, name: list.name, archived: list.archivedAt !== null } : null,
+    position: orderKey && positionOf(todo.sectionRank ?? 0, orderKey),
+    followerIds: todo.followerIds,
     creatorId: todo.creatorId,
     creator: nameOf(todo.creatorId),
     status: todo.status,

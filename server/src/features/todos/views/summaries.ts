@@ -22,18 +22,22 @@ export function countDue(scope: Acting<Scope>): Promise<TodoCounts> {
     .executeTakeFirstOrThrow();
 }
 
+/** For open to-dos, to be grouped by person. */
+export const selectLoads = ({ db, now }: Scope) =>
+  db
+    .selectFrom('todos')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('open'),
+      fn.countAll<number>().filterWhere('overdueAt', '<=', now).as('overdue'),
+      fn.count<number>('blockedBy').as('blocked'),
+    ]);
+
 export async function listWorkloads(
   scope: Acting<Scope>,
   query: PageQuery,
 ): Promise<Page<Workload>> {
-  const counts = scope.db
-    .selectFrom('todos')
-    .select(({ fn }) => [
-      'groupKey',
-      fn.countAll<number>().as('open'),
-      fn.countAll<number>().filterWhere('overdueAt', '<=', scope.now).as('overdue'),
-      fn.count<number>('blockedBy').as('blocked'),
-    ])
+  const counts = selectLoads(scope)
+    .select('groupKey')
     .where(inView(scope.actor.id, 'assigned'))
     .$if(!query.cursor, (given) => given.where('groupKey', '>', PERSONAL))
     .groupBy('groupKey');
