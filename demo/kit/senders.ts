@@ -6,6 +6,7 @@ import { text } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import type { ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import type { SMTPServerOptions } from 'smtp-server';
 
 interface Received {
   recipients: string[];
@@ -26,17 +27,18 @@ class Inbox<Message extends Received> extends EventEmitter<{ message: [Message] 
   }
 
   lastCode(recipient: string) {
-    return this.#findInLast(recipient, /^\d{6}/);
+    return this.#findLast(recipient, /^\d{6}/);
   }
 
   lastLink(recipient: string) {
-    return this.#findInLast(recipient, /https?:\S+token=[\w-]+/);
+    return this.#findLast(recipient, /https?:\S+token=[\w-]+/);
   }
 
-  #findInLast(recipient: string, pattern: RegExp) {
-    const found = this.to(recipient).at(-1)?.text?.match(pattern)?.[0];
-    if (!found) throw new Error(`The last message to ${recipient} does not match ${pattern}.`);
-    return found;
+  #findLast(recipient: string, pattern: RegExp) {
+    const found = this.to(recipient).flatMap(({ text }) => text?.match(pattern) ?? []);
+    const last = found.at(-1);
+    if (!last) throw new Error(`No message to ${recipient} matches ${pattern}.`);
+    return last;
   }
 
   receive(message: Message, { accept, refuse }: Record<'accept' | 'refuse', () => void>) {
@@ -52,16 +54,19 @@ class Inbox<Message extends Received> extends EventEmitter<{ message: [Message] 
   }
 }
 
-/** Addresses at `bounce.test` are refused one by one, as unknown mailboxes are. */
-function smtpServer(inbox: Inbox<Mail>) {
+/** Addresses at `bounce.test` are refused, as unknown mailboxes are; at `hang.test`, never answered. */
+function smtpServer(inbox: Inbox<Mail>, options: SMTPServerOptions) {
   const failure = (message: string, responseCode: number) =>
     Object.assign(new Error(message), { responseCode });
   return new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onRcptTo: ({ address }, _, done) =>
-      done(address.endsWith('@bounce.test') ? failure('No such mailbox', 550) : undefined),
+    ...options,
+    onRcptTo({ address }, _, done) {
+      if (address.endsWith('@hang.test')) return;
+      done(address.endsWith('@bounce.test') ? failure('No such mailbox', 550) : undefined);
+    },
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       const sender = envelope.mailFrom && envelope.mailFrom.address;
@@ -85,7 +90,10 @@ function smsGateway(inbox: Inbox<Sms>) {
     inbox.receive(
       { recipients: [fields.to ?? ''], text: fields.text, fields, method, headers },
       // A refusal quotes the request, as real gateways do.
-      { accept: () => response.end(), refuse: () => response.writeHead(503).end(body) },
+      {
+        accept: () => response.end('0: Accepted for delivery'),
+        refuse: () => response.writeHead(503).end(body),
+      },
     );
   }
   return createServer((request, response) => void answer(request, response));
@@ -94,9 +102,9 @@ function smsGateway(inbox: Inbox<Sms>) {
 export type Senders = Awaited<ReturnType<typeof startSenders>>;
 
 /** A real SMTP server and an HTTP gateway on loopback. `env` points a server at them. */
-export async function startSenders() {
+export async function startSenders(smtpOptions: SMTPServerOptions = {}) {
   const [mail, sms] = [new Inbox<Mail>(), new Inbox<Sms>()];
-  const [smtp, gateway] = [smtpServer(mail), smsGateway(sms)];
+  const [smtp, gateway] = [smtpServer(mail, smtpOptions), smsGateway(sms)];
   const [smtpPort, gatewayPort] = await Promise.all(
     [smtp, gateway].map(async (server) => {
       const listener = server.listen(0, '127.0.0.1');

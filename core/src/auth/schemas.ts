@@ -76,6 +76,13 @@ export const emailChangeSchema = shape({ email: email().required() });
 
 export const tokenSchema = shape({ token: id().required() });
 
+export const tokenHashSchema = shape({
+  tokenHash: textThat(
+    (hash) => /^[\da-f]{64}$/.test(hash),
+    'Send the token’s SHA-256, as 64 lower-case hexadecimal digits.',
+  ).required(),
+});
+
 export const passwordResetSchema = shape({ token: id().required(), password: newPassword() });
 export const enrollmentLinkSchema = shape({ token: id().required(), password: typedPassword() });
 export type LinkAndPassword = InferType<typeof passwordResetSchema>;

@@ -16,7 +16,7 @@ export interface Device extends Origin {
   lastSeenAt: Instant;
 }
 
-export type AttemptKind = 'signed_in' | 'wrong_password' | 'wrong_code';
+export type AttemptKind = 'signed_in' | 'wrong_password' | 'wrong_code' | 'link_not_sent';
 
 export type ChangeKind =
   | 'locked'
@@ -33,6 +33,8 @@ export type ChangeKind =
   | 'signed_out'
   | 'role_changed'
   | 'exited'
+  | 'invite_issued'
+  | 'invite_revoked'
   | 'factor_required'
   | 'factor_optional'
   | 'method_on'
@@ -52,9 +54,18 @@ export interface SecurityEvent {
   by: PersonRef | null;
   method: ProofMethod | null;
   role: Role | null;
+  /** The address that an invite or a link was for. */
+  email: string | null;
   device: string | null;
   address: string | null;
   at: Instant;
+}
+
+/** How far a queued mail has got. `sent` means that the SMTP server took it. */
+export interface MailProgress {
+  state: 'waiting' | 'sent' | 'failed';
+  /** Why the last try failed. */
+  reason: string | null;
 }
 
 export interface SenderState {

@@ -12,6 +12,7 @@ import {
   reauthenticateSchema,
   sendSchema,
   signInSchema,
+  tokenHashSchema,
   tokenSchema,
   verifySchema,
 } from '../auth';
@@ -89,6 +90,12 @@ export const authRoutes = {
     reply: DONE,
   },
   'POST /auth/sign-out': { summary: 'End this session', reply: DONE },
+  'POST /auth/sign-out-by-hash': {
+    summary: 'End the session of a token that the device no longer has, if it is still live',
+    public: true,
+    body: tokenHashSchema,
+    reply: DONE,
+  },
   'POST /auth/socket-ticket': {
     summary: 'A one-use token for `/ws`',
     reply: replyOf<{ ticket: string }>(),

@@ -3,7 +3,7 @@ import type { Page } from '../api';
 import { tokenSchema } from '../auth';
 import type { SignedIn, SignInAnswer } from '../auth';
 import { acceptInviteSchema, newInvitesSchema, newWorkspaceSchema } from '../onboarding';
-import type { Invite, InvitePreview, SentInvites } from '../onboarding';
+import type { Invite, InvitePreview, SentInvites, SignupState } from '../onboarding';
 import { DONE, replyOf } from './route';
 import type { RouteSpecs } from './route';
 
@@ -11,7 +11,7 @@ export const onboardingRoutes = {
   'GET /signup': {
     summary: 'Whether a workspace can be created here',
     public: true,
-    reply: replyOf<{ open: boolean }>(),
+    reply: replyOf<SignupState>(),
   },
   'POST /workspaces': {
     summary: 'Create a workspace and its first admin',
@@ -32,6 +32,11 @@ export const onboardingRoutes = {
     body: newInvitesSchema,
     creates: true,
     reply: replyOf<SentInvites>(),
+  },
+  'GET /invites/:id/link': {
+    summary: 'A pending invite’s link; for HR or an admin it takes a fresh sign-in',
+    roles: ['admin'],
+    reply: replyOf<{ link: string }>(),
   },
   'POST /invites/:id/resend': {
     summary: 'Replace an invite’s link, and mail the new one',

@@ -18,6 +18,8 @@ const url = (...protocols: string[]) =>
     2000,
   );
 
+const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(host);
+
 function isProxyAddress(entry: string) {
   const [address = '', bits = '1'] = entry.trim().split('/');
   const version = isIP(address);
@@ -72,6 +74,7 @@ const environmentSchema = object({
     'Use one header, such as Authorization: Bearer abc.',
     4000,
   ),
+  SMS_SUCCESS: text(500),
   SMS_DAILY_PER_NUMBER: numberUpTo(1_000_000).default('30'),
   SMS_DAILY_PER_WORKSPACE: numberUpTo(1_000_000).default('2000'),
   USER_MAIL_FROM: email(),
@@ -95,6 +98,8 @@ export function readSettings(environment: Environment) {
     databaseUrl: values.DATABASE_URL,
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
     workspaceSignup: values.WORKSPACE_SIGNUP,
+    /** Whether people beyond this machine can reach it, as far as the settings tell. */
+    isExposed: !isLoopback(values.HOST) || Boolean(values.PUBLIC_URL ?? values.TRUST_PROXY),
     rateLimit: Number(values.RATE_LIMIT),
     trustProxy: values.TRUST_PROXY,
     smtp: smtpSettings(values),
@@ -110,7 +115,16 @@ type Values = ReturnType<typeof validate>;
 function smtpSettings({ SMTP_URL, MAIL_FROM, PUBLIC_URL = 'http://localhost' }: Values) {
   if (!SMTP_URL) return undefined;
   const from = MAIL_FROM ?? `Groupware <no-reply@${new URL(PUBLIC_URL).hostname}>`;
-  return { url: SMTP_URL, from };
+  return { url: withLoginProtected(SMTP_URL), from };
+}
+
+/** Otherwise anyone on the way could hide the offer of STARTTLS, and read the password. */
+function withLoginProtected(smtpUrl: string) {
+  const address = new URL(smtpUrl);
+  const { username, hostname, searchParams } = address;
+  if (!username || isLoopback(hostname) || searchParams.has('requireTLS')) return smtpUrl;
+  searchParams.set('requireTLS', 'true');
+  return address.href;
 }
 
 function smsSettings(values: Values) {
@@ -121,6 +135,7 @@ function smsSettings(values: Values) {
     toField: values.SMS_TO_FIELD,
     textField: values.SMS_TEXT_FIELD,
     header: parseHeader(values.SMS_HEADER),
+    success: values.SMS_SUCCESS,
     dailyPerNumber: Number(values.SMS_DAILY_PER_NUMBER),
     dailyPerWorkspace: Number(values.SMS_DAILY_PER_WORKSPACE),
   };

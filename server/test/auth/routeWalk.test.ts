@@ -17,6 +17,7 @@ const PUBLIC = [
   'POST /invites/preview',
   'POST /invites/accept',
   'POST /auth/sign-in',
+  'POST /auth/sign-out-by-hash',
   'POST /auth/links/preview',
   'POST /auth/email/confirm',
   ...['forgot', 'reset'].map((name) => `POST /auth/password/${name}`),

@@ -9,7 +9,7 @@ export async function serverWithSenders(env = {}) {
   const server = await sharedServer({ ...senders.env, ...env });
   beforeEach(async () => {
     // Tests share addresses, so none may find the mail of an earlier one.
-    await server.platform.db.deleteFrom('jobs').where('kind', '=', 'auth.mail').execute();
+    await server.platform.db.deleteFrom('jobs').where('kind', 'like', '%mail').execute();
     await server.runJobs();
     for (const inbox of [mail, sms]) inbox.reset();
   });

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY, MINUTE, SECOND } from '@groupware/core/time';
@@ -212,4 +213,19 @@ test.each([
   const { admin } = await server.company();
   await server.guest.post('/auth/sign-in', admin.credentials, { 'x-forwarded-for': '203.0.113.9' });
   expect((await admin.list('/auth/devices'))[0].address).toBe(address);
+});
+
+test('a token’s hash ends that session, and is of no other use', async () => {
+  const { admin } = await server.company();
+  const other = server.as((await admin.signIn()).body.token);
+  const socket = await other.connect();
+  const tokenHash = hash('sha256', other.token);
+  expect((await server.as(tokenHash).send('GET', '/me')).status).toBe(401);
+
+  const end = () => server.guest.send('POST', '/auth/sign-out-by-hash', { tokenHash });
+  expect(await end()).toMatchObject({ status: 200, body: {} });
+  expect(await socket.closed).toBe(4401);
+  expect((await other.send('GET', '/me')).status).toBe(401);
+  expect(await end()).toMatchObject({ status: 200, body: {} });
+  expect(await admin.list('/auth/devices')).toMatchObject([{ current: true }]);
 });

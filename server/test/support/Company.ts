@@ -20,20 +20,27 @@ export const authenticatorCode = (secret, timestamp) =>
 
 /** A signed-in user: a client with `id`, `name`, `email` and `user`. */
 export class Member extends Client {
-  constructor(server, { token, user, workspace }) {
+  constructor(server, { token, user, workspace, deviceToken }) {
     super(server, token);
-    Object.assign(this, { user, workspace, id: user.id, name: user.name, email: user.email });
+    Object.assign(this, {
+      user,
+      workspace,
+      deviceToken,
+      id: user.id,
+      name: user.name,
+      email: user.email,
+    });
     this.credentials = { workspaceCode: workspace.code, email: user.email, password: PASSWORD };
   }
 
   /** Sends the right password, and gives the whole response. */
-  signIn() {
-    return this.server.guest.send('POST', '/auth/sign-in', this.credentials);
+  signIn(details) {
+    return this.server.guest.send('POST', '/auth/sign-in', { ...this.credentials, ...details });
   }
 
-  /** A new session, for a test that has moved the clock past the old one's life. */
+  /** A new session on the same device, for a test that has moved the clock past the old one's life. */
   async renew() {
-    const { body } = await this.signIn();
+    const { body } = await this.signIn({ deviceToken: this.deviceToken });
     const attempt = body.challengeId && {
       challengeId: body.challengeId,
       method: 'totp',

@@ -4,8 +4,9 @@ import { enforcePolicy } from './admin/policy';
 import { adminRoutes } from './admin/routes';
 import { staffListeners } from './admin/staffChanges';
 import { factorRoutes } from './factors/routes';
+import { linkMail } from './links/linkMail';
 import { linkRoutes } from './links/routes';
-import { deliverMail } from './messages/queuedMail';
+import { warningMail } from './messages/notifications';
 import { migrations } from './migrations';
 import { passwordRoutes } from './passwords/routes';
 import { sessionRoutes } from './sessions/routes';
@@ -33,12 +34,17 @@ export const auth: Feature = {
     ...adminRoutes,
   ],
   listeners: [enforcePolicy, ...staffListeners, deleteExpired],
-  jobs: [deliverMail],
+  jobs: [warningMail.job, linkMail.job],
   storedSecret,
 };
 
 export { recoverAdmin } from './admin/resets';
-export { cancelMail, queueMail } from './messages/queuedMail';
+export { adminRemoved } from './admin/staffChanges';
+export { addressClaimed } from './links/emailChange';
+export { hasSender } from './messages/delivery';
+export { defineMailQueue } from './messages/mailQueue';
+export { tellRoles } from './messages/notifications';
+export { logChanges } from './messages/securityLog';
 export { hashNewPassword } from './passwords/hashing';
 export { authenticator } from './sessions/authenticator';
 export { openAccount, openFoundersAccount } from './signIn/admission';

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Migrations } from '../../platform/database/migrations';
 
 const USER = 'text not null references users';
@@ -124,5 +125,23 @@ export const migrations: Migrations = {
     await schema.createIndex('securityEvents', ['workspaceId', 'category', 'id']);
     await schema.createIndex('securityEvents', ['userId', 'id']);
     await schema.createIndex('securityEvents', ['expiresAt']);
+  },
+
+  async '230-link-issuers'(schema) {
+    await schema.addColumn('accountLinks', 'issuedById', 'text references users');
+    // A new link replaces the one before, so the log's last entry names its issuer.
+    await sql`
+      update "accountLinks" set "issuedById" = (
+        select "byId" from "securityEvents"
+        where "userId" = "accountLinks"."userId"
+          and kind = case purpose when 'enroll' then 'factors_reset' else 'password_link_issued' end
+        order by id desc limit 1
+      ) where "mailedTo" is null`.execute(schema.db);
+  },
+
+  async '231-sending-on-record'(schema) {
+    await schema.addColumn('securityEvents', 'email', 'text');
+    await schema.addColumn('sentCodes', 'destinationHash', 'text');
+    await schema.addColumn('challenges', 'onNewDevice', 'smallint not null default 0');
   },
 };

@@ -57,6 +57,8 @@ export interface ChallengeRow {
   newPasswordHash: string | null;
   /** The session that opened it, which a right code replaces. */
   sessionId: string | null;
+  /** The password came from a device that has not signed in with it before. */
+  onNewDevice: Bit;
   expiresAt: number;
 }
 
@@ -67,6 +69,8 @@ export interface SentCodeRow {
   challengeHash: string;
   method: SentMethod;
   codeHash: string;
+  /** Of its number or address; null for a code that an earlier release sent. */
+  destinationHash: string | null;
   used: Bit;
   sentAt: number;
 }
@@ -77,6 +81,8 @@ export interface LinkRow {
   purpose: LinkPurpose;
   /** Null when it was handed over by an admin. */
   mailedTo: string | null;
+  /** The admin who handed it over; null if it was mailed, or the operator did. */
+  issuedById: string | null;
   expiresAt: number;
 }
 

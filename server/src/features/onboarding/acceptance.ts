@@ -2,11 +2,12 @@ import type { InviteAcceptance, InvitePreview } from '@groupware/core/onboarding
 import { refused } from '../../platform/errors';
 import { hashToken } from '../../platform/ids';
 import type { Scope } from '../../platform/work';
-import { cancelMail, commit, hashNewPassword, openAccount } from '../auth';
+import { commit, hashNewPassword, openAccount } from '../auth';
 import type { Visit } from '../auth';
 import { createUser } from '../people';
 import { getWorkspace } from '../workspace';
-import { markInvitesStale } from './invites';
+import { cancelInviteMail } from './inviteMail';
+import { markInvitesStale } from './listing';
 
 const inviteUnusable = () =>
   refused('invite_unusable', 'This invite has been used or has expired. Ask for a new one.');
@@ -40,7 +41,7 @@ export async function acceptInvite(scope: Visit<Scope>, details: InviteAcceptanc
       .where('acceptedAt', 'is', null)
       .returning(['workspaceId', 'email', 'role', 'departmentId'])
       .executeTakeFirstOrThrow(inviteUnusable);
-    await cancelMail(work, invite.id);
+    await cancelInviteMail(work, [invite]);
     await markInvitesStale(work, workspace.id);
     const user = await createUser(work, { ...accepted, name, timeZone: workspace.timeZone });
     return openAccount(work, user, passwordHash);

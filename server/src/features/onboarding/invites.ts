@@ -1,46 +1,26 @@
-import type { PageQuery } from '@groupware/core/api';
-import type { Invite, NewInvites, SentInvites } from '@groupware/core/onboarding';
+import { readAddresses } from '@groupware/core/addresses';
+import type { NewInvites, SentInvites } from '@groupware/core/onboarding';
 import { isStaff } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
-import { DAY, toInstant } from '@groupware/core/time';
+import { DAY } from '@groupware/core/time';
 import { noChangeTo } from '../../platform/database/updates';
-import { mapPage, NEWEST_FIRST, paginate } from '../../platform/database/paging';
-import { invalidField, notFound, refused } from '../../platform/errors';
-import { isFreshSignIn, requireFreshSignIn } from '../../platform/http/access';
+import { forbidden, invalidField, notFound, refused } from '../../platform/errors';
+import { requireFreshSignIn } from '../../platform/http/access';
 import { hashToken, newId, newToken } from '../../platform/ids';
-import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { cancelMail, queueMail } from '../auth';
-import { everyUser, requireDepartment, usersWithRole } from '../people';
-import { getWorkspace, lockWorkspace } from '../workspace';
+import { hasSender, logChanges } from '../auth';
+import { everyUser, isAdmin, requireDepartment } from '../people';
+import { lockWorkspace } from '../workspace';
+import { cancelInviteMail, mailInvites } from './inviteMail';
+import { invitePresenter, markInvitesStale, pendingInvites } from './listing';
 import type { InviteRow } from './tables';
 
-const INVITE_DAYS = 7;
+const INVITE_MS = 7 * DAY;
 
-const linkOf = ({ platform }: Scope, { sealedToken }: InviteRow) =>
-  `${platform.publicUrl}/app/invite?token=${platform.secrets.open(sealedToken)}`;
-
-function toInvite(scope: Acting<Scope>, row: InviteRow): Invite {
-  const { id, email, role, departmentId, expiresAt, acceptedAt } = row;
-  const status = acceptedAt ? 'accepted' : expiresAt > scope.now ? 'pending' : 'expired';
-  // Whoever holds the link can take its role.
-  const mayCopy = !isStaff(role) || isFreshSignIn(scope);
-  const link = status === 'pending' && mayCopy ? linkOf(scope, row) : null;
-  return { id, email, role, departmentId, status, expiresAt: toInstant(expiresAt), link };
-}
-
-export async function markInvitesStale(work: Work, workspaceId: string) {
-  const admins = await usersWithRole(work, workspaceId, 'admin');
-  const ids = admins.map(({ id }) => id);
-  markStale(work, ids, 'invites');
-}
-
-const ownInvites = ({ db, actor }: Acting<Scope>) =>
-  db.selectFrom('invites').selectAll().where('workspaceId', '=', actor.workspaceId);
-
-export async function listInvites(scope: Acting<Scope>, page: PageQuery) {
-  const rows = await paginate(scope, ownInvites(scope), NEWEST_FIRST, page);
-  return mapPage(rows, (row) => toInvite(scope, row));
+/** An exit or a demotion takes the same lock, so no invite slips in behind one. */
+async function lockAsAdmin(work: Acting<Work>) {
+  await lockWorkspace(work, work.actor.workspaceId);
+  if (!(await isAdmin(work, work.actor.id))) throw forbidden();
 }
 
 function newLink(work: Acting<Work>, { role }: Pick<InviteRow, 'role'>) {
@@ -50,18 +30,40 @@ function newLink(work: Acting<Work>, { role }: Pick<InviteRow, 'role'>) {
   return {
     tokenHash: hashToken(token),
     sealedToken: work.platform.secrets.seal(token),
-    expiresAt: work.now + INVITE_DAYS * DAY,
+    expiresAt: work.now + INVITE_MS,
+    issuedById: work.actor.id,
+    mailState: hasSender(work, 'email') ? ('waiting' as const) : null,
+    mailFailure: null,
   };
+}
+
+async function putOnRecord(
+  work: Acting<Work>,
+  kind: 'invite_issued' | 'invite_revoked',
+  rows: InviteRow[],
+) {
+  const { workspaceId } = work.actor;
+  const details = rows.map(({ email, role }) => ({ email, role }));
+  await logChanges(work, { workspaceId }, kind, details);
+  await markInvitesStale(work, workspaceId);
+}
+
+/** Mails and logs links that have just been stored, and gives the function that presents one. */
+async function announce(work: Acting<Work>, rows: InviteRow[]) {
+  await mailInvites(work, rows);
+  await putOnRecord(work, 'invite_issued', rows);
+  return invitePresenter(work, rows);
 }
 
 /** Inviting an address again replaces its earlier invite. */
 export async function createInvites(work: Acting<Work>, details: NewInvites): Promise<SentInvites> {
   const { workspaceId } = work.actor;
   const { departmentId = null, role = 'employee' } = details;
-  const emails = [...new Set(details.emails.map(canonical))];
-  await lockWorkspace(work, workspaceId);
+  const emails = [...new Set(details.emails.flatMap(readAddresses).map(canonical))];
+  await lockAsAdmin(work);
   if (departmentId) await requireDepartment(work, departmentId, 'departmentId');
   await refuseKnownAddresses(work, emails);
+  if (details.keepPending) await refusePendingAddresses(work, emails);
 
   const rows = emails.map((email): InviteRow => {
     const invitee = { workspaceId, email, role, departmentId };
@@ -73,11 +75,9 @@ export async function createInvites(work: Acting<Work>, details: NewInvites): Pr
     .where('email', 'in', emails)
     .returning('id')
     .execute();
-  await cancelMail(work, ...replaced.map(({ id }) => id));
+  await cancelInviteMail(work, replaced);
   await work.db.insertInto('invites').values(rows).execute();
-  await mailInvites(work, rows);
-  const mailed = Boolean(work.platform.senders.mail);
-  return { items: rows.map((row) => toInvite(work, row)), mailed };
+  return { items: rows.map(await announce(work, rows)), mailed: hasSender(work, 'email') };
 }
 
 async function refuseKnownAddresses({ db, actor }: Acting<Scope>, emails: string[]) {
@@ -93,23 +93,17 @@ async function refuseKnownAddresses({ db, actor }: Acting<Scope>, emails: string
   throw invalidField('emails', `${known.email} ${reason}`);
 }
 
-async function mailInvites(work: Acting<Work>, rows: InviteRow[]) {
-  const { actor } = work;
-  const workspace = await getWorkspace(work, actor.workspaceId);
-  const mails = rows.map((row) => ({
-    id: row.id,
-    workspaceId: workspace.id,
-    to: row.email,
-    expiresAt: row.expiresAt,
-    subject: `Join ${workspace.name} on Groupware`,
-    text:
-      `${actor.name} has invited you to ${workspace.name} on Groupware.\n` +
-      `Open this link within ${INVITE_DAYS} days to choose your password.\n\n` +
-      `${linkOf(work, row)}\n\n` +
-      `Server address: ${work.platform.publicUrl}\nWorkspace code: ${workspace.code}\n`,
-  }));
-  await queueMail(work, ...mails);
-  await markInvitesStale(work, workspace.id);
+async function refusePendingAddresses(scope: Acting<Scope>, emails: string[]) {
+  const [first, ...others] = await pendingInvites(scope, scope.actor.workspaceId)
+    .where('email', 'in', emails)
+    .orderBy('email')
+    .execute();
+  if (!first) return;
+  const message =
+    others.length === 0
+      ? `${first.email} is already invited. A new invite stops the earlier link from working.`
+      : `${first.email} and ${others.length} more are already invited. New invites stop their earlier links from working.`;
+  throw refused('invite_pending', message);
 }
 
 async function openInviteForUpdate({ db, actor }: Acting<Work>, id: string) {
@@ -124,17 +118,18 @@ async function openInviteForUpdate({ db, actor }: Acting<Work>, id: string) {
 }
 
 export async function resendInvite(work: Acting<Work>, id: string) {
+  await lockAsAdmin(work);
   const invite = await openInviteForUpdate(work, id);
   const link = newLink(work, invite);
   await work.db.updateTable('invites').set(link).where('id', '=', id).execute();
   const renewed = { ...invite, ...link };
-  await mailInvites(work, [renewed]);
-  return { ...toInvite(work, renewed), mailed: Boolean(work.platform.senders.mail) };
+  const present = await announce(work, [renewed]);
+  return { ...present(renewed), mailed: hasSender(work, 'email') };
 }
 
 export async function revokeInvite(work: Acting<Work>, id: string) {
-  const { workspaceId } = await openInviteForUpdate(work, id);
+  const invite = await openInviteForUpdate(work, id);
   await work.db.deleteFrom('invites').where('id', '=', id).execute();
-  await cancelMail(work, id);
-  await markInvitesStale(work, workspaceId);
+  await cancelInviteMail(work, [invite]);
+  await putOnRecord(work, 'invite_revoked', [invite]);
 }

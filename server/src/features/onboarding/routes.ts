@@ -2,12 +2,15 @@ import { publicRoute, route, writeRoute } from '../../platform/http/route';
 import { visit } from '../auth';
 import { isSignupOpen } from '../workspace';
 import { acceptInvite, previewInvite } from './acceptance';
-import { createInvites, listInvites, resendInvite, revokeInvite } from './invites';
+import { createInvites, resendInvite, revokeInvite } from './invites';
+import { copyInviteLink, listInvites } from './listing';
+import { pendingSetupCode } from './setupCode';
 import { signUp } from './signup';
 
 export const routes = [
   publicRoute('GET /signup', async (scope) => ({
     open: await isSignupOpen(scope),
+    needsSetupCode: (await pendingSetupCode(scope)) !== undefined,
   })),
 
   publicRoute('POST /workspaces', async (scope, { body, request }) => {
@@ -17,11 +20,19 @@ export const routes = [
 
   route('GET /invites', (scope, { query }) => listInvites(scope, query)),
 
-  writeRoute('POST /invites', (work, { body }) => createInvites(work, body)),
+  route('GET /invites/:id/link', (scope, { params }) => copyInviteLink(scope, params.id)),
 
-  writeRoute('POST /invites/:id/resend', (work, { params }) => resendInvite(work, params.id)),
+  writeRoute('POST /invites', (work, { body, request }) =>
+    createInvites(visit(work, request), body),
+  ),
 
-  writeRoute('DELETE /invites/:id', (work, { params }) => revokeInvite(work, params.id)),
+  writeRoute('POST /invites/:id/resend', (work, { params, request }) =>
+    resendInvite(visit(work, request), params.id),
+  ),
+
+  writeRoute('DELETE /invites/:id', (work, { params, request }) =>
+    revokeInvite(visit(work, request), params.id),
+  ),
 
   publicRoute('POST /invites/preview', (scope, { body }) => previewInvite(scope, body.token)),
 

@@ -4,11 +4,13 @@ import { commit, hashNewPassword, openFoundersAccount } from '../auth';
 import type { Visit } from '../auth';
 import { createUser } from '../people';
 import { createWorkspace, isSignupOpen, signupClosed } from '../workspace';
+import { requireSetupCode } from './setupCode';
 
 /** Creates a workspace with its first admin, and signs that admin in. */
 export async function signUp(scope: Visit<Scope>, details: NewWorkspace) {
   const { companyName, name, email, timeZone = 'UTC', country = null, currency = null } = details;
   if (!(await isSignupOpen(scope))) throw signupClosed();
+  await requireSetupCode(scope, details.setupCode);
   const passwordHash = await hashNewPassword(details.password, details);
   return commit(scope, async (work) => {
     const workspace = await createWorkspace(work, {

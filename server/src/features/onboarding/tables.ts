@@ -1,3 +1,4 @@
+import type { MailProgress } from '@groupware/core/auth';
 import type { Role } from '@groupware/core/people';
 import type { Migrations } from '../../platform/database/migrations';
 
@@ -12,6 +13,10 @@ export interface InviteRow {
   sealedToken: string;
   expiresAt: number;
   acceptedAt: number | null;
+  /** The admin who made its present link. */
+  issuedById: string | null;
+  mailState: MailProgress['state'] | null;
+  mailFailure: string | null;
 }
 
 declare module '../../platform/database' {
@@ -35,5 +40,11 @@ export const migrations: Migrations = {
     });
     await schema.createIndex('invites', ['workspaceId', 'email'], { unique: true });
     await schema.createIndex('invites', ['workspaceId', 'id']);
+  },
+
+  async '232-invite-progress'(schema) {
+    await schema.addColumn('invites', 'issuedById', 'text references users');
+    await schema.addColumn('invites', 'mailState', 'text');
+    await schema.addColumn('invites', 'mailFailure', 'text');
   },
 };

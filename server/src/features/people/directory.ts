@@ -51,6 +51,12 @@ export const findUserByEmail = ({ db }: Scope, workspaceId: string, email: strin
     .where((user) => user.and({ workspaceId, email: canonical(email) }))
     .executeTakeFirst();
 
+/** As the database has it now: a request's `actor` is from before its transaction. */
+export async function isAdmin({ db }: Scope, id: string) {
+  const admin = activeUsers(db).where((user) => user.and({ id, role: 'admin' }));
+  return (await admin.executeTakeFirst()) !== undefined;
+}
+
 export const usersWithRole = ({ db }: Scope, workspaceId: string, ...roles: Role[]) =>
   activeUsers(db)
     .where('workspaceId', '=', workspaceId)

@@ -17,6 +17,7 @@ export {
   findUserByEmail,
   getUser,
   getUsers,
+  isAdmin,
   loadNames,
   requireColleague,
   requireColleagues,

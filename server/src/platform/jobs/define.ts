@@ -11,7 +11,11 @@ export type Job<Payload> = JobHandler & {
 
 export type JobHandler = { kind: string } & (
   | { inTransaction: true; run(work: Work, payload: unknown): Promise<unknown> }
-  | { inTransaction: false; run(scope: Scope, payload: unknown, attempt: number): Promise<unknown> }
+  | {
+      inTransaction: false;
+      atOnce: number;
+      run(scope: Scope, payload: unknown, attempt: number): Promise<unknown>;
+    }
 );
 
 /** Runs exactly once, in the transaction that removes its row. */
@@ -20,11 +24,15 @@ export const defineJob = <Payload>(
   run: (work: Work, payload: Payload) => Promise<unknown>,
 ) => schedulable<Payload>({ kind, inTransaction: true, run });
 
-/** Runs outside any transaction, at least once: for sending. A throw means "try again later". */
+/**
+ * Runs outside any transaction, at least once: for sending. A throw means "try again later". It
+ * waits for no other kind of job, and a process runs up to `atOnce` of it side by side.
+ */
 export const defineSlowJob = <Payload>(
   kind: string,
   run: (scope: Scope, payload: Payload, attempt: number) => Promise<unknown>,
-) => schedulable<Payload>({ kind, inTransaction: false, run });
+  { atOnce = 1 } = {},
+) => schedulable<Payload>({ kind, inTransaction: false, atOnce, run });
 
 function schedulable<Payload>(handler: JobHandler): Job<Payload> {
   const { kind } = handler;

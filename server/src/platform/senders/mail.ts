@@ -18,3 +18,9 @@ export function mailSender({ url, from }: NonNullable<Settings['smtp']>) {
       }),
   };
 }
+
+/** Whether `send` failed on this address or message for good, so that another try cannot help. */
+export function isRefusedForGood(error: unknown) {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+}

@@ -16,11 +16,20 @@ export function smsSender(gateway: Gateway) {
         });
         // A redirect would hand the text, and the header's key, to another address.
         const response = await fetch(request, { signal, redirect: 'manual' }).catch(withCause);
-        // The body is left unread, since a gateway may quote the text in it.
-        await response.body?.cancel();
-        if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
+        await requireSuccess(response, gateway);
       }),
   };
+}
+
+/** The body never goes into an error, since a gateway may quote the text in it. */
+async function requireSuccess(response: Response, { success }: Gateway) {
+  const answered = `The SMS gateway answered ${response.status}`;
+  if (response.ok && success) {
+    if ((await response.text()).includes(success)) return;
+    throw new Error(`${answered}, but without the text of SMS_SUCCESS`);
+  }
+  await response.body?.cancel();
+  if (!response.ok) throw new Error(answered);
 }
 
 function gatewayRequest({ url, format, header }: Gateway, fields: Record<string, string>) {

@@ -38,6 +38,7 @@ export async function* inviting({ guest, admin, department, newAddress }) {
     body: { emails, departmentId: department.id, role: 'employee' },
   });
   yield ask(admin, 'GET /invites');
+  yield ask(admin, 'GET /invites/:id/link', { id: first.id });
   yield ask(admin, 'DELETE /invites/:id', { id: second.id });
   const token = tokenOf((yield ask(admin, 'POST /invites/:id/resend', { id: first.id })).link);
   yield ask(guest, 'POST /invites/preview', { body: { token } });

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { authenticatorCode, PASSWORD, tokenOf } from '../Company';
 import { ask } from './steps';
 
@@ -10,6 +11,8 @@ export async function* usingTwoDevices({ server, guest, worker, newcomer }) {
   const user = await newcomer();
   const { token } = yield ask(guest, 'POST /auth/sign-in', { body: user.credentials });
   yield ask(server.as(token), 'POST /auth/sign-out');
+  const tokenHash = hash('sha256', (await user.signIn()).body.token);
+  yield ask(guest, 'POST /auth/sign-out-by-hash', { body: { tokenHash } });
   await user.signIn();
   const { items } = yield ask(user, 'GET /auth/devices');
   yield ask(user, 'DELETE /auth/devices/:id', { id: items.find(({ current }) => !current).id });

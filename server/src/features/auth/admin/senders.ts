@@ -47,7 +47,7 @@ export async function sendTest(scope: Acting<Scope>, name: string, mobile: strin
   const failure = await deliver(scope, message);
   if (failure) {
     await refundDailyCaps(scope, message);
-    throw refused('send_failed', `We could not send it: ${failure}`);
+    throw refused('send_failed', `We could not send it: ${failure.reason}`);
   }
   await changeSender(scope, sender, { lastError: null, lastErrorAt: null });
   return { destination: to };

@@ -1,11 +1,28 @@
 import type { User } from '@groupware/core/people';
 import { isStaff, STAFF_ROLES } from '@groupware/core/people';
-import { userChanged, userExited, userJoined } from '../../people';
-import { voidLinks } from '../links/links';
+import { defineEvent } from '../../../platform/events';
+import type { Work } from '../../../platform/work';
+import { getUsers, userChanged, userExited, userJoined } from '../../people';
+import { voidLinks, voidLinksIssuedBy } from '../links/links';
 import { tellRoles } from '../messages/notifications';
 import { logChange } from '../messages/securityLog';
 import type { Witness } from '../messages/securityLog';
 import { signOutEverywhere } from '../revocation';
+
+/** An admin has left or been given another role. Whatever they know must stop opening doors. */
+export const adminRemoved = defineEvent<{ user: User }>('admin.removed');
+
+async function closeDoorsOf(work: Work, formerAdmin: User) {
+  await work.emit(adminRemoved, { user: formerAdmin });
+  for (const user of await getUsers(work, await voidLinksIssuedBy(work, formerAdmin.id))) {
+    await tellRoles(work, ['admin'], formerAdmin, {
+      kind: 'link_ended',
+      title: `${user.name}’s reset link has ended`,
+      body: `${formerAdmin.name} issued it, and is no longer an admin. Issue a new one if it is still needed.`,
+      link: `/security/people/${user.id}`,
+    });
+  }
+}
 
 async function announceRole(work: Witness, user: User) {
   await logChange(work, user, 'role_changed', { role: user.role });
@@ -24,12 +41,15 @@ export const staffListeners = [
   }),
 
   userChanged.on(async (work, { before, after, by }) => {
-    if (before.role !== after.role) await announceRole({ ...work, actor: by }, after);
+    if (before.role === after.role) return;
+    await announceRole({ ...work, actor: by }, after);
+    if (before.role === 'admin') await closeDoorsOf(work, after);
   }),
 
   userExited.on(async (work, { user }) => {
     await signOutEverywhere(work, user.id);
     await voidLinks(work, user.id, 'password', 'enroll', 'email');
     await logChange(work, user, 'exited');
+    if (user.role === 'admin') await closeDoorsOf(work, user);
   }),
 ];

@@ -7,7 +7,7 @@ import { changeUser } from '../../people';
 import { getWorkspace } from '../../workspace';
 import { ownAccountForUpdate } from '../accounts';
 import { voidLinks } from '../links/links';
-import { logChange } from '../messages/securityLog';
+import { announceFactor } from '../messages/accountNews';
 import { openChallenge, withFactors } from '../signIn/challenges';
 import type { HeldChallenge } from '../signIn/challenges';
 import { refuseIfLocked } from '../signIn/lockout';
@@ -88,7 +88,8 @@ export async function confirmFactor(
     .execute();
 
   const user = await changeUser(work, userId, { mfaMethod: method });
-  await logChange(work, user, 'factor_added', { method });
+  const hadOne = enrolled.some((earlier) => earlier.method === method);
+  await announceFactor(work, user, method, hadOne ? 'replaced' : 'added');
   const recoveryCodes = enrolled.length ? undefined : await replaceRecoveryCodes(work, userId);
   return { user, recoveryCodes };
 }

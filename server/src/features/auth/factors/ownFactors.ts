@@ -5,6 +5,7 @@ import type { Acting, Scope, Work } from '../../../platform/work';
 import { changeUser } from '../../people';
 import { getWorkspace, lockWorkspace } from '../../workspace';
 import { findAccount, ownAccountForUpdate } from '../accounts';
+import { announceFactor } from '../messages/accountNews';
 import { logChange } from '../messages/securityLog';
 import type { Visit } from '../visit';
 import { enrollmentOptions, usableFactors } from './availability';
@@ -55,7 +56,7 @@ export async function removeFactor(work: Visit<Acting<Work>>, method: string) {
     .where((row) => row.and(key))
     .execute();
   if (others.length === 0) await returnToPasswordOnly(work, user.id);
-  await logChange(work, user, 'factor_removed', { method: factor.method });
+  await announceFactor(work, user, factor.method, 'removed');
   const next = others.find((other) => other.method === user.mfaMethod) ?? usable[0] ?? others[0];
   return changeUser(work, user.id, { mfaMethod: next?.method ?? 'none' });
 }

@@ -1,4 +1,3 @@
-import type { SentMethod } from '@groupware/core/auth';
 import { DAY, HOUR, SECOND } from '@groupware/core/time';
 import { countHits } from '../../../platform/counters';
 import { ApiError } from '../../../platform/errors';
@@ -27,8 +26,8 @@ interface History {
   challengeEndsAt: number;
 }
 
-/** The refusal for one more code, if any limit is in its way. */
-export function sendLimit(now: number, method: SentMethod, history: History) {
+/** The refusal for one more code, if any limit is in its way. `last` went to the same place. */
+export function sendLimit(now: number, history: History, last: SentCodeRow | undefined) {
   const { recent, own, challengeEndsAt } = history;
   const blocking = recent.at(-SENDS_PER_WINDOW);
   if (blocking) {
@@ -39,7 +38,6 @@ export function sendLimit(now: number, method: SentMethod, history: History) {
     const message = 'No more codes can be sent for this sign-in. Use one of them, or start again.';
     return limitReached(message, challengeEndsAt, now);
   }
-  const last = own.findLast((code) => code.method === method);
   if (!last || last.sentAt + RESEND_MS <= now) return undefined;
   const message = 'A code was just sent. Wait a moment before you ask for another.';
   return limitReached(message, Math.min(last.sentAt, now) + RESEND_MS, now);

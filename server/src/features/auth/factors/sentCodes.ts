@@ -36,6 +36,14 @@ export const newCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_
 const hashCode = (scope: Scope, factor: FactorRow, code: string) =>
   scope.platform.secrets.sign('code', factor.userId, destinationOf(scope, factor), code);
 
+const hashDestination = (scope: Scope, factor: FactorRow) =>
+  scope.platform.secrets.sign('destination', factor.userId, destinationOf(scope, factor));
+
+/** False for a code that went to a number which has since been corrected. */
+const wentTo = (scope: Scope, factor: FactorRow, { method, destinationHash }: SentCodeRow) =>
+  method === factor.method &&
+  (destinationHash === null || destinationHash === hashDestination(scope, factor));
+
 async function historyOf({ db, now }: Scope, { userId, idHash, expiresAt }: ChallengeRow) {
   const recent = await db
     .selectFrom('sentCodes')
@@ -67,9 +75,9 @@ export async function reserveCode(
   const subject = `${code} is your Groupware code`;
   const text = `${subject}.\nIt works for five minutes. Never share it.`;
   const message = { workspaceId, method, to: destinationOf(work, factor), subject, text };
-  const refusal =
-    sendLimit(work.now, method, await historyOf(work, challenge)) ??
-    (await chargeDailyCaps(work, message));
+  const history = await historyOf(work, challenge);
+  const last = history.own.findLast((sent) => wentTo(work, factor, sent));
+  const refusal = sendLimit(work.now, history, last) ?? (await chargeDailyCaps(work, message));
   if (refusal) return refusal;
 
   const row: SentCodeRow = {
@@ -78,6 +86,7 @@ export async function reserveCode(
     method,
     challengeHash: challenge.idHash,
     codeHash: hashCode(work, factor, code),
+    destinationHash: hashDestination(work, factor),
     used: 0,
     sentAt: work.now,
   };
@@ -105,7 +114,7 @@ const toSentCode = ({ method, sentAt }: SentCodeRow, to: string, now: number): S
 
 export async function lastSentCode(scope: Scope, challenge: ChallengeRow, offered: FactorRow[]) {
   const last = (await historyOf(scope, challenge)).own.at(-1);
-  const factor = offered.find(({ method }) => method === last?.method);
+  const factor = last && offered.find((candidate) => wentTo(scope, candidate, last));
   return last && factor && toSentCode(last, destinationOf(scope, factor), scope.now);
 }
 

@@ -2,7 +2,8 @@ import { canonical } from '@groupware/core/text';
 import { HOUR } from '@groupware/core/time';
 import { countHits } from '../../../platform/counters';
 import { invalidField, tooFast } from '../../../platform/errors';
-import type { Acting, Scope, Work } from '../../../platform/work';
+import { defineEvent } from '../../../platform/events';
+import type { Acting, Work } from '../../../platform/work';
 import { changeUser, everyUser } from '../../people';
 import { lockWorkspace } from '../../workspace';
 import { ownAccountForUpdate } from '../accounts';
@@ -15,11 +16,17 @@ import { linkForUpdate, mailLink, voidLinks } from './links';
 
 const REQUESTS_PER_HOUR = 5;
 
-async function requireFreeAddress({ db }: Scope, workspaceId: string, email: string) {
-  const holder = everyUser(db).where((user) => user.and({ workspaceId, email }));
+/** Someone wants to sign in with this address. A feature that has promised it to another refuses. */
+export const addressClaimed = defineEvent<{ workspaceId: string; email: string }>(
+  'address.claimed',
+);
+
+async function requireFreeAddress(work: Work, workspaceId: string, email: string) {
+  const holder = everyUser(work.db).where((user) => user.and({ workspaceId, email }));
   if (await holder.executeTakeFirst()) {
     throw invalidField('email', 'This address already belongs to an account in this workspace.');
   }
+  await work.emit(addressClaimed, { workspaceId, email });
 }
 
 /** Nothing changes until the link that goes to the new address is used. */

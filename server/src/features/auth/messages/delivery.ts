@@ -1,5 +1,6 @@
 import type { SentMethod } from '@groupware/core/auth';
 import { excerpt } from '@groupware/core/text';
+import { isRefusedForGood } from '../../../platform/senders/mail';
 import type { Scope } from '../../../platform/work';
 import type { SenderRow } from '../tables';
 
@@ -14,17 +15,28 @@ export interface Message {
 export const hasSender = ({ platform: { senders } }: Scope, method: SentMethod) =>
   Boolean(method === 'sms' ? senders.sms : senders.mail);
 
-/** Hands a message to its sender. Gives the reason if that fails, and keeps it for the admin. */
-export async function deliver(scope: Scope, message: Message): Promise<string | undefined> {
+export interface Failure {
+  reason: string;
+  /** Another try cannot help. */
+  isFinal: boolean;
+}
+
+/** Hands a message to its sender, and gives the failure if there is one. */
+export async function deliver(scope: Scope, message: Message): Promise<Failure | undefined> {
   try {
     await send(scope, message);
     return undefined;
   } catch (error) {
     const reason = withoutSecrets(error instanceof Error ? error.message : String(error));
-    scope.platform.log.warn({ method: message.method, reason }, 'A message could not be sent');
-    await changeSender(scope, message, { lastError: reason, lastErrorAt: scope.now });
-    return reason;
+    await reportFailure(scope, message, reason);
+    return { reason, isFinal: isRefusedForGood(error) };
   }
+}
+
+/** To the log for the operator, and to the Security screen for the admin. */
+export async function reportFailure(scope: Scope, message: Message, reason: string) {
+  scope.platform.log.warn({ method: message.method, reason }, 'A message could not be sent');
+  await changeSender(scope, message, { lastError: reason, lastErrorAt: scope.now });
 }
 
 function send({ platform: { senders } }: Scope, { method, to, subject, text }: Message) {

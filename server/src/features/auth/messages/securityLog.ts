@@ -7,6 +7,7 @@ import type {
   SecurityLogQuery,
 } from '@groupware/core/auth';
 import { DAY, toInstant } from '@groupware/core/time';
+import { inBatches } from '../../../platform/database';
 import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/paging';
 import { newId } from '../../../platform/ids';
 import { markStale } from '../../../platform/sockets/signals';
@@ -21,23 +22,34 @@ export type Witness = Work & { actor?: Actor; origin?: Origin };
 
 /** A user, or with no `id` the workspace itself. */
 type Subject = { workspaceId: string; id?: string };
-type Details = Partial<Pick<SecurityEvent, 'method' | 'role'>>;
+type Details = Partial<Pick<SecurityEvent, 'method' | 'role' | 'email'>>;
 type Entry = Details & Pick<SecurityEventRow, 'kind' | 'category' | 'byId' | 'expiresAt'>;
 
-const record = ({ db, now, origin }: Witness, { workspaceId, id }: Subject, entry: Entry) =>
-  db
-    .insertInto('securityEvents')
-    .values({ ...entry, ...origin, id: newId(), workspaceId, userId: id, at: now })
-    .execute();
+async function record({ db, now, origin }: Witness, { workspaceId, id }: Subject, all: Entry[]) {
+  const shared = { ...origin, workspaceId, userId: id, at: now };
+  for (const batch of inBatches(all)) {
+    const rows = batch.map((entry) => ({ ...entry, ...shared, id: newId() }));
+    await db.insertInto('securityEvents').values(rows).execute();
+  }
+}
 
 export async function logAttempt(work: Witness, user: Subject, kind: AttemptKind, of?: Details) {
   const expiresAt = work.now + ATTEMPTS_KEPT_MS;
-  await record(work, user, { ...of, kind, category: 'attempt', byId: null, expiresAt });
+  await record(work, user, [{ ...of, kind, category: 'attempt', byId: null, expiresAt }]);
 }
 
-export async function logChange(work: Witness, subject: Subject, kind: ChangeKind, of?: Details) {
+export const logChange = (work: Witness, subject: Subject, kind: ChangeKind, of: Details = {}) =>
+  logChanges(work, subject, kind, [of]);
+
+/** Several of one kind, such as a round of invites. */
+export async function logChanges(work: Witness, subject: Subject, kind: ChangeKind, of: Details[]) {
   const byId = work.actor?.id ?? null;
-  await record(work, subject, { ...of, kind, category: 'change', byId, expiresAt: null });
+  const change = { kind, category: 'change', byId, expiresAt: null } as const;
+  await record(
+    work,
+    subject,
+    of.map((details) => ({ ...details, ...change })),
+  );
   const admins = await usersWithRole(work, subject.workspaceId, 'admin');
   markStale(
     work,
@@ -60,7 +72,7 @@ export const listWorkspaceEvents = (scope: Acting<Scope>, query: SecurityLogQuer
 async function listEvents(scope: Scope, filter: Partial<SecurityEventRow>, query: PageQuery) {
   const events = scope.db
     .selectFrom('securityEvents')
-    .select(['id', 'kind', 'userId', 'byId', 'method', 'role', 'device', 'address', 'at'])
+    .select(['id', 'kind', 'userId', 'byId', 'method', 'role', 'email', 'device', 'address', 'at'])
     .where((event) => event.and(filter));
   const page = await paginate(scope, events, NEWEST_FIRST, query);
   const ids = page.items.flatMap(({ userId, byId }) => [userId, byId]).filter((id) => id !== null);

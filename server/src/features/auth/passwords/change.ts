@@ -5,7 +5,7 @@ import type { Acting, Scope, Work } from '../../../platform/work';
 import { getWorkspace } from '../../workspace';
 import { changeAccount, findAccount, ownAccountForUpdate } from '../accounts';
 import { voidLinks } from '../links/links';
-import { logChange } from '../messages/securityLog';
+import { announcePassword } from '../messages/accountNews';
 import { signOutEverywhere } from '../revocation';
 import { startSession } from '../sessions/sessions';
 import type { AccountRow } from '../tables';
@@ -42,7 +42,7 @@ export async function changePassword(
     const { user } = await settle(work);
     const own = await ownAccountForUpdate(work);
     const account = await replacePassword(work, own.account, passwordHash);
-    await logChange(work, user, 'password_changed');
+    await announcePassword(work, user, 'password_changed');
     return startSession(work, { user, account }, own.session);
   });
 }

@@ -7,7 +7,7 @@ import type { AccountRow } from '../tables';
 const signed = ({ platform }: Scope, passwordHash: string, nonce: string) =>
   `${nonce}.${platform.secrets.sign('device', passwordHash, nonce)}`;
 
-/** Proof that a device has signed in to this account. It grants nothing but its own allowance. */
+/** Proof that a device has signed in to this account. It spares only waits and warnings. */
 export const newDeviceToken = (scope: Scope, { passwordHash }: AccountRow) =>
   signed(scope, passwordHash, newToken());
 

@@ -21,6 +21,8 @@ interface Claim {
 export interface Holder {
   user: User;
   account: AccountRow;
+  /** Signing in from a device that has not done so with this password before. */
+  onNewDevice?: boolean;
 }
 
 /**

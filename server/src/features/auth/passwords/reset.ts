@@ -7,8 +7,8 @@ import { findUserByEmail } from '../../people';
 import { findWorkspaceByCode, getWorkspace } from '../../workspace';
 import { changeAccount } from '../accounts';
 import { linkForUpdate, mailLink, openLink } from '../links/links';
+import { announcePassword } from '../messages/accountNews';
 import { hasSender } from '../messages/delivery';
-import { logChange } from '../messages/securityLog';
 import { commit } from '../visit';
 import type { Visit } from '../visit';
 import { hashNextPassword, replacePassword } from './change';
@@ -46,6 +46,6 @@ export async function resetPassword(scope: Visit<Scope>, { token, password }: Li
     await changeAccount(work, account, { emailCodesBarred: bit(link.mailedTo !== null) });
     const { code: workspaceCode } = await getWorkspace(work, user.workspaceId);
     await restoreAllowance(work, typedAllowance(work, { workspaceCode, email: user.email }));
-    await logChange(work, user, 'password_reset');
+    await announcePassword(work, user, 'password_reset');
   });
 }

@@ -5,7 +5,8 @@ import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/pagi
 import { notFound } from '../../../platform/errors';
 import { markStale } from '../../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../../platform/work';
-import { endSessions, isLive, liveAt } from './sessions';
+import { commit } from '../visit';
+import { endSession, endSessions, isLive, liveAt } from './sessions';
 
 export async function listDevices(scope: Acting<Scope>, page: PageQuery) {
   const sessions = scope.db
@@ -27,6 +28,20 @@ export async function endDevice(work: Acting<Work>, id: string) {
     throw notFound('device');
   }
   markStale(work, [userId], 'account');
+}
+
+/** For a device that has signed out and kept only this hash. Any hash gets the same answer. */
+export async function endDeviceByHash(scope: Scope, hexHash: string) {
+  const session = await scope.db
+    .selectFrom('sessions')
+    .select(['id', 'userId'])
+    .where('tokenHash', '=', Buffer.from(hexHash, 'hex').toString('base64url'))
+    .executeTakeFirst();
+  if (!session) return;
+  await commit(scope, async (work) => {
+    await endSession(work, session.id);
+    markStale(work, [session.userId], 'account');
+  });
 }
 
 export async function endOtherDevices(work: Acting<Work>) {

@@ -1,11 +1,15 @@
-import { route, writeRoute } from '../../../platform/http/route';
+import { publicRoute, route, writeRoute } from '../../../platform/http/route';
 import { listOwnEvents } from '../messages/securityLog';
 import { issueSocketTicket } from './authenticator';
-import { endDevice, endOtherDevices, listDevices } from './devices';
+import { endDevice, endDeviceByHash, endOtherDevices, listDevices } from './devices';
 import { endSession } from './sessions';
 
 export const sessionRoutes = [
   writeRoute('POST /auth/sign-out', (work) => endSession(work, work.actor.sessionId)),
+
+  publicRoute('POST /auth/sign-out-by-hash', (scope, { body }) =>
+    endDeviceByHash(scope, body.tokenHash),
+  ),
 
   writeRoute('POST /auth/socket-ticket', issueSocketTicket),
 

@@ -6,6 +6,7 @@ import type { Work } from '../../../platform/work';
 import { lockWorkspace } from '../../workspace';
 import { changeAccount, createAccount, NO_WRONG_CODES } from '../accounts';
 import { factorsOf } from '../factors/factors';
+import { announceNewDevice } from '../messages/accountNews';
 import { logAttempt } from '../messages/securityLog';
 import type { Holder } from '../passwords/proof';
 import { endSession, startSession } from '../sessions/sessions';
@@ -51,6 +52,7 @@ export async function completeSignIn(
   });
   if (replacedSessionId) await endSession(work, replacedSessionId);
   await logAttempt(work, holder.user, 'signed_in', { method });
+  if (holder.onNewDevice) await announceNewDevice(work, holder.user);
   const proof = { passedSecondFactor: bit(method !== null), authenticatedAt: work.now };
   const signedIn = await startSession(work, holder, proof);
   return { ...signedIn, notice: holder.account.notice ?? undefined };

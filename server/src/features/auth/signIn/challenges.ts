@@ -1,4 +1,5 @@
 import { MINUTE } from '@groupware/core/time';
+import { bit } from '../../../platform/database';
 import { noChangeTo } from '../../../platform/database/updates';
 import { ApiError, invalidField } from '../../../platform/errors';
 import { hashToken, newToken } from '../../../platform/ids';
@@ -40,6 +41,7 @@ export async function openChallenge(
       userId: holder.user.id,
       purpose,
       sessionId,
+      onNewDevice: bit(holder.onNewDevice ?? false),
       expiresAt: work.now + CHALLENGE_MS,
     })
     .returningAll()

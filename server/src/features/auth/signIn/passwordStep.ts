@@ -22,13 +22,13 @@ export async function signIn(scope: Visit<Scope>, credentials: Credentials) {
   const { password, deviceToken } = credentials;
   const user = await findTypedUser(scope, credentials);
   const account = await findAccount(scope, user?.id ?? '');
-  const allowance =
-    deviceToken && isKnownDevice(scope, account, deviceToken)
-      ? allowanceOf(scope, deviceToken)
-      : typedAllowance(scope, credentials);
+  const isKnown = deviceToken !== undefined && isKnownDevice(scope, account, deviceToken);
+  const allowance = isKnown ? allowanceOf(scope, deviceToken) : typedAllowance(scope, credentials);
   const claim = { user, account, password, allowance, refusal: wrongCredentials };
   const settle = await provePassword(scope, claim);
-  return answerWithCode(scope, async (work) => admit(work, await settle(work)));
+  return answerWithCode(scope, async (work) =>
+    admit(work, { ...(await settle(work)), onNewDevice: !isKnown }),
+  );
 }
 
 /** A whole sign-in, second factor included, whose session replaces the caller's. */

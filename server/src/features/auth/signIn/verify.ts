@@ -5,9 +5,9 @@ import type { Scope, Work } from '../../../platform/work';
 import { spendAuthenticatorCode } from '../factors/authenticatorCodes';
 import { confirmFactor } from '../factors/enrollment';
 import type { Verdict } from '../factors/factors';
-import { spendRecoveryCode } from '../factors/recoveryCodes';
+import { recoveryCodesLeft, spendRecoveryCode } from '../factors/recoveryCodes';
 import { spendSentCode } from '../factors/sentCodes';
-import { logChange } from '../messages/securityLog';
+import { announcePassword, announceRecoveryCode } from '../messages/accountNews';
 import { replacePassword } from '../passwords/change';
 import { commit } from '../visit';
 import type { Visit } from '../visit';
@@ -67,11 +67,18 @@ async function finish(work: Visit<Work>, held: HeldChallenge, { method }: CodeAt
   await closeChallenge(work, challenge);
   if (challenge.newPasswordHash) {
     account = await replacePassword(work, account, challenge.newPasswordHash);
-    await logChange(work, held.user, 'password_changed');
+    await announcePassword(work, held.user, 'password_changed');
+  }
+  if (method === 'recovery') {
+    await announceRecoveryCode(work, held.user, await recoveryCodesLeft(work, held.user.id));
   }
   const pending = challenge.purpose === 'enroll' ? held.offered[0] : undefined;
   const confirmed = pending && (await confirmFactor(work, held, pending));
-  const holder = { user: confirmed?.user ?? held.user, account };
+  const holder = {
+    user: confirmed?.user ?? held.user,
+    account,
+    onNewDevice: challenge.onNewDevice === 1,
+  };
   const signedIn = await completeSignIn(work, holder, method, challenge.sessionId);
   return { ...signedIn, recoveryCodes: confirmed?.recoveryCodes };
 }
