@@ -100,6 +100,36 @@ describe('between colleagues', () => {
     expect([await subjects(ada, 'draft'), await subjects(ben, 'inbox')]).toEqual([[], ['Plan']]);
   });
 
+  test('an edit of an older version replaces no draft, whether it is saved or sent', async () => {
+    const { ada, ben } = await team();
+    const first = { to: [ben.email], cc: [], subject: 'Plan', body: 'One', attachmentIds: [] };
+    const { id } = await ada.post('/mail/drafts', first);
+    const newer = { ...first, body: 'Two', attachmentIds: [await upload(ada)] };
+    const save = (mail) => ada.send('PUT', `/mail/drafts/${id}`, { ...mail, expected: first });
+    expect([(await save(newer)).status, (await save(newer)).status]).toEqual([200, 200]);
+
+    const stale = { ...first, subject: 'Old plan' };
+    const refused = refusal(409, 'conflict', {
+      changed: ['body', 'attachmentIds'],
+      current: newer,
+    });
+    expect(await save(stale)).toMatchObject(refused);
+    const sending = { ...stale, draftId: id, expected: first };
+    expect(await ada.send('POST', '/mail', sending)).toMatchObject(refused);
+    expect(await folder(ada, 'draft')).toMatchObject([newer]);
+    await ada.post('/mail', { ...sending, expected: newer });
+    expect(await subjects(ben, 'inbox')).toEqual(['Old plan']);
+  });
+
+  test('a mail whose answer was lost is not delivered again after a long weekend', async () => {
+    const { ada, ben } = await team();
+    const send = () => ada.send('POST', '/mail', { to: [ben.email] }, { 'idempotency-key': 'k' });
+    const { body } = await send();
+    server.clock.advance(4 * DAY);
+    await server.runJobs();
+    expect((await send()).body.id).toBe(body.id);
+  });
+
   test('codes, invites and resets never land in the app’s own Mail', async () => {
     const { company, ada, ben } = await team();
     const dee = await company.hire('Dee');

@@ -240,3 +240,16 @@ test('an admin sets the workspace up, within each setting’s limits', async () 
   }
   expect(await admin.get('/workspace')).toMatchObject(settings);
 });
+
+test('of two changes to the work sites from one list, the second is shown the first', async () => {
+  const { admin } = await server.company();
+  const add = (name) =>
+    admin.send('PATCH', '/workspace', {
+      workSites: [{ name, lat: 1, lng: 2, radius: 100 }],
+      expected: { workSites: [] },
+    });
+  const answers = await Promise.all([add('Quay'), add('Depot')]);
+  expect(statuses(answers)).toEqual([200, 409]);
+  const { workSites } = await admin.get('/workspace');
+  expect(answers.find(({ status }) => status === 409).body.current).toMatchObject({ workSites });
+});

@@ -84,6 +84,8 @@ declare module '../api' {
     'message.new': Message;
     /** It was edited, deleted or reacted to. */
     'message.updated': Message;
+    /** The answer to `message.withdraw`: the room does not show it. */
+    'message.withdrawn': { roomId: string; clientId: string };
     'message.read': { roomId: string; userId: string; messageId: string; seq: number };
     'poll.updated': Poll;
     typing: { roomId: string; userId: string };

@@ -68,3 +68,6 @@ export const readSchema = shape({ roomId: id().required(), messageId: id() });
 export type ReadMark = InferType<typeof readSchema>;
 
 export const inRoomSchema = shape({ roomId: id().required() });
+
+export const withdrawalSchema = shape({ roomId: id().required(), clientId: id().required() });
+export type Withdrawal = InferType<typeof withdrawalSchema>;

@@ -1,5 +1,11 @@
 import type { Count, Page } from '../api';
-import { draftSchema, mailChangesSchema, mailQuerySchema, newMailSchema } from '../mail';
+import {
+  draftChangesSchema,
+  draftSchema,
+  mailChangesSchema,
+  mailQuerySchema,
+  newMailSchema,
+} from '../mail';
 import type { MailMessage } from '../mail';
 import { DONE, replyOf } from './route';
 import type { RouteSpecs } from './route';
@@ -25,7 +31,7 @@ export const mailRoutes = {
   },
   'PUT /mail/drafts/:id': {
     summary: 'Replace a draft',
-    body: draftSchema,
+    body: draftChangesSchema,
     reply: replyOf<MailMessage>(),
   },
   'GET /mail/:id': { summary: 'One mail', reply: replyOf<MailMessage>() },

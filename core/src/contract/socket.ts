@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { inRoomSchema, newMessageSchema, readSchema, voteSchema } from '../chat';
+import { inRoomSchema, newMessageSchema, readSchema, voteSchema, withdrawalSchema } from '../chat';
 import { joinMeetingSchema, peerSignalSchema, seatUpdateSchema } from '../meetings';
 import { shape } from '../validation';
 
@@ -10,6 +10,8 @@ export const CLIENT_EVENTS = {
   /** Answered with `pong`. A browser cannot see the protocol's own pings. */
   ping: nothing,
   'message.send': newMessageSchema,
+  /** Takes back a `message.send`, whether or not it arrived. Answered with `message.withdrawn`. */
+  'message.withdraw': withdrawalSchema,
   'poll.vote': voteSchema,
   read: readSchema,
   typing: inRoomSchema,

@@ -44,5 +44,7 @@ export type PostChanges = InferType<typeof postChangesSchema>;
 export const postQuerySchema = shape({ ...pageFields, communityId: id() });
 export type PostQuery = InferType<typeof postQuerySchema>;
 
-export const commentSchema = shape({ text: filledText(2000).required(), mentions: mentions() });
+export const commentText = () => filledText(2000).required();
+
+export const commentSchema = shape({ text: commentText(), mentions: mentions() });
 export type CommentInput = InferType<typeof commentSchema>;

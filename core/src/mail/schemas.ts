@@ -24,12 +24,19 @@ export const draftSchema = shape({
 });
 export type MailDraft = InferType<typeof draftSchema>;
 
+/** The saved draft as it was last seen. If it has changed since, the answer is 409. */
+const expected = draftSchema.optional();
+
+export const draftChangesSchema = draftSchema.shape({ expected });
+export type MailDraftChanges = InferType<typeof draftChangesSchema>;
+
 export const newMailSchema = shape({
   ...contentFields,
   to: addresses().min(1, 'Add someone to send it to.').required(),
   cc: addresses(),
   /** The saved draft that this mail takes the place of. */
   draftId: id(),
+  expected,
 });
 export type NewMail = InferType<typeof newMailSchema>;
 

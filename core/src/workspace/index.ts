@@ -44,7 +44,7 @@ export const countryCode = () =>
 export const currencyCode = () =>
   textThat((code) => /^[A-Z]{3}$/.test(code), 'Enter a three-letter currency code, such as EUR.');
 
-export const workspaceChangesSchema = shape({
+const workspaceSettingsSchema = shape({
   name: companyName(),
   mfaRequired: flag(),
   ownMobileEditable: flag(),
@@ -54,5 +54,11 @@ export const workspaceChangesSchema = shape({
   timeZone: timeZone(),
   country: countryCode().nullable(),
   currency: currencyCode().nullable(),
+});
+export type WorkspaceSettings = InferType<typeof workspaceSettingsSchema>;
+
+export const workspaceChangesSchema = workspaceSettingsSchema.shape({
+  /** Settings as they were last seen. If one has changed since, the answer is 409. */
+  expected: workspaceSettingsSchema.optional(),
 });
 export type WorkspaceChanges = InferType<typeof workspaceChangesSchema>;

@@ -216,3 +216,22 @@ test.runIf(inject('postgresUrl'))('a message crosses to a socket on another proc
   const sent = await say(ada, room, '긴'.repeat(4000));
   expect(await far.next('message.new')).toEqual(sent);
 });
+
+test('a withdrawn message is deleted if it had arrived, and only by its sender', async () => {
+  const { ada, ben, cy, room } = await scene();
+  const withdraw = ({ socket }, clientId) => {
+    socket.emitEvent('message.withdraw', { roomId: room.id, clientId });
+    return socket.next('message.withdrawn');
+  };
+  const { id, clientId } = await say(ada, room, 'Wrong room');
+  await withdraw(ben, clientId);
+  expect(await withdraw(ada, 'never-arrived')).toMatchObject({ clientId: 'never-arrived' });
+  const outsider = await refusalOf(cy, 'message.withdraw', { roomId: room.id, clientId });
+  expect(outsider.status).toBe(404);
+  expect(await textsIn(ben, room)).toEqual(['Wrong room']);
+
+  await withdraw(ada, clientId);
+  await withdraw(ada, clientId);
+  expect(await ben.socket.next('message.updated')).toMatchObject({ id, deleted: true });
+  expect(await textsIn(ben, room)).toEqual(['']);
+});

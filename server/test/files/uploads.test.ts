@@ -3,11 +3,19 @@ import { existsSync, statSync } from 'node:fs';
 import disk, { open } from 'node:fs/promises';
 import { request } from 'node:http';
 import { syncBuiltinESMExports } from 'node:module';
+import { uploadId } from '@groupware/core/files';
 import { DAY, HOUR } from '@groupware/core/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { contentPath } from '../../src/features/files';
-import { refusal, sharedServer } from '../support';
-import { CHUNK_HEADERS, download, requestUpload, startUpload, upload } from '../support/files';
+import { atOnce, refusal, sharedServer } from '../support';
+import {
+  CHUNK_HEADERS,
+  download,
+  requestUpload,
+  startUpload,
+  upload,
+  uploadHeaders,
+} from '../support/files';
 
 const server = await sharedServer();
 const MB = 1024 ** 2;
@@ -16,8 +24,8 @@ const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
 const holds = async (member, id, content) =>
   expect((await download(member, id)).bytes.equals(content)).toBe(true);
 
-/** Promises all of `bytes` in one chunk, sends 2.5 MB of it, and leaves the connection open. */
-async function sendHalf(member, { id, path }) {
+/** Promises all of `bytes` in one chunk, sends `length` of them, and leaves the connection open. */
+function beginChunk(member, path, length) {
   const headers = {
     ...CHUNK_HEADERS,
     authorization: `Bearer ${member.token}`,
@@ -25,7 +33,12 @@ async function sendHalf(member, { id, path }) {
     'content-length': bytes.length,
   };
   const call = request(server.url + path, { method: 'PATCH', agent: false, headers });
-  call.on('error', () => undefined).write(bytes.subarray(0, 2.5 * MB));
+  call.on('error', () => undefined).write(bytes.subarray(0, length));
+  return call;
+}
+
+async function sendHalf(member, { id, path }) {
+  const call = beginChunk(member, path, 2.5 * MB);
   await eventually(() =>
     expect(statSync(contentPath(server.platform, id)).size).toBeGreaterThan(MB),
   );
@@ -86,6 +99,39 @@ test('a dropped connection keeps what had arrived', async () => {
   const offset = await file.offset();
   await file.send(offset, bytes.subarray(offset));
   await holds(admin, file.id, bytes);
+});
+
+test('a link that is cut again and again fails no upload', async () => {
+  const { admin } = await server.company();
+  const { id, path } = await startUpload(admin, 'video.mp4', bytes.length);
+  const row = server.platform.db.selectFrom('files').select('writer').where('id', '=', id);
+  const isWriting = async () => (await row.executeTakeFirst()).writer !== null;
+  for (let cuts = 0; cuts < 4; cuts++) {
+    const call = beginChunk(admin, path, 1000);
+    await eventually(async () => expect(await isWriting()).toBe(true));
+    call.destroy();
+    await eventually(async () => expect(await isWriting()).toBe(false));
+  }
+  expect(await admin.get(`/files/${id}`)).toMatchObject({ uploadState: 'uploading' });
+});
+
+test('an upload that is started again with its key is the same file, for that user alone', async () => {
+  const company = await server.company();
+  const [ada, ben] = [company.admin, await company.hire('Ben')];
+  const headers = { ...uploadHeaders(4, { filename: 'a.txt' }), 'idempotency-key': 'once' };
+  const start = (member) => member.send('POST', '/files', undefined, headers);
+  const id = uploadId(ada.id, 'once');
+  const created = { status: 201, headers: { location: `/files/uploads/${id}` } };
+  expect(await atOnce(3, () => start(ada))).toMatchObject([created, created, created]);
+
+  const startWhole = () =>
+    ada.send('POST', '/files', Buffer.from('text'), { ...headers, ...CHUNK_HEADERS });
+  const chunk = { ...CHUNK_HEADERS, 'upload-offset': 0 };
+  await ada.send('PATCH', created.headers.location, Buffer.from('note'), chunk);
+  expect((await startWhole()).headers).toMatchObject({ ...created.headers, 'upload-offset': '4' });
+  expect((await start(ben)).headers.location).not.toContain(id);
+  expect(await ada.list('/files')).toMatchObject([{ id, uploadState: 'ready' }]);
+  await holds(ada, id, Buffer.from('note'));
 });
 
 test('another process takes over from a stalled request, which then changes nothing', async () => {
@@ -160,7 +206,20 @@ test('an upload fails when its device says so, or falls silent', async () => {
   server.clock.advance(HOUR);
   await server.runJobs();
   expect(await states()).toEqual(['failed', 'failed', 'ready']);
-  expect(await admin.list('/notifications')).toMatchObject([{ refId: silent.id }]);
+  expect(await admin.list('/notifications')).toMatchObject([
+    { refId: silent.id },
+    { refId: reported.id },
+  ]);
+});
+
+test('an attachment that fails is notified, and one that was cancelled is not', async () => {
+  const { admin } = await server.company();
+  const start = (name) => startUpload(admin, name, 9, { purpose: 'attachment' });
+  const [failed, cancelled] = [await start('a'), await start('b')];
+  await admin.delete(`/files/${cancelled.id}`);
+  server.clock.advance(HOUR);
+  await server.runJobs();
+  expect(await admin.list('/notifications')).toMatchObject([{ refId: failed.id, link: '/drive' }]);
 });
 
 test('an attachment stays out of Drive, and goes if nothing ever uses it', async () => {

@@ -1,7 +1,7 @@
 import type { ServerEvents } from '@groupware/core/api';
 import { prepared } from '../../platform/database/prepared';
 import { defineSignal } from '../../platform/events';
-import type { Scope, Work } from '../../platform/work';
+import type { Acting, Scope, Work } from '../../platform/work';
 import { presentMessage } from './messageViews';
 import type { MessageRow } from './tables';
 
@@ -15,7 +15,7 @@ interface Audience {
 }
 
 type MessageEvent = 'message.new' | 'message.updated' | 'poll.updated';
-type MemberEvent = 'message.read' | 'typing';
+type MemberEvent = 'message.read' | 'message.withdrawn' | 'typing';
 
 const messageSignal = defineSignal<Audience & { event: MessageEvent; id: string }>('chat.message');
 const memberSignal = defineSignal<
@@ -37,6 +37,14 @@ export const publishActivity = <Name extends MemberEvent>(
   data: ServerEvents[Name],
   exceptId?: string,
 ) => work.broadcast(memberSignal, { event, data, roomId: data.roomId, exceptId });
+
+export const confirmWithdrawal = (work: Acting<Work>, data: ServerEvents['message.withdrawn']) =>
+  work.broadcast(memberSignal, {
+    event: 'message.withdrawn',
+    data,
+    roomId: data.roomId,
+    onlyId: work.actor.id,
+  });
 
 const membersOf = prepared((db, { roomId }: Audience) =>
   db.selectFrom('rooms').select('memberIds').where('id', '=', roomId),

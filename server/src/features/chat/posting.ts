@@ -58,11 +58,12 @@ export function withText(typed: string, { hasFiles, poll }: Pick<MessageRow, 'ha
   return { text, hasFiles, poll, shared: hasFiles || bit(linksIn(text).length > 0) };
 }
 
-const sentBefore = prepared((db, { senderId, clientId }: { senderId: string; clientId: string }) =>
-  db
-    .selectFrom('messages')
-    .select(['id', 'roomId'])
-    .where((message) => message.and({ senderId, clientId })),
+export const sentBefore = prepared(
+  (db, { senderId, clientId }: { senderId: string; clientId: string }) =>
+    db
+      .selectFrom('messages')
+      .select(['id', 'roomId', 'deleted'])
+      .where((message) => message.and({ senderId, clientId })),
 );
 
 /** A resend stores nothing: its sender alone hears of the first copy again. */

@@ -4,9 +4,11 @@ import { publishActivity } from './live';
 import { vote } from './polls';
 import { sendMessage } from './posting';
 import { markRead } from './reading';
+import { withdrawMessage } from './withdrawing';
 
 export const socketEvents = [
   socketEvent('message.send', sendMessage),
+  socketEvent('message.withdraw', withdrawMessage),
   socketEvent('poll.vote', vote),
   socketEvent('read', markRead),
   socketEvent('typing', async (work, { roomId }) => {

@@ -9,8 +9,10 @@ import { validate } from '../../platform/validate';
 import { transact } from '../../platform/work';
 import type { Acting, Scope } from '../../platform/work';
 import { findOwnFile } from './access';
-import { contentPath, createContent, removeContent, requireRoom, writeAt } from './storage';
+import { removeContentIfOrphaned } from './cleanUp';
+import { contentPath, createContent, requireRoom, writeAt } from './storage';
 import { beginUpload, recordChunk } from './uploadState';
+import type { ChunkProgress } from './uploadState';
 
 const BLOCK_BYTES = 1024 * 1024;
 const UNKNOWN_TYPE = 'application/octet-stream';
@@ -42,7 +44,7 @@ export class UploadStore extends DataStore {
       await createContent(platform, id);
       await transact(platform, (work) => beginUpload({ ...work, actor }, file, metadata));
     } catch (error) {
-      await removeContent(platform, id);
+      await removeContentIfOrphaned(this.scope, id);
       throw error;
     }
     return upload;
@@ -63,7 +65,7 @@ export class UploadStore extends DataStore {
       .returning('id')
       .executeTakeFirstOrThrow(takenOver);
 
-    const progress = { id, writer, received: offset, whole: false };
+    const progress: ChunkProgress = { id, writer, received: offset, outcome: 'failed' };
     const content = await open(contentPath(platform, id), 'r+');
     let isRecorded;
     try {
@@ -73,7 +75,10 @@ export class UploadStore extends DataStore {
         await writeAt(content, block, progress.received);
         progress.received += block.length;
       }
-      progress.whole = true;
+      progress.outcome = 'whole';
+    } catch (error) {
+      if (chunk.errored === error) progress.outcome = 'cut';
+      throw error;
     } finally {
       // What came before a break is kept too, so that the next try starts there.
       await content.sync().finally(() => content.close());

@@ -5,11 +5,11 @@ import { changeFile, deleteFile, listDrive } from './drive';
 import { changeFolder, createFolder, deleteFolder, findFolder, toFolder } from './folders';
 import { ensurePreview } from './previews';
 import { toFile } from './tables';
-import { answerTus } from './uploads';
+import { answerTus, createUpload } from './uploads';
 
 const uploadRoutes = [
   route('OPTIONS /files', answerTus),
-  route('POST /files', answerTus),
+  route('POST /files', createUpload),
   route('HEAD /files/uploads/:id', answerTus),
   route('PATCH /files/uploads/:id', answerTus),
 ];

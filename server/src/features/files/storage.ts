@@ -21,12 +21,12 @@ export async function requireRoom({ settings }: Platform, bytes: number) {
   throw Object.assign(new Error('DATA_DIR has no room for an upload'), { code: 'ENOSPC' });
 }
 
-/** Makes an empty file whose name survives a power cut. */
+/** Makes an empty file, unless there is one, whose name survives a power cut. */
 export async function createContent(platform: Platform, fileId: string) {
   const path = contentPath(platform, fileId);
   const shard = dirname(path);
   const isNewShard = await mkdir(shard, { recursive: true });
-  await flush(path, 'wx');
+  await flush(path, 'a');
   await flush(shard, 'r');
   if (!isNewShard) return;
   await flush(dirname(shard), 'r');

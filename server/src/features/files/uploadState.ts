@@ -38,23 +38,28 @@ export async function beginUpload(
       fingerprint,
       createdAt: work.now,
     })
+    .onConflict((repeated) => repeated.doNothing())
     .execute();
   await expectMore(work, file.id);
   if (purpose === 'drive') markDriveStale(work, work.actor.id);
   else await release(work, [file.id], work.now + UNATTACHED_MS);
 }
 
-/**
- * Records bytes that are on disk, and whether their chunk arrived whole. Gives false if another
- * request has taken the upload over.
- */
-export async function recordChunk(
-  work: Work,
-  { id, writer, received, whole }: { id: string; writer: string; received: number; whole: boolean },
-) {
+export interface ChunkProgress {
+  id: string;
+  writer: string;
+  received: number;
+  /** A `cut` link is no failure here: only the device knows whether it had gone offline. */
+  outcome: 'whole' | 'cut' | 'failed';
+}
+
+/** Records bytes that are on disk. Gives false if another request has taken the upload over. */
+export async function recordChunk(work: Work, { id, writer, received, outcome }: ChunkProgress) {
+  const whole = outcome === 'whole';
+  const added = Number(outcome === 'failed');
   const file = await work.db
     .updateTable('files')
-    .set((row) => ({ received, writer: null, failures: whole ? 0 : row('failures', '+', 1) }))
+    .set((row) => ({ received, writer: null, failures: whole ? 0 : row('failures', '+', added) }))
     .where((row) => row.and({ id, writer }))
     .returningAll()
     .executeTakeFirst();
@@ -81,8 +86,9 @@ export async function markFailed(work: Work, id: string) {
     .where((row) => row.and({ id, uploadState: 'uploading' }))
     .returningAll()
     .executeTakeFirst();
-  // An attachment's failure shows in the form that it was picked in, and nowhere else.
-  if (file?.place !== 'drive') return;
+  if (!file || file.place === 'deleted') return;
   markDriveStale(work, file.ownerId);
-  await aboutUpload.notify(work, [file.ownerId], { kind: 'upload_failed', refId: id });
+  // With no actor, since it is the owner's device that reports it, and the owner must still be told.
+  const unattended = { ...work, actor: undefined };
+  await aboutUpload.notify(unattended, [file.ownerId], { kind: 'upload_failed', refId: id });
 }

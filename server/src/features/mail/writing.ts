@@ -1,6 +1,7 @@
-import type { MailDraft, NewMail } from '@groupware/core/mail';
+import type { MailDraftChanges, NewMail } from '@groupware/core/mail';
 import { canonical } from '@groupware/core/text';
 import { conflict } from '../../platform/errors';
+import { requireAsExpected } from '../../platform/expected';
 import { newId } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
@@ -8,11 +9,11 @@ import { activeUsers } from '../people';
 import { changeCopy } from './mailbox';
 import { aboutMail } from './notifications';
 import { sendOutside } from './outside';
-import { mailFiles } from './reading';
+import { getMail, mailFiles } from './reading';
 import type { MailCopyRow } from './tables';
 
 /** Saves a new draft, or replaces the one with `draftId`. */
-export async function saveDraft(work: Acting<Work>, draft: MailDraft, draftId?: string) {
+export async function saveDraft(work: Acting<Work>, draft: MailDraftChanges, draftId?: string) {
   const { db, actor, now } = work;
   const { to = [], cc = [], subject = '', body = '', attachmentIds = [] } = draft;
   const id = draftId ?? newId();
@@ -24,8 +25,10 @@ export async function saveDraft(work: Acting<Work>, draft: MailDraft, draftId?: 
     body,
   };
   if (draftId) {
-    const { home } = await changeCopy(work, id, { folder: 'draft', updatedAt: now });
+    const { home } = await changeCopy(work, id, { mailId: id });
     if (home !== 'draft') throw conflict('This mail has been sent already.');
+    requireAsExpected(await getMail(work, id), draft, 'This draft was changed on another device.');
+    await changeCopy(work, id, { folder: 'draft', updatedAt: now });
     await db.updateTable('mails').set(content).where('id', '=', id).execute();
   } else {
     const mail = { ...content, id, senderId: actor.id, pending: '[]', undelivered: '[]' };

@@ -5,6 +5,7 @@ import { bit } from '../../platform/database';
 import { noChangeTo } from '../../platform/database/updates';
 import { ApiError } from '../../platform/errors';
 import { defineEvent } from '../../platform/events';
+import { requireAsExpected } from '../../platform/expected';
 import { newId } from '../../platform/ids';
 import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Actor, Scope, Work } from '../../platform/work';
@@ -105,8 +106,10 @@ const SUFFIX_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 const randomSuffix = () =>
   Array.from({ length: 4 }, () => SUFFIX_ALPHABET[randomInt(SUFFIX_ALPHABET.length)]).join('');
 
-export async function changeWorkspace(work: Acting<Work>, changes: WorkspaceChanges) {
+export async function changeWorkspace(work: Acting<Work>, given: WorkspaceChanges) {
+  const { expected: _, ...changes } = given;
   const before = await lockWorkspace(work, work.actor.workspaceId);
+  requireAsExpected(before, given, 'Someone else has just changed this setting.');
   const { id, ...columns } = toRow({ ...before, ...changes });
   const row = await work.db
     .updateTable('workspaces')

@@ -2,6 +2,9 @@ import { DAY } from '@groupware/core/time';
 import type { FastifyRequest } from 'fastify';
 import type { Acting, Work } from '../work';
 
+/** A draft keeps its key, and may be sent again after a long weekend. */
+const KEPT_MS = 7 * DAY;
+
 /** Runs a POST once per `Idempotency-Key` and user, and gives its first answer from then on. */
 export async function oncePerKey(
   { db, now, actor, platform: { secrets } }: Acting<Work>,
@@ -15,7 +18,7 @@ export async function oncePerKey(
   // On a conflict this waits for the other transaction, and then returns what that one stored.
   const { answer: first } = await db
     .insertInto('idempotencyKeys')
-    .values({ key, answer: '', expiresAt: now + DAY })
+    .values({ key, answer: '', expiresAt: now + KEPT_MS })
     .onConflict((existing) => existing.column('key').doUpdateSet({ key }))
     .returning('answer')
     .executeTakeFirstOrThrow();

@@ -36,6 +36,8 @@ export async function* talking({ worker, colleague, room, photoId, day, serial }
       poll: { question: 'Lunch?', options: ['Soup', 'Noodles'], multi: true, closesAt },
     });
     yield emit(socket, 'poll.vote', { pollId: poll.id, optionIds: [poll.options[0].id] });
+    const { clientId } = yield send('message.send#regretted', { text: 'Never mind' });
+    yield emit(socket, 'message.withdraw', { roomId, clientId }, 'message.withdrawn');
     yield emit(socket, 'read', { roomId, messageId: id });
     yield ask(worker, 'POST /polls/:id/close', { id: poll.id });
     yield ask(worker, 'PATCH /messages/:id', { id, body: { text: 'The new plan' } });
