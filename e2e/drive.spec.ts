@@ -27,6 +27,7 @@ test('an upload fails after three tries, and resumes after the app and server re
   await expect(button(page, 'Resume Site survey.zip')).toBeVisible({ timeout: 30_000 });
   await scene(page, 'drive-failed');
   await expect.poll(() => admin.list('/files')).toMatchObject([{ uploadState: 'failed' }]);
+  expect(await admin.list('/notifications')).toMatchObject([{ kind: 'upload_failed' }]);
 
   isCut = false;
   await server.restart();

@@ -1,8 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { nextPick } from 'expo-document-picker';
 import { shared } from 'expo-sharing';
 import { download, upload } from '../../../server/test/support/files';
-import { useConnection } from '../../src/api/connection';
 import { goOffline, launch, newCompany, press, type } from '../support/app';
 
 test('a file of several chunks is uploaded into a folder, and shared', async () => {
@@ -39,7 +38,7 @@ test('a PDF opens in the phone’s viewer, which checks certificates', async () 
   });
 });
 
-test('an upload that failed offline is resumed', async () => {
+test('an upload that was chosen offline goes on by itself, even after a restart', async () => {
   const { admin } = await newCompany();
   await launch(admin, '/drive');
   await screen.findByText('Nothing here yet');
@@ -47,9 +46,9 @@ test('an upload that failed offline is resumed', async () => {
   nextPick('notes.txt', 'Some notes');
   await press('Upload a file');
   await press('Choose a photo');
-  await screen.findByText('Upload failed. Offline, try again');
-  useConnection.setState({ online: true });
-  await press('Resume notes.txt');
+  await screen.findByText(/Waiting for a connection/);
+  cleanup();
+  await launch(admin, '/drive');
   await screen.findByRole('button', { name: 'Actions for notes.txt' });
   const [{ id }] = await admin.list('/files');
   expect(String((await download(admin, id)).bytes)).toBe('Some notes');

@@ -21,5 +21,9 @@ export const failedWith = (error: unknown, ...codes: string[]): error is Request
 export const isFinal = (error: unknown) =>
   error instanceof RequestError && [403, 404, 422].includes(error.status);
 
+/** The server answered, and did nothing. After any other failure it may have done the work. */
+export const wasRefused = (error: unknown) =>
+  error instanceof RequestError && error.status >= 400 && error.status < 500;
+
 export const messageOf = (error: unknown) =>
   error instanceof RequestError ? error.message : t('common.unexpected');

@@ -27,15 +27,24 @@ export const unreadMailQuery = queryOptions({
   queryFn: () => call('GET /mail/unread'),
 });
 
+/** The saved draft that a write takes the place of, with its content as last seen. */
+interface Replaced {
+  draftId: string;
+  expected: MailDraft;
+}
+
 export const sendMail = (
   { to = [], ...mail }: MailDraft,
   idempotencyKey: string,
-  draftId?: string,
-) => call('POST /mail', { body: { ...mail, to, draftId }, idempotencyKey });
+  replaced?: Replaced,
+) => call('POST /mail', { body: { ...mail, to, ...replaced }, idempotencyKey });
 
-export const saveDraft = (draft: MailDraft, idempotencyKey: string, draftId?: string) =>
-  draftId
-    ? call('PUT /mail/drafts/:id', { params: { id: draftId }, body: draft })
+export const saveDraft = (draft: MailDraft, idempotencyKey: string, replaced?: Replaced) =>
+  replaced
+    ? call('PUT /mail/drafts/:id', {
+        params: { id: replaced.draftId },
+        body: { ...draft, expected: replaced.expected },
+      })
     : call('POST /mail/drafts', { body: draft, idempotencyKey });
 
 export const markMailRead = (id: string, read: boolean) =>

@@ -17,7 +17,8 @@ import type {
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { fetchAll, pagedQuery } from './paged';
-import { refresh, SAVED_OFFLINE } from './queryClient';
+import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
+import { rebasing } from './rebasing';
 import { receiveTodos, todoKeys } from './todoCache';
 import { findListedTodo } from './todoLists';
 
@@ -99,6 +100,12 @@ export const createTodo = (todo: NewTodo, idempotencyKey: string) =>
 
 export const changeTodo = (id: string, changes: TodoChanges) =>
   received(call('PATCH /todos/:id', { params: { id }, body: changes }));
+
+/** Changes a to-do's files, and loses none that another device has attached meanwhile. */
+export const changeTodoFiles = async (id: string, change: (fileIds: string[]) => string[]) =>
+  rebasing(await queryClient.ensureQueryData(todoQuery(id)), ({ attachmentIds }) =>
+    changeTodo(id, { attachmentIds: change(attachmentIds), expected: { attachmentIds } }),
+  );
 
 export const changeTodos = (change: BulkChange) =>
   receivedMany(call('POST /todos/bulk', { body: change }));

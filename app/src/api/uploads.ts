@@ -1,79 +1,81 @@
 import type { ErrorBody } from '@groupware/core/api';
-import { MAX_UPLOAD_FAILURES } from '@groupware/core/files';
 import type { UploadMetadata } from '@groupware/core/files';
-import { MINUTE, SECOND } from '@groupware/core/time';
+import { MINUTE } from '@groupware/core/time';
 import { Upload } from 'tus-js-client';
 import type { DetailedError, HttpResponse } from 'tus-js-client';
-import type { PickedFile } from '../helpers/pickFiles';
+import type { FileBytes } from '../helpers/openPicked.types';
+import type { FileFacts } from '../helpers/pickFiles';
 import { addressOf } from './client';
 import { useConnection } from './connection';
 import { offlineError, RequestError } from './errors';
 
 const CHUNK_BYTES = 5 * 1024 ** 2;
 const SILENCE_MS = MINUTE;
-const RETRY_DELAYS = Array.from({ length: MAX_UPLOAD_FAILURES - 1 }, (_, n) => SECOND * 4 ** n);
 
 export type Destination = Pick<UploadMetadata, 'folderId' | 'purpose'>;
 
 interface Outgoing {
-  source: PickedFile;
+  id: string;
+  idempotencyKey: string;
+  file: FileFacts;
+  bytes: FileBytes;
   destination: Destination;
-  /** The file on the server to go on with. */
-  fileId?: string;
+  /** Asks the server first how far it has got. */
+  isBegun: boolean;
 }
 
 interface Transfer extends Outgoing {
   signal: AbortSignal;
-  onCreated: (fileId: string) => void;
   onProgress: (bytesSent: number) => void;
+  onChunkStored: (bytesStored: number) => void;
 }
 
-/** Sends a file by tus, a chunk at a time, and gives its id. It never settles once aborted. */
-export const sendFile = ({ signal, onCreated, onProgress, ...file }: Transfer) =>
-  new Promise<string>((resolve, reject) => {
-    if (!useConnection.getState().online) throw offlineError();
-    let silence: ReturnType<typeof setTimeout> | undefined;
-    const createdId = () => upload.url?.split('/').pop() ?? '';
+/** One try at sending a file by tus, a chunk at a time. */
+export function sendFile({ signal, onProgress, onChunkStored, ...outgoing }: Transfer) {
+  const ended = new AbortController();
+  const onEnd = (cleanUp: () => unknown) => ended.signal.addEventListener('abort', cleanUp);
 
-    function stop() {
-      clearTimeout(silence);
-      void upload.abort();
-    }
-    function fail(response?: HttpResponse | null) {
-      // In this order, since stopping wipes the response.
-      reject(explain(response));
-      stop();
-    }
+  return new Promise<unknown>((resolve, reject) => {
+    if (!useConnection.getState().online) throw offlineError();
+    const cut = () => reject(offlineError());
+
     // tus has no time-out, and a connection can go quiet without closing.
+    let silence: ReturnType<typeof setTimeout> | undefined;
     function expectNews() {
       clearTimeout(silence);
-      silence = setTimeout(() => fail(), SILENCE_MS);
+      silence = setTimeout(cut, SILENCE_MS);
     }
 
     const upload = new Upload(new Blob(), {
-      ...tusOptions(file),
-      onBeforeRequest(call) {
+      ...tusOptions(outgoing),
+      onBeforeRequest(request) {
         expectNews();
-        call.setHeader('Authorization', `Bearer ${useConnection.getState().token}`);
+        request.setHeader('Authorization', `Bearer ${useConnection.getState().token}`);
       },
-      onUploadUrlAvailable: () => onCreated(createdId()),
       onProgress(bytesSent) {
         expectNews();
         onProgress(bytesSent);
       },
-      onSuccess() {
-        clearTimeout(silence);
-        resolve(createdId());
-      },
-      onError: (error) => fail((error as DetailedError).originalResponse),
+      onChunkComplete: (_, bytesStored) => onChunkStored(bytesStored),
+      onSuccess: resolve,
+      onError: (error) => reject(explain((error as DetailedError).originalResponse)),
     });
-    signal.addEventListener('abort', stop);
+    signal.addEventListener('abort', cut);
+    onEnd(useConnection.subscribe(({ online }) => online || cut()));
+    onEnd(() => {
+      signal.removeEventListener('abort', cut);
+      clearTimeout(silence);
+      return upload.abort();
+    });
     upload.start();
-  });
+  }).finally(() => ended.abort());
+}
 
-function tusOptions({ source, destination, fileId }: Outgoing): Upload['options'] {
-  const { name: filename, mime: filetype, fingerprint, size, read } = source;
-  const { folderId = '', purpose = '' } = destination;
+function tusOptions(outgoing: Outgoing): Upload['options'] {
+  const { id, idempotencyKey, isBegun } = outgoing;
+  const { name: filename, mime: filetype, fingerprint } = outgoing.file;
+  const { size, read } = outgoing.bytes;
+  const { folderId = '', purpose = '' } = outgoing.destination;
   const slice = async (start: number, end: number) => ({
     value: await read(start, end),
     done: false,
@@ -84,21 +86,18 @@ function tusOptions({ source, destination, fileId }: Outgoing): Upload['options'
     fingerprint: () => Promise.resolve(fingerprint),
     storeFingerprintForResuming: false,
     endpoint: addressOf('POST /files', {}),
-    uploadUrl: fileId && addressOf('PATCH /files/uploads/:id', { id: fileId }),
+    uploadUrl: isBegun ? addressOf('HEAD /files/uploads/:id', { id }) : null,
+    headers: { 'Idempotency-Key': idempotencyKey },
     metadata: { filename, filetype, fingerprint, folderId, purpose },
     chunkSize: CHUNK_BYTES,
-    retryDelays: RETRY_DELAYS,
-    onShouldRetry: ({ originalResponse }) => !isFinal(originalResponse),
-    onAfterResponse(call, response) {
+    retryDelays: null,
+    onAfterResponse(request, response) {
       // tus would start again from nothing, though the server is only busy or restarting.
       const isInTrouble = response.getStatus() >= 400 && response.getStatus() !== 404;
-      if (call.getMethod() === 'HEAD' && isInTrouble) throw offlineError();
+      if (request.getMethod() === 'HEAD' && isInTrouble) throw offlineError();
     },
   };
 }
-
-const isFinal = (response: HttpResponse | null) =>
-  [401, 403, 404, 413, 422].includes(response?.getStatus() ?? 0);
 
 function explain(response: HttpResponse | null | undefined) {
   if (!response?.getHeader('content-type')?.startsWith('application/json')) return offlineError();

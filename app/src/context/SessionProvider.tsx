@@ -7,6 +7,7 @@ import { meQuery } from '../api/people';
 import { workspaceQuery } from '../api/workspace';
 import { dismissOverlays } from '../stores/overlays';
 import { wipeUnsentWork } from '../helpers/storage';
+import { closeUnsentWork } from '../stores/unsentWork';
 import { forgetSession, restoreSession, saveSession, saveToken } from './savedSession';
 import { SessionContext } from './session';
 import type { Session } from './session';
@@ -51,9 +52,14 @@ export function SessionProvider({ children }: PropsWithChildren) {
       async signOut(next = '/') {
         // Offline, the server's side of the session is left to expire.
         endOwnSession().catch(() => undefined);
-        useConnection.setState({ token: null });
-        setState({ identity: null, landing: next });
-        await wipeUnsentWork();
+        closeUnsentWork();
+        try {
+          // First, or the sign-in screen would tell of it.
+          if (user) await wipeUnsentWork(user.id);
+        } finally {
+          useConnection.setState({ token: null });
+          setState({ identity: null, landing: next });
+        }
       },
     }),
     [identity, user, workspace, landing, deferLink],

@@ -3,8 +3,9 @@ import { rememberDevice } from '../api/auth';
 import { restoreServer, useConnection } from '../api/connection';
 import { openDeviceCache, wipeDeviceCache } from '../api/deviceCache';
 import { wipeCachedFiles } from '../helpers/cachedFiles';
-import { stored, wipeUnsentWork } from '../helpers/storage';
+import { stored } from '../helpers/storage';
 import { vault } from '../helpers/vault';
+import { closeUnsentWork, openUnsentWork } from '../stores/unsentWork';
 import { savedChallenge } from './savedChallenge';
 import type { Identity } from './session';
 
@@ -23,7 +24,7 @@ export async function restoreSession(): Promise<Identity | null> {
     restoreServer(),
   ]);
   if (!token || !identity) return null;
-  await openDeviceCache(identity.user.id);
+  await Promise.all([openDeviceCache(identity.user.id), openUnsentWork(identity.user.id)]);
   useConnection.setState({ token });
   return identity;
 }
@@ -31,22 +32,20 @@ export async function restoreSession(): Promise<Identity | null> {
 export async function saveSession({ token, user, workspace, deviceToken }: SignedIn) {
   // What someone else left on this device, a half-finished sign-in included, is not this user's.
   wipeCachedFiles();
-  await Promise.all([
-    wipeDeviceCache(),
-    savedChallenge.remove(),
-    wipeUnsentWork({ exceptOf: user.id }),
-  ]);
+  await Promise.all([wipeDeviceCache(), savedChallenge.remove()]);
   await Promise.all([
     saveToken(token),
     rememberDevice(deviceToken),
     savedIdentity.write({ user, workspace }),
     lastSignIn.write({ workspaceCode: workspace.code, email: user.email }),
     openDeviceCache(user.id),
+    openUnsentWork(user.id),
   ]);
   useConnection.setState({ token });
 }
 
 export async function forgetSession() {
+  closeUnsentWork();
   await Promise.all([
     vault.remove(TOKEN_KEY),
     savedChallenge.remove(),

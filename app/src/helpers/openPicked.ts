@@ -22,6 +22,12 @@ export async function openPicked({ uri, size }: PickedAsset): Promise<FileBytes>
   };
 }
 
+/** After a restart. Only the app's own copy can be read then: access to another's has ended. */
+export function reopenPicked({ uri, size }: PickedAsset): FileBytes | undefined {
+  const file = uri.startsWith('file:') ? new File(uri) : undefined;
+  return file?.exists && file.size === size ? bytesOf(file) : undefined;
+}
+
 const bytesOf = (file: File): FileBytes => ({
   size: file.size,
   read: (start, end) => Promise.resolve(readPart(file, start, end)),

@@ -9,12 +9,20 @@ import { Platform } from 'react-native';
 import { openPicked } from './openPicked';
 import type { FileBytes } from './openPicked.types';
 
-export interface PickedFile extends FileBytes {
+/** What can be saved of a picked file. */
+export interface FileFacts {
   name: string;
   mime: string;
+  size: number;
+  uri: string;
   /** The same whenever this very file is picked again, unchanged. */
   fingerprint: string;
 }
+
+export type PickedFile = FileFacts & FileBytes;
+
+const fingerprintOf = (name: string, size: number, lastModified: number) =>
+  `${name} ${size} ${lastModified}`;
 
 const JPEG_QUALITY = 0.9;
 
@@ -29,10 +37,10 @@ export async function pickDocuments(options: { multiple?: boolean; type?: string
     copyToCacheDirectory: !isAndroid,
   });
   const files = (assets ?? []).map(async (asset): Promise<PickedFile> => {
-    const { name, mimeType, lastModified } = asset;
+    const { name, uri, mimeType, lastModified } = asset;
     const bytes = await openPicked(asset);
-    const fingerprint = `${name} ${bytes.size} ${lastModified}`;
-    return { ...bytes, name, mime: mimeType ?? '', fingerprint };
+    const fingerprint = fingerprintOf(name, bytes.size, lastModified);
+    return { ...bytes, name, uri, mime: mimeType ?? '', fingerprint };
   });
   return Promise.all(files);
 }
@@ -51,8 +59,12 @@ export async function pickPhotos({ multiple = false } = {}) {
   for (const picked of assets ?? []) {
     const asset = isAndroid && isHeic(picked) ? await asJpeg(picked) : picked;
     const bytes = await openPicked(asset);
-    const fingerprint = `${asset.assetId ?? asset.uri} ${bytes.size}`;
-    photos.push({ ...bytes, name: nameOf(asset), mime: asset.mimeType ?? '', fingerprint });
+    const { uri, file } = asset;
+    const name = nameOf(asset);
+    const fingerprint = file
+      ? fingerprintOf(name, bytes.size, file.lastModified)
+      : `${asset.assetId ?? uri} ${bytes.size}`;
+    photos.push({ ...bytes, name, uri, mime: asset.mimeType ?? '', fingerprint });
   }
   return photos;
 }

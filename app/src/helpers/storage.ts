@@ -38,11 +38,22 @@ export const storedKeys = async (prefix: string) =>
 
 const UNSENT = 'unsent/';
 
-/** Drafts and the outbox: kept through an ended session, for that same user alone. */
+/** Drafts, uploads and the outbox: kept through an ended session, for that same user alone. */
 export const unsentWork = <Value>(userId: string, name: string) =>
   stored<Value>(`${UNSENT}${userId}/${name}`);
 
-export async function wipeUnsentWork({ exceptOf }: { exceptOf?: string } = {}) {
-  const keys = await storedKeys(UNSENT);
-  await AsyncStorage.multiRemove(keys.filter((key) => key.split('/')[1] !== exceptOf));
+/** A user's unsent work whose names start with `prefix`, each with the rest of its name. */
+export async function readUnsentWork<Value>(userId: string, prefix: string) {
+  const start = `${UNSENT}${userId}/${prefix}`;
+  const entries = await AsyncStorage.multiGet(await storedKeys(start));
+  return entries.flatMap(([key, json]) =>
+    json === null ? [] : [[key.slice(start.length), JSON.parse(json) as Value] as const],
+  );
 }
+
+export const usersWithUnsentWork = async () => [
+  ...new Set((await storedKeys(UNSENT)).map((key) => key.split('/')[1] ?? '')),
+];
+
+export const wipeUnsentWork = async (userId: string) =>
+  AsyncStorage.multiRemove(await storedKeys(`${UNSENT}${userId}/`));

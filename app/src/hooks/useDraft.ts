@@ -1,34 +1,56 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useSession } from '../context/session';
-import { unsentWork } from '../helpers/storage';
+import { useShallow } from 'zustand/react/shallow';
+import { areAlike } from '../helpers/formValues';
+import { useDrafts, waitingDrafts } from '../stores/drafts';
+import { DraftBinding } from './DraftBinding';
 
-/** Keeps a form's values on the device as they are typed. Gives the function that drops them. */
+export interface DraftOptions {
+  /** Keeps what is entered on the device, under this name, until it is saved. */
+  draft?: string;
+  /** The form starts from a record, and offers a choice if that has changed under its draft. */
+  editsRecord?: boolean;
+}
+
+export type FormDraft = NonNullable<ReturnType<typeof useDraft<FieldValues>>>;
+
+const subscribeToNothing = () => () => undefined;
+
+/** Ties a form to its draft, if it has a name. `start` is what it shows without one. */
 export function useDraft<Values extends FieldValues>(
-  { reset, subscribe }: UseFormReturn<Values>,
-  name: string | undefined,
+  { getValues, reset, subscribe }: UseFormReturn<Values>,
+  start: Values,
+  { draft: name = '', editsRecord = false }: DraftOptions,
 ) {
-  const userId = useSession().identity?.user.id;
-  const draft = useMemo(
-    () => (name && userId ? unsentWork<Values>(userId, `draft/${name}`) : null),
-    [name, userId],
+  const binding = useMemo(
+    () => (name ? new DraftBinding({ getValues, reset, subscribe }, name) : undefined),
+    [getValues, reset, subscribe, name],
   );
+  const startJson = JSON.stringify(start);
+  useEffect(() => binding?.startFrom(JSON.parse(startJson) as Values), [binding, startJson]);
+  useEffect(() => binding?.bind(), [binding]);
 
-  useEffect(() => {
-    if (!draft) return;
-    let typed = false;
-    void draft.read().then((values) => {
-      if (values && !typed) reset(values, { keepDefaultValues: true });
-    });
-    return subscribe({
-      formState: { values: true },
-      callback({ values, name: changedField }) {
-        if (!changedField) return;
-        typed = true;
-        void draft.write(values);
-      },
-    });
-  }, [draft, reset, subscribe]);
-
-  return () => void draft?.remove();
+  const shown = useSyncExternalStore(binding?.shown.subscribe ?? subscribeToNothing, () =>
+    binding?.shown.getState(),
+  );
+  const state = useDrafts(
+    useShallow((all) => {
+      const sending = all.drafts.filter(({ id }) => all.sendingIds.includes(id));
+      const waiting = waitingDrafts(name, all);
+      const own = waiting.find(({ id }) => id === shown?.id);
+      const hasMoved = own && !areAlike(own.base ?? {}, start) && !areAlike(own.values, start);
+      return {
+        isRestored: Boolean(shown?.isRestored),
+        /** The record has changed since this draft was begun. */
+        isOutdated: editsRecord && Boolean(hasMoved),
+        mayHaveArrived: own?.attempt !== undefined,
+        isEarlierOnItsWay: sending.some((draft) => draft.name === name && draft.id !== shown?.id),
+        hasOthers: waiting.some((draft) => draft !== own),
+        isUnsaved: all.isUnsaved && own !== undefined,
+      };
+    }),
+  );
+  if (!binding) return undefined;
+  const { clear, discard, showOther, rebase, send } = binding;
+  return { ...state, clear, discard, showOther, rebase, send };
 }

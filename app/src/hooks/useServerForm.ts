@@ -1,15 +1,19 @@
 import type { CacheTopic } from '@groupware/core/api';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { DefaultValues, FieldValues, Path, Resolver, UseFormReturn } from 'react-hook-form';
 import type { AnyObjectSchema, Schema } from 'yup';
-import { messageOf, RequestError } from '../api/errors';
+import { failedWith, messageOf, RequestError } from '../api/errors';
 import { refresh } from '../api/queryClient';
+import { t } from '../i18n';
+import { attemptWith } from '../stores/drafts';
+import type { Attempt } from '../stores/drafts';
+import { showToast } from '../stores/toast';
 import { useDraft } from './useDraft';
+import type { DraftOptions, FormDraft } from './useDraft';
 
-interface Options<Values extends FieldValues, Result> {
+interface Options<Values extends FieldValues, Result> extends DraftOptions {
   /** From `core`, so that the form and the server hold one set of rules. */
   schema: Schema<Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
@@ -17,8 +21,8 @@ interface Options<Values extends FieldValues, Result> {
   /** The cached topics that saving makes stale. */
   refreshes?: readonly CacheTopic[];
   onSaved?: (result: Result) => unknown;
-  /** Keeps what is typed on the device, under this name, until it is saved. */
-  draft?: string;
+  /** For a form with a draft that takes one entry after another. Any other closes once saved. */
+  staysOpen?: boolean;
 }
 
 export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -30,20 +34,27 @@ export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Va
   shownFields: Set<string>;
   /** By field, a reason why the form cannot be sent yet, such as an upload under way. */
   blockers: Map<string, string>;
-  keepsDraft: boolean;
+  draft?: FormDraft;
 }
 
 export function useServerForm<Values extends FieldValues, Result>(
   options: Options<Values, Result>,
 ): ServerForm<Values> {
-  const { schema, defaultValues, send, refreshes = [], onSaved } = options;
+  const { schema, defaultValues, send, refreshes = [], onSaved, staysOpen } = options;
   const resolver = yupResolver(schema as unknown as AnyObjectSchema) as Resolver<Values>;
   const form = useForm<Values>({ defaultValues, resolver });
-  const discardDraft = useDraft(form, options.draft);
+  const draft = useDraft(form, defaultValues as Values, options);
   const [failure, setFailure] = useState<string | null>(null);
   const [shownFields] = useState(() => new Set<string>());
   const [blockers] = useState(() => new Map<string, string>());
-  const attempt = useRef({ sending: false, payload: '', key: '' });
+  const [inOrder] = useState(oneAtATime);
+  const lastAttempt = useRef<Attempt>(undefined);
+  const isSubmitting = useRef(false);
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
 
   function showErrors(fields: Record<string, string | undefined>, fallback: string) {
     const inline = Object.entries(fields)
@@ -57,46 +68,73 @@ export function useServerForm<Values extends FieldValues, Result>(
     if (inline.length === 0) setFailure(fallback);
   }
 
+  async function sendWithoutDraft(write: (idempotencyKey: string) => Promise<Result>) {
+    lastAttempt.current = attemptWith(form.getValues(), lastAttempt.current);
+    const result = await write(lastAttempt.current.idempotencyKey);
+    lastAttempt.current = undefined;
+    return { result, isEdited: false };
+  }
+
   async function save(values: Values) {
-    // The same values keep their key, so a retry after a lost answer creates nothing new.
-    const payload = JSON.stringify(values);
-    if (payload !== attempt.current.payload)
-      Object.assign(attempt.current, { payload, key: randomUUID() });
+    const refreshAll = () => refreshes.forEach((topic) => void refresh(topic));
+    const write = (key: string) => inOrder(() => send(values, key));
     try {
-      const result = await send(values, attempt.current.key);
-      attempt.current.payload = '';
-      discardDraft();
-      for (const key of refreshes) void refresh(key);
-      await onSaved?.(result);
+      const { result, isEdited } = await (draft?.send(write, staysOpen) ?? sendWithoutDraft(write));
+      refreshAll();
+      if (isEdited) showToast(t('unsent.editedMeanwhile'));
+      else await onSaved?.(result);
     } catch (error) {
-      showErrors((error instanceof RequestError && error.body.fields) || {}, messageOf(error));
+      const reason = messageOf(error);
+      if (failedWith(error, 'conflict')) refreshAll();
+      if (isShown.current)
+        showErrors((error instanceof RequestError && error.body.fields) || {}, reason);
+      else
+        showToast(t(draft ? 'unsent.failedButKept' : 'unsent.failed', { reason }), {
+          isError: true,
+        });
     }
   }
 
   function submit() {
-    const [reason] = blockers.values();
+    const [reason] = draft?.isOutdated ? [t('unsent.chooseVersion')] : blockers.values();
     if (reason) return setFailure(reason);
-    if (attempt.current.sending) return;
-    attempt.current.sending = true;
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
     setFailure(null);
     void form
-      .handleSubmit(save, (errors) => {
-        const [name, error] = Object.entries(errors)[0] ?? [];
-        const isShown = [...shownFields].some((shown) => shown.split('.')[0] === name);
-        if (name && !isShown) setFailure(firstMessage(error) ?? null);
-      })()
-      .finally(() => (attempt.current.sending = false));
+      .handleSubmit(
+        (values) => (staysOpen ? void save(values) : save(values)),
+        (errors) => {
+          const [name, error] = Object.entries(errors)[0] ?? [];
+          const hasField = [...shownFields].some((shown) => shown.split('.')[0] === name);
+          if (name && !hasField) setFailure(firstMessage(error) ?? null);
+        },
+      )()
+      .finally(() => (isSubmitting.current = false));
   }
 
-  const busy = form.formState.isSubmitting;
+  const afresh = (change: () => void) => () => {
+    setFailure(null);
+    change();
+  };
   return {
     ...form,
     submit,
-    busy,
+    busy: form.formState.isSubmitting,
     failure,
     shownFields,
     blockers,
-    keepsDraft: Boolean(options.draft),
+    draft: draft && { ...draft, discard: afresh(draft.discard), rebase: afresh(draft.rebase) },
+  };
+}
+
+/** Gives a function that runs each task after the one before it has ended. */
+function oneAtATime() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>) => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
   };
 }
 

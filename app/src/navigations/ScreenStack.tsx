@@ -9,6 +9,7 @@ import { basePath } from '../helpers/host';
 import { guardLastTap } from '../stores/tapGuard';
 import { stackHeaderOptions } from './stackHeader';
 import { t } from '../i18n';
+import { closeOwnScreen } from '../routing/closeOwnScreen';
 import { darkPalette } from '../styles/palettes';
 import type { Palette } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
@@ -90,6 +91,7 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
     >
       <LinkConfigContext value={config}>
         <Stack.Navigator
+          UNSTABLE_router={closeOwnScreen}
           screenOptions={({ navigation }) => ({
             ...headerOptions(colors),
             ...stackHeaderOptions(navigation.goBack),

@@ -6,7 +6,7 @@ import { approvalScreens } from '../screens/Approvals';
 import { attendanceScreens } from '../screens/Attendance';
 import { calendarScreens } from '../screens/Calendar';
 import { ChatBackground, chatScreens } from '../screens/Chat';
-import { driveScreens } from '../screens/Drive';
+import { driveScreens, UploadsBackground } from '../screens/Drive';
 import { feedScreens } from '../screens/Feed';
 import { leaveScreens } from '../screens/Leave';
 import { mailScreens } from '../screens/Mail';
@@ -56,6 +56,7 @@ export function SignedInStack() {
         <PushBackground />
         <TodosBackground />
         <ChatBackground />
+        <UploadsBackground />
       </ScreenStack>
     </GestureHandlerRootView>
   );

@@ -8,18 +8,21 @@ import { Column } from '../Layout';
 import { ListRow } from '../ListRow';
 import { CardSkeleton } from '../States';
 import { FileRow } from './FileRow';
-import { UploadRows } from './UploadRows';
+import { UploadRow } from './UploadRow';
 import type { Attachments } from './useAttachments';
 
-/** What is about to be attached: the files that are ready, then those on their way. */
+/** What is about to be attached, in the order that it was picked. */
 export function AttachmentTray({ tray }: { tray: Attachments }) {
-  if (tray.ids.length === 0 && !tray.busy) return null;
+  if (tray.ids.length === 0) return null;
   return (
     <Column gap="xs">
-      {tray.ids.map((id) => (
-        <ChosenFile key={id} id={id} tray={tray} />
-      ))}
-      <UploadRows group={tray.group} />
+      {tray.ids.map((id) =>
+        tray.unfinishedIds.includes(id) ? (
+          <UploadRow key={id} id={id} />
+        ) : (
+          <ChosenFile key={id} id={id} tray={tray} />
+        ),
+      )}
     </Column>
   );
 }

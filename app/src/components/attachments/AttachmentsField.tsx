@@ -8,11 +8,15 @@ import { Column } from '../Layout';
 import { AttachmentTray } from './AttachmentTray';
 import { useAttachments } from './useAttachments';
 
-/** The form's value is a list of file ids; with `photo`, one image's id or null. */
+/**
+ * The form's value is a list of file ids; with `photo`, one image's id or null. The form must keep
+ * a draft, which owns the uploads.
+ */
 export function AttachmentsField<Values extends FieldValues>(
   props: FieldProps<Values> & { photo?: boolean },
 ) {
   const { form, name, photo = false } = props;
+  if (!form.draft) throw new Error('A form with attachments needs a draft');
   const { value, setValue, frame } = useField<string[] | string, Values>(props);
   const tray = useAttachments(
     [value ?? []].flat(),

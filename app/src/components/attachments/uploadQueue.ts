@@ -1,106 +1,101 @@
-import { MAX_FILE_BYTES } from '@groupware/core/files';
-import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { useConnection } from '../../api/connection';
-import { messageOf } from '../../api/errors';
+import { dequal } from 'dequal/lite';
+import { failedWith, messageOf } from '../../api/errors';
 import { deleteFile, markUploadFailed } from '../../api/files';
+import { withTries } from '../../api/tries';
 import { sendFile } from '../../api/uploads';
-import type { Destination } from '../../api/uploads';
-import type { PickedFile } from '../../helpers/pickFiles';
 import { t } from '../../i18n';
+import { draftWithFile, removeFileFromDraft, useDrafts } from '../../stores/drafts';
 import { showToast } from '../../stores/toast';
-
-interface UploadRequest {
-  /** Names the form or folder that shows it. */
-  group: string;
-  source: PickedFile;
-  destination: Destination;
-  fileId?: string;
-  /** Runs before the upload leaves the queue, so that its row is never missing. */
-  onDone: (fileId: string) => unknown;
-}
-
-export interface QueuedUpload extends UploadRequest {
-  key: string;
-  sent: number;
-  failure?: string;
-  /** Present while bytes are being sent. */
-  transfer?: AbortController;
-}
+import {
+  allUploads,
+  changeUpload,
+  findUpload,
+  isStopped,
+  removeUpload,
+  showProgress,
+  useUploads,
+} from '../../stores/uploads';
+import type { QueuedUpload } from '../../stores/uploads';
+import { destinationOf, handOver } from './uploadOwners';
 
 const AT_ONCE = 3;
 
-/** Kept outside the tree, so that an upload goes on while the user does something else. */
-export const useUploadQueue = create<{ uploads: QueuedUpload[] }>(() => ({ uploads: [] }));
+const transfers = new Map<string, AbortController>();
+let session = new AbortController();
 
-const queued = () => useUploadQueue.getState().uploads;
-
-const update = (key: string, changes: Partial<QueuedUpload>) =>
-  useUploadQueue.setState({
-    uploads: queued().map((upload) => (upload.key === key ? { ...upload, ...changes } : upload)),
-  });
-
-function setQueue(uploads: QueuedUpload[]) {
-  useUploadQueue.setState({ uploads });
+/** Sends whatever is in the queue, whichever screen shows. Gives the function that stops. */
+export function runUploads() {
+  session = new AbortController();
+  const subscriptions = [useUploads.subscribe(startWaiting), useDrafts.subscribe(cancelDisowned)];
+  cancelDisowned();
   startWaiting();
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    for (const controller of [session, ...transfers.values()]) controller.abort();
+    transfers.clear();
+  };
 }
 
-const leaveQueue = (key: string) => setQueue(queued().filter((upload) => upload.key !== key));
-
-function startWaiting() {
-  const live = queued().filter(({ failure }) => !failure);
-  const room = AT_ONCE - live.filter(({ transfer }) => transfer).length;
-  for (const upload of live.filter(({ transfer }) => !transfer).slice(0, room)) void run(upload);
+export function cancelUpload({ id, isBegun }: QueuedUpload) {
+  transfers.get(id)?.abort();
+  transfers.delete(id);
+  removeUpload(id);
+  removeFileFromDraft(id);
+  // If this is lost, Drive lists the file as unfinished, and an attachment is cleaned up later.
+  if (isBegun) withTries(() => deleteFile(id), session.signal).catch(() => undefined);
 }
 
-async function run(upload: QueuedUpload) {
-  const { key, source, onDone } = upload;
-  const transfer = new AbortController();
-  let { fileId } = upload;
-  update(key, { transfer });
-  try {
-    const finishedId = await sendFile({
-      ...upload,
-      signal: transfer.signal,
-      onCreated: (id) => update(key, { fileId: (fileId = id) }),
-      onProgress: (sent) => update(key, { sent }),
-    });
-    await onDone(finishedId);
-    leaveQueue(key);
-  } catch (error) {
-    const reason = messageOf(error);
-    update(key, { failure: reason, transfer: undefined });
-    startWaiting();
-    showToast(t('files.failedNamed', { name: source.name, reason }), { isError: true });
-    // If this is lost too, the server marks the file by itself after a silence.
-    if (fileId) await markUploadFailed(fileId).catch(() => undefined);
+/** Last first, so that cancelling one never starts the next. */
+function cancelDisowned() {
+  for (const upload of [...allUploads()].reverse()) {
+    if (upload.owner.kind === 'draft' && !draftWithFile(upload.id)) cancelUpload(upload);
   }
 }
 
-export function enqueueUpload(request: UploadRequest) {
-  const { name, size } = request.source;
-  if (size > MAX_FILE_BYTES) showToast(t('files.tooLarge', { name }), { isError: true });
-  else setQueue([...queued(), { ...request, key: randomUUID(), sent: 0 }]);
+function startWaiting() {
+  const live = allUploads().filter((upload) => !isStopped(upload));
+  // A to-do lists its files as they arrive, so they go one after another.
+  const hasTurn = (upload: QueuedUpload) =>
+    upload.owner.kind !== 'todo' ||
+    upload === live.find(({ owner }) => dequal(owner, upload.owner));
+  const next = live.find((upload) => !transfers.has(upload.id) && hasTurn(upload));
+  if (next && transfers.size < AT_ONCE) void run(next);
 }
 
-export function resumeUpload({ key }: QueuedUpload) {
-  update(key, { failure: undefined });
-  startWaiting();
+async function run({ id, file }: QueuedUpload) {
+  const transfer = new AbortController();
+  const { signal } = transfer;
+  transfers.set(id, transfer);
+  try {
+    await withTries((madeHeadway) => sendOnce(id, signal, madeHeadway), signal);
+    if (signal.aborted) return;
+    transfers.delete(id);
+    removeUpload(id);
+  } catch (error) {
+    if (signal.aborted) return;
+    const reason = failedWith(error, 'offline') ? t('files.linkKeptBreaking') : messageOf(error);
+    transfers.delete(id);
+    changeUpload(id, { failure: reason });
+    showToast(t('files.failedNamed', { name: file.name, reason }), { isError: true });
+    // This makes the notification. If it is lost, the server does the same after a silence.
+    await markUploadFailed(id).catch(() => undefined);
+  }
 }
 
-export function cancelUpload({ key, transfer, fileId }: QueuedUpload) {
-  transfer?.abort();
-  leaveQueue(key);
-  if (fileId) deleteFile(fileId).catch(() => undefined);
+async function sendOnce(id: string, signal: AbortSignal, madeHeadway: () => void) {
+  const upload = findUpload(id);
+  if (!upload?.bytes) return;
+  changeUpload(id, { isBegun: true });
+  await sendFile({
+    ...upload,
+    bytes: upload.bytes,
+    destination: destinationOf(upload.owner),
+    signal,
+    onProgress: (sent) => showProgress(id, sent),
+    onChunkStored(sent) {
+      madeHeadway();
+      changeUpload(id, { sent });
+    },
+  });
+  await handOver(upload);
 }
-
-export function cancelGroup(group: string) {
-  // Last first, so that cancelling one never starts the next.
-  for (const upload of [...queued()].reverse()) if (upload.group === group) cancelUpload(upload);
-}
-
-useConnection.subscribe(({ token }) => {
-  if (token || queued().length === 0) return;
-  for (const { transfer } of queued()) transfer?.abort();
-  setQueue([]);
-});

@@ -7,6 +7,7 @@ import { Column } from '../Layout';
 import { Callout } from '../Callout';
 import { confirm } from '../overlays/prompts';
 import { BottomSheet } from '../overlays/BottomSheet';
+import { DraftStatus } from './DraftStatus';
 
 interface Props<Values extends FieldValues> {
   form: ServerForm<Values>;
@@ -39,7 +40,7 @@ export function FormSheet<Values extends FieldValues>({
   onClose,
   children,
 }: FormSheetProps<Values>) {
-  const wouldLoseText = form.formState.isDirty && !form.keepsDraft;
+  const wouldLoseText = form.formState.isDirty && !form.draft;
   async function close() {
     const question = {
       title: t('common.discardTitle'),
@@ -50,6 +51,7 @@ export function FormSheet<Values extends FieldValues>({
   }
   return (
     <BottomSheet title={title} onClose={close} footer={<Submit form={form} label={label} />}>
+      <DraftStatus draft={form.draft} />
       {children}
     </BottomSheet>
   );

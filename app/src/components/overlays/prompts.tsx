@@ -12,17 +12,19 @@ interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   destructive?: boolean;
 }
 
-export async function confirm({ title, message, confirmLabel, destructive }: Question) {
+export async function confirm(question: Question) {
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive } = question;
   const answer = await present<true>((close) => (
     <BottomSheet
       title={title}
       onClose={close}
       footer={
         <Row>
-          <Button grow kind="secondary" label={t('common.cancel')} onPress={close} />
+          <Button grow kind="secondary" label={cancelLabel} onPress={close} />
           <Button
             grow
             kind={destructive ? 'danger' : 'primary'}

@@ -36,6 +36,8 @@ export const chat = {
   message: 'Message',
   send: 'Send',
   sending: 'Sending',
+  discarding: 'Discarding',
+  replyingToEarlier: 'Replying to an earlier message',
   notSent: 'Not sent',
   outboxNotSaved: 'This device could not save your unsent messages. Keep the app open.',
   tooLong: {

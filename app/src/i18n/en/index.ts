@@ -19,6 +19,7 @@ import { settings } from './settings';
 import { signIn } from './signIn';
 import { todoTransfer } from './todoTransfer';
 import { todos } from './todos';
+import { unsent } from './unsent';
 import { workdays } from './workdays';
 
 export const en = {
@@ -43,5 +44,6 @@ export const en = {
   signIn,
   todoTransfer,
   todos,
+  unsent,
   workdays,
 };

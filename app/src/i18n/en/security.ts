@@ -74,10 +74,6 @@ export const security = {
   signOutOthers: 'End all other sessions',
   signedOut: 'Signed out there',
   activity: 'Recent sign-ins',
-  unsentWarning: {
-    one: '1 chat message has not been sent, and will be lost.',
-    other: '%{count} chat messages have not been sent, and will be lost.',
-  },
   ownMobile: 'People may edit their own mobile',
   ownMobileHint: 'Otherwise SMS can be set up only for the number on file.',
   people: 'People’s sign-in',

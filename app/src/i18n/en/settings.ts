@@ -7,6 +7,7 @@ export const settings = {
   payDayHint: 'A day of the month, from 1 to 28',
   workSites: 'Work sites',
   workSitesHint: 'A clock-in is marked as outside when it is not within any site’s radius.',
+  siteChanged: 'Someone else has just changed or removed this site.',
   addSite: 'Add work site',
   editSite: 'Edit work site',
   unnamedSite: 'Site %{number}',

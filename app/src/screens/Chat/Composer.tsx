@@ -1,7 +1,8 @@
 import { MAX_MESSAGE_LENGTH } from '@groupware/core/chat';
-import type { MessageExcerpt, RoomDetail } from '@groupware/core/chat';
+import type { RoomDetail } from '@groupware/core/chat';
 import type { PersonRef } from '@groupware/core/people';
-import { useEffect, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
+import type { Ref } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import type { TextInput } from 'react-native';
@@ -9,73 +10,69 @@ import { AttachmentTray } from '../../components/attachments/AttachmentTray';
 import { useAttachments } from '../../components/attachments/useAttachments';
 import { IconButton } from '../../components/Button';
 import { Dock } from '../../components/Dock';
-import { Column, Row } from '../../components/Layout';
+import { DraftStatus } from '../../components/form/DraftStatus';
 import { MentionSuggestions } from '../../components/MentionSuggestions';
 import { MessageBox } from '../../components/MessageBox';
 import { Callout } from '../../components/Callout';
 import { useIdentity } from '../../context/session';
+import { stillNamed, usePickedPeople } from '../../hooks/pickedPeople';
 import { useDraft } from '../../hooks/useDraft';
 import { t } from '../../i18n';
-import { Quote } from './MessageContent';
 import { outbox } from './outbox';
 import { openPollForm } from './PollSheet';
+import { ReplyTarget } from './ReplyTarget';
 import { useStyles } from './Room.styles';
 import { useReportTyping } from './TypingLine';
 
-interface Draft {
+type Draft = {
   text: string;
-  /** Those picked from the list, which tells two people of one name apart. */
   picked: PersonRef[];
   attachmentIds: string[];
+  replyToId: string | null;
+};
+
+const EMPTY: Draft = { text: '', picked: [], attachmentIds: [], replyToId: null };
+
+export interface ComposerHandle {
+  replyTo: (messageId: string) => void;
 }
 
-const EMPTY: Draft = { text: '', picked: [], attachmentIds: [] };
-
-interface Props {
-  room: RoomDetail;
-  replyTo: MessageExcerpt | null;
-  onReplyEnd: () => void;
-}
-
-export function Composer({ room, replyTo, onReplyEnd }: Props) {
+export function Composer({ room, ref }: { room: RoomDetail; ref: Ref<ComposerHandle> }) {
   const styles = useStyles();
   const myId = useIdentity().user.id;
   const input = useRef<TextInput>(null);
   const form = useForm({ defaultValues: EMPTY });
-  const discardDraft = useDraft(form, `room/${room.id}`);
-  const [text, picked, attachmentIds] = useWatch({
+  const draft = useDraft(form, EMPTY, { draft: `room/${room.id}` });
+  const [text, attachmentIds, replyToId] = useWatch({
     control: form.control,
-    name: ['text', 'picked', 'attachmentIds'],
+    name: ['text', 'attachmentIds', 'replyToId'],
   });
+  const pickPerson = usePickedPeople(form, text);
   const [caret, setCaret] = useState<number>();
   const tray = useAttachments(attachmentIds, (ids) => form.setValue('attachmentIds', ids));
   const reportTyping = useReportTyping(room.id);
-  useEffect(() => {
-    if (replyTo) input.current?.focus();
-  }, [replyTo]);
+  useImperativeHandle(ref, () => ({
+    replyTo(messageId) {
+      form.setValue('replyToId', messageId);
+      input.current?.focus();
+    },
+  }));
 
   const excess = text.length - MAX_MESSAGE_LENGTH;
   const canSend = (text.trim() !== '' || attachmentIds.length > 0) && excess <= 0 && !tray.busy;
 
   function send() {
     // Read afresh, since a second tap can come before the next render.
-    const draft = form.getValues();
-    if (draft.text === '' && draft.attachmentIds.length === 0) return;
-    outbox.add({
-      roomId: room.id,
-      text: draft.text.trim(),
-      mentions: draft.picked.filter(({ name }) => text.includes(`@${name}`)).map(({ id }) => id),
-      attachmentIds: draft.attachmentIds,
-      replyToId: replyTo?.id,
-    });
-    form.reset(EMPTY);
-    discardDraft();
-    onReplyEnd();
+    const { picked, ...message } = form.getValues();
+    if (message.text === '' && message.attachmentIds.length === 0) return;
+    const mentions = stillNamed(message.text, picked);
+    outbox.add({ ...message, roomId: room.id, text: message.text.trim(), mentions });
+    draft?.clear();
   }
 
-  function complete(completed: string, { id, name }: PersonRef) {
+  function complete(completed: string, person: PersonRef) {
     form.setValue('text', completed);
-    form.setValue('picked', [...picked, { id, name }]);
+    pickPerson(person);
     setCaret(undefined);
     input.current?.focus();
   }
@@ -88,15 +85,15 @@ export function Composer({ room, replyTo, onReplyEnd }: Props) {
         people={room.members.filter(({ id }) => id !== myId)}
         onPick={complete}
       />
-      {replyTo && (
-        <Row>
-          <Column grow>
-            <Quote message={replyTo} />
-          </Column>
-          <IconButton icon="close" label={t('chat.cancelReply')} onPress={onReplyEnd} />
-        </Row>
+      <DraftStatus draft={draft} />
+      {replyToId !== null && (
+        <ReplyTarget
+          roomId={room.id}
+          id={replyToId}
+          onCancel={() => form.setValue('replyToId', null)}
+        />
       )}
-      {(tray.busy || attachmentIds.length > 0) && (
+      {attachmentIds.length > 0 && (
         <ScrollView style={styles.tray}>
           <AttachmentTray tray={tray} />
         </ScrollView>

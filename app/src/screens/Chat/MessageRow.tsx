@@ -134,7 +134,8 @@ function RoomLine({ message: { kind, text, roomId } }: { message: Message }) {
 
 export function UnsentRow({ message }: { message: Unsent }) {
   const styles = useStyles();
-  const { refusal } = message;
+  const { refusal, isDiscarded } = message;
+  const underWay = isDiscarded ? 'chat.discarding' : 'chat.sending';
   return (
     <View style={[styles.entry, styles.indented]}>
       <Row style={styles.mine}>
@@ -146,7 +147,7 @@ export function UnsentRow({ message }: { message: Unsent }) {
         </Touchable>
         <View>
           <Text variant="caption" color={refusal ? 'danger' : 'muted'}>
-            {t(refusal ? 'chat.notSent' : 'chat.sending')}
+            {t(refusal ? 'chat.notSent' : underWay)}
           </Text>
         </View>
       </Row>

@@ -1,6 +1,6 @@
 import type { MessageExcerpt, RoomDetail } from '@groupware/core/chat';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { roomQuery } from '../../api/chat';
 import { isWithdrawn } from '../../api/queryClient';
 import { Page } from '../../components/Page';
@@ -8,6 +8,7 @@ import { Loaded } from '../../components/States';
 import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../routing/screens';
 import { Composer } from './Composer';
+import type { ComposerHandle } from './Composer';
 import { MessageList } from './MessageList';
 import { NoticeBar } from './NoticeBar';
 import { RoomActions } from './RoomActions';
@@ -26,13 +27,14 @@ export function RoomScreen({ route }: ScreenProps<'Room'>) {
 }
 
 function Conversation({ room }: { room: RoomDetail }) {
-  const [replyTo, setReplyTo] = useState<MessageExcerpt | null>(null);
+  const composer = useRef<ComposerHandle>(null);
+  const replyTo = useCallback(({ id }: MessageExcerpt) => composer.current?.replyTo(id), []);
   return (
     <>
       {room.noticeIds.length > 0 && <NoticeBar roomId={room.id} />}
-      <MessageList room={room} onReply={setReplyTo} />
+      <MessageList room={room} onReply={replyTo} />
       <TypingLine room={room} />
-      <Composer room={room} replyTo={replyTo} onReplyEnd={() => setReplyTo(null)} />
+      <Composer room={room} ref={composer} />
     </>
   );
 }

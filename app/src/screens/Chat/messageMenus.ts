@@ -87,10 +87,10 @@ export const showUnsentMenu = (message: Unsent) =>
       run: () => outbox.setRefusal(message.clientId),
     },
     copyItem(message.text),
-    {
+    !message.isDiscarded && {
       label: t('common.discard'),
       icon: 'trash-outline',
       destructive: true,
-      run: () => outbox.remove(message.clientId),
+      run: () => outbox.discard(message),
     },
   ]);

@@ -1,16 +1,19 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { driveQuery, folderQuery } from '../../api/files';
 import { withItems } from '../../api/paged';
-import { fileSources } from '../../components/attachments/fileSources';
-import { UploadRows } from '../../components/attachments/UploadRows';
+import { fileSources, uploadFiles } from '../../components/attachments/picking';
+import { UploadRow } from '../../components/attachments/UploadRow';
+import { useUploadIds } from '../../components/attachments/useAttachments';
 import { CreateButton } from '../../components/Button';
+import { SectionTitle } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { showMenu } from '../../components/overlays/prompts';
 import { PagedList } from '../../components/PagedList';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
-import { folderGroup, uploadToDrive, useUploadingIds } from './driveUploads';
+import { isStopped } from '../../stores/uploads';
+import type { QueuedUpload } from '../../stores/uploads';
 import { EntryRow } from './EntryRow';
 import { askForNewFolder } from './NameSheet';
 
@@ -19,8 +22,11 @@ export function DriveScreen({ route, navigation }: ScreenProps<'Drive'>) {
   useHeader({ title: useQuery(folderQuery(folderId)).data?.name });
 
   // Uploads from this device are shown above the list, with their progress.
-  const uploadingIds = useUploadingIds(folderId);
-  const isUploading = uploadingIds.length > 0;
+  const isHere = ({ owner }: QueuedUpload) => owner.kind === 'folder' && owner.id === folderId;
+  const uploadingIds = useUploadIds(isHere);
+  // The top of Drive has all that have stopped, so that none is left where nobody looks.
+  const elsewhereIds = useUploadIds((upload) => !folderId && isStopped(upload) && !isHere(upload));
+  const isUploading = uploadingIds.length + elsewhereIds.length > 0;
   const query = useInfiniteQuery({
     ...driveQuery({ folderId }),
     select: (data) =>
@@ -29,7 +35,7 @@ export function DriveScreen({ route, navigation }: ScreenProps<'Drive'>) {
 
   const add = () =>
     showMenu(t('files.addTitle'), [
-      ...fileSources((sources) => sources.forEach((source) => uploadToDrive(source, folderId))),
+      ...fileSources((files) => uploadFiles(files, { kind: 'folder', id: folderId })),
       { label: t('files.newFolder'), icon: 'folder-outline', run: () => askForNewFolder(folderId) },
     ]);
 
@@ -40,7 +46,15 @@ export function DriveScreen({ route, navigation }: ScreenProps<'Drive'>) {
         header={
           isUploading && (
             <Column gap="sm">
-              <UploadRows group={folderGroup(folderId)} />
+              {uploadingIds.map((id) => (
+                <UploadRow key={id} id={id} />
+              ))}
+              {elsewhereIds.length > 0 && (
+                <SectionTitle>{t('files.unfinishedElsewhere')}</SectionTitle>
+              )}
+              {elsewhereIds.map((id) => (
+                <UploadRow key={id} id={id} />
+              ))}
             </Column>
           )
         }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { deleteEntry } from '../../api/files';
 import { FileRow } from '../../components/attachments/FileRow';
 import { formatSize } from '../../components/attachments/formatSize';
+import { newUpload, pickAgain } from '../../components/attachments/picking';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Emblem } from '../../components/Emblem';
@@ -11,7 +12,7 @@ import { confirm, showMenu } from '../../components/overlays/prompts';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatWhen } from '../../i18n/format';
-import { resumeFromSource } from './driveUploads';
+import { addUpload } from '../../stores/uploads';
 import { askWhereToMove } from './MoveSheet';
 import { askForName } from './NameSheet';
 import { useDownload } from './useDownload';
@@ -44,6 +45,14 @@ export function EntryRow({ entry, openFolder }: { entry: DriveEntry; openFolder:
       onPress={() => (isReady ? navigate('File', { id: entry.id }) : resumeFromSource(entry))}
     />
   );
+}
+
+/** Goes on with an upload that another device began, once the user has shown the same file. */
+async function resumeFromSource(file: StoredFile) {
+  const picked = await pickAgain(file);
+  if (!picked) return;
+  const upload = newUpload(picked, { kind: 'folder', id: file.folderId ?? undefined });
+  addUpload({ ...upload, id: file.id, sent: file.received, isBegun: true });
 }
 
 function statusOf({ uploadState, size, received, createdAt }: StoredFile) {

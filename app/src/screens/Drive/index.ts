@@ -3,6 +3,7 @@ import { DriveScreen } from './DriveScreen';
 import { FileScreen } from './FileScreen';
 
 export { DriveTile } from './DriveTile';
+export { UploadsBackground } from './UploadsBackground';
 
 declare module '../../routing/screens' {
   interface ScreenParams {

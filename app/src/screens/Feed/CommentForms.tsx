@@ -1,77 +1,71 @@
-import type { Comment, CommentInput, PostSummary } from '@groupware/core/feed';
-import { commentSchema } from '@groupware/core/feed';
+import type { Comment, PostSummary } from '@groupware/core/feed';
+import { commentText } from '@groupware/core/feed';
+import { shape } from '@groupware/core/validation';
 import { addComment, editComment } from '../../api/feed';
 import { Dock } from '../../components/Dock';
-import { Field, useField } from '../../components/form/Field';
+import { DraftStatus } from '../../components/form/DraftStatus';
 import { FormSheet } from '../../components/form/Submit';
 import { Callout } from '../../components/Callout';
 import { present } from '../../stores/overlays';
+import { pickedField, stillNamed } from '../../hooks/pickedPeople';
+import { useEntryBox } from '../../hooks/useEntryBox';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { MentionInput, usePickedPeople } from './MentionInput';
-
-interface Options {
-  post: PostSummary;
-  /** The one being edited, if it is not new. */
-  comment?: Comment;
-  onDone: () => void;
-}
-
-function useCommentForm({ post, comment, onDone }: Options) {
-  const picked = usePickedPeople();
-  const form = useServerForm({
-    schema: commentSchema,
-    defaultValues: { text: comment?.text ?? '' },
-    send({ text }, key) {
-      const input = { text, mentions: picked.stillIn(text) };
-      return comment ? editComment(comment, input) : addComment(post.id, input, key);
-    },
-    refreshes: ['comments', 'posts'],
-    onSaved: onDone,
-    draft: comment ? undefined : `comment/${post.id}`,
-  });
-  const label = t('feed.comment');
-  const { value, setValue, frame } = useField<string, CommentInput>({ form, name: 'text', label });
-  const box = {
-    'aria-label': label,
-    communityId: post.communityId,
-    picked,
-    value: value ?? '',
-    onChangeText: setValue,
-  };
-  return { form, frame, box };
-}
+import { MentionField } from './MentionField';
+import { MentionInput } from './MentionInput';
 
 /** The box that stays at the foot of a post's screen. */
 export function CommentComposer({ post }: { post: PostSummary }) {
-  const { form, frame, box } = useCommentForm({ post, onDone: (): void => form.reset() });
-  const problem = frame.error ?? form.failure;
+  const { text, setText, pickPerson, isEmpty, failure, draft, submit } = useEntryBox({
+    rule: commentText(),
+    send: (comment, key) => addComment(post.id, comment, key),
+    refreshes: ['comments', 'posts'],
+    draft: `comment/${post.id}`,
+  });
   return (
     <Dock>
-      {problem ? <Callout tone="danger">{problem}</Callout> : null}
+      <DraftStatus draft={draft} />
+      {failure !== null && <Callout tone="danger">{failure}</Callout>}
       <MentionInput
-        {...box}
+        aria-label={t('feed.comment')}
         placeholder={t('feed.writeComment')}
-        send={{
-          label: t('feed.sendComment'),
-          disabled: form.busy || box.value.trim() === '',
-          onPress: form.submit,
-        }}
+        communityId={post.communityId}
+        value={text}
+        onChangeText={setText}
+        onPickPerson={pickPerson}
+        send={{ label: t('feed.sendComment'), disabled: isEmpty, onPress: submit }}
       />
     </Dock>
   );
 }
 
 export const openCommentEditor = (post: PostSummary, comment: Comment) =>
-  present((close) => <CommentSheet post={post} comment={comment} onDone={() => close()} />);
+  present((close) => <CommentSheet post={post} comment={comment} close={() => close()} />);
 
-function CommentSheet(options: Options) {
-  const { form, frame, box } = useCommentForm(options);
+const editSchema = shape({ text: commentText(), picked: pickedField() });
+
+interface Props {
+  post: PostSummary;
+  comment: Comment;
+  close: () => void;
+}
+
+function CommentSheet({ post, comment, close }: Props) {
+  const form = useServerForm({
+    schema: editSchema,
+    defaultValues: { text: comment.text },
+    send: ({ text, picked }) => editComment(comment, { text, mentions: stillNamed(text, picked) }),
+    refreshes: ['comments', 'posts'],
+    onSaved: close,
+  });
   return (
-    <FormSheet form={form} title={t('feed.editComment')} onClose={options.onDone}>
-      <Field {...frame}>
-        <MentionInput {...box} invalid={Boolean(frame.error)} autoFocus />
-      </Field>
+    <FormSheet form={form} title={t('feed.editComment')} onClose={close}>
+      <MentionField
+        form={form}
+        name="text"
+        label={t('feed.comment')}
+        communityId={post.communityId}
+      />
     </FormSheet>
   );
 }

@@ -26,6 +26,8 @@ function CommunityFormSheet({ community, close }: Props) {
       community ? changeCommunity(community.id, values) : createCommunity(values, key),
     refreshes: ['communities'],
     onSaved: close,
+    draft: `community/${community?.id ?? 'new'}`,
+    editsRecord: community !== undefined,
   });
   const title = t(community ? 'feed.editCommunity' : 'feed.newCommunity');
   return (

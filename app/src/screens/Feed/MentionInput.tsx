@@ -19,21 +19,9 @@ import { t } from '../../i18n';
 
 const NAMES_FETCHED = '10';
 
-/** Remembers who was picked from the suggestions, since two members may share a name. */
-export function usePickedPeople() {
-  const [picked, setPicked] = useState<PersonRef[]>([]);
-  return {
-    add: (person: PersonRef) => setPicked([...picked.filter(({ id }) => id !== person.id), person]),
-    stillIn: (text = '') =>
-      picked.filter(({ name }) => text.includes(`@${name}`)).map(({ id }) => id),
-  };
-}
-
-export type PickedPeople = ReturnType<typeof usePickedPeople>;
-
 interface Props extends InputProps {
   communityId: string;
-  picked: PickedPeople;
+  onPickPerson: (person: PersonRef) => void;
   value: string;
   onChangeText: (text: string) => void;
   /** Adds the buttons for bold, italic and lists. */
@@ -43,7 +31,7 @@ interface Props extends InputProps {
 }
 
 /** A box that offers a community's members after an `@`. The server searches: there may be many. */
-export function MentionInput({ communityId, picked, rich, send, ...box }: Props) {
+export function MentionInput({ communityId, onPickPerson, rich, send, ...box }: Props) {
   const { user } = useIdentity();
   const input = useRef<TextInput>(null);
   // Null until the box reports one, and then the caret is taken to be at the end.
@@ -82,7 +70,7 @@ export function MentionInput({ communityId, picked, rich, send, ...box }: Props)
         caret={end}
         people={itemsOf(members).filter(({ id }) => id !== user.id)}
         onPick={(text, person) => {
-          picked.add(person);
+          onPickPerson(person);
           rewrite(text);
         }}
       />

@@ -1,19 +1,17 @@
-import type { NewPost, PostSummary } from '@groupware/core/feed';
+import type { PostSummary } from '@groupware/core/feed';
 import { newPostSchema } from '@groupware/core/feed';
 import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { changePost, createPost, myCommunitiesQuery } from '../../api/feed';
 import { AttachmentsField } from '../../components/attachments/AttachmentsField';
 import { SelectField } from '../../components/form/ChoiceFields';
-import { Field, useField } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/Submit';
 import { present } from '../../stores/overlays';
+import { pickedField, stillNamed } from '../../hooks/pickedPeople';
 import { useServerForm } from '../../hooks/useServerForm';
-import type { ServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { useStyles } from './Feed.styles';
-import { MentionInput, usePickedPeople } from './MentionInput';
-import type { PickedPeople } from './MentionInput';
+import { MentionField } from './MentionField';
 
 /** Resolves to the post, if one was made. It starts in General unless a community is given. */
 export const writePost = (communityId = '') =>
@@ -24,6 +22,8 @@ export const editPost = (post: PostSummary) =>
     <PostFormSheet post={post} communityId={post.communityId} close={close} />
   ));
 
+const formSchema = newPostSchema.shape({ picked: pickedField() });
+
 interface Props {
   post?: PostSummary;
   communityId: string;
@@ -33,21 +33,21 @@ interface Props {
 function PostFormSheet({ post, communityId, close }: Props) {
   const { data: communities = [] } = useQuery(myCommunitiesQuery);
   const generalId = communities.find(({ isGeneral }) => isGeneral)?.id ?? '';
-  const picked = usePickedPeople();
   const form = useServerForm({
-    schema: newPostSchema,
+    schema: formSchema,
     defaultValues: {
       communityId: communityId || generalId,
       body: post?.body ?? '',
       attachmentIds: post?.attachmentIds ?? [],
     },
-    send({ communityId, ...typed }, key) {
-      const content = { ...typed, mentions: picked.stillIn(typed.body) };
+    send({ communityId, picked, ...typed }, key) {
+      const content = { ...typed, mentions: stillNamed(typed.body, picked) };
       return post ? changePost(post.id, content) : createPost({ ...content, communityId }, key);
     },
     refreshes: ['posts'],
     onSaved: close,
-    draft: post ? undefined : `post/${communityId}`,
+    draft: post ? `post/${post.id}/edit` : `post/${communityId}`,
+    editsRecord: post !== undefined,
   });
   return (
     <FormSheet
@@ -64,29 +64,16 @@ function PostFormSheet({ post, communityId, close }: Props) {
           options={communities.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <BodyField form={form} picked={picked} />
-      <AttachmentsField form={form} name="attachmentIds" label={t('feed.attachments')} />
-    </FormSheet>
-  );
-}
-
-function BodyField({ form, picked }: { form: ServerForm<NewPost>; picked: PickedPeople }) {
-  const label = t('feed.body');
-  const { value, setValue, frame } = useField<string, NewPost>({ form, name: 'body', label });
-  return (
-    <Field {...frame}>
-      <MentionInput
+      <MentionField
+        form={form}
+        name="body"
+        label={t('feed.body')}
         rich
-        autoFocus
-        aria-label={label}
         placeholder={t('feed.bodyPlaceholder')}
-        invalid={Boolean(frame.error)}
         style={useStyles().postInput}
         communityId={useWatch({ control: form.control, name: 'communityId' })}
-        picked={picked}
-        value={value ?? ''}
-        onChangeText={setValue}
       />
-    </Field>
+      <AttachmentsField form={form} name="attachmentIds" label={t('feed.attachments')} />
+    </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import { useRef } from 'react';
 import { mailQuery, saveDraft, sendMail } from '../../api/mail';
 import { AttachmentsField } from '../../components/attachments/AttachmentsField';
 import { Button, HeaderButton } from '../../components/Button';
+import { DraftStatus } from '../../components/form/DraftStatus';
 import { Submit } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { showToast } from '../../stores/toast';
@@ -19,6 +20,7 @@ import type { ScreenParams, ScreenProps } from '../../routing/screens';
 import { AddressField } from './AddressField';
 import { styles } from './ComposeScreen.styles';
 import { replyTo } from './replyTo';
+import { SavedVersion } from './SavedVersion';
 import { useMailActions } from './useMailActions';
 
 const BLANK = { to: [], cc: [], subject: '', body: '', attachmentIds: [] };
@@ -34,14 +36,14 @@ function FromMail({ mode, id }: NonNullable<ScreenParams['MailCompose']>) {
     title: t(mode === 'draft' ? 'mail.editDraft' : 'mail.reply'),
     actions: mode === 'draft' && <TrashDraft id={id} />,
   });
-  // A form starts only once, so it must not start from a draft that has since been changed.
+  // What is typed into an old copy would at once need a choice between the two.
   if (!query.isFetchedAfterMount) return <Skeletons />;
 
   const form = (mail: MailMessage) => {
     const { to, cc, subject, body, attachmentIds } = mail;
     const name = `${mode}/${id}`;
     return mode === 'draft' ? (
-      <MailForm name={name} start={{ to, cc, subject, body, attachmentIds }} draftId={id} />
+      <MailForm name={name} start={{ to, cc, subject, body, attachmentIds }} saved={mail} />
     ) : (
       <MailForm name={name} start={replyTo(mail, { me: user.email, toAll: mode === 'replyAll' })} />
     );
@@ -58,19 +60,22 @@ interface Props {
   /** What is typed stays on the device under this name. */
   name: string;
   start: MailDraft;
-  draftId?: string;
+  /** The draft on the server that this goes on with. */
+  saved?: MailMessage;
 }
 
-function MailForm({ name, start, draftId }: Props) {
+function MailForm({ name, start, saved }: Props) {
   const { goBack } = useNavigation();
   const intent = useRef(sendMail);
   // A draft may be unfinished, so it is the server that holds a mail to the rules for sending.
   const form = useServerForm({
     schema: draftSchema,
     defaultValues: { ...BLANK, ...start },
-    send: (values, key) => intent.current(values, key, draftId),
+    send: (values, key) =>
+      intent.current(values, key, saved && { draftId: saved.id, expected: start }),
     refreshes: ['mail'],
     draft: `mail/${name}`,
+    editsRecord: saved !== undefined,
     onSaved({ sentAt }) {
       showToast(t(sentAt ? 'mail.sent' : 'mail.draftSaved'));
       goBack();
@@ -82,6 +87,7 @@ function MailForm({ name, start, draftId }: Props) {
   }
   return (
     <>
+      <DraftStatus draft={form.draft}>{saved && <SavedVersion mail={saved} />}</DraftStatus>
       <AddressField form={form} name="to" label={t('mail.to')} />
       <AddressField form={form} name="cc" label={t('mail.cc')} />
       <TextField

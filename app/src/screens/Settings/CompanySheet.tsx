@@ -1,19 +1,23 @@
 import { workspaceChangesSchema } from '@groupware/core/workspace';
+import { useState } from 'react';
 import { changeWorkspace } from '../../api/workspace';
 import { NumberField } from '../../components/form/NumberField';
 import { RegionFields } from '../../components/form/RegionFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { useIdentity } from '../../context/session';
+import { changesFrom } from '../../helpers/formValues';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 
 export function CompanySheet({ close }: { close: () => void }) {
   const { name, payDay, timeZone, country, currency } = useIdentity().workspace;
+  const [opened] = useState({ name, payDay, timeZone, country, currency });
   const form = useServerForm({
     schema: workspaceChangesSchema,
-    defaultValues: { name, payDay, timeZone, country, currency },
-    send: changeWorkspace,
+    defaultValues: opened,
+    // Only what was edited, so as not to undo what another admin has changed meanwhile.
+    send: (values) => changeWorkspace(changesFrom(opened, values)),
     onSaved: close,
   });
   return (

@@ -1,5 +1,6 @@
 import type { WorkSite } from '@groupware/core/workspace';
-import { changeWorkspace } from '../../api/workspace';
+import { RequestError } from '../../api/errors';
+import { changeWorkSites } from '../../api/workspace';
 import { IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -7,22 +8,28 @@ import { ListRow } from '../../components/ListRow';
 import { present } from '../../stores/overlays';
 import { confirm } from '../../components/overlays/prompts';
 import { Text } from '../../components/Text';
+import { areAlike } from '../../helpers/formValues';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { WorkSiteSheet } from './WorkSiteSheet';
 
+/** `saved` takes the place of `replaced`, or comes last. Doing it twice changes nothing. */
+function withSite(sites: WorkSite[], saved: WorkSite, replaced?: WorkSite) {
+  const has = (site: WorkSite) => sites.some((other) => areAlike(other, site));
+  if (replaced && has(replaced))
+    return sites.map((site) => (areAlike(site, replaced) ? saved : site));
+  if (has(saved)) return sites;
+  if (!replaced) return [...sites, saved];
+  throw new RequestError(409, { code: 'conflict', message: t('settings.siteChanged') });
+}
+
 export function WorkSites({ sites }: { sites: WorkSite[] }) {
   const removal = useAction((site: WorkSite) =>
-    changeWorkspace({ workSites: sites.filter((other) => other !== site) }),
+    changeWorkSites(sites, (all) => all.filter((other) => !areAlike(other, site))),
   );
 
   function edit(site?: WorkSite) {
-    const save = (saved: WorkSite) =>
-      changeWorkspace({
-        workSites: site
-          ? sites.map((other) => (other === site ? saved : other))
-          : [...sites, saved],
-      });
+    const save = (saved: WorkSite) => changeWorkSites(sites, (all) => withSite(all, saved, site));
     return present((close) => <WorkSiteSheet site={site} save={save} close={close} />);
   }
 

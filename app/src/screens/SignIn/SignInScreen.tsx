@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../routing/screens';
 import { askForResetLink } from './ForgotPasswordSheet';
 import { Logo } from './Logo';
 import { askForServer, withServer } from './ServerSheet';
+import { UnsentWorkCallout } from './UnsentWorkCallout';
 import { useAdmission } from './useAdmission';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -39,6 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     secondStep ?? (
       <BrandPage emblem={<Logo />} title={t('common.appName')} intro={t('signIn.tagline')}>
         <Column gap="md">
+          <UnsentWorkCallout />
           <TextField
             form={form}
             name="workspaceCode"

@@ -5,7 +5,7 @@ import type { BulkChange, BulkResult, Todo, TodoStatus } from '@groupware/core/t
 import { dueDayHere } from '@groupware/core/todos';
 import { selectionAsync } from 'expo-haptics';
 import { optimistically, pendingChangeOf } from '../../api/todoCache';
-import { changeTodo, changeTodos, moveOverdueToToday } from '../../api/todos';
+import { changeTodo, changeTodoFiles, changeTodos, moveOverdueToToday } from '../../api/todos';
 import { pickPerson } from '../../components/overlays/peoplePicker';
 import { showError, showToast } from '../../stores/toast';
 import { t } from '../../i18n';
@@ -130,10 +130,14 @@ export const restoreTodos = (todos: Todo[]) =>
   carryOut(todos, { request: { action: 'restore' }, pending: () => ({}) });
 
 /** For the fields that the assignee may set too. */
-export const setOwnFields = (
-  { id }: Todo,
-  fields: Partial<Pick<Todo, 'remindBeforeMin' | 'attachmentIds'>>,
-) => optimistically({ [id]: fields }, () => changeTodo(id, fields)).catch(showError);
+export const setOwnFields = ({ id }: Todo, fields: Partial<Pick<Todo, 'remindBeforeMin'>>) =>
+  optimistically({ [id]: fields }, () => changeTodo(id, fields)).catch(showError);
+
+export function detachFile({ id, attachmentIds }: Todo, fileId: string) {
+  const without = (ids: string[]) => ids.filter((other) => other !== fileId);
+  const pending = { [id]: { attachmentIds: without(attachmentIds) } };
+  return optimistically(pending, () => changeTodoFiles(id, without)).catch(showError);
+}
 
 export async function moveAllOverdue() {
   const result = await moveOverdueToToday();

@@ -5,13 +5,14 @@ import { Dock } from '../../../components/Dock';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { MessageBox } from '../../../components/MessageBox';
 import { Callout } from '../../../components/Callout';
+import { DraftStatus } from '../../../components/form/DraftStatus';
+import { useEntryBox } from '../../../hooks/useEntryBox';
 import { t } from '../../../i18n';
-import { useComposer } from './useComposer';
 
 export function CommentBox({ todo }: { todo: Todo }) {
-  const { text, setText, isEmpty, failure, submit } = useComposer({
+  const { text, setText, isEmpty, failure, draft, submit } = useEntryBox({
     rule: todoCommentText(),
-    send: (comment, key) => addComment(todo.id, { text: comment }, key),
+    send: (entry, key) => addComment(todo.id, { text: entry.text }, key),
     draft: `todo/${todo.id}/comment`,
   });
   const isShared = todo.assigneeId !== todo.creatorId;
@@ -19,6 +20,7 @@ export function CommentBox({ todo }: { todo: Todo }) {
   return (
     <Dock>
       <MentionSuggestions text={text} people={people} onPick={(completed) => setText(completed)} />
+      <DraftStatus draft={draft} />
       {failure !== null && <Callout tone="danger">{failure}</Callout>}
       <MessageBox
         aria-label={t('todos.timeline.comment')}

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { fileQuery } from '../../../api/files';
 import { FileRow } from '../../../components/attachments/FileRow';
-import { UploadRows } from '../../../components/attachments/UploadRows';
-import { useAttachments } from '../../../components/attachments/useAttachments';
+import { uploadFiles } from '../../../components/attachments/picking';
+import { UploadRow } from '../../../components/attachments/UploadRow';
+import { pickAttachments, useUploadIds } from '../../../components/attachments/useAttachments';
 import { Button, IconButton } from '../../../components/Button';
 import { SectionTitle } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
@@ -12,24 +13,28 @@ import { confirm } from '../../../components/overlays/prompts';
 import { CardSkeleton } from '../../../components/States';
 import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
-import { setOwnFields } from '../actions';
+import { detachFile } from '../actions';
 import { styles } from './detail.styles';
 
 export function Files({ todo }: { todo: Todo }) {
-  const tray = useAttachments(
-    todo.attachmentIds,
-    (attachmentIds) => void setOwnFields(todo, { attachmentIds }),
-  );
+  const unfinishedIds = useUploadIds(({ owner }) => owner.kind === 'todo' && owner.id === todo.id);
+  const readyIds = todo.attachmentIds.filter((id) => !unfinishedIds.includes(id));
+  const attach = () =>
+    pickAttachments(readyIds.length + unfinishedIds.length, (files) =>
+      uploadFiles(files, { kind: 'todo', id: todo.id }),
+    );
   return (
     <Column gap="xs">
       <Row justify="space-between" style={styles.sectionHeading}>
         <SectionTitle>{t('todos.fields.attachmentIds')}</SectionTitle>
-        <Button kind="plain" icon="attach" label={t('files.attach')} onPress={tray.pick} />
+        <Button kind="plain" icon="attach" label={t('files.attach')} onPress={attach} />
       </Row>
-      {tray.ids.map((id) => (
-        <AttachedFile key={id} id={id} onRemove={() => tray.remove(id)} />
+      {readyIds.map((id) => (
+        <AttachedFile key={id} id={id} onRemove={() => void detachFile(todo, id)} />
       ))}
-      <UploadRows group={tray.group} />
+      {unfinishedIds.map((id) => (
+        <UploadRow key={id} id={id} />
+      ))}
     </Column>
   );
 }

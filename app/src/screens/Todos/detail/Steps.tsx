@@ -4,6 +4,7 @@ import { optimistically, pendingChangeOf } from '../../../api/todoCache';
 import { addStep, changeStep, removeStep } from '../../../api/todos';
 import { IconButton } from '../../../components/Button';
 import { Section, SectionTitle } from '../../../components/Card';
+import { DraftStatus } from '../../../components/form/DraftStatus';
 import { Input } from '../../../components/form/Input';
 import { FormSheet } from '../../../components/form/Submit';
 import { TextField } from '../../../components/form/TextFields';
@@ -13,18 +14,18 @@ import { present } from '../../../stores/overlays';
 import { showMenu } from '../../../components/overlays/prompts';
 import { showError } from '../../../stores/toast';
 import { Text } from '../../../components/Text';
+import { useEntryBox } from '../../../hooks/useEntryBox';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { CheckCircle } from '../CheckCircle';
 import { StepProgress } from '../StepProgress';
 import { useStyles } from '../todos.styles';
 import { styles } from './detail.styles';
-import { useComposer } from './useComposer';
 
 export function Steps({ todo }: { todo: Todo }) {
-  const { text, setText, isEmpty, failure, submit } = useComposer({
+  const { text, setText, isEmpty, failure, draft, submit } = useEntryBox({
     rule: stepTitle().required(),
-    send: (title, key) => addStep(todo.id, title, key),
+    send: (entry, key) => addStep(todo.id, entry.text, key),
     draft: `todo/${todo.id}/step`,
   });
   return (
@@ -57,6 +58,7 @@ export function Steps({ todo }: { todo: Todo }) {
           )
         }
       />
+      <DraftStatus draft={draft} />
       {failure !== null && <Callout tone="danger">{failure}</Callout>}
     </Column>
   );

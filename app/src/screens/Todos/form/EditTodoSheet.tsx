@@ -71,7 +71,7 @@ function EditTodoSheet({ opened, close }: { opened: Todo; close: () => void }) {
         <ConflictCard current={todo} fields={conflicts} onTakeTheirs={() => takeSaved(conflicts)} />
       )}
       <TodoFields form={form} todo={todo} />
-      {edited.length > 0 && (
+      {edited.length > 0 && !form.draft?.isRestored && (
         <Button kind="plain" label={t('todos.form.discard')} onPress={() => takeSaved(edited)} />
       )}
     </FormSheet>
