@@ -96,7 +96,7 @@ test('quick add shows chips, gives words back, stays open and takes a pasted lis
   await choice(page, 'High').click();
   await line.press('Enter');
   await page.keyboard.type('Payroll check every last working day');
-  await expect(choice(page, 'Every last working day')).toBeVisible();
+  await expect(choice(page, /^Every last working day, from /)).toBeVisible();
   await line.press('Enter');
   await expect(text(page, 'Added: Payroll check')).toBeVisible();
 

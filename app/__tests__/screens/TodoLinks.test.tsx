@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { addDays } from '@groupware/core/time';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays, weekdayOf } from '@groupware/core/time';
+import { leaveOn } from '../../../server/test/hr/team';
 import { currentDay } from '../../src/i18n/format';
-import { withDay } from '../../src/screens/Todos/adding/lines';
 import { describeWarnings } from '../../src/screens/Todos/warnings/wording';
 import { launch, newCompany, press, type } from '../support/app';
 
@@ -21,10 +21,38 @@ test('a holiday warns in quick add, and the day before takes its place', async (
   expect(await admin.list('/todos')).toMatchObject([{ due: dayBefore }]);
 });
 
-test('only the words that were read as the day are replaced', () => {
-  expect(withDay('Move fri call to  fri #fries', 'fri', '2027-03-04')).toBe(
-    'Move fri call to 2027-03-04 #fries',
-  );
+test('quick add says whom a name does not fit, and offers one in mid-sentence', async () => {
+  const company = await newCompany();
+  const omar = await company.hire('Omar Haddad');
+  await company.hire('Sam Lee', { email: 'lee@example.test' });
+  await company.hire('Sam Roy');
+  await launch(company.admin, '/todos');
+  await press('New to-do');
+  await type({ 'Quick add': 'Order paper @Sam #office' });
+  await screen.findByText(/@Sam fits 2 people/);
+  await type({ 'Quick add': 'Order paper\nOrder ink @Zed' });
+  await screen.findByText(/@Zed fits nobody/);
+
+  await type({ 'Quick add': 'Ask @Omar about holiday on the 1st of every month' });
+  await screen.findByText(/^Monthly on the 1st, from /);
+  fireEvent.press(await screen.findByText('Assign to Omar Haddad'));
+  await press('Add');
+  await screen.findByText('Added: Ask @Omar about holiday');
+  expect(await omar.list('/todos')).toHaveLength(1);
+});
+
+test('a pasted line warns, also of leave that is approved while it stands in the box', async () => {
+  const company = await newCompany();
+  const omar = await company.hire('Omar Haddad');
+  const later = addDays(currentDay(), 30);
+  const day = addDays(later, 3 - weekdayOf(later));
+  const { id } = await omar.post('/leave/requests', leaveOn(day));
+  await launch(company.admin, '/todos');
+  await press('New to-do');
+  await type({ 'Quick add': `Order paper on 2020-01-06\nOrder ink on ${day} @Omar` });
+  await screen.findByText('It would be overdue at once');
+  await company.admin.post(`/leave/requests/${id}/decision`, { decision: 'approved' });
+  await screen.findByText(/Omar Haddad is away/);
 });
 
 test('each absence is told once, as a span of days', () => {

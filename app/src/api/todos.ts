@@ -2,7 +2,6 @@ import type { Day } from '@groupware/core/time';
 import type {
   BulkChange,
   BulkResult,
-  DayCheck,
   Extension,
   ExtensionDecision,
   NewExtension,
@@ -44,14 +43,6 @@ export const sourceQuery = (id: string) =>
     queryFn: async () => (await call('GET /todos/:id/source', { params: { id } })).source,
     staleTime: 0,
   });
-
-export const warningsQuery = ({ days, assigneeIds }: DayCheck) => {
-  const check = { days: [...new Set(days)], assigneeIds: [...new Set(assigneeIds)] };
-  return queryOptions({
-    queryKey: ['todos', 'warnings', check],
-    queryFn: async () => (await call('POST /todos/warnings', { body: check })).items,
-  });
-};
 
 const summaryQuery = <Summary>(name: string, queryFn: () => Promise<Summary>) =>
   queryOptions({ ...SAVED_OFFLINE, queryKey: [...todoKeys.summaries, name], queryFn });
@@ -97,6 +88,12 @@ async function touching<Answer>(id: string, answer: Promise<Answer>) {
 
 export const createTodo = (todo: NewTodo, idempotencyKey: string) =>
   received(call('POST /todos', { body: todo, idempotencyKey }));
+
+export async function createTodos(todos: NewTodo[], idempotencyKey: string) {
+  const { items } = await call('POST /todos/batch', { body: { todos }, idempotencyKey });
+  receiveTodos(items);
+  return items;
+}
 
 export const changeTodo = (id: string, changes: TodoChanges) =>
   received(call('PATCH /todos/:id', { params: { id }, body: changes }));

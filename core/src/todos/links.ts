@@ -29,3 +29,11 @@ export interface DayWarning {
   /** The last working day before it on which nobody asked about is away; null if that is past. */
   dayBefore: Day | null;
 }
+
+/** Why a plan is a poor one. `day` is on the assignee's calendar, and `dayBefore` on the plan's. */
+export interface PlanWarning extends DayWarning {
+  /** Its place among the plans that were asked about. */
+  plan: number;
+  /** What would be past at once. */
+  past: 'due' | 'reminder' | null;
+}

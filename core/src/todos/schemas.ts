@@ -16,6 +16,13 @@ export const newTodoSchema = shape({
 });
 export type NewTodo = InferType<typeof newTodoSchema>;
 
+export const newTodosSchema = shape({
+  todos: listOf(newTodoSchema, LIMITS.bulk).min(1).required(),
+});
+
+export const quickAddSchema = shape({ text: filledText(LIMITS.title + LIMITS.notes).required() });
+export type QuickAddInput = InferType<typeof quickAddSchema>;
+
 const changeableFields = { ...editableFields, status: choice(TODO_STATUSES) };
 
 export const todoChangesSchema = shape({
@@ -51,6 +58,19 @@ export const dayCheckSchema = shape({
   assigneeIds: listOf(id().required(), LIMITS.bulk).min(1).required(),
 });
 export type DayCheck = InferType<typeof dayCheckSchema>;
+
+/** When a to-do would fall due, and for whom. */
+const planSchema = newTodoSchema.pick([
+  'assigneeId',
+  'due',
+  'dueTime',
+  'timeZone',
+  'repeat',
+  'remindBeforeMin',
+]);
+export type Plan = InferType<typeof planSchema>;
+
+export const planCheckSchema = shape({ plans: listOf(planSchema, LIMITS.bulk).required() });
 
 export const bulkChangeSchema = shape({
   ids: listOf(id().required(), LIMITS.bulk).min(1).required(),

@@ -1,6 +1,6 @@
 import type { Day } from '@groupware/core/time';
 import { addDays, isDay, weekdayOf } from '@groupware/core/time';
-import type { DayWarning, Todo } from '@groupware/core/todos';
+import type { Plan, Todo } from '@groupware/core/todos';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
@@ -18,7 +18,9 @@ import { t } from '../../i18n';
 import { currentDay, formatDay } from '../../i18n/format';
 import { moveTodos } from './actions';
 import { useStyles } from './todos.styles';
-import { DayCallout, useWarnings } from './warnings/DayCallout';
+import { PlanCallout } from './warnings/PlanCallout';
+import { planOn, useWarnings } from './warnings/plans';
+import { markOf } from './warnings/wording';
 
 interface Props {
   todos: Todo[];
@@ -59,11 +61,7 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
   const { todos, onMoved, suggested = null, items = [], close } = props;
   const [picked, setPicked] = useState<Day | null>(suggested);
   const usual = usualDays(currentDay());
-  const assigneeIds = todos.map(({ assigneeId, creatorId }) => assigneeId ?? creatorId);
-  const warnings = useWarnings(
-    usual.map(({ day }) => day),
-    assigneeIds,
-  );
+  const plansOn = (day: Day | null) => todos.map((todo) => planOn(day, todo));
   const [first, second] = todos;
   const title =
     first && !second ? first.title : t('todos.actions.moveTitle', { count: todos.length });
@@ -78,25 +76,21 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
     <BottomSheet title={title} onClose={close}>
       <Field label={t('todos.actions.moveTo')}>
         <Row align="stretch">
-          {usual.map((tile) => {
-            const warning = warnings.find(({ day }) => day === tile.day);
-            // A day with a warning takes a second tap, under the reason.
-            const choose = warning ? setPicked : move;
-            return (
-              <DayTile
-                key={tile.label}
-                {...tile}
-                warning={warning}
-                onPress={() => choose(tile.day)}
-              />
-            );
-          })}
+          {usual.map((tile) => (
+            <DayTile
+              key={tile.label}
+              {...tile}
+              plans={plansOn(tile.day)}
+              // A day with a warning takes a second tap, under the reason.
+              onPress={(warns) => (warns ? setPicked : move)(tile.day)}
+            />
+          ))}
         </Row>
       </Field>
       <Field label={label}>
         <Column gap="sm">
           <DateTimeInput mode="date" label={label} value={picked} onChange={setPicked} />
-          <DayCallout day={picked} assigneeIds={assigneeIds} onPick={move} />
+          <PlanCallout plans={plansOn(picked)} onPick={move} />
           {picked !== null && isDay(picked) && (
             <Button label={t('todos.actions.move')} onPress={() => move(picked)} />
           )}
@@ -119,14 +113,15 @@ function MoveSheet(props: Props & { close: (chosen?: () => unknown) => void }) {
 }
 
 type TileProps = ReturnType<typeof usualDays>[number] & {
-  warning?: DayWarning;
-  onPress: () => void;
+  plans: Plan[];
+  onPress: (warns: boolean) => void;
 };
 
-function DayTile({ label, day, icon, color, warning, onPress }: TileProps) {
-  const mark = warning && t(`todos.warnings.marks.${warning.holiday ? 'holiday' : 'away'}`);
+function DayTile({ label, day, icon, color, plans, onPress }: TileProps) {
+  const [warning] = useWarnings(plans);
+  const mark = warning && markOf(warning);
   return (
-    <Touchable onPress={onPress} style={useStyles().dayTile}>
+    <Touchable onPress={() => onPress(Boolean(warning))} style={useStyles().dayTile}>
       <Icon name={mark ? 'alert-circle' : icon} color={mark ? 'warning' : color} size={24} />
       <Text variant="label" centered>
         {label}

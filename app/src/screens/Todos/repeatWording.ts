@@ -27,7 +27,8 @@ export function describeRepeat(repeat: Partial<Repeat> & Pick<Repeat, 'rule'>): 
   const parts = parseRule(rule);
   if (!parts) return rule;
 
-  const days = describeDays(parts);
+  // Counted from the day done, only the interval counts.
+  const days = from === 'due' && describeDays(parts);
   const months = parts.BYMONTH?.split(',').map((month) =>
     monthName(`2023-${twoDigits(Number(month))}-01`),
   );
@@ -50,11 +51,18 @@ function describeDays({ BYDAY, BYMONTHDAY, BYSETPOS }: RuleParts) {
   const weekdays = (BYDAY?.split(',') ?? []).map((day) =>
     placed(day.slice(0, -2), weekdayName(day.slice(-2))),
   );
-  const monthDays = (BYMONTHDAY?.split(',') ?? []).map((day) =>
-    day === '-1' ? t('todos.repeats.lastDay') : t('todos.repeats.monthDay', { day }),
-  );
+  const monthDays = (BYMONTHDAY?.split(',') ?? []).map(Number).map(describeMonthDay);
   const days = [...weekdays, ...monthDays];
   return BYSETPOS && days.length > 0 ? placed(BYSETPOS, days.join('/')) : days.join(', ');
+}
+
+const ENDINGS = ['th', 'st', 'nd', 'rd'] as const;
+
+function describeMonthDay(day: number) {
+  if (day === -1) return t('todos.repeats.lastDay');
+  if (day < 0) return t('todos.repeats.fromEnd', { day: -day });
+  const ending = day > 10 && day < 20 ? 'th' : (ENDINGS[day % 10] ?? 'th');
+  return t(`todos.repeats.monthDay.${ending}`, { day });
 }
 
 const PLACES = ['first', 'second', 'third', 'fourth', 'fifth'] as const;

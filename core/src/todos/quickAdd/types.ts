@@ -1,58 +1,63 @@
-import type { PersonRef } from '../../people';
 import type { Day, TimeOfDay } from '../../time';
-import type { Priority } from '../records';
+import type { Priority, Repeat } from '../records';
+
+/** A colleague or a list. */
+export interface Named {
+  id: string;
+  name: string;
+}
 
 export interface QuickAddContext {
-  today: Day;
-  people?: readonly PersonRef[];
+  now: number;
+  timeZone: string;
+  /** What clocks in that zone show at a moment. */
+  wallClock(epochMs: number): { day: Day; time: TimeOfDay };
+  isWorkingDay(day: Day): boolean;
+  people?: readonly Named[];
+  lists?: readonly Named[];
   /** Labels already in use, whose spelling a typed one takes. */
   labels?: readonly string[];
-  /** Keys of the chips that were tapped off. */
-  refused?: readonly string[];
+  /** Keys of the chips that were tapped: off, or on if they were only offered. */
+  tapped?: readonly string[];
 }
 
-/** Fields of `POST /todos`. A repeat comes without `due` unless a day was typed. */
-export interface QuickAddFields {
+export interface Schedule {
   due?: Day;
   dueTime?: TimeOfDay;
+  repeat?: Pick<Repeat, 'rule'> & Partial<Repeat>;
+}
+
+export interface QuickAddFields extends Schedule {
   assigneeId?: string;
+  listId?: string;
   labels?: string[];
   priority?: Priority;
-  repeat?: { rule: string; from?: 'done'; nonWorkingDay?: 'skip' | 'before' | 'after' };
 }
 
-export type ChipKind = 'due' | 'time' | 'assignee' | 'label' | 'priority' | 'repeat';
+export type ChipKind = 'due' | 'time' | 'repeat' | 'assignee' | 'list' | 'label' | 'priority';
 
 export interface Chip {
-  /** Stays the same while the rest of the line is edited. */
-  key: string;
   kind: ChipKind;
-  /** What it took out of the title, as typed. */
-  words: string;
+  /** They stay the same while the rest of the line is edited. */
+  keys: string[];
+  /** Which of the line's words it takes out of the title. */
+  places: number[];
   fields: QuickAddFields;
+  /** Set if it counts only once it is tapped. */
+  isOffer?: boolean;
 }
 
-export interface QuickAdd {
+/** An `@name` or `+list` that fits none, or several. It stays in the title. */
+export interface Doubt {
+  kind: 'assignee' | 'list';
+  /** As typed, without its sign. */
+  name: string;
+  candidates: Named[];
+}
+
+export interface Reading {
   title: string;
   fields: QuickAddFields;
   chips: Chip[];
+  doubts: Doubt[];
 }
-
-/** One way to say something. */
-export interface Phrase {
-  kind: ChipKind;
-  /** Matches whole words. A group named `cue` holds a word that only leads in, such as "on". */
-  pattern: RegExp;
-  /** Gives nothing for words that fit the pattern and mean nothing, such as 30 February. */
-  read(parts: Parts, context: QuickAddContext): QuickAddFields | undefined;
-  /** Set for words that also occur in plain titles. */
-  doubt?(parts: Parts): Doubt | undefined;
-}
-
-export type Parts = Partial<Record<string, string>>;
-
-/**
- * What must hold for doubtful words to count. `last`: no title word follows them. `cued`: that,
- * and they have a lead-in word or stand beside a day, time or repeat.
- */
-export type Doubt = 'last' | 'cued';

@@ -4,6 +4,7 @@ import { bit } from '../../platform/database';
 import { describeDays } from '../../platform/dayWording';
 import { conflict, forbidden, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
+import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { findStandIn, getUser } from '../people';
 import { workingCalendar } from '../workdays';
@@ -11,6 +12,10 @@ import { announceChange, book, balancesForUpdate, requireEnough } from './balanc
 import { askApprovers, tellOfState } from './notifications';
 import { findRequest, mayCancel, mayDecide, stands, workspaceToday } from './reading';
 import type { LeaveRow } from './tables';
+
+/** Anyone may be choosing a day for this person's to-do just now. */
+const markWarningsStale = (work: Acting<Work>) =>
+  markStaleForWorkspace(work, work.actor.workspaceId, 'todos', 'warnings');
 
 async function workingDates(work: Acting<Work>, { start, end }: DayRange) {
   const { isWorkingDay } = await workingCalendar(work, work.actor.workspaceId, start, end);
@@ -93,6 +98,7 @@ export async function decide(work: Acting<Work>, id: string, answer: LeaveDecisi
     await book(work, balances, row, 1);
   }
   await tellOfState(work, row, row.userId);
+  markWarningsStale(work);
   await announceChange(work, row.userId);
   return row;
 }
@@ -110,6 +116,7 @@ export async function cancel(work: Acting<Work>, id: string) {
     if (standIn) await tellOfState(work, row, standIn.id);
   }
   await tellOfState(work, row, row.userId);
+  markWarningsStale(work);
   await announceChange(work, row.userId);
   return row;
 }

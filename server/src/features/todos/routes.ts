@@ -1,15 +1,16 @@
 import { route, writeRoute } from '../../platform/http/route';
 import { changeMany, moveOverdueToToday } from './editing/bulk';
 import { listLabels } from './storage/labels';
-import { presentTodo } from './views/presenting';
+import { presentTodo, presentTodos } from './views/presenting';
 import { listTodos } from './views/reading';
 import { upcomingReminders } from './timing/reminders';
 import { sourceOf } from './editing/sources';
 import { findTodo } from './storage/stored';
 import { countDue, listWorkloads } from './views/summaries';
 import { deleteTodo, emptyTrash, restoreTodo } from './editing/trash';
-import { warningsFor } from './timing/warnings';
-import { changeTodo, createTodo } from './editing/writing';
+import { planWarnings, warningsFor } from './timing/warnings';
+import { quickAdd } from './editing/quickAdd';
+import { changeTodo, createTodo, createTodos } from './editing/writing';
 
 const whole = async <Item>(items: Promise<Item[]>) => ({ items: await items, nextCursor: null });
 
@@ -26,8 +27,18 @@ export const routes = [
 
   route('POST /todos/warnings', (scope, { body }) => whole(warningsFor(scope, body))),
 
+  route('POST /todos/plan-warnings', (scope, { body }) => whole(planWarnings(scope, body.plans))),
+
   writeRoute('POST /todos', async (work, { body }) =>
     presentTodo(work, await createTodo(work, body)),
+  ),
+
+  writeRoute('POST /todos/batch', async (work, { body }) => ({
+    items: await presentTodos(work, await createTodos(work, body.todos)),
+  })),
+
+  writeRoute('POST /todos/quick-add', async (work, { body }) =>
+    presentTodo(work, await quickAdd(work, body)),
   ),
 
   writeRoute('POST /todos/bulk', (work, { body }) => changeMany(work, body)),

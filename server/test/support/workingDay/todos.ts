@@ -13,6 +13,9 @@ export async function* reviewingTodos({ manager, worker, todo, day }) {
   yield ask(manager, 'POST /todos/warnings', {
     body: { days: [day(1)], assigneeIds: [worker.id] },
   });
+  yield ask(manager, 'POST /todos/plan-warnings', {
+    body: { plans: [{ assigneeId: worker.id, due: day(1), dueTime: '09:00' }] },
+  });
   yield ask(worker, 'GET /todos/counts');
   yield ask(worker, 'GET /todos/labels');
   yield ask(worker, 'GET /todos/reminders');
@@ -58,6 +61,12 @@ export async function* doingATodo({ worker, photoId, post, day }) {
 }
 
 export async function* delegating({ manager, worker, day }) {
+  yield ask(manager, 'POST /todos/quick-add', {
+    body: { text: `Book the room every friday at 3pm @${worker.name} #office !high` },
+  });
+  yield ask(manager, 'POST /todos/batch', {
+    body: { todos: [{ title: 'Order pens', assigneeId: worker.id }, { title: 'Order ink' }] },
+  });
   const { id } = yield ask(manager, 'POST /todos#give', {
     body: { title: 'Order chairs', assigneeId: worker.id, due: day(1) },
   });

@@ -179,7 +179,12 @@ test('a repeat always moves forward and keeps its anchor', async () => {
     let current = { due: anchor, series: { repeat, anchor, ruleDay: anchor } };
     for (const delay of delays) {
       const today = addDays(current.due, delay);
-      const next = await nextOccurrence(current, { today, timeZone: 'UTC', isWorkingDay });
+      const next = await nextOccurrence(current, {
+        now: Date.parse(today),
+        dueTime: null,
+        timeZone: 'UTC',
+        isWorkingDay,
+      });
       expect(next.due > current.due && next.due >= today).toBe(true);
       expect(KEEPS_ANCHOR[frequency](anchor, next.series.ruleDay, every)).toBe(true);
       expect(

@@ -1,44 +1,52 @@
 import type { Day } from '@groupware/core/time';
+import type { Chip, Doubt } from '@groupware/core/todos/quickAdd';
+import { splitLines, withDay } from '@groupware/core/todos/quickAdd';
 import { Button, IconButton } from '../../../components/Button';
 import { Dock } from '../../../components/Dock';
 import { Input } from '../../../components/form/Input';
 import { Row } from '../../../components/Layout';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { Text } from '../../../components/Text';
-import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
 import { openNewForm } from '../form/NewTodoSheet';
 import { useStyles } from '../todos.styles';
-import { DayCallout } from '../warnings/DayCallout';
+import { PlanCallout } from '../warnings/PlanCallout';
 import { wrappingLine } from '../wrappingLine';
-import { splitLines, withDay } from './lines';
 import { UnderstoodChips } from './UnderstoodChips';
+import type { Outcome } from './useQuickAdd';
 import { useQuickAdd } from './useQuickAdd';
+import { describeDoubts } from './wording';
+
+function statusOf(outcome: Outcome | undefined, doubts: Doubt[], chips: Chip[]) {
+  if (outcome) return { ...outcome, color: outcome.failed ? 'danger' : 'success' } as const;
+  if (doubts.length > 0) return { message: describeDoubts(doubts), color: 'warning' } as const;
+  const hint = chips.some(({ isOffer }) => !isOffer) ? 'chipHint' : 'hint';
+  return { message: t(`todos.quickAdd.${hint}`), color: 'muted' } as const;
+}
 
 /** One line that stays open for the next to-do, with the list still in view above it. */
 export function QuickAdd({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
-  const { text, setText, todo, chips, people, outcome, add, refuse } = useQuickAdd();
-  const count = splitLines(text).length;
+  const { text, setText, readings, readAsOne, doubts, context, outcome, add, tap } = useQuickAdd();
+  const count = readings.length;
+  const only = count === 1 ? readings[0] : undefined;
+  const chips = only?.chips ?? [];
   const addEach = () => add(splitLines);
-  const showsChips = count === 1 && chips.length > 0;
-  const { user } = useIdentity();
   // A repeat would count its whole series from another day, so none is offered for it.
-  const dayChip = todo.repeat ? undefined : chips.find(({ kind }) => kind === 'due');
-  const pickDay = dayChip && ((day: Day) => setText(withDay(text, dayChip.words, day)));
+  const pickDay =
+    only && !only.todo.repeat ? (day: Day) => setText(withDay(text, only, day)) : undefined;
+  const status = statusOf(outcome, doubts, chips);
 
   async function openFullForm() {
-    if (await openNewForm(text.trim() === '' ? undefined : todo)) setText('');
+    if (await openNewForm(count === 0 ? undefined : readAsOne())) setText('');
   }
 
   return (
     <Dock>
       {!chips.some(({ kind }) => kind === 'assignee') && (
-        <MentionSuggestions text={text} people={people} onPick={setText} />
+        <MentionSuggestions text={text} people={context.people} onPick={setText} />
       )}
-      {count === 1 && (
-        <DayCallout day={todo.due} assigneeIds={[todo.assigneeId ?? user.id]} onPick={pickDay} />
-      )}
+      <PlanCallout plans={readings.map(({ todo }) => todo)} onPick={pickDay} />
       <Input
         aria-label={t('todos.quickAdd.line')}
         placeholder={t('todos.quickAdd.placeholder')}
@@ -68,17 +76,17 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
           <Button grow label={t('todos.quickAdd.addEach', { count })} onPress={addEach} />
         </Row>
       )}
-      {showsChips && <UnderstoodChips chips={chips} people={people} onRefuse={refuse} />}
+      {chips.length > 0 && <UnderstoodChips chips={chips} context={context} onTap={tap} />}
       <Row gap="xxs">
         <Text
           role={outcome?.failed ? 'alert' : 'status'}
           aria-live="polite"
           variant="caption"
-          color={outcome ? (outcome.failed ? 'danger' : 'success') : 'muted'}
-          numberOfLines={2}
+          color={status.color}
+          numberOfLines={3}
           grow
         >
-          {outcome?.message ?? t(showsChips ? 'todos.quickAdd.chipHint' : 'todos.quickAdd.hint')}
+          {status.message}
         </Text>
         <IconButton
           icon="options-outline"

@@ -1,22 +1,37 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import type { Chip } from '@groupware/core/todos/quickAdd';
+import { readEntry, splitLines } from '@groupware/core/todos/quickAdd';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { messageOf, RequestError } from '../../../api/errors';
-import { queryClient } from '../../../api/queryClient';
-import { createTodo, labelsQuery, namesakesQuery } from '../../../api/todos';
+import { createTodos } from '../../../api/todos';
 import { useIdentity } from '../../../context/session';
 import { unsentWork } from '../../../helpers/storage';
 import { t } from '../../../i18n';
-import { namesIn, readEntry } from './lines';
+import { useQuickAddContext } from './context';
+import { describeDoubts } from './wording';
+
+interface Sending {
+  entry: string;
+  /** Entries with the same idempotency key travel together. */
+  key: string;
+  refused: string[];
+  /** Whether its names had been looked up, so that any doubt about them was on the screen. */
+  wasChecked?: boolean;
+}
 
 interface Draft {
   text: string;
-  /** Keys of the chips that were tapped off. */
+  /** Keys of the chips that were tapped. */
   refused: string[];
   /** Entries that have left the box and are not saved yet. */
-  sending: { entry: string; key: string; refused: string[] }[];
+  sending: Sending[];
   /** Idempotency keys of entries that came back, in case it was only the answer that was lost. */
   keys: [entry: string, key: string][];
+}
+
+export interface Outcome {
+  message: string;
+  failed: boolean;
 }
 
 const EMPTY: Draft = { text: '', refused: [], sending: [], keys: [] };
@@ -35,11 +50,9 @@ export function useQuickAdd() {
   const kept = useMemo(() => unsentWork<Draft>(userId, 'draft/quick-add'), [userId]);
   const [draft, setDraft] = useState(EMPTY);
   const latest = useRef(EMPTY);
-  const [outcome, setOutcome] = useState<{ message: string; failed: boolean }>();
-  const { data: labels = [] } = useQuery(labelsQuery);
-  const people = useQueries({ queries: namesIn(draft.text).map(namesakesQuery) }).flatMap(
-    ({ data }) => data ?? [],
-  );
+  const [outcome, setOutcome] = useState<Outcome>();
+  const lines = splitLines(draft.text);
+  const { context, knowsNames, loadContext } = useQuickAddContext(lines);
 
   useEffect(() => {
     void kept.read().then((saved) => {
@@ -52,16 +65,25 @@ export function useQuickAdd() {
     void kept.write(latest.current);
   }
 
+  async function send(batch: Sending[], key: string) {
+    const loaded = await loadContext(batch.map(({ entry }) => entry));
+    const todos = batch.map(({ entry, refused, wasChecked }) => {
+      const { todo, doubts } = readEntry(entry, { ...loaded, tapped: refused });
+      if (!todo.title) throw refusal(t('todos.quickAdd.needsTitle'));
+      if (!wasChecked && doubts.length > 0) throw refusal(describeDoubts(doubts));
+      return todo;
+    });
+    const saved = await createTodos(todos, key);
+    return t('todos.quickAdd.added', { count: saved.length, title: saved[0]?.title ?? '' });
+  }
+
   async function sendAll() {
-    for (let [item] = latest.current.sending; item; [item] = latest.current.sending) {
-      const found = await Promise.all(
-        namesIn(item.entry).map((name) => queryClient.fetchQuery(namesakesQuery(name))),
-      );
-      const { todo } = readEntry(item.entry, { ...item, labels, people: distinct(found.flat()) });
-      if (!todo.title) throw needsTitle();
-      const { title } = await createTodo(todo, item.key);
-      update({ sending: latest.current.sending.slice(1) });
-      setOutcome({ message: t('todos.quickAdd.added', { title }), failed: false });
+    for (let [next] = latest.current.sending; next; [next] = latest.current.sending) {
+      const { key } = next;
+      const batch = latest.current.sending.filter((item) => item.key === key);
+      const message = await send(batch, key);
+      update({ sending: latest.current.sending.filter((item) => !batch.includes(item)) });
+      setOutcome({ message, failed: false });
     }
   }
 
@@ -69,11 +91,9 @@ export function useQuickAdd() {
   function add(split: (text: string) => string[]) {
     const { text, refused, sending, keys } = latest.current;
     if (text.trim() === '') return;
-    const unused = new Map(keys);
+    const [usedKeys, newKey] = [new Map(keys), randomUUID()];
     const added = split(text).map((entry) => {
-      const key = unused.get(entry) ?? randomUUID();
-      unused.delete(entry);
-      return { entry, key, refused };
+      return { entry, key: usedKeys.get(entry) ?? newKey, refused, wasChecked: knowsNames };
     });
     update({ ...EMPTY, sending: [...sending, ...added] });
     if (sending.length > 0) return;
@@ -83,23 +103,28 @@ export function useQuickAdd() {
     });
   }
 
+  const read = (entry: string) => readEntry(entry, { ...context, tapped: draft.refused });
+  const readings = lines.map(read);
   return {
     text: draft.text,
-    ...readEntry(draft.text, { refused: draft.refused, labels, people: distinct(people) }),
-    people: distinct(people),
+    /** One for each line. */
+    readings,
+    readAsOne: () => read(draft.text).todo,
+    doubts: knowsNames ? readings.flatMap(({ doubts }) => doubts) : [],
+    context,
     outcome,
     add,
     setText(text: string) {
       update({ text, ...(text === '' && { refused: [] }) });
       setOutcome(undefined);
     },
-    refuse: (key: string) => update({ refused: [...latest.current.refused, key] }),
+    tap({ keys }: Chip) {
+      const { refused } = latest.current;
+      const others = refused.filter((key) => !keys.includes(key));
+      // Only an offer can be tapped twice: any other chip is gone after the first tap.
+      update({ refused: others.length < refused.length ? others : [...refused, ...keys] });
+    },
   };
 }
 
-const distinct = <Item extends { id: string }>(items: Item[]) => [
-  ...new Map(items.map((item) => [item.id, item])).values(),
-];
-
-const needsTitle = () =>
-  new RequestError(422, { code: 'invalid', message: t('todos.quickAdd.needsTitle') });
+const refusal = (message: string) => new RequestError(422, { code: 'invalid', message });

@@ -19,7 +19,8 @@ import { showToast } from '../../../stores/toast';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { currentDay } from '../../../i18n/format';
-import { DayCallout } from '../warnings/DayCallout';
+import { PlanCallout } from '../warnings/PlanCallout';
+import { planOn } from '../warnings/plans';
 
 interface Props {
   todo: Todo;
@@ -85,9 +86,8 @@ function AskForTimeSheet({ todo, suggested, close }: Props & { suggested?: Day }
       onClose={close}
     >
       <DateTimeField form={form} name="due" mode="date" label={t('todos.teamwork.newDay')} />
-      <DayCallout
-        day={asked}
-        assigneeIds={[todo.assigneeId ?? todo.creatorId]}
+      <PlanCallout
+        plans={[planOn(asked, todo)]}
         after={dueHere}
         onPick={(day) => form.setValue('due', day)}
       />

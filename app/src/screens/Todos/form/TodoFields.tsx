@@ -13,7 +13,7 @@ import type { ServerForm } from '../../../hooks/useServerForm';
 import { t } from '../../../i18n';
 import { currentDay } from '../../../i18n/format';
 import { useStyles } from '../todos.styles';
-import { DayCallout } from '../warnings/DayCallout';
+import { PlanCallout } from '../warnings/PlanCallout';
 import { describeReminder, priorityOptions, reminderOptions } from '../wording';
 import { wrappingLine } from '../wrappingLine';
 import type { TodoFormValues } from './editing';
@@ -24,15 +24,17 @@ import { RepeatField } from './RepeatField';
 export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; todo?: Todo }) {
   const styles = useStyles();
   const { control } = form;
-  const [due, dueTime, repeat, assigneeId] = useWatch({
+  const [due, dueTime, repeat, assigneeId, remindBeforeMin] = useWatch({
     control,
-    name: ['due', 'dueTime', 'repeat', 'assigneeId'],
+    name: ['due', 'dueTime', 'repeat', 'assigneeId', 'remindBeforeMin'],
   });
   const field = (name: FormField | 'remindBeforeMin') => {
     return { form, name, label: t(`todos.fields.${name}`) };
   };
   const isElsewhere = todo?.dueTime && todo.timeZone !== deviceTimeZone();
   const zone = isElsewhere ? t('todos.form.zone', { zone: todo.timeZone }) : undefined;
+  const timeZone = isElsewhere ? todo.timeZone : deviceTimeZone();
+  const plan = { assigneeId, due, dueTime, timeZone, repeat, remindBeforeMin };
   const isDated = Boolean(due ?? repeat);
   // Not offered for a repeat, whose whole series would count from the new day.
   const setDue = (day: Day) => form.setValue('due', day, { shouldDirty: true });
@@ -48,8 +50,8 @@ export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; t
       <TextField {...field('notes')} multiline nullable />
       <PersonField {...field('assigneeId')} />
       <DateTimeField {...field('due')} mode="date" nullable />
-      {!!assigneeId && todo?.status !== 'done' && (
-        <DayCallout day={due} assigneeIds={[assigneeId]} onPick={repeat ? undefined : setDue} />
+      {todo?.status !== 'done' && (
+        <PlanCallout plans={[plan]} onPick={repeat ? undefined : setDue} />
       )}
       {(isDated || Boolean(dueTime)) && (
         <DateTimeField {...field('dueTime')} mode="time" hint={zone} nullable />

@@ -3,36 +3,40 @@ import type { Day } from '@groupware/core/time';
 import type { Todo } from '@groupware/core/todos';
 import { dueDayHere } from '@groupware/core/todos';
 import { queryClient } from '../../../api/queryClient';
-import { warningsQuery } from '../../../api/todos';
+import { warningsQuery } from '../../../api/todoWarnings';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { present } from '../../../stores/overlays';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
-import { WarningsCallout } from './DayCallout';
+import { WarningsCallout } from './PlanCallout';
+import { planOn } from './plans';
 
 /** To-dos by the day that they move to. */
 type Moves = Map<Day, Todo[]>;
 
 /**
- * Asks only if a to-do would fall due on a holiday or in this person's leave. Resolves to the moves
- * to make first, often none, or to undefined if the user thinks better of it.
+ * Asks only if a to-do would fall due on a holiday, in this person's leave or in the past.
+ * Resolves to the moves to make with it, often none, or to undefined if the user thinks better of it.
  */
 export async function checkAssignment(
   todos: Todo[],
   assignee: PersonRef,
 ): Promise<Moves | undefined> {
-  const open = todos.filter(({ status, can }) => status === 'open' && can.edit);
-  const days = open.flatMap((todo) => dueDayHere(todo) ?? []);
-  const query = warningsQuery({ days, assigneeIds: [assignee.id] });
-  const warnings = days.length > 0 ? await queryClient.fetchQuery(query).catch(() => []) : [];
+  const dated = todos.filter(({ status, can, due }) => status === 'open' && can.edit && due);
+  const plans = dated.map((todo) => ({
+    ...planOn(dueDayHere(todo), todo),
+    assigneeId: assignee.id,
+  }));
+  const query = warningsQuery(plans);
+  const warnings = plans.length > 0 ? await queryClient.fetchQuery(query).catch(() => []) : [];
   if (warnings.length === 0) return new Map();
 
   const moves: Moves = new Map();
-  for (const { day, dayBefore } of warnings) {
-    const due = open.filter((todo) => dueDayHere(todo) === day);
-    if (dayBefore) moves.set(dayBefore, [...(moves.get(dayBefore) ?? []), ...due]);
+  for (const { plan, dayBefore } of warnings) {
+    const todo = dated[plan];
+    if (todo && dayBefore) moves.set(dayBefore, [...(moves.get(dayBefore) ?? []), todo]);
   }
   const [first, second] = moves.keys();
   const moveLabel = second

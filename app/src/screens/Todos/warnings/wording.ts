@@ -1,7 +1,7 @@
 import type { DayRange } from '@groupware/core/leave';
 import { monthOf } from '@groupware/core/months';
 import type { Day } from '@groupware/core/time';
-import type { DayWarning } from '@groupware/core/todos';
+import type { PlanWarning } from '@groupware/core/todos';
 import { t } from '../../../i18n';
 import { dayFormat, formatDay } from '../../../i18n/format';
 
@@ -15,9 +15,13 @@ function describeDays({ start, end }: DayRange) {
   return spell(end).replace(dayNumber(end), `${dayNumber(start)}–${dayNumber(end)}`);
 }
 
+/** As many as leave room for the line above an open keyboard. */
+const MAX_LINES = 3;
+
 /** A line for each holiday and each absence, however many of the days it covers. */
-export function describeWarnings(warnings: DayWarning[], viewerId: string) {
-  const lines = warnings.flatMap(({ day, holiday, absences }) => [
+export function describeWarnings(warnings: PlanWarning[], viewerId: string) {
+  const lines = warnings.flatMap(({ day, holiday, absences, past }) => [
+    ...(past ? [t(`todos.warnings.past.${past}`)] : []),
     ...(holiday ? [t('todos.warnings.holiday', { day: formatDay(day), name: holiday })] : []),
     ...absences.map(({ person, ...range }) =>
       t(person.id === viewerId ? 'todos.warnings.meAway' : 'todos.warnings.away', {
@@ -26,5 +30,12 @@ export function describeWarnings(warnings: DayWarning[], viewerId: string) {
       }),
     ),
   ]);
-  return [...new Set(lines)].join('\n');
+  const distinct = [...new Set(lines)];
+  const count = distinct.length - MAX_LINES;
+  const more = count > 0 ? [t('todos.warnings.more', { count })] : [];
+  return [...distinct.slice(0, MAX_LINES), ...more].join('\n');
 }
+
+/** A warning in one word. */
+export const markOf = ({ holiday, past }: PlanWarning) =>
+  t(`todos.warnings.marks.${holiday ? 'holiday' : past ? 'past' : 'away'}`);

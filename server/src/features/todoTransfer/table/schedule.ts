@@ -1,5 +1,4 @@
-import { parseQuickAdd } from '@groupware/core/todos/quickAdd';
-import type { QuickAddFields } from '@groupware/core/todos/quickAdd';
+import { readSchedule } from '@groupware/core/todos/quickAdd';
 import { wallClock } from '../../../platform/clock';
 import { quoted } from '../../../platform/sheets/cells';
 import type { DateCell } from '../../../platform/sheets/dates';
@@ -34,18 +33,9 @@ export function setDue(draft: Draft, cell: string, date: DateCell, context: Read
   }
 }
 
-export type Schedule = Pick<QuickAddFields, 'due' | 'dueTime' | 'repeat'>;
-
 /** The day, time and repeat that words such as "every friday at 4pm" give, if they hold no more. */
-export function readPhrase(
-  draft: Draft,
-  words: string,
-  { today, withoutPhrases }: ReadContext,
-): Schedule | undefined {
-  if (withoutPhrases || words.length > 200) return undefined;
-  const { title, fields } = parseQuickAdd(words, { today });
-  const { due, dueTime, repeat, ...others } = fields;
-  if (title !== '' || Object.keys(others).length > 0) return undefined;
-  draft.hasPhrase = true;
-  return { due, dueTime, repeat };
+export function readPhrase(draft: Draft, words: string, { today, withoutPhrases }: ReadContext) {
+  const schedule = withoutPhrases ? undefined : readSchedule(words, today);
+  if (schedule) draft.hasPhrase = true;
+  return schedule;
 }

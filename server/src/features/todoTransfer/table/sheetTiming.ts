@@ -1,4 +1,5 @@
 import { NON_WORKING_DAY_CHOICES, REPEAT_BASES } from '@groupware/core/todos';
+import type { Schedule } from '@groupware/core/todos/quickAdd';
 import { quoted, saysNothing } from '../../../platform/sheets/cells';
 import { readDate, readTime } from '../../../platform/sheets/dates';
 import { keyword } from '../../../platform/sheets/headings';
@@ -6,7 +7,6 @@ import type { Draft, ReadContext } from '../draft';
 import { headingOf } from './columns';
 import type { Cell, ColumnName } from './columns';
 import { readPhrase, setDue, setTimeZone } from './schedule';
-import type { Schedule } from './schedule';
 
 const saysNo = (cell: string) => saysNothing(cell) || ['no', 'never'].includes(keyword(cell));
 

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PersonRef } from '@groupware/core/people';
+import type { TimeOfDay } from '@groupware/core/time';
 import type {
   FieldChange,
   FieldName,
   Repeat,
-  RepeatInput,
   Step,
   StepInput,
   TodoEdits,
@@ -16,8 +16,7 @@ import { newId } from '../../../platform/ids';
 import type { Acting, Scope } from '../../../platform/work';
 import { fieldsOf } from '../storage/record';
 import type { StoredTodo } from '../storage/record';
-import { todayOf } from '../timing/moments';
-import { firstOccurrence, workingDaysOf } from '../timing/repeats';
+import { firstOccurrence, repeatOf, workingDaysOf } from '../timing/repeats';
 import type { Change } from './change';
 
 /** What a caller sent, in the form in which it is stored. Fields that were left out stay out. */
@@ -30,13 +29,9 @@ export function tidyEdits(edits: TodoEdits, presentSteps: Step[]): Partial<TodoF
     labels: labels === undefined ? undefined : tidyLabels(labels ?? []),
     steps: steps === undefined ? undefined : tidySteps(steps ?? [], presentSteps),
     attachmentIds: attachmentIds === null ? [] : attachmentIds,
-    repeat: repeat && tidyRepeat(repeat),
+    repeat: repeat && repeatOf(repeat),
   };
   return Object.fromEntries(Object.entries(tidy).filter(([, value]) => value !== undefined));
-}
-
-function tidyRepeat({ rule, from = 'due', nonWorkingDay = 'keep' }: RepeatInput): Repeat {
-  return { rule, from, nonWorkingDay };
 }
 
 function tidySteps(given: StepInput[], present: Step[]): Step[] {
@@ -67,7 +62,7 @@ export async function applyEdits(
 
   if (!repeat) todo.series = null;
   else if (!todo.due) {
-    const start = await seriesStart(scope, repeat, todo.timeZone);
+    const start = await seriesStart(scope, repeat, todo.timeZone, todo.dueTime);
     if (!start) throw invalidField('repeat', 'This repeat has no day from today on.');
     Object.assign(todo, start);
   } else if (todo.due === before.due && before.series?.repeat.rule === repeat.rule) {
@@ -85,14 +80,25 @@ export async function applyEdits(
 
   const isReassigned = todo.assigneeId !== before.assigneeId;
   if (!todo.due || todo.due === todo.originalDue) todo.originalDue = null;
+  if (isReassigned) todo.blockedBy = null;
   if (isReassigned || !todo.due || (todo.extension && todo.extension.due <= todo.due)) {
     todo.extension = null;
   }
   return todo;
 }
 
-export const seriesStart = (scope: Acting<Scope>, repeat: Repeat, timeZone: string) =>
-  firstOccurrence(repeat, { today: todayOf(scope), timeZone, isWorkingDay: workingDaysOf(scope) });
+export const seriesStart = (
+  scope: Acting<Scope>,
+  repeat: Repeat,
+  timeZone: string,
+  dueTime: TimeOfDay | null = null,
+) =>
+  firstOccurrence(repeat, {
+    now: scope.now,
+    timeZone,
+    dueTime,
+    isWorkingDay: workingDaysOf(scope),
+  });
 
 /** Edits as a change, with a timeline entry that says what differs. `assignee` is a new one. */
 export async function editing(

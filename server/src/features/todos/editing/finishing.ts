@@ -1,5 +1,4 @@
 import type { TodoStatus } from '@groupware/core/todos';
-import { wallClock } from '../../../platform/clock';
 import { newId } from '../../../platform/ids';
 import type { Acting, Work } from '../../../platform/work';
 import { getUsers } from '../../people';
@@ -49,8 +48,10 @@ async function openNext(work: Acting<Work>, todos: StoredTodo[]) {
     // A timed to-do's day is in its own zone; an untimed one's is wherever the assignee is.
     const assignee = assignees.find(({ id }) => id === todo.assigneeId);
     const timeZone = dueTime || !assignee ? todo.timeZone : assignee.timeZone;
-    const today = wallClock(work.now, timeZone).day;
-    const next = await nextOccurrence({ due, series }, { today, timeZone, isWorkingDay });
+    const next = await nextOccurrence(
+      { due, series },
+      { now: work.now, timeZone, dueTime, isWorkingDay },
+    );
     if (!next) continue;
     const after = copyFor(next, todo, work.now);
     opened.set(todo.id, { after, entries: [{ kind: 'repeated' }] });

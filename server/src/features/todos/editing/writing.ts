@@ -9,18 +9,28 @@ import type { StoredTodo } from '../storage/record';
 import { todoForUpdate } from '../storage/stored';
 import { presentTodo } from '../views/presenting';
 import { withFilesAttached } from './attachments';
-import { commitOne } from './commit';
+import type { Change } from './change';
+import { commit, commitOne } from './commit';
 import { applyEdits, differingFields, editing, tidyEdits } from './edits';
 import { withStatus } from './finishing';
 import { checkedSource } from './sources';
 
-export async function createTodo(work: Acting<Work>, { source, ...details }: NewTodo) {
+async function creating(work: Acting<Work>, { source, ...details }: NewTodo): Promise<Change> {
   const blank = blankTodo(work);
   if (source) blank.source = await checkedSource(work, source);
   const unassigned = details.listId ? { assigneeId: null } : undefined;
   const { edits } = await withPlacement(work, blank, { ...unassigned, ...tidyEdits(details, []) });
   const after = await applyEdits(work, blank, await withFilesAttached(work, blank.id, edits));
-  return commitOne(work, { after, entries: [{ kind: 'created' }] });
+  return { after, entries: [{ kind: 'created' }] };
+}
+
+export const createTodo = async (work: Acting<Work>, todo: NewTodo) =>
+  commitOne(work, await creating(work, todo));
+
+export async function createTodos(work: Acting<Work>, todos: NewTodo[]) {
+  const changes: Change[] = [];
+  for (const todo of todos) changes.push(await creating(work, todo));
+  return (await commit(work, changes)).map(({ after }) => after);
 }
 
 export async function changeTodo(work: Acting<Work>, id: string, changes: TodoChanges) {

@@ -1,45 +1,36 @@
 import type { Day } from '@groupware/core/time';
-import { isDay } from '@groupware/core/time';
-import type { DayWarning } from '@groupware/core/todos';
-import { useQuery } from '@tanstack/react-query';
-import { warningsQuery } from '../../../api/todos';
+import type { Plan, PlanWarning } from '@groupware/core/todos';
 import { Button } from '../../../components/Button';
-import { Column } from '../../../components/Layout';
 import { Callout } from '../../../components/Callout';
+import { Column } from '../../../components/Layout';
 import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
+import { useWarnings } from './plans';
 import { describeWarnings } from './wording';
 
-/** None while they load or cannot be loaded: a warning never holds anything up. */
-export function useWarnings(days: Day[], assigneeIds: string[]) {
-  const query = warningsQuery({ days, assigneeIds });
-  return useQuery({ ...query, enabled: days.length > 0 }).data ?? [];
-}
-
-export function WarningsCallout({ warnings }: { warnings: DayWarning[] }) {
+export function WarningsCallout({ warnings }: { warnings: PlanWarning[] }) {
   const { user } = useIdentity();
   return <Callout tone="warning">{describeWarnings(warnings, user.id)}</Callout>;
 }
 
 interface Props {
-  day?: Day | null;
-  assigneeIds: string[];
+  plans: Plan[];
   /** Takes the working day before, which without this is not offered. */
   onPick?: (day: Day) => unknown;
   /** Only a later day than this is offered. */
   after?: Day;
 }
 
-/** Says that a chosen day is a holiday or in an assignee's leave. Draws nothing otherwise. */
-export function DayCallout({ day, assigneeIds, onPick, after = '' }: Props) {
-  const warnings = useWarnings(day && isDay(day) ? [day] : [], assigneeIds);
+/** Says that a chosen day is a holiday, in an assignee's leave or past. Draws nothing otherwise. */
+export function PlanCallout({ plans, onPick, after = '' }: Props) {
+  const warnings = useWarnings(plans);
   if (warnings.length === 0) return null;
-  const dayBefore = warnings[0]?.dayBefore;
+  const [dayBefore] = warnings.flatMap((warning) => warning.dayBefore ?? []).sort();
   return (
     <Column gap="xxs">
       <WarningsCallout warnings={warnings} />
-      {onPick && !!dayBefore && dayBefore > after && (
+      {onPick && dayBefore && dayBefore > after && (
         <Button
           kind="plain"
           icon="arrow-undo-outline"

@@ -1,0 +1,54 @@
+/** What quick add must know to read a line: colleagues, labels and the working calendar. */
+import { yearOf } from '@groupware/core/months';
+import { localDay, localTime, weekdayOf } from '@groupware/core/time';
+import type { Named, QuickAddContext } from '@groupware/core/todos/quickAdd';
+import { namesToLookUp } from '@groupware/core/todos/quickAdd';
+import type { Holiday } from '@groupware/core/workdays';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { queryClient } from '../../../api/queryClient';
+import { labelsQuery, namesakesQuery } from '../../../api/todos';
+import { holidaysQuery } from '../../../api/workdays';
+import { useIdentity } from '../../../context/session';
+import { deviceTimeZone } from '../../../helpers/region';
+import { currentDay } from '../../../i18n/format';
+
+const holidayQueries = () => [0, 1].map((ahead) => holidaysQuery(yearOf(currentDay()) + ahead));
+const peopleQueries = (entries: string[]) => namesToLookUp(entries).map(namesakesQuery);
+
+export function useQuickAddContext(entries: string[]) {
+  const { workingDays } = useIdentity().workspace;
+  const { data: labels } = useQuery(labelsQuery);
+  const holidays = useQueries({ queries: holidayQueries() });
+  const namesakes = useQueries({ queries: peopleQueries(entries) });
+
+  const contextWith = (people: Named[], daysOff: Holiday[]) =>
+    ({
+      now: Date.now(),
+      timeZone: deviceTimeZone(),
+      wallClock: (moment) => ({
+        day: localDay(new Date(moment)),
+        time: localTime(new Date(moment)),
+      }),
+      isWorkingDay: (day) =>
+        workingDays.includes(weekdayOf(day)) && !daysOff.some(({ date }) => date === day),
+      people: [...new Map(people.map((person) => [person.id, person])).values()],
+      labels,
+    }) satisfies QuickAddContext;
+
+  return {
+    /** With what has arrived so far. */
+    context: contextWith(
+      namesakes.flatMap(({ data }) => data ?? []),
+      holidays.flatMap(({ data }) => data ?? []),
+    ),
+    knowsNames: namesakes.every(({ data }) => data),
+    /** With everything, for entries that are about to be saved. */
+    async loadContext(sent: string[]) {
+      const [people, daysOff] = await Promise.all([
+        Promise.all(peopleQueries(sent).map((query) => queryClient.fetchQuery(query))),
+        Promise.all(holidayQueries().map((query) => queryClient.ensureQueryData(query))),
+      ]);
+      return contextWith(people.flat(), daysOff.flat());
+    },
+  };
+}

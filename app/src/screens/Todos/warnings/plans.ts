@@ -1,0 +1,20 @@
+import type { Day } from '@groupware/core/time';
+import { isDay, localTime } from '@groupware/core/time';
+import type { Plan, Todo } from '@groupware/core/todos';
+import { useQuery } from '@tanstack/react-query';
+import { warningsQuery } from '../../../api/todoWarnings';
+import { deviceTimeZone } from '../../../helpers/region';
+
+/** A to-do on a day of this device's calendar, at the time that it has. */
+export const planOn = (due: Day | null, { assigneeId, dueAt }: Todo): Plan => ({
+  assigneeId,
+  due,
+  dueTime: dueAt && localTime(new Date(dueAt)),
+  timeZone: deviceTimeZone(),
+});
+
+const hasDay = ({ due, repeat }: Plan) => (due ? isDay(due) : Boolean(repeat));
+
+/** None while they load or cannot be loaded: a warning never holds anything up. */
+export const useWarnings = (plans: Plan[]) =>
+  useQuery({ ...warningsQuery(plans), enabled: plans.some(hasDay) }).data ?? [];

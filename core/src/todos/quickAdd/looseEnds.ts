@@ -1,0 +1,40 @@
+/** Finds words about time that no phrase accounts for, which would leave a schedule half read. */
+import type { Word } from './words';
+import { anyOf } from './words';
+
+const isAboutTime = anyOf(`
+  midnight lunchtime teatime noonish hourly nightly bimonthly twice thrice yesterday o'clock am pm
+  utc gmt bst cet cest est edt cst cdt mst pst pdt et pt ist jst kst aest
+`);
+const isClockFigure = ({ plain }: Word) => /^\d\d?:\d\d$|^\d[\d:.]*-?(ish|[ap]m)$/.test(plain);
+
+const isUnits = anyOf('minutes mins hours hrs days nights weeks months years times');
+const isUnit = anyOf(
+  'minute hour day night morning afternoon evening week weekend month quarter year',
+);
+const isOccasion = anyOf(`
+  breakfast lunch dinner work school noon christmas xmas easter spring summer autumn winter
+  january february march april june july august september october november december
+`);
+const counts = anyOf('every each per few several couple other next last this all half');
+const relates = anyOf('after before until till by during around early late mid');
+const countsFrom = anyOf('after before from ago later earlier early ahead prior a per');
+const places = anyOf('at by in');
+const isMeal = anyOf('breakfast lunch dinner');
+
+const isNumber = (word: Word | undefined) => /^\d[\d./-]*[a-z]?$/.test(word?.plain ?? '');
+
+function isLoose(word: Word, before: Word | undefined, after: Word | undefined) {
+  if (word.plain === 'am') return isNumber(before);
+  if (isAboutTime(word) || isClockFigure(word)) return true;
+  // How long or how much is no part of when: "for 2 hours", "3 months supply".
+  if (isUnits(word) && isNumber(before)) return countsFrom(after);
+  if (isUnit(word) || isUnits(word)) return counts(before);
+  if (isOccasion(word)) return relates(before) || (before?.plain === 'at' && isMeal(word));
+  return isNumber(word) && places(before);
+}
+
+export const hasLooseEnds = (words: Word[], isAccountedFor: (place: number) => boolean) =>
+  words.some(
+    (word, place) => !isAccountedFor(place) && isLoose(word, words[place - 1], words[place + 1]),
+  );
