@@ -9,7 +9,7 @@ const expo = (platform, ...files) => {
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     transformIgnorePatterns: [
-      '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|@shopify|@native-html|stringify-entities|character-entities|i18n-js|make-plural|otpauth|@noble))',
+      '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|@shopify|@native-html|stringify-entities|character-entities|i18n-js|make-plural|otpauth|@noble|uuid))',
     ],
   };
 };
