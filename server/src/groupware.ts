@@ -9,6 +9,7 @@ import { files } from './features/files';
 import { leave } from './features/leave';
 import { mail } from './features/mail';
 import { meetings } from './features/meetings';
+import { missedMail } from './features/missedMail';
 import { notifications } from './features/notifications';
 import { onboarding } from './features/onboarding';
 import { payroll } from './features/payroll';
@@ -43,6 +44,7 @@ export const groupware = {
     leave,
     appointments,
     payroll,
+    missedMail,
   ],
 };
 

@@ -5,6 +5,10 @@ import type { Instant } from '../time';
 export const REACTIONS = ['👍', '❤️', '😂', '🎉', '😮', '🙏'] as const;
 export type Reaction = (typeof REACTIONS)[number];
 
+/** Which of a room's messages ring for a member. */
+export const ROOM_ALERTS = ['all', 'mentions', 'none'] as const;
+export type RoomAlerts = (typeof ROOM_ALERTS)[number];
+
 /** Enough of a message for the room list, or for the quote above a reply. */
 export interface MessageExcerpt {
   id: string;
@@ -30,6 +34,16 @@ export interface Room {
   lastMessage: MessageExcerpt | null;
   /** Others' messages past the caller's read position. */
   unreadCount: number;
+  /** The `seq` of the last message that the caller has read. */
+  readSeq: number;
+  alerts: RoomAlerts;
+  /** The other member of this direct room has left the company. */
+  closed: boolean;
+}
+
+/** Every room of the caller's, however many, in as few bytes as a badge needs. */
+export interface UnreadRooms {
+  rooms: { id: string; lastSeq: number; unreadCount: number }[];
 }
 
 export interface RoomMember extends PersonRef {
@@ -52,7 +66,7 @@ export interface Poll {
 }
 
 /** People write `text`. The rest are lines that the server posts about what `sender` did. */
-export type MessageKind = 'text' | 'added' | 'left' | 'meeting';
+export type MessageKind = 'text' | 'added' | 'left' | 'removed' | 'meeting';
 
 export interface Message {
   id: string;

@@ -1,9 +1,10 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
 import { attachmentIds } from '../files';
+import { canonical } from '../text';
 import { isDay } from '../time';
 import { choice, filledText, flag, id, listOf, shape, text, textThat } from '../validation';
-import { REACTIONS } from './records';
+import { REACTIONS, ROOM_ALERTS } from './records';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_ROOM_MEMBERS = 1000;
@@ -25,19 +26,41 @@ export const newMembersSchema = shape({ memberIds: memberIds() });
 
 export const leaveRoomSchema = shape({ quiet: flag() });
 
-export const messageQuerySchema = shape({ ...pageFields, readBy: choice(['true', 'false']) });
+export const ownMembershipSchema = shape({ alerts: choice(ROOM_ALERTS).required() });
+
+export const messageQuerySchema = shape({
+  ...pageFields,
+  readBy: choice(['true', 'false']),
+  /** The id of a message to have in the middle of the page. */
+  around: id(),
+  /** The `seq` at which the page starts, in place of the latest. */
+  upTo: textThat((value) => /^\d{1,15}$/.test(value), 'Enter a whole number.'),
+});
 export type MessageQuery = InferType<typeof messageQuerySchema>;
 
 const isInstant = (value: string) =>
   isDay(value.slice(0, 10)) && value.endsWith('Z') && !Number.isNaN(Date.parse(value));
 
+const instant = () => textThat(isInstant, 'Enter a moment, such as 2027-03-01T09:00:00Z.');
+
+export const ringsQuerySchema = shape({ since: instant().required() });
+
+/** Accents tell words apart, and letter case and spacing do not. */
+function areDistinct(labels: unknown[] = []) {
+  const filled = labels
+    .map((label) => canonical(String(label).normalize().replace(/\s+/g, ' ')))
+    .filter(Boolean);
+  return new Set(filled).size === filled.length;
+}
+
 export const newPollSchema = shape({
   question: filledText(300).required(),
   options: listOf(filledText(100).required(), MAX_POLL_OPTIONS)
     .min(2, 'Give at least two options.')
+    .test({ message: 'Two options are the same.', skipAbsent: true, test: areDistinct })
     .required(),
   multi: flag(),
-  closesAt: textThat(isInstant, 'Enter a moment, such as 2027-03-01T09:00:00Z.').nullable(),
+  closesAt: instant().nullable(),
 });
 export type NewPoll = InferType<typeof newPollSchema>;
 

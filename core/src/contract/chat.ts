@@ -6,10 +6,13 @@ import {
   messageQuerySchema,
   newMembersSchema,
   newRoomSchema,
+  ownMembershipSchema,
   reactionSchema,
+  ringsQuerySchema,
   roomChangesSchema,
 } from '../chat';
-import type { Message, Poll, Room, RoomDetail } from '../chat';
+import type { Message, Poll, Room, RoomDetail, UnreadRooms } from '../chat';
+import type { Notification } from '../notifications';
 import { DONE, replyOf } from './route';
 import type { RouteSpecs } from './route';
 
@@ -25,6 +28,15 @@ export const chatRoutes = {
     creates: true,
     reply: replyOf<RoomDetail>(),
   },
+  'GET /rooms/unread': {
+    summary: 'How much is unread in each of my rooms',
+    reply: replyOf<UnreadRooms>(),
+  },
+  'GET /rooms/rings': {
+    summary: 'What would have rung since a moment: each room’s latest unread message',
+    query: ringsQuerySchema,
+    reply: replyOf<Page<Notification>>(),
+  },
   'GET /rooms/:id': { summary: 'One room, with its members', reply: replyOf<RoomDetail>() },
   'PATCH /rooms/:id': {
     summary: 'Rename a room that I own, or hand it over',
@@ -34,6 +46,15 @@ export const chatRoutes = {
   'POST /rooms/:id/members': {
     summary: 'Add members to a group',
     body: newMembersSchema,
+    reply: replyOf<RoomDetail>(),
+  },
+  'DELETE /rooms/:id/members/:userId': {
+    summary: 'Remove a member from a group that I own',
+    reply: replyOf<RoomDetail>(),
+  },
+  'PATCH /rooms/:id/me': {
+    summary: 'Choose which of a room’s messages ring for me',
+    body: ownMembershipSchema,
     reply: replyOf<RoomDetail>(),
   },
   'POST /rooms/:id/leave': {

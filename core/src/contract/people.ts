@@ -8,13 +8,17 @@ import {
   personChangesSchema,
   STAFF_ROLES,
 } from '../people';
-import type { Department, DepartmentListing, Profile, User } from '../people';
+import type { Department, DepartmentListing, OwnProfile, Profile } from '../people';
 import { replyOf } from './route';
 import type { RouteSpecs } from './route';
 
 export const peopleRoutes = {
-  'GET /me': { summary: 'The signed-in user', reply: replyOf<User>() },
-  'PATCH /me': { summary: 'Change my profile', body: ownProfileSchema, reply: replyOf<User>() },
+  'GET /me': { summary: 'The signed-in user', reply: replyOf<OwnProfile>() },
+  'PATCH /me': {
+    summary: 'Change my profile',
+    body: ownProfileSchema,
+    reply: replyOf<OwnProfile>(),
+  },
   'GET /people': {
     summary: 'Search colleagues',
     query: peopleQuerySchema,

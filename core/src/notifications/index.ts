@@ -15,6 +15,10 @@ export interface Notification {
   read: boolean;
   /** Its subject was removed or is out of my sight: it has no body, and counts as read. */
   gone: boolean;
+  /** It does not ring: it came in quiet hours, or in a muted room. */
+  quiet: boolean;
+  /** False for the ring of a chat message, which is not stored. */
+  listed: boolean;
   createdAt: Instant;
 }
 
@@ -35,7 +39,6 @@ export function isQuietAt({ quietFrom: from, quietTo: to }: QuietHours, time: Ti
 
 declare module '../api' {
   interface ServerEvents {
-    /** `quiet` is true during the user's quiet hours, when it belongs in the list alone. */
-    'notification.new': Notification & { quiet: boolean };
+    'notification.new': Notification;
   }
 }

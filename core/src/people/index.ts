@@ -3,7 +3,7 @@ import { pageFields } from '../api';
 import type { MfaMethod } from '../mfaMethods';
 import type { TimeOfDay } from '../time';
 import { isTimeOfDay } from '../time';
-import { choice, filledText, id, shape, text, textThat, timeZone } from '../validation';
+import { choice, filledText, flag, id, shape, text, textThat, timeZone } from '../validation';
 
 export const ROLES = ['employee', 'manager', 'hr', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -46,6 +46,11 @@ export interface User extends Person {
   timeZone: string;
 }
 
+export interface OwnProfile extends User {
+  /** They get a mail about what waits for them while no app of theirs is open. */
+  missedMail: boolean;
+}
+
 export interface Department {
   id: string;
   workspaceId: string;
@@ -79,6 +84,7 @@ export const ownProfileSchema = shape({
   quietFrom: quietTime().nullable(),
   quietTo: quietTime().nullable(),
   timeZone: timeZone(),
+  missedMail: flag(),
 });
 export type OwnProfileChanges = InferType<typeof ownProfileSchema>;
 

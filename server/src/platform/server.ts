@@ -10,6 +10,7 @@ import { scheduleSweep, sweep } from './jobs/sweep';
 import { closePlatform, listeningUrl, openPlatform } from './platform';
 import type { PlatformOptions } from './platform';
 import { mountSockets } from './sockets/endpoint';
+import { rollCallReceivers } from './sockets/rollCall';
 import { socketReceivers } from './sockets/signals';
 import { scopeOf, transact } from './work';
 import type { Platform } from './work';
@@ -61,7 +62,11 @@ async function serve(platform: Platform, options: ServerOptions) {
   for (const feature of features) await feature.mount?.(http, platform);
   if (webRoot) await http.register(serveWebApp, { root: webRoot });
 
-  const receivers = [...socketReceivers, ...all((feature) => feature.receivers)];
+  const receivers = [
+    ...socketReceivers,
+    ...rollCallReceivers,
+    ...all((feature) => feature.receivers),
+  ];
   const deliver = async ({ name, payload }: BusMessage) => {
     for (const receiver of receivers) {
       if (receiver.name === name) await receiver.handle(scopeOf(platform), payload);

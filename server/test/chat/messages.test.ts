@@ -235,3 +235,29 @@ test('a withdrawn message is deleted if it had arrived, and only by its sender',
   expect(await ben.socket.next('message.updated')).toMatchObject({ id, deleted: true });
   expect(await textsIn(ben, room)).toEqual(['']);
 });
+
+test('a page can start anywhere in a room, or hold one message', async () => {
+  const [ada, ben] = await connectedTeam(server, 'Ben Okafor');
+  const [room, other] = [await groupOf(ada, ben), await groupOf(ada, ben)];
+  const sent = [];
+  for (let seq = 1; seq <= 12; seq++) sent.push(await say(ada, room, `Number ${seq}`));
+  const page = (query, { id } = room) => ben.send('GET', `/rooms/${id}/messages?${query}`);
+  const seqs = async (query) => (await page(query)).body.items.map(({ seq }) => seq);
+
+  expect(await seqs(`around=${sent[5].id}&limit=5`)).toEqual([8, 7, 6, 5, 4]);
+  expect(await seqs(`around=${sent[5].id}&limit=2`)).toEqual([7, 6]);
+  expect(await seqs(`around=${sent[5].id}&limit=1`)).toEqual([6]);
+  expect(await seqs(`around=${sent[11].id}&limit=3`)).toEqual([12, 11, 10]);
+  expect(await seqs('upTo=3')).toEqual([3, 2, 1]);
+  expect(await ben.list(`/rooms/${room.id}/messages?around=${sent[5].id}&limit=3`)).toHaveLength(7);
+  expect(await page(`around=${sent[5].id}`, other)).toMatchObject(refusal(404));
+});
+
+test('a poll refuses two options that read the same', async () => {
+  const [ada, ben] = await connectedTeam(server, 'Ben Okafor');
+  const { id: roomId } = await groupOf(ada, ben);
+  const poll = { question: 'Lunch?', options: ['Miso soup', 'Rice', ' miso  SOUP'] };
+  expect(await refusalOf(ada, 'message.send', { clientId: 'a', roomId, poll })).toMatchObject({
+    fields: { 'poll.options': 'Two options are the same.' },
+  });
+});

@@ -118,7 +118,11 @@ test('someone who leaves the company leaves their groups, and their direct rooms
   const group = await groupOf(ben, cy, ada);
   const direct = await ben.post('/rooms', { memberIds: [ada.id] });
   await say(ben, direct, 'Goodbye');
-  await ada.post('/appointments', { userId: ben.id, kind: 'exit', effective: '2027-03-01' });
+  const exit = await ada.post('/appointments', {
+    userId: ben.id,
+    kind: 'exit',
+    effective: '2027-03-01',
+  });
 
   expect(await ada.get(`/rooms/${group.id}`)).toMatchObject({
     ownerId: cy.id,
@@ -127,6 +131,29 @@ test('someone who leaves the company leaves their groups, and their direct rooms
   expect(await textsIn(ada, direct)).toEqual(['Goodbye']);
   const message = { clientId: 'a', roomId: direct.id, text: 'Wait' };
   expect(await refusalOf(ada, 'message.send', message)).toMatchObject({ code: 'room_closed' });
+  expect(await ada.get(`/rooms/${direct.id}`)).toMatchObject({ closed: true });
+  expect(await cy.list('/notifications')).toMatchObject([
+    { kind: 'room_handed_over', title: 'You are now the owner of Launch' },
+  ]);
+
+  await ada.post(`/appointments/${exit.id}/reverse`);
+  expect(await ada.get(`/rooms/${direct.id}`)).toMatchObject({ closed: false });
+});
+
+test('the owner alone removes a member, who then loses the room', async () => {
+  const [ada, ben, cy] = await team();
+  const group = await groupOf(ada, ben, cy);
+  const remove = (member, { id }, room = group) =>
+    member.send('DELETE', `/rooms/${room.id}/members/${id}`);
+  expect(await remove(ben, cy)).toMatchObject(refusal(403));
+  expect(await remove(ada, ada)).toMatchObject(refusal(422));
+  const direct = await ada.post('/rooms', { memberIds: [ben.id] });
+  expect(await remove(ada, ben, direct)).toMatchObject(refusal(422));
+
+  expect((await remove(ada, cy)).body.memberIds).toEqual([ada.id, ben.id]);
+  expect(await textsIn(ben, group)).toEqual([`Ada Admin removed ${cy.name}`]);
+  expect(await cy.send('GET', `/rooms/${group.id}/messages`)).toMatchObject(refusal(404));
+  expect(await remove(ada, cy)).toMatchObject(refusal(404));
 });
 
 test('the list pages by latest activity, with the last message', async () => {

@@ -89,7 +89,7 @@ const SOURCES = {
     const { id } = await say(ada, room, 'Send the invoice');
     return {
       id,
-      link: `/rooms/${room.id}`,
+      link: `/rooms/${room.id}?message=${id}`,
       withdraw: () => ben.post(`/rooms/${room.id}/leave`, { quiet: true }),
     };
   },

@@ -17,7 +17,7 @@ export const localPushGateway: PushGateway = {
     return null;
   },
   onReceive: (listener) =>
-    socket.on('notification.new', ({ quiet, ...notification }) => {
-      if (!quiet) listener(notification);
+    socket.on('notification.new', (notification) => {
+      if (!notification.quiet) listener(notification);
     }),
 };

@@ -8,6 +8,7 @@ type DocNews =
 
 export const aboutDoc = defineNotifications<DocNews>('approval', {
   home: '/approvals',
+  mailed: () => true,
   async describe(scope, rows) {
     const docs = byId(await visibleDocs(scope, refIdsOf(rows)));
     return (news) => {

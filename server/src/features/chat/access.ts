@@ -12,7 +12,7 @@ export const myRooms = ({ db, actor }: Acting<Scope>) =>
     .selectFrom('roomMembers')
     .innerJoin('rooms', 'rooms.id', 'roomMembers.roomId')
     .selectAll('rooms')
-    .select(['readSeq', 'sentSince'])
+    .select(['readSeq', 'sentSince', 'alerts'])
     .where('userId', '=', actor.id);
 
 export const findRoom = async (scope: Acting<Scope>, id: string) =>

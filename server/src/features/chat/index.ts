@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { receivers } from './live';
-import { leaveRoomsOnExit } from './membership';
+import { followStaffChanges } from './membership';
 import { routes } from './routes';
 import { socketEvents } from './socketEvents';
 import { migrations } from './tables';
@@ -9,7 +9,7 @@ export const chat: Feature = {
   migrations,
   routes,
   socketEvents,
-  listeners: [leaveRoomsOnExit],
+  listeners: followStaffChanges,
   receivers,
 };
 

@@ -3,6 +3,7 @@ import { prepared } from '../../platform/database/prepared';
 import { defineSignal } from '../../platform/events';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { presentMessage } from './messageViews';
+import { ring } from './ringing';
 import type { MessageRow } from './tables';
 
 // These name a room and a message, so a write costs the same in any room and no text is on the bus.
@@ -46,34 +47,39 @@ export const confirmWithdrawal = (work: Acting<Work>, data: ServerEvents['messag
     onlyId: work.actor.id,
   });
 
-const membersOf = prepared((db, { roomId }: Audience) =>
-  db.selectFrom('rooms').select('memberIds').where('id', '=', roomId),
+const roomById = prepared((db, { roomId }: Audience) =>
+  db.selectFrom('rooms').select(['name', 'memberIds']).where('id', '=', roomId),
 );
 
 const messageById = prepared((db, { id }: { id: string }) =>
   db.selectFrom('messages').selectAll().where('id', '=', id),
 );
 
+/** A room, with those of an audience in it who are connected to this process. */
 async function connectedHere({ db, platform }: Scope, audience: Audience) {
   const { onlyId, exceptId } = audience;
-  const [room] = await membersOf(db, audience);
-  return (JSON.parse(room?.memberIds ?? '[]') as string[]).filter(
+  const [row] = await roomById(db, audience);
+  const memberIds = JSON.parse(row?.memberIds ?? '[]') as string[];
+  const userIds = memberIds.filter(
     (id) => id === (onlyId ?? id) && id !== exceptId && platform.sockets.isConnected(id),
   );
+  return { userIds, room: { name: row?.name ?? null, memberIds } };
 }
 
 export const receivers = [
   messageSignal.on(async (scope, signal) => {
     const { sockets } = scope.platform;
-    const userIds = await connectedHere(scope, signal);
+    const { userIds, room } = await connectedHere(scope, signal);
     const [row] = userIds.length > 0 ? await messageById(scope.db, signal) : [];
     if (!row) return;
     const message = await presentMessage(scope, row);
     if (signal.event === 'message.new') message.readBy = [row.senderId];
     if (signal.event !== 'poll.updated') sockets.send(userIds, signal.event, message);
     else if (message.poll) sockets.send(userIds, signal.event, message.poll);
+    if (signal.event === 'message.new' && !signal.onlyId) await ring(scope, room, message);
   }),
-  memberSignal.on(async (scope, signal) =>
-    scope.platform.sockets.send(await connectedHere(scope, signal), signal.event, signal.data),
-  ),
+  memberSignal.on(async (scope, signal) => {
+    const { userIds } = await connectedHere(scope, signal);
+    scope.platform.sockets.send(userIds, signal.event, signal.data);
+  }),
 ];

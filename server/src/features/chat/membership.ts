@@ -1,12 +1,15 @@
 import { MAX_ROOM_MEMBERS } from '@groupware/core/chat';
+import { sql } from 'kysely';
 import { inBatches } from '../../platform/database';
+import type { Bit } from '../../platform/database';
 import { noChangeTo, updateEach } from '../../platform/database/updates';
-import { invalidField, refused } from '../../platform/errors';
+import { forbidden, invalidField, notFound, refused } from '../../platform/errors';
 import { defineEvent } from '../../platform/events';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
-import { requireColleagues, userExited } from '../people';
+import { getUser, requireColleagues, userExited, userReturned } from '../people';
 import { roomForUpdate } from './access';
+import { aboutRoom } from './notifications';
 import { postLine } from './posting';
 import { parseRoom } from './tables';
 import type { StoredRoom } from './tables';
@@ -59,6 +62,16 @@ export async function leaveRoom(work: Acting<Work>, id: string, quiet = false) {
   if (!quiet) await postLine(work, room, 'left', 'left the room');
 }
 
+export async function removeMember(work: Acting<Work>, roomId: string, userId: string) {
+  const room = await roomForUpdate(work, roomId);
+  requireGroup(room, 'Nobody can be removed from a direct room.');
+  if (room.ownerId !== work.actor.id) throw forbidden('Only the room’s owner can remove a member.');
+  if (userId === room.ownerId) throw refused('owner', 'Leave the room instead.');
+  if (!room.memberIds.includes(userId)) throw notFound('member');
+  await remove(work, [room], userId);
+  await postLine(work, room, 'removed', `removed ${(await getUser(work, userId)).name}`);
+}
+
 /** Keeps a direct room out of the actor's list until a message follows `seq`; null shows it. */
 export async function hideUpTo(work: Acting<Work>, roomId: string, seq: number | null) {
   await work.db
@@ -69,14 +82,38 @@ export async function hideUpTo(work: Acting<Work>, roomId: string, seq: number |
   markStale(work, [work.actor.id], 'rooms');
 }
 
-/** Groups are left quietly. A direct room stays readable for the other person, and is closed. */
-export const leaveRoomsOnExit = userExited.on(async (work, { user }) => {
-  const theirs = work.db.selectFrom('roomMembers').select('roomId').where('userId', '=', user.id);
-  const rooms = work.db.updateTable('rooms').where('id', 'in', theirs);
-  await rooms.set({ closed: 1 }).where('type', '=', 'direct').execute();
-  const groups = rooms.set(noChangeTo('lastSeq')).where('type', '=', 'group').returningAll();
-  await remove(work, (await groups.execute()).map(parseRoom), user.id);
-});
+const roomsOf = ({ db }: Work, userId: string, type: StoredRoom['type']) =>
+  db
+    .updateTable('rooms')
+    .where('id', 'in', db.selectFrom('roomMembers').select('roomId').where('userId', '=', userId))
+    .where('type', '=', type)
+    .returningAll();
+
+/** A direct room stays readable, and takes no messages while either of its two is gone. */
+async function settleDirectRooms(work: Work, userId: string) {
+  const rooms = await roomsOf(work, userId, 'direct')
+    .set(({ selectFrom }) => ({
+      closed: selectFrom('roomMembers')
+        .innerJoin('users', 'users.id', 'roomMembers.userId')
+        .select(sql<Bit>`max(case when "exitedAt" is null then 0 else 1 end)`.as('anyGone'))
+        .whereRef('roomId', '=', 'rooms.id'),
+    }))
+    .execute();
+  markStale(
+    work,
+    rooms.flatMap((room) => parseRoom(room).memberIds),
+    'rooms',
+  );
+}
+
+export const followStaffChanges = [
+  userExited.on(async (work, { user }) => {
+    await settleDirectRooms(work, user.id);
+    const groups = await roomsOf(work, user.id, 'group').set(noChangeTo('lastSeq')).execute();
+    await remove(work, groups.map(parseRoom), user.id);
+  }),
+  userReturned.on((work, { user }) => settleDirectRooms(work, user.id)),
+];
 
 async function remove(work: Work, rooms: StoredRoom[], userId: string) {
   const roomIds = rooms.map(({ id }) => id);
@@ -104,6 +141,18 @@ async function saveMembers(work: Work, rooms: StoredRoom[]) {
     memberIds: JSON.stringify(memberIds),
   }));
   await updateEach(work.db, 'rooms', rows);
+  // Even whoever recorded the owner's exit did not ask for this.
+  await aboutRoom.notifyEach(
+    { ...work, actor: undefined },
+    rows
+      .filter(({ ownerId }, index) => ownerId !== rooms[index]?.ownerId)
+      .map(({ id, ownerId }) => ({
+        kind: 'room_handed_over',
+        refId: id,
+        userId: ownerId,
+        inherited: true,
+      })),
+  );
   markStale(
     work,
     rooms.flatMap(({ memberIds }) => memberIds),

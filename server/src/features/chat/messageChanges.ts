@@ -9,7 +9,7 @@ import { publishMessage } from './live';
 import { resolveMentions } from './mentions';
 import { presentMessage } from './messageViews';
 import { dropNotice } from './notices';
-import { aboutMessage } from './notifications';
+import { tellMentioned } from './notifications';
 import { withText } from './posting';
 import { mentionsOf, reactionsOf } from './tables';
 import type { MessageRow, StoredRoom } from './tables';
@@ -27,7 +27,7 @@ export async function editMessage(work: Acting<Work>, id: string, typed: string)
   const mentions = await resolveMentions(work, room, content.text, before);
   const added = mentions.filter((userId) => !before.includes(userId));
   await rewordNotifications(work, [id]);
-  await aboutMessage.notify(work, added, { kind: 'mention', refId: id });
+  await tellMentioned(work, room.id, id, added);
   return save(work, held, { ...content, mentions: JSON.stringify(mentions), editedAt: work.now });
 }
 

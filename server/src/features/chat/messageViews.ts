@@ -1,9 +1,11 @@
 import { excerptOf, readersOf } from '@groupware/core/chat';
 import type { Message, MessageQuery } from '@groupware/core/chat';
+import { DEFAULT_PAGE_SIZE } from '@groupware/core/api';
 import type { PageQuery } from '@groupware/core/api';
 import type { PersonRef } from '@groupware/core/people';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
 import { paginate } from '../../platform/database/paging';
+import { notFound } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
 import { findRoom, messageFiles } from './access';
@@ -64,22 +66,32 @@ export async function messagePresenter(scope: Scope, rows: MessageRow[]) {
 export const presentMessage = async (scope: Scope, row: MessageRow) =>
   (await messagePresenter(scope, [row]))(row);
 
-async function pageOfMessages(
-  scope: Acting<Scope>,
-  filter: Pick<MessageRow, 'roomId'> & Partial<MessageRow>,
-  query: PageQuery,
-) {
-  await findRoom(scope, filter.roomId);
-  const messages = scope.db
-    .selectFrom('messages')
-    .selectAll()
-    .where((message) => message.and(filter));
+const messagesIn = ({ db }: Scope, roomId: string) =>
+  db.selectFrom('messages').selectAll().where('roomId', '=', roomId);
+
+async function pageOf(scope: Scope, messages: ReturnType<typeof messagesIn>, query: PageQuery) {
   const page = await paginate(scope, messages, LATEST_FIRST, query);
   return { ...page, items: page.items.map(await messagePresenter(scope, page.items)) };
 }
 
+/** The `seq` at which a page starts, unless that is the room's last. */
+async function topOfPage(scope: Scope, roomId: string, { around, upTo, limit }: MessageQuery) {
+  if (around === undefined) return upTo === undefined ? undefined : Number(upTo);
+  const { seq } = await messagesIn(scope, roomId)
+    .where('id', '=', around)
+    .executeTakeFirstOrThrow(() => notFound('message'));
+  return seq + Math.floor(Number(limit ?? DEFAULT_PAGE_SIZE) / 2);
+}
+
 export async function listMessages(scope: Acting<Scope>, roomId: string, query: MessageQuery) {
-  const page = await pageOfMessages(scope, { roomId }, query);
+  await findRoom(scope, roomId);
+  const top = await topOfPage(scope, roomId, query);
+  const messages = messagesIn(scope, roomId);
+  const page = await pageOf(
+    scope,
+    top === undefined ? messages : messages.where('seq', '<=', top),
+    query,
+  );
   if (query.readBy === 'false') return page;
   const members = await scope.db
     .selectFrom('roomMembers')
@@ -90,5 +102,7 @@ export async function listMessages(scope: Acting<Scope>, roomId: string, query: 
   return page;
 }
 
-export const listShared = (scope: Acting<Scope>, roomId: string, query: PageQuery) =>
-  pageOfMessages(scope, { roomId, shared: 1 }, query);
+export async function listShared(scope: Acting<Scope>, roomId: string, query: PageQuery) {
+  await findRoom(scope, roomId);
+  return pageOf(scope, messagesIn(scope, roomId).where('shared', '=', 1), query);
+}

@@ -9,7 +9,7 @@ import { roomForUpdate, messageFiles } from './access';
 import { append } from './append';
 import { publishMessage } from './live';
 import { resolveMentions } from './mentions';
-import { aboutMessage } from './notifications';
+import { tellMentioned, tellOfDirectMessage } from './notifications';
 import { newPoll } from './polls';
 import type { MessageRow, StoredRoom } from './tables';
 
@@ -34,7 +34,8 @@ export async function sendMessage(work: Acting<Work>, details: NewMessage) {
     replyToId,
     mentions: JSON.stringify(mentions),
   });
-  await aboutMessage.notify(work, mentions, { kind: 'mention', refId: id });
+  await tellMentioned(work, roomId, id, mentions);
+  await tellOfDirectMessage(work, room, id, mentions);
 }
 
 /** Posts a line about what the actor did, in a room that this transaction holds. */

@@ -1,14 +1,18 @@
 import type { PageQuery } from '@groupware/core/api';
-import type { Room, RoomDetail } from '@groupware/core/chat';
+import type { Room, RoomDetail, UnreadRooms } from '@groupware/core/chat';
 import { paginate } from '../../platform/database/paging';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
 import { findRoom, myRooms } from './access';
 import type { MyRoom } from './access';
+import { alertsIn } from './alerts';
 import { loadMessages, toExcerpt } from './messageViews';
 import { parseRoom } from './tables';
 
 const NAMES_IN_TITLE = 4;
+
+const unreadIn = (room: Pick<MyRoom, 'lastSeq' | 'readSeq' | 'sentSince'>) =>
+  room.lastSeq - room.readSeq - room.sentSince;
 
 async function roomPresenter(scope: Acting<Scope>, rooms: MyRoom[]) {
   const namedAfter = ({ name, memberIds }: MyRoom) =>
@@ -21,7 +25,7 @@ async function roomPresenter(scope: Acting<Scope>, rooms: MyRoom[]) {
   const nameOf = await loadNames(scope, [...senderIds, ...rooms.flatMap(namedAfter)]);
 
   return (room: MyRoom): Room => {
-    const { id, type, name, ownerId, memberIds, noticeIds } = room;
+    const { id, type, name, ownerId, memberIds, noticeIds, readSeq } = room;
     const names = namedAfter(room).map((memberId) => nameOf(memberId).name);
     return {
       id,
@@ -32,7 +36,10 @@ async function roomPresenter(scope: Acting<Scope>, rooms: MyRoom[]) {
       memberIds,
       noticeIds,
       lastMessage: toExcerpt(lastMessages.get(room.lastMessageId), nameOf),
-      unreadCount: room.lastSeq - room.readSeq - room.sentSince,
+      unreadCount: unreadIn(room),
+      readSeq,
+      alerts: alertsIn(room),
+      closed: room.closed === 1,
     };
   };
 }
@@ -50,6 +57,21 @@ export async function listRooms(scope: Acting<Scope>, query: PageQuery) {
   const rows = ids.length > 0 ? await myRooms(scope).where('roomId', 'in', ids).execute() : [];
   const rooms = rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(parseRoom);
   return { ...page, items: rooms.map(await roomPresenter(scope, rooms)) };
+}
+
+/** A direct room that is hidden from the list counts for nothing until it comes back. */
+export async function countUnread(scope: Acting<Scope>): Promise<UnreadRooms> {
+  const rooms = await myRooms(scope)
+    .clearSelect()
+    .select(['id', 'lastSeq', 'readSeq', 'sentSince', 'hiddenUpTo'])
+    .execute();
+  return {
+    rooms: rooms.map(({ id, lastSeq, hiddenUpTo, ...position }) => ({
+      id,
+      lastSeq,
+      unreadCount: lastSeq === hiddenUpTo ? 0 : unreadIn({ ...position, lastSeq }),
+    })),
+  };
 }
 
 export async function summarizeRoom(scope: Acting<Scope>, id: string): Promise<Room> {

@@ -1,16 +1,22 @@
 import { route, writeRoute } from '../../platform/http/route';
-import { addMembers, leaveRoom } from './membership';
+import { chooseAlerts } from './alerts';
+import { addMembers, leaveRoom, removeMember } from './membership';
 import { deleteMessage, editMessage, react } from './messageChanges';
 import { listMessages, listShared } from './messageViews';
 import { listNotices, setNotice } from './notices';
 import { closePoll } from './polls';
+import { listRings } from './ringing';
 import { changeRoom, createRoom } from './rooms';
-import { listRooms, showRoom, summarizeRoom } from './roomViews';
+import { countUnread, listRooms, showRoom, summarizeRoom } from './roomViews';
 
 export const routes = [
   route('GET /rooms', (scope, { query }) => listRooms(scope, query)),
 
   writeRoute('POST /rooms', async (work, { body }) => showRoom(work, await createRoom(work, body))),
+
+  route('GET /rooms/unread', (scope) => countUnread(scope)),
+
+  route('GET /rooms/rings', (scope, { query }) => listRings(scope, query.since)),
 
   route('GET /rooms/:id', (scope, { params }) => showRoom(scope, params.id)),
 
@@ -21,6 +27,16 @@ export const routes = [
 
   writeRoute('POST /rooms/:id/members', async (work, { params, body }) => {
     await addMembers(work, params.id, body.memberIds);
+    return showRoom(work, params.id);
+  }),
+
+  writeRoute('DELETE /rooms/:id/members/:userId', async (work, { params }) => {
+    await removeMember(work, params.id, params.userId);
+    return showRoom(work, params.id);
+  }),
+
+  writeRoute('PATCH /rooms/:id/me', async (work, { params, body }) => {
+    await chooseAlerts(work, params.id, body.alerts);
     return showRoom(work, params.id);
   }),
 

@@ -1,4 +1,4 @@
-import type { Message, MessageKind, Poll, Room } from '@groupware/core/chat';
+import type { Message, MessageKind, Poll, Room, RoomAlerts } from '@groupware/core/chat';
 import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 
@@ -25,6 +25,8 @@ interface MemberRow {
   sentSince: number;
   /** A direct room that they left stays out of their list until it has a message past this. */
   hiddenUpTo: number | null;
+  /** Null until they choose: it then follows the room's size. */
+  alerts: RoomAlerts | null;
 }
 
 export interface MessageRow {
@@ -119,5 +121,10 @@ export const migrations: Migrations = {
     await schema.createIndex('messages', ['roomId', 'seq'], { unique: true });
     await schema.createIndex('messages', ['roomId', 'shared', 'seq']);
     await schema.createIndex('messages', ['senderId', 'clientId'], { unique: true });
+  },
+
+  async '251-room-alerts'(schema) {
+    await schema.addColumn('roomMembers', 'alerts', 'text');
+    await schema.createIndex('roomMembers', ['roomId', 'alerts'], { onlyWith: 'alerts' });
   },
 };

@@ -16,6 +16,7 @@ async function loadComments({ db }: Scope, ids: string[]) {
 
 export const aboutPost = defineNotifications<PostNews>('post', {
   home: '/feed',
+  mailed: (kind) => kind === 'mention',
   async describe(scope, rows) {
     const posts = byId(await visiblePosts(scope).where('posts.id', 'in', refIdsOf(rows)).execute());
     const comments = await loadComments(
@@ -51,6 +52,7 @@ function titleOf(news: CommunityNews & { by: string }, name = 'a community') {
 
 export const aboutCommunity = defineNotifications<CommunityNews>('community', {
   home: '/communities',
+  mailed: (kind) => kind !== 'community_owner',
   async describe(scope, rows) {
     const communities = byId(
       await visibleCommunities(scope).where('id', 'in', refIdsOf(rows)).execute(),

@@ -11,6 +11,7 @@ interface LeaveNews {
 /** A lock screen may show it, so it gives the days and never the type or the reason. */
 const aboutLeave = defineNotifications<LeaveNews>('leave', {
   home: '/leave',
+  mailed: () => true,
   async describe(scope, rows) {
     const requests = byId(await visibleRequests(scope, refIdsOf(rows)));
     return ({ kind, refId, by, byId: requesterId }) => {

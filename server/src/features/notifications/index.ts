@@ -12,9 +12,11 @@ export const notifications: Feature = {
 };
 
 export { rewordNotifications } from './live';
-export { defineNotifications } from './notify';
+export { defineNotifications, notified } from './notify';
 export { onRecord } from './onRecord';
 export type { OnRecord } from './onRecord';
-export { markSubjectRead } from './reading';
-export { byId, gone, refIdsOf } from './subjects';
+export { markSubjectRead, presentAgain } from './reading';
+export { byId, gone, isMailed, refIdsOf } from './subjects';
 export type { Told } from './subjects';
+export type { NotificationRow } from './tables';
+export { isResting, readingAs, toNotification } from './wording';

@@ -1,6 +1,3 @@
-import { isQuietAt } from '@groupware/core/notifications';
-import type { User } from '@groupware/core/people';
-import { wallClock } from '../../platform/clock';
 import { inBatches } from '../../platform/database';
 import { defineSignal } from '../../platform/events';
 import { markStale } from '../../platform/sockets/signals';
@@ -16,9 +13,6 @@ export const announce = (work: Work, rows: NotificationRow[]) =>
     created,
     rows.map(({ id, userId }) => ({ id, userId })),
   );
-
-export const isResting = (user: User, moment: number) =>
-  isQuietAt(user, wallClock(moment, user.timeZone).time);
 
 export const deliverLive = created.on(async (scope, notifications) => {
   const { sockets } = scope.platform;
@@ -36,8 +30,7 @@ export const deliverLive = created.on(async (scope, notifications) => {
   for (const reader of readers) {
     const theirs = rows.filter(({ userId }) => userId === reader.id);
     for (const notification of await present(readingAs(scope, reader), theirs)) {
-      const quiet = notification.gone || isResting(reader, scope.now);
-      sockets.send([reader.id], 'notification.new', { ...notification, quiet });
+      sockets.send([reader.id], 'notification.new', notification);
     }
   }
 });

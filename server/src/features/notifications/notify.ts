@@ -1,10 +1,14 @@
 import { inBatches } from '../../platform/database';
+import { defineEvent } from '../../platform/events';
 import { newId } from '../../platform/ids';
 import type { Actor, Work } from '../../platform/work';
 import { announce } from './live';
 import { subjects } from './subjects';
 import type { News, Subject } from './subjects';
 import type { NotificationRow } from './tables';
+
+/** People were told something, whether or not it went to their list. */
+export const notified = defineEvent<NotificationRow[]>('notified');
 
 type Telling = Work & { actor?: Pick<Actor, 'id'> };
 
@@ -21,7 +25,7 @@ export function defineNotifications<Of extends News>(name: string, subject: Subj
 
   /** Tells each person something else. Whoever acted is never told of their own act. */
   const notifyEach = (work: Telling, items: (About<Of> & { userId: string })[]) =>
-    store(work, name, items);
+    store(work, toRows(work, name, items));
 
   /** Tells these people the same, in their list and live. */
   const notify = (work: Telling, userIds: Iterable<string>, news: About<Of>) =>
@@ -30,11 +34,15 @@ export function defineNotifications<Of extends News>(name: string, subject: Subj
       [...new Set(userIds)].map((userId) => ({ ...news, userId })),
     );
 
-  return { notify, notifyEach };
+  /** For news that its own feature rings and counts. It is stored only until it is mailed. */
+  const notifyUnlisted = (work: Telling, item: About<Of> & { userId: string }) =>
+    work.emit(notified, toRows(work, name, [item]));
+
+  return { notify, notifyEach, notifyUnlisted };
 }
 
-async function store(work: Telling, subject: string, items: (About<News> & { userId: string })[]) {
-  const rows = items
+const toRows = (work: Telling, subject: string, items: (About<News> & { userId: string })[]) =>
+  items
     .filter(({ userId }) => userId !== work.actor?.id)
     .map(({ userId, kind, refId, byId = work.actor?.id, ...facts }): NotificationRow => ({
       id: newId(),
@@ -47,8 +55,11 @@ async function store(work: Telling, subject: string, items: (About<News> & { use
       read: 0,
       createdAt: work.now,
     }));
+
+async function store(work: Work, rows: NotificationRow[]) {
   for (const batch of inBatches(rows)) {
     await work.db.insertInto('notifications').values(batch).execute();
     announce(work, batch);
+    await work.emit(notified, batch);
   }
 }

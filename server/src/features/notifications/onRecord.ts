@@ -1,5 +1,7 @@
 import { defineNotifications } from './notify';
 
+export const ON_RECORD = 'record';
+
 export interface OnRecord {
   kind: string;
   title: string;
@@ -8,7 +10,7 @@ export interface OnRecord {
 }
 
 /** What must read tomorrow exactly as it was said today, whatever changes: security's warnings. */
-export const onRecord = defineNotifications<OnRecord>('record', {
+export const onRecord = defineNotifications<OnRecord>(ON_RECORD, {
   home: '/notifications',
   describe: () => (said) => said,
 });

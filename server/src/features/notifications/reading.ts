@@ -8,6 +8,9 @@ import { sweepDue } from '../../platform/jobs/sweep';
 import { markStale } from '../../platform/sockets/signals';
 import { transact } from '../../platform/work';
 import type { Acting, Scope, Work } from '../../platform/work';
+import { ON_RECORD } from './onRecord';
+import { byId } from './subjects';
+import type { NotificationRow } from './tables';
 import { present } from './wording';
 
 /** A badge shows no more than "99+", so counting stops there. */
@@ -39,6 +42,16 @@ export async function countUnread(scope: Acting<Scope>): Promise<number> {
   return countUnread(scope);
 }
 
+/** Words copies that were taken when the reader was told, each as read as its original is now. */
+export async function presentAgain(scope: Acting<Scope>, copies: Omit<NotificationRow, 'read'>[]) {
+  const ids = copies.map(({ id }) => id);
+  const stored = byId(await mine(scope).where('id', 'in', ids).execute());
+  return present(
+    scope,
+    copies.map((copy) => stored.get(copy.id) ?? { ...copy, read: 0 }),
+  );
+}
+
 export async function markAllRead(work: Acting<Work>) {
   await markingRead(work).where('read', '=', 0).execute();
   markStale(work, [work.actor.id], 'notifications');
@@ -60,6 +73,8 @@ export async function markSubjectRead(
   const refId = sql.ref<string>('notifications.refId');
   const { numUpdatedRows } = await markingRead(work)
     .where('read', '=', 0)
+    // A warning about someone's account is not read by looking at their profile.
+    .where('subject', '!=', ON_RECORD)
     .where((row) => (typeof which === 'string' ? row('refId', '=', which) : which(refId)))
     .executeTakeFirst();
   if (numUpdatedRows > 0) markStale(work, [work.actor.id], 'notifications');

@@ -1,4 +1,5 @@
 import type { Acting, Scope } from '../../platform/work';
+import type { NotificationRow } from './tables';
 
 /** What happened: its kind, and the few facts that its subject will not hold later. */
 export interface News {
@@ -14,7 +15,8 @@ export type Told<Of extends News> = Of & {
 };
 
 export type Wording =
-  | { title: string; body?: string; link: string; gone?: false }
+  /** A `silent` one neither rings nor is mailed. */
+  | { title: string; body?: string; link: string; silent?: boolean; gone?: false }
   /** Its subject is gone or out of the reader's sight, so the title holds nothing of it. */
   | { title: string; gone: true };
 
@@ -22,6 +24,8 @@ export type Wording =
 export interface Subject<Of extends News> {
   /** Where a notification leads once its subject is gone. */
   home: string;
+  /** Whether someone with no app open is mailed its title, which must then quote nobody. */
+  mailed?(kind: Of['kind']): boolean;
   /** Loads these rows' subjects through the reader's access rules, and gives what words a row. */
   describe(
     scope: Acting<Scope>,
@@ -30,6 +34,9 @@ export interface Subject<Of extends News> {
 }
 
 export const subjects = new Map<string, Subject<News>>();
+
+export const isMailed = ({ subject, kind }: Pick<NotificationRow, 'subject' | 'kind'>) =>
+  subjects.get(subject)?.mailed?.(kind) ?? false;
 
 export const gone = (title: string): Wording => ({ title, gone: true });
 

@@ -1,14 +1,30 @@
-import type { Notification } from '@groupware/core/notifications';
+import { isQuietAt } from '@groupware/core/notifications';
+import type { Notification, QuietHours } from '@groupware/core/notifications';
 import type { User } from '@groupware/core/people';
 import { excerpt } from '@groupware/core/text';
 import { toInstant } from '@groupware/core/time';
+import { wallClock } from '../../platform/clock';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
 import { subjects } from './subjects';
-import type { News, Told, Wording } from './subjects';
+import type { News, Told } from './subjects';
 import type { NotificationRow } from './tables';
 
 const MAX_LENGTH = 200;
+
+type Reader = Pick<User, 'id' | 'timeZone'> & QuietHours;
+type Heading = Pick<NotificationRow, 'id' | 'kind' | 'refId' | 'read' | 'createdAt'>;
+
+interface Shown {
+  title: string;
+  body?: string;
+  link: string;
+  silent?: boolean;
+  gone?: boolean;
+}
+
+export const isResting = (reader: Reader, moment: number) =>
+  reader.quietFrom !== null && isQuietAt(reader, wallClock(moment, reader.timeZone).time);
 
 /** For wording on behalf of someone who has not asked. Access rules look at no session. */
 export const readingAs = (scope: Scope, user: User): Acting<Scope> => ({
@@ -36,25 +52,34 @@ export async function present(scope: Acting<Scope>, rows: NotificationRow[]) {
     if (own.length === 0) continue;
     const word = await subject.describe(scope, own.map(toTold));
     for (const row of own) {
-      presented.set(row.id, toNotification(row, word(toTold(row)), subject.home));
+      const wording = { link: subject.home, ...word(toTold(row)) };
+      presented.set(row.id, toNotification(scope.actor, row, wording, true));
     }
   }
   return rows.flatMap(({ id }) => presented.get(id) ?? []);
 }
 
-function toNotification(row: NotificationRow, wording: Wording, home: string): Notification {
-  const { id, userId, kind, refId } = row;
-  const { body = '', link, gone = false } = wording.gone ? { link: home, gone: true } : wording;
+/** `listed` is false for news that only rings. */
+export function toNotification(
+  reader: Reader,
+  news: Heading,
+  wording: Shown,
+  listed: boolean,
+): Notification {
+  const { id, kind, refId, createdAt } = news;
+  const { title, body = '', link, gone = false, silent = gone } = wording;
   return {
     id,
-    userId,
+    userId: reader.id,
     kind,
     refId,
-    title: excerpt(wording.title, MAX_LENGTH),
+    title: excerpt(title, MAX_LENGTH),
     body: excerpt(body, MAX_LENGTH),
     link,
-    read: gone || row.read === 1,
+    read: gone || news.read === 1,
     gone,
-    createdAt: toInstant(row.createdAt),
+    quiet: silent || isResting(reader, createdAt),
+    listed,
+    createdAt: toInstant(createdAt),
   };
 }

@@ -1,11 +1,18 @@
-import type { OwnProfileChanges, PersonChanges, Profile, Role } from '@groupware/core/people';
+import type {
+  OwnProfile,
+  OwnProfileChanges,
+  PersonChanges,
+  Profile,
+  Role,
+} from '@groupware/core/people';
 import { isStaff } from '@groupware/core/people';
+import { bit } from '../../platform/database';
 import { forbidden, invalidField, notFound, refused } from '../../platform/errors';
 import { requireFreshSignIn } from '../../platform/http/access';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { getWorkspace, lockWorkspace } from '../workspace';
 import { requireDepartment } from './departments';
-import { getUser, PERSON_COLUMNS, requireColleagues } from './directory';
+import { everyUser, getUser, PERSON_COLUMNS, requireColleagues } from './directory';
 import { chainOfCommand, isLastAdmin } from './hierarchy';
 import { changeUser, markOrgChartStale, trimmedOrNull } from './users';
 
@@ -20,13 +27,30 @@ export async function findProfile({ db, actor }: Acting<Scope>, id: string): Pro
   return { ...person, hasLeft, mobile: hasLeft && !isStaff(actor.role) ? null : person.mobile };
 }
 
-export async function changeOwnProfile(work: Acting<Work>, changes: OwnProfileChanges) {
-  const { actor } = work;
+export async function findOwnProfile({ db, actor }: Acting<Scope>): Promise<OwnProfile> {
+  const me = everyUser(db).select('missedMail').where('id', '=', actor.id);
+  const { missedMail, ...user } = await me.executeTakeFirstOrThrow();
+  return { ...user, missedMail: missedMail === 1 };
+}
+
+export async function changeOwnProfile(
+  work: Acting<Work>,
+  { missedMail, ...changes }: OwnProfileChanges,
+) {
+  const { db, actor } = work;
   if (changes.mobile !== undefined && trimmedOrNull(changes.mobile) !== actor.mobile) {
     const { ownMobileEditable } = await getWorkspace(work, actor.workspaceId);
     if (!ownMobileEditable) throw forbidden('Ask HR or an admin to change your mobile number.');
   }
-  return changeUser(work, actor.id, changes);
+  await changeUser(work, actor.id, changes);
+  if (missedMail !== undefined) {
+    await db
+      .updateTable('users')
+      .set({ missedMail: bit(missedMail) })
+      .where('id', '=', actor.id)
+      .execute();
+  }
+  return findOwnProfile(work);
 }
 
 export async function changePerson(work: Acting<Work>, id: string, changes: PersonChanges) {

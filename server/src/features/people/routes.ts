@@ -1,4 +1,3 @@
-import type { User } from '@groupware/core/people';
 import { route, writeRoute } from '../../platform/http/route';
 import {
   changeDepartment,
@@ -6,14 +5,11 @@ import {
   deleteDepartment,
   listDepartments,
 } from './departments';
-import { changeOwnProfile, changePerson, findProfile } from './profiles';
+import { changeOwnProfile, changePerson, findOwnProfile, findProfile } from './profiles';
 import { listPeople } from './search';
 
 export const routes = [
-  route('GET /me', ({ actor }): User => {
-    const { sessionId: _, authenticatedAt: __, ...user } = actor;
-    return user;
-  }),
+  route('GET /me', (scope) => findOwnProfile(scope)),
 
   writeRoute('PATCH /me', (work, { body }) => changeOwnProfile(work, body)),
 

@@ -1,4 +1,6 @@
 import type { Department, User } from '@groupware/core/people';
+import type { Generated } from 'kysely';
+import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 
 export interface UserRow extends User {
@@ -12,6 +14,7 @@ export interface UserRow extends User {
   searchExtension: string;
   /** Someone who has left keeps their row, so that their records keep a name. */
   exitedAt: number | null;
+  missedMail: Generated<Bit>;
 }
 
 export interface DepartmentRow extends Department {
@@ -78,5 +81,9 @@ export const migrations: Migrations = {
       { term: 'text not null', subjectId: 'text not null' },
       { primaryKey: ['term', 'subjectId'] },
     );
+  },
+
+  async '252-missed-mail-switch'(schema) {
+    await schema.addColumn('users', 'missedMail', 'smallint not null default 1');
   },
 };

@@ -2,8 +2,11 @@ import { ask, emit } from './steps';
 
 export async function* readingChat({ worker, room: { id } }) {
   yield ask(worker, 'GET /rooms');
+  yield ask(worker, 'GET /rooms/unread');
+  yield ask(worker, 'GET /rooms/rings', { query: { since: '2027-01-01T00:00:00Z' } });
   yield ask(worker, 'GET /rooms/:id', { id });
   yield ask(worker, 'GET /rooms/:id/messages', { id });
+  yield ask(worker, 'GET /rooms/:id/messages#earlier', { id, query: { upTo: '1' } });
   yield ask(worker, 'GET /rooms/:id/shared', { id });
   yield ask(worker, 'GET /rooms/:id/notices', { id });
 }
@@ -13,6 +16,8 @@ export async function* formingAGroup({ admin, manager, worker, colleague }) {
     body: { name: 'Fair', memberIds: [manager.id, colleague.id] },
   });
   yield ask(worker, 'POST /rooms/:id/members', { id, body: { memberIds: [admin.id] } });
+  yield ask(worker, 'DELETE /rooms/:id/members/:userId', { id, userId: admin.id });
+  yield ask(worker, 'PATCH /rooms/:id/me', { id, body: { alerts: 'mentions' } });
   yield ask(worker, 'PATCH /rooms/:id', { id, body: { name: 'Spring fair', ownerId: manager.id } });
   yield ask(worker, 'POST /rooms/:id/leave', { id, body: { quiet: false } });
 }
@@ -39,6 +44,7 @@ export async function* talking({ worker, colleague, room, photoId, day, serial }
     const { clientId } = yield send('message.send#regretted', { text: 'Never mind' });
     yield emit(socket, 'message.withdraw', { roomId, clientId }, 'message.withdrawn');
     yield emit(socket, 'read', { roomId, messageId: id });
+    yield ask(worker, 'GET /rooms/:id/messages#around', { id: roomId, query: { around: id } });
     yield ask(worker, 'POST /polls/:id/close', { id: poll.id });
     yield ask(worker, 'PATCH /messages/:id', { id, body: { text: 'The new plan' } });
     yield ask(colleague, 'PATCH /messages/:id/reactions', { id, body: { emoji: '👍', on: true } });

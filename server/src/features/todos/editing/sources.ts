@@ -1,4 +1,4 @@
-import { roomPath } from '@groupware/core/chat';
+import { messagePath } from '@groupware/core/chat';
 import type { SourceKind, SourceLink, TodoSource } from '@groupware/core/todos';
 import { invalidField } from '../../../platform/errors';
 import type { Acting, Scope } from '../../../platform/work';
@@ -11,7 +11,7 @@ import { findTodo } from '../storage/stored';
 const LINKS: Record<SourceKind, (scope: Acting<Scope>, id: string) => Promise<string | null>> = {
   async message(scope, id) {
     const roomId = await roomIdOfMessage(scope, id);
-    return roomId ? roomPath(roomId) : null;
+    return roomId ? messagePath({ id, roomId }) : null;
   },
   mail: async (scope, id) => ((await canSeeMail(scope, id)) ? `/mail/${id}` : null),
   post: async (scope, id) => ((await canSeePost(scope, id)) ? `/posts/${id}` : null),

@@ -73,6 +73,7 @@ async function loadSubjects(scope: Acting<Scope>, rows: Told<TodoNews>[]) {
 
 export const aboutTodo = defineNotifications<TodoNews>('todo', {
   home: '/todos',
+  mailed: (kind) => kind !== 'todo_reminder',
   async describe(scope, rows) {
     const { todos, entries, lists } = await loadSubjects(scope, rows);
     return (news) => {
