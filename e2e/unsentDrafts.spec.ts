@@ -169,8 +169,11 @@ test('a work site that another admin adds meanwhile stays', async ({ server, pho
   const page = await phone(admin, '/settings');
   await button(page, 'Add work site').click();
   await fill(page, { 'Site name': 'Depot', Latitude: '51.5', Longitude: '-0.1' });
-  await admin.patch('/workspace', { workSites: [{ name: 'Quay', lat: 1, lng: 2, radius: 100 }] });
+  const slow = await holdCalls(page, 'PATCH /workspace');
   await button(sheet(page), 'Save').click();
+  await slow.held;
+  await admin.patch('/workspace', { workSites: [{ name: 'Quay', lat: 1, lng: 2, radius: 100 }] });
+  slow.release();
   await expect(button(page, 'Depot')).toBeVisible();
   const { workSites } = await admin.get('/workspace');
   expect(workSites).toMatchObject([{ name: 'Quay' }, { name: 'Depot' }]);

@@ -1,4 +1,4 @@
-import type { Workspace, WorkspaceChanges, WorkSite } from '@groupware/core/workspace';
+import type { Workspace, WorkspaceChanges } from '@groupware/core/workspace';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { queryClient, SAVED_OFFLINE } from './queryClient';
@@ -17,8 +17,11 @@ export async function changeWorkspace(changes: WorkspaceChanges) {
   );
 }
 
-/** Changes the list of work sites, and keeps what another admin has done to it meanwhile. */
-export const changeWorkSites = (seen: WorkSite[], change: (sites: WorkSite[]) => WorkSite[]) =>
-  rebasing<Pick<Workspace, 'workSites'>, void>({ workSites: seen }, ({ workSites }) =>
-    changeWorkspace({ workSites: change(workSites), expected: { workSites } }),
+/** Changes a setting that is a list, and keeps what another admin has done to it meanwhile. */
+export const changeListSetting = async <Name extends 'workSites' | 'workingDays'>(
+  name: Name,
+  change: (list: Workspace[Name]) => Workspace[Name],
+) =>
+  rebasing(await queryClient.ensureQueryData(workspaceQuery), ({ [name]: seen }) =>
+    changeWorkspace({ [name]: change(seen), expected: { [name]: seen } }),
   );

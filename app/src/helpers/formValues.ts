@@ -14,9 +14,12 @@ const changedFields = (before: FormValues, after: FormValues) =>
     (field) => !dequal(comparable(before[field]), comparable(after[field])),
   );
 
-export const changesFrom = <Values extends FormValues>(before: FormValues, after: Values) =>
+/** What a form has changed. To send the rest would undo what others have changed meanwhile. */
+export const changesFrom = <Values extends FormValues>(before: object, after: Values) =>
   Object.fromEntries(
-    changedFields(before, after).map((field) => [field, after[field]]),
+    changedFields({ ...before }, after)
+      .filter((field) => field in after)
+      .map((field) => [field, after[field]]),
   ) as Partial<Values>;
 
 export const areAlike = (one: FormValues, other: FormValues) =>

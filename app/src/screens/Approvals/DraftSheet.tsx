@@ -8,6 +8,7 @@ import { PeopleField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { useIdentity } from '../../context/session';
+import { changesFrom } from '../../helpers/formValues';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 
@@ -24,9 +25,12 @@ export function DraftSheet({ content, id, close }: DraftSheetProps) {
   const form = useServerForm({
     schema: newApprovalSchema,
     defaultValues: content,
-    send: (values, key) => (id ? changeDraft(id, values) : createDraft(values, key)),
+    send: (values, key) =>
+      id ? changeDraft(id, changesFrom(content, values)) : createDraft(values, key),
     refreshes: ['approvals'],
     onSaved: close,
+    draft: `approval/${id ?? `new/${content.title}`}`,
+    editsRecord: id !== undefined,
   });
   return (
     <FormSheet

@@ -7,9 +7,9 @@ import { t } from '../../i18n';
 
 /** Opens the direct room with someone, which the server makes if there is none yet. */
 export function MessageButton({ personId }: { personId: string }) {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const opening = useAction(() => createRoom({ memberIds: [personId] }, randomUUID()), {
-    onDone: ({ id }) => navigate('Room', { id }),
+    onDone: ({ id }) => navigation.isFocused() && navigation.navigate('Room', { id }),
   });
   return (
     <Button

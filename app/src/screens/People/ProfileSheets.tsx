@@ -1,4 +1,4 @@
-import type { PersonChanges, Profile } from '@groupware/core/people';
+import type { Profile } from '@groupware/core/people';
 import { ownProfileSchema, personChangesSchema } from '@groupware/core/people';
 import { changeOwnProfile, changePerson } from '../../api/people';
 import { DepartmentField } from '../../components/form/DepartmentField';
@@ -7,6 +7,7 @@ import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { Callout } from '../../components/Callout';
 import { useIdentity } from '../../context/session';
+import { changesFrom } from '../../helpers/formValues';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 
@@ -17,19 +18,13 @@ interface Props {
 
 const PHONE_INPUT = { nullable: true, inputMode: 'tel' } as const;
 
-/** What was left alone is not sent, so that it cannot undo someone else's change. */
-const changedFrom = (person: Profile, values: PersonChanges): PersonChanges =>
-  Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== person[name as keyof Profile]),
-  );
-
 /** For HR and admins. */
 export function EmployeeSheet({ person, close }: Props) {
   const { name, position, departmentId, managerId, duties, mobile, extension } = person;
   const form = useServerForm({
     schema: personChangesSchema,
     defaultValues: { name, position, departmentId, managerId, duties, mobile, extension },
-    send: (values) => changePerson(person.id, changedFrom(person, values)),
+    send: (values) => changePerson(person.id, changesFrom(person, values)),
     refreshes: ['people', 'departments', 'me'],
     onSaved: () => close(),
   });
@@ -57,7 +52,7 @@ export function OwnProfileSheet({ person, close }: Props) {
   const form = useServerForm({
     schema: ownProfileSchema,
     defaultValues: { name: person.name, mobile: person.mobile },
-    send: (values) => changeOwnProfile(changedFrom(person, values)),
+    send: (values) => changeOwnProfile(changesFrom(person, values)),
     refreshes: ['people'],
     onSaved: close,
   });

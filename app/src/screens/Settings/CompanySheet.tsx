@@ -16,7 +16,6 @@ export function CompanySheet({ close }: { close: () => void }) {
   const form = useServerForm({
     schema: workspaceChangesSchema,
     defaultValues: opened,
-    // Only what was edited, so as not to undo what another admin has changed meanwhile.
     send: (values) => changeWorkspace(changesFrom(opened, values)),
     onSaved: close,
   });

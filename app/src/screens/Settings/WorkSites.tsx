@@ -1,6 +1,6 @@
 import type { WorkSite } from '@groupware/core/workspace';
 import { RequestError } from '../../api/errors';
-import { changeWorkSites } from '../../api/workspace';
+import { changeListSetting } from '../../api/workspace';
 import { IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -25,11 +25,12 @@ function withSite(sites: WorkSite[], saved: WorkSite, replaced?: WorkSite) {
 
 export function WorkSites({ sites }: { sites: WorkSite[] }) {
   const removal = useAction((site: WorkSite) =>
-    changeWorkSites(sites, (all) => all.filter((other) => !areAlike(other, site))),
+    changeListSetting('workSites', (all) => all.filter((other) => !areAlike(other, site))),
   );
 
   function edit(site?: WorkSite) {
-    const save = (saved: WorkSite) => changeWorkSites(sites, (all) => withSite(all, saved, site));
+    const save = (saved: WorkSite) =>
+      changeListSetting('workSites', (all) => withSite(all, saved, site));
     return present((close) => <WorkSiteSheet site={site} save={save} close={close} />);
   }
 

@@ -1,4 +1,4 @@
-import { changeWorkspace } from '../../api/workspace';
+import { changeListSetting } from '../../api/workspace';
 import { ChoiceChip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
@@ -10,16 +10,30 @@ import { formatWeekday } from '../../i18n/format';
 
 const WEEKDAY_NAMES = Array.from({ length: 7 }, (_, weekday) => formatWeekday(weekday));
 
+interface Toggle {
+  weekday: number;
+  isWorking: boolean;
+  /** The week as it looked at the tap. */
+  shown: number[];
+}
+
+function toggled(days: number[], { weekday, isWorking }: Toggle) {
+  const others = days.filter((each) => each !== weekday);
+  return isWorking ? [...others, weekday] : others;
+}
+
 export function WorkingDaysCard() {
   const { workspace } = useIdentity();
-  const save = useAction((days: number[]) => changeWorkspace({ workingDays: days }), {
-    inOrder: true,
-  });
-  const workingDays = save.sending ?? workspace.workingDays;
+  const save = useAction(
+    (change: Toggle) => changeListSetting('workingDays', (days) => toggled(days, change)),
+    { inOrder: true },
+  );
+  const { sending } = save;
+  const workingDays = sending ? toggled(sending.shown, sending) : workspace.workingDays;
 
   function toggle(weekday: number) {
-    const others = workingDays.filter((each) => each !== weekday);
-    if (others.length > 0) save.run(workingDays.includes(weekday) ? others : [...others, weekday]);
+    const change = { weekday, isWorking: !workingDays.includes(weekday), shown: workingDays };
+    if (toggled(workingDays, change).length > 0) save.run(change);
   }
 
   return (
