@@ -6,6 +6,8 @@ const PATIENCE_MS = 10 * SECOND;
 export interface Position {
   lat: number;
   lng: number;
+  /** In metres. It is kilometres where the user has allowed only an approximate location. */
+  accuracy: number | null;
 }
 
 /** Where the phone is now. Null if the user refuses, location is off or no fix comes in time. */
@@ -17,7 +19,9 @@ export async function readPosition(): Promise<Position | null> {
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
       new Promise<null>((resolve) => (timer = setTimeout(resolve, PATIENCE_MS, null))),
     ]);
-    return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
+    if (!fix) return null;
+    const { latitude: lat, longitude: lng, accuracy } = fix.coords;
+    return { lat, lng, accuracy: accuracy ? Math.ceil(accuracy) : null };
   } catch {
     return null;
   } finally {

@@ -18,6 +18,8 @@ export interface AttendanceRecord {
   forgotten: boolean;
   lat: number | null;
   lng: number | null;
+  /** How many metres the device said that its position may be off by. */
+  accuracy: number | null;
   outsideSite: boolean;
   correction: { by: PersonRef; note: string } | null;
 }

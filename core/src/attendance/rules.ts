@@ -26,3 +26,11 @@ function metresBetween(a: Point, b: Point) {
 export const isOutsideSite = (position: Point | null, sites: WorkSite[]) =>
   position === null ||
   (sites.length > 0 && sites.every((site) => metresBetween(position, site) > site.radius));
+
+/** It counts as outside, but is so rough that its owner may be standing in a site. */
+export const isTooRoughToTell = (
+  { accuracy, ...position }: Point & { accuracy: number | null },
+  sites: WorkSite[],
+) =>
+  isOutsideSite(position, sites) &&
+  sites.some((site) => metresBetween(position, site) <= site.radius + (accuracy ?? 0));

@@ -2,9 +2,12 @@ import type { InferType } from 'yup';
 import { pageFields } from '../api';
 import { day, decimal, filledText, id, month, shape, timeOfDay } from '../validation';
 
+const EQUATOR_METRES = 40_075_000;
+
 export const clockInSchema = shape({
   lat: decimal(-90, 90).nullable(),
   lng: decimal(-180, 180).nullable(),
+  accuracy: decimal(0, EQUATOR_METRES).nullable(),
 }).test({
   message: 'Send both lat and lng, or neither.',
   skipAbsent: true,

@@ -47,7 +47,9 @@ test('the server decides who is outside a work site', async () => {
   await admin.patch('/workspace', { workSites });
   // A thousandth of a degree of longitude is 69 m here.
   expect(await outside(omar, { lat: 51.5, lng: -0.1214 })).toBe(false);
-  expect(await outside(colleague, { lat: 51.5, lng: -0.1215 })).toBe(true);
+  // A rough position is kept as such, and wins no benefit of the doubt.
+  const rough = { lat: 51.5, lng: -0.1215, accuracy: 2000 };
+  expect((await clockIn(colleague, rough)).body).toMatchObject({ ...rough, outsideSite: true });
 
   for (const body of [{ lat: 1 }, { lat: 91, lng: 0 }, { outsideSite: false }, { clockIn: '' }]) {
     expect(await clockIn(admin, body)).toMatchObject(refusal(422, 'invalid'));

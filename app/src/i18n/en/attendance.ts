@@ -27,6 +27,12 @@ export const attendance = {
   outside: 'Outside site',
   noPosition: 'No location',
   position: 'Clocked in at %{lat}, %{lng}',
+  roughPosition: 'Clocked in within %{distance} of %{lat}, %{lng}',
+  roughTitle: 'Your location is approximate',
+  rough:
+    'It is known only to within %{distance}, so this clock-in would count as outside the work site. Allow precise location in your device’s settings, or move near a window, and try again.',
+  clockInAnyway: 'Clock in anyway',
+  metres: '%{number} m',
   forgotten: 'No clock-out',
   corrected: 'Corrected by %{name}: %{note}',
   emptyHint: 'Days with a clock-in show here.',

@@ -15,6 +15,8 @@ export const settings = {
   siteName: 'Site name',
   useMyPosition: 'Use my position',
   noPosition: 'Your position is not available. Allow location access, or type it below.',
+  roughPosition:
+    'This position may be %{distance} off. Allow precise location, or correct it below.',
   latitude: 'Latitude',
   longitude: 'Longitude',
   radius: 'Radius in metres',

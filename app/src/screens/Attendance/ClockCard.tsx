@@ -1,3 +1,4 @@
+import { isTooRoughToTell } from '@groupware/core/attendance';
 import type { AttendanceToday } from '@groupware/core/attendance';
 import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
@@ -17,7 +18,7 @@ import { readPosition } from '../../helpers/location';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
-import { formatMinutes } from '../../i18n/quantities';
+import { formatMetres, formatMinutes } from '../../i18n/quantities';
 import { usePalette } from '../../styles/theme';
 import { useStyles } from './ClockCard.styles';
 
@@ -30,11 +31,22 @@ export const ClockCard = () => (
 function Clock({ date, record }: AttendanceToday) {
   const { user, workspace } = useIdentity();
   const refreshes = ['attendance'] as const;
-  const arrive = useAction(async (_: void, key) => clockIn((await readPosition()) ?? {}, key), {
-    refreshes,
-  });
+  const arrive = useAction((_: void, key) => clockInHere(key), { refreshes });
   const depart = useAction((_: void, key) => clockOut(key), { refreshes });
   const state = !record ? 'notIn' : record.clockOut ? 'done' : 'working';
+
+  async function clockInHere(idempotencyKey: string) {
+    const position = await readPosition();
+    if (position?.accuracy && isTooRoughToTell(position, workspace.workSites)) {
+      const question = {
+        title: t('attendance.roughTitle'),
+        message: t('attendance.rough', { distance: formatMetres(position.accuracy) }),
+        confirmLabel: t('attendance.clockInAnyway'),
+      };
+      if (!(await confirm(question))) return;
+    }
+    await clockIn(position ?? {}, idempotencyKey);
+  }
 
   async function askToClockOut() {
     const question = {

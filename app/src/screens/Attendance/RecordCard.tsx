@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
-import { formatMinutes } from '../../i18n/quantities';
+import { formatMetres, formatMinutes } from '../../i18n/quantities';
 import { openCorrection } from './CorrectionSheet';
 
 const POSITION_DIGITS = 4;
@@ -21,7 +21,7 @@ function timesOf({ inTime, outTime }: AttendanceRecord) {
 
 /** One day. HR and admins tap it to correct it. */
 export function RecordCard({ record, named }: { record: AttendanceRecord; named?: boolean }) {
-  const { date, minutes, lat, lng, correction } = record;
+  const { date, minutes, lat, lng, accuracy, correction } = record;
   const mayCorrect = isStaff(useIdentity().user.role);
   const position = lat !== null &&
     lng !== null && { lat: lat.toFixed(POSITION_DIGITS), lng: lng.toFixed(POSITION_DIGITS) };
@@ -48,7 +48,9 @@ export function RecordCard({ record, named }: { record: AttendanceRecord; named?
           />
           {position && (
             <Text variant="caption" color="muted">
-              {t('attendance.position', position)}
+              {accuracy
+                ? t('attendance.roughPosition', { ...position, distance: formatMetres(accuracy) })
+                : t('attendance.position', position)}
             </Text>
           )}
         </Row>

@@ -10,6 +10,7 @@ import { Callout } from '../../components/Callout';
 import { readPosition } from '../../helpers/location';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
+import { formatMetres } from '../../i18n/quantities';
 
 /** Wide enough for a phone's error indoors. */
 const USUAL_RADIUS = 200;
@@ -42,6 +43,7 @@ export function WorkSiteSheet({ site, save, close }: Props) {
       }
     },
   });
+  const accuracy = locating.data?.accuracy ?? 0;
   return (
     <FormSheet
       form={form}
@@ -57,6 +59,11 @@ export function WorkSiteSheet({ site, save, close }: Props) {
         onPress={() => locating.mutate()}
       />
       {locating.data === null && <Callout tone="warning">{t('settings.noPosition')}</Callout>}
+      {accuracy > USUAL_RADIUS && (
+        <Callout tone="warning">
+          {t('settings.roughPosition', { distance: formatMetres(accuracy) })}
+        </Callout>
+      )}
       <Row align="flex-start" gap="md">
         {AXES.map(({ name, label }) => (
           <Column key={name} grow>

@@ -16,17 +16,20 @@ export const announceChange = async (work: Work, userId: string) =>
 const alreadyIn = (message: string) => refused('already_clocked_in', message);
 const notIn = () => refused('not_clocked_in', 'You are not clocked in.');
 
-export async function clockIn(work: Acting<Work>, { lat = null, lng = null }: ClockIn) {
+export async function clockIn(
+  work: Acting<Work>,
+  { lat = null, lng = null, accuracy = null }: ClockIn,
+) {
   const { id: userId, workspaceId } = work.actor;
   const { timeZone, workSites } = await getWorkspace(work, workspaceId);
   const date = wallClock(work.now, timeZone).day;
   if (await findOpenShift(work, date)) throw alreadyIn('You are already clocked in.');
 
-  const position = lat === null || lng === null ? null : { lat, lng };
+  const position = lat === null || lng === null ? null : { lat, lng, accuracy };
   const outsideSite = bit(isOutsideSite(position, workSites));
   const row = await work.db
     .insertInto('attendanceRecords')
-    .values({ id: newId(), workspaceId, userId, date, clockIn: work.now, lat, lng, outsideSite })
+    .values({ id: newId(), workspaceId, userId, date, clockIn: work.now, ...position, outsideSite })
     .onConflict((taken) => taken.columns(['userId', 'date']).doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(() => alreadyIn('You have already clocked in today.'));

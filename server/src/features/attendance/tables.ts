@@ -12,6 +12,7 @@ export interface AttendanceRow {
   minutes: number | null;
   lat: number | null;
   lng: number | null;
+  accuracy: number | null;
   outsideSite: Bit;
   correctedById: string | null;
   correctionNote: string | null;
@@ -43,4 +44,6 @@ export const migrations: Migrations = {
     await schema.createIndex('attendanceRecords', ['workspaceId', 'date']);
     await schema.createIndex('attendanceRecords', ['workspaceId', 'clockOut', 'clockIn', 'id']);
   },
+  '190-clock-in-accuracy': (schema) =>
+    schema.addColumn('attendanceRecords', 'accuracy', 'double precision'),
 };
