@@ -6,6 +6,7 @@ export const ICON_NAMES = [
   'add',
   'add-circle-outline',
   'airplane-outline',
+  'alarm-outline',
   'alert-circle',
   'alert-circle-outline',
   'archive-outline',

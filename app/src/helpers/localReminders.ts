@@ -45,6 +45,9 @@ export function keepRemindersOutOf(hours: QuietHours) {
   return inTurn(reschedule);
 }
 
+/** Hands them to the phone again, since one that was set as inexact stays so. */
+export const renewLocalReminders = () => inTurn(reschedule);
+
 export function clearLocalReminders() {
   wanted = quietHours = undefined;
   return inTurn(async () => {

@@ -16,4 +16,11 @@ export const notifications = {
   quietOff: 'Off',
   quietTurnOff: 'Turn off quiet hours',
   reminder: 'Reminder',
+  exact: {
+    title: 'Reminders on time',
+    offer:
+      'Android may ring a reminder up to an hour late, unless you allow “Alarms & reminders” for Groupware.',
+    hint: 'Allow “Alarms & reminders” in Android’s settings',
+    open: 'Open settings',
+  },
 };

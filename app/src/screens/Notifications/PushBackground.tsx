@@ -10,6 +10,7 @@ import {
   keepRemindersOutOf,
 } from '../../helpers/localReminders';
 import { useOpenLink } from '../../routing/links';
+import { useExactAlarmOffer } from './ExactAlarms';
 import { localPushGateway } from './pushGateway';
 import { useOpenNotification } from './useOpenNotification';
 
@@ -34,6 +35,8 @@ export function PushBackground() {
     localPushGateway.register().catch(ignore);
     return localPushGateway.onReceive((notification) => void ring(notification).catch(ignore));
   }, []);
+
+  useExactAlarmOffer();
 
   useEffect(() => alerts.onTap((subject) => open(subject)), []);
 

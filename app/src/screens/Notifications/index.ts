@@ -1,6 +1,7 @@
 import type { Screens } from '../../routing/screens';
 import { NotificationsScreen } from './NotificationsScreen';
 
+export { ExactAlarmsRow } from './ExactAlarms';
 export { NotificationBell } from './NotificationBell';
 export { PushBackground } from './PushBackground';
 export { QuietHoursRow } from './QuietHoursRow';
