@@ -7,6 +7,19 @@ export const signIn = {
   server: 'Server address',
   serverHint: 'Your administrator or your invite has it, such as https://work.example.com.',
   serverInvalid: 'Enter an address, such as https://work.example.com.',
+  serverTrouble: {
+    silent:
+      'Nothing answers at %{host}. Check the spelling, and whether you need your company’s network or VPN.',
+    other: 'Something answers at %{host}, but it is not Groupware. Check the address.',
+    down: 'The server at %{host} is not running just now. Try again, or tell your administrator.',
+    untrusted:
+      'This phone does not trust the certificate of %{host}. It may have expired, be for another name, or come from your company’s own authority. Tell your administrator.',
+    httpOnly: 'This server has no encryption. To use it anyway, enter http://%{host}.',
+    httpRefused:
+      'Nothing answers at http://%{host}, and this app may be barred from addresses without encryption. Ask your administrator for one that starts with https://.',
+    numeric:
+      'Nothing answers with encryption at %{host}, and this app needs it. Ask your administrator for an address that starts with https://.',
+  },
   serverUnset: 'Set the server address',
   serverIs: 'Server: %{server}',
   secondFactor: 'Second factor',

@@ -1,9 +1,11 @@
 import type { InvitePreview } from '@groupware/core/onboarding';
 import { acceptInviteSchema } from '@groupware/core/onboarding';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { parseServerUrl, switchServer, useConnection } from '../../api/connection';
+import { parseServerUrl, useConnection } from '../../api/connection';
+import { messageOf } from '../../api/errors';
+import { connectTo } from '../../api/serverAddress';
 import { acceptInvite, invitePreviewQuery } from '../../api/onboarding';
 import { BrandPage } from '../../components/BrandPage';
 import { Button } from '../../components/Button';
@@ -27,6 +29,7 @@ export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInv
   // Nothing goes to a server that a link names until the user has agreed to it.
   const agreed = linkedServer === serverUrl;
   const preview = useQuery({ ...invitePreviewQuery(token), enabled: agreed });
+  const connect = useMutation({ mutationFn: connectTo });
   const leave = (
     <Button
       kind="plain"
@@ -43,7 +46,12 @@ export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInv
       ) : (
         <>
           <Callout tone="accent">{t('onboarding.otherServer', { server: linkedServer })}</Callout>
-          <Button label={t('onboarding.useServer')} onPress={() => switchServer(linkedServer)} />
+          {connect.error && <Callout tone="danger">{messageOf(connect.error)}</Callout>}
+          <Button
+            label={t('onboarding.useServer')}
+            busy={connect.isPending}
+            onPress={() => connect.mutate(linkedServer)}
+          />
         </>
       )}
       {leave}

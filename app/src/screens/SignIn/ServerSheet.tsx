@@ -1,5 +1,6 @@
 import { shape, textThat } from '@groupware/core/validation';
-import { parseServerUrl, switchServer, useConnection } from '../../api/connection';
+import { parseServerUrl, useConnection } from '../../api/connection';
+import { connectTo } from '../../api/serverAddress';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField, VERBATIM } from '../../components/form/TextFields';
 import { present } from '../../stores/overlays';
@@ -23,7 +24,7 @@ function ServerSheet({ close }: { close: () => void }) {
   const form = useServerForm({
     schema,
     defaultValues: { address: useConnection((connection) => connection.serverUrl) },
-    send: ({ address }) => switchServer(parseServerUrl(address) ?? ''),
+    send: ({ address }) => connectTo(parseServerUrl(address) ?? ''),
     onSaved: close,
   });
   return (
