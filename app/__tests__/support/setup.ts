@@ -24,6 +24,7 @@ globalThis.WebSocket = class extends jest.requireActual('../../../node_modules/w
   }
 };
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./Modal'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,14 +1,15 @@
-import { useId } from 'react';
+import { use, useEffect, useId } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { leaveEscapeToInputMethod } from '../../helpers/keyboard';
 import { t } from '../../i18n';
 import { space } from '../../styles/tokens';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { OverlayHost } from './OverlayHost';
+import { OverlayHost, OwnOverlay } from './OverlayHost';
 import { useStyles } from './overlays.styles';
 import { useOverlays } from '../../stores/overlays';
 import { SlideIn } from './SlideIn';
@@ -31,10 +32,15 @@ export function BottomSheet({ title, onClose, footer, bodyIsList, children }: Bo
   const { top, bottom } = useSafeAreaInsets();
   const id = useId();
   const isCovered = useOverlays(({ hosts }) => hosts.slice(0, -1).includes(id));
+  const overlay = use(OwnOverlay);
+  useEffect(leaveEscapeToInputMethod, []);
   const close = () => onClose();
   return (
     <Modal
       transparent
+      visible={!overlay?.isLeaving}
+      // Only iOS waits for this. The web also calls it whenever a sheet unmounts.
+      onDismiss={overlay?.isLeaving ? overlay.remove : undefined}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

@@ -1,8 +1,12 @@
-import { Fragment, useLayoutEffect } from 'react';
+import { createContext, useLayoutEffect } from 'react';
 import { dismissOverlays, useOverlays } from '../../stores/overlays';
+import type { Overlay } from '../../stores/overlays';
 import { guardLastTap } from '../../stores/tapGuard';
 import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
+
+/** The overlay that a sheet is drawn in. */
+export const OwnOverlay = createContext<Overlay | undefined>(undefined);
 
 export function OverlayHost({ id = 'root' }: { id?: string }) {
   useLayoutEffect(() => {
@@ -22,7 +26,9 @@ export function OverlayHost({ id = 'root' }: { id?: string }) {
       {overlays
         .filter(({ depth }) => hosts[depth] === id)
         .map((overlay) => (
-          <Fragment key={overlay.id}>{overlay.element}</Fragment>
+          <OwnOverlay key={overlay.id} value={overlay}>
+            {overlay.element}
+          </OwnOverlay>
         ))}
       <ToastHost isInFront={isInFront} overSheet={hosts.length > 1} />
       {isInFront && <TapShield />}
