@@ -17,8 +17,6 @@
       }
       #root {
         display: flex;
-        max-width: 720px;
-        margin: auto;
       }
       /* A covered screen keeps its size: without one, FlashList mounts every row. */
       [aria-hidden='true']:has([data-testid='screen']) {

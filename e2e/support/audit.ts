@@ -53,6 +53,14 @@ const smallOrNameless = (controls) =>
     return Math.round(Math.min(width, height)) < 44 ? [`${width} by ${height}: ${name}`] : [];
   });
 
+/** A screen's pink button comes before its list, which may hold hundreds of tab stops. */
+const lateInTabOrder = (controls) =>
+  controls
+    .filter((control) => control.closest('[data-testid="screen"]') && control.role !== 'tab')
+    .filter((control, index) => control.dataset.testid === 'create' && index > 2)
+    .filter((control) => !control.closest('[aria-hidden="true"]'))
+    .map((control) => `late in the tab order: ${control.ariaLabel}`);
+
 const outOfReach = (controls) =>
   controls
     .filter((control) => !control.closest('[aria-hidden="true"], [aria-disabled="true"]'))
@@ -108,6 +116,7 @@ export async function faultsOf(page, name) {
     ...(await axeFaults(page, 'dark')),
     ...(await axeFaults(page, 'light')),
     ...(await controls.evaluateAll(smallOrNameless)),
+    ...(await controls.evaluateAll(lateInTabOrder)),
   ];
 
   const viewport = page.viewportSize();

@@ -6,6 +6,8 @@ import { Column } from './Layout';
 import { Page } from './Page';
 import { Text } from './Text';
 
+const FORM_WIDTH = 420;
+
 interface Props extends PropsWithChildren {
   title: string;
   intro?: string;
@@ -18,7 +20,7 @@ export function BrandPage({ title, intro, emblem, children }: Props) {
     <PaletteOverride value={brandPalette}>
       <SafeAreaView edges={['top']} style={{ flex: 1, backgroundColor: brandPalette.page }}>
         <Page>
-          <Column gap="xl" style={{ marginVertical: 'auto' }}>
+          <Column gap="xl" style={{ margin: 'auto', width: '100%', maxWidth: FORM_WIDTH }}>
             <Column gap="sm" align="center">
               {emblem}
               <Text role="heading" variant="display" centered>

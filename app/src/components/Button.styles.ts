@@ -23,6 +23,7 @@ export const useStyles = themedStyles((colors) => ({
   corner: { position: 'absolute', top: space.xxs, right: 0 },
   floating: {
     position: 'absolute',
+    zIndex: 1,
     alignSelf: 'center',
     width: CREATE_BUTTON_SIZE,
     height: CREATE_BUTTON_SIZE,

@@ -92,13 +92,21 @@ export function IconButton(props: IconButtonProps) {
 
 export const HeaderButton = (props: IconButtonProps) => <IconButton color="onHeader" {...props} />;
 
-/** The pink button that creates whatever its screen lists. Rows have their controls at the sides. */
+/**
+ * The pink button that creates whatever its screen lists. Rows have their controls at the sides.
+ * Place it before the list, so that a keyboard or a screen reader reaches it first.
+ */
 export function CreateButton({ label, onPress, icon = 'add' }: Pressed & { icon?: IconName }) {
   const styles = useStyles();
   const bottom = useBottomInset() + space.xl;
   useToastsAbove(foot.createButton);
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.floating, { bottom }]}>
+    <Touchable
+      testID="create"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.floating, { bottom }]}
+    >
       <Icon name={icon} size={28} color="onAttention" />
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
+import { sendOnEnter } from '../helpers/keyboard';
 import { usePalette } from '../styles/theme';
 import { IconButton } from './Button';
 import { useStyles } from './Dock.styles';
@@ -31,6 +32,7 @@ export function MessageBox({ send, children, ...input }: Props) {
         <TextInput
           {...input}
           multiline
+          onKeyPress={sendOnEnter(() => send.disabled || send.onPress())}
           placeholderTextColor={colors.muted}
           style={[styles.typed, styles.input]}
         />

@@ -12,8 +12,8 @@ import type { Pressed } from './Button';
 import { useStyles } from './Page.styles';
 import { Text } from './Text';
 
-/** Wraps every screen, through the navigator: it makes room for the keyboard. */
-export function ScreenFrame({ children }: PropsWithChildren) {
+/** Wraps every screen, through the navigator: it makes room for the keyboard, and bounds the width. */
+export function ScreenFrame({ fullWidth, children }: PropsWithChildren<{ fullWidth?: boolean }>) {
   const styles = useStyles();
   return (
     <KeyboardAvoidingView
@@ -22,7 +22,7 @@ export function ScreenFrame({ children }: PropsWithChildren) {
       keyboardVerticalOffset={use(HeaderHeightContext)}
       style={styles.page}
     >
-      {children}
+      <View style={[styles.column, !fullWidth && styles.readable]}>{children}</View>
     </KeyboardAvoidingView>
   );
 }
@@ -48,13 +48,13 @@ export function Page({ create, children }: PropsWithChildren<{ create?: Pressed 
   const paddingBottom = useBottomInset() + foot.room;
   return (
     <>
+      {create && <CreateButton {...create} />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {children}
       </ScrollView>
-      {create && <CreateButton {...create} />}
     </>
   );
 }

@@ -2,8 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The room to leave for the home bar. Inside a tab, the tab bar already leaves it. */
+/** The room to leave for the home bar. A tab bar at the foot already leaves it. */
 export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return use(BottomTabBarHeightContext) ? 0 : bottom;
 }

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { ConnectionBanner, ScreenFrame } from '../components/Page';
@@ -10,6 +12,7 @@ import { FeedTab } from '../screens/Feed';
 import { MoreTab } from '../screens/More';
 import { NotificationBell } from '../screens/Notifications';
 import { ServicesTab } from '../screens/Services';
+import type { Palette } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
 import { space, typography } from '../styles/tokens';
 import { FaultBoundary } from './FaultBoundary';
@@ -26,6 +29,8 @@ const TABS = [
 ] as const;
 
 const TAB_BAR_HEIGHT = 58;
+/** From this width, a tablet's or a laptop's, the tabs stand in a rail at the side. */
+const RAIL_FROM = 600;
 
 type TabParams = Record<(typeof TABS)[number]['name'], undefined>;
 
@@ -37,9 +42,19 @@ declare module '../routing/screens' {
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** In the header's colour, since a tablet's status bar is drawn in white over both. */
+const railOptions = (colors: Palette): BottomTabNavigationOptions => ({
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarStyle: { backgroundColor: colors.header, borderRightWidth: 0 },
+  tabBarActiveBackgroundColor: colors.accentFill,
+});
+
 function HomeTabs() {
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width >= RAIL_FROM;
+  const resting = isWide ? 'onHeader' : 'muted';
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -47,13 +62,13 @@ function HomeTabs() {
         headerTitleAlign: 'left',
         headerRight: () => <NotificationBell />,
         headerRightContainerStyle: { paddingRight: space.sm },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        ...(isWide ? railOptions(colors) : { tabBarStyle: { height: TAB_BAR_HEIGHT + bottom } }),
         tabBarButton: (props) => <TabButton {...props} />,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.caption,
         // Five labels have no room to grow. A long press enlarges one on iOS.
         tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: colors.muted,
+        tabBarInactiveTintColor: colors[resting],
       }}
       screenLayout={({ children }) => (
         <ScreenFrame>
@@ -75,7 +90,7 @@ function HomeTabs() {
               <Icon
                 name={focused ? icon : `${icon}-outline`}
                 size={24}
-                color={focused ? 'accent' : 'muted'}
+                color={focused ? 'accent' : resting}
               />
             ),
           }}

@@ -98,7 +98,7 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
             headerBackButtonDisplayMode: 'minimal',
           })}
           screenLayout={({ children: screen, options }) => (
-            <ScreenFrame>
+            <ScreenFrame fullWidth={!options.headerShown}>
               {options.headerShown && banner}
               <FaultBoundary>{screen}</FaultBoundary>
             </ScreenFrame>

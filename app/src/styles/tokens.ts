@@ -3,6 +3,9 @@ export type Space = keyof typeof space;
 
 export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
 
+/** The widest that a page or a sheet grows, so that its lines stay easy to read. */
+export const READABLE_WIDTH = 720;
+
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 

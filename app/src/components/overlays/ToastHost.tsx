@@ -31,7 +31,7 @@ export function ToastHost({ isInFront, overSheet }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.toastStage}>
       {isInFront && toast && (
-        <View style={place}>
+        <View style={[styles.toastPlace, place]}>
           <ToastBody {...toast} />
         </View>
       )}

@@ -1,12 +1,12 @@
 import { darkPalette } from '../../styles/palettes';
 import { themedStyles } from '../../styles/theme';
-import { radius, space } from '../../styles/tokens';
+import { radius, READABLE_WIDTH, space } from '../../styles/tokens';
 
 export const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
   sheet: {
     width: '100%',
-    maxWidth: 720,
+    maxWidth: READABLE_WIDTH,
     maxHeight: '100%',
     alignSelf: 'center',
     borderTopLeftRadius: radius.sheet,
@@ -23,6 +23,7 @@ export const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  toastPlace: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   toast: {
     marginHorizontal: space.xl,
     flexDirection: 'row',

@@ -26,6 +26,7 @@ function AppointmentList({ filter }: { filter: AppointmentQuery }) {
   };
   return (
     <>
+      {managing && <CreateButton {...create} />}
       <PagedList
         query={useInfiniteQuery(appointmentsQuery(filter))}
         empty={{
@@ -37,7 +38,6 @@ function AppointmentList({ filter }: { filter: AppointmentQuery }) {
           <AppointmentCard appointment={appointment} managing={managing} />
         )}
       />
-      {managing && <CreateButton {...create} />}
     </>
   );
 }

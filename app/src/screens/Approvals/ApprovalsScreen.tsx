@@ -21,8 +21,8 @@ export function ApprovalsScreen() {
   }));
   return (
     <>
-      <TopTabs tabs={tabs} />
       <CreateButton label={t('approvals.new')} onPress={fromTemplate} />
+      <TopTabs tabs={tabs} />
     </>
   );
 }

@@ -12,10 +12,10 @@ export function PersonAttendanceScreen({ route: { params } }: ScreenProps<'Perso
   const mayCorrect = isStaff(useIdentity().user.role);
   return (
     <>
-      <MonthList userId={userId} firstMonth={month} header={<PersonHeading userId={userId} />} />
       {mayCorrect && (
         <CreateButton label={t('attendance.addDay')} onPress={() => openCorrection(userId)} />
       )}
+      <MonthList userId={userId} firstMonth={month} header={<PersonHeading userId={userId} />} />
     </>
   );
 }

@@ -51,6 +51,7 @@ export function CalendarTab() {
 
   return (
     <>
+      <CreateButton label={t('calendar.new')} onPress={add} />
       <ScrollView>
         <View style={styles.top}>
           <Row gap="xxs" style={styles.bar}>
@@ -96,7 +97,6 @@ export function CalendarTab() {
           {!hasAgenda && !error && <Skeletons />}
         </View>
       </ScrollView>
-      <CreateButton label={t('calendar.new')} onPress={add} />
     </>
   );
 }

@@ -45,6 +45,7 @@ export function ChatTab() {
 
   return (
     <>
+      <CreateButton label={t('chat.newRoom')} onPress={startRoom} />
       <PagedList
         query={rooms}
         header={notSent}
@@ -55,7 +56,6 @@ export function ChatTab() {
         }}
         renderItem={(room) => <RoomCard key={room.id} room={room} />}
       />
-      <CreateButton label={t('chat.newRoom')} onPress={startRoom} />
     </>
   );
 }

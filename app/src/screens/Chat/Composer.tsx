@@ -17,6 +17,7 @@ import { Callout } from '../../components/Callout';
 import { useIdentity } from '../../context/session';
 import { stillNamed, usePickedPeople } from '../../hooks/pickedPeople';
 import { useDraft } from '../../hooks/useDraft';
+import { hasHardwareKeyboard } from '../../helpers/keyboard';
 import { t } from '../../i18n';
 import { outbox } from './outbox';
 import { openPollForm } from './PollSheet';
@@ -102,6 +103,7 @@ export function Composer({ room, ref }: { room: RoomDetail; ref: Ref<ComposerHan
       <MessageBox
         ref={input}
         aria-label={t('chat.message')}
+        autoFocus={hasHardwareKeyboard()}
         placeholder={t('chat.message')}
         value={text}
         onChangeText={(typed) => {

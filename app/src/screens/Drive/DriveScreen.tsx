@@ -41,6 +41,7 @@ export function DriveScreen({ route, navigation }: ScreenProps<'Drive'>) {
 
   return (
     <>
+      <CreateButton label={t('files.addTitle')} onPress={add} />
       <PagedList
         query={query}
         header={
@@ -70,7 +71,6 @@ export function DriveScreen({ route, navigation }: ScreenProps<'Drive'>) {
           />
         )}
       />
-      <CreateButton label={t('files.addTitle')} onPress={add} />
     </>
   );
 }

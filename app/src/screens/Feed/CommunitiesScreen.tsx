@@ -26,6 +26,7 @@ export function CommunitiesScreen({ navigation }: ScreenProps<'Communities'>) {
 
   return (
     <>
+      <CreateButton label={t('feed.newCommunity')} onPress={create} />
       <PagedList
         query={useInfiniteQuery(communitiesQuery)}
         empty={{
@@ -50,7 +51,6 @@ export function CommunitiesScreen({ navigation }: ScreenProps<'Communities'>) {
           </Card>
         )}
       />
-      <CreateButton label={t('feed.newCommunity')} onPress={create} />
     </>
   );
 }

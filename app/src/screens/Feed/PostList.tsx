@@ -34,6 +34,7 @@ export function PostList({ communityId, header, onPosted }: Props) {
 
   return (
     <MarkupProvider>
+      <CreateButton label={t('feed.newPost')} onPress={write} />
       <PagedList
         // Back to the top after posting, and for another filter.
         key={`${communityId} ${lastPostedId}`}
@@ -49,7 +50,6 @@ export function PostList({ communityId, header, onPosted }: Props) {
           <PostCard post={post} onOpen={() => navigation.navigate('Post', { id: post.id })} />
         )}
       />
-      <CreateButton label={t('feed.newPost')} onPress={write} />
     </MarkupProvider>
   );
 }

@@ -32,6 +32,7 @@ function MyLeave() {
   const request = { label: t('leave.request'), onPress: openLeaveForm };
   return (
     <>
+      <CreateButton {...request} />
       <PagedList
         query={useInfiniteQuery(myLeaveQuery)}
         header={
@@ -44,7 +45,6 @@ function MyLeave() {
         empty={{ icon: 'sunny-outline', action: request }}
         renderItem={(item) => <LeaveCard request={item} />}
       />
-      <CreateButton {...request} />
     </>
   );
 }

@@ -18,8 +18,8 @@ export function MailboxScreen({ navigation }: ScreenProps<'Mailbox'>) {
   }));
   return (
     <>
-      <TopTabs tabs={tabs} />
       <CreateButton label={t('mail.new')} icon="create-outline" onPress={compose} />
+      <TopTabs tabs={tabs} />
     </>
   );
 }

@@ -34,6 +34,12 @@ export function DepartmentScreen({ route, navigation }: ScreenProps<'Department'
   const hasChildren = tree.childrenOf(id).length > 0;
   return (
     <>
+      {managing && (
+        <CreateButton
+          label={t('people.newDepartment')}
+          onPress={() => openDepartmentForm({ parentId: id })}
+        />
+      )}
       <PagedList
         query={members}
         header={hasChildren && <Subdepartments parentId={id} />}
@@ -42,12 +48,6 @@ export function DepartmentScreen({ route, navigation }: ScreenProps<'Department'
           <PersonCard person={person} heading={previous ? undefined : t('people.people')} />
         )}
       />
-      {managing && (
-        <CreateButton
-          label={t('people.newDepartment')}
-          onPress={() => openDepartmentForm({ parentId: id })}
-        />
-      )}
     </>
   );
 }

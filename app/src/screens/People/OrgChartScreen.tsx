@@ -26,6 +26,12 @@ export function OrgChartScreen() {
   });
   return (
     <>
+      {isStaff(user.role) && (
+        <CreateButton
+          label={t('people.newDepartment')}
+          onPress={() => openDepartmentForm({ parentId: null })}
+        />
+      )}
       <PagedList
         query={query}
         header={
@@ -53,12 +59,6 @@ export function OrgChartScreen() {
           <PersonCard person={person} heading={previous || q ? undefined : t('people.everyone')} />
         )}
       />
-      {isStaff(user.role) && (
-        <CreateButton
-          label={t('people.newDepartment')}
-          onPress={() => openDepartmentForm({ parentId: null })}
-        />
-      )}
     </>
   );
 }

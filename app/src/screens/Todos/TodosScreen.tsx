@@ -46,6 +46,9 @@ export function TodosScreen() {
   return (
     <>
       {filter && <FilterBar onChange={setFilter} />}
+      {!selecting && !adding && (
+        <CreateButton label={t('todos.quickAdd.open')} onPress={list.onAdd} />
+      )}
       <TopTabs
         tabs={[
           { name: 'mine', title: t('todos.tabs.mine'), content: <MyList {...list} /> },
@@ -57,13 +60,7 @@ export function TodosScreen() {
           { name: 'done', title: t('todos.tabs.done'), content: <DoneList {...list} /> },
         ]}
       />
-      {selecting ? (
-        <SelectionBar />
-      ) : adding ? (
-        <QuickAdd onClose={() => setAdding(false)} />
-      ) : (
-        <CreateButton label={t('todos.quickAdd.open')} onPress={list.onAdd} />
-      )}
+      {selecting ? <SelectionBar /> : adding && <QuickAdd onClose={() => setAdding(false)} />}
     </>
   );
 }
