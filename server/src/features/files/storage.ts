@@ -27,6 +27,8 @@ export async function createContent(platform: Platform, fileId: string) {
   const shard = dirname(path);
   const isNewShard = await mkdir(shard, { recursive: true });
   await flush(path, 'a');
+  // Windows refuses to sync a folder, and its file system journals names by itself.
+  if (process.platform === 'win32') return;
   await flush(shard, 'r');
   if (!isNewShard) return;
   await flush(dirname(shard), 'r');
