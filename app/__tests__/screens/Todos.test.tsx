@@ -170,7 +170,7 @@ test('the trash restores one and is emptied of the rest', async () => {
 
 test.each([
   [{ rule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,TH' }, 'Every 2 weeks on Mon, Thu'],
-  [{ rule: 'FREQ=MONTHLY;BYDAY=-1FR;COUNT=3' }, 'Every month on the last Fri, 3 times left'],
+  [{ rule: 'FREQ=MONTHLY;BYDAY=-1FR;COUNT=3' }, 'Monthly on the last Fri, 3 times left'],
   [{ rule: 'FREQ=DAILY;INTERVAL=7', from: 'done' }, 'Every 7 days after done'],
   [{ rule: 'FREQ=DAILY', nonWorkingDay: 'skip' }, 'Every working day'],
   [{ rule: 'FREQ=YEARLY;BYMONTH=7;BYMONTHDAY=14' }, 'Every year on day 14 in July'],

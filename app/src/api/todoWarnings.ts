@@ -5,8 +5,16 @@ import { call } from './client';
 
 /** Only what decides a warning, so that typing a title asks nothing anew. */
 function essentials(plan: Plan): Plan {
-  const { assigneeId, due, dueTime, timeZone, repeat, remindBeforeMin } = plan;
-  return { assigneeId, due, dueTime, timeZone, repeat: due ? undefined : repeat, remindBeforeMin };
+  const { listId, assigneeId, due, dueTime, timeZone, repeat, remindBeforeMin } = plan;
+  return {
+    listId,
+    assigneeId,
+    due,
+    dueTime,
+    timeZone,
+    repeat: due ? undefined : repeat,
+    remindBeforeMin,
+  };
 }
 
 /** Never answered from the cache: leave may have been approved a moment ago. */

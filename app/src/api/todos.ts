@@ -107,6 +107,9 @@ export const changeTodoFiles = async (id: string, change: (fileIds: string[]) =>
 export const changeTodos = (change: BulkChange) =>
   receivedMany(call('POST /todos/bulk', { body: change }));
 
+export const undoChange = async (token: string) =>
+  receiveTodos((await call('POST /todos/undo', { body: { token } })).items);
+
 export const moveOverdueToToday = () => receivedMany(call('POST /todos/move-overdue'));
 
 export const emptyTrash = () => call('DELETE /todos/trash');

@@ -99,6 +99,7 @@ export const ICON_NAMES = [
   'newspaper',
   'newspaper-outline',
   'notifications',
+  'notifications-off-outline',
   'notifications-outline',
   'open-outline',
   'options-outline',

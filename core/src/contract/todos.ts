@@ -16,6 +16,7 @@ import {
   todoChangesSchema,
   todoCommentSchema,
   todoQuerySchema,
+  undoSchema,
 } from '../todos';
 import type {
   BulkResult,
@@ -84,6 +85,11 @@ export const todoRoutes = {
     summary: 'Finish, reopen, move, assign, delete or restore many',
     body: bulkChangeSchema,
     reply: replyOf<BulkResult>(),
+  },
+  'POST /todos/undo': {
+    summary: 'Take back a move or an assignment, with all that it took',
+    body: undoSchema,
+    reply: replyOf<{ items: Todo[] }>(),
   },
   'POST /todos/move-overdue': {
     summary: 'Move my overdue to-dos to today',

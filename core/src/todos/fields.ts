@@ -21,13 +21,18 @@ import {
   TODO_LIMITS as LIMITS,
 } from './records';
 import type { TodoFields, TodoPermissions } from './records';
-import { parseRule } from './repeatRule';
+import { asksForNoDay, parseRule } from './repeatRule';
 
 export const repeatSchema = shape({
   rule: textThat(
     (rule) => parseRule(rule) !== null,
     'Use a daily, weekly, monthly or yearly rule, such as FREQ=WEEKLY;BYDAY=MO.',
-  ).required(),
+  )
+    .test('comesRound', 'This repeat never comes round.', (rule) => {
+      const parts = typeof rule === 'string' && parseRule(rule);
+      return !parts || !asksForNoDay(parts);
+    })
+    .required(),
   from: choice(REPEAT_BASES),
   nonWorkingDay: choice(NON_WORKING_DAY_CHOICES),
 });

@@ -106,11 +106,13 @@ export interface Todo extends TodoFields {
   overdue: boolean;
   /** When it turns overdue, so that a device can tell without asking again. */
   overdueAt: Instant | null;
+  /** When it reminds; null if that was past when it was set, or it is done. */
+  remindAt: Instant | null;
   /** The day it had before more time was granted. */
   originalDue: Day | null;
   /** The request for more time that waits for an answer. */
   extension: Extension | null;
-  /** The to-do that finishing this one opened. */
+  /** The to-do that follows it in its repeat. */
   nextId: string | null;
   blocked: boolean;
   /** What the latest progress update says that it waits for. */
@@ -160,6 +162,8 @@ export interface BulkResult {
   refused: Todo[];
   /** Those that do not exist, or are not the caller's to see. */
   missingIds: string[];
+  /** After a move or an assignment, the token for `POST /todos/undo`. It lasts ten minutes. */
+  undo: string | null;
 }
 
 declare module '../api' {

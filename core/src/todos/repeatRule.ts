@@ -49,3 +49,9 @@ export const formatRule = ({ FREQ, ...others }: RuleParts) =>
     .join(';');
 
 export const untilDay = (until: string): Day => until.replace(/^(\d{4})(\d\d)(\d\d).*/, '$1-$2-$3');
+
+const MOST_DAYS = { DAILY: 1, WEEKLY: 7, MONTHLY: 31, YEARLY: 366 };
+
+/** Whether a rule asks only for places that no turn has: the 9th day of a week. */
+export const asksForNoDay = ({ FREQ, BYSETPOS }: RuleParts) =>
+  BYSETPOS?.split(',').every((place) => Math.abs(Number(place)) > MOST_DAYS[FREQ]) ?? false;

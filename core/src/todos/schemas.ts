@@ -20,7 +20,11 @@ export const newTodosSchema = shape({
   todos: listOf(newTodoSchema, LIMITS.bulk).min(1).required(),
 });
 
-export const quickAddSchema = shape({ text: filledText(LIMITS.title + LIMITS.notes).required() });
+export const quickAddSchema = shape({
+  text: filledText(LIMITS.title + LIMITS.notes).required(),
+  /** The list to add it to, unless the line names another. */
+  listId: id().nullable(),
+});
 export type QuickAddInput = InferType<typeof quickAddSchema>;
 
 const changeableFields = { ...editableFields, status: choice(TODO_STATUSES) };
@@ -61,6 +65,7 @@ export type DayCheck = InferType<typeof dayCheckSchema>;
 
 /** When a to-do would fall due, and for whom. */
 const planSchema = newTodoSchema.pick([
+  'listId',
   'assigneeId',
   'due',
   'dueTime',
@@ -81,8 +86,12 @@ export const bulkChangeSchema = shape({
   assigneeId: id()
     .nullable()
     .when('action', { is: 'assign', then: (assignee) => assignee.defined() }),
+  /** With `assign`: those among them that move to another day in the same step. */
+  moves: listOf(shape({ id: id().required(), due: day().required() }), LIMITS.bulk),
 });
 export type BulkChange = InferType<typeof bulkChangeSchema>;
+
+export const undoSchema = shape({ token: filledText(1_000_000).required() });
 
 export const newStepSchema = shape({ title: stepTitle().required() });
 

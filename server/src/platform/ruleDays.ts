@@ -1,26 +1,37 @@
 import type { Day } from '@groupware/core/time';
 import { isDay } from '@groupware/core/time';
 import type { RuleParts } from '@groupware/core/todos';
-import { formatRule } from '@groupware/core/todos';
+import { asksForNoDay, formatRule } from '@groupware/core/todos';
+import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
 
 /** Enough to reach the next 29 February; they also end the search for a day that never comes. */
-const MAX_PERIODS = { DAILY: 1500, WEEKLY: 300, MONTHLY: 400, YEARLY: 50 };
+const MAX_PERIODS = { DAILY: 1500, WEEKLY: 220, MONTHLY: 400, YEARLY: 50 };
 const SHORTEST_MONTH = 28;
 
 /** The days that a rule gives after a day, without regard to its end. */
 export function* ruleDays(rule: RuleParts, anchor: Day, after: Day): Generator<Day> {
+  if (asksForNoDay(rule)) return;
   const endless = { ...withShortMonths(rule, anchor), COUNT: undefined, UNTIL: undefined };
   // Whole days in UTC, where clocks never change; a to-do keeps its own time and zone.
   const rruleString = `DTSTART:${anchor.replaceAll('-', '')}T000000Z\nRRULE:${formatRule(endless)}`;
   const options = { rruleString, maxIterations: MAX_PERIODS[rule.FREQ] };
-  for (let day = dayAfter(options, after); day; day = dayAfter(options, day)) yield day;
+  const next = (day: Day) => searches.memo(`${rruleString} ${day}`, { context: { options, day } });
+  for (let day = next(after); day; day = next(day)) yield day;
 }
 
-function dayAfter(
-  options: { rruleString: string; maxIterations: number },
-  day: Day,
-): Day | undefined {
+interface Search {
+  options: { rruleString: string; maxIterations: number };
+  day: Day;
+}
+
+// A search that goes to its limit takes many milliseconds, and a bulk change may repeat it.
+const searches = new LRUCache<string, Day, Search>({
+  max: 5000,
+  memoMethod: (_key, _stale, { context }) => dayAfter(context) ?? '',
+});
+
+function dayAfter({ options, day }: Search): Day | undefined {
   try {
     const next = new RRuleTemporal(options).next(new Date(day));
     const found = next?.toPlainDate().toString();

@@ -50,6 +50,26 @@ test('a line is read in the caller’s zone, with their colleagues, labels and h
   expect((await add('Order paper @Omar', stranger)).assigneeId).toBe(stranger.id);
 });
 
+test('a line goes to the list that it names, or else to the one that it is typed in', async () => {
+  const start = (name) => ada.post('/todo-lists', { name, memberIds: [omar.id] });
+  const [launch, fair] = [await start('Spring launch'), await start('Fair')];
+  const addTo = ({ id }, text) => ada.post('/todos/quick-add', { text, listId: id });
+  expect(await add('Order banners +spring launch @Omar')).toMatchObject({
+    title: 'Order banners',
+    listId: launch.id,
+    assigneeId: omar.id,
+  });
+  expect(await addTo(fair, 'Book a stand')).toMatchObject({ listId: fair.id, assigneeId: null });
+  expect((await addTo(fair, 'Book a stand +Spring')).listId).toBe(launch.id);
+
+  const outsider = await company.hire('Lena Berg');
+  expect(await add('Peek +Fair', outsider)).toMatchObject({ title: 'Peek +Fair', listId: null });
+  await expectStatus(
+    outsider.send('POST', '/todos/quick-add', { text: 'x', listId: fair.id }),
+    404,
+  );
+});
+
 test.each(['tomorrow 3pm', 'x '.repeat(300), 'friday '.repeat(2000)])(
   'a line with no title, or too long a one, is refused (%#)',
   (text) => expectStatus(ada.send('POST', '/todos/quick-add', { text }), 422),

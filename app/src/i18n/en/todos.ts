@@ -18,7 +18,7 @@ export const todos = {
     later: 'Later',
     noDate: 'No date',
   },
-  doneBy: { mine: 'By me', assigned: 'By others' },
+  doneBy: { mine: 'For me', assigned: 'For others' },
   emptyHints: {
     mine: 'Add what you have to do. Only you can see it.',
     assigned: 'Add a to-do with @ and a colleague’s name to follow it here.',
@@ -160,6 +160,7 @@ export const todos = {
   },
   reminders: {
     none: 'No reminder',
+    passed: 'Reminder · its moment has passed',
     atTime: 'At the time',
     onTheDay: 'On the day at 09:00',
     minutes: counted('1 minute before', '%{count} minutes before'),

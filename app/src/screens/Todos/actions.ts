@@ -2,10 +2,15 @@ import type { PersonRef } from '@groupware/core/people';
 import type { Day } from '@groupware/core/time';
 import { localDate, localTime } from '@groupware/core/time';
 import type { BulkChange, BulkResult, Todo, TodoStatus } from '@groupware/core/todos';
-import { dueDayHere } from '@groupware/core/todos';
 import { selectionAsync } from 'expo-haptics';
 import { optimistically, pendingChangeOf } from '../../api/todoCache';
-import { changeTodo, changeTodoFiles, changeTodos, moveOverdueToToday } from '../../api/todos';
+import {
+  changeTodo,
+  changeTodoFiles,
+  changeTodos,
+  moveOverdueToToday,
+  undoChange,
+} from '../../api/todos';
 import { pickPerson } from '../../components/overlays/peoplePicker';
 import { showError, showToast } from '../../stores/toast';
 import { t } from '../../i18n';
@@ -23,8 +28,8 @@ interface Plan {
   request: Request;
   /** How a to-do looks once it has worked. */
   pending: (todo: Todo) => Partial<Todo>;
-  /** The request that takes it back, given the to-do as it was. */
-  reverse?: (todo: Todo) => Request;
+  /** The action that takes it back, where the answer brings no token for that. */
+  reverse?: Request['action'];
   /** Where they go, for the toast. */
   to?: string;
 }
@@ -49,32 +54,33 @@ async function carryOut(todos: Todo[], { request, pending, reverse, to = '' }: P
     const message = next
       ? t('todos.outcomes.next', { when: describeDue(next) ?? '' })
       : t(`todos.outcomes.${request.action}`, { count: changed.length, to });
-    await report(result, changed.length > 0 && message, reverse && (() => undo(changed, reverse)));
+    await report(
+      result,
+      changed.length > 0 && message,
+      reverse && (() => takeBack(changed, reverse)),
+    );
   } catch (error) {
     showError(error);
   }
 }
 
-/** Sends one request for each distinct way back. */
-async function undo(todos: Todo[], reverse: (todo: Todo) => Request) {
-  const groups = new Map<string, Todo[]>();
-  for (const todo of todos) {
-    const key = JSON.stringify(reverse(todo));
-    groups.set(key, [...(groups.get(key) ?? []), todo]);
-  }
-  const sends = [...groups].map(([key, group]) => {
-    const request = { ...(JSON.parse(key) as Request), ids: idsOf(group) };
-    const changes = Object.fromEntries(group.map(({ id, status }) => [id, { status }]));
-    return optimistically(changes, () => changeTodos(request));
-  });
-  await Promise.all(sends).catch(showError);
+function takeBack(todos: Todo[], action: Request['action']) {
+  const changes = Object.fromEntries(todos.map(({ id, status }) => [id, { status }]));
+  return optimistically(changes, () => changeTodos({ action, ids: idsOf(todos) }));
 }
 
-async function report(result: BulkResult, message: string | false, onUndo?: () => unknown) {
-  const { refused, missingIds } = result;
+async function report(
+  result: BulkResult,
+  message: string | false,
+  reverse?: () => Promise<unknown>,
+) {
+  const { refused, missingIds, undo: token } = result;
+  const undo = token ? () => undoChange(token) : reverse;
   if (refused.length > 0) await showRefused(refused);
   if (message) {
-    showToast(message, { action: onUndo && { label: t('common.undo'), onPress: onUndo } });
+    showToast(message, {
+      action: undo && { label: t('common.undo'), onPress: () => undo().catch(showError) },
+    });
   } else if (missingIds.length > 0) {
     showToast(t('todos.outcomes.missing', { count: missingIds.length }), { isError: true });
   }
@@ -86,7 +92,7 @@ export function setStatus(todos: Todo[], status: TodoStatus) {
   return carryOut(todos, {
     request: { action: isDone ? 'finish' : 'reopen' },
     pending: () => ({ status }),
-    reverse: () => ({ action: isDone ? 'reopen' : 'finish' }),
+    reverse: isDone ? 'reopen' : 'finish',
   });
 }
 
@@ -100,7 +106,6 @@ export const moveTodos = (todos: Todo[], due: Day) =>
       const moved = dueAt && localDate(due, localTime(new Date(dueAt))).toISOString();
       return { due, dueAt: moved, overdueAt: moved };
     },
-    reverse: (todo) => ({ action: 'move', due: dueDayHere(todo) }),
     to: formatRelativeDay(due),
   });
 
@@ -108,12 +113,9 @@ export async function assignTodos(todos: Todo[], chosen: PersonRef[] = []) {
   const assignee = await pickPerson({ title: t('todos.fields.assigneeId'), chosen });
   const moves = assignee && (await checkAssignment(todos, assignee));
   if (!assignee || !moves) return false;
-  // Moved first, so that the new assignee is notified once, of the day that holds.
-  for (const [day, moving] of moves) void moveTodos(moving, day);
   void carryOut(todos, {
-    request: { action: 'assign', assigneeId: assignee.id },
+    request: { action: 'assign', assigneeId: assignee.id, moves },
     pending: () => ({ assignee, assigneeId: assignee.id }),
-    reverse: ({ assigneeId }) => ({ action: 'assign', assigneeId }),
     to: assignee.name,
   });
   return true;
@@ -123,7 +125,7 @@ export const deleteTodos = (todos: Todo[]) =>
   carryOut(todos, {
     request: { action: 'delete' },
     pending: () => ({ deletedAt: new Date().toISOString() }),
-    reverse: () => ({ action: 'restore' }),
+    reverse: 'restore',
   });
 
 export const restoreTodos = (todos: Todo[]) =>

@@ -34,7 +34,9 @@ export function readEntry(entry: string, context: QuickAddContext) {
   const { line, notes } = partsOf(entry);
   const unread: Reading = { title: line, fields: {}, chips: [], doubts: [] };
   const { title, fields, ...shown } = line.length > LONGEST_LINE ? unread : readLine(line, context);
-  return { ...shown, todo: { ...fields, title, notes, timeZone: context.timeZone } };
+  const place =
+    !fields.listId || fields.listId === context.place?.listId ? context.place : undefined;
+  return { ...shown, todo: { ...place, ...fields, title, notes, timeZone: context.timeZone } };
 }
 
 export type EntryReading = ReturnType<typeof readEntry>;

@@ -7,6 +7,11 @@ export interface Named {
   name: string;
 }
 
+export interface Place {
+  listId?: string;
+  sectionId?: string;
+}
+
 export interface QuickAddContext {
   now: number;
   timeZone: string;
@@ -15,6 +20,8 @@ export interface QuickAddContext {
   isWorkingDay(day: Day): boolean;
   people?: readonly Named[];
   lists?: readonly Named[];
+  /** Where it goes, unless the line names another list. */
+  place?: Place;
   /** Labels already in use, whose spelling a typed one takes. */
   labels?: readonly string[];
   /** Keys of the chips that were tapped: off, or on if they were only offered. */

@@ -9,6 +9,7 @@ import { findTodo } from './storage/stored';
 import { countDue, listWorkloads } from './views/summaries';
 import { deleteTodo, emptyTrash, restoreTodo } from './editing/trash';
 import { planWarnings, warningsFor } from './timing/warnings';
+import { undo } from './editing/undo';
 import { quickAdd } from './editing/quickAdd';
 import { changeTodo, createTodo, createTodos } from './editing/writing';
 
@@ -42,6 +43,10 @@ export const routes = [
   ),
 
   writeRoute('POST /todos/bulk', (work, { body }) => changeMany(work, body)),
+
+  writeRoute('POST /todos/undo', async (work, { body }) => ({
+    items: await presentTodos(work, await undo(work, body.token)),
+  })),
 
   writeRoute('POST /todos/move-overdue', moveOverdueToToday),
 

@@ -99,7 +99,10 @@ export async function* movingIn({ worker, colleague, day, serial }) {
   });
   const { items } = yield ask(colleague, 'POST /todos/move-overdue');
   const ids = items.map(({ id }) => id);
-  yield ask(colleague, 'POST /todos/bulk#move', { body: { ids, action: 'move', due: day(3) } });
+  const { undo } = yield ask(colleague, 'POST /todos/bulk#move', {
+    body: { ids, action: 'move', due: day(3) },
+  });
+  yield ask(colleague, 'POST /todos/undo', { body: { token: undo } });
   yield ask(colleague, 'POST /todos/bulk#delete', { body: { ids, action: 'delete' } });
   yield ask(colleague, 'DELETE /todos/trash');
   yield ask(worker, 'GET /todos/export', { query: { format: 'csv' } });

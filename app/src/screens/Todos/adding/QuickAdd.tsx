@@ -1,5 +1,5 @@
 import type { Day } from '@groupware/core/time';
-import type { Chip, Doubt } from '@groupware/core/todos/quickAdd';
+import type { Chip, Doubt, Place } from '@groupware/core/todos/quickAdd';
 import { splitLines, withDay } from '@groupware/core/todos/quickAdd';
 import { Button, IconButton } from '../../../components/Button';
 import { Dock } from '../../../components/Dock';
@@ -25,9 +25,10 @@ function statusOf(outcome: Outcome | undefined, doubts: Doubt[], chips: Chip[]) 
 }
 
 /** One line that stays open for the next to-do, with the list still in view above it. */
-export function QuickAdd({ onClose }: { onClose: () => void }) {
+export function QuickAdd({ onClose, ...place }: Place & { onClose: () => void }) {
   const styles = useStyles();
-  const { text, setText, readings, readAsOne, doubts, context, outcome, add, tap } = useQuickAdd();
+  const { text, setText, readings, readAsOne, doubts, context, outcome, add, tap } =
+    useQuickAdd(place);
   const count = readings.length;
   const only = count === 1 ? readings[0] : undefined;
   const chips = only?.chips ?? [];
@@ -38,7 +39,7 @@ export function QuickAdd({ onClose }: { onClose: () => void }) {
   const status = statusOf(outcome, doubts, chips);
 
   async function openFullForm() {
-    if (await openNewForm(count === 0 ? undefined : readAsOne())) setText('');
+    if (await openNewForm(count > 0 || place.listId ? readAsOne() : undefined)) setText('');
   }
 
   return (

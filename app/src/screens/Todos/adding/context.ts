@@ -1,11 +1,12 @@
-/** What quick add must know to read a line: colleagues, labels and the working calendar. */
+/** What quick add must know to read a line: colleagues, lists, labels and the working calendar. */
 import { yearOf } from '@groupware/core/months';
 import { localDay, localTime, weekdayOf } from '@groupware/core/time';
-import type { Named, QuickAddContext } from '@groupware/core/todos/quickAdd';
+import type { Named, Place, QuickAddContext } from '@groupware/core/todos/quickAdd';
 import { namesToLookUp } from '@groupware/core/todos/quickAdd';
 import type { Holiday } from '@groupware/core/workdays';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../api/queryClient';
+import { sharedListsQuery } from '../../../api/sharedLists';
 import { labelsQuery, namesakesQuery } from '../../../api/todos';
 import { holidaysQuery } from '../../../api/workdays';
 import { useIdentity } from '../../../context/session';
@@ -15,13 +16,14 @@ import { currentDay } from '../../../i18n/format';
 const holidayQueries = () => [0, 1].map((ahead) => holidaysQuery(yearOf(currentDay()) + ahead));
 const peopleQueries = (entries: string[]) => namesToLookUp(entries).map(namesakesQuery);
 
-export function useQuickAddContext(entries: string[]) {
+export function useQuickAddContext(entries: string[], place: Place) {
   const { workingDays } = useIdentity().workspace;
   const { data: labels } = useQuery(labelsQuery);
+  const lists = useQuery(sharedListsQuery);
   const holidays = useQueries({ queries: holidayQueries() });
   const namesakes = useQueries({ queries: peopleQueries(entries) });
 
-  const contextWith = (people: Named[], daysOff: Holiday[]) =>
+  const contextWith = (people: Named[], daysOff: Holiday[], myLists?: Named[]) =>
     ({
       now: Date.now(),
       timeZone: deviceTimeZone(),
@@ -32,7 +34,9 @@ export function useQuickAddContext(entries: string[]) {
       isWorkingDay: (day) =>
         workingDays.includes(weekdayOf(day)) && !daysOff.some(({ date }) => date === day),
       people: [...new Map(people.map((person) => [person.id, person])).values()],
+      lists: myLists,
       labels,
+      place,
     }) satisfies QuickAddContext;
 
   return {
@@ -40,15 +44,17 @@ export function useQuickAddContext(entries: string[]) {
     context: contextWith(
       namesakes.flatMap(({ data }) => data ?? []),
       holidays.flatMap(({ data }) => data ?? []),
+      lists.data,
     ),
-    knowsNames: namesakes.every(({ data }) => data),
+    knowsNames: [lists, ...namesakes].every(({ data }) => data),
     /** With everything, for entries that are about to be saved. */
     async loadContext(sent: string[]) {
-      const [people, daysOff] = await Promise.all([
+      const [people, daysOff, myLists] = await Promise.all([
         Promise.all(peopleQueries(sent).map((query) => queryClient.fetchQuery(query))),
         Promise.all(holidayQueries().map((query) => queryClient.ensureQueryData(query))),
+        queryClient.ensureQueryData(sharedListsQuery),
       ]);
-      return contextWith(people.flat(), daysOff.flat());
+      return contextWith(people.flat(), daysOff.flat(), myLists);
     },
   };
 }

@@ -22,6 +22,11 @@ const SOURCE_ICONS = {
   post: 'newspaper-outline',
 } as const;
 
+const hasPassed = ({ status, remindBeforeMin, remindAt }: Todo) =>
+  status === 'open' &&
+  remindBeforeMin !== null &&
+  (remindAt === null || Date.parse(remindAt) <= Date.now());
+
 async function chooseReminder(todo: Todo) {
   const options = reminderOptions(todo.dueAt !== null);
   const chosen = await chooseOne(t('todos.fields.remindBeforeMin'), options, todo.remindBeforeMin);
@@ -61,9 +66,9 @@ export function Facts({ todo }: { todo: Todo }) {
       )}
       {todo.due !== null && (
         <ListRow
-          icon="notifications-outline"
+          icon={hasPassed(todo) ? 'notifications-off-outline' : 'notifications-outline'}
           title={describeReminder(todo.remindBeforeMin, todo.dueAt !== null)}
-          subtitle={t('todos.fields.remindBeforeMin')}
+          subtitle={t(hasPassed(todo) ? 'todos.reminders.passed' : 'todos.fields.remindBeforeMin')}
           onPress={() => chooseReminder(todo)}
         />
       )}

@@ -19,7 +19,7 @@ function NewTodoSheet({ start, close }: { start?: NewTodo; close: (saved?: Todo)
   const { user } = useIdentity();
   const form = useServerForm<TodoFormValues, Todo>({
     schema: formSchema,
-    defaultValues: { title: '', assigneeId: user.id, ...start },
+    defaultValues: { title: '', assigneeId: start?.listId ? null : user.id, ...start },
     send: (values, key) => createTodo({ ...values, timeZone: deviceTimeZone() }, key),
     onSaved: close,
     // A line from quick add must not be replaced by an older draft.

@@ -22,7 +22,7 @@ export function changesIn(values: TodoFormValues): TodoChanges {
   const edited = editedFields(values);
   const gainsTime = values.dueTime && !expected.dueTime;
   return {
-    // The server drops a repeat with its day; one that the form still shows starts anew.
+    // The server drops a repeat with its day; sent along, it is kept or the save is refused.
     ...(values.repeat && !values.due && pick(values, ['repeat', 'dueTime'])),
     ...pick(values, edited),
     ...(gainsTime && { timeZone: deviceTimeZone() }),

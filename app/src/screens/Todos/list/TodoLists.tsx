@@ -18,11 +18,20 @@ interface TabProps {
   onAdd: () => void;
 }
 
+interface Loaded {
+  todos: Todo[];
+  hasMore: boolean;
+}
+
 const isNarrowed = (filter: Filter) => Object.values(filter).some(Boolean);
 
 export function MyList(props: TabProps) {
   const today = useToday();
   const sectionOf = (todo: Todo) => dueSection(dueDayHere(todo), today);
+  function mayMoveOverdue({ todos, hasMore }: Loaded) {
+    const overdue = todos.filter((todo) => sectionOf(todo) === 'overdue');
+    return overdue.some(({ can }) => can.edit) || (hasMore && overdue.length === todos.length);
+  }
   return (
     <TodoList
       {...props}
@@ -30,7 +39,12 @@ export function MyList(props: TabProps) {
       hint={t('todos.emptyHints.mine')}
       groupOf={sectionOf}
       // "Move all" would also move those that a filter hides.
-      heading={(todo) => <DueHeading section={sectionOf(todo)} plain={isNarrowed(props.filter)} />}
+      heading={(todo, loaded) => (
+        <DueHeading
+          section={sectionOf(todo)}
+          plain={isNarrowed(props.filter) || !mayMoveOverdue(loaded)}
+        />
+      )}
     />
   );
 }
@@ -71,7 +85,7 @@ interface ListProps extends TabProps {
   header?: ReactNode;
   groupOf?: (todo: Todo) => string;
   /** Drawn above the first to-do of each group. */
-  heading?: (todo: Todo) => ReactNode;
+  heading?: (todo: Todo, loaded: Loaded) => ReactNode;
 }
 
 function TodoList({ filter, onAdd, query, hint, header, groupOf, heading }: ListProps) {
@@ -79,6 +93,10 @@ function TodoList({ filter, onAdd, query, hint, header, groupOf, heading }: List
     ...todosQuery({ ...query, ...filter }),
     placeholderData: keepPreviousData,
   });
+  const loaded = {
+    todos: list.data?.pages.flatMap(({ items }) => items) ?? [],
+    hasMore: list.hasNextPage,
+  };
   const action = { label: t('todos.quickAdd.first'), onPress: onAdd };
   return (
     <PagedList
@@ -92,7 +110,7 @@ function TodoList({ filter, onAdd, query, hint, header, groupOf, heading }: List
       }
       renderItem={(todo, previous) => (
         <Column gap="xs">
-          {(!previous || groupOf?.(previous) !== groupOf?.(todo)) && heading?.(todo)}
+          {(!previous || groupOf?.(previous) !== groupOf?.(todo)) && heading?.(todo, loaded)}
           <TodoCard todo={todo} />
         </Column>
       )}

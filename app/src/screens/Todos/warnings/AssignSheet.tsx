@@ -1,6 +1,5 @@
 import type { PersonRef } from '@groupware/core/people';
-import type { Day } from '@groupware/core/time';
-import type { Todo } from '@groupware/core/todos';
+import type { BulkChange, Todo } from '@groupware/core/todos';
 import { dueDayHere } from '@groupware/core/todos';
 import { queryClient } from '../../../api/queryClient';
 import { warningsQuery } from '../../../api/todoWarnings';
@@ -13,8 +12,7 @@ import { formatDay } from '../../../i18n/format';
 import { WarningsCallout } from './PlanCallout';
 import { planOn } from './plans';
 
-/** To-dos by the day that they move to. */
-type Moves = Map<Day, Todo[]>;
+type Moves = NonNullable<BulkChange['moves']>;
 
 /**
  * Asks only if a to-do would fall due on a holiday, in this person's leave or in the past.
@@ -24,21 +22,20 @@ export async function checkAssignment(
   todos: Todo[],
   assignee: PersonRef,
 ): Promise<Moves | undefined> {
-  const dated = todos.filter(({ status, can, due }) => status === 'open' && can.edit && due);
+  const dated = todos.filter(({ status, can, due }) => status === 'open' && can.revise && due);
   const plans = dated.map((todo) => ({
     ...planOn(dueDayHere(todo), todo),
     assigneeId: assignee.id,
   }));
   const query = warningsQuery(plans);
   const warnings = plans.length > 0 ? await queryClient.fetchQuery(query).catch(() => []) : [];
-  if (warnings.length === 0) return new Map();
+  if (warnings.length === 0) return [];
 
-  const moves: Moves = new Map();
-  for (const { plan, dayBefore } of warnings) {
+  const moves = warnings.flatMap(({ plan, dayBefore: due }) => {
     const todo = dated[plan];
-    if (todo && dayBefore) moves.set(dayBefore, [...(moves.get(dayBefore) ?? []), todo]);
-  }
-  const [first, second] = moves.keys();
+    return todo?.can.edit && due ? { id: todo.id, due } : [];
+  });
+  const [first, second] = new Set(moves.map(({ due }) => due));
   const moveLabel = second
     ? t('todos.warnings.assignEarlier')
     : first && t('todos.warnings.assignOn', { day: formatDay(first) });
@@ -53,7 +50,7 @@ export async function checkAssignment(
           <Button
             kind="secondary"
             label={t('todos.warnings.assignAnyway')}
-            onPress={() => close(new Map())}
+            onPress={() => close([])}
           />
         </Column>
       }

@@ -6,7 +6,7 @@ import { wallClock } from '../../../platform/clock';
 import type { Acting, Work } from '../../../platform/work';
 import { requireColleague } from '../../people';
 import { loadAssignable } from '../lists/moving';
-import { inView, permissionsOf } from '../policy';
+import { inView, isVisibleTo, permissionsOf } from '../policy';
 import type { Permission } from '../policy';
 import type { StoredTodo } from '../storage/record';
 import { lockTodos, visibleTodosForUpdate } from '../storage/stored';
@@ -18,6 +18,7 @@ import { commit } from './commit';
 import { editing } from './edits';
 import { withStatus } from './finishing';
 import { deleting, isRestorable, restoring } from './trash';
+import { undoTokenFor } from './undo';
 
 /** Changes those that the caller may change. */
 export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkChange) {
@@ -49,26 +50,33 @@ const NEEDS: Record<Request['action'], Permission> = {
   restore: 'restore',
 };
 
+const moveOf = (todo: StoredTodo, { moves }: Request) => moves?.find(({ id }) => id === todo.id);
+
 async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Request) {
   const fits =
     request.action === 'assign'
       ? await loadAssignable(work, todos, request.assigneeId)
       : () => true;
-  const isAllowed = (todo: StoredTodo) =>
-    permissionsOf(todo, work.actor.id)[NEEDS[request.action]] && fits(todo);
+  function isAllowed(todo: StoredTodo) {
+    const can = permissionsOf(todo, work.actor.id);
+    return can[NEEDS[request.action]] && fits(todo) && (!moveOf(todo, request) || can[NEEDS.move]);
+  }
   const changes = await plan(work, todos.filter(isAllowed), request);
   const saved = await commit(
     work,
     changes.filter(({ entries }) => entries.length > 0),
   );
+  // A repeat's next one, back from the trash, may have been given to someone else.
+  const seen = saved
+    .map(({ after }) => after)
+    .filter((todo) => isVisibleTo(todo, work.actor.id, todo.listId ? [todo.listId] : []));
+  const isUndoable = request.action === 'move' || request.action === 'assign';
   const refused = todos.filter((todo) => !isAllowed(todo));
   return {
-    items: await presentTodos(
-      work,
-      saved.map(({ after }) => after),
-    ),
+    items: await presentTodos(work, seen),
     refused: await presentTodos(work, refused),
     missingIds: [],
+    undo: isUndoable ? undoTokenFor(work, saved) : null,
   } satisfies BulkResult;
 }
 
@@ -84,20 +92,32 @@ async function plan(work: Acting<Work>, todos: StoredTodo[], request: Request): 
     case 'restore':
       return todos.map(restoring);
     case 'move':
-      return Promise.all(todos.map((todo) => moving(work, todo, due)));
+      return Promise.all(
+        todos.map((todo) => editingOne(work, todo, { due: dueOn(due, todo, work) })),
+      );
     case 'assign': {
       const assignee = assigneeId
         ? await requireColleague(work, assigneeId, 'assigneeId')
         : undefined;
-      return Promise.all(todos.map((todo) => editing(work, todo, { assigneeId }, assignee)));
+      return Promise.all(
+        todos.map((todo) => {
+          const move = moveOf(todo, request);
+          const edits = { assigneeId, due: move ? dueOn(move.due, todo, work) : todo.due };
+          return editingOne(work, todo, edits, assignee);
+        }),
+      );
     }
   }
 }
 
-/** Moves this one to a day as the caller sees it, keeping its time and the series that it is in. */
-async function moving(work: Acting<Work>, todo: StoredTodo, day: Day | null): Promise<Change> {
-  const seen = todo.dueAt === null ? todo.due : wallClock(todo.dueAt, work.actor.timeZone).day;
-  const due = day && seen && todo.due ? addDays(todo.due, daysBetween(seen, day)) : day;
-  const change = await editing(work, todo, { due });
-  return { ...change, after: { ...change.after, series: due ? todo.series : null } };
+/** The `due` that puts a to-do, at its time, on a day of the caller's calendar. */
+function dueOn(day: Day | null, { due, dueAt }: StoredTodo, { actor }: Acting<Work>) {
+  const seen = dueAt === null ? due : wallClock(dueAt, actor.timeZone).day;
+  return day && seen && due ? addDays(due, daysBetween(seen, day)) : day;
 }
+
+/** Edits this turn of a repeat, and leaves its series as it is. */
+const editingOne: typeof editing = async (scope, todo, edits, assignee) => {
+  const change = await editing(scope, todo, edits, assignee);
+  return { ...change, after: { ...change.after, series: change.after.due ? todo.series : null } };
+};

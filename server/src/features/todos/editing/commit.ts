@@ -12,6 +12,7 @@ import { toRow } from '../storage/rows';
 import type { EntryRow } from '../storage/tables';
 import { upsertRows } from '../storage/upsert';
 import { tellOfChanges } from '../teamwork/notifications';
+import { withRunsJoined } from '../teamwork/runs';
 import { withMoments } from '../timing/moments';
 import { reminder, syncReminders } from '../timing/reminders';
 import { publish } from '../views/live';
@@ -70,7 +71,7 @@ export async function commit(work: Authored<Work>, proposed: Change[]): Promise<
   const were = ready.flatMap(({ before }) => before ?? []);
   const are = ready.map(({ after }) => after);
   await recountLists(work, lists, were, are);
-  await writeRows(work, ready);
+  await writeRows(work, await withRunsJoined(work, ready));
   await recountLabels(work, were, are);
   await tellOfChanges(work, work.actor, ready);
   publish(work, [...were, ...are]);

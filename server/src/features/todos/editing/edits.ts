@@ -62,6 +62,9 @@ export async function applyEdits(
 
   if (!repeat) todo.series = null;
   else if (!todo.due) {
+    if (before.series?.repeat.rule === repeat.rule) {
+      throw invalidField('due', 'A repeat needs a day. Choose one, or turn the repeat off.');
+    }
     const start = await seriesStart(scope, repeat, todo.timeZone, todo.dueTime);
     if (!start) throw invalidField('repeat', 'This repeat has no day from today on.');
     Object.assign(todo, start);

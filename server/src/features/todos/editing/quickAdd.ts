@@ -8,6 +8,7 @@ import { validate } from '../../../platform/validate';
 import type { Acting, Scope, Work } from '../../../platform/work';
 import { activeUsers, colleaguesAmong, fewWhoMayMatch } from '../../people';
 import { workingCalendar } from '../../workdays';
+import { myLists } from '../lists/stored';
 import { listLabels } from '../storage/labels';
 import { todayOf } from '../timing/moments';
 import { createTodo } from './writing';
@@ -19,7 +20,7 @@ async function namesakesOf(scope: Acting<Scope>, names: string[]) {
   return activeUsers(scope.db).where(colleaguesAmong(scope, few)).execute();
 }
 
-export async function quickAdd(work: Acting<Work>, { text }: QuickAddInput) {
+export async function quickAdd(work: Acting<Work>, { text, listId }: QuickAddInput) {
   const { workspaceId, timeZone } = work.actor;
   const today = todayOf(work);
   const calendar = await workingCalendar(work, workspaceId, today, `${yearOf(today) + 1}-12-31`);
@@ -29,6 +30,8 @@ export async function quickAdd(work: Acting<Work>, { text }: QuickAddInput) {
     wallClock: (moment) => wallClock(moment, timeZone),
     isWorkingDay: (day) => calendar.isWorkingDay(day),
     people: await namesakesOf(work, namesToLookUp([text])),
+    place: { listId: listId ?? undefined },
+    lists: (await myLists(work)).filter(({ archivedAt }) => archivedAt === null),
     labels: await listLabels(work),
   });
   if (!todo.title) throw invalidField('text', 'Add a few words that say what to do.');

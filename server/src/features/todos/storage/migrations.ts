@@ -149,4 +149,19 @@ export const migrations: Migrations = {
     );
     await schema.db.schema.dropTable('todoLabels').execute();
   },
+
+  async '290-series-of-todos'(schema) {
+    await schema.addColumn('todos', 'seriesId', 'text');
+    await sql`with recursive chain (id, "seriesId") as (
+        select id, id from (
+          select id from todos where "nextId" is not null except select "nextId" from todos
+        ) as firsts
+        union all
+        select todos."nextId", chain."seriesId" from chain join todos on todos.id = chain.id
+        where todos."nextId" is not null
+      )
+      update todos set "seriesId" = chain."seriesId" from chain where chain.id = todos.id
+    `.execute(schema.db);
+    await schema.createIndex('todos', ['seriesId', 'status', 'id'], { onlyWith: 'seriesId' });
+  },
 };

@@ -27,6 +27,8 @@ export interface StoredTodo extends Omit<TodoFields, 'repeat'> {
   creatorId: string;
   status: TodoStatus;
   series: Series | null;
+  /** The id of its repeat's first to-do, once there has been a second. */
+  seriesId: string | null;
   nextId: string | null;
   extension: Extension | null;
   originalDue: Day | null;
@@ -62,6 +64,7 @@ export const BLANK_TODO: StoredTodo = {
   creatorId: '',
   status: 'open',
   series: null,
+  seriesId: null,
   nextId: null,
   extension: null,
   originalDue: null,

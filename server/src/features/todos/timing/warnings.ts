@@ -68,10 +68,10 @@ function landingOf(plan: Plan, due: Day, timeZone: string, assigneeZone: string,
   return { day, past: remindBeforeMin !== null && remindAt === null ? 'reminder' : null } as const;
 }
 
-/** For each plan by itself. One with no `assigneeId` is the caller's own. */
+/** For each plan by itself. As in adding, one with no `assigneeId` or list is the caller's own. */
 export async function planWarnings(scope: Acting<Scope>, plans: Plan[]): Promise<PlanWarning[]> {
   const { actor, now } = scope;
-  const assigneeIdOf = ({ assigneeId = actor.id }: Plan) => assigneeId;
+  const assigneeIdOf = ({ listId, assigneeId = listId ? null : actor.id }: Plan) => assigneeId;
   const ids = plans.flatMap((plan) => assigneeIdOf(plan) ?? []);
   const people = await requireColleagues(scope, ids, 'plans');
   const isWorkingDay = workingDaysOf(scope);

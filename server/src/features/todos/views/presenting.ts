@@ -28,6 +28,7 @@ export function toTodo(todo: StoredTodo, viewerId: string, nameOf: NameOf, now: 
     dueAt: toInstantOrNull(todo.dueAt),
     overdue: isOpen && todo.overdueAt !== null && todo.overdueAt <= now,
     overdueAt: toInstantOrNull(todo.overdueAt),
+    remindAt: toInstantOrNull(todo.remindAt),
     originalDue: todo.originalDue,
     // Hidden rather than cleared by finishing, so that Undo brings both back.
     extension: isOpen ? todo.extension : null,
