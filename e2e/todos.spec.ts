@@ -180,7 +180,8 @@ test('swipes, two taps to tomorrow, a bulk move, all overdue and the trash', asy
   await swipe(button(page, 'Stand-up notes'), 160);
   await expect(text(page, 'Finished. Next: Tomorrow')).toBeVisible();
   await expect(tab(page, 'Mine')).toHaveAttribute('aria-selected', 'true');
-  await expect(button(page, 'Stand-up notes')).toHaveCount(1);
+  // The finished one lingers a moment before the next takes its place.
+  await expect(button(page, 'Stand-up notes')).toHaveText([/Tomorrow/]);
   await swipe(button(page, 'Stand-up notes'), -160);
   await button(sheet(page), 'Delete').click();
   await expect(button(page, 'Stand-up notes')).toHaveCount(0);
