@@ -272,6 +272,8 @@ test('offline, lists and details are readable, a tick rolls back and text is kep
   await tab(page, 'Mine').click();
   await button(page, 'New to-do').click();
   await expect(field(page, 'Quick add')).toHaveValue('Ring the lawyer');
+  await button(page, 'Discard').click();
+  await expect(field(page, 'Quick add')).toHaveValue('');
   await button(page, 'Read the contract').click();
   await expect(field(page, 'Comment')).toHaveValue('Clause 7 is new');
 });

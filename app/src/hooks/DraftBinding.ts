@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { useConnection } from '../api/connection';
 import { wasRefused } from '../api/errors';
 import { areAlike, rebased } from '../helpers/formValues';
-import { t } from '../i18n';
+import { discardDraft } from '../stores/discardDraft';
 import {
   attemptWith,
   changeDraft,
@@ -14,10 +14,7 @@ import {
   saveDraft,
   useDrafts,
   waitingDrafts,
-  withoutFiles,
 } from '../stores/drafts';
-import { showToast } from '../stores/toast';
-import { allUploads } from '../stores/uploads';
 
 type Form<Values extends FieldValues> = Pick<
   UseFormReturn<Values>,
@@ -67,18 +64,7 @@ export class DraftBinding<Values extends FieldValues> {
 
   clear = () => removeDraft(this.id);
 
-  /** Undo brings back all but the unfinished uploads, which are cancelled at once. */
-  discard = () => {
-    const draft = findDraft(this.id);
-    if (!draft) return;
-    const values = withoutFiles(
-      draft.values,
-      allUploads().map(({ id }) => id),
-    );
-    const action = { label: t('common.undo'), onPress: () => saveDraft({ ...draft, values }) };
-    this.clear();
-    showToast(t('unsent.discarded'), { action });
-  };
+  discard = () => discardDraft(this.id);
 
   /** Goes to the form's other draft that has waited longest. */
   showOther = () => {

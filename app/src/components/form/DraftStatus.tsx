@@ -26,25 +26,31 @@ export function DraftStatus({ draft, children }: PropsWithChildren<{ draft?: For
         </Card>
       )}
       {isRestored && !isOutdated && (
-        <Line action={{ label: t('common.discard'), onPress: discard }}>
-          {t(mayHaveArrived ? 'unsent.restoredInDoubt' : 'unsent.restored')}
-        </Line>
+        <DraftRestored mayHaveArrived={mayHaveArrived} onDiscard={discard} />
       )}
       {draft.hasOthers && (
-        <Line action={{ label: t('unsent.show'), onPress: draft.showOther }}>
-          {t('unsent.another')}
-        </Line>
+        <Line
+          text={t('unsent.another')}
+          action={{ label: t('unsent.show'), onPress: draft.showOther }}
+        />
       )}
-      {draft.isEarlierOnItsWay && <Line>{t('unsent.onItsWay')}</Line>}
+      {draft.isEarlierOnItsWay && <Line text={t('unsent.onItsWay')} />}
       {draft.isUnsaved && <Callout tone="danger">{t('unsent.deviceFull')}</Callout>}
     </>
   );
 }
 
-const Line = ({ children, action }: { children: string; action?: Pressed }) => (
+export const DraftRestored = (props: { mayHaveArrived?: boolean; onDiscard: () => void }) => (
+  <Line
+    text={t(props.mayHaveArrived ? 'unsent.restoredInDoubt' : 'unsent.restored')}
+    action={{ label: t('common.discard'), onPress: props.onDiscard }}
+  />
+);
+
+const Line = ({ text, action }: { text: string; action?: Pressed }) => (
   <Row>
     <Text aria-live="polite" variant="small" color="muted" grow>
-      {children}
+      {text}
     </Text>
     {action && <Button kind="plain" {...action} />}
   </Row>

@@ -3,6 +3,7 @@ import type { Chip, Doubt, Place } from '@groupware/core/todos/quickAdd';
 import { splitLines, withDay } from '@groupware/core/todos/quickAdd';
 import { Button, IconButton } from '../../../components/Button';
 import { Dock } from '../../../components/Dock';
+import { DraftRestored } from '../../../components/form/DraftStatus';
 import { Input } from '../../../components/form/Input';
 import { Row } from '../../../components/Layout';
 import { MentionSuggestions } from '../../../components/MentionSuggestions';
@@ -27,7 +28,7 @@ function statusOf(outcome: Outcome | undefined, doubts: Doubt[], chips: Chip[]) 
 /** One line that stays open for the next to-do, with the list still in view above it. */
 export function QuickAdd({ onClose, ...place }: Place & { onClose: () => void }) {
   const styles = useStyles();
-  const { text, setText, readings, readAsOne, doubts, context, outcome, add, tap } =
+  const { text, setText, readings, readAsOne, doubts, context, outcome, add, tap, discard } =
     useQuickAdd(place);
   const count = readings.length;
   const only = count === 1 ? readings[0] : undefined;
@@ -44,6 +45,7 @@ export function QuickAdd({ onClose, ...place }: Place & { onClose: () => void })
 
   return (
     <Dock>
+      {discard && <DraftRestored onDiscard={discard} />}
       {!chips.some(({ kind }) => kind === 'assignee') && (
         <MentionSuggestions text={text} people={context.people} onPick={setText} />
       )}

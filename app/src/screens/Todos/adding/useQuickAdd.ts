@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { messageOf, RequestError } from '../../../api/errors';
 import { createTodos } from '../../../api/todos';
 import { t } from '../../../i18n';
+import { discardDraft } from '../../../stores/discardDraft';
 import { markSending } from '../../../stores/drafts';
 import { useQuickAddContext } from './context';
 import type { Sending } from './draft';
@@ -23,6 +24,8 @@ export function useQuickAdd(place: Place) {
   const id = place.listId ? `quick-add/${place.listId}` : 'quick-add';
   const { text, refused } = useBox(id);
   const [outcome, setOutcome] = useState<Outcome>();
+  const [isRestored, setRestored] = useState(text !== '');
+  if (isRestored && text === '') setRestored(false);
   const lines = splitLines(text);
   const { context, knowsNames, loadContext } = useQuickAddContext(lines, place);
 
@@ -83,6 +86,8 @@ export function useQuickAdd(place: Place) {
     doubts: knowsNames ? readings.flatMap(({ doubts }) => doubts) : [],
     context,
     outcome,
+    /** Present while the box holds what an earlier visit left. */
+    discard: isRestored ? () => discardDraft(id) : undefined,
     add,
     setText(typed: string) {
       changeBox(id, { text: typed, ...(typed === '' && { refused: [] }) });
