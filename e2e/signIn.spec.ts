@@ -9,7 +9,6 @@ import {
   lockOut,
   MOBILE,
 } from '../server/test/auth/steps';
-import { startSenders } from '../demo/kit/senders';
 import {
   authenticatorCode,
   button,
@@ -21,22 +20,10 @@ import {
   scene,
   sheet,
   signIn,
-  test as base,
   text,
 } from './support';
+import { pathOf, testWithSenders as test } from './support/senders';
 import { codeBox, expectHome, wait } from './support/signIn';
-
-const pathOf = (link) => link.split('/app')[1];
-
-const test = base.extend({
-  async senders({ browserName: _ }, use) {
-    const senders = await startSenders();
-    await use(senders);
-    await senders.stop();
-  },
-  serverEnv: ({ senders }, use) => use(senders.env),
-  server: ({ server, senders: { mail, sms } }, use) => use(Object.assign(server, { mail, sms })),
-});
 
 test('SMS with a wrong phone clock, a reload, expiry, resend and a paste', async ({
   server,

@@ -5,6 +5,7 @@ import { queryClient } from './api/queryClient';
 import { OverlayHost } from './components/overlays/OverlayHost';
 import { SessionProvider } from './context/SessionProvider';
 import { RootGate } from './navigations/RootGate';
+import { AppLockGate } from './screens/AppLock';
 
 export function App() {
   return (
@@ -12,8 +13,10 @@ export function App() {
       <QueryClientProvider client={queryClient}>
         <SessionProvider>
           <StatusBar style="light" />
-          <RootGate />
-          <OverlayHost />
+          <AppLockGate>
+            <RootGate />
+            <OverlayHost />
+          </AppLockGate>
         </SessionProvider>
       </QueryClientProvider>
     </SafeAreaProvider>

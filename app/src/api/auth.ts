@@ -13,6 +13,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { vault } from '../helpers/vault';
 import { call, replacingToken } from './client';
 import { useConnection } from './connection';
+import { requireWholeToken } from './linkToken';
 
 const DEVICE_KEY = 'device-token';
 
@@ -74,8 +75,6 @@ export const confirmEmail = (token: string) =>
 export const linkPreviewQuery = (token: string) =>
   queryOptions({
     queryKey: ['links', 'account', token],
-    queryFn: () => call('POST /auth/links/preview', { body: { token } }),
+    queryFn: () => call('POST /auth/links/preview', { body: { token: requireWholeToken(token) } }),
     staleTime: 'static',
   });
-
-export const endOwnSession = () => call('POST /auth/sign-out');

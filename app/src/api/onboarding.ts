@@ -1,6 +1,7 @@
 import type { InviteAcceptance, NewInvites, NewWorkspace } from '@groupware/core/onboarding';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
+import { requireWholeToken } from './linkToken';
 import { pagedQuery } from './paged';
 
 export const signupQuery = (serverUrl: string) =>
@@ -20,12 +21,14 @@ export const createInvites = (details: NewInvites, idempotencyKey: string) =>
 
 export const resendInvite = (id: string) => call('POST /invites/:id/resend', { params: { id } });
 
+export const fetchInviteLink = (id: string) => call('GET /invites/:id/link', { params: { id } });
+
 export const revokeInvite = (id: string) => call('DELETE /invites/:id', { params: { id } });
 
 export const invitePreviewQuery = (token: string) =>
   queryOptions({
     queryKey: ['links', 'invite', token],
-    queryFn: () => call('POST /invites/preview', { body: { token } }),
+    queryFn: () => call('POST /invites/preview', { body: { token: requireWholeToken(token) } }),
     staleTime: 'static',
   });
 

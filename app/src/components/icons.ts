@@ -61,6 +61,7 @@ export const ICON_NAMES = [
   'eye-off-outline',
   'eye-outline',
   'file-tray-outline',
+  'finger-print',
   'flag',
   'flag-outline',
   'folder',

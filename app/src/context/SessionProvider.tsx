@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { PropsWithChildren } from 'react';
-import { endOwnSession } from '../api/auth';
 import { useConnection } from '../api/connection';
 import { meQuery } from '../api/people';
+import { endOwnSession, keepReportingSignOuts } from '../api/signOuts';
 import { workspaceQuery } from '../api/workspace';
 import { dismissOverlays } from '../stores/overlays';
 import { wipeUnsentWork } from '../helpers/storage';
@@ -34,6 +34,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
     });
   }, []);
 
+  useEffect(keepReportingSignOuts, []);
+
   // The identity saved at sign-in serves until the server, or the cache, has a newer one.
   const enabled = Boolean(identity);
   const user = useQuery({ ...meQuery, enabled }).data ?? identity?.user;
@@ -50,13 +52,12 @@ export function SessionProvider({ children }: PropsWithChildren) {
         setState({ identity: signedIn, landing: next });
       },
       async signOut(next = '/') {
-        // Offline, the server's side of the session is left to expire.
-        endOwnSession().catch(() => undefined);
         closeUnsentWork();
         try {
           // First, or the sign-in screen would tell of it.
           if (user) await wipeUnsentWork(user.id);
         } finally {
+          void endOwnSession();
           useConnection.setState({ token: null });
           setState({ identity: null, landing: next });
         }

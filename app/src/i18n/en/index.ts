@@ -1,3 +1,4 @@
+import { appLock } from './appLock';
 import { appointments } from './appointments';
 import { approvals } from './approvals';
 import { attendance } from './attendance';
@@ -23,6 +24,7 @@ import { unsent } from './unsent';
 import { workdays } from './workdays';
 
 export const en = {
+  appLock,
   appointments,
   approvals,
   attendance,

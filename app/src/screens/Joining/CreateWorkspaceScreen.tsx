@@ -45,6 +45,17 @@ export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspa
           <TextField form={form} name="email" label={t('signIn.email')} {...EMAIL_INPUT} />
           <PasswordField form={form} name="password" label={t('signIn.password')} isNew />
           <RegionFields form={form} />
+          {signup.data?.needsSetupCode && (
+            <TextField
+              form={form}
+              name="setupCode"
+              label={t('onboarding.setupCode')}
+              hint={t('onboarding.setupCodeHint')}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+            />
+          )}
           <Submit form={form} label={t('onboarding.createTitle')} />
         </Column>
       )}

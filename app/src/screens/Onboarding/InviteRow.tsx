@@ -1,25 +1,35 @@
 import type { Invite } from '@groupware/core/onboarding';
-import { resendInvite, revokeInvite } from '../../api/onboarding';
-import { Chip } from '../../components/Chips';
+import { fetchInviteLink, resendInvite, revokeInvite } from '../../api/onboarding';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chips';
 import { copyText } from '../../components/CopyRow';
 import { ListRow } from '../../components/ListRow';
 import { confirm, showMenu } from '../../components/overlays/prompts';
-import { showToast } from '../../stores/toast';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { showToast } from '../../stores/toast';
+import { MailProgressLine } from './MailProgressLine';
 
 const STATUS_TONES = { pending: 'warning', accepted: 'success', expired: 'muted' } as const;
 
-export function InviteRow({ id, email, role, status, link }: Invite) {
+export function InviteRow({ id, email, role, status, link, issuedBy, mail }: Invite) {
+  const isPending = status === 'pending';
   const resend = useAction(resendInvite, {
     refreshes: ['invites'],
     onDone: ({ mailed }) =>
-      showToast(t(mailed ? 'onboarding.mailed' : 'onboarding.invited', { count: 1 })),
+      showToast(t(mailed ? 'onboarding.mailing' : 'onboarding.invited', { count: 1 })),
   });
   const revoke = useAction(revokeInvite, { refreshes: ['invites'] });
+  // The list leaves out a link that needs a fresh sign-in; asking for it brings that up.
+  const copy = useAction(async () => copyText(link ?? (await fetchInviteLink(id)).link));
 
+  async function askToResend() {
+    const title = t('onboarding.againTitle');
+    const message = t('onboarding.resendMessage', { email });
+    if (!isPending || (await confirm({ title, message, confirmLabel: t('onboarding.again') })))
+      resend.run(id);
+  }
   async function askToRevoke() {
     const title = t('onboarding.revokeTitle');
     const message = t('onboarding.revokeMessage', { email });
@@ -28,24 +38,30 @@ export function InviteRow({ id, email, role, status, link }: Invite) {
   }
   const openMenu = () =>
     showMenu(email, [
-      { label: t('onboarding.resend'), icon: 'refresh', run: () => resend.run(id) },
+      { label: t('onboarding.resend'), icon: 'refresh', run: askToResend },
       { label: t('onboarding.revoke'), icon: 'trash-outline', destructive: true, run: askToRevoke },
     ]);
 
-  const copy = t('onboarding.copyLink', { email });
+  const issuer = issuedBy ? ` · ${t('onboarding.issuedBy', { name: issuedBy.name })}` : '';
   return (
     <Card flush>
       <ListRow
         title={email}
-        subtitle={t(`people.roles.${role}`)}
+        subtitle={t(`people.roles.${role}`) + issuer}
         trailing={<Chip tone={STATUS_TONES[status]} label={t(`onboarding.status.${status}`)} />}
         onPress={status === 'accepted' ? undefined : openMenu}
         action={
-          link && (
-            <IconButton icon="link" color="accent" label={copy} onPress={() => copyText(link)} />
+          isPending && (
+            <IconButton
+              icon="link"
+              color="accent"
+              label={t('onboarding.copyLink', { email })}
+              onPress={() => copy.run()}
+            />
           )
         }
       />
+      {isPending && mail && <MailProgressLine {...mail} />}
     </Card>
   );
 }

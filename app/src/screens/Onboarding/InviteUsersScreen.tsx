@@ -1,7 +1,7 @@
 import { readAddresses } from '@groupware/core/addresses';
 import { ROLES } from '@groupware/core/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { createInvites, invitesQuery } from '../../api/onboarding';
+import { invitesQuery } from '../../api/onboarding';
 import { HeaderButton } from '../../components/Button';
 import { SectionTitle } from '../../components/Card';
 import { ChipsField } from '../../components/form/ChoiceFields';
@@ -16,7 +16,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
-import { inviteFormSchema } from './inviteForm';
+import { inviteAfterWarning, inviteFormSchema } from './inviteForm';
 import { InviteRow } from './InviteRow';
 
 export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
@@ -46,11 +46,13 @@ function InviteForm() {
     schema: inviteFormSchema,
     defaultValues: { emails: '', role: 'employee', departmentId: null },
     send: ({ emails, ...rest }, key) =>
-      createInvites({ ...rest, emails: readAddresses(emails) }, key),
+      inviteAfterWarning({ ...rest, emails: readAddresses(emails) }, key),
     refreshes: ['invites'],
-    onSaved({ items, mailed }) {
+    onSaved(sent) {
+      if (!sent) return;
+      const { items, mailed } = sent;
       form.resetField('emails');
-      showToast(t(mailed ? 'onboarding.mailed' : 'onboarding.invited', { count: items.length }));
+      showToast(t(mailed ? 'onboarding.mailing' : 'onboarding.invited', { count: items.length }));
     },
   });
   const roles = ROLES.map((role) => ({ value: role, label: t(`people.roles.${role}`) }));

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { ownFactorsQuery } from '../../api/security';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../stores/overlays';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
+import { AppLockRow } from '../AppLock';
 import { EmailSheet, PasswordSheet } from './CredentialSheets';
 
 /** The sign-in rows of More. */
 export function AccountSection() {
   const { navigate } = useNavigation();
   const { user } = useIdentity();
+  const lacksMail = useQuery(ownFactorsQuery).data?.obstacles.email === 'not_set_up';
   return (
     <Section title={t('home.account')}>
       <ListRow
@@ -26,8 +30,11 @@ export function AccountSection() {
       <ListRow
         icon="at-outline"
         title={t('security.changeEmail')}
-        onPress={() => present((close) => <EmailSheet close={close} />)}
+        subtitle={lacksMail ? t('security.emailNeedsMail') : undefined}
+        color={lacksMail ? 'muted' : undefined}
+        onPress={lacksMail ? undefined : () => present((close) => <EmailSheet close={close} />)}
       />
+      <AppLockRow />
       <ListRow
         icon="phone-portrait-outline"
         title={t('security.devices')}

@@ -14,6 +14,7 @@ import { formatInstant } from '../../i18n/format';
 const ALARMING: SecurityEvent['kind'][] = [
   'wrong_password',
   'wrong_code',
+  'link_not_sent',
   'locked',
   'recovery_only',
 ];
@@ -55,9 +56,9 @@ const joined = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
 function EventRow({ event, whose }: { event: SecurityEvent; whose?: string }) {
-  const { kind, user, by, method, role, device, address, at } = event;
+  const { kind, user, by, method, role, email, device, address, at } = event;
   const isAlarming = ALARMING.includes(kind);
-  const who = joined(whose, by && by.id !== user?.id && t('security.by', { name: by.name }));
+  const who = joined(whose, email, by && by.id !== user?.id && t('security.by', { name: by.name }));
   return (
     <Card flush>
       <ListRow

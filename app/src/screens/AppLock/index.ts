@@ -1,0 +1,2 @@
+export { AppLockGate } from './AppLockGate';
+export { AppLockRow } from './AppLockRow';
