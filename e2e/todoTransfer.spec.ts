@@ -1,11 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { button, choice, expect, scene, test, text } from './support';
-
-async function pick(page, name, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Choose (a|another) file/).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
+import { importFile } from './support/files';
 
 const PLAN = [
   'Task;Due date;Priority;Tags;Owner;Status',
@@ -21,10 +16,10 @@ test('a sheet is previewed, imported once, and exported', async ({ server, phone
   await expect(button(page, 'Export as CSV')).toBeVisible();
   await scene(page, 'transfer-start');
 
-  await pick(page, 'people.csv', 'Who,When\nAna,May');
+  await importFile(page, 'people.csv', 'Who,When\nAna,May');
   await expect(page.getByRole('alert')).toContainText('title column');
   await scene(page, 'transfer-refused');
-  await pick(page, 'plan.txt', PLAN);
+  await importFile(page, 'plan.txt', PLAN);
   await expect(text(page, /could have the day or the month first/)).toBeVisible();
   await scene(page, 'transfer-order');
   await choice(page, 'Day first').click();
@@ -49,7 +44,7 @@ test('a sheet is previewed, imported once, and exported', async ({ server, phone
   await button(page, 'Export as CSV').click();
   const exported = readFileSync(await (await download).path());
   expect(exported.toString()).toContain('Überstunden prüfen,,open,2030-04-03');
-  await pick(page, 'todos.csv', exported);
+  await importFile(page, 'todos.csv', exported);
   await expect(text(page, /^3 to-dos from this file are already/)).toBeVisible();
   await scene(page, 'transfer-again');
 });

@@ -27,6 +27,7 @@ await buildIfStale('server', ['server/src', 'package.json'], (outdir) => {
     entryPoints: {
       main: 'server/src/cli/main.ts',
       renderPreview: 'server/src/features/files/renderPreview.ts',
+      staffReader: 'server/src/features/staffImport/staffReader.ts',
       todoReader: 'server/src/features/todoTransfer/todoReader.ts',
     },
     outdir,

@@ -6,3 +6,10 @@ export async function chooseFile(page, file) {
   await button(sheet(page), 'Choose a file').click();
   await (await dialog).setFiles(file);
 }
+
+/** The same on an import's screen. */
+export async function importFile(page, name, content) {
+  const dialog = page.waitForEvent('filechooser');
+  await button(page, /^Choose (a|another) file/).click();
+  await (await dialog).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+}

@@ -87,6 +87,7 @@ export const TOUR = {
   },
   'ada administering': {
     '/invites': [],
+    '/staff-import': [],
     '/settings': ['Edit company details', 'Add work site'],
     '/holidays': ['New holiday'],
     '/security': [],

@@ -14,6 +14,7 @@ import { notifications } from './features/notifications';
 import { onboarding } from './features/onboarding';
 import { payroll } from './features/payroll';
 import { people } from './features/people';
+import { staffImport } from './features/staffImport';
 import { todoTransfer } from './features/todoTransfer';
 import { todos } from './features/todos';
 import { workdays } from './features/workdays';
@@ -45,6 +46,7 @@ export const groupware = {
     appointments,
     payroll,
     missedMail,
+    staffImport,
   ],
 };
 

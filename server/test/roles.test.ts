@@ -16,6 +16,7 @@ const TABLE = `
   GET /people/:id                       ok   ok   ok      ok  ok    404     404
   PATCH /people/:id                     403  403  403     ok  ok    404     404
   PATCH /people/:id#role                403  403  403     403 ok    404     404
+  POST /people/import                   403  403  403     ok  ok    ok      ok
   GET /departments                      ok   ok   ok      ok  ok    none    none
   POST /departments                     403  403  403     ok  ok    ok      ok
   PATCH /departments/:id                403  403  403     ok  ok    404     404

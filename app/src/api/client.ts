@@ -1,5 +1,6 @@
 import type { ErrorBody } from '@groupware/core/api';
 import type { BodyOf, Endpoint, ParamsOf, QueryOf, ReplyOf } from '@groupware/core/contract';
+import { MINUTE } from '@groupware/core/time';
 import { create, isAxiosError, isCancel } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
 import { t } from '../i18n';
@@ -8,6 +9,9 @@ import { failedWith, offlineError, RequestError } from './errors';
 import { FIRST_RELEASE, noteServerVersion } from './serverVersion';
 
 const client = create({ timeout: 20_000 });
+
+/** For a call that carries ten megabytes on a slow network. */
+export const FILE_TIMEOUT = 5 * MINUTE;
 
 /** Calls under way that may replace the token. */
 let tokenChange: Promise<unknown> = Promise.resolve();

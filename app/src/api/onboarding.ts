@@ -19,6 +19,8 @@ export const invitesQuery = pagedQuery(['invites', 'list'], 'GET /invites');
 export const createInvites = (details: NewInvites, idempotencyKey: string) =>
   call('POST /invites', { body: details, idempotencyKey });
 
+export const exportInviteLinks = () => call('GET /invites/links', { responseType: 'arraybuffer' });
+
 export const resendInvite = (id: string) => call('POST /invites/:id/resend', { params: { id } });
 
 export const fetchInviteLink = (id: string) => call('GET /invites/:id/link', { params: { id } });

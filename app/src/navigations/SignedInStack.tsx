@@ -17,6 +17,7 @@ import { payrollScreens } from '../screens/Payroll';
 import { peopleScreens } from '../screens/People';
 import { SecurityBackground, securityScreens } from '../screens/Security';
 import { settingsScreens } from '../screens/Settings';
+import { staffImportScreens } from '../screens/StaffImport';
 import { todoTransferScreens } from '../screens/TodoTransfer';
 import { TodosBackground, todoScreens } from '../screens/Todos';
 import { workdayScreens } from '../screens/Workdays';
@@ -42,6 +43,7 @@ const screens = {
   ...securityScreens,
   ...settingsScreens,
   ...todoTransferScreens,
+  ...staffImportScreens,
   ...todoScreens,
   ...workdayScreens,
 };

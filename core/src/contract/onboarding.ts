@@ -4,7 +4,7 @@ import { tokenSchema } from '../auth';
 import type { SignedIn, SignInAnswer } from '../auth';
 import { acceptInviteSchema, newInvitesSchema, newWorkspaceSchema } from '../onboarding';
 import type { Invite, InvitePreview, SentInvites, SignupState } from '../onboarding';
-import { DONE, replyOf } from './route';
+import { DONE, FILE, replyOf } from './route';
 import type { RouteSpecs } from './route';
 
 export const onboardingRoutes = {
@@ -25,6 +25,11 @@ export const onboardingRoutes = {
     roles: ['admin'],
     query: pageQuerySchema,
     reply: replyOf<Page<Invite>>(),
+  },
+  'GET /invites/links': {
+    summary: 'Every pending invite’s link, as CSV',
+    roles: ['admin'],
+    reply: FILE,
   },
   'POST /invites': {
     summary: 'Invite people',

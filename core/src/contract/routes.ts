@@ -14,6 +14,7 @@ import { payrollRoutes } from './payroll';
 import { peopleRoutes } from './people';
 import { securityRoutes } from './security';
 import { serverRoutes } from './server';
+import { staffImportRoutes } from './staffImport';
 import { todoListRoutes } from './todoLists';
 import { todoTransferRoutes } from './todoTransfer';
 import { todoRoutes } from './todos';
@@ -38,6 +39,7 @@ export const ROUTES = {
   ...peopleRoutes,
   ...securityRoutes,
   ...serverRoutes,
+  ...staffImportRoutes,
   ...todoListRoutes,
   ...todoTransferRoutes,
   ...todoRoutes,

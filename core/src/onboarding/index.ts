@@ -29,6 +29,8 @@ export type NewWorkspace = InferType<typeof newWorkspaceSchema>;
 export interface Invite {
   id: string;
   email: string;
+  /** As a staff sheet gave it. */
+  name: string | null;
   role: Role;
   departmentId: string | null;
   status: 'pending' | 'accepted' | 'expired';
@@ -59,6 +61,8 @@ export type NewInvites = InferType<typeof newInvitesSchema>;
 /** What the invite page shows before it is accepted. */
 export interface InvitePreview {
   email: string;
+  /** As a staff sheet gave it. */
+  name: string | null;
   companyName: string;
   workspaceCode: string;
 }

@@ -81,6 +81,7 @@ function needsOfRoutes({ self, manager, hr }, company) {
     'GET /people/:id': person,
     'PATCH /people/:id': sending({ position: 'Buyer' }, person),
     'PATCH /people/:id#role': sending({ role: 'manager' }, newcomer),
+    'POST /people/import': sending(Buffer.from('E-mail,Position\nomar@example.test,Buyer')),
     'GET /departments': department,
     'POST /departments': sending({ name: 'Sales' }),
     'PATCH /departments/:id': sending({ name: 'Export' }, department),

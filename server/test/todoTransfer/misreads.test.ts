@@ -66,6 +66,11 @@ describe('a comma that was not quoted', () => {
     expect(body.skipped[0].reason).toContain('Buy nails (long, short)');
   });
 
+  test('is not suspected in a row whose cells are all in their places', async () => {
+    const { body, named } = await imported(todoist('task,Lock up,asap,1,,'));
+    expect([named['Lock up'].priority, fieldsOf(body)]).toEqual([null, ['Priority']]);
+  });
+
   test('does not hand that row’s sub-tasks and notes to the task above', async () => {
     const { body, todos } = await imported(
       todoist(

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { refusal, sharedServer } from '../support';
 import { workbook } from '../support/workbook';
@@ -113,6 +113,21 @@ describe('a workbook', () => {
     expect(essence(todos)).toEqual(essence(csv.todos));
     expect(body).toMatchObject({ added: 3, skipped: [{ row: 8 }], sheet: 'Jobs' });
     expect(body.sheets).toEqual(['Cover', 'Jobs', 'Ideas']);
+  });
+
+  test('a cell that shows an error is reported, and not taken for an empty one', async () => {
+    const parts = unzipSync(
+      await workbook({
+        Jobs: [
+          ['Title', 'Due'],
+          ['Paint', 777],
+        ],
+      }),
+    );
+    const name = 'xl/worksheets/sheet1.xml';
+    parts[name] = strToU8(strFromU8(parts[name]).replace('><v>777', ' t="e"><v>#REF!'));
+    const { body, named } = await imported(zipSync(parts));
+    expect([named.Paint.notes, places(body)]).toEqual(['Due: #REF!', ['2 Due']]);
   });
 
   test('another sheet can be chosen', async () => {

@@ -8,6 +8,7 @@ import { common } from './common';
 import { feed } from './feed';
 import { files } from './files';
 import { home } from './home';
+import { imports } from './imports';
 import { leave } from './leave';
 import { mail } from './mail';
 import { meetings } from './meetings';
@@ -18,6 +19,7 @@ import { people } from './people';
 import { security } from './security';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { staffImport } from './staffImport';
 import { todoTransfer } from './todoTransfer';
 import { todos } from './todos';
 import { unsent } from './unsent';
@@ -34,6 +36,7 @@ export const en = {
   feed,
   files,
   home,
+  imports,
   leave,
   mail,
   meetings,
@@ -44,6 +47,7 @@ export const en = {
   security,
   settings,
   signIn,
+  staffImport,
   todoTransfer,
   todos,
   unsent,

@@ -33,6 +33,8 @@ export const onboarding = {
   resend: 'Resend with a new link',
   resendMessage: 'The earlier link for %{email} stops working.',
   revoke: 'Revoke',
+  saveLinks: 'Save all invite links',
+  saveLinksHint: 'As a sheet. Give each person only their own',
   revokeTitle: 'Revoke this invite?',
   revokeMessage: 'The link for %{email} stops working.',
   invites: 'Invites',

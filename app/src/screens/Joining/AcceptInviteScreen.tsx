@@ -71,7 +71,7 @@ function JoinPage({
   const enter = useEntryByLink('/welcome');
   const form = useServerForm({
     schema: acceptInviteSchema,
-    defaultValues: { token, name: '', password: '' },
+    defaultValues: { token, name: invite.name ?? '', password: '' },
     send: acceptInvite,
     onSaved: enter,
   });

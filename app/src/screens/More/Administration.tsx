@@ -6,6 +6,7 @@ import { HolidaysRow } from '../Workdays';
 
 const STAFF_PLACES = [
   { screen: 'OrgChart', icon: 'people-outline', title: 'home.employees' },
+  { screen: 'StaffImport', icon: 'download-outline', title: 'staffImport.title' },
   { screen: 'AllAppointments', icon: 'swap-horizontal-outline', title: 'appointments.title' },
   { screen: 'FormerPeople', icon: 'archive-outline', title: 'people.former' },
 ] as const;

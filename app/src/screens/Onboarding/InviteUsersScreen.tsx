@@ -3,7 +3,7 @@ import { ROLES } from '@groupware/core/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { invitesQuery } from '../../api/onboarding';
 import { HeaderButton } from '../../components/Button';
-import { SectionTitle } from '../../components/Card';
+import { Section, SectionTitle } from '../../components/Card';
 import { ChipsField } from '../../components/form/ChoiceFields';
 import { DepartmentField } from '../../components/form/DepartmentField';
 import { Submit } from '../../components/form/Submit';
@@ -18,10 +18,12 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
 import { inviteAfterWarning, inviteFormSchema } from './inviteForm';
 import { InviteRow } from './InviteRow';
+import { SaveLinksRow } from './SaveLinksRow';
 
 export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
   const { workspace } = useIdentity();
   const query = useInfiniteQuery(invitesQuery);
+  const hasLinks = query.data?.pages.some(({ items }) => items.some(({ link }) => link));
   useHeader({
     actions: <HeaderButton icon="checkmark" label={t('common.done')} onPress={navigation.goBack} />,
   });
@@ -32,6 +34,7 @@ export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
         <>
           <WorkspaceAddress code={workspace.code} />
           <InviteForm />
+          <Section>{hasLinks && <SaveLinksRow />}</Section>
           <SectionTitle>{t('onboarding.invites')}</SectionTitle>
         </>
       }

@@ -19,3 +19,5 @@ export const onboardingScreens: Screens = {
     title: 'onboarding.acceptTitle',
   },
 };
+
+export { SaveLinksRow } from './SaveLinksRow';

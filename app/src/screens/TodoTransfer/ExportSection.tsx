@@ -1,33 +1,38 @@
-import type { ExportFormat } from '@groupware/core/todos/transfer';
 import { EXPORT_TYPES } from '@groupware/core/todos/transfer';
-import { ActivityIndicator } from 'react-native';
+import { useState } from 'react';
 import { exportTodos } from '../../api/todoTransfer';
 import { Section } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { shareBytes } from '../../helpers/saveFile';
-import { useAction } from '../../hooks/useAction';
+import { SwitchRow } from '../../components/ListRow';
+import { ShareFileRow } from '../../components/ShareFileRow';
 import { t } from '../../i18n';
-import { currentDay } from '../../i18n/format';
 
-export const ExportSection = () => (
-  <Section title={t('todoTransfer.exportTitle')}>
-    <ExportRow format="csv" icon="grid-outline" />
-    <ExportRow format="ics" icon="calendar-outline" />
-  </Section>
-);
+const FORMATS = [
+  { format: 'csv', icon: 'grid-outline' },
+  { format: 'ics', icon: 'calendar-outline' },
+] as const;
 
-function ExportRow({ format, icon }: { format: ExportFormat; icon: IconName }) {
-  const share = useAction(async () =>
-    shareBytes(`todos-${currentDay()}.${format}`, EXPORT_TYPES[format], await exportTodos(format)),
-  );
+export function ExportSection() {
+  const [isFull, setIsFull] = useState(false);
   return (
-    <ListRow
-      icon={icon}
-      title={t(`todoTransfer.formats.${format}`)}
-      subtitle={t(`todoTransfer.formatHints.${format}`)}
-      trailing={share.busy ? <ActivityIndicator aria-label={t('common.loading')} /> : undefined}
-      onPress={() => share.busy || share.run()}
-    />
+    <Section title={t('todoTransfer.exportTitle')}>
+      <SwitchRow
+        title={t('todoTransfer.full')}
+        subtitle={t('todoTransfer.fullHint')}
+        on={isFull}
+        onChange={setIsFull}
+      />
+      {FORMATS.map(({ format, icon }) => (
+        <ShareFileRow
+          key={format}
+          icon={icon}
+          title={t(`todoTransfer.formats.${format}`)}
+          subtitle={t(`todoTransfer.formatHints.${format}`)}
+          name="todos"
+          extension={format}
+          mimeType={EXPORT_TYPES[format]}
+          load={() => exportTodos({ format, full: `${isFull}` })}
+        />
+      ))}
+    </Section>
   );
 }

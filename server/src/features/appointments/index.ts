@@ -13,3 +13,5 @@ export const appointments: Feature = {
 
 export { employedIn } from './employment';
 export type { Employment } from './employment';
+export { standingAppointments } from './reading';
+export { createAppointment } from './writing';

@@ -50,3 +50,4 @@ export { authenticator } from './sessions/authenticator';
 export { openAccount, openFoundersAccount } from './signIn/admission';
 export { commit, visit } from './visit';
 export type { Visit } from './visit';
+export { toE164 } from './factors/destinations';

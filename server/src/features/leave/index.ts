@@ -6,3 +6,5 @@ import { migrations } from './tables';
 export const leave: Feature = { migrations, routes, listeners };
 
 export { approvedAbsences, unpaidDaysIn } from './absences';
+export { changeBalance } from './balances';
+export { loadBalances } from './standing';

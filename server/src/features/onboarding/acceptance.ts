@@ -5,7 +5,7 @@ import type { Scope } from '../../platform/work';
 import { commit, hashNewPassword, openAccount } from '../auth';
 import type { Visit } from '../auth';
 import { createUser } from '../people';
-import { getWorkspace } from '../workspace';
+import { getWorkspace, lockWorkspace } from '../workspace';
 import { cancelInviteMail } from './inviteMail';
 import { markInvitesStale } from './listing';
 
@@ -25,7 +25,8 @@ async function openInvite(scope: Scope, token: string) {
 
 export async function previewInvite(scope: Scope, token: string): Promise<InvitePreview> {
   const { invite, workspace } = await openInvite(scope, token);
-  return { email: invite.email, companyName: workspace.name, workspaceCode: workspace.code };
+  const { email, name } = invite;
+  return { email, name, companyName: workspace.name, workspaceCode: workspace.code };
 }
 
 export async function acceptInvite(scope: Visit<Scope>, details: InviteAcceptance) {
@@ -34,6 +35,8 @@ export async function acceptInvite(scope: Visit<Scope>, details: InviteAcceptanc
   const owner = { name, email: invite.email, companyName: workspace.name };
   const passwordHash = await hashNewPassword(password, owner);
   return commit(scope, async (work) => {
+    // Joining takes turns with whatever changes invites or reporting lines.
+    await lockWorkspace(work, workspace.id);
     const accepted = await work.db
       .updateTable('invites')
       .set({ acceptedAt: work.now })

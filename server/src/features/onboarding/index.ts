@@ -14,3 +14,5 @@ export const onboarding: Feature = {
 };
 
 export { pendingSetupCode } from './setupCode';
+export { describeInvitees, inviteRevoked, issueInvites, lockAsAdmin } from './invites';
+export { openInvites } from './listing';

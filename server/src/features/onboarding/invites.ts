@@ -3,8 +3,9 @@ import type { NewInvites, SentInvites } from '@groupware/core/onboarding';
 import { isStaff } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
 import { DAY } from '@groupware/core/time';
-import { noChangeTo } from '../../platform/database/updates';
+import { noChangeTo, updateEach } from '../../platform/database/updates';
 import { forbidden, invalidField, notFound, refused } from '../../platform/errors';
+import { defineEvent } from '../../platform/events';
 import { requireFreshSignIn } from '../../platform/http/access';
 import { hashToken, newId, newToken } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
@@ -17,8 +18,13 @@ import type { InviteRow } from './tables';
 
 const INVITE_MS = 7 * DAY;
 
+type Invitee = Pick<InviteRow, 'email' | 'name' | 'role' | 'departmentId'>;
+
+export const inviteRevoked =
+  defineEvent<Pick<InviteRow, 'workspaceId' | 'email'>>('invite.revoked');
+
 /** An exit or a demotion takes the same lock, so no invite slips in behind one. */
-async function lockAsAdmin(work: Acting<Work>) {
+export async function lockAsAdmin(work: Acting<Work>) {
   await lockWorkspace(work, work.actor.workspaceId);
   if (!(await isAdmin(work, work.actor.id))) throw forbidden();
 }
@@ -57,7 +63,6 @@ async function announce(work: Acting<Work>, rows: InviteRow[]) {
 
 /** Inviting an address again replaces its earlier invite. */
 export async function createInvites(work: Acting<Work>, details: NewInvites): Promise<SentInvites> {
-  const { workspaceId } = work.actor;
   const { departmentId = null, role = 'employee' } = details;
   const emails = [...new Set(details.emails.flatMap(readAddresses).map(canonical))];
   await lockAsAdmin(work);
@@ -65,19 +70,50 @@ export async function createInvites(work: Acting<Work>, details: NewInvites): Pr
   await refuseKnownAddresses(work, emails);
   if (details.keepPending) await refusePendingAddresses(work, emails);
 
-  const rows = emails.map((email): InviteRow => {
-    const invitee = { workspaceId, email, role, departmentId };
-    return { ...invitee, ...newLink(work, invitee), id: newId(), acceptedAt: null };
-  });
+  const invitees = emails.map((email) => ({ email, role, departmentId, name: null }));
+  return { items: await issueInvites(work, invitees), mailed: hasSender(work, 'email') };
+}
+
+/** For a few hundred checked addresses at most, under the workspace's lock. */
+export async function issueInvites(work: Acting<Work>, invitees: Invitee[]) {
+  if (invitees.length === 0) return [];
+  const { workspaceId } = work.actor;
   const replaced = await work.db
     .deleteFrom('invites')
     .where('workspaceId', '=', workspaceId)
-    .where('email', 'in', emails)
-    .returning('id')
+    .where(
+      'email',
+      'in',
+      invitees.map(({ email }) => email),
+    )
+    .returning(['id', 'email', 'name', 'acceptedAt'])
     .execute();
   await cancelInviteMail(work, replaced);
+  const rows = invitees.map((invitee): InviteRow => {
+    const earlier = replaced.find(
+      ({ email, acceptedAt }) => email === invitee.email && !acceptedAt,
+    );
+    const name = invitee.name ?? earlier?.name ?? null;
+    return {
+      ...invitee,
+      ...newLink(work, invitee),
+      workspaceId,
+      name,
+      id: newId(),
+      acceptedAt: null,
+    };
+  });
   await work.db.insertInto('invites').values(rows).execute();
-  return { items: rows.map(await announce(work, rows)), mailed: hasSender(work, 'email') };
+  return rows.map(await announce(work, rows));
+}
+
+/** Changes what open invites say of their people, and leaves their links alone. */
+export async function describeInvitees(
+  work: Acting<Work>,
+  rows: Pick<InviteRow, 'id' | 'name' | 'departmentId'>[],
+) {
+  await updateEach(work.db, 'invites', rows);
+  await markInvitesStale(work, work.actor.workspaceId);
 }
 
 async function refuseKnownAddresses({ db, actor }: Acting<Scope>, emails: string[]) {
@@ -128,8 +164,10 @@ export async function resendInvite(work: Acting<Work>, id: string) {
 }
 
 export async function revokeInvite(work: Acting<Work>, id: string) {
+  await lockAsAdmin(work);
   const invite = await openInviteForUpdate(work, id);
   await work.db.deleteFrom('invites').where('id', '=', id).execute();
   await cancelInviteMail(work, [invite]);
   await putOnRecord(work, 'invite_revoked', [invite]);
+  await work.emit(inviteRevoked, invite);
 }

@@ -5,6 +5,7 @@ import { toInstant } from '@groupware/core/time';
 import { NEWEST_FIRST, mapPage, paginate } from '../../platform/database/paging';
 import { notFound } from '../../platform/errors';
 import { isFreshSignIn, requireFreshSignIn } from '../../platform/http/access';
+import { csvHeader, csvRows } from '../../platform/sheets/write';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { loadNames, usersWithRole } from '../people';
@@ -20,6 +21,10 @@ const invitesOf = ({ db }: Scope, workspaceId: string) =>
 export const pendingInvites = (scope: Scope, workspaceId: string) =>
   invitesOf(scope, workspaceId).where('acceptedAt', 'is', null).where('expiresAt', '>', scope.now);
 
+/** The expired ones too. */
+export const openInvites = (scope: Acting<Scope>) =>
+  invitesOf(scope, scope.actor.workspaceId).where('acceptedAt', 'is', null).execute();
+
 /** Loads what these rows refer to, and gives the function that presents one. */
 export async function invitePresenter(scope: Acting<Scope>, rows: InviteRow[]) {
   const named = await loadNames(
@@ -34,6 +39,7 @@ export async function invitePresenter(scope: Acting<Scope>, rows: InviteRow[]) {
     return {
       id,
       email,
+      name: row.name,
       role,
       departmentId,
       status,
@@ -61,6 +67,20 @@ export async function copyInviteLink(scope: Acting<Scope>, id: string) {
     .executeTakeFirstOrThrow(() => notFound('pending invite'));
   if (isStaff(invite.role)) requireFreshSignIn(scope);
   return { link: linkOf(scope, invite) };
+}
+
+/** Every link that works, as CSV. */
+export async function exportInviteLinks(scope: Acting<Scope>) {
+  const rows = await pendingInvites(scope, scope.actor.workspaceId).orderBy('email').execute();
+  const lines = rows
+    .map(await invitePresenter(scope, rows))
+    .map(({ name, email, link, expiresAt }) => [
+      name,
+      email,
+      link ?? 'Copy this one in the app',
+      expiresAt,
+    ]);
+  return csvHeader(['Name', 'E-mail', 'Link', 'Expires']) + csvRows(lines);
 }
 
 export async function markInvitesStale(work: Work, workspaceId: string) {

@@ -1,9 +1,10 @@
+import { asDownload } from '../../platform/http/download';
 import { publicRoute, route, writeRoute } from '../../platform/http/route';
 import { visit } from '../auth';
 import { isSignupOpen } from '../workspace';
 import { acceptInvite, previewInvite } from './acceptance';
 import { createInvites, resendInvite, revokeInvite } from './invites';
-import { copyInviteLink, listInvites } from './listing';
+import { copyInviteLink, exportInviteLinks, listInvites } from './listing';
 import { pendingSetupCode } from './setupCode';
 import { signUp } from './signup';
 
@@ -19,6 +20,10 @@ export const routes = [
   }),
 
   route('GET /invites', (scope, { query }) => listInvites(scope, query)),
+
+  route('GET /invites/links', async (scope, { reply }) =>
+    asDownload(reply, 'invites.csv', 'text/csv', await exportInviteLinks(scope)),
+  ),
 
   route('GET /invites/:id/link', (scope, { params }) => copyInviteLink(scope, params.id)),
 

@@ -6,6 +6,8 @@ export interface InviteRow {
   id: string;
   workspaceId: string;
   email: string;
+  /** As a staff sheet gave it. */
+  name: string | null;
   role: Role;
   departmentId: string | null;
   tokenHash: string;
@@ -46,5 +48,9 @@ export const migrations: Migrations = {
     await schema.addColumn('invites', 'issuedById', 'text references users');
     await schema.addColumn('invites', 'mailState', 'text');
     await schema.addColumn('invites', 'mailFailure', 'text');
+  },
+
+  async '300-invite-names'(schema) {
+    await schema.addColumn('invites', 'name', 'text');
   },
 };

@@ -4,3 +4,5 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export const payroll: Feature = { migrations, routes, listeners: [keepCurrencyDecimals] };
+
+export { changePayProfile, profilesOf } from './profiles';

@@ -24,7 +24,7 @@ const departments = ({ db }: Scope) =>
     .select(['id', 'workspaceId', 'name', 'parentId'])
     .where('deletedAt', 'is', null);
 
-const ownDepartments = (scope: Acting<Scope>) =>
+export const ownDepartments = (scope: Acting<Scope>) =>
   departments(scope).where('workspaceId', '=', scope.actor.workspaceId);
 
 /** By an id from our own records. */

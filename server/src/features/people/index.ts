@@ -4,10 +4,17 @@ import { migrations } from './tables';
 
 export const people: Feature = { migrations, routes };
 
-export { departmentDeleted, loadDepartmentNames, requireDepartment } from './departments';
+export {
+  createDepartment,
+  departmentDeleted,
+  findDepartment,
+  loadDepartmentNames,
+  ownDepartments,
+  requireDepartment,
+} from './departments';
 export { exitUser, reinstateUser } from './exits';
 export type { Handover } from './exits';
-export { findStandIn, isLastAdmin, loadStandIns } from './hierarchy';
+export { chainOfCommand, findStandIn, isLastAdmin, loadStandIns } from './hierarchy';
 export { findOverseen, oversees, overseersOf } from './oversight';
 export { findProfile } from './profiles';
 export { colleaguesAmong, fewWhoMayMatch } from './searchIndex';

@@ -77,7 +77,8 @@ export async function createUser(work: Work, details: NewUser): Promise<User> {
   await indexTexts(work, user.id, [], searchedTexts(user));
   await work.emit(userJoined, { user });
   markOrgChartStale(work, user.workspaceId);
-  return user;
+  // A listener may have filled in more.
+  return getUser(work, user.id);
 }
 
 /** The one way in which a user's details change. The caller has checked that the change is allowed. */

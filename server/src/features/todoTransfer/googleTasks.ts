@@ -2,6 +2,7 @@ import { isDay } from '@groupware/core/time';
 import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
 import { refused } from '../../platform/errors';
 import { quoted } from '../../platform/sheets/cells';
+import { keyword } from '../../platform/sheets/headings';
 import { tooManyRows } from '../../platform/sheets/table';
 import { Draft } from './draft';
 import type { Reading } from './draft';
@@ -26,7 +27,8 @@ const textOf = (value: unknown) =>
     ? String(value).replaceAll('\0', '').trim()
     : '';
 
-export const isJson = (text: string) => /^\s*(\[\s*)?\{\s*["}]/.test(text.slice(0, 1000));
+export const isJson = (text: string) =>
+  /^\s*(\[\s*)?\{\s*["}]|"kind": ?"tasks#/.test(text.slice(0, 1000));
 
 /** `Tasks.json` from Google Takeout, or one list of it. */
 export function readGoogleTasks(text: string): Reading {
@@ -76,10 +78,10 @@ function readTask(task: Fields, place: number) {
   else if (due) draft.keepInNotes('Due', due, 'cannot be read as a day');
 
   const status = textOf(task.status) || (task.completed ? 'completed' : 'needsAction');
-  if (/^completed$/i.test(status)) {
+  if (keyword(status) === 'completed') {
     todo.status = 'done';
     todo.doneAt = Date.parse(textOf(task.completed)) || undefined;
-  } else if (!/^needsAction$/i.test(status)) draft.keepOffScale('Status', status);
+  } else if (keyword(status) !== 'needsaction') draft.keepOffScale('Status', status);
 
   for (const { link } of objectsIn(task.links)) {
     if (textOf(link)) draft.keepInNotes('Link', textOf(link), 'has no field of its own');

@@ -2,6 +2,7 @@ import type { ReadChoices, Skipped } from '@groupware/core/imports';
 import { newTodoSchema } from '@groupware/core/todos';
 import { ApiError } from '../../platform/errors';
 import type { OpenFile } from '../../platform/imports/openFile';
+import { keyword } from '../../platform/sheets/headings';
 import { validate } from '../../platform/validate';
 import type { Draft, ReadContext } from './draft';
 import { fingerprinter } from './fingerprint';
@@ -35,7 +36,8 @@ async function readDrafts({ text = '', readTable: tableOf }: OpenFile, context: 
 
 function* checked(drafts: Draft[], job: ReadJob): Generator<ReadRow> {
   const fingerprintsOf = fingerprinter(job.ownerId);
-  const hasSeveralLists = new Set(drafts.flatMap(({ sourceList }) => sourceList || [])).size > 1;
+  const lists = new Set(drafts.flatMap(({ sourceList }) => sourceList || []));
+  const hasSeveralLists = new Set(Array.from(lists, (name) => keyword(name) || name)).size > 1;
   for (const draft of drafts) {
     refuseIfInvalid(draft);
     const { row, todo, leftOut, sourceId, sourceList, assignee, refusal } = draft;

@@ -1,5 +1,5 @@
-import { Readable } from 'node:stream';
 import { EXPORT_TYPES } from '@groupware/core/todos/transfer';
+import { asDownload } from '../../platform/http/download';
 import { route } from '../../platform/http/route';
 import { TodoExport } from '../todos';
 import { importFile } from './importFile';
@@ -15,9 +15,6 @@ export const routes = [
     const { format = 'csv' } = query;
     const source = new TodoExport(scope, query);
     const { writeFile } = await WRITERS[format]();
-    void reply
-      .type(`${EXPORT_TYPES[format]}; charset=utf-8`)
-      .header('content-disposition', `attachment; filename="todos.${format}"`);
-    return Readable.from(paced(writeFile(source)), { objectMode: false });
+    return asDownload(reply, `todos.${format}`, EXPORT_TYPES[format], paced(writeFile(source)));
   }),
 ];

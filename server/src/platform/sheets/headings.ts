@@ -6,6 +6,9 @@ export const keyword = (text: string) => fold(text.slice(0, 100)).replace(/[^\p{
 /** The keywords of a list such as "Due, Due date". */
 export const keywords = (list: string) => list.split(',').map(keyword);
 
+/** The one by which a column is written and spoken of. */
+export const firstHeading = (list: string) => list.replace(/,.*/, '');
+
 /** Where in a header each column that it has stands. */
 export type Columns<Name extends string> = Partial<Record<Name, number>>;
 

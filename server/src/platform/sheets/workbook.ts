@@ -1,5 +1,5 @@
 import { SECOND, toInstant } from '@groupware/core/time';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { ApiError, invalidField, refused } from '../errors';
 import { isFilled } from './cells';
@@ -7,7 +7,7 @@ import { HEAD_ROWS, headersAmong, likeliestFirst, TableBuilder } from './table';
 import type { Layout, Table } from './table';
 
 /** Unpacked bytes lie outside the heap, so the reader's cap on memory does not bound them. */
-const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
+const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 /** A time with no day lies on the day that a workbook counts from, in either date system. */
 const DAY_ZERO = /^(1899-12-3\d|1904-01-01) ?/;
 
@@ -42,8 +42,11 @@ export async function openWorkbook(bytes: Buffer, layout: Layout, chosen?: strin
 
 async function sheetsOf(bytes: Buffer) {
   try {
-    refuseIfHuge(bytes);
-    return await readWorkbook(new Blob([new Uint8Array(bytes)]), { trim: false });
+    const parts = Object.entries(unpack(bytes)).map(
+      ([name, xml]) => [name, withErrorsAsText(xml)] as const,
+    );
+    const stored = zipSync(Object.fromEntries(parts), { level: 0 });
+    return await readWorkbook(new Blob([new Uint8Array(stored)]), { trim: false });
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw refused(
@@ -53,16 +56,24 @@ async function sheetsOf(bytes: Buffer) {
   }
 }
 
-function refuseIfHuge(bytes: Buffer) {
+function unpack(bytes: Buffer) {
   let unpacked = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
+  return unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      if (!/\.(xml|rels)$/.test(name)) return false;
       unpacked += originalSize;
-      return false;
+      if (unpacked <= MAX_UNPACKED_BYTES) return true;
+      throw refused('too_complex', 'This workbook unpacks to over 100 MB. Save its sheet as CSV.');
     },
   });
-  if (unpacked <= MAX_UNPACKED_BYTES) return;
-  throw refused('too_complex', 'This workbook unpacks to over 200 MB. Save its sheet as CSV.');
+}
+
+/** The library reads a cell that shows `#REF!` as empty, so that nobody would hear of it. */
+function withErrorsAsText(part: Uint8Array) {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  if (!xml.includes(' t="e"')) return part;
+  const marked = xml.toString('latin1').replace(/(<(?:\w+:)?c\b[^<>]*) t="e"/g, '$1 t="str"');
+  return Buffer.from(marked, 'latin1');
 }
 
 const figureOf = (value: unknown) => (typeof value === 'number' ? value : undefined);

@@ -47,6 +47,15 @@ export async function* inviting({ guest, admin, department, newAddress }) {
   });
 }
 
+export async function* importingStaff({ admin, manager, department, newAddress }) {
+  const row = ['Noor Aziz', newAddress(), department.name, manager.email, '2024-05-13'];
+  yield ask(admin, 'POST /people/import', {
+    query: { name: 'staff.csv' },
+    body: Buffer.from(`Name,E-mail,Department,Manager,Hire date\n${row.join()}`),
+  });
+  yield ask(admin, 'GET /invites/links');
+}
+
 export async function* lookingUp({ hr, manager, worker, department }) {
   yield ask(worker, 'GET /people');
   yield ask(worker, 'GET /people#common word', { query: { q: 'a' } });

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
 import { refused } from '../../../platform/errors';
-import { columnFinder } from '../../../platform/sheets/headings';
+import { columnFinder, firstHeading } from '../../../platform/sheets/headings';
 import type { Layout } from '../../../platform/sheets/table';
 
 /** The headings that each value may stand under, best first. Our own export uses the first. */
@@ -37,7 +37,7 @@ export type ColumnName = keyof typeof HEADINGS;
 /** One row's text in a column. */
 export type Cell = (name: ColumnName) => string;
 
-export const headingOf = (name: ColumnName) => HEADINGS[name].replace(/,.*/, '');
+export const headingOf = (name: ColumnName) => firstHeading(HEADINGS[name]);
 
 export const findColumns = columnFinder(HEADINGS);
 

@@ -19,7 +19,7 @@ function readerOf<Value>(words: [Value, string][]) {
 }
 
 /** Null is Outlook's "Normal", which every task has that was never given a priority. */
-export const priorityByWord = readerOf<Priority | null>([
+const priorityByWord = readerOf<Priority | null>([
   ['urgent', 'Urgent, Highest, Critical, P1, Dringend, 긴급, 紧急'],
   ['high', 'High, Important, P2, Hoch, Haute, Alta, Высокий, 높음, 高'],
   ['medium', 'Medium, Med, P3, Mittel, Moyenne, Media, Средний, 中'],

@@ -41,7 +41,7 @@ const CHECKLIST_ITEM = /^\s*([▫▪])\ufe0f?(.*)$/;
 const DURATION = /-?P(?=T?\d)(\d+W)?(\d+D)?(T(\d+H)?(\d+M)?(\d+S)?)?/g;
 
 export const isTickTick = (header: string[]) =>
-  ['listname', 'title', 'ischecklist'].every((name) => header.map(keyword).includes(name));
+  ['listname', 'ischecklist'].every((name) => header.map(keyword).includes(name));
 
 const isTrue = (cell: string) => ['true', 'y', 'yes', '1', 'wahr', 'vrai'].includes(keyword(cell));
 

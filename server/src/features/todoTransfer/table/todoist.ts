@@ -7,7 +7,7 @@ import { slippedRow } from '../../../platform/sheets/table';
 import type { Row, Table } from '../../../platform/sheets/table';
 import { Draft } from '../draft';
 import type { ReadContext } from '../draft';
-import { numberIn, priorityByWord } from './scales';
+import { numberIn } from './scales';
 import { readPhrase, setDue, setTimeZone } from './schedule';
 
 const COLUMNS = [
@@ -48,7 +48,7 @@ export function readTodoist({ header, rows }: Table, given: ReadContext) {
     const cell: Cell = (name) => cells[names.indexOf(name)]?.trim() ?? '';
     const refuse = (reason: string) => drafts.push(new Draft(number, '').refuse(reason));
     const type = keyword(cell('type'));
-    const fault = faultOf(row, cell);
+    const fault = faultOf(row, cell, names);
     const isSubTask = type === 'task' && numberIn(cell('indent')) > 1 && cell('content') !== '';
     if (type === 'meta') continue;
     if (fault) {
@@ -79,11 +79,11 @@ export function readTodoist({ header, rows }: Table, given: ReadContext) {
 }
 
 /** A row typed without its last commas has room for a bare one, which pushes words to the right. */
-function faultOf({ cells, fault }: Row, cell: Cell) {
+function faultOf({ cells, fault }: Row, cell: Cell, names: string[]) {
   const isWords = (text: string) => Number.isNaN(numberIn(text)) && !saysNothing(text);
-  const hasSlipped =
-    isWords(cell('indent')) ||
-    (isWords(cell('priority')) && priorityByWord(cell('priority')) === undefined);
+  const isOutOfLine =
+    cells.length < names.length || numberIn(cells[names.indexOf('indent') + 1] ?? '') > 0;
+  const hasSlipped = isWords(cell('indent')) || (isWords(cell('priority')) && isOutOfLine);
   return fault ?? (hasSlipped ? slippedRow(cells, 'has words where a number belongs') : undefined);
 }
 
