@@ -28,3 +28,19 @@ test('an export reaches the share sheet with its byte-order mark', async () => {
   await waitFor(() => expect(shared).toMatchObject([{ mimeType: 'text/csv' }]));
   expect(shared[0].bytes.toString()).toMatch(/^\ufeffTitle,.*\r\nCafé,/);
 });
+
+test('opened for a list, it imports into that list and exports it', async () => {
+  const { admin } = await newCompany();
+  const list = await admin.post('/todo-lists', { name: 'Launch' });
+  await admin.post('/todos', { title: 'Unassigned', listId: list.id });
+  await launch(admin, `/todo-transfer?listId=${list.id}`);
+  await press(/^Export as iCalendar/);
+  await waitFor(() => expect(shared.at(-1)?.bytes.toString()).toContain('SUMMARY:Unassigned'));
+
+  nextPick('plan.csv', `Title,Section,Owner\nBook the hall,Venue,${admin.email}`, 'text/csv');
+  await press('Choose a file');
+  await screen.findByText(`Venue · ${admin.name}`);
+  await press('Add 1 to-do');
+  await screen.findByText('Added 1 to-do');
+  expect(await admin.list('/todos')).toMatchObject([{ title: 'Book the hall', listId: list.id }]);
+});

@@ -11,7 +11,7 @@ export const todoTransferRoutes = {
     reply: replyOf<ImportResult>(),
   },
   'GET /todos/export': {
-    summary: 'My open and done to-dos as a file',
+    summary: 'My open and done to-dos, or a list’s, as a file',
     query: exportQuerySchema,
     reply: FILE,
   },

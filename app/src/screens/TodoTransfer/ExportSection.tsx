@@ -11,16 +11,18 @@ const FORMATS = [
   { format: 'ics', icon: 'calendar-outline' },
 ] as const;
 
-export function ExportSection() {
+export function ExportSection({ listId }: { listId?: string }) {
   const [isFull, setIsFull] = useState(false);
   return (
-    <Section title={t('todoTransfer.exportTitle')}>
-      <SwitchRow
-        title={t('todoTransfer.full')}
-        subtitle={t('todoTransfer.fullHint')}
-        on={isFull}
-        onChange={setIsFull}
-      />
+    <Section title={t(listId ? 'todoTransfer.listExportTitle' : 'todoTransfer.exportTitle')}>
+      {listId === undefined && (
+        <SwitchRow
+          title={t('todoTransfer.full')}
+          subtitle={t('todoTransfer.fullHint')}
+          on={isFull}
+          onChange={setIsFull}
+        />
+      )}
       {FORMATS.map(({ format, icon }) => (
         <ShareFileRow
           key={format}
@@ -30,7 +32,7 @@ export function ExportSection() {
           name="todos"
           extension={format}
           mimeType={EXPORT_TYPES[format]}
-          load={() => exportTodos({ format, full: `${isFull}` })}
+          load={() => exportTodos({ format, listId, full: isFull ? 'true' : undefined })}
         />
       ))}
     </Section>

@@ -31,8 +31,11 @@ export function PreviewList({ added, sample, skipped }: ImportResult) {
   );
 }
 
-function detailsOf({ due, dueTime, priority, labels, stepCount, repeats }: PreviewTodo) {
+function detailsOf(todo: PreviewTodo) {
+  const { section, assignee, due, dueTime, priority, labels, stepCount, repeats } = todo;
   const details = [
+    section,
+    assignee?.name,
     due && formatDay(due),
     dueTime && formatTimeOfDay(dueTime),
     repeats && t('todoTransfer.repeats'),

@@ -1,3 +1,4 @@
+import type { FileQuery } from '@groupware/core/imports';
 import { importTodos } from '../../api/todoTransfer';
 import { Card } from '../../components/Card';
 import { ImportReview } from '../../components/imports/ImportReview';
@@ -10,10 +11,13 @@ import { showToast } from '../../stores/toast';
 import { ExportSection } from './ExportSection';
 import { PreviewList } from './PreviewList';
 
-export function TodoTransferScreen({ navigation }: ScreenProps<'TodoTransfer'>) {
-  const { file, ...steps } = useImport(importTodos, ({ added }) => {
+export function TodoTransferScreen({ route, navigation }: ScreenProps<'TodoTransfer'>) {
+  const { listId } = route.params ?? {};
+  const send = (bytes: ArrayBuffer, query: FileQuery) => importTodos(bytes, { ...query, listId });
+  const { file, ...steps } = useImport(send, ({ added }) => {
     showToast(t('todoTransfer.added', { count: added }));
-    if (navigation.isFocused()) navigation.popTo('Todos');
+    if (listId) navigation.goBack();
+    else if (navigation.isFocused()) navigation.popTo('Todos');
   });
   if (file) {
     return (
@@ -31,12 +35,12 @@ export function TodoTransferScreen({ navigation }: ScreenProps<'TodoTransfer'>) 
       <Card flush>
         <EmptyState
           icon="download-outline"
-          title={t('todoTransfer.importTitle')}
+          title={t(listId ? 'todoTransfer.listImportTitle' : 'todoTransfer.importTitle')}
           hint={t('todoTransfer.importHint')}
           action={{ label: t('imports.choose'), onPress: steps.choose.run }}
         />
       </Card>
-      <ExportSection />
+      <ExportSection listId={listId} />
     </Page>
   );
 }

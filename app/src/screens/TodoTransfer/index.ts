@@ -3,7 +3,7 @@ import { TodoTransferScreen } from './TodoTransferScreen';
 
 declare module '../../routing/screens' {
   interface ScreenParams {
-    TodoTransfer: undefined;
+    TodoTransfer: { listId?: string } | undefined;
   }
 }
 

@@ -40,8 +40,8 @@ export class Draft {
   /** Its list in the program that it comes from. */
   sourceList?: string;
   section?: string;
-  /** A name or an e-mail address. */
-  assignee?: string;
+  /** Their address, name or both, surest first. */
+  assignee?: string[];
   /** Set where its day depends on when it is read, as "tomorrow" does. */
   dueWords?: string;
 

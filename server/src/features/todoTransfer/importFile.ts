@@ -4,8 +4,9 @@ import { Reader } from '../../platform/imports/reader';
 import { spooled } from '../../platform/imports/spool';
 import { transact } from '../../platform/work';
 import type { Acting, Scope } from '../../platform/work';
-import { Staging } from '../todos';
+import { lockLists, Staging } from '../todos';
 import { ImportPlan } from './importPlan';
+import { ListTarget } from './listTarget';
 import type { ReadJob, ReadRow } from './readFile';
 
 const reader = new Reader<ReadJob, ReadRow>({ beside: import.meta.url, name: 'todoReader' });
@@ -14,13 +15,15 @@ const reader = new Reader<ReadJob, ReadRow>({ beside: import.meta.url, name: 'to
 export async function importFile(
   scope: Acting<Scope>,
   request: { body?: unknown },
-  { preview, ...choices }: ImportQuery,
+  { preview, listId, ...choices }: ImportQuery,
 ): Promise<ImportResult> {
   const { platform, actor, now } = scope;
-  const { id: ownerId, timeZone } = actor;
-  const job = { ...choices, ownerId, today: wallClock(now, timeZone).day, timeZone };
-  const plan = new ImportPlan(scope);
-  const staging = preview === 'true' ? undefined : new Staging(scope);
+  const { timeZone } = actor;
+  const target = listId ? await ListTarget.open(scope, listId) : undefined;
+  const owner = { ownerId: listId ?? actor.id, intoList: target !== undefined };
+  const job = { ...choices, ...owner, today: wallClock(now, timeZone).day, timeZone };
+  const plan = new ImportPlan(scope, target);
+  const staging = preview === 'true' || target ? undefined : new Staging(scope);
 
   const summary = await spooled(request, platform.settings.dataDir, (file) =>
     reader.read(job, file, async (rows) => {
@@ -28,7 +31,14 @@ export async function importFile(
       await staging?.add(todos);
     }),
   );
-  if (staging)
+  if (staging) {
     await transact(platform, async (work) => staging.reveal(work, await plan.claim(work)));
+  } else if (target && preview !== 'true') {
+    await transact(platform, async (work) => {
+      await lockLists(work, [target.list.id]);
+      await target.add({ ...work, actor }, await plan.dropImported(work));
+      await plan.claim(work);
+    });
+  }
   return { ...plan.outcome(), ...summary };
 }

@@ -3,17 +3,14 @@ import { toInstantOrNull } from '@groupware/core/time';
 import type { PreviewTodo } from '@groupware/core/todos/transfer';
 import { wallClock } from '../../platform/clock';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { personalTodoMaker } from '../todos';
+import { todoMaker } from '../todos';
 import type { ReadyChange, StoredTodo } from '../todos';
-import { claimRows, findNew } from './ledger';
+import { claimRows, findNew, importedAmong } from './ledger';
+import type { ListTarget } from './listTarget';
 import type { ReadRow, ValidRow } from './readFile';
 import type { ImportedRow } from './tables';
 
 const SAMPLE_SIZE = 30;
-const ALREADY_HERE = {
-  reason: 'It is already in your to-dos or your trash.',
-  alreadyHere: true,
-} as const;
 const REPEAT_ENDED = {
   field: 'Repeat',
   reason: 'Its repeat has ended, so it is added without one.',
@@ -29,21 +26,24 @@ interface Addition extends ImportedRow {
 export class ImportPlan {
   private additions: Addition[] = [];
   private readonly notAdded: Skipped[] = [];
-  private readonly makeTodo: ReturnType<typeof personalTodoMaker>;
+  private readonly makeTodo: ReturnType<typeof todoMaker>;
 
-  constructor(private readonly scope: Acting<Scope>) {
-    this.makeTodo = personalTodoMaker(scope);
+  constructor(
+    private readonly scope: Acting<Scope>,
+    private readonly target?: ListTarget,
+  ) {
+    this.makeTodo = todoMaker(scope);
   }
 
   /** Takes the file's next rows, and gives what is to be stored for them. */
   async take(rows: ReadRow[]): Promise<ReadyChange[]> {
     const valid = rows.filter((row) => 'todo' in row);
-    const fresh = new Set(await findNew(this.scope, valid));
+    const fresh = new Set(await findNew(this.scope, valid, this.target?.list.id));
     const toStore: ReadyChange[] = [];
     for (const read of rows) {
       if (!('todo' in read)) this.notAdded.push(read);
       else if (fresh.has(read)) toStore.push(await this.plan(read));
-      else this.notAdded.push({ row: read.row, ...ALREADY_HERE });
+      else this.passOver(read.row);
     }
     return toStore;
   }
@@ -51,10 +51,16 @@ export class ImportPlan {
   /** Claims the rows, and gives the ids of those that another import has added meanwhile. */
   async claim(work: Work) {
     const claimed = await claimRows(work, this.additions);
-    const lost = this.additions.filter(({ todoId }) => !claimed.has(todoId));
-    for (const { row } of lost) this.notAdded.push({ row, ...ALREADY_HERE });
-    this.additions = this.additions.filter(({ todoId }) => claimed.has(todoId));
-    return lost.map(({ todoId }) => todoId);
+    return this.drop(({ todoId }) => !claimed.has(todoId));
+  }
+
+  /** The same before its to-dos are stored, under a lock that other imports wait for. */
+  async dropImported(work: Work) {
+    const imported = await importedAmong(
+      work,
+      this.additions.map(({ fingerprint }) => fingerprint),
+    );
+    return this.drop(({ fingerprint }) => imported.has(fingerprint));
   }
 
   outcome() {
@@ -66,13 +72,27 @@ export class ImportPlan {
     };
   }
 
-  private async plan({ row, fingerprint, leftOut, todo: details }: ValidRow) {
-    const { ready, repeatHasEnded } = await this.makeTodo(details);
+  private drop(isLost: (addition: Addition) => boolean) {
+    const lost = this.additions.filter(isLost);
+    for (const { row } of lost) this.passOver(row);
+    this.additions = this.additions.filter((addition) => !isLost(addition));
+    return lost.map(({ todoId }) => todoId);
+  }
+
+  private passOver(row: number) {
+    const place = this.target ? 'this list or its trash' : 'your to-dos or your trash';
+    this.notAdded.push({ row, reason: `It is already in ${place}.`, alreadyHere: true });
+  }
+
+  private async plan(read: ValidRow) {
+    const { row, fingerprint, leftOut } = read;
+    const { ready, repeatHasEnded } = await this.makeTodo(read.todo);
     const todo = ready.after;
     if (repeatHasEnded) leftOut.push({ row, ...REPEAT_ENDED });
+    const placing = this.target?.place(read, ready);
     const preview =
       this.additions.length < SAMPLE_SIZE
-        ? toPreview(row, todo, this.scope.actor.timeZone)
+        ? { ...toPreview(row, todo, this.scope.actor.timeZone), ...placing }
         : undefined;
     this.additions.push({ row, fingerprint, todoId: todo.id, leftOut, preview });
     return ready;

@@ -4,23 +4,27 @@ import { heldAmong } from '../todos';
 import type { ValidRow } from './readFile';
 import type { ImportedRow } from './tables';
 
-/** Those of a batch of rows that the caller has neither imported before nor exported. */
-export async function findNew(scope: Acting<Scope>, rows: ValidRow[]) {
-  if (rows.length === 0) return [];
-  const exported = await heldAmong(
-    scope,
-    rows.flatMap(({ sourceId }) => sourceId || []),
-  );
+/** Those of a batch of rows that the list or the caller has neither imported nor exported. */
+export async function findNew(scope: Acting<Scope>, rows: ValidRow[], listId?: string) {
+  const sourceIds = rows.flatMap(({ sourceId }) => sourceId || []);
+  const exported = await heldAmong(scope, sourceIds, listId);
   const namesOf = (row: ValidRow) => [row.fingerprint, ...row.formerFingerprints];
-  const known = await scope.db
-    .selectFrom('importedRows')
-    .select('fingerprint')
-    .where('fingerprint', 'in', rows.flatMap(namesOf))
-    .execute();
-  const imported = new Set(known.map(({ fingerprint }) => fingerprint));
+  const imported = await importedAmong(scope, rows.flatMap(namesOf));
   return rows.filter(
     (row) => !namesOf(row).some((name) => imported.has(name)) && !exported.has(row.sourceId ?? ''),
   );
+}
+
+export async function importedAmong({ db }: Scope, fingerprints: string[]) {
+  const imported = new Set<string>();
+  for (const batch of inBatches(fingerprints)) {
+    const known = db
+      .selectFrom('importedRows')
+      .select('fingerprint')
+      .where('fingerprint', 'in', batch);
+    for (const { fingerprint } of await known.execute()) imported.add(fingerprint);
+  }
+  return imported;
 }
 
 /** Gives the ids of the to-dos to add. Of two imports of one file at once, one gets each row. */

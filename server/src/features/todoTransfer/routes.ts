@@ -13,7 +13,7 @@ export const routes = [
 
   route('GET /todos/export', async (scope, { query, reply }) => {
     const { format = 'csv' } = query;
-    const source = new TodoExport(scope, query);
+    const source = await TodoExport.open(scope, query);
     const { writeFile } = await WRITERS[format]();
     return asDownload(reply, `todos.${format}`, EXPORT_TYPES[format], paced(writeFile(source)));
   }),

@@ -30,12 +30,14 @@ export const todos: Feature = {
 };
 
 export type { ReadyChange } from './editing/change';
-export { addToList } from './lists/adding';
+export { addToList, findListToAddTo, sectionKey } from './lists/adding';
 export type { ListAddition } from './lists/adding';
-export { findList, membersOf } from './lists/stored';
+export { listIsFull } from './lists/counts';
+export { lockLists, membersOf } from './lists/stored';
+export type { StoredList } from './lists/tables';
 export { heldAmong, TodoExport } from './transfer/exporting';
 export type { ExportedTodo } from './transfer/exporting';
-export { personalTodoMaker } from './transfer/importing';
+export { todoMaker } from './transfer/importing';
 export type { ImportedTodo } from './transfer/importing';
 export { Staging } from './transfer/staging';
 export type { StoredTodo } from './storage/record';

@@ -54,7 +54,8 @@ export function readTodo(draft: Draft, component: Component, datesOf: DateReader
     draft.leaveOut('Attachment', 'Its attachments are not added.');
   readRepeat(draft, component);
   draft.section = text(OWN.section) || undefined;
-  draft.assignee = text('attendee').replace(/^mailto:/i, '') || undefined;
+  const name = component.getFirstProperty('attendee')?.getFirstParameter('cn');
+  draft.assignee = [text('attendee').replace(/^mailto:/i, ''), name ?? ''].filter(Boolean);
 }
 
 /** With no DUE, a to-do is due when its duration ends, or on each day of its repeat. */

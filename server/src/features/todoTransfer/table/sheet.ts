@@ -84,5 +84,5 @@ function readTeamwork(draft: Draft, cell: Cell) {
   const comments = draft.sourceId ? readTexts(cell('comments')) : [cell('comments')];
   for (const comment of comments) draft.addComment(comment);
   if (cell('section')) draft.section = cell('section');
-  draft.assignee = [cell('assigneeEmail'), cell('assignee')].find((who) => !saysNothing(who));
+  draft.assignee = [cell('assigneeEmail'), cell('assignee')].filter((who) => !saysNothing(who));
 }

@@ -114,7 +114,7 @@ function readTask(row: number, cell: Cell, context: ReadContext) {
     draft.dueWords = words;
   } else setDue(draft, words, date, context);
   // Todoist writes a person as "Lee (8)".
-  if (context.intoList) draft.assignee = cell('responsible').replace(/ \(\d+\)$/, '') || undefined;
+  if (cell('responsible')) draft.assignee = [cell('responsible').replace(/ \(\d+\)$/, '')];
   if (cell('date') && cell('deadline')) {
     draft.keepInNotes('Deadline', cell('deadline'), 'is a second date');
   }

@@ -6,7 +6,9 @@ import { wallClock } from '../../../platform/clock';
 import { inBatches } from '../../../platform/database';
 import type { Acting, Scope } from '../../../platform/work';
 import { getUsers, loadNames } from '../../people';
-import { visibleTo } from '../policy';
+import { findList } from '../lists/stored';
+import type { StoredList } from '../lists/tables';
+import { peopleOf, visibleTo } from '../policy';
 import { fromRow } from '../storage/rows';
 import { selectTodos } from '../storage/stored';
 import { presentTodos } from '../views/presenting';
@@ -32,32 +34,39 @@ async function loadVisible({ db, actor }: Acting<Scope>, ids: string[]) {
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
-/** Those that the caller still has, in a list or in the trash. */
-export const heldAmong = async (scope: Acting<Scope>, ids: string[]) =>
-  new Set((await loadVisible(scope, ids)).map(({ id }) => id));
+/** Those that a list, or with none the caller, still has, even in the trash. */
+export async function heldAmong(scope: Acting<Scope>, ids: string[], listId?: string) {
+  const held = (await loadVisible(scope, ids)).filter((todo) =>
+    listId ? todo.listId === listId : peopleOf(todo).includes(scope.actor.id),
+  );
+  return new Set(held.map(({ id }) => id));
+}
 
-/** The open and done to-dos that are the caller's to do; in full, also those that they gave. */
+/**
+ * The open and done to-dos of a list, or else those that are the caller's to do and, in full, those
+ * that they gave.
+ */
 export class TodoExport {
-  readonly isFull: boolean;
-
-  constructor(
+  private constructor(
     readonly scope: Acting<Scope>,
-    query: ExportQuery,
-  ) {
-    this.isFull = query.full === 'true';
+    readonly isFull: boolean,
+    private readonly list?: StoredList,
+  ) {}
+
+  static async open(scope: Acting<Scope>, { full, listId }: ExportQuery) {
+    if (listId) return new TodoExport(scope, true, await findList(scope, listId));
+    return new TodoExport(scope, full === 'true');
   }
 
   /**
-   * The open ones in list order, then the done ones. The order is settled first, so a to-do that is
-   * moved or finished meanwhile is neither missed nor given twice.
+   * In a list's own order, or else the open ones by day and then the done ones. The order is settled
+   * first, so a to-do that is moved or finished meanwhile is neither missed nor given twice.
    */
   async *batches(): AsyncGenerator<ExportedTodo[]> {
-    const listed = await this.rows()
-      .select('id')
-      .orderBy('state', 'desc')
-      .orderBy('sortKey')
-      .orderBy('id')
-      .execute();
+    const ordered = this.list
+      ? this.rows().orderBy('sectionRank').orderBy('orderKey')
+      : this.rows().orderBy('state', 'desc').orderBy('sortKey');
+    const listed = await ordered.select('id').orderBy('id').execute();
     const allIds = listed.map(({ id }) => id);
     for (const ids of inBatches(allIds, BATCH_SIZE)) yield await this.load(ids);
   }
@@ -78,11 +87,10 @@ export class TodoExport {
 
   private rows() {
     const { db, actor } = this.scope;
+    const mine = { assigneeId: actor.id, ...(this.isFull && { creatorId: actor.id }) };
     return db
       .selectFrom('todos')
-      .where((todo) =>
-        todo.or({ assigneeId: actor.id, ...(this.isFull && { creatorId: actor.id }) }),
-      )
+      .where((todo) => todo.or(this.list ? { listId: this.list.id } : mine))
       .where('state', 'in', ['open', 'done'])
       .where(visibleTo(actor.id));
   }
@@ -103,6 +111,7 @@ export class TodoExport {
       ...todo,
       anchor: stored[index]?.series?.anchor,
       assignee: assignees.find(({ id }) => id === todo.assigneeId),
+      section: this.list?.sections.find(({ id }) => id === todo.sectionId)?.name,
       comments: comments.get(todo.id) ?? [],
     }));
   }

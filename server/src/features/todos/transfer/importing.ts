@@ -22,7 +22,7 @@ export interface ImportedTodo extends Omit<NewTodo, 'assigneeId' | 'attachmentId
  * Gives a function that does, for one to-do, the work of an import that needs no transaction. One
  * that has no day goes without its repeat, if that has none from today on.
  */
-export function personalTodoMaker(scope: Acting<Scope>) {
+export function todoMaker(scope: Acting<Scope>) {
   const starts = new Map<string, Occurrence | undefined>();
 
   async function startOf(repeat: Repeat) {
