@@ -1,7 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import { addDays, daysBetween, isDay } from '@groupware/core/time';
-import type { ListCopy } from '@groupware/core/todos';
-import { LIST_LIMITS } from '@groupware/core/todos';
+import type { ListCopy, Repeat } from '@groupware/core/todos';
+import { formatRule, LIST_LIMITS, parseRule, TODO_STATUSES, untilDay } from '@groupware/core/todos';
 import { invalidField, refused } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Acting, Scope, Work } from '../../../platform/work';
@@ -42,11 +42,16 @@ export async function copyList(work: Acting<Work>, id: string, { name, startOn }
 
   const changes: Change[] = [];
   for (const todo of todos) {
+    const fields = fieldsOf(todo);
+    const due = newDays.get(todo.due) ?? null;
     const copy = await applyEdits(work, blankTodo(work), {
-      ...fieldsOf(todo),
+      ...fields,
       listId: list.id,
       sectionId: sections[(todo.sectionRank ?? 0) - 1]?.id ?? null,
-      due: newDays.get(todo.due) ?? null,
+      due,
+      repeat:
+        fields.repeat &&
+        withEndMoved(fields.repeat, todo.due && due ? daysBetween(todo.due, due) : 0),
       steps: todo.steps.map(({ title }) => ({ id: newId(), title, done: false })),
     });
     changes.push({
@@ -65,12 +70,11 @@ export async function copyList(work: Acting<Work>, id: string, { name, startOn }
   return findList(work, list.id);
 }
 
-/** A list's open and done to-dos in their order. Of a repeat, only the latest counts. */
+/** A list's open and done to-dos in their order. Of a repeat, only the first counts. */
 async function templateOf({ db }: Work, listId: string) {
-  const rows = await selectTodos(db)
-    .where('listId', '=', listId)
-    .where('state', 'in', ['open', 'done'])
-    .where((todo) => todo('nextId', 'is', null).or('state', '=', 'open'))
+  const kept = selectTodos(db).where('listId', '=', listId).where('state', 'in', TODO_STATUSES);
+  const rows = await kept
+    .where('id', 'not in', kept.clearSelect().select('nextId').where('nextId', 'is not', null))
     .orderBy('sectionRank')
     .orderBy('orderKey')
     .orderBy('id')
@@ -78,6 +82,15 @@ async function templateOf({ db }: Work, listId: string) {
     .execute();
   if (rows.length > LIST_LIMITS.openTodos) throw listIsFull();
   return rows.map(fromRow);
+}
+
+/** A repeat that ends on a day runs for as long in the copy. */
+function withEndMoved(repeat: Repeat, days: number): Repeat {
+  const rule = parseRule(repeat.rule);
+  if (!rule?.UNTIL) return repeat;
+  const end = addDays(untilDay(rule.UNTIL), days);
+  const UNTIL = isDay(end) ? rule.UNTIL.replace(/^\d{8}/, end.replaceAll('-', '')) : undefined;
+  return { ...repeat, rule: formatRule({ ...rule, UNTIL }) };
 }
 
 /** Each day's new one: as many working days after `startOn` as it is after the earliest. */

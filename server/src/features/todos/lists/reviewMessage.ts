@@ -10,7 +10,7 @@ import { findList } from './stored';
 
 /** Together they keep the message within what a room takes. */
 const MAX_LINES = 5;
-const MAX_LINE_LENGTH = 140;
+const MAX_QUOTED = 50;
 
 /** Nothing, for a part that is empty. */
 function paragraph<Item>(
@@ -19,14 +19,15 @@ function paragraph<Item>(
   describe: (item: Item) => string,
 ) {
   if (count === 0) return [];
-  const lines = items
-    .slice(0, MAX_LINES)
-    .map((item) => `• ${excerpt(describe(item), MAX_LINE_LENGTH)}`);
+  const lines = items.slice(0, MAX_LINES).map((item) => `• ${describe(item)}`);
   const rest = count > lines.length ? [`and ${count - lines.length} more`] : [];
   return [[`${heading} (${count})`, ...lines, ...rest].join('\n')];
 }
 
-const whose = ({ title, assignee }: Todo) => `${assignee?.name ?? 'Unassigned'}: ${title}`;
+const short = (text: string | null) => excerpt(text ?? '', MAX_QUOTED);
+
+const whose = ({ title, assignee }: Todo) =>
+  `${short(assignee?.name ?? 'Unassigned')}: ${short(title)}`;
 
 const describeLoad = ({ name, open, overdue }: Workload) =>
   `${name}: ${open} open${overdue > 0 ? `, ${overdue} late` : ''}`;
@@ -38,7 +39,7 @@ function reviewText(name: string, { counts, done, late, blocked, away, loads }: 
     `Review of ${name}: ${counts.done} of ${counts.done + counts.open} done${unassigned}`,
     ...paragraph(`Done in the last ${REVIEW.daysBack} days`, done, whose),
     ...paragraph('Late', late, (todo) => `${whose(todo)} (due ${describeDay(todo.due ?? '')})`),
-    ...paragraph('Blocked', blocked, (todo) => `${whose(todo)} (${todo.blockedBy})`),
+    ...paragraph('Blocked', blocked, (todo) => `${whose(todo)} (${short(todo.blockedBy)})`),
     ...paragraph(
       'Due while away',
       away,
