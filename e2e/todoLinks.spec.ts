@@ -22,6 +22,10 @@ test('quick add, the form, moving and assigning warn, and offer the day before',
   const page = await open(manager, '/todos', NARROW);
 
   await button(page, 'New to-do').click();
+  await field(page, 'Quick add').fill('Ask @Omar about rent on the 24th of every month +Flat');
+  await expect(text(page, /24 Mar is a holiday/)).toBeVisible();
+  await expect(text(page, '+Flat fits none of your lists.')).toBeVisible();
+  await scene(page, 'warning-repeat');
   await field(page, 'Quick add').fill('Send invoice tuesday @Omar');
   await expect(text(page, AWAY)).toBeVisible();
   await scene(page, 'warning-quick-add');
@@ -40,12 +44,18 @@ test('quick add, the form, moving and assigning warn, and offer the day before',
   await button(page, 'Close').click();
 
   await button(page, 'Count stock').click();
-  await button(page, /Assignee/).click();
-  await choice(page, 'Omar Haddad').click();
-  await expect(text(page, AWAY)).toBeVisible();
-  await scene(page, 'warning-assign');
-  await button(page, /Assign for Fri,? 12 Mar/).click();
-  await expect.poll(given).toMatchObject({ 'Count stock': '2027-03-12' });
+  async function assignForTheDayBefore() {
+    await button(page, /Assignee/).click();
+    await choice(page, 'Omar Haddad').click();
+    await expect(text(page, AWAY)).toBeVisible();
+    await scene(page, 'warning-assign');
+    await button(page, /Assign for Fri,? 12 Mar/).click();
+    await expect.poll(given).toMatchObject({ 'Count stock': '2027-03-12' });
+  }
+  await assignForTheDayBefore();
+  await button(page, 'Undo').click();
+  await expect.poll(() => dueDays(manager)).toMatchObject({ 'Count stock': '2027-03-17' });
+  await assignForTheDayBefore();
 
   await button(page, /12 Mar Due/).click();
   await button(page, /Next week Away/).click();

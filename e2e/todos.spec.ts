@@ -293,7 +293,7 @@ test('rapid taps end as last tapped, and a lost answer adds nothing twice', asyn
     await route.fetch();
     await route.abort();
   };
-  await page.route(`${server.url}/todos`, loseAnswer, { times: 1 });
+  await page.route(`${server.url}/todos/batch`, loseAnswer, { times: 1 });
   await button(page, 'New to-do').click();
   await field(page, 'Quick add').fill('Third');
   await field(page, 'Quick add').press('Enter');

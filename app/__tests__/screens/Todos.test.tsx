@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { scheduled } from 'expo-notifications';
-import { http } from '../../src/api/client';
 import { itemsOf } from '../../src/api/paged';
 import { queryClient } from '../../src/api/queryClient';
 import { socket } from '../../src/api/socket';
@@ -54,7 +53,10 @@ test('one tick, here or elsewhere, renders one card and fetches no list', async 
   await screen.findByText('E2');
   await settled();
   const circle = await screen.findByRole('checkbox', { name: 'Done: B' });
-  const get = jest.spyOn(http, 'get');
+  const fetches = [];
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.type === 'fetch') fetches.push(query.queryKey);
+  });
   mockRendered.length = 0;
 
   fireEvent.press(circle);
@@ -62,8 +64,8 @@ test('one tick, here or elsewhere, renders one card and fetches no list', async 
   await admin.patch(`/todos/${todos[3].id}`, { title: 'D2' });
   await screen.findByText('D2');
   expect([...new Set(mockRendered)]).toEqual(['B', 'D2']);
-  expect(get.mock.calls.filter(([url]) => url === '/todos')).toEqual([]);
-  get.mockRestore();
+  expect(fetches.filter(([topic, section]) => topic === 'todos' && section === 'list')).toEqual([]);
+  unsubscribe();
 });
 
 test('a patched list neither drops nor repeats a row at the edge of a page', async () => {
@@ -168,12 +170,26 @@ test('the trash restores one and is emptied of the rest', async () => {
   expect(await admin.list('/todos')).toMatchObject([{ title: 'Keep' }]);
 });
 
+test('nothing is offered that cannot happen: moving others’ overdue to-dos, a past reminder', async () => {
+  const company = await newCompany();
+  const omar = await company.hire('Omar Haddad');
+  const late = { title: 'Late', due: '2020-01-06', remindBeforeMin: 0, assigneeId: omar.id };
+  await company.admin.post('/todos', late);
+  await launch(omar, '/todos');
+  await screen.findByText('Late');
+  expect(screen.queryByText('Move all overdue to today')).toBeNull();
+  await omar.post('/todos', { title: 'Own', due: '2020-01-07' });
+  await screen.findByText('Move all overdue to today');
+  await press('Late');
+  await screen.findByText('Reminder · its moment has passed');
+});
+
 test.each([
   [{ rule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,TH' }, 'Every 2 weeks on Mon, Thu'],
   [{ rule: 'FREQ=MONTHLY;BYDAY=-1FR;COUNT=3' }, 'Monthly on the last Fri, 3 times left'],
   [{ rule: 'FREQ=DAILY;INTERVAL=7', from: 'done' }, 'Every 7 days after done'],
   [{ rule: 'FREQ=DAILY', nonWorkingDay: 'skip' }, 'Every working day'],
-  [{ rule: 'FREQ=YEARLY;BYMONTH=7;BYMONTHDAY=14' }, 'Every year on day 14 in July'],
+  [{ rule: 'FREQ=YEARLY;BYMONTH=7;BYMONTHDAY=14' }, 'Every year on the 14th in July'],
 ])('%j reads as "%s"', (repeat, words) => {
   expect(describeRepeat(repeat)).toBe(words);
 });

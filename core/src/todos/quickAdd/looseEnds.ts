@@ -31,7 +31,7 @@ function isLoose(word: Word, before: Word | undefined, after: Word | undefined) 
   if (isUnits(word) && isNumber(before)) return countsFrom(after);
   if (isUnit(word) || isUnits(word)) return counts(before);
   if (isOccasion(word)) return relates(before) || (before?.plain === 'at' && isMeal(word));
-  return isNumber(word) && places(before);
+  return isNumber(word) && (places(before) || relates(before));
 }
 
 export const hasLooseEnds = (words: Word[], isAccountedFor: (place: number) => boolean) =>

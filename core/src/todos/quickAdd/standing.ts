@@ -1,6 +1,6 @@
 /** Tells from the words around a passage whether it says when to do the to-do. */
 import type { Passage } from './passages';
-import type { Weight } from './phrases/phrase';
+import type { Phrase, Weight } from './phrases/phrase';
 import type { Word } from './words';
 import { anyOf, isMarked } from './words';
 
@@ -26,7 +26,10 @@ const isParticle = anyOf('in on');
 const takesParticle = anyOf(
   'check hand sign log clock fill turn switch put bring send drop plug pop',
 );
-const looksAhead = anyOf('plan prepare prep discuss recap summarise summarize');
+const takesDayAsObject = anyOf(`
+  plan prepare prep discuss recap summarise summarize cancel skip book confirm read watch
+`);
+const opensTopic = anyOf('about discuss consider');
 const isIrregularPast = anyOf('sent paid held made bought said was were left came went written');
 const ordersDone = anyOf('get have');
 const opensClause = anyOf(`
@@ -55,6 +58,24 @@ export function weightOf({ phrases }: Passage): Weight {
 
 const isPast = (word: Word) => /^[a-z]{2,}[a-df-z]ed$/.test(word.typed) || isIrregularPast(word);
 
+const startsTopic = (word: Word, place: number, words: Word[]) =>
+  opensClause(word) || (opensTopic(word) && /ing$/.test(words[place + 1]?.plain ?? ''));
+
+/** Whether the words before a phrase make it a part of what the to-do is about. */
+function isTopic({ kind, weight }: Phrase, cue: string | undefined, earlier: Word[]) {
+  const [first, before] = [earlier[0], earlier.at(-1)];
+  if (!before || cue === 'by' || cue === 'due') return false;
+  // "Find out who works on Saturday", "Ask about leaving on Friday".
+  if (earlier.some(startsTopic)) return true;
+  if (kind === 'time') return false;
+  // "Cancel Friday", "Plan for next week".
+  const isObject = cue ? cue === 'for' : kind === 'due' || weight !== 'firm';
+  if (isObject && before === first && takesDayAsObject(before)) return true;
+  // "The invoice sent on Monday", but not "Get it signed on Monday".
+  const couldBePast = kind === 'due' && (cue ? cue === 'on' : weight !== 'firm');
+  return couldBePast && isPast(before) && !ordersDone(first);
+}
+
 function standingByWordBefore({ start, phrases }: Passage, words: Word[]): Standing {
   const before = words[start - 1];
   const [first] = phrases;
@@ -62,15 +83,7 @@ function standingByWordBefore({ start, phrases }: Passage, words: Word[]): Stand
   if (leavesItOpen(before)) return 'unclear';
 
   const cue = first.cueLength ? words[start]?.plain : undefined;
-  // "Find out who works on Saturday".
-  const isDeadline = cue === 'by' || cue === 'due';
-  if (!isDeadline && words.slice(0, start).some(opensClause)) return 'named';
-  if (first.kind === 'due') {
-    // "Plan for next week", and "the invoice sent on Monday".
-    if (start === 1 && looksAhead(before) && (!cue || cue === 'for')) return 'named';
-    const couldBePast = cue ? cue === 'on' : first.weight !== 'firm';
-    if (couldBePast && isPast(before) && !ordersDone(words[0])) return 'named';
-  }
+  if (isTopic(first, cue, words.slice(0, start))) return 'named';
   // "3 weeks friday" is counted from that day, and "for 3 weeks on friday" is not.
   if (isLength(before) && words[start - 3]?.plain !== 'for') return 'unclear';
   if (cue) return 'meant';
