@@ -20,7 +20,7 @@ interface Options<Values extends FieldValues, Result> extends DraftOptions {
   send: (values: Values, idempotencyKey: string) => Promise<Result>;
   /** The cached topics that saving makes stale. */
   refreshes?: readonly CacheTopic[];
-  onSaved?: (result: Result) => unknown;
+  onSaved?: (result: Result, sent: Values) => unknown;
   /** For a form with a draft that takes one entry after another. Any other closes once saved. */
   staysOpen?: boolean;
 }
@@ -82,7 +82,7 @@ export function useServerForm<Values extends FieldValues, Result>(
       const { result, isEdited } = await (draft?.send(write, staysOpen) ?? sendWithoutDraft(write));
       refreshAll();
       if (isEdited) showToast(t('unsent.editedMeanwhile'));
-      else await onSaved?.(result);
+      else await onSaved?.(result, values);
     } catch (error) {
       const reason = messageOf(error);
       if (failedWith(error, 'conflict')) refreshAll();

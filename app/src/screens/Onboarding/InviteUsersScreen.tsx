@@ -51,10 +51,10 @@ function InviteForm() {
     send: ({ emails, ...rest }, key) =>
       inviteAfterWarning({ ...rest, emails: readAddresses(emails) }, key),
     refreshes: ['invites'],
-    onSaved(sent) {
+    onSaved(sent, { emails }) {
       if (!sent) return;
       const { items, mailed } = sent;
-      form.resetField('emails');
+      if (form.getValues('emails') === emails) form.resetField('emails');
       showToast(t(mailed ? 'onboarding.mailing' : 'onboarding.invited', { count: items.length }));
     },
   });
