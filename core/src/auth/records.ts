@@ -12,9 +12,14 @@ export interface SignedIn {
   deviceToken: string;
   /** Present once, when a first factor is confirmed. */
   recoveryCodes?: string[];
+  /** The factor may be lost, so the app leads on to replacing it. */
+  usedRecoveryCode?: boolean;
   /** Present once, after an admin's reset: what was reset, and by whom. */
   notice?: string;
 }
+
+/** Why a session ended that its device did not end: `reason` in a `session_invalid`. */
+export type SignOutReason = 'policy' | 'ended' | 'password' | 'reset' | 'expired';
 
 /** Times are durations, so that a wrong clock on the phone does no harm. */
 export interface SentCode {
@@ -47,7 +52,13 @@ export interface Challenge {
   newPasswordRequired: boolean;
   /** After too many wrong codes in a row, only a recovery code is taken. */
   recoveryOnly: boolean;
+  /** The password was just reset by mail, so the mailbox cannot be the second factor as well. */
+  emailCodesBarred: boolean;
   options?: EnrollmentOptions;
+  /** On an enrolling challenge: the user has no factor yet. */
+  isFirstFactor?: boolean;
+  /** The company whose policy asks for this enrolment. */
+  requiredBy?: string;
   otpauthUri?: string;
   sent?: SentCode;
   sendError?: ErrorBody;
@@ -59,6 +70,8 @@ export type SignInAnswer = SignedIn | Challenge;
 export interface LockDetails {
   retryAfterSeconds: number;
   lockedUntil: Instant;
+  /** For `POST /auth/lock/status`, and good for nothing else. */
+  lockToken: string;
 }
 
 export interface Factor {
@@ -71,6 +84,7 @@ export interface OwnFactors extends EnrollmentOptions {
   factors: Factor[];
   preferred: MfaMethod | null;
   recoveryCodesLeft: number;
+  recoveryCodesSaved: boolean;
 }
 
 export type LinkPurpose = 'password' | 'enroll' | 'email';
@@ -80,6 +94,8 @@ export interface LinkPreview {
   purpose: LinkPurpose;
   email: string;
   workspaceCode: string;
+  /** The sign-in after this reset will take a recovery code. */
+  needsRecoveryCode: boolean;
 }
 
 export interface IssuedLink {

@@ -44,6 +44,8 @@ const challengeId = id().required();
 
 export const challengeIdSchema = shape({ challengeId });
 
+export const lockTokenSchema = shape({ lockToken: text(200).required() });
+
 export const sendSchema = shape({ challengeId, method: choice(SENT_METHODS).required() });
 export type CodeRequest = InferType<typeof sendSchema>;
 

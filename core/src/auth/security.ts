@@ -35,6 +35,7 @@ export type ChangeKind =
   | 'exited'
   | 'invite_issued'
   | 'invite_revoked'
+  | 'factor_announced'
   | 'factor_required'
   | 'factor_optional'
   | 'method_on'
@@ -87,6 +88,8 @@ export interface AccountState extends PersonRef {
   methods: MfaMethod[];
   lockedUntil: Instant | null;
   recoveryOnly: boolean;
+  /** After a mailed reset, until their next sign-in. */
+  emailCodesBarred: boolean;
   /** Reset by an admin, and not yet enrolled again. */
   awaitsEnrollment: boolean;
 }

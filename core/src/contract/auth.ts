@@ -7,6 +7,7 @@ import {
   emailChangeSchema,
   enrollmentLinkSchema,
   enrollSchema,
+  lockTokenSchema,
   passwordChangeSchema,
   passwordResetSchema,
   reauthenticateSchema,
@@ -52,6 +53,10 @@ export const authRoutes = {
     summary: 'Replace my recovery codes',
     fresh: true,
     reply: replyOf<{ recoveryCodes: string[] }>(),
+  },
+  'POST /auth/recovery-codes/saved': {
+    summary: 'Say that I have saved my recovery codes',
+    reply: DONE,
   },
   'POST /auth/links/preview': {
     summary: 'Read a reset, enrolment or e-mail link without using it up',
@@ -134,6 +139,12 @@ export const authRoutes = {
     public: true,
     body: challengeIdSchema,
     reply: replyOf<Challenge>(),
+  },
+  'POST /auth/lock/status': {
+    summary: 'Whether a lock still stands, or an admin has ended it',
+    public: true,
+    body: lockTokenSchema,
+    reply: replyOf<{ locked: boolean }>(),
   },
   'POST /auth/mfa/send': {
     summary: 'Send a code by SMS or e-mail',

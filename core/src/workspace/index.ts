@@ -1,5 +1,7 @@
 import type { InferType } from 'yup';
+import type { Day } from '../time';
 import {
+  day,
   decimal,
   filledText,
   flag,
@@ -26,6 +28,8 @@ export interface Workspace {
   /** What people type to sign in. */
   code: string;
   mfaRequired: boolean;
+  /** The day on which `mfaRequired` will come on, in the workspace's zone. */
+  mfaRequiredFrom: Day | null;
   ownMobileEditable: boolean;
   workSites: WorkSite[];
   payDay: number;
@@ -47,6 +51,7 @@ export const currencyCode = () =>
 const workspaceSettingsSchema = shape({
   name: companyName(),
   mfaRequired: flag(),
+  mfaRequiredFrom: day().nullable(),
   ownMobileEditable: flag(),
   workSites: listOf(workSiteSchema, 100),
   payDay: wholeNumber(1, 28),

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@groupware/core/api';
+import type { SignOutReason } from '@groupware/core/auth';
 
 /** A refusal that the caller can act on. Its message is shown to users as it is. */
 export class ApiError extends Error {
@@ -18,8 +19,8 @@ export class ApiError extends Error {
 /** Stops the start with a message for the operator, and no stack trace. */
 export class StartupError extends Error {}
 
-export const sessionInvalid = () =>
-  new ApiError(401, 'session_invalid', 'Your session has ended. Sign in again.');
+export const sessionInvalid = (reason: SignOutReason | null = null) =>
+  new ApiError(401, 'session_invalid', 'Your session has ended. Sign in again.', { reason });
 
 export const forbidden = (message = 'Your role does not allow this.') =>
   new ApiError(403, 'forbidden', message);

@@ -1,3 +1,4 @@
+import type { SignOutReason } from '@groupware/core/auth';
 import type { User } from '@groupware/core/people';
 import type { Logger } from 'pino';
 import type { Bus, BusMessage } from './bus';
@@ -32,6 +33,7 @@ export interface Authenticator {
   byToken(scope: Scope, token: string): Promise<Actor | undefined>;
   bySocketToken(scope: Scope, token: string): Promise<Actor | undefined>;
   bySession(scope: Scope, sessionId: string): Promise<Actor | undefined>;
+  whyEnded(scope: Scope, token: string): Promise<SignOutReason | undefined>;
 }
 
 /** The signed-in user behind a request. */

@@ -1,9 +1,9 @@
 import { MINUTE, SECOND } from '@groupware/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { tokenOf } from '../support';
+import { PASSWORD, tokenOf } from '../support';
 import { serverWithSenders } from './servers';
-import { adminWith, guess, lastCode, onChallenge } from './steps';
+import { adminWith, enrolledAdmin, guess, lastCode, onChallenge } from './steps';
 
 const server = await serverWithSenders({ SMS_DAILY_PER_NUMBER: '1000' });
 const now = () => server.clock.now();
@@ -112,3 +112,67 @@ async function resetPassword({ credentials: { password, ...account } }, model) {
   await server.guest.post('/auth/password/reset', { token, password });
   model.challenge = undefined;
 }
+
+const defences = fc.oneof(
+  weighted(12, 'guess'),
+  weighted(3, 'ownerSlips'),
+  weighted(3, 'ownerConfirms'),
+  weighted(1, 'ownerSignsIn', 'ownerUnlocks'),
+  weighted(3, 60, 300, 899, 900),
+);
+
+test('whatever a signed-in owner does, a guesser gets no sixth try in 15 minutes', async () => {
+  const seen = new Set();
+  async function run(script) {
+    const owner = await enrolledAdmin(server);
+    let [tries, slips, lockedUntil] = [0, 0, 0];
+    const isLocked = () => now() < lockedUntil;
+    const confirming = async () =>
+      onChallenge(server, await owner.post('/auth/reauthenticate', { password: PASSWORD }));
+    const nextCode = () => (server.clock.advance(30 * SECOND), owner.code());
+    const reopen = () => ([tries, lockedUntil] = [0, 0]);
+
+    const actions = {
+      async guess() {
+        const { status, body } = await owner.signIn();
+        expect(status).toBe(isLocked() ? 423 : 200);
+        if (isLocked()) return;
+        expect(body.attemptsLeft).toBe(5 - tries);
+        expect((await guess(onChallenge(server, body))).status).toBe(++tries < 5 ? 401 : 423);
+        if (tries === 5) [tries, lockedUntil] = [0, now() + 15 * MINUTE];
+      },
+      async ownerSlips() {
+        if (slips === 4) return;
+        expect((await guess(await confirming())).body.attemptsLeft).toBe(5 - ++slips);
+      },
+      async ownerConfirms() {
+        const code = nextCode();
+        owner.token = (await (await confirming())(code)).body.token;
+        expect(owner.token).toBeDefined();
+        slips = 0;
+      },
+      async ownerSignsIn() {
+        nextCode();
+        if (isLocked()) return;
+        await owner.renew();
+        slips = 0;
+        reopen();
+      },
+      async ownerUnlocks() {
+        await actions.ownerConfirms();
+        await owner.post(`/security/people/${owner.id}/unlock`);
+        reopen();
+      },
+    };
+    for (const step of script) {
+      seen.add(`${step} ${isLocked() ? 'locked' : 'open'}`);
+      if (typeof step === 'number') server.clock.advance(step * SECOND);
+      else await actions[step]();
+    }
+  }
+  const scripts = fc.array(defences, { minLength: 30, maxLength: 30 });
+  await fc.assert(fc.asyncProperty(scripts, run), { seed: 5, numRuns: 6, endOnFailure: true });
+  for (const reached of ['guess locked', 'ownerConfirms locked', 'ownerSlips locked']) {
+    expect(seen).toContain(reached);
+  }
+}, 120_000);

@@ -18,6 +18,7 @@ const PUBLIC = [
   'POST /invites/accept',
   'POST /auth/sign-in',
   'POST /auth/sign-out-by-hash',
+  'POST /auth/lock/status',
   'POST /auth/links/preview',
   'POST /auth/email/confirm',
   ...['forgot', 'reset'].map((name) => `POST /auth/password/${name}`),

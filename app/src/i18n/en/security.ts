@@ -140,6 +140,7 @@ export const security = {
     exited: 'Left the company',
     invite_issued: 'Invite issued',
     invite_revoked: 'Invite revoked',
+    factor_announced: 'Second factor required from a later day',
     factor_required: 'Second factor required',
     factor_optional: 'Second factor made optional',
     method_on: 'Codes switched on',

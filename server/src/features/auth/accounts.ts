@@ -15,6 +15,7 @@ export const createAccount = ({ db }: Work, userId: string, passwordHash: string
       needsNewPassword: 0,
       needsEnrollmentLink: 0,
       emailCodesBarred: 0,
+      recoveryCodesSaved: 1,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -41,7 +42,7 @@ export async function ownAccountForUpdate(work: Acting<Work>) {
     .selectFrom('sessions')
     .select(['passedSecondFactor', 'authenticatedAt'])
     .where('id', '=', work.actor.sessionId)
-    .executeTakeFirstOrThrow(sessionInvalid);
+    .executeTakeFirstOrThrow(() => sessionInvalid());
   return { account, session };
 }
 

@@ -1,6 +1,6 @@
 import type { Db } from '../../platform/database';
 import type { Feature } from '../../platform/feature';
-import { enforcePolicy } from './admin/policy';
+import { enforcePolicy, policyStart } from './admin/policy';
 import { adminRoutes } from './admin/routes';
 import { staffListeners } from './admin/staffChanges';
 import { factorRoutes } from './factors/routes';
@@ -34,7 +34,7 @@ export const auth: Feature = {
     ...adminRoutes,
   ],
   listeners: [enforcePolicy, ...staffListeners, deleteExpired],
-  jobs: [warningMail.job, linkMail.job],
+  jobs: [policyStart, warningMail.job, linkMail.job],
   storedSecret,
 };
 

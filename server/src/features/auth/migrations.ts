@@ -144,4 +144,19 @@ export const migrations: Migrations = {
     await schema.addColumn('sentCodes', 'destinationHash', 'text');
     await schema.addColumn('challenges', 'onNewDevice', 'smallint not null default 0');
   },
+
+  async '321-tries-and-reasons'(schema) {
+    await schema.addColumn('sessions', 'wrongCodes', 'bigint not null default 0');
+    await schema.addColumn('challenges', 'wrongCodes', 'bigint not null default 0');
+    await schema.addColumn('challenges', 'authenticatorKey', 'text');
+    await schema.addColumn('sentCodes', 'sessionId', 'text');
+    await schema.addColumn('sentCodes', 'fate', "text not null default 'sent'");
+    await schema.addColumn('accounts', 'recoveryCodesSaved', 'smallint not null default 1');
+    await schema.createTable('endedSessions', {
+      tokenHash: 'text primary key',
+      reason: 'text not null',
+      expiresAt: 'bigint not null',
+    });
+    await schema.createIndex('endedSessions', ['expiresAt']);
+  },
 };

@@ -6,8 +6,13 @@ import { endSessions, isLive, liveAt } from './sessions/sessions';
 
 export const deleteExpired = sweepDue.on(async (work) => {
   const { db, now } = work;
-  await endSessions(work, (session) => session.not(isLive(liveAt(now))));
-  for (const table of ['socketTickets', 'accountLinks', 'securityEvents'] as const) {
+  await endSessions(work, 'expired', (session) => session.not(isLive(liveAt(now))));
+  for (const table of [
+    'socketTickets',
+    'endedSessions',
+    'accountLinks',
+    'securityEvents',
+  ] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
   // Later than its expiry, since a sent code or a lock can still need it.

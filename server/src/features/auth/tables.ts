@@ -5,6 +5,7 @@ import type {
   Origin,
   SecurityEvent,
   SentMethod,
+  SignOutReason,
 } from '@groupware/core/auth';
 import type { Bit } from '../../platform/database';
 
@@ -23,6 +24,8 @@ export interface AccountRow {
   needsEnrollmentLink: Bit;
   /** The password was reset by mail, so the mailbox cannot be the second factor as well. */
   emailCodesBarred: Bit;
+  /** Their owner has said so of the present set. */
+  recoveryCodesSaved: Bit;
   /** Shown at the next sign-in. */
   notice: string | null;
 }
@@ -32,6 +35,8 @@ export interface SessionRow extends Origin {
   userId: string;
   tokenHash: string;
   passedSecondFactor: Bit;
+  /** Across all its challenges. */
+  wrongCodes: number;
   createdAt: number;
   authenticatedAt: number;
   lastSeenAt: number;
@@ -53,6 +58,10 @@ export interface ChallengeRow {
   /** The factor being enrolled, which is inactive until a code confirms it. */
   pendingMethod: MfaMethod | null;
   pendingSecret: string | null;
+  /** Sealed. Once shown, it stays the same while other methods are tried. */
+  authenticatorKey: string | null;
+  /** Counted only for a first, voluntary factor. */
+  wrongCodes: number;
   /** Takes effect with a right code. */
   newPasswordHash: string | null;
   /** The session that opened it, which a right code replaces. */
@@ -72,6 +81,10 @@ export interface SentCodeRow {
   /** Of its number or address; null for a code that an earlier release sent. */
   destinationHash: string | null;
   used: Bit;
+  /** One that `failed` may still arrive. One is `killed` when it is entered for another sign-in. */
+  fate: 'sent' | 'failed' | 'killed';
+  /** The session whose own sends it counts toward; null for the user's. */
+  sessionId: string | null;
   sentAt: number;
 }
 
@@ -115,6 +128,7 @@ declare module '../../platform/database' {
     senders: SenderRow;
     securityEvents: SecurityEventRow;
     recoveryCodes: { userId: string; codeHash: string; used: Bit };
+    endedSessions: { tokenHash: string; reason: SignOutReason; expiresAt: number };
     socketTickets: { ticketHash: string; sessionId: string; expiresAt: number };
     wrongPasswords: { key: string; count: number; lastAt: number };
   }

@@ -4,6 +4,7 @@ import { migrations } from './tables';
 
 export const workspace: Feature = { migrations, routes };
 
+export { startRequiringFactor } from './factorPolicy';
 export {
   createWorkspace,
   findWorkspaceByCode,

@@ -39,4 +39,6 @@ export const migrations: Migrations = {
       isFirst: 'smallint unique',
     });
   },
+
+  '320-factor-required-from': (schema) => schema.addColumn('workspaces', 'mfaRequiredFrom', 'text'),
 };

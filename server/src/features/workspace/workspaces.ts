@@ -9,6 +9,7 @@ import { requireAsExpected } from '../../platform/expected';
 import { newId } from '../../platform/ids';
 import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Actor, Scope, Work } from '../../platform/work';
+import { nextPolicy } from './factorPolicy';
 import type { WorkspaceRow } from './tables';
 
 export const workspaceCreated = defineEvent<{ workspace: Workspace }>('workspace.created');
@@ -19,6 +20,7 @@ export const workspaceChanged = defineEvent<{ before: Workspace; after: Workspac
 
 const DEFAULTS = {
   mfaRequired: false,
+  mfaRequiredFrom: null,
   ownMobileEditable: false,
   workSites: [],
   payDay: 25,
@@ -110,7 +112,7 @@ export async function changeWorkspace(work: Acting<Work>, given: WorkspaceChange
   const { expected: _, ...changes } = given;
   const before = await lockWorkspace(work, work.actor.workspaceId);
   requireAsExpected(before, given, 'Someone else has just changed this setting.');
-  const { id, ...columns } = toRow({ ...before, ...changes });
+  const { id, ...columns } = toRow({ ...before, ...changes, ...nextPolicy(work, before, changes) });
   const row = await work.db
     .updateTable('workspaces')
     .set(columns)

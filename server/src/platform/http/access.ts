@@ -8,8 +8,10 @@ const FRESH_MS = 10 * MINUTE;
 /** The user behind an `Authorization` header, counted against their request limit. */
 export async function authenticate(scope: Scope, authorization = ''): Promise<Actor> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
-  const actor = token && (await scope.platform.authenticator.byToken(scope, token));
-  if (!actor) throw sessionInvalid();
+  if (!token) throw sessionInvalid();
+  const { authenticator } = scope.platform;
+  const actor = await authenticator.byToken(scope, token);
+  if (!actor) throw sessionInvalid(await authenticator.whyEnded(scope, token));
   await scope.platform.rateLimiter.admit(scope, actor.id);
   return actor;
 }

@@ -39,6 +39,7 @@ export async function* usingAnAuthenticator({ server, guest, newcomer }) {
   yield ask(signedIn, 'GET /auth/factors');
   yield ask(signedIn, 'POST /auth/factors/:method/prefer', { method });
   yield ask(signedIn, 'POST /auth/recovery-codes');
+  yield ask(signedIn, 'POST /auth/recovery-codes/saved');
   yield ask(signedIn, 'DELETE /auth/factors/:method', { method });
 }
 
@@ -96,6 +97,7 @@ export async function* recoveringFromAGuesser({ guest, admin, newcomer }) {
     await admin.post(`/security/people/${user.id}/unlock`);
     challenge = await guest.post('/auth/mfa/status', { challengeId });
   }
+  yield ask(guest, 'POST /auth/lock/status', { body: { lockToken: `${user.id}.ended` } });
   yield ask(guest, 'POST /auth/mfa/password', { body: { challengeId, password: NEW_PASSWORD } });
   yield ask(guest, 'POST /auth/mfa/verify#recovery', {
     body: { ...guess, challengeId, code: user.recoveryCodes[0] },

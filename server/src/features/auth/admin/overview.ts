@@ -58,7 +58,7 @@ const accounts = (scope: Acting<Scope>, few?: Expression<SqlBool>) =>
     .innerJoin('accounts', 'accounts.userId', 'users.id')
     .clearSelect()
     .select(['id', 'name', 'email', 'sortName'])
-    .select(['lockedUntil', 'wrongInARow', 'needsEnrollmentLink']);
+    .select(['lockedUntil', 'wrongInARow', 'needsEnrollmentLink', 'emailCodesBarred']);
 
 type AccountsRow = Awaited<ReturnType<ReturnType<typeof accounts>['execute']>>[number];
 
@@ -74,6 +74,7 @@ async function toStates({ db, now }: Scope, rows: AccountsRow[]): Promise<Accoun
     methods: factors.filter(({ userId }) => userId === id).map(({ method }) => method),
     lockedUntil: lockedUntil && lockedUntil > now ? toInstant(lockedUntil) : null,
     recoveryOnly: isRecoveryOnly(account),
+    emailCodesBarred: account.emailCodesBarred === 1,
     awaitsEnrollment: account.needsEnrollmentLink === 1,
   }));
 }

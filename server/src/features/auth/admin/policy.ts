@@ -1,8 +1,11 @@
+import type { Workspace } from '@groupware/core/workspace';
+import { momentOf } from '../../../platform/clock';
 import { refused } from '../../../platform/errors';
 import { requireFreshSignIn } from '../../../platform/http/access';
+import { defineJob } from '../../../platform/jobs/define';
 import type { Acting, Work } from '../../../platform/work';
 import { activeUsers } from '../../people';
-import { workspaceChanged } from '../../workspace';
+import { startRequiringFactor, workspaceChanged } from '../../workspace';
 import { factorsOf } from '../factors/factors';
 import { logChange } from '../messages/securityLog';
 import { endSessions } from '../sessions/sessions';
@@ -13,21 +16,41 @@ export const enforcePolicy = workspaceChanged.on(async (work, { before, after, b
   if (before.ownMobileEditable !== after.ownMobileEditable) {
     await logChange(acting, subject, after.ownMobileEditable ? 'own_mobile_on' : 'own_mobile_off');
   }
-  if (before.mfaRequired === after.mfaRequired) return;
+  // Also for a new time zone, in which the day starts at another moment.
+  await scheduleStart(work, after);
+  const isSame = (field: keyof Workspace) => before[field] === after[field];
+  if (isSame('mfaRequired') && isSame('mfaRequiredFrom')) return;
+
   requireFreshSignIn(acting);
-  if (after.mfaRequired) await requireFactorOfAll(acting);
-  await logChange(acting, subject, after.mfaRequired ? 'factor_required' : 'factor_optional');
+  if (after.mfaRequired || after.mfaRequiredFrom) await requireOwnFactor(acting);
+  if (after.mfaRequired) return endPasswordOnlySessions(acting, after.id);
+  await logChange(acting, subject, after.mfaRequiredFrom ? 'factor_announced' : 'factor_optional');
 });
 
-async function requireFactorOfAll(work: Acting<Work>) {
-  if ((await factorsOf(work, work.actor.id)).length === 0) {
-    throw refused('factor_needed', 'Set up your own second factor before you require one.');
+export const policyStart = defineJob<string>('auth.policy-start', async (work, workspaceId) => {
+  if (await startRequiringFactor(work, workspaceId)) {
+    await endPasswordOnlySessions(work, workspaceId);
   }
+});
+
+function scheduleStart(work: Work, { id, mfaRequiredFrom, timeZone }: Workspace) {
+  if (!mfaRequiredFrom) return policyStart.cancel(work, id);
+  const runAt = momentOf(mfaRequiredFrom, '00:00', timeZone);
+  return policyStart.schedule(work, { id, runAt, payload: id });
+}
+
+async function requireOwnFactor(work: Acting<Work>) {
+  if ((await factorsOf(work, work.actor.id)).length > 0) return;
+  throw refused('factor_needed', 'Set up your own second factor before you require one.');
+}
+
+async function endPasswordOnlySessions(work: Work, workspaceId: string) {
   const members = activeUsers(work.db)
     .clearSelect()
     .select('id')
-    .where('workspaceId', '=', work.actor.workspaceId);
-  await endSessions(work, (session) =>
+    .where('workspaceId', '=', workspaceId);
+  await endSessions(work, 'policy', (session) =>
     session('passedSecondFactor', '=', 0).and('userId', 'in', members),
   );
+  await logChange(work, { workspaceId }, 'factor_required');
 }

@@ -2,10 +2,11 @@ import type { IssuedLink, LinkPurpose } from '@groupware/core/auth';
 import type { User } from '@groupware/core/people';
 import { isStaff, STAFF_ROLES } from '@groupware/core/people';
 import { toInstant } from '@groupware/core/time';
+import { bit } from '../../../platform/database';
 import type { Work } from '../../../platform/work';
 import { changeUser } from '../../people';
 import { changeAccount, accountForUpdate, NO_WRONG_CODES } from '../accounts';
-import { deleteAllFactors } from '../factors/factors';
+import { deleteAllFactors, factorsOf } from '../factors/factors';
 import { issueLink, voidLinks } from '../links/links';
 import { tellOwner, tellRoles } from '../messages/notifications';
 import { logChange } from '../messages/securityLog';
@@ -24,17 +25,19 @@ export async function unlock(work: Witness, user: User) {
 
 export async function signOut(work: Witness, user: User) {
   await accountForUpdate(work, user.id);
-  await signOutEverywhere(work, user.id);
+  await signOutEverywhere(work, user.id, 'ended');
   await logChange(work, user, 'signed_out');
 }
 
 /** For a lost phone. The link is never mailed, since the mailbox may be on that phone. */
 export async function resetFactors(work: Witness, user: User): Promise<IssuedLink> {
   const account = await accountForUpdate(work, user.id);
-  await signOutEverywhere(work, user.id);
+  await signOutEverywhere(work, user.id, 'reset');
+  // Someone who never had a factor has lost nothing, so their password goes on working.
+  const hadFactor = account.needsEnrollmentLink === 1 || (await factorsOf(work, user.id)).length > 0;
   await deleteAllFactors(work, user.id);
   await voidLinks(work, user.id, 'email');
-  await changeAccount(work, account, { ...NO_WRONG_CODES, needsEnrollmentLink: 1 });
+  await changeAccount(work, account, { ...NO_WRONG_CODES, needsEnrollmentLink: bit(hadFactor) });
   await changeUser(work, user.id, { mfaMethod: 'none' });
   await logChange(work, user, 'factors_reset');
   await announceReset(work, user, account, (whose) => `reset ${whose} second factor`);

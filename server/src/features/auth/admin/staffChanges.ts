@@ -47,7 +47,7 @@ export const staffListeners = [
   }),
 
   userExited.on(async (work, { user }) => {
-    await signOutEverywhere(work, user.id);
+    await signOutEverywhere(work, user.id, 'ended');
     await voidLinks(work, user.id, 'password', 'enroll', 'email');
     await logChange(work, user, 'exited');
     if (user.role === 'admin') await closeDoorsOf(work, user);

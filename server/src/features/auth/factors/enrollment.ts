@@ -10,19 +10,17 @@ import { voidLinks } from '../links/links';
 import { announceFactor } from '../messages/accountNews';
 import { openChallenge, withFactors } from '../signIn/challenges';
 import type { HeldChallenge } from '../signIn/challenges';
-import { refuseIfLocked } from '../signIn/lockout';
-import type { FactorRow } from '../tables';
+import type { ChallengeRow, FactorRow } from '../tables';
 import type { Visit } from '../visit';
 import { newAuthenticatorSecret } from './authenticatorCodes';
 import { enrollmentOptions, numberOnFile, obstructed } from './availability';
-import { requireE164 } from './destinations';
+import { destinationOf, requireE164 } from './destinations';
 import { factorsOf, saveFactor } from './factors';
 import { replaceRecoveryCodes } from './recoveryCodes';
 
 export async function openOwnEnrollment(work: Acting<Work>) {
   const { actor: user } = work;
   const { account } = await ownAccountForUpdate(work);
-  refuseIfLocked(account, work.now);
   const enrolled = await factorsOf(work, user.id);
   return openChallenge(work, { user, account, enrolled }, 'enroll', user.sessionId);
 }
@@ -39,19 +37,36 @@ export async function proposeFactor(
   const { obstacles, anyMobile } = await enrollmentOptions(work, held, workspace);
   if (obstacles[method]) throw obstructed(method, obstacles[method]);
 
+  const seal = (secret: string) => work.platform.secrets.seal(secret);
   const secrets = {
-    totp: newAuthenticatorSecret,
-    email: () => user.email,
-    sms: () => numberToEnroll(user, workspace, mobile, anyMobile),
+    totp: async () => (await keyShownOnDevice(work, challenge)) ?? seal(newAuthenticatorSecret()),
+    email: () => seal(user.email),
+    sms: () => seal(numberToEnroll(user, workspace, mobile, anyMobile)),
   };
-  const pendingSecret = work.platform.secrets.seal(secrets[method]());
-  const pending = { pendingMethod: method, pendingSecret };
+  const pendingSecret = await secrets[method]();
+  const authenticatorKey = method === 'totp' ? pendingSecret : challenge.authenticatorKey;
+  const pending = { pendingMethod: method, pendingSecret, authenticatorKey };
   await work.db
     .updateTable('challenges')
     .set(pending)
     .where('idHash', '=', challenge.idHash)
     .execute();
   return withFactors(work, { ...held, challenge: { ...challenge, ...pending } });
+}
+
+/** The key may already be in an authenticator app. A device is known by its challenge or session. */
+async function keyShownOnDevice(
+  { db }: Work,
+  { userId, sessionId, authenticatorKey }: ChallengeRow,
+) {
+  if (authenticatorKey || !sessionId) return authenticatorKey;
+  const earlier = await db
+    .selectFrom('challenges')
+    .select('authenticatorKey')
+    .where((other) => other.and({ userId, sessionId }))
+    .where('authenticatorKey', 'is not', null)
+    .executeTakeFirst();
+  return earlier?.authenticatorKey;
 }
 
 function numberToEnroll(
@@ -80,7 +95,8 @@ export async function confirmFactor(
     .deleteFrom('challenges')
     .where((other) => other.and({ userId, purpose: 'enroll' }))
     .execute();
-  await voidLinks(work, userId, 'enroll');
+  // A change of address that a password alone asked for would take e-mail codes with it.
+  await voidLinks(work, userId, 'enroll', 'email');
   await work.db
     .updateTable('sessions')
     .set({ authenticatedAt: 0 })
@@ -92,4 +108,16 @@ export async function confirmFactor(
   await announceFactor(work, user, method, hadOne ? 'replaced' : 'added');
   const recoveryCodes = enrolled.length ? undefined : await replaceRecoveryCodes(work, userId);
   return { user, recoveryCodes };
+}
+
+/** Codes that went to the old sign-in address follow it to the new one, which a link has proved. */
+export async function moveEmailCodes(work: Work, before: User, email: string) {
+  const factor = (await factorsOf(work, before.id)).find(({ method }) => method === 'email');
+  if (factor && destinationOf(work, factor) === before.email) {
+    await saveFactor(work, { ...factor, secret: work.platform.secrets.seal(email) });
+  }
+  await work.db
+    .deleteFrom('challenges')
+    .where((pending) => pending.and({ userId: before.id, pendingMethod: 'email' }))
+    .execute();
 }

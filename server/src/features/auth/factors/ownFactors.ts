@@ -26,6 +26,7 @@ export async function describeOwnFactors(scope: Acting<Scope>): Promise<OwnFacto
     })),
     preferred: user.mfaMethod === 'none' ? null : user.mfaMethod,
     recoveryCodesLeft: await recoveryCodesLeft(scope, user.id),
+    recoveryCodesSaved: account.recoveryCodesSaved === 1,
   };
 }
 

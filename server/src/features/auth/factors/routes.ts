@@ -5,6 +5,7 @@ import { challengeForUpdate } from '../signIn/challenges';
 import { commit, visit } from '../visit';
 import { openOwnEnrollment, proposeFactor } from './enrollment';
 import { describeOwnFactors, preferFactor, removeFactor, renewRecoveryCodes } from './ownFactors';
+import { noteCodesSaved } from './recoveryCodes';
 
 export const factorRoutes = [
   publicRoute('POST /auth/mfa/enroll', async (scope, { body, request }) => {
@@ -29,6 +30,10 @@ export const factorRoutes = [
 
   writeRoute('DELETE /auth/factors/:method', (work, { params, request }) =>
     removeFactor(visit(work, request), params.method),
+  ),
+
+  writeRoute('POST /auth/recovery-codes/saved', (work) =>
+    noteCodesSaved(work, work.actor.id, true),
   ),
 
   // Not a write route, which would keep the codes for a repeated `Idempotency-Key`.

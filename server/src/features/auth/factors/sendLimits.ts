@@ -1,4 +1,5 @@
-import { DAY, HOUR, SECOND } from '@groupware/core/time';
+import { plural } from '@groupware/core/text';
+import { DAY, HOUR, MINUTE, SECOND } from '@groupware/core/time';
 import { countHits } from '../../../platform/counters';
 import { ApiError } from '../../../platform/errors';
 import type { Scope } from '../../../platform/work';
@@ -31,8 +32,10 @@ export function sendLimit(now: number, history: History, last: SentCodeRow | und
   const { recent, own, challengeEndsAt } = history;
   const blocking = recent.at(-SENDS_PER_WINDOW);
   if (blocking) {
-    const message = 'Too many codes were sent in the last hour. Use another method, or wait.';
-    return limitReached(message, blocking.sentAt + SEND_WINDOW_MS, now);
+    const until = blocking.sentAt + SEND_WINDOW_MS;
+    const wait = plural(Math.ceil((until - now) / MINUTE), 'minute');
+    const message = `Too many codes were sent in the last hour. Try again in ${wait}, or use an authenticator or a recovery code.`;
+    return limitReached(message, until, now);
   }
   if (own.length >= SENDS_PER_CHALLENGE) {
     const message = 'No more codes can be sent for this sign-in. Use one of them, or start again.';
@@ -43,28 +46,33 @@ export function sendLimit(now: number, history: History, last: SentCodeRow | und
   return limitReached(message, Math.min(last.sentAt, now) + RESEND_MS, now);
 }
 
-function dailyCaps({ platform }: Scope, { method, workspaceId, to }: Message) {
+function dailyCaps(
+  { platform }: Scope,
+  { method, workspaceId, to }: Message,
+  sessionId: string | null,
+) {
   const { sms } = platform.settings;
   if (method !== 'sms' || !sms) return [];
+  const number = platform.secrets.sign('number', workspaceId, to);
   return [
-    { key: `sms:${platform.secrets.sign('number', workspaceId, to)}`, cap: sms.dailyPerNumber },
+    { key: sessionId ? `sms:${number}:signed-in` : `sms:${number}`, cap: sms.dailyPerNumber },
     { key: `sms:${workspaceId}`, cap: sms.dailyPerWorkspace },
   ];
 }
 
 /** Counts a text against its number's and its workspace's day, or gives the refusal. */
-export async function chargeDailyCaps(scope: Scope, message: Message) {
+export async function chargeDailyCaps(scope: Scope, message: Message, sessionId: string | null = null) {
   let blockedUntil = 0;
-  for (const { key, cap } of dailyCaps(scope, message)) {
+  for (const { key, cap } of dailyCaps(scope, message, sessionId)) {
     const { count, expiresAt } = await countHits(scope, key, DAY);
     if (count > cap) blockedUntil = Math.max(blockedUntil, expiresAt);
   }
   if (!blockedUntil) return undefined;
-  await refundDailyCaps(scope, message);
+  await refundDailyCaps(scope, message, sessionId);
   const reason = 'The daily limit of text messages has been reached. Use another method.';
   return limitReached(reason, blockedUntil, scope.now);
 }
 
-export async function refundDailyCaps(scope: Scope, message: Message) {
-  for (const { key } of dailyCaps(scope, message)) await countHits(scope, key, DAY, -1);
+export async function refundDailyCaps(scope: Scope, message: Message, sessionId: string | null = null) {
+  for (const { key } of dailyCaps(scope, message, sessionId)) await countHits(scope, key, DAY, -1);
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { SentCode, SentMethod } from '@groupware/core/auth';
-import { CODE_LENGTH } from '@groupware/core/auth';
+import { CODE_LENGTH, isSentMethod } from '@groupware/core/auth';
 import { MINUTE } from '@groupware/core/time';
 import type { ApiError } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
@@ -21,6 +21,8 @@ import {
 } from './sendLimits';
 
 const CODE_MS = 5 * MINUTE;
+/** For this long, a code of ours that comes too late costs no try. */
+const STRAY_MS = 30 * MINUTE;
 
 export type SentFactor = FactorRow & { method: SentMethod };
 
@@ -45,16 +47,17 @@ const wentTo = (scope: Scope, factor: FactorRow, { method, destinationHash }: Se
   (destinationHash === null || destinationHash === hashDestination(scope, factor));
 
 async function historyOf({ db, now }: Scope, { userId, idHash, expiresAt }: ChallengeRow) {
-  const recent = await db
+  const all = await db
     .selectFrom('sentCodes')
     .selectAll()
     .where('userId', '=', userId)
     .where('sentAt', '>', now - SEND_WINDOW_MS)
     .orderBy('sentAt')
     .execute();
+  const recent = all.filter(({ fate }) => fate !== 'failed');
   const own = recent.filter(({ challengeHash }) => challengeHash === idHash);
   const challengeEndsAt = Math.max(expiresAt, ...own.map(({ sentAt }) => sentAt + CODE_MS));
-  return { recent, own, challengeEndsAt };
+  return { all, recent, own, challengeEndsAt };
 }
 
 /** A challenge lasts until its last code expires, if that is later than its own time. */
@@ -62,10 +65,13 @@ export const hasEnded = async (scope: Scope, challenge: ChallengeRow) =>
   challenge.expiresAt <= scope.now &&
   (await historyOf(scope, challenge)).challengeEndsAt <= scope.now;
 
-/** Call it with the account held, so that the limits are exact. */
+/**
+ * Call it with the account's row locked, so that the limits are exact. With a `sessionId` the code
+ * counts toward that session's limits, which a guesser cannot use up.
+ */
 export async function reserveCode(
   work: Work,
-  workspaceId: string,
+  { workspaceId, sessionId }: { workspaceId: string; sessionId: string | null },
   challenge: ChallengeRow,
   factor: SentFactor,
 ): Promise<ReservedCode | ApiError> {
@@ -77,7 +83,10 @@ export async function reserveCode(
   const message = { workspaceId, method, to: destinationOf(work, factor), subject, text };
   const history = await historyOf(work, challenge);
   const last = history.own.findLast((sent) => wentTo(work, factor, sent));
-  const refusal = sendLimit(work.now, history, last) ?? (await chargeDailyCaps(work, message));
+  const recent = history.recent.filter((sent) => sent.sessionId === sessionId);
+  const refusal =
+    sendLimit(work.now, { ...history, recent }, last) ??
+    (await chargeDailyCaps(work, message, sessionId));
   if (refusal) return refusal;
 
   const row: SentCodeRow = {
@@ -88,6 +97,8 @@ export async function reserveCode(
     codeHash: hashCode(work, factor, code),
     destinationHash: hashDestination(work, factor),
     used: 0,
+    fate: 'sent',
+    sessionId,
     sentAt: work.now,
   };
   await work.db.insertInto('sentCodes').values(row).execute();
@@ -99,8 +110,12 @@ export async function deliverCode(scope: Scope, { row, message }: ReservedCode) 
   if (!(await deliver(scope, message)))
     return toSentCode(row, message.to, scope.platform.clock.now());
   await commit(scope, async (work) => {
-    await work.db.deleteFrom('sentCodes').where('id', '=', row.id).execute();
-    await refundDailyCaps(work, message);
+    await work.db
+      .updateTable('sentCodes')
+      .set({ fate: 'failed' })
+      .where('id', '=', row.id)
+      .execute();
+    await refundDailyCaps(work, message, row.sessionId);
   });
   return undefined;
 }
@@ -125,15 +140,41 @@ export async function spendSentCode(
   code: string,
 ): Promise<Verdict> {
   const codeHash = hashCode(work, factor, code);
-  const { recent } = await historyOf(work, challenge);
-  const matches = recent.filter((sent) => sent.codeHash === codeHash);
-  const match = matches.findLast(({ challengeHash }) => challengeHash === challenge.idHash);
-  if (!match) return matches.some(({ used }) => used) ? 'used' : 'wrong';
-  if (match.sentAt + CODE_MS <= work.now) return 'expired';
+  const { all } = await historyOf(work, challenge);
+  const match = all.findLast(
+    (sent) => sent.codeHash === codeHash && sent.challengeHash === challenge.idHash,
+  );
+  if (!match) return 'wrong';
+  if (match.fate !== 'sent' || match.sentAt + CODE_MS <= work.now) return 'expired';
   await work.db
     .updateTable('sentCodes')
     .set({ used: 1 })
     .where((sent) => sent.and({ userId: factor.userId, challengeHash: challenge.idHash }))
     .execute();
   return 'right';
+}
+
+/** Our own code for another sign-in is no guess. It is refused, and then works nowhere. */
+export async function spendStrayCode(
+  work: Work,
+  challenge: ChallengeRow,
+  factors: FactorRow[],
+  code: string,
+): Promise<Verdict> {
+  const hashes = factors
+    .filter(({ method }) => isSentMethod(method))
+    .map((factor) => hashCode(work, factor, code));
+  const strays = (await historyOf(work, challenge)).all.filter(
+    ({ codeHash, challengeHash }) =>
+      challengeHash !== challenge.idHash && hashes.includes(codeHash),
+  );
+  if (strays.some(({ used }) => used)) return 'used';
+  const stray = strays.findLast(({ sentAt }) => sentAt + STRAY_MS > work.now);
+  if (!stray) return 'wrong';
+  await work.db
+    .updateTable('sentCodes')
+    .set({ fate: 'killed' })
+    .where((sent) => sent.and({ id: stray.id, fate: 'sent' }))
+    .execute();
+  return 'expired';
 }

@@ -8,6 +8,7 @@ import { changeUser, everyUser } from '../../people';
 import { lockWorkspace } from '../../workspace';
 import { ownAccountForUpdate } from '../accounts';
 import { obstructed } from '../factors/availability';
+import { moveEmailCodes } from '../factors/enrollment';
 import { hasSender } from '../messages/delivery';
 import { tellOwner } from '../messages/notifications';
 import { logChange } from '../messages/securityLog';
@@ -54,6 +55,7 @@ export async function confirmEmailChange(work: Visit<Work>, token: string) {
   // A reset link in the old mailbox must not outlive the move.
   await voidLinks(work, user.id, 'email', 'password');
   await changeUser(work, user.id, { email });
+  await moveEmailCodes(work, user, email);
   await logChange(work, user, 'email_changed');
   await tellOwner(work, user, {
     kind: 'email_changed',

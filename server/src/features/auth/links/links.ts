@@ -7,6 +7,7 @@ import type { Actor, Scope, Work } from '../../../platform/work';
 import { getUser, isAdmin } from '../../people';
 import { getWorkspace } from '../../workspace';
 import { accountForUpdate } from '../accounts';
+import { hasOnlyEmailCodes } from '../factors/factors';
 import { linkMail } from './linkMail';
 
 const LIFETIMES_MS = { password: 30 * MINUTE, email: 30 * MINUTE, enroll: DAY };
@@ -92,5 +93,11 @@ export async function voidLinksIssuedBy({ db, now }: Work, adminId: string) {
 export async function previewLink(scope: Scope, token: string): Promise<LinkPreview> {
   const { link, user } = await openLink(scope, token);
   const { code } = await getWorkspace(scope, user.workspaceId);
-  return { purpose: link.purpose, email: link.mailedTo ?? user.email, workspaceCode: code };
+  const isMailedReset = link.purpose === 'password' && link.mailedTo !== null;
+  return {
+    purpose: link.purpose,
+    email: link.mailedTo ?? user.email,
+    workspaceCode: code,
+    needsRecoveryCode: isMailedReset && (await hasOnlyEmailCodes(scope, user.id)),
+  };
 }

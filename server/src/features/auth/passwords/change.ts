@@ -26,7 +26,7 @@ export async function hashNextPassword(scope: Scope, user: User, password: strin
 
 /** Ends all that the old password earned. It leaves factors, wrong codes and a lock as they are. */
 export async function replacePassword(work: Work, account: AccountRow, passwordHash: string) {
-  await signOutEverywhere(work, account.userId);
+  await signOutEverywhere(work, account.userId, 'password');
   await voidLinks(work, account.userId, 'password', 'email');
   return changeAccount(work, account, { passwordHash, needsNewPassword: 0 });
 }
@@ -37,6 +37,9 @@ export async function changePassword(
   { currentPassword, password }: PasswordChange,
 ): Promise<SignedIn> {
   const settle = await proveOwnPassword(scope, 'currentPassword', currentPassword);
+  if (password.normalize('NFC') === currentPassword.normalize('NFC')) {
+    throw invalidField('password', 'This is your present password. Choose another.');
+  }
   const passwordHash = await hashNextPassword(scope, scope.actor, password);
   return commit(scope, async (work) => {
     const { user } = await settle(work);

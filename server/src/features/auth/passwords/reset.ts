@@ -6,6 +6,7 @@ import type { Scope } from '../../../platform/work';
 import { findUserByEmail } from '../../people';
 import { findWorkspaceByCode, getWorkspace } from '../../workspace';
 import { changeAccount } from '../accounts';
+import { hasOnlyEmailCodes } from '../factors/factors';
 import { linkForUpdate, mailLink, openLink } from '../links/links';
 import { announcePassword } from '../messages/accountNews';
 import { hasSender } from '../messages/delivery';
@@ -15,6 +16,8 @@ import { hashNextPassword, replacePassword } from './change';
 import { restoreAllowance, typedAllowance } from './throttle';
 
 const MAILS_PER_HOUR = 5;
+const NEEDS_RECOVERY_CODE =
+  '\nYour only second factor is this mailbox, so your next sign-in will then take a recovery code.';
 
 export async function findTypedUser(scope: Scope, { workspaceCode, email }: AccountName) {
   const workspace = await findWorkspaceByCode(scope, workspaceCode);
@@ -28,10 +31,11 @@ export async function forgotPassword(scope: Scope, typed: AccountName) {
     const { count } = await countHits(work, `forgot:${typedAllowance(work, typed)}`, HOUR);
     const user = await findTypedUser(work, typed);
     if (!user || count > MAILS_PER_HOUR) return;
+    const warning = (await hasOnlyEmailCodes(work, user.id)) ? NEEDS_RECOVERY_CODE : '';
     await mailLink(work, user, 'password', {
       to: user.email,
       subject: 'Reset your Groupware password',
-      request: 'Open this link to choose a new password.',
+      request: `Open this link to choose a new password.${warning}`,
     });
   });
   return { mailSetUp: true };

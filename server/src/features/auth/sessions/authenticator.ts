@@ -3,7 +3,7 @@ import { prepared } from '../../../platform/database/prepared';
 import { hashToken, newToken } from '../../../platform/ids';
 import type { Acting, Authenticator, Scope, Work } from '../../../platform/work';
 import { activeUsers } from '../../people';
-import { isLive, liveAt } from './sessions';
+import { isLive, liveAt, whyEnded } from './sessions';
 
 const TICKET_MS = 30 * SECOND;
 /** `lastSeenAt` is written this seldom, so that a read does not wait for the disk. */
@@ -51,6 +51,7 @@ async function findActor({ db, now }: Scope, column: keyof typeof lookUps, value
 export const authenticator: Authenticator = {
   byToken: (scope, token) => findActor(scope, 'tokenHash', hashToken(token)),
   bySession: (scope, sessionId) => findActor(scope, 'id', sessionId),
+  whyEnded,
   async bySocketToken(scope, token) {
     const ticket = await scope.db
       .deleteFrom('socketTickets')

@@ -24,7 +24,7 @@ export async function listDevices(scope: Acting<Scope>, page: PageQuery) {
 
 export async function endDevice(work: Acting<Work>, id: string) {
   const userId = work.actor.id;
-  if (!(await endSessions(work, (session) => session.and({ id, userId })))) {
+  if (!(await endSessions(work, 'ended', (session) => session.and({ id, userId })))) {
     throw notFound('device');
   }
   markStale(work, [userId], 'account');
@@ -46,5 +46,7 @@ export async function endDeviceByHash(scope: Scope, hexHash: string) {
 
 export async function endOtherDevices(work: Acting<Work>) {
   const { id, sessionId } = work.actor;
-  await endSessions(work, (session) => session('userId', '=', id).and('id', '!=', sessionId));
+  await endSessions(work, 'ended', (session) =>
+    session('userId', '=', id).and('id', '!=', sessionId),
+  );
 }

@@ -4,7 +4,7 @@ import { bit } from '../../../platform/database';
 import { ApiError } from '../../../platform/errors';
 import type { Work } from '../../../platform/work';
 import { lockWorkspace } from '../../workspace';
-import { changeAccount, createAccount, NO_WRONG_CODES } from '../accounts';
+import { changeAccount, createAccount } from '../accounts';
 import { factorsOf } from '../factors/factors';
 import { announceNewDevice } from '../messages/accountNews';
 import { logAttempt } from '../messages/securityLog';
@@ -21,7 +21,8 @@ import { isRecoveryOnly, refuseIfLocked } from './lockout';
  */
 export async function admit(work: Visit<Work>, holder: Holder, sessionId: string | null = null) {
   const { user, account } = holder;
-  refuseIfLocked(account, work.now);
+  // A signed-in device may have tries of its own, which its challenge works out.
+  if (!sessionId) refuseIfLocked(work, account);
   if (account.needsEnrollmentLink) {
     const message = `${account.notice} Ask them for your link, and set up a new one there.`;
     throw new ApiError(403, 'enrollment_link_required', message);
@@ -45,7 +46,6 @@ export async function completeSignIn(
   replacedSessionId: string | null,
 ): Promise<SignedIn> {
   await changeAccount(work, holder.account, {
-    ...(method && NO_WRONG_CODES),
     needsEnrollmentLink: 0,
     emailCodesBarred: 0,
     notice: null,

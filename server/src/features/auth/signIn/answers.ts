@@ -16,10 +16,10 @@ import type { ReservedCode } from '../factors/sentCodes';
 import { commit } from '../visit';
 import { challengeForUpdate, offeredFactor } from './challenges';
 import type { HeldChallenge } from './challenges';
-import { attemptsLeft, isRecoveryOnly } from './lockout';
+import { isRecoveryOnly } from './lockout';
 
 export async function describeChallenge(scope: Scope, held: HeldChallenge): Promise<Challenge> {
-  const { challengeId, challenge, account, user, offered } = held;
+  const { challengeId, challenge, account, user, offered, enrolled } = held;
   const methods = offered.map(({ method }) => method);
   const enrolling = challenge.purpose === 'enroll';
   return {
@@ -27,10 +27,12 @@ export async function describeChallenge(scope: Scope, held: HeldChallenge): Prom
     challengeId,
     methods: enrolling ? [] : methods,
     preferred: methods.find((method) => method === user.mfaMethod) ?? methods[0] ?? null,
-    attemptsLeft: attemptsLeft(account),
+    attemptsLeft: held.tries.left,
     enrollmentRequired: enrolling,
     newPasswordRequired: Boolean(account.needsNewPassword && !challenge.newPasswordHash),
     recoveryOnly: isRecoveryOnly(account),
+    emailCodesBarred:
+      account.emailCodesBarred === 1 && enrolled.some(({ method }) => method === 'email'),
     ...(enrolling && (await describeEnrollment(scope, held))),
   };
 }
@@ -41,6 +43,8 @@ async function describeEnrollment(scope: Scope, held: HeldChallenge) {
   const secret = authenticator && scope.platform.secrets.open(authenticator.secret);
   return {
     options: await enrollmentOptions(scope, held, workspace),
+    requiredBy: workspace.mfaRequired && held.enrolled.length === 0 ? workspace.name : undefined,
+    isFirstFactor: held.enrolled.length === 0,
     otpauthUri: secret && otpauthUri(secret, workspace.name, held.user.email),
   };
 }
@@ -54,7 +58,15 @@ export async function resumeChallenge(work: Work, challengeId: string): Promise<
 
 async function reserveFor(work: Work, held: HeldChallenge, method: CodeRequest['method']) {
   const factor = await offeredFactor(work, held, method);
-  return reserveCode(work, held.user.workspaceId, held.challenge, factor);
+  return reserveCode(
+    work,
+    {
+      workspaceId: held.user.workspaceId,
+      sessionId: held.tries.of === 'session' ? held.tries.sessionId : null,
+    },
+    held.challenge,
+    factor,
+  );
 }
 
 async function send(scope: Scope, code: ReservedCode | ApiError, { methods }: Challenge) {

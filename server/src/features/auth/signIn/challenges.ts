@@ -11,15 +11,18 @@ import { hasEnded } from '../factors/sentCodes';
 import type { Holder } from '../passwords/proof';
 import type { ChallengeRow, FactorRow } from '../tables';
 import { isRecoveryOnly, refuseIfLocked } from './lockout';
+import { triesOf } from './tries';
+import type { Tries } from './tries';
 
 const CHALLENGE_MS = 10 * MINUTE;
 
-/** A live challenge, with its user's account held and not locked. */
+/** A live challenge, that no lock stops, with its user's account row locked. */
 export interface HeldChallenge extends Holder {
   /** Only its hash is kept. */
   challengeId: string;
   challenge: ChallengeRow;
   enrolled: FactorRow[];
+  tries: Tries;
   /** The factors whose codes it takes. */
   offered: FactorRow[];
 }
@@ -42,11 +45,12 @@ export async function openChallenge(
       purpose,
       sessionId,
       onNewDevice: bit(holder.onNewDevice ?? false),
+      wrongCodes: 0,
       expiresAt: work.now + CHALLENGE_MS,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return withFactors(work, { ...holder, challengeId, challenge });
+  return withFactors(work, await withTries(work, { ...holder, challengeId, challenge }));
 }
 
 export async function challengeForUpdate(work: Work, challengeId: string) {
@@ -58,16 +62,23 @@ export async function challengeForUpdate(work: Work, challengeId: string) {
     .where('userId', '=', named.select('userId'))
     .returningAll()
     .executeTakeFirstOrThrow(challengeExpired);
-  refuseIfLocked(account, work.now);
 
   // Read only now: a parallel request may have finished it while this one waited.
   const challenge = await named.selectAll().executeTakeFirstOrThrow(challengeExpired);
-  if (await hasEnded(work, challenge)) throw challengeExpired();
   const user = await activeUsers(db)
     .where('id', '=', account.userId)
     .executeTakeFirstOrThrow(challengeExpired);
   const enrolled = await factorsOf(work, user.id);
-  return withFactors(work, { user, account, enrolled, challengeId, challenge });
+  const held = await withTries(work, { user, account, enrolled, challengeId, challenge });
+  if (await hasEnded(work, challenge)) throw challengeExpired();
+  return withFactors(work, held);
+}
+
+/** A lock stops every challenge that would spend the user's one counter. */
+async function withTries(scope: Scope, held: Omit<HeldChallenge, 'offered' | 'tries'>) {
+  const tries = await triesOf(scope, held);
+  if (tries.of === 'account') refuseIfLocked(scope, held.account);
+  return { ...held, tries };
 }
 
 export async function withFactors(

@@ -13,7 +13,6 @@ import type { Visit } from '../visit';
 import { admit } from './admission';
 import { answerWithCode, resumeChallenge } from './answers';
 import { challengeForUpdate, openChallenge } from './challenges';
-import { refuseIfLocked } from './lockout';
 
 const wrongCredentials = () =>
   new ApiError(401, 'wrong_credentials', 'The workspace code, e-mail or password is wrong.');
@@ -48,7 +47,6 @@ export async function enrollByLink(scope: Visit<Scope>, { token, password }: Lin
   return answerWithCode(scope, async (work) => {
     const holder = await settle(work);
     await linkForUpdate(work, token, 'enroll');
-    refuseIfLocked(holder.account, work.now);
     return openChallenge(work, { ...holder, enrolled: [] }, 'enroll');
   });
 }

@@ -1,6 +1,7 @@
 import { publicRoute, route } from '../../../platform/http/route';
 import { commit, visit } from '../visit';
 import { resumeChallenge, sendCode } from './answers';
+import { lockStands } from './lockout';
 import { enrollByLink, proposePassword, reauthenticate, signIn } from './passwordStep';
 import { verifyCode } from './verify';
 
@@ -20,6 +21,10 @@ export const signInRoutes = [
   publicRoute('POST /auth/mfa/status', (scope, { body }) =>
     commit(scope, (work) => resumeChallenge(work, body.challengeId)),
   ),
+
+  publicRoute('POST /auth/lock/status', async (scope, { body }) => ({
+    locked: await lockStands(scope, body.lockToken),
+  })),
 
   publicRoute('POST /auth/mfa/send', (scope, { body }) => sendCode(scope, body)),
 

@@ -2,11 +2,12 @@ import type { CodeAttempt, SignedIn } from '@groupware/core/auth';
 import { isCode, isRecoveryCode, normalizeCode, normalizeRecoveryCode } from '@groupware/core/auth';
 import { ApiError, invalidField, refused } from '../../../platform/errors';
 import type { Scope, Work } from '../../../platform/work';
+import { changeAccount, NO_WRONG_CODES } from '../accounts';
 import { spendAuthenticatorCode } from '../factors/authenticatorCodes';
 import { confirmFactor } from '../factors/enrollment';
 import type { Verdict } from '../factors/factors';
 import { recoveryCodesLeft, spendRecoveryCode } from '../factors/recoveryCodes';
-import { spendSentCode } from '../factors/sentCodes';
+import { spendSentCode, spendStrayCode } from '../factors/sentCodes';
 import { announcePassword, announceRecoveryCode } from '../messages/accountNews';
 import { replacePassword } from '../passwords/change';
 import { commit } from '../visit';
@@ -14,7 +15,7 @@ import type { Visit } from '../visit';
 import { completeSignIn } from './admission';
 import { closeChallenge, challengeForUpdate, offeredFactor } from './challenges';
 import type { HeldChallenge } from './challenges';
-import { countWrongCode } from './lockout';
+import { spendTry } from './tries';
 
 /** Checks and counts in one transaction, with the account held. */
 export function verifyCode(scope: Visit<Scope>, typed: CodeAttempt): Promise<SignedIn> {
@@ -25,7 +26,7 @@ export function verifyCode(scope: Visit<Scope>, typed: CodeAttempt): Promise<Sig
       case 'right':
         return finish(work, held, attempt);
       case 'wrong':
-        return countWrongCode(work, held, attempt.method);
+        return spendTry(work, held, attempt.method);
       case 'used':
         return new ApiError(401, 'code_used', 'That code has been used. Enter a new one.');
       case 'expired':
@@ -53,8 +54,13 @@ async function spendCode(
   if (account.needsNewPassword && !challenge.newPasswordHash) {
     throw refused('new_password_required', 'Choose a new password first.');
   }
-  if (factor?.method === 'totp') return spendAuthenticatorCode(work, factor, code);
-  if (factor) return spendSentCode(work, challenge, factor, code);
+  if (factor) {
+    const verdict = await (factor.method === 'totp'
+      ? spendAuthenticatorCode(work, factor, code)
+      : spendSentCode(work, challenge, factor, code));
+    if (verdict !== 'wrong') return verdict;
+    return spendStrayCode(work, challenge, [factor, ...held.enrolled], code);
+  }
   if (challenge.purpose === 'enroll') {
     throw invalidField('method', 'Confirm the new factor with one of its own codes.');
   }
@@ -65,6 +71,9 @@ async function finish(work: Visit<Work>, held: HeldChallenge, { method }: CodeAt
   const { challenge } = held;
   let { account } = held;
   await closeChallenge(work, challenge);
+  // A code that had tries of its own gives a guesser elsewhere no fresh ones.
+  const { wrongCodes, lockedUntil } = held.tries.of === 'account' ? NO_WRONG_CODES : account;
+  account = await changeAccount(work, account, { ...NO_WRONG_CODES, wrongCodes, lockedUntil });
   if (challenge.newPasswordHash) {
     account = await replacePassword(work, account, challenge.newPasswordHash);
     await announcePassword(work, held.user, 'password_changed');
@@ -80,5 +89,9 @@ async function finish(work: Visit<Work>, held: HeldChallenge, { method }: CodeAt
     onNewDevice: challenge.onNewDevice === 1,
   };
   const signedIn = await completeSignIn(work, holder, method, challenge.sessionId);
-  return { ...signedIn, recoveryCodes: confirmed?.recoveryCodes };
+  return {
+    ...signedIn,
+    recoveryCodes: confirmed?.recoveryCodes,
+    ...(method === 'recovery' && { usedRecoveryCode: true }),
+  };
 }
