@@ -17,9 +17,9 @@ type Mail = Received & ParsedMail & { sender: string | false };
 type Sms = Received & { fields: Fields; method?: string; headers: IncomingHttpHeaders };
 type Fields = Record<string, string>;
 
-/** What a receiver has taken. Set `mode` to 'refuse' or 'hang' to make it fail. */
+/** What a receiver has taken. Any `mode` but 'accept' makes it fail; 'late' delivers even so. */
 class Inbox<Message extends Received> extends EventEmitter<{ message: [Message] }> {
-  mode: 'accept' | 'refuse' | 'hang' = 'accept';
+  mode: 'accept' | 'refuse' | 'hang' | 'late' = 'accept';
   messages: Message[] = [];
 
   to(recipient: string) {
@@ -46,7 +46,8 @@ class Inbox<Message extends Received> extends EventEmitter<{ message: [Message] 
     if (this.mode === 'refuse') return refuse();
     this.messages.push(message);
     this.emit('message', message);
-    accept();
+    if (this.mode === 'late') refuse();
+    else accept();
   }
 
   reset() {

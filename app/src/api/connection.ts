@@ -1,3 +1,4 @@
+import type { SignOutReason } from '@groupware/core/auth';
 import { create } from 'zustand';
 import { servedFrom } from '../helpers/host';
 import { watchNetwork } from '../helpers/network';
@@ -6,6 +7,8 @@ import { stored } from '../helpers/storage';
 interface Connection {
   serverUrl: string;
   token: string | null;
+  /** Why the server ended the last session, if it did. */
+  endedBecause?: SignOutReason | 'unknown';
   /** The device has a network. */
   online: boolean;
   /** The server answered the last call. */

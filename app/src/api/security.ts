@@ -6,6 +6,7 @@ import type {
   MfaMethod,
   SentMethod,
 } from '@groupware/core/auth';
+import { SECOND } from '@groupware/core/time';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { pagedQuery } from './paged';
@@ -29,6 +30,26 @@ export const activityQuery = {
   ...ALWAYS_FETCHED,
 };
 
+/** Asked again and again, since an admin can end a lock at any moment. */
+export const lockQuery = (lockToken: string) =>
+  queryOptions({
+    queryKey: ['account', 'lock', lockToken],
+    queryFn: () => call('POST /auth/lock/status', { body: { lockToken } }),
+    refetchInterval: 4 * SECOND,
+  });
+
+/** By how much this device's clock and the server's differ at the least, in milliseconds. */
+export const clockGapQuery = queryOptions({
+  ...ALWAYS_FETCHED,
+  queryKey: ['about', 'clock'],
+  async queryFn() {
+    const askedAt = Date.now();
+    const serverTime = Date.parse((await call('GET /about')).time);
+    return Math.max(0, askedAt - serverTime, serverTime - Date.now());
+  },
+});
+
+export const noteCodesSaved = () => call('POST /auth/recovery-codes/saved');
 export const preferFactor = (method: MfaMethod) =>
   call('POST /auth/factors/:method/prefer', { params: { method } });
 export const removeFactor = (method: MfaMethod) =>

@@ -1,16 +1,16 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { use } from 'react';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useIsOffline } from '../api/connection';
 import { useUpgradeAdvice } from '../api/serverVersion';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { t } from '../i18n';
 import { foot } from '../styles/tokens';
+import { Banner } from './Banner';
 import { CreateButton } from './Button';
 import type { Pressed } from './Button';
 import { useStyles } from './Page.styles';
-import { Text } from './Text';
 
 /** Wraps every screen, through the navigator: it makes room for the keyboard, and bounds the width. */
 export function ScreenFrame({ fullWidth, children }: PropsWithChildren<{ fullWidth?: boolean }>) {
@@ -29,17 +29,9 @@ export function ScreenFrame({ fullWidth, children }: PropsWithChildren<{ fullWid
 
 /** Says what stands between the app and its server, if anything does. */
 export function ConnectionBanner() {
-  const styles = useStyles();
   const upgradeAdvice = useUpgradeAdvice();
   const message = useIsOffline() ? t('common.offlineBanner') : upgradeAdvice;
-  if (!message) return null;
-  return (
-    <View role="status" style={styles.banner}>
-      <Text variant="caption" color="warning" centered>
-        {message}
-      </Text>
-    </View>
-  );
+  return message ? <Banner message={message} /> : null;
 }
 
 /** The scrolling body of a screen that is not a list. */

@@ -3,7 +3,8 @@
  * answers apart. Naming the start of a key marks all that is under it stale.
  */
 interface Sections {
-  account: 'factors' | 'devices' | 'activity';
+  about: 'clock';
+  account: 'lock' | 'factors' | 'devices' | 'activity';
   appointments: 'list';
   approvals: 'list' | 'one' | 'waiting';
   attendance: 'today' | 'month' | 'forgotten';

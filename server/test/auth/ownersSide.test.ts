@@ -56,7 +56,9 @@ test('a device that passed only a password gets no tries of its own', async () =
   const { admin } = await server.company();
   const earlier = server.as((await admin.signIn()).body.token);
   await lockOut(await admin.enrollAuthenticator());
-  expect((await earlier.send('POST', '/auth/reauthenticate', { password: PASSWORD })).status).toBe(423);
+  expect((await earlier.send('POST', '/auth/reauthenticate', { password: PASSWORD })).status).toBe(
+    423,
+  );
 });
 
 test('a guesser who uses up the hour’s codes leaves the owner’s device its own', async () => {
@@ -109,7 +111,7 @@ test('our code for an earlier sign-in costs no try for 30 minutes, and then work
 
 test('a code that arrives after its gateway reported failure costs no try, and opens nothing', async () => {
   const owner = await adminWith(server, 'sms');
-  server.sms.deliversButFails = true;
+  server.sms.mode = 'late';
   const verify = await challenged(owner);
   expect(verify.challenge.sendError.code).toBe('send_failed');
   expect(await verify(lastCode(owner, 'sms'))).toMatchObject(refusal(401, 'code_expired'));

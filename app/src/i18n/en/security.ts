@@ -26,6 +26,26 @@ export const security = {
   requireMessage:
     'Everyone who signed in with only a password is signed out, and sets one up at their next sign-in.',
   require: 'Require',
+  requireLater: 'Require it from a later day',
+  requireLaterHint:
+    'Until then, people without a second factor see a reminder. On that day they are signed out, and set one up.',
+  firstDay: 'First day',
+  requiredFrom: '%{company} requires a second factor from %{day}. Tap to set one up.',
+  codesNotSaved: 'You have not saved your recovery codes. Tap for a fresh set.',
+  keyChanged:
+    'This key is new. If you added the earlier one to your authenticator app, delete it there and add this one.',
+  keepLast: 'Your company requires a second factor. Add another one before you remove this.',
+  notMe: 'This was not me',
+  emailCodesBarred:
+    'Their password was reset by e-mail, and e-mail is their only factor, so they need a recovery code. A password link from you lets them use e-mail codes again.',
+  recovered: {
+    title: 'Lost your phone?',
+    intro: 'You signed in with a recovery code. If your phone is lost, do both of these now.',
+    replace: 'Replace your second factor',
+    replaceHint: 'So that its codes stop working, and you need no more recovery codes.',
+    endDevice: 'Sign out the lost device',
+    endDeviceHint: 'So that whoever finds it sees nothing.',
+  },
   setUp: { totp: 'Set up authenticator', sms: 'Set up SMS', email: 'Set up e-mail' },
   about: {
     totp: 'The safest, and it works without a signal',

@@ -30,7 +30,34 @@ export const signIn = {
   triesLeft: { one: '1 try left', other: '%{count} tries left' },
   startAgain: 'Start again',
   lockedTitle: 'Sign-in is locked',
-  lockedMessage: 'Too many wrong codes. Sign-in opens again by itself in',
+  tryAgainAt: {
+    one: 'Try again at %{time} (in 1 minute)',
+    other: 'Try again at %{time} (in %{count} minutes)',
+  },
+  lockedMessage:
+    'There were too many wrong codes. An administrator can unlock it sooner, and this screen then opens by itself.',
+  clocksDiffer: {
+    one: 'This device’s clock and the server’s are about a minute apart, so authenticator codes may be refused. Set this one automatically; if it is right, the server’s needs setting.',
+    other:
+      'This device’s clock and the server’s are about %{count} minutes apart, so authenticator codes may be refused. Set this one automatically; if it is right, the server’s needs setting.',
+  },
+  endedBecause: {
+    policy:
+      'You were signed out because your company now requires a second factor. Sign in to set one up.',
+    ended: 'You were signed out because this device’s session was ended.',
+    password: 'You were signed out because your password was changed.',
+    reset: 'You were signed out because an administrator reset your second factor.',
+    expired: 'You were signed out because your session expired.',
+    unknown: 'Your session has ended. Sign in again.',
+  },
+  accountExists: 'Your account is ready. Sign in with the password that you chose.',
+  requiredBy: '%{company} requires a second factor.',
+  onlyEmail:
+    'With e-mail as your only factor, signing in after a password reset by e-mail will take a recovery code. Keep yours safe.',
+  resetNeedsRecovery:
+    'E-mail is your only second factor, so your next sign-in will take a recovery code. If you have none, ask an administrator for a password link instead.',
+  afterMailedReset:
+    'Your password was just reset by e-mail, so the same mailbox cannot give the code as well. Use a recovery code, or ask an administrator for a password link.',
   prompts: {
     totp: 'Enter the code from your authenticator app.',
     sms: 'Your code comes by SMS.',

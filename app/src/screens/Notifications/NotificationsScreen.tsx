@@ -5,6 +5,7 @@ import { PagedList } from '../../components/PagedList';
 import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
+import { NotMeButton } from '../Security';
 import { NotificationCard } from './NotificationCard';
 
 export function NotificationsScreen() {
@@ -23,7 +24,12 @@ export function NotificationsScreen() {
     <PagedList
       query={query}
       empty={{ icon: 'notifications-outline', hint: t('notifications.emptyHint') }}
-      renderItem={(notification) => <NotificationCard notification={notification} />}
+      renderItem={(notification) => (
+        <>
+          <NotificationCard notification={notification} />
+          <NotMeButton kind={notification.kind} />
+        </>
+      )}
     />
   );
 }

@@ -25,17 +25,16 @@ interface Props {
 export function ChallengeFlow({ start, onDone, onOver }: Props) {
   const [challenge, setChallenge] = useState('mfaRequired' in start ? start : undefined);
   const [failure, setFailure] = useState<unknown>();
-  const lock = useLock();
+  const { lock, catches } = useLock();
 
   /** True for a failure that ends this step, and so takes over the screen. */
   function intercept(error: unknown) {
-    if (!failedWith(error, 'challenge_expired')) return lock.catches(error);
+    if (!failedWith(error, 'challenge_expired')) return catches(error);
     setFailure(error);
     return true;
   }
 
-  const mustAsk = !challenge && !failure && !lock.until;
-  const { catches } = lock;
+  const mustAsk = !challenge && !failure && !lock;
   useEffect(() => {
     if (!mustAsk) return;
     resumeChallenge(start.challengeId).then(setChallenge, (error: unknown) => {
@@ -44,7 +43,7 @@ export function ChallengeFlow({ start, onDone, onOver }: Props) {
     });
   }, [mustAsk, start.challengeId, catches, onOver]);
 
-  if (lock.until) return <LockCallout until={lock.until} onEnd={onOver} />;
+  if (lock) return <LockCallout {...lock} onEnd={onOver} />;
   if (failedWith(failure, 'challenge_expired')) {
     return (
       <Column gap="md">

@@ -1,4 +1,4 @@
-import type { ProofMethod } from '@groupware/core/auth';
+import type { ProofMethod, SignedIn } from '@groupware/core/auth';
 import { isSentMethod } from '@groupware/core/auth';
 import { useEffect } from 'react';
 import { failedWith } from '../../api/errors';
@@ -10,7 +10,9 @@ import { savedChallenge } from '../../context/savedChallenge';
 import { useCountdown } from '../../hooks/useCountdown';
 import { t } from '../../i18n';
 import { formatCountdown } from '../../i18n/format';
+import { ClockWarning } from './ClockWarning';
 import { CodeEntry } from './CodeEntry';
+import { forgetShownKey } from './shownKey';
 import type { StepProps } from './step';
 import type { CodeOnItsWay, useSentCodes } from './useSentCodes';
 
@@ -30,6 +32,11 @@ export function CodePrompt({ challenge, method, sent, onChange, onDone, intercep
     return intercept(error);
   }
 
+  function finish(signedIn: SignedIn) {
+    if (otpauthUri) void forgetShownKey();
+    return onDone(signedIn);
+  }
+
   const code = isSentMethod(method) ? sent.codes[method] : undefined;
   return (
     <Column gap="md">
@@ -40,6 +47,7 @@ export function CodePrompt({ challenge, method, sent, onChange, onDone, intercep
       </Text>
       {code && <TimeLeft key={code.expiresAt} expiresAt={code.expiresAt} />}
       {sent.failure !== undefined && <Callout tone="danger">{sent.failure}</Callout>}
+      {method !== 'recovery' && <ClockWarning />}
       <CodeEntry
         key={`${method} ${code?.expiresAt}`}
         challengeId={challengeId}
@@ -47,7 +55,7 @@ export function CodePrompt({ challenge, method, sent, onChange, onDone, intercep
         attemptsLeft={attemptsLeft}
         // The keyboard would cover the key that has to be added first.
         autoFocus={!otpauthUri}
-        onDone={onDone}
+        onDone={finish}
         intercept={noteFailure}
       />
       {isSentMethod(method) && (

@@ -1,4 +1,5 @@
 import { CODE_LENGTH, normalizeCode } from '@groupware/core/auth';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -14,6 +15,11 @@ interface Props {
 /** A box per digit, drawn over one real input so that paste and autofill work. */
 export function DigitBoxes({ digits, onChange, autoFocus }: Props) {
   const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  function change(text: string) {
+    setTyped(text);
+    onChange(normalizeCode(text).replace(/\D/g, '').slice(0, CODE_LENGTH));
+  }
   return (
     <View>
       <Row aria-hidden>
@@ -25,10 +31,9 @@ export function DigitBoxes({ digits, onChange, autoFocus }: Props) {
       </Row>
       <TextInput
         aria-label={t('signIn.code')}
-        value={digits}
-        onChangeText={(typed) =>
-          onChange(normalizeCode(typed).replace(/\D/g, '').slice(0, CODE_LENGTH))
-        }
+        // Rewriting `１` as `1` while an input method is composing makes it enter the digit again.
+        value={typed.normalize('NFKC') === digits ? typed : digits}
+        onChangeText={change}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus={autoFocus}

@@ -1,6 +1,7 @@
 import type { MfaMethod } from '@groupware/core/auth';
 import { useEffect } from 'react';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { savedChallenge } from '../../context/savedChallenge';
@@ -17,11 +18,18 @@ export function EnrollmentStep(props: StepProps) {
   return preferred ? <Confirmation {...props} method={preferred} /> : <Choice {...props} />;
 }
 
-function Choice({ challenge: { challengeId, options }, onChange, intercept }: StepProps) {
+function Choice({
+  challenge: { challengeId, options, requiredBy },
+  onChange,
+  intercept,
+}: StepProps) {
   useEffect(() => void savedChallenge.write({ challengeId, method: null }), [challengeId]);
   const setUp = useFactorSetUp({ challengeId, options, onStarted: onChange, intercept });
   return (
     <Column gap="lg">
+      {requiredBy !== undefined && (
+        <Callout tone="accent">{t('signIn.requiredBy', { company: requiredBy })}</Callout>
+      )}
       <Text color="muted" centered>
         {t('signIn.chooseFactor')}
       </Text>
@@ -36,6 +44,9 @@ function Confirmation(props: StepProps & { method: MfaMethod }) {
   return (
     <Column gap="md">
       {challenge.otpauthUri !== undefined && <AuthenticatorKey otpauthUri={challenge.otpauthUri} />}
+      {props.method === 'email' && challenge.isFirstFactor === true && (
+        <Callout>{t('signIn.onlyEmail')}</Callout>
+      )}
       <CodePrompt {...props} sent={sent} />
       <Button
         kind="plain"

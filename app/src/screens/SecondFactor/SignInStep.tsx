@@ -1,4 +1,4 @@
-import type { ProofMethod } from '@groupware/core/auth';
+import type { Challenge, ProofMethod } from '@groupware/core/auth';
 import { isSentMethod } from '@groupware/core/auth';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
@@ -10,6 +10,11 @@ import { CodePrompt } from './CodePrompt';
 import { METHOD_ICONS } from './FactorChoices';
 import type { StepProps } from './step';
 import { useSentCodes } from './useSentCodes';
+
+function whyNoMethod({ recoveryOnly, emailCodesBarred }: Challenge) {
+  if (recoveryOnly) return 'signIn.recoveryOnly';
+  return emailCodesBarred ? 'signIn.afterMailedReset' : 'signIn.noMethod';
+}
 
 export function SignInStep(props: StepProps & { resumedMethod: ProofMethod | null }) {
   const { challenge, intercept, resumedMethod } = props;
@@ -34,9 +39,7 @@ export function SignInStep(props: StepProps & { resumedMethod: ProofMethod | nul
   return (
     <Column gap="md">
       {challenge.methods.length === 0 && (
-        <Callout tone="accent">
-          {t(challenge.recoveryOnly ? 'signIn.recoveryOnly' : 'signIn.noMethod')}
-        </Callout>
+        <Callout tone="accent">{t(whyNoMethod(challenge))}</Callout>
       )}
       <CodePrompt {...props} method={method} sent={sent} />
       <Column>

@@ -1,4 +1,5 @@
 import type { SignedIn } from '@groupware/core/auth';
+import { noteCodesSaved } from '../../api/security';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { copyText } from '../../components/CopyRow';
@@ -36,7 +37,14 @@ export function showRecoveryCodes(codes: string[]) {
             label={t('security.copyCodes')}
             onPress={() => copyText(lines)}
           />
-          <Button label={t('security.savedCodes')} onPress={close} />
+          <Button
+            label={t('security.savedCodes')}
+            onPress={() => {
+              // If this is lost, the app only offers a fresh set once more.
+              noteCodesSaved().catch(() => undefined);
+              close();
+            }}
+          />
         </Column>
       }
     >

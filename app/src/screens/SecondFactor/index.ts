@@ -1,6 +1,7 @@
 export { showAftermath, showRecoveryCodes } from './aftermath';
 export { ChallengeFlow } from './ChallengeFlow';
 export { presentChallenge } from './ChallengeSheet';
+export { ClockWarning } from './ClockWarning';
 export { FactorChoices, METHOD_ICONS } from './FactorChoices';
 export { LockCallout, useLock } from './Lock';
 export { askForMobile } from './MobileSheet';

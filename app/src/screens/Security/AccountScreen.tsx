@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { accountQuery, actOnAccount } from '../../api/security';
 import type { AccountAction } from '../../api/security';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Card, Section } from '../../components/Card';
 import { copyText } from '../../components/CopyRow';
 import { ListRow } from '../../components/ListRow';
@@ -27,6 +28,9 @@ const ICONS = {
   reset: 'refresh',
 } as const;
 
+const canBeReset = ({ methods, recoveryOnly, awaitsEnrollment }: AccountState) =>
+  methods.length > 0 || recoveryOnly || awaitsEnrollment;
+
 export function AccountScreen({ route: { params } }: ScreenProps<'Account'>) {
   const isOther = useIdentity().user.id !== params.id;
   return (
@@ -35,11 +39,14 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>) {
         {(account) => (
           <>
             <AccountRow account={account} />
+            {account.emailCodesBarred && account.methods.join() === 'email' && (
+              <Callout tone="warning">{t('security.emailCodesBarred')}</Callout>
+            )}
             <Section>
               {account.lockedUntil !== null && <ActionRow account={account} action="unlock" />}
               {isOther && <ActionRow account={account} action="sign-out" />}
               {isOther && <ActionRow account={account} action="password-link" />}
-              {isOther && <ActionRow account={account} action="reset" />}
+              {isOther && canBeReset(account) && <ActionRow account={account} action="reset" />}
             </Section>
           </>
         )}

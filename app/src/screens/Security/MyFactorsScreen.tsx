@@ -1,27 +1,19 @@
-import type { Factor, OwnFactors } from '@groupware/core/auth';
+import type { Factor, MfaMethod, OwnFactors } from '@groupware/core/auth';
 import { MFA_METHODS } from '@groupware/core/auth';
 import { useQuery } from '@tanstack/react-query';
-import {
-  ownFactorsQuery,
-  preferFactor,
-  removeFactor,
-  renewRecoveryCodes,
-} from '../../api/security';
+import { ownFactorsQuery, preferFactor, removeFactor } from '../../api/security';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { confirm, showMenu } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
+import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import {
-  FactorChoices,
-  METHOD_ICONS,
-  presentChallenge,
-  showRecoveryCodes,
-  useFactorSetUp,
-} from '../SecondFactor';
+import { showToast } from '../../stores/toast';
+import { FactorChoices, METHOD_ICONS, presentChallenge, useFactorSetUp } from '../SecondFactor';
+import { useNewRecoveryCodes } from './useNewRecoveryCodes';
 
 const refreshes = ['account', 'me'] as const;
 
@@ -60,6 +52,10 @@ export function MyFactorsScreen() {
   );
 }
 
+/** A missing number on file stops only a new enrolment. */
+const isBlocked = ({ obstacles }: OwnFactors, method: MfaMethod) =>
+  obstacles[method] !== undefined && obstacles[method] !== 'no_number';
+
 function FactorRow(props: Factor & { own: OwnFactors; replace: () => unknown }) {
   const { method, destination, own, replace } = props;
   const prefer = useAction(preferFactor, { refreshes });
@@ -67,8 +63,13 @@ function FactorRow(props: Factor & { own: OwnFactors; replace: () => unknown }) 
   const name = t(`security.methods.${method}`);
   const obstacle = own.obstacles[method];
   const isPreferred = own.preferred === method;
+  const { mfaRequired } = useIdentity().workspace;
+  const isLastUsable = own.factors.every(
+    (other) => other.method === method || isBlocked(own, other.method),
+  );
 
   async function askToRemove() {
+    if (mfaRequired && isLastUsable) return showToast(t('security.keepLast'), { isError: true });
     const title = t('security.removeTitle', { name });
     const message = t(own.factors.length > 1 ? 'security.removeMessage' : 'security.removeLast');
     if (await confirm({ title, message, confirmLabel: t('security.remove'), destructive: true }))
@@ -85,13 +86,13 @@ function FactorRow(props: Factor & { own: OwnFactors; replace: () => unknown }) 
       { label: t('security.remove'), icon: 'trash-outline', destructive: true, run: askToRemove },
     ]);
 
-  // A missing number on file stops only a new enrolment.
-  const isBlocked = obstacle && obstacle !== 'no_number';
   return (
     <ListRow
       icon={METHOD_ICONS[method]}
       title={name}
-      subtitle={isBlocked ? t(`security.obstacles.${obstacle}`) : destination}
+      subtitle={
+        obstacle && isBlocked(own, method) ? t(`security.obstacles.${obstacle}`) : destination
+      }
       value={isPreferred ? t('security.preferred') : null}
       onPress={openMenu}
     />
@@ -99,14 +100,7 @@ function FactorRow(props: Factor & { own: OwnFactors; replace: () => unknown }) 
 }
 
 function RecoveryRow({ count }: { count: number }) {
-  const renew = useAction(renewRecoveryCodes, {
-    refreshes,
-    onDone: ({ recoveryCodes }) => showRecoveryCodes(recoveryCodes),
-  });
-  async function askToRenew() {
-    const question = { title: t('security.renewTitle'), message: t('security.renewMessage') };
-    if (await confirm({ ...question, confirmLabel: t('security.replace') })) renew.run();
-  }
+  const askToRenew = useNewRecoveryCodes();
   return (
     <ListRow
       icon="document-lock-outline"

@@ -3,13 +3,14 @@ import { securityQuery } from '../../api/security';
 import { changeWorkspace } from '../../api/workspace';
 import { Section } from '../../components/Card';
 import { ListRow, SwitchRow } from '../../components/ListRow';
-import { confirm } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
+import { ClockWarning } from '../SecondFactor';
+import { PolicySection } from './PolicySection';
 import { SenderSection } from './SenderSection';
 
 export function SecurityScreen({ navigation: { navigate } }: ScreenProps<'Security'>) {
@@ -17,25 +18,14 @@ export function SecurityScreen({ navigation: { navigate } }: ScreenProps<'Securi
   const query = useQuery(securityQuery);
   const change = useAction(changeWorkspace);
 
-  async function setRequired(mfaRequired: boolean) {
-    const question = { title: t('security.requireTitle'), message: t('security.requireMessage') };
-    if (mfaRequired && !(await confirm({ ...question, confirmLabel: t('security.require') })))
-      return;
-    change.run({ mfaRequired });
-  }
-
   return (
     <Page>
+      <ClockWarning />
       <Loaded query={query}>
         {({ peopleWithoutFactor, senders }) => (
           <>
+            <PolicySection peopleWithoutFactor={peopleWithoutFactor} />
             <Section>
-              <SwitchRow
-                title={t('security.requireFactor')}
-                subtitle={t('security.withoutFactor', { count: peopleWithoutFactor })}
-                on={workspace.mfaRequired}
-                onChange={setRequired}
-              />
               <SwitchRow
                 title={t('security.ownMobile')}
                 subtitle={t('security.ownMobileHint')}

@@ -5,15 +5,19 @@ import { AccountsScreen } from './AccountsScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { ActivityScreen, AuditLogScreen } from './LogScreens';
 import { MyFactorsScreen } from './MyFactorsScreen';
+import { RecoveredScreen } from './RecoveredScreen';
 import { SecurityScreen } from './SecurityScreen';
 
 export { AccountSection } from './AccountSection';
+export { NotMeButton } from './NotMeButton';
 export { SecurityBackground } from './SecurityBackground';
+export { SecurityBanner } from './SecurityBanner';
 export { SignOutRow } from './SignOutRow';
 
 declare module '../../routing/screens' {
   interface ScreenParams {
     MyFactors: undefined;
+    Recovered: undefined;
     Devices: undefined;
     Activity: undefined;
     Security: undefined;
@@ -25,6 +29,7 @@ declare module '../../routing/screens' {
 
 export const securityScreens: Screens = {
   MyFactors: { component: MyFactorsScreen, path: 'second-factor', title: 'signIn.secondFactor' },
+  Recovered: { component: RecoveredScreen, path: 'recovered', title: 'security.recovered.title' },
   Devices: { component: DevicesScreen, path: 'devices', title: 'security.devices' },
   Activity: { component: ActivityScreen, path: 'activity', title: 'security.activity' },
   Security: { component: SecurityScreen, path: 'security', title: 'security.title' },

@@ -59,7 +59,7 @@ export function AccountLinkScreen({ route, navigation }: ScreenProps<'AccountLin
   );
 }
 
-function Reset({ token, workspaceCode, email, leave }: LinkProps) {
+function Reset({ token, workspaceCode, email, needsRecoveryCode, leave }: LinkProps) {
   const form = useServerForm({
     schema: passwordResetSchema,
     defaultValues: { token, password: '' },
@@ -72,6 +72,7 @@ function Reset({ token, workspaceCode, email, leave }: LinkProps) {
   });
   return (
     <>
+      {needsRecoveryCode && <Callout tone="warning">{t('signIn.resetNeedsRecovery')}</Callout>}
       <PasswordField form={form} name="password" label={t('signIn.newPassword')} isNew />
       <Submit form={form} />
     </>
@@ -94,10 +95,10 @@ function Enroll({ token }: LinkProps) {
   );
 }
 
-function ConfirmEmail({ token, leave }: LinkProps) {
+function ConfirmEmail({ token, workspaceCode, email, leave }: LinkProps) {
   const { run, busy } = useAction(confirmEmail, {
     success: t('signIn.emailChanged'),
-    onDone: leave,
+    onDone: () => lastSignIn.write({ workspaceCode, email }).finally(leave),
   });
   return <Button label={t('signIn.useAddress')} busy={busy} onPress={() => run(token)} />;
 }

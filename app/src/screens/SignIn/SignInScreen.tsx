@@ -4,6 +4,7 @@ import { submitPassword } from '../../api/auth';
 import { useConnection } from '../../api/connection';
 import { BrandPage } from '../../components/BrandPage';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Submit } from '../../components/form/Submit';
 import { EMAIL_INPUT, PasswordField, TextField, VERBATIM } from '../../components/form/TextFields';
 import { Column } from '../../components/Layout';
@@ -20,6 +21,7 @@ import { useAdmission } from './useAdmission';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const serverUrl = useConnection((connection) => connection.serverUrl);
+  const endedBecause = useConnection((connection) => connection.endedBecause);
   const { admit, secondStep } = useAdmission();
   const form = useServerForm({
     schema: signInSchema,
@@ -40,6 +42,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     secondStep ?? (
       <BrandPage emblem={<Logo />} title={t('common.appName')} intro={t('signIn.tagline')}>
         <Column gap="md">
+          {endedBecause !== undefined && (
+            <Callout tone="accent">{t(`signIn.endedBecause.${endedBecause}`)}</Callout>
+          )}
           <UnsentWorkCallout />
           <TextField
             form={form}

@@ -15,13 +15,13 @@ import { ChallengeFlow, LockCallout, showAftermath, useLock } from '../SecondFac
 export function useAdmission() {
   const { begin } = useSession();
   const [challenge, setChallenge] = useState<Challenge | SavedChallenge | null>(null);
-  const { until, clear, catches } = useLock();
+  const { lock, clear, catches } = useLock();
 
   // Picks up a challenge that was under way when the app was closed.
   useEffect(() => void savedChallenge.read().then(setChallenge), []);
 
   async function enter(signedIn: SignedIn) {
-    await begin(signedIn);
+    await begin(signedIn, signedIn.usedRecoveryCode ? '/recovered' : undefined);
     void showAftermath(signedIn);
   }
 
@@ -41,8 +41,8 @@ export function useAdmission() {
     clear();
   }, [clear]);
 
-  const step = until ? (
-    <LockCallout until={until} onEnd={startAgain} />
+  const step = lock ? (
+    <LockCallout {...lock} onEnd={startAgain} />
   ) : (
     challenge && <ChallengeFlow start={challenge} onDone={enter} onOver={startAgain} />
   );

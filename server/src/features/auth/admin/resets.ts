@@ -34,7 +34,8 @@ export async function resetFactors(work: Witness, user: User): Promise<IssuedLin
   const account = await accountForUpdate(work, user.id);
   await signOutEverywhere(work, user.id, 'reset');
   // Someone who never had a factor has lost nothing, so their password goes on working.
-  const hadFactor = account.needsEnrollmentLink === 1 || (await factorsOf(work, user.id)).length > 0;
+  const hadFactor =
+    account.needsEnrollmentLink === 1 || (await factorsOf(work, user.id)).length > 0;
   await deleteAllFactors(work, user.id);
   await voidLinks(work, user.id, 'email');
   await changeAccount(work, account, { ...NO_WRONG_CODES, needsEnrollmentLink: bit(hadFactor) });

@@ -61,7 +61,11 @@ function dailyCaps(
 }
 
 /** Counts a text against its number's and its workspace's day, or gives the refusal. */
-export async function chargeDailyCaps(scope: Scope, message: Message, sessionId: string | null = null) {
+export async function chargeDailyCaps(
+  scope: Scope,
+  message: Message,
+  sessionId: string | null = null,
+) {
   let blockedUntil = 0;
   for (const { key, cap } of dailyCaps(scope, message, sessionId)) {
     const { count, expiresAt } = await countHits(scope, key, DAY);
@@ -73,6 +77,10 @@ export async function chargeDailyCaps(scope: Scope, message: Message, sessionId:
   return limitReached(reason, blockedUntil, scope.now);
 }
 
-export async function refundDailyCaps(scope: Scope, message: Message, sessionId: string | null = null) {
+export async function refundDailyCaps(
+  scope: Scope,
+  message: Message,
+  sessionId: string | null = null,
+) {
   for (const { key } of dailyCaps(scope, message, sessionId)) await countHits(scope, key, DAY, -1);
 }
