@@ -99,14 +99,19 @@ test('a forgotten password, then a recovery code', async ({ server, phone }) => 
   await expect(field(page, 'New password')).toHaveAttribute('autocomplete', 'new-password');
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), password);
   await field(page, 'New password').press('ControlOrMeta+V');
+  await expect(text(page, 'your next sign-in will take a recovery code')).toBeVisible();
   await scene(page, 'reset-password');
   await button(page, 'Save').click();
   await expect(field(page, 'E-mail')).toHaveValue(admin.email);
   await signIn(page, { ...admin.credentials, password });
   await field(page, 'Recovery code').fill(admin.recoveryCodes[0]);
+  await expect(text(page, 'the same mailbox cannot give the code')).toBeVisible();
   await scene(page, 'recovery-code');
   await button(page, 'Verify').click();
-  await expectHome(page);
+  await expect(button(page, 'Replace your second factor')).toBeVisible();
+  await scene(page, 'recovered');
+  await button(page, 'Sign out the lost device').click();
+  await expect(text(page, 'This device')).toBeVisible();
 });
 
 test('an admin confirms who they are, unlocks and resets', async ({ server, phone }) => {
@@ -200,5 +205,5 @@ test('after 100 wrong codes it takes a new password and a recovery code', async 
   await button(page, 'Continue').click();
   await field(page, 'Recovery code').fill(admin.recoveryCodes[0]);
   await button(page, 'Verify').click();
-  await expectHome(page);
+  await expect(button(page, 'Replace your second factor')).toBeVisible();
 });

@@ -60,6 +60,7 @@ export const TOUR = {
     '/more': ['Status', 'Quiet hours', 'Change password'],
     '/second-factor': [],
     '/devices': [],
+    '/recovered': [],
     '/activity': [],
     '/welcome': [],
   },

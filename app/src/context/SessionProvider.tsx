@@ -8,7 +8,7 @@ import { workspaceQuery } from '../api/workspace';
 import { dismissOverlays } from '../stores/overlays';
 import { wipeUnsentWork } from '../helpers/storage';
 import { closeUnsentWork } from '../stores/unsentWork';
-import { forgetSession, restoreSession, saveSession, saveToken } from './savedSession';
+import { forgetSession, lastSignIn, restoreSession, saveSession, saveToken } from './savedSession';
 import { SessionContext } from './session';
 import type { Session } from './session';
 
@@ -41,6 +41,12 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const user = useQuery({ ...meQuery, enabled }).data ?? identity?.user;
   const workspace = useQuery({ ...workspaceQuery, enabled }).data ?? identity?.workspace;
 
+  // The sign-in form follows a change of address, wherever it was confirmed.
+  const [workspaceCode, email] = identity ? [workspace?.code, user?.email] : [];
+  useEffect(() => {
+    if (workspaceCode && email) void lastSignIn.write({ workspaceCode, email });
+  }, [workspaceCode, email]);
+
   const session = useMemo<Session>(
     () => ({
       identity: identity && user && workspace && { user, workspace },
@@ -48,6 +54,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
       deferLink,
       async begin(signedIn, next = deferredLink.current) {
         deferLink('/');
+        useConnection.setState({ endedBecause: undefined });
         await saveSession(signedIn);
         setState({ identity: signedIn, landing: next });
       },

@@ -11,6 +11,7 @@ import { ChatTab } from '../screens/Chat';
 import { FeedTab } from '../screens/Feed';
 import { MoreTab } from '../screens/More';
 import { NotificationBell } from '../screens/Notifications';
+import { SecurityBanner } from '../screens/Security';
 import { ServicesTab } from '../screens/Services';
 import type { Palette } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
@@ -73,6 +74,7 @@ function HomeTabs() {
       screenLayout={({ children }) => (
         <ScreenFrame>
           <ConnectionBanner />
+          <SecurityBanner />
           <FaultBoundary>{children}</FaultBoundary>
         </ScreenFrame>
       )}

@@ -20,7 +20,7 @@ export const MAX_WRONG_IN_A_ROW = 100;
 export const isRecoveryOnly = ({ wrongInARow }: Pick<AccountRow, 'wrongInARow'>) =>
   wrongInARow >= MAX_WRONG_IN_A_ROW;
 
-export const isLocked = ({ lockedUntil }: AccountRow, now: number) => (lockedUntil ?? 0) > now;
+const isLocked = ({ lockedUntil }: AccountRow, now: number) => (lockedUntil ?? 0) > now;
 
 export function refuseIfLocked(scope: Scope, account: AccountRow) {
   if (isLocked(account, scope.now)) throw locked(scope, account);

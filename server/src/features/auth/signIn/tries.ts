@@ -7,13 +7,13 @@ import type { Holder } from '../passwords/proof';
 import { endSessions } from '../sessions/sessions';
 import type { ChallengeRow, FactorRow } from '../tables';
 import type { Visit } from '../visit';
-import { attemptsLeft, countWrongCode, isLocked, MAX_WRONG_CODES, wrongCode } from './lockout';
+import { attemptsLeft, countWrongCode, MAX_WRONG_CODES, wrongCode } from './lockout';
 
 /**
  * Whose five tries a challenge spends.
  * - `account`: the user's one counter, which locks sign-in.
- * - `session`: those of a device that has passed a factor, so that a guesser's lock never stops
- *   the owner from defending the account.
+ * - `session`: those of a device that has passed a factor and is confirming who is there, so that
+ *   a guesser's lock never stops the owner from defending the account.
  * - `enrollment`: those of a first, voluntary factor, which guards nothing yet.
  */
 export type Tries =
@@ -25,7 +25,7 @@ interface Attempt extends Holder {
   enrolled: FactorRow[];
 }
 
-export async function triesOf({ db, now }: Scope, attempt: Attempt): Promise<Tries> {
+export async function triesOf({ db }: Scope, attempt: Attempt): Promise<Tries> {
   const { account, challenge, enrolled } = attempt;
   const session =
     challenge.sessionId &&
@@ -35,7 +35,7 @@ export async function triesOf({ db, now }: Scope, attempt: Attempt): Promise<Tri
       .where('id', '=', challenge.sessionId)
       .executeTakeFirst());
   const enrolling = challenge.purpose === 'enroll';
-  if (session && session.passedSecondFactor && (!enrolling || isLocked(account, now))) {
+  if (session && session.passedSecondFactor && !enrolling) {
     return { of: 'session', sessionId: session.id, left: MAX_WRONG_CODES - session.wrongCodes };
   }
   if (session && enrolling && enrolled.length === 0) {
