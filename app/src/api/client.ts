@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@groupware/core/api';
+import type { SignOutReason } from '@groupware/core/auth';
 import type { BodyOf, Endpoint, ParamsOf, QueryOf, ReplyOf } from '@groupware/core/contract';
 import { MINUTE } from '@groupware/core/time';
 import { create, isAxiosError, isCancel } from 'axios';
@@ -125,14 +126,16 @@ async function requestOnce<Answer>(config: AxiosRequestConfig): Promise<Answer> 
     if (isCancel(cause)) throw cause;
     const error = toRequestError(cause);
     useConnection.setState({ reachable: error.status !== 0 });
-    if (failedWith(error, 'session_invalid')) void dropToken(token);
+    if (failedWith(error, 'session_invalid')) void dropToken(token, error);
     throw error;
   }
 }
 
-async function dropToken(refused: string | null) {
+async function dropToken(refused: string | null, { body }: RequestError) {
   await tokenChange;
-  if (useConnection.getState().token === refused) useConnection.setState({ token: null });
+  if (refused === null || useConnection.getState().token !== refused) return;
+  const endedBecause = (body.reason as SignOutReason | null) ?? 'unknown';
+  useConnection.setState({ token: null, endedBecause });
 }
 
 function toRequestError(cause: unknown): RequestError {

@@ -10,8 +10,8 @@ export const signupQuery = (serverUrl: string) =>
     queryFn: () => call('GET /signup'),
   });
 
-export const createWorkspace = (details: NewWorkspace) =>
-  call('POST /workspaces', { body: details });
+export const createWorkspace = (details: NewWorkspace, idempotencyKey: string) =>
+  call('POST /workspaces', { body: details, idempotencyKey });
 
 // An invite's link grants access, so the list stays off the device.
 export const invitesQuery = pagedQuery(['invites', 'list'], 'GET /invites');

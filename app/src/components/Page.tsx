@@ -1,7 +1,7 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { use } from 'react';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useIsOffline } from '../api/connection';
 import { useUpgradeAdvice } from '../api/serverVersion';
 import { useBottomInset } from '../hooks/useBottomInset';

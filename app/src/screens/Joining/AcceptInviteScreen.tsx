@@ -2,6 +2,7 @@ import type { InvitePreview } from '@groupware/core/onboarding';
 import { acceptInviteSchema } from '@groupware/core/onboarding';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { parseServerUrl, useConnection } from '../../api/connection';
 import { messageOf } from '../../api/errors';
@@ -15,11 +16,13 @@ import { Column } from '../../components/Layout';
 import { Callout } from '../../components/Callout';
 import { Loaded } from '../../components/States';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
+import { lastSignIn } from '../../context/savedSession';
 import { isPhoneBrowser, servedFrom } from '../../helpers/host';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
 import { useEntryByLink } from '../SignIn';
+import { accountIn, useSignInInstead } from './existingAccount';
 import { invitePath } from './invitePath';
 
 export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInvite'>) {
@@ -30,6 +33,10 @@ export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInv
   const agreed = linkedServer === serverUrl;
   const preview = useQuery({ ...invitePreviewQuery(token), enabled: agreed });
   const connect = useMutation({ mutationFn: connectTo });
+  const signInInstead = useSignInInstead();
+  useEffect(() => {
+    if (accountIn(preview.error)) void signInInstead(preview.error);
+  }, [preview.error, signInInstead]);
   const leave = (
     <Button
       kind="plain"
@@ -69,11 +76,16 @@ function JoinPage({
   leave: ReactElement;
 }) {
   const enter = useEntryByLink('/welcome');
+  const signInInstead = useSignInInstead();
   const form = useServerForm({
     schema: acceptInviteSchema,
     defaultValues: { token, name: invite.name ?? '', password: '' },
-    send: acceptInvite,
-    onSaved: enter,
+    async send(details) {
+      // First, since the account may come to exist without this device hearing of it.
+      await lastSignIn.write({ workspaceCode: invite.workspaceCode, email: invite.email });
+      return acceptInvite(details).catch(signInInstead);
+    },
+    onSaved: (answer) => answer && enter(answer),
   });
   const openInApp = () => openURL(`groupware:/${invitePath({ token, server: servedFrom ?? '' })}`);
 

@@ -1,7 +1,7 @@
 import { newWorkspaceSchema } from '@groupware/core/onboarding';
 import { useQuery } from '@tanstack/react-query';
 import { useConnection } from '../../api/connection';
-import { createWorkspace, signupQuery } from '../../api/onboarding';
+import { signupQuery } from '../../api/onboarding';
 import { BrandPage } from '../../components/BrandPage';
 import { Button } from '../../components/Button';
 import { RegionFields } from '../../components/form/RegionFields';
@@ -14,16 +14,18 @@ import { deviceRegion } from '../../helpers/region';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
+import { useFounding } from './useFounding';
 
 export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspace'>) {
   const { begin } = useSession();
   const signup = useQuery(signupQuery(useConnection((connection) => connection.serverUrl)));
-  const closed = signup.data?.open === false;
+  const { found, mayHaveFounded } = useFounding();
+  const closed = signup.data?.open === false && !mayHaveFounded;
   const form = useServerForm({
     schema: newWorkspaceSchema,
     defaultValues: { companyName: '', name: '', email: '', password: '', ...deviceRegion() },
-    send: createWorkspace,
-    onSaved: (signedIn) => begin(signedIn, '/invites'),
+    send: found,
+    onSaved: (signedIn) => signedIn && begin(signedIn, '/invites'),
   });
 
   return (

@@ -12,15 +12,20 @@ import { markInvitesStale } from './listing';
 const inviteUnusable = () =>
   refused('invite_unusable', 'This invite has been used or has expired. Ask for a new one.');
 
+/** Whoever opens the link again may never have seen the workspace's code. */
+const alreadyAccepted = (email: string, workspaceCode: string) =>
+  refused('invite_unusable', 'This invite has been accepted. Sign in.', { email, workspaceCode });
+
 async function openInvite(scope: Scope, token: string) {
   const invite = await scope.db
     .selectFrom('invites')
     .selectAll()
     .where('tokenHash', '=', hashToken(token))
-    .where('acceptedAt', 'is', null)
     .where('expiresAt', '>', scope.now)
     .executeTakeFirstOrThrow(inviteUnusable);
-  return { invite, workspace: await getWorkspace(scope, invite.workspaceId) };
+  const workspace = await getWorkspace(scope, invite.workspaceId);
+  if (invite.acceptedAt !== null) throw alreadyAccepted(invite.email, workspace.code);
+  return { invite, workspace };
 }
 
 export async function previewInvite(scope: Scope, token: string): Promise<InvitePreview> {
@@ -37,6 +42,7 @@ export async function acceptInvite(scope: Visit<Scope>, details: InviteAcceptanc
   return commit(scope, async (work) => {
     // Joining takes turns with whatever changes invites or reporting lines.
     await lockWorkspace(work, workspace.id);
+    await openInvite(work, token);
     const accepted = await work.db
       .updateTable('invites')
       .set({ acceptedAt: work.now })

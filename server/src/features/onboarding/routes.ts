@@ -1,4 +1,5 @@
 import { asDownload } from '../../platform/http/download';
+import { idempotencyKeyOf } from '../../platform/http/idempotency';
 import { publicRoute, route, writeRoute } from '../../platform/http/route';
 import { visit } from '../auth';
 import { isSignupOpen } from '../workspace';
@@ -16,7 +17,7 @@ export const routes = [
 
   publicRoute('POST /workspaces', async (scope, { body, request }) => {
     await scope.platform.rateLimiter.admit(scope, `signup ${request.ip}`);
-    return signUp(visit(scope, request), body);
+    return signUp(visit(scope, request), body, idempotencyKeyOf(request));
   }),
 
   route('GET /invites', (scope, { query }) => listInvites(scope, query)),
