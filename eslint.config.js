@@ -26,7 +26,7 @@ const APP_LAYERS = [
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const outside = (...folders) => ({
-  regex: `(^|/)(${folders.join('|')})(/|$)`,
+  regex: `^(?!\\./)(.*/)?(${folders.join('|')})(/|$)`,
   message: 'Imports point one way: app → core ← server, and features → platform.',
 });
 const above = (layer) => ({

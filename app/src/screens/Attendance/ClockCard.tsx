@@ -1,5 +1,6 @@
 import { isTooRoughToTell } from '@groupware/core/attendance';
 import type { AttendanceToday } from '@groupware/core/attendance';
+import type { WorkSite } from '@groupware/core/workspace';
 import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 import { clockIn, clockOut, watchedTodayQuery } from '../../api/attendance';
@@ -28,25 +29,26 @@ export const ClockCard = () => (
   <Loaded query={useQuery(watchedTodayQuery)}>{(today) => <Clock {...today} />}</Loaded>
 );
 
+/** A clock-in cannot be repeated, so one that a rough location would spoil is asked about first. */
+async function clockInHere(sites: WorkSite[], idempotencyKey: string) {
+  const position = await readPosition();
+  if (position?.accuracy && isTooRoughToTell(position, sites)) {
+    const question = {
+      title: t('attendance.roughTitle'),
+      message: t('attendance.rough', { distance: formatMetres(position.accuracy) }),
+      confirmLabel: t('attendance.clockInAnyway'),
+    };
+    if (!(await confirm(question))) return;
+  }
+  await clockIn(position ?? {}, idempotencyKey);
+}
+
 function Clock({ date, record }: AttendanceToday) {
   const { user, workspace } = useIdentity();
   const refreshes = ['attendance'] as const;
-  const arrive = useAction((_: void, key) => clockInHere(key), { refreshes });
+  const arrive = useAction((_: void, key) => clockInHere(workspace.workSites, key), { refreshes });
   const depart = useAction((_: void, key) => clockOut(key), { refreshes });
   const state = !record ? 'notIn' : record.clockOut ? 'done' : 'working';
-
-  async function clockInHere(idempotencyKey: string) {
-    const position = await readPosition();
-    if (position?.accuracy && isTooRoughToTell(position, workspace.workSites)) {
-      const question = {
-        title: t('attendance.roughTitle'),
-        message: t('attendance.rough', { distance: formatMetres(position.accuracy) }),
-        confirmLabel: t('attendance.clockInAnyway'),
-      };
-      if (!(await confirm(question))) return;
-    }
-    await clockIn(position ?? {}, idempotencyKey);
-  }
 
   async function askToClockOut() {
     const question = {
