@@ -17,36 +17,33 @@ export function FeedTab() {
   const [pickedId, setPickedId] = useState<string>();
   // The user may have left the one that they picked.
   const communityId = communities.find(({ id }) => id === pickedId)?.id;
-  return (
-    <>
-      <Row gap="xs" style={styles.filterBar}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.filters}
-        >
-          {[{ id: undefined, name: t('feed.all') }, ...communities].map(({ id, name }) => (
-            <View key={id ?? 'all'} style={styles.filter}>
-              <ChoiceChip
-                label={name}
-                chosen={id === communityId}
-                onPress={() => setPickedId(id)}
-              />
-            </View>
-          ))}
-        </ScrollView>
-        <IconButton
-          icon="people-outline"
-          color="accent"
-          label={t('feed.communities')}
-          count={communities.reduce((total, { pendingCount }) => total + pendingCount, 0)}
-          onPress={() => navigation.navigate('Communities')}
-        />
-      </Row>
-      <PostList
-        communityId={communityId}
-        onPosted={(post) => communityId && setPickedId(post.communityId)}
+  const filters = (
+    <Row gap="xs" style={styles.filterBar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.filters}
+      >
+        {[{ id: undefined, name: t('feed.all') }, ...communities].map(({ id, name }) => (
+          <View key={id ?? 'all'} style={styles.filter}>
+            <ChoiceChip label={name} chosen={id === communityId} onPress={() => setPickedId(id)} />
+          </View>
+        ))}
+      </ScrollView>
+      <IconButton
+        icon="people-outline"
+        color="accent"
+        label={t('feed.communities')}
+        count={communities.reduce((total, { pendingCount }) => total + pendingCount, 0)}
+        onPress={() => navigation.navigate('Communities')}
       />
-    </>
+    </Row>
+  );
+  return (
+    <PostList
+      bar={filters}
+      communityId={communityId}
+      onPosted={(post) => communityId && setPickedId(post.communityId)}
+    />
   );
 }

@@ -15,11 +15,13 @@ import { useLiveCounts } from './useCounts';
 interface Props {
   /** Absent for all of the user's communities. */
   communityId?: string;
+  /** Stays above the list, where the header scrolls with it. */
+  bar?: ReactNode;
   header?: ReactNode;
   onPosted?: (post: PostSummary) => void;
 }
 
-export function PostList({ communityId, header, onPosted }: Props) {
+export function PostList({ communityId, bar, header, onPosted }: Props) {
   const navigation = useNavigation();
   const query = useInfiniteQuery(postsQuery(communityId));
   const [lastPostedId, setLastPostedId] = useState('');
@@ -35,6 +37,7 @@ export function PostList({ communityId, header, onPosted }: Props) {
   return (
     <MarkupProvider>
       <CreateButton label={t('feed.newPost')} onPress={write} />
+      {bar}
       <PagedList
         // Back to the top after posting, and for another filter.
         key={`${communityId} ${lastPostedId}`}

@@ -45,10 +45,10 @@ export function TodosScreen() {
   const list = { filter: filter ?? {}, onAdd: () => setAdding(true) };
   return (
     <>
-      {filter && <FilterBar onChange={setFilter} />}
       {!selecting && !adding && (
         <CreateButton label={t('todos.quickAdd.open')} onPress={list.onAdd} />
       )}
+      {filter && <FilterBar onChange={setFilter} />}
       <TopTabs
         tabs={[
           { name: 'mine', title: t('todos.tabs.mine'), content: <MyList {...list} /> },
