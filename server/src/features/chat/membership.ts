@@ -18,7 +18,9 @@ const NAMES_IN_LINE = 5;
 
 export const roomJoined = defineEvent<{ roomId: string; userIds: string[] }>('room.joined');
 
-export const roomsLeft = defineEvent<{ roomIds: string[]; userId: string }>('rooms.left');
+export const roomsLeft = defineEvent<{ roomIds: string[]; userId: string; removerId?: string }>(
+  'rooms.left',
+);
 
 export function requireGroup({ type }: StoredRoom, refusal: string) {
   if (type === 'direct') throw refused('direct_room', refusal);
@@ -68,7 +70,7 @@ export async function removeMember(work: Acting<Work>, roomId: string, userId: s
   if (room.ownerId !== work.actor.id) throw forbidden('Only the room’s owner can remove a member.');
   if (userId === room.ownerId) throw refused('owner', 'Leave the room instead.');
   if (!room.memberIds.includes(userId)) throw notFound('member');
-  await remove(work, [room], userId);
+  await remove(work, [room], userId, work.actor.id);
   await postLine(work, room, 'removed', `removed ${(await getUser(work, userId)).name}`);
 }
 
@@ -115,7 +117,7 @@ export const followStaffChanges = [
   userReturned.on((work, { user }) => settleDirectRooms(work, user.id)),
 ];
 
-async function remove(work: Work, rooms: StoredRoom[], userId: string) {
+async function remove(work: Work, rooms: StoredRoom[], userId: string, removerId?: string) {
   const roomIds = rooms.map(({ id }) => id);
   for (const ids of inBatches(roomIds)) {
     await work.db
@@ -124,7 +126,7 @@ async function remove(work: Work, rooms: StoredRoom[], userId: string) {
       .where('roomId', 'in', ids)
       .execute();
   }
-  await work.emit(roomsLeft, { roomIds, userId });
+  await work.emit(roomsLeft, { roomIds, userId, removerId });
   await saveMembers(
     work,
     rooms.map((room) => ({ ...room, memberIds: room.memberIds.filter((id) => id !== userId) })),

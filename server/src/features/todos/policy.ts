@@ -39,6 +39,10 @@ export const isVisibleTo = (todo: StoredTodo, userId: string, listIds: string[])
   audiencesOf(todo).some((id) => id === userId || listIds.includes(id)) &&
   (todo.deletedAt === null || isInCharge(todo, userId));
 
+/** For someone who is known to be a member of the to-do's list, if it has one. */
+export const isSeenByMember = (todo: StoredTodo, userId: string) =>
+  isVisibleTo(todo, userId, todo.listId ? [todo.listId] : []);
+
 const inListOf = (userId: string, condition: Expression<SqlBool>) => sql<SqlBool>`exists (
   select 1 from "todoListMembers" as member join "todoLists" as list on list.id = member."listId"
   where member."listId" = todos."listId" and member."userId" = ${userId}
@@ -98,9 +102,6 @@ export const inSightOf =
       .and(visibleTo(userId));
 
 // Changing a to-do
-
-const isSeenByMember = (todo: StoredTodo, userId: string) =>
-  isVisibleTo(todo, userId, todo.listId ? [todo.listId] : []);
 
 const isArchived = (list: ListFacts | null) => list !== null && list.archivedAt !== null;
 

@@ -64,6 +64,22 @@ test('a group room has one active list, however many start one at once', async (
   await expectStatus(omar.send('PATCH', `/todo-lists/${id}`, { archived: false }), 409);
 });
 
+test.each([
+  ['the list', {}, ({ path }) => path],
+  ['its room', { inRoom: true }, ({ room }) => `/rooms/${room.id}`],
+])(
+  'an owner who removes someone from %s frees their to-dos, and needs no telling',
+  async (_, kind, from) => {
+    const team = await project(server, kind);
+    const { lena, omar, path, add, todos } = team;
+    await add('Posters', { assigneeId: omar.id });
+    await lena.delete(`${from(team)}/members/${omar.id}`);
+    await expectStatus(omar.send('GET', path), 404);
+    expect(await todos()).toMatchObject([{ assigneeId: null }]);
+    expect(await told(lena)).toEqual([]);
+  },
+);
+
 const WAYS_OUT = [
   ['leaves the list', {}, ({ path }, who) => who.delete(`${path}/members/${who.id}`)],
   ['leaves its room', { inRoom: true }, ({ room }, who) => who.post(`/rooms/${room.id}/leave`, {})],

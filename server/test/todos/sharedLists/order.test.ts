@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { atOnce, sharedServer } from '../../support';
 import { statementsOf } from '../../support/statements';
-import { expectStatus, titles } from '../team';
+import { expectStatus } from '../team';
 import { finish, handlesOf, idsOf, pathOf, project } from './project';
 
 const server = await sharedServer();

@@ -86,6 +86,9 @@ async function expectNothingFor(outsider, { list, made, params, fileId }) {
     ]),
     ['POST', '/todos', { title: 'x', listId }],
     ['POST', '/todos/batch', { todos: [{ title: 'x', listId }] }],
+    ['POST', '/todos/quick-add', { text: 'x', listId }],
+    ['POST', `/todos/import?preview=true&listId=${listId}`, Buffer.from('Title\nPlanted')],
+    ['GET', `/todos/export?format=csv&listId=${listId}`],
     ['PATCH', pathOf(own), { listId }],
     ['GET', `${pathOf(own, 'sight')}?listId=${listId}`],
   ]) {

@@ -6,7 +6,7 @@ import { wallClock } from '../../../platform/clock';
 import type { Acting, Work } from '../../../platform/work';
 import { requireColleague } from '../../people';
 import { loadAssignable } from '../lists/moving';
-import { inView, isVisibleTo, permissionsOf } from '../policy';
+import { inView, isSeenByMember, permissionsOf } from '../policy';
 import type { Permission } from '../policy';
 import type { StoredTodo } from '../storage/record';
 import { lockTodos, visibleTodosForUpdate } from '../storage/stored';
@@ -69,7 +69,7 @@ async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Req
   // A repeat's next one, back from the trash, may have been given to someone else.
   const seen = saved
     .map(({ after }) => after)
-    .filter((todo) => isVisibleTo(todo, work.actor.id, todo.listId ? [todo.listId] : []));
+    .filter((todo) => isSeenByMember(todo, work.actor.id));
   const isUndoable = request.action === 'move' || request.action === 'assign';
   const refused = todos.filter((todo) => !isAllowed(todo));
   return {

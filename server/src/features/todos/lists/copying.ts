@@ -72,9 +72,14 @@ export async function copyList(work: Acting<Work>, id: string, { name, startOn }
 
 /** A list's open and done to-dos in their order. Of a repeat, only the first counts. */
 async function templateOf({ db }: Work, listId: string) {
-  const kept = selectTodos(db).where('listId', '=', listId).where('state', 'in', TODO_STATUSES);
-  const rows = await kept
-    .where('id', 'not in', kept.clearSelect().select('nextId').where('nextId', 'is not', null))
+  const firsts = db
+    .selectFrom('todos')
+    .select(({ fn }) => fn.min('id').as('id'))
+    .where('listId', '=', listId)
+    .where('state', 'in', TODO_STATUSES)
+    .groupBy(({ fn }) => fn.coalesce('seriesId', 'id'));
+  const rows = await selectTodos(db)
+    .where('id', 'in', firsts)
     .orderBy('sectionRank')
     .orderBy('orderKey')
     .orderBy('id')

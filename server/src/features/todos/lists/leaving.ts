@@ -28,14 +28,14 @@ export async function removeMember(work: Acting<Work>, listId: string, userId: s
   await depart(work, [list], await getUser(work, userId), work.actor.id);
 }
 
-export const leaveWithRoom = roomsLeft.on(async (work, { roomIds, userId }) => {
+export const leaveWithRoom = roomsLeft.on(async (work, { roomIds, userId, removerId }) => {
   const theirs = await listsWithMember(work, userId).where('roomId', 'is not', null).execute();
   const left = new Set<string | null>(roomIds);
   const lists = await lockLists(
     work,
     theirs.filter(({ roomId }) => left.has(roomId)).map(({ id }) => id),
   );
-  if (lists.length > 0) await depart(work, lists, await getUser(work, userId));
+  if (lists.length > 0) await depart(work, lists, await getUser(work, userId), removerId);
 });
 
 /** A room's list is left with its room. A private one goes to its owner's trash, in case they return. */
