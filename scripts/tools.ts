@@ -24,4 +24,6 @@ export const tools = {
   PostgreSQL: findPostgres(),
   oathtool: find(['oathtool']),
   todoman: find(['todoman']),
+  vdirsyncer: find(['vdirsyncer']),
+  khal: find(['khal']),
 };

@@ -3,6 +3,7 @@ import { approvals } from './features/approvals';
 import { attendance } from './features/attendance';
 import { auth, authenticator } from './features/auth';
 import { calendar } from './features/calendar';
+import { calendarFeed } from './features/calendarFeed';
 import { chat } from './features/chat';
 import { feed } from './features/feed';
 import { files } from './features/files';
@@ -39,6 +40,7 @@ export const groupware = {
     meetings,
     feed,
     calendar,
+    calendarFeed,
     mail,
     approvals,
     attendance,

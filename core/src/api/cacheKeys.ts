@@ -4,7 +4,7 @@
  */
 interface Sections {
   about: 'clock';
-  account: 'lock' | 'factors' | 'devices' | 'activity';
+  account: 'lock' | 'calendarFeed' | 'factors' | 'devices' | 'activity';
   appointments: 'list';
   approvals: 'list' | 'one' | 'waiting';
   attendance: 'today' | 'month' | 'forgotten';

@@ -1,4 +1,5 @@
 import type { PersonRef } from '../people';
+import type { Instant } from '../time';
 
 export interface CalendarEvent {
   id: string;
@@ -20,3 +21,10 @@ export interface CalendarEvent {
 
 /** An all-day event has no start time, so its reminder counts back from this one. */
 export const ALL_DAY_REMINDER_TIME = '09:00';
+
+/** A secret address from which a calendar app reads someone's events and due to-dos. */
+export interface CalendarFeed {
+  createdAt: Instant;
+  /** To the hour. */
+  lastReadAt: Instant | null;
+}

@@ -3,6 +3,7 @@ import { approvalRoutes } from './approvals';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
 import { calendarRoutes } from './calendar';
+import { calendarFeedRoutes } from './calendarFeed';
 import { chatRoutes } from './chat';
 import { feedRoutes } from './feed';
 import { fileRoutes } from './files';
@@ -28,6 +29,7 @@ export const ROUTES = {
   ...attendanceRoutes,
   ...authRoutes,
   ...calendarRoutes,
+  ...calendarFeedRoutes,
   ...chatRoutes,
   ...feedRoutes,
   ...fileRoutes,

@@ -13,6 +13,8 @@ const PUBLIC = [
   'GET /signup',
   // It takes a short-lived signed link, which only someone who may read the file can ask for.
   'GET /files/{id}/download',
+  // It takes the secret of one person's subscription.
+  'GET /calendar.ics',
   'POST /workspaces',
   'POST /invites/preview',
   'POST /invites/accept',

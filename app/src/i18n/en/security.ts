@@ -35,6 +35,21 @@ export const security = {
   keyChanged:
     'This key is new. If you added the earlier one to your authenticator app, delete it there and add this one.',
   keepLast: 'Your company requires a second factor. Add another one before you remove this.',
+  feed: {
+    title: 'Calendar subscription',
+    subscribe: 'Subscribe a calendar app',
+    hint: 'Shows your events and due to-dos in your own calendar.',
+    unused: 'No calendar app has read it yet.',
+    intro:
+      'Add this address to your calendar app as a subscription. It is shown only now. Whoever has it can read the titles, times and places of your events and to-dos.',
+    open: 'Open in calendar app',
+    copy: 'Copy address',
+    noApp: 'No calendar app took it. Copy the address instead.',
+    replace: 'Make a new address',
+    end: 'End the subscription',
+    stops: 'The present address stops working.',
+    ended: 'The subscription has ended',
+  },
   notMe: 'This was not me',
   emailCodesBarred:
     'Their password was reset by e-mail, and e-mail is their only factor, so they need a recovery code. A password link from you lets them use e-mail codes again.',

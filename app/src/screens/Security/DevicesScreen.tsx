@@ -11,6 +11,7 @@ import { PagedList } from '../../components/PagedList';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
+import { CalendarFeedCard } from './CalendarFeedCard';
 
 const ending = () => ({ refreshes: ['account'] as const, success: t('security.signedOut') });
 
@@ -27,14 +28,17 @@ export function DevicesScreen() {
     <PagedList
       query={query}
       header={
-        itemsOf(query.data).length > 1 && (
-          <Button
-            kind="secondary"
-            label={t('security.signOutOthers')}
-            busy={busy}
-            onPress={askToEndOthers}
-          />
-        )
+        <>
+          <CalendarFeedCard />
+          {itemsOf(query.data).length > 1 && (
+            <Button
+              kind="secondary"
+              label={t('security.signOutOthers')}
+              busy={busy}
+              onPress={askToEndOthers}
+            />
+          )}
+        </>
       }
       empty={{ icon: 'phone-portrait-outline' }}
       renderItem={(device) => <DeviceRow {...device} />}

@@ -38,6 +38,8 @@ export const auth: Feature = {
   storedSecret,
 };
 
+export { ownAccountForUpdate } from './accounts';
+export { factorRequired } from './admin/policy';
 export { recoverAdmin } from './admin/resets';
 export { adminRemoved } from './admin/staffChanges';
 export { addressClaimed } from './links/emailChange';
@@ -46,6 +48,7 @@ export { defineMailQueue } from './messages/mailQueue';
 export { tellRoles } from './messages/notifications';
 export { logChanges } from './messages/securityLog';
 export { hashNewPassword } from './passwords/hashing';
+export { signedOutEverywhere } from './revocation';
 export { authenticator } from './sessions/authenticator';
 export { openAccount, openFoundersAccount } from './signIn/admission';
 export { commit, visit } from './visit';

@@ -10,3 +10,5 @@ export const calendar: Feature = {
   jobs: [reminder],
   listeners: [releaseLeaver],
 };
+
+export { listEvents } from './reading';

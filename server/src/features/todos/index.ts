@@ -41,3 +41,4 @@ export { todoMaker } from './transfer/importing';
 export type { ImportedTodo } from './transfer/importing';
 export { Staging } from './transfer/staging';
 export type { StoredTodo } from './storage/record';
+export { listTodos } from './views/reading';

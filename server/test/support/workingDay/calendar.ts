@@ -1,4 +1,5 @@
 import { yearOf } from '@groupware/core/months';
+import { tokenOf } from '../Company';
 import { ask } from './steps';
 
 export async function* planning({ worker, colleague, day }) {
@@ -19,6 +20,14 @@ export async function* planning({ worker, colleague, day }) {
     body: { allDay: true, start: day(2), end: day(3) },
   });
   yield ask(worker, 'DELETE /events/:id', { id });
+}
+
+export async function* subscribing({ guest, newcomer }) {
+  const user = await newcomer();
+  const { url } = yield ask(user, 'POST /me/calendar-feed');
+  yield ask(guest, 'GET /calendar.ics', { query: { token: tokenOf(url) } });
+  yield ask(user, 'GET /me/calendar-feed');
+  yield ask(user, 'DELETE /me/calendar-feed');
 }
 
 export async function* keepingHolidays({ hr, worker, day }) {

@@ -1,6 +1,7 @@
 import type { Workspace } from '@groupware/core/workspace';
 import { momentOf } from '../../../platform/clock';
 import { refused } from '../../../platform/errors';
+import { defineEvent } from '../../../platform/events';
 import { requireFreshSignIn } from '../../../platform/http/access';
 import { defineJob } from '../../../platform/jobs/define';
 import type { Acting, Work } from '../../../platform/work';
@@ -9,6 +10,8 @@ import { startRequiringFactor, workspaceChanged } from '../../workspace';
 import { factorsOf } from '../factors/factors';
 import { logChange } from '../messages/securityLog';
 import { endSessions } from '../sessions/sessions';
+
+export const factorRequired = defineEvent<{ workspaceId: string }>('auth.factor-required');
 
 export const enforcePolicy = workspaceChanged.on(async (work, { before, after, by }) => {
   const acting = { ...work, actor: by };
@@ -52,5 +55,6 @@ async function endPasswordOnlySessions(work: Work, workspaceId: string) {
   await endSessions(work, 'policy', (session) =>
     session('passedSecondFactor', '=', 0).and('userId', 'in', members),
   );
+  await work.emit(factorRequired, { workspaceId });
   await logChange(work, { workspaceId }, 'factor_required');
 }

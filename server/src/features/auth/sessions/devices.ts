@@ -5,6 +5,7 @@ import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/pagi
 import { notFound } from '../../../platform/errors';
 import { markStale } from '../../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../../platform/work';
+import { signedOutEverywhere } from '../revocation';
 import { commit } from '../visit';
 import { endSession, endSessions, isLive, liveAt } from './sessions';
 
@@ -49,4 +50,5 @@ export async function endOtherDevices(work: Acting<Work>) {
   await endSessions(work, 'ended', (session) =>
     session('userId', '=', id).and('id', '!=', sessionId),
   );
+  await work.emit(signedOutEverywhere, { userId: id });
 }

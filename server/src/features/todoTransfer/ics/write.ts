@@ -1,8 +1,8 @@
-import type { Instant } from '@groupware/core/time';
 import { DAY, toInstant } from '@groupware/core/time';
 import type { Step } from '@groupware/core/todos';
 import { parseRule } from '@groupware/core/todos';
-import ICAL from 'ical.js';
+import { moment, serialised, text, verbatim } from '../../../platform/ical';
+import type { Property } from '../../../platform/ical';
 import type { ExportedTodo, TodoExport } from '../../todos';
 import { otherWayRound } from '../alarms';
 import { OWN, PRIORITY_NUMBERS, UID_SUFFIX } from './names';
@@ -11,21 +11,6 @@ import { zoneDefinition } from './zoneDefinition';
 
 /** How far past the last due moment a zone's clock changes are listed, for repeats. */
 const ZONE_REACH = 10 * 365 * DAY;
-
-/** A property in jCal form: its name, parameters, type and values. */
-type Property = [string, Record<string, string>, string, ...unknown[]];
-
-const text = (name: string, value?: string | null): Property[] =>
-  value ? [[name, {}, 'text', value.replace(/\r\n?/g, '\n')]] : [];
-
-/** Written as it is, with nothing escaped. */
-const verbatim = (name: string, value: string): Property => [name, {}, 'unknown', value];
-
-const moment = (name: string, instant: Instant | null): Property[] =>
-  instant ? [[name, {}, 'date-time', `${instant.slice(0, 19)}Z`]] : [];
-
-const serialised = (name: string, properties: Property[], children: unknown[] = []) =>
-  `${new ICAL.Component([name, properties, children]).toString()}\r\n`;
 
 export async function* writeFile(source: TodoExport) {
   const stamp = moment('dtstamp', toInstant(source.scope.now));
