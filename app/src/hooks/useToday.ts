@@ -9,3 +9,7 @@ function everyMinute(check: () => void) {
 
 /** Today on this device; it renders again after midnight. */
 export const useToday = () => useSyncExternalStore(everyMinute, currentDay);
+
+/** The minutes since 1970; it renders again as they pass. */
+export const useMinute = () =>
+  useSyncExternalStore(everyMinute, () => Math.floor(Date.now() / MINUTE));

@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { ConnectionBanner, ScreenFrame } from '../components/Page';
 import { t } from '../i18n';
+import { formatCount } from '../i18n/format';
 import { CalendarTab } from '../screens/Calendar';
 import { ChatTab } from '../screens/Chat';
 import { FeedTab } from '../screens/Feed';
 import { MoreTab } from '../screens/More';
 import { NotificationBell } from '../screens/Notifications';
 import { SecurityBanner } from '../screens/Security';
-import { ServicesTab } from '../screens/Services';
+import { ServicesTab, useNeedsMeCount } from '../screens/Services';
 import type { Palette } from '../styles/palettes';
 import { usePalette } from '../styles/theme';
 import { space, typography } from '../styles/tokens';
@@ -55,6 +56,7 @@ function HomeTabs() {
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   const isWide = useWindowDimensions().width >= RAIL_FROM;
+  const needsMe = useNeedsMeCount();
   const resting = isWide ? 'onHeader' : 'muted';
   return (
     <Tabs.Navigator
@@ -88,6 +90,11 @@ function HomeTabs() {
             title: t(`home.tabs.${name}`),
             // Chat sets its own unread badge, so it is mounted whichever tab opens first.
             lazy: name !== 'Chat',
+            ...(name === 'Services' &&
+              needsMe > 0 && {
+                tabBarBadge: formatCount(needsMe, 99),
+                tabBarAccessibilityLabel: t('home.today.tabLabel', { count: needsMe }),
+              }),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

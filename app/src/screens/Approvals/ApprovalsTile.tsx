@@ -5,9 +5,13 @@ import { ServiceTile } from '../../components/ServiceTile';
 import { t } from '../../i18n';
 import { useOtherRequestCount } from './OtherRequests';
 
+/** Everything that waits for my decision. */
+export const useWaitingCount = () =>
+  (useQuery(waitingApprovalsQuery).data?.count ?? 0) + useOtherRequestCount();
+
 export function ApprovalsTile() {
   const { navigate } = useNavigation();
-  const count = (useQuery(waitingApprovalsQuery).data?.count ?? 0) + useOtherRequestCount();
+  const count = useWaitingCount();
   return (
     <ServiceTile
       title={t('approvals.title')}

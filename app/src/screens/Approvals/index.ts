@@ -3,7 +3,7 @@ import type { Screens } from '../../routing/screens';
 import { ApprovalScreen } from './ApprovalScreen';
 import { ApprovalsScreen } from './ApprovalsScreen';
 
-export { ApprovalsTile } from './ApprovalsTile';
+export { ApprovalsTile, useWaitingCount } from './ApprovalsTile';
 
 declare module '../../routing/screens' {
   interface ScreenParams {

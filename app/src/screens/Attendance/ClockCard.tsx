@@ -1,9 +1,7 @@
-import { isTooRoughToTell } from '@groupware/core/attendance';
 import type { AttendanceToday } from '@groupware/core/attendance';
-import type { WorkSite } from '@groupware/core/workspace';
 import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
-import { clockIn, clockOut, watchedTodayQuery } from '../../api/attendance';
+import { clockOut, watchedTodayQuery } from '../../api/attendance';
 import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -15,13 +13,13 @@ import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIdentity } from '../../context/session';
-import { readPosition } from '../../helpers/location';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
-import { formatMetres, formatMinutes } from '../../i18n/quantities';
+import { formatMinutes } from '../../i18n/quantities';
 import { usePalette } from '../../styles/theme';
 import { useStyles } from './ClockCard.styles';
+import { useClockIn } from './useClockIn';
 
 const STATE_TONES = { notIn: 'muted', working: 'success', done: 'info' } as const;
 
@@ -29,25 +27,10 @@ export const ClockCard = () => (
   <Loaded query={useQuery(watchedTodayQuery)}>{(today) => <Clock {...today} />}</Loaded>
 );
 
-/** A clock-in cannot be repeated, so one that a rough location would spoil is asked about first. */
-async function clockInHere(sites: WorkSite[], idempotencyKey: string) {
-  const position = await readPosition();
-  if (position?.accuracy && isTooRoughToTell(position, sites)) {
-    const question = {
-      title: t('attendance.roughTitle'),
-      message: t('attendance.rough', { distance: formatMetres(position.accuracy) }),
-      confirmLabel: t('attendance.clockInAnyway'),
-    };
-    if (!(await confirm(question))) return;
-  }
-  await clockIn(position ?? {}, idempotencyKey);
-}
-
 function Clock({ date, record }: AttendanceToday) {
   const { user, workspace } = useIdentity();
-  const refreshes = ['attendance'] as const;
-  const arrive = useAction((_: void, key) => clockInHere(workspace.workSites, key), { refreshes });
-  const depart = useAction((_: void, key) => clockOut(key), { refreshes });
+  const arrive = useClockIn();
+  const depart = useAction((_: void, key) => clockOut(key), { refreshes: ['attendance'] });
   const state = !record ? 'notIn' : record.clockOut ? 'done' : 'working';
 
   async function askToClockOut() {

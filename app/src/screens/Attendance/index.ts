@@ -3,6 +3,7 @@ import { AttendanceScreen, MyMonthScreen } from './AttendanceScreen';
 import { PersonAttendanceScreen } from './PersonAttendanceScreen';
 
 export { AttendanceTile } from './AttendanceTile';
+export { ClockInRow, useMayClockIn } from './ClockInRow';
 
 declare module '../../routing/screens' {
   interface ScreenParams {

@@ -2,6 +2,7 @@ import type { Screens } from '../../routing/screens';
 import { EventScreen } from './EventScreen';
 
 export { CalendarTab } from './CalendarTab';
+export { NextEventRow, useNextEvents } from './NextEvents';
 
 declare module '../../routing/screens' {
   interface ScreenParams {

@@ -8,10 +8,12 @@ import { MailTile } from '../Mail';
 import { PayrollTile } from '../Payroll';
 import { OrgChartTile } from '../People';
 import { TodosTile } from '../Todos';
+import { Today } from './Today';
 
 export function ServicesTab() {
   return (
     <Page>
+      <Today />
       <Row wrap gap="md" align="stretch">
         <TodosTile />
         <MailTile />

@@ -1,1 +1,2 @@
 export { ServicesTab } from './ServicesTab';
+export { useNeedsMeCount } from './Today';

@@ -4,6 +4,7 @@ import { TodosScreen } from './TodosScreen';
 import { TrashScreen } from './TrashScreen';
 
 export { DueDuringLeave } from './DueDuringLeave';
+export { DueNowRow, useDueNow, useDueNowCount } from './DueNow';
 export { makeTodoItem } from './fromSource';
 export { TodosBackground } from './TodosBackground';
 export { TodosTile } from './TodosTile';
