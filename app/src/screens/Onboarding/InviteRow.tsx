@@ -13,7 +13,7 @@ import { MailProgressLine } from './MailProgressLine';
 
 const STATUS_TONES = { pending: 'warning', accepted: 'success', expired: 'muted' } as const;
 
-export function InviteRow({ id, email, role, status, link, issuedBy, mail }: Invite) {
+export function InviteRow({ id, email, name, role, status, link, issuedBy, mail }: Invite) {
   const isPending = status === 'pending';
   const resend = useAction(resendInvite, {
     refreshes: ['invites'],
@@ -42,12 +42,12 @@ export function InviteRow({ id, email, role, status, link, issuedBy, mail }: Inv
       { label: t('onboarding.revoke'), icon: 'trash-outline', destructive: true, run: askToRevoke },
     ]);
 
-  const issuer = issuedBy ? ` · ${t('onboarding.issuedBy', { name: issuedBy.name })}` : '';
+  const issuer = issuedBy && t('onboarding.issuedBy', { name: issuedBy.name });
   return (
     <Card flush>
       <ListRow
         title={email}
-        subtitle={t(`people.roles.${role}`) + issuer}
+        subtitle={[name, t(`people.roles.${role}`), issuer].filter(Boolean).join(' · ')}
         trailing={<Chip tone={STATUS_TONES[status]} label={t(`onboarding.status.${status}`)} />}
         onPress={status === 'accepted' ? undefined : openMenu}
         action={
