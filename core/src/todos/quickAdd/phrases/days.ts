@@ -95,7 +95,7 @@ const NEAR_DAY = table<Facts>({
 });
 
 const COUNTED_DAY = either<Facts>(
-  sequence(['in|within', SPAN, 'time?'], ahead),
+  sequence(['in|within|in about', SPAN, 'time?'], ahead),
   sequence(['in', COUNT, POSSESSIVE_UNIT, 'time'], (count, unit) => ahead({ count, unit })),
   sequence([SPAN, 'from now|from today|today'], ahead),
   sequence([SPAN, 'from?', 'tomorrow'], (span) =>

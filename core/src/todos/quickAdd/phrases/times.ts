@@ -127,7 +127,7 @@ export const TIME_PHRASES = either(
   ledBy(CUE, either(CLOCK_TIME, bare('trailing', HOUR))),
   ledBy(table({ for: true }), time('plain', [clockIf(WITH_HALF)])),
   time('firm', [
-    sequence(['in|within', MINUTES_AHEAD, 'time?'], (minutesAhead) => ({ minutesAhead })),
+    sequence(['in|within|in about', MINUTES_AHEAD, 'time?'], (minutesAhead) => ({ minutesAhead })),
     sequence([MINUTES_AHEAD, 'from now'], (minutesAhead) => ({ minutesAhead })),
   ]),
   time('plain', [
