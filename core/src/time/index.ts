@@ -27,8 +27,11 @@ export function isDay(value: string): boolean {
 
 export const isTimeOfDay = (value: string) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 
+/** `Intl` knows abbreviations such as PST, which name no zone in the time zone database. */
+const ABBREVIATION = /^(?!GMT|UCT|[EMH]ST|[CEMW]ET)[A-Z]{2}T$/i;
+
 export function isTimeZone(name: string): boolean {
-  if (!/^[A-Za-z][\w/+-]*$/.test(name)) return false;
+  if (!/^[A-Za-z][\w/+-]*$/.test(name) || ABBREVIATION.test(name)) return false;
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
   } catch {
