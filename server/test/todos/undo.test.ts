@@ -43,7 +43,8 @@ test.each([
   ];
   const { items, undo: token } = await team.change(requestFor(team));
   expect(items).toHaveLength(1);
-  for (const _retry of [1, 2]) await ada.post('/todos/undo', { token });
+  await ada.post('/todos/undo', { token });
+  expect((await ada.post('/todos/undo', { token })).items).toEqual([]);
   expect(await omar.get(path)).toMatchObject(before);
   expect(await lines(ada, path)).toEqual(history);
   const { nextId } = await omar.patch(path, { status: 'done' });

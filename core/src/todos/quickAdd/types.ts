@@ -50,7 +50,7 @@ export interface Chip {
   /** Which of the line's words it takes out of the title. */
   places: number[];
   fields: QuickAddFields;
-  /** Set if it counts only once it is tapped. */
+  /** For a chip that counts only once it is tapped: true until then. */
   isOffer?: boolean;
 }
 

@@ -15,6 +15,12 @@ const ICONS: Record<ChipKind, IconName> = {
   repeat: 'repeat',
 };
 
+/** An offer waits for a tap, so it must not be scrolled out of sight. */
+const offersFirst = (chips: Chip[]) => [
+  ...chips.filter(({ isOffer }) => isOffer !== undefined),
+  ...chips.filter(({ isOffer }) => isOffer === undefined),
+];
+
 interface Props {
   chips: Chip[];
   context: QuickAddContext;
@@ -31,7 +37,7 @@ export const UnderstoodChips = ({ chips, context, onTap }: Props) => (
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={useStyles().chips}
   >
-    {chips.map((chip) => (
+    {offersFirst(chips).map((chip) => (
       <ChoiceChip
         key={chip.keys.join()}
         chosen={!chip.isOffer}

@@ -16,6 +16,15 @@ import { currentDay } from '../../../i18n/format';
 const holidayQueries = () => [0, 1].map((ahead) => holidaysQuery(yearOf(currentDay()) + ahead));
 const peopleQueries = (entries: string[]) => namesToLookUp(entries).map(namesakesQuery);
 
+const deviceClock = () => ({
+  now: Date.now(),
+  timeZone: deviceTimeZone(),
+  wallClock: (moment: number) => ({
+    day: localDay(new Date(moment)),
+    time: localTime(new Date(moment)),
+  }),
+});
+
 export function useQuickAddContext(entries: string[], place: Place) {
   const { workingDays } = useIdentity().workspace;
   const { data: labels } = useQuery(labelsQuery);
@@ -25,12 +34,7 @@ export function useQuickAddContext(entries: string[], place: Place) {
 
   const contextWith = (people: Named[], daysOff: Holiday[], myLists?: Named[]) =>
     ({
-      now: Date.now(),
-      timeZone: deviceTimeZone(),
-      wallClock: (moment) => ({
-        day: localDay(new Date(moment)),
-        time: localTime(new Date(moment)),
-      }),
+      ...deviceClock(),
       isWorkingDay: (day) =>
         workingDays.includes(weekdayOf(day)) && !daysOff.some(({ date }) => date === day),
       people: [...new Map(people.map((person) => [person.id, person])).values()],

@@ -30,7 +30,7 @@ export function PlanCallout({ plans, onPick, after = '' }: Props) {
   return (
     <Column gap="xxs">
       <WarningsCallout warnings={warnings} />
-      {onPick && dayBefore && dayBefore > after && (
+      {onPick && dayBefore !== undefined && dayBefore > after && (
         <Button
           kind="plain"
           icon="arrow-undo-outline"
