@@ -9,7 +9,7 @@ export const imports = {
   showMore: 'Show more',
   ignoredColumns: 'These columns are not imported: %{names}.',
   sheet: 'Sheet',
-  sheetHint: 'One of its %{total} sheets is read at a time',
+  sheetHint: 'Only 1 of %{total} is read',
   dateOrder: 'Order of dates',
   dateOrders: { dmy: 'Day first (31/12)', mdy: 'Month first (12/31)' },
   text: 'How the file reads',
