@@ -32,7 +32,12 @@ export function useImport<Result>(
     else preview.mutate({ name: file.name, bytes: await readWhole(file) });
   });
 
-  const confirm = useAction(({ bytes, ...query }: ChosenFile) => send(bytes, query), { onDone });
+  const confirm = useAction(({ bytes, ...query }: ChosenFile) => send(bytes, query), {
+    onDone(result) {
+      preview.reset();
+      onDone(result);
+    },
+  });
 
   return { file: preview.variables, preview, choose, confirm };
 }

@@ -20,10 +20,7 @@ import { StaffPreview } from './StaffPreview';
 export function StaffImportScreen({ navigation }: ScreenProps<'StaffImport'>) {
   const isAdmin = useIdentity().user.role === 'admin';
   const [done, setDone] = useState<StaffImportResult>();
-  const { file, ...steps } = useImport(importStaff, (result) => {
-    setDone(result);
-    steps.preview.reset();
-  });
+  const { file, ...steps } = useImport(importStaff, setDone);
   if (file) {
     return (
       <ImportReview file={file} {...steps} actionOf={(result) => summaryOf(result, 'will')}>
