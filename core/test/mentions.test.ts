@@ -1,6 +1,7 @@
 import {
   completeMention,
   findMentions,
+  findNamesakes,
   mentionBeingTyped,
   peopleMatching,
 } from '@groupware/core/mentions';
@@ -37,7 +38,11 @@ test.each([
 test.each([
   ['hi @', ''],
   ['hi @Jo', 'Jo'],
-  ['hi @Jo ', null],
+  ['hi @Jo ', 'Jo '],
+  ['hi @Jo van D', 'Jo van D'],
+  ['hi @Jo can you call', null],
+  ['meet @ noon', null],
+  ['hi @Jo\n', null],
   ['ann@exam', null],
 ])('in "%s" the word being typed is %j', (text, word) => {
   expect(mentionBeingTyped(text)).toBe(word);
@@ -51,4 +56,25 @@ test('a name is completed at the caret', () => {
 test('names that start with the word are offered first', () => {
   const offered = peopleMatching('d', [{ name: 'Bo Diaz' }, { name: 'Dee' }, { name: 'Al' }]);
   expect(offered).toEqual([{ name: 'Dee' }, { name: 'Bo Diaz' }]);
+});
+
+test('suggestions survive a space, and end with the name', () => {
+  const sams = [{ name: 'Sam Lee' }, { name: 'Sam Ortiz' }, { name: 'Samira Lee' }];
+  const offered = (word) => peopleMatching(word, sams).map(({ name }) => name);
+  expect(offered('sam ')).toEqual(['Sam Lee', 'Sam Ortiz']);
+  expect(offered('Sam O')).toEqual(['Sam Ortiz']);
+  expect(offered('Sam Ortiz ')).toEqual([]);
+  expect(completeMention('ask @Sam O', 'Sam Ortiz')).toBe('ask @Sam Ortiz ');
+});
+
+test('a name that fits several is told apart from one that was picked or is whole', () => {
+  const sams = [
+    { id: 'a', name: 'Sam Lee' },
+    { id: 'b', name: 'Sam Ortiz' },
+    { id: 'c', name: 'Sam Ortiz' },
+  ];
+  expect(findNamesakes('@sam, look', sams, [])).toEqual(sams);
+  expect(findNamesakes('@Sam Ortiz look', sams, [])).toEqual(sams.slice(1));
+  expect(findNamesakes('@Sam Ortiz look', sams, ['c'])).toEqual([]);
+  expect(findNamesakes('@Sam Lee and @nobody', sams, [])).toEqual([]);
 });

@@ -1,5 +1,13 @@
-import type { NewRoom, ReactionChange, Room, RoomChanges, RoomDetail } from '@groupware/core/chat';
-import { queryOptions } from '@tanstack/react-query';
+import { DEFAULT_PAGE_SIZE } from '@groupware/core/api';
+import type {
+  NewRoom,
+  ReactionChange,
+  Room,
+  RoomAlerts,
+  RoomChanges,
+  RoomDetail,
+} from '@groupware/core/chat';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { offlineError } from './errors';
 import { findListed, pagedQuery } from './paged';
@@ -12,6 +20,33 @@ const LIVE = { ...SAVED_OFFLINE, staleTime: 0 };
 const ROOM_LIST = ['rooms', 'list'] as const;
 
 export const roomsQuery = { ...pagedQuery(ROOM_LIST, 'GET /rooms'), ...LIVE };
+
+/** It names every room of mine, so it also tells which of the cached ones I am no longer in. */
+export const unreadRoomsQuery = queryOptions({
+  queryKey: ['rooms', 'unread'],
+  async queryFn() {
+    const askedAt = Date.now();
+    const answer = await call('GET /rooms/unread');
+    forgetRoomsBut(new Set(answer.rooms.map(({ id }) => id)), askedAt);
+    return answer;
+  },
+  ...LIVE,
+});
+
+/** What was fetched since the question may be of a room that is newer than its answer. */
+function forgetRoomsBut(myIds: Set<unknown>, askedAt: number) {
+  for (const topic of ['rooms', 'messages'] as const) {
+    queryClient.removeQueries({
+      queryKey: [topic],
+      predicate: ({ queryKey: [, id], state }) =>
+        id !== 'list' &&
+        id !== 'unread' &&
+        !myIds.has(id) &&
+        state.data !== undefined &&
+        state.dataUpdatedAt <= askedAt,
+    });
+  }
+}
 
 /** Starts from the list, so that a room never opened before can be written to offline. */
 export const roomQuery = (id: string) =>
@@ -32,6 +67,33 @@ export const messagesQuery = (roomId: string) => ({
   }),
   ...LIVE,
 });
+
+/**
+ * A room's history around one message, paged both ways. A page is named by its highest `seq`, so
+ * the newest may be short or empty, and fills as messages arrive.
+ */
+export const historyQuery = (roomId: string, seq: number) =>
+  infiniteQueryOptions({
+    queryKey: ['messages', roomId, 'around', seq],
+    async queryFn({ pageParam: top }) {
+      const page = await call('GET /rooms/:id/messages', {
+        params: { id: roomId },
+        query: { readBy: 'false', upTo: String(top) },
+      });
+      return { ...page, items: page.items.filter((each) => each.seq > top - DEFAULT_PAGE_SIZE) };
+    },
+    initialPageParam: seq + DEFAULT_PAGE_SIZE / 2,
+    getNextPageParam: (_page, _pages, top) =>
+      top > DEFAULT_PAGE_SIZE ? top - DEFAULT_PAGE_SIZE : null,
+    getPreviousPageParam: ({ items }, _pages, top) =>
+      items[0]?.seq === top ? top + DEFAULT_PAGE_SIZE : null,
+    gcTime: 0,
+  });
+
+export async function findMessage(roomId: string, id: string) {
+  const query = { around: id, limit: '1', readBy: 'false' } as const;
+  return (await call('GET /rooms/:id/messages', { params: { id: roomId }, query })).items[0];
+}
 
 export const roomCollectionQuery = (roomId: string, collection: 'notices' | 'shared') => ({
   ...pagedQuery(['rooms', roomId, collection], `GET /rooms/:id/${collection}`, {
@@ -54,6 +116,12 @@ export const changeRoom = (id: string, changes: RoomChanges) =>
 
 export const addMembers = (id: string, memberIds: string[]) =>
   remember(call('POST /rooms/:id/members', { params: { id }, body: { memberIds } }));
+
+export const removeMember = (id: string, userId: string) =>
+  remember(call('DELETE /rooms/:id/members/:userId', { params: { id, userId } }));
+
+export const chooseAlerts = (id: string, alerts: RoomAlerts) =>
+  remember(call('PATCH /rooms/:id/me', { params: { id }, body: { alerts } }));
 
 export const leaveRoom = (id: string, quiet: boolean) =>
   call('POST /rooms/:id/leave', { params: { id }, body: { quiet } });

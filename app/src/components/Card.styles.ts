@@ -10,6 +10,7 @@ export const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
   },
   padded: { padding: space.lg, gap: space.sm },
+  highlighted: { borderColor: colors.accent, backgroundColor: colors.infoFill },
   divider: { height: 1, marginLeft: space.lg, backgroundColor: colors.border },
   row: {
     flex: 1,

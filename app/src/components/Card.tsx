@@ -10,12 +10,19 @@ interface Props extends PropsWithChildren {
   onPress?: () => unknown;
   /** No padding, for rows that bring their own. */
   flush?: boolean;
+  /** It is what a link led to. */
+  highlighted?: boolean;
 }
 
-export function Card({ onPress, flush, children }: Props) {
+export function Card({ onPress, flush, highlighted, children }: Props) {
   const styles = useStyles();
-  const style = [styles.card, !flush && styles.padded];
-  if (!onPress) return <View style={style}>{children}</View>;
+  const style = [styles.card, !flush && styles.padded, highlighted && styles.highlighted];
+  if (!onPress)
+    return (
+      <View aria-current={highlighted || undefined} style={style}>
+        {children}
+      </View>
+    );
   return (
     <Touchable onPress={() => onPress()} style={style}>
       {children}

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { itemsOf } from '../api/paged';
@@ -21,17 +22,30 @@ interface Props<Item> {
   empty: EmptyStateProps | null;
   skeleton?: ReactNode;
   header?: ReactNode;
+  /** An item to bring into view, once it is in the list. */
+  scrollToId?: string;
 }
 
 /** A cursor-paged list, with its loading, empty and error states and pull to refresh. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>) {
-  const { query, renderItem, empty, skeleton = <CardSkeleton />, header } = props;
+  const { query, renderItem, empty, skeleton = <CardSkeleton />, header, scrollToId } = props;
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchNextPageError } =
     query;
   const [pulled, setPulled] = useState(false);
   const withdrawn = isWithdrawn(error);
   const items = useMemo(() => (withdrawn ? [] : itemsOf(data)), [data, withdrawn]);
   const paddingBottom = useBottomInset() + foot.room;
+
+  const list = useRef<FlashListRef<Item>>(null);
+  const [isDrawn, setDrawn] = useState(scrollToId === undefined);
+  const index = scrollToId === undefined ? -1 : items.findIndex(({ id }) => id === scrollToId);
+  const scrollToItem = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index, viewPosition: 0.3 }),
+  );
+  const reachedId = isDrawn && index >= 0 ? scrollToId : undefined;
+  useEffect(() => {
+    if (reachedId) void scrollToItem();
+  }, [reachedId]);
 
   const whenEmpty = () => {
     if (data && !withdrawn) return empty && <EmptyState {...empty} />;
@@ -46,6 +60,8 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
 
   return (
     <FlashList
+      ref={list}
+      onLoad={() => setDrawn(true)}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { ScreenFrame } from '../components/Page';
 import { useSession } from '../context/session';
+import { tabTitle } from '../helpers/browserTab';
 import { basePath } from '../helpers/host';
 import { guardLastTap } from '../stores/tapGuard';
 import { stackHeaderOptions } from './stackHeader';
@@ -86,6 +87,9 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
       ref={navigationRef}
       theme={navigationTheme(colors)}
       linking={linking}
+      documentTitle={{
+        formatter: (options, route) => tabTitle(String(options?.title ?? route?.name)),
+      }}
       initialState={initialState}
       onStateChange={guardLastTap}
     >

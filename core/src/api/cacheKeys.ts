@@ -30,7 +30,7 @@ interface Sections {
   posts: 'list' | 'one';
   /** By file. */
   previews: string;
-  /** `list`, or by room. */
+  /** `list`, `unread`, or by room. */
   rooms: string;
   security: 'summary' | 'people' | 'person' | 'log';
   /** By server. */

@@ -23,12 +23,11 @@ function idsByName(people: readonly PersonRef[]) {
   return new Map([...first, ...full]);
 }
 
-/** Those of `people` whom a typed `@Name` means beyond doubt. The longest name that fits counts. */
-export function findMentions(text: string, people: readonly PersonRef[]): string[] {
+/** Each `@Name` in a text, with the ids that it may mean. The longest name that fits counts. */
+function* namesIn(text: string, people: readonly PersonRef[]) {
   const typed = comparable(text);
   const ids = idsByName(people);
   const lengths = [...new Set([...ids.keys()].map((name) => name.length))].sort((a, b) => b - a);
-  const mentioned = new Set<string>();
   for (const { index } of typed.matchAll(/@/g)) {
     // Inside a word it is an e-mail address.
     if (continuesWord(typed[index - 1])) continue;
@@ -37,15 +36,26 @@ export function findMentions(text: string, people: readonly PersonRef[]): string
       .filter((length) => length > 0 && !continuesWord(typed[start + length]))
       .map((length) => typed.slice(start, start + length))
       .find((candidate) => ids.has(candidate));
-    const [id, rival] = (name && ids.get(name)) || [];
-    if (id && !rival) mentioned.add(id);
+    if (name) yield [...(ids.get(name) ?? [])];
   }
-  return [...mentioned];
 }
 
-/** What follows the `@` that is being typed before the caret, or null. It may be empty. */
+/** Those of `people` whom a typed `@Name` means beyond doubt. */
+export const findMentions = (text: string, people: readonly PersonRef[]): string[] => [
+  ...new Set([...namesIn(text, people)].filter((ids) => ids.length === 1).flat()),
+];
+
+/** The people behind the first `@Name` that fits several, of whom none was picked from a list. */
+export function findNamesakes(text: string, people: readonly PersonRef[], pickedIds: string[]) {
+  const rivals = [...namesIn(text, people)].find(
+    (ids) => ids.length > 1 && !ids.some((id) => pickedIds.includes(id)),
+  );
+  return people.filter(({ id }) => rivals?.includes(id));
+}
+
+/** What follows the `@` that is being typed before the caret: up to three words, or null. */
 export function mentionBeingTyped(text: string, caret = text.length): string | null {
-  const match = /[@＠]([^\s@＠]{0,50})$/.exec(text.slice(0, caret));
+  const match = /[@＠]((?:[^\s@＠]{1,50} ){0,2}(?:[^\s@＠]{1,50} ?)?)$/.exec(text.slice(0, caret));
   return match && !continuesWord(text[match.index - 1]) ? (match[1] ?? '') : null;
 }
 
@@ -58,7 +68,8 @@ export function completeMention(text: string, name: string, caret = text.length)
 
 /** The people whose name holds what was typed; those whose name starts with it come first. */
 export function peopleMatching<Person extends PersonRef>(word: string, people: readonly Person[]) {
-  const typed = comparable(word);
+  // After a space the name must go on, so one that was just completed is not offered again.
+  const typed = comparable(word) + (word.endsWith(' ') ? ' ' : '');
   return people
     .map((person) => ({ person, position: comparable(person.name).indexOf(typed) }))
     .filter(({ position }) => position >= 0)

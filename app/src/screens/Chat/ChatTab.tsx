@@ -1,13 +1,13 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { roomsQuery } from '../../api/chat';
-import { itemsOf } from '../../api/paged';
+import { roomsQuery, unreadRoomsQuery } from '../../api/chat';
 import { CreateButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
+import { showCountInTab } from '../../helpers/browserTab';
 import { t } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { showUnsentMenu } from './messageMenus';
@@ -20,7 +20,7 @@ export function ChatTab() {
   const navigation = useNavigation();
   const rooms = useInfiniteQuery(roomsQuery);
   const refused = useUnsent().filter(({ refusal }) => refusal !== undefined);
-  useUnreadBadge(itemsOf(rooms.data).reduce((sum, room) => sum + room.unreadCount, 0));
+  useUnreadBadge();
 
   async function startRoom() {
     const room = await askForNewRoom();
@@ -60,7 +60,9 @@ export function ChatTab() {
   );
 }
 
-function useUnreadBadge(count: number) {
+function useUnreadBadge() {
+  const rooms = useQuery(unreadRoomsQuery).data?.rooms ?? [];
+  const count = rooms.reduce((sum, room) => sum + room.unreadCount, 0);
   const navigation = useNavigation();
   useEffect(() => {
     const options: BottomTabNavigationOptions = {
@@ -68,5 +70,7 @@ function useUnreadBadge(count: number) {
       tabBarAccessibilityLabel: count > 0 ? t('chat.tabUnread', { count }) : undefined,
     };
     navigation.setOptions(options);
+    showCountInTab(count);
+    return () => showCountInTab(0);
   }, [navigation, count]);
 }

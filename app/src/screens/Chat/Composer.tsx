@@ -19,6 +19,7 @@ import { stillNamed, usePickedPeople } from '../../hooks/pickedPeople';
 import { useDraft } from '../../hooks/useDraft';
 import { hasHardwareKeyboard } from '../../helpers/keyboard';
 import { t } from '../../i18n';
+import { NamesakeWarning } from './NamesakeWarning';
 import { outbox } from './outbox';
 import { openPollForm } from './PollSheet';
 import { ReplyTarget } from './ReplyTarget';
@@ -44,9 +45,9 @@ export function Composer({ room, ref }: { room: RoomDetail; ref: Ref<ComposerHan
   const input = useRef<TextInput>(null);
   const form = useForm({ defaultValues: EMPTY });
   const draft = useDraft(form, EMPTY, { draft: `room/${room.id}` });
-  const [text, attachmentIds, replyToId] = useWatch({
+  const [text, chosen, attachmentIds, replyToId] = useWatch({
     control: form.control,
-    name: ['text', 'attachmentIds', 'replyToId'],
+    name: ['text', 'picked', 'attachmentIds', 'replyToId'],
   });
   const pickPerson = usePickedPeople(form, text);
   const [caret, setCaret] = useState<number>();
@@ -86,6 +87,7 @@ export function Composer({ room, ref }: { room: RoomDetail; ref: Ref<ComposerHan
         people={room.members.filter(({ id }) => id !== myId)}
         onPick={complete}
       />
+      <NamesakeWarning text={text} members={room.members} picked={chosen} />
       <DraftStatus draft={draft} />
       {replyToId !== null && (
         <ReplyTarget

@@ -5,6 +5,8 @@ export const AVATAR_SIZE = 32;
 
 export const useStyles = themedStyles((colors) => ({
   entry: { gap: space.xxs, paddingTop: space.xs },
+  linked: { paddingBottom: space.xs, borderRadius: radius.card, backgroundColor: colors.infoFill },
+  rule: { flex: 1, height: 1, backgroundColor: colors.accent },
   line: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   sender: { paddingTop: space.sm },
   indented: { paddingLeft: AVATAR_SIZE + space.sm },

@@ -4,13 +4,16 @@ import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Column } from '../../components/Layout';
 import { LinkedText } from '../../components/LinkedText';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import { useStyles } from './Message.styles';
 import { PollCard } from './PollCard';
+import { useShowMessage } from './useShowMessage';
 import { describe } from './wording';
 
 export function MessageContent({ message }: { message: Message }) {
   const styles = useStyles();
+  const showMessage = useShowMessage(message.roomId);
   const { text, replyTo, poll, attachments, editedAt } = message;
   if (message.deleted) {
     return (
@@ -21,7 +24,11 @@ export function MessageContent({ message }: { message: Message }) {
   }
   return (
     <Column gap="xs">
-      {replyTo && <Quote message={replyTo} />}
+      {replyTo && (
+        <Touchable role="link" onPress={() => showMessage(replyTo.id)}>
+          <Quote message={replyTo} />
+        </Touchable>
+      )}
       {text !== '' && <LinkedText>{text}</LinkedText>}
       {poll && <PollCard poll={poll} />}
       {attachments.length > 0 && <AttachmentList files={attachments} />}

@@ -1,18 +1,15 @@
 import { readersOf } from '@groupware/core/chat';
 import type { Message, MessageExcerpt, RoomDetail } from '@groupware/core/chat';
 import { FlashList } from '@shopify/flash-list';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
-import { messagesQuery } from '../../api/chat';
-import { itemsOf } from '../../api/paged';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { Column } from '../../components/Layout';
-import { EmptyState, ErrorState, Skeletons } from '../../components/States';
-import { t } from '../../i18n';
-import { forgetOlderMessages } from './liveCache';
+import { ErrorState } from '../../components/States';
+import { LatestButton } from './LatestButton';
 import { MessageRow, UnsentRow } from './MessageRow';
-import { useUnsent } from './outbox';
 import type { Unsent } from './outbox';
 import { useStyles } from './Room.styles';
+import type { Anchor } from './useAnchor';
 import { useMarkRead } from './useMarkRead';
 import { useStayAtEnd } from './useStayAtEnd';
 
@@ -20,45 +17,58 @@ type Entry = Message | Unsent;
 
 const isStored = (entry: Entry | undefined): entry is Message => Boolean(entry && 'seq' in entry);
 
-const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const KEEP_THE_PLACE = { startRenderingFromBottom: true };
+const FOLLOW_THE_END = { ...KEEP_THE_PLACE, autoscrollToBottomThreshold: 0.2 };
+
+/** A message is seen once all of it is on screen, or it fills this much of the list. */
+const SEEN = { viewAreaCoveragePercentThreshold: 25 };
 
 interface Props {
   room: RoomDetail;
+  /** Its next page is older, and its previous page newer. */
+  pages: UseInfiniteQueryResult<unknown>;
+  /** Oldest first. */
+  messages: Message[];
+  unsent: Unsent[];
+  /** Of the room, which `messages` may stop short of. */
+  lastSeq: number;
+  start: Anchor['at'];
+  marksRead: boolean;
+  /** Given while it shows earlier history. */
+  leaveHistory?: () => void;
   onReply: (message: MessageExcerpt) => void;
 }
 
 /** Oldest at the top, and under the newest whatever is still in the outbox. */
-export function MessageList({ room, onReply }: Props) {
+export function MessageList(props: Props) {
+  const { room, pages, messages, unsent, lastSeq, start, marksRead, leaveHistory, onReply } = props;
   const styles = useStyles();
-  const query = useInfiniteQuery(messagesQuery(room.id));
-  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchNextPageError } = query;
-  const outgoing = useUnsent();
-  const entries = useMemo<Entry[]>(() => {
-    const stored = itemsOf(data).reverse();
-    const confirmed = new Set(stored.map(({ clientId }) => clientId));
-    const unsent = outgoing.filter((m) => m.roomId === room.id && !confirmed.has(m.clientId));
-    return [...stored, ...unsent];
-  }, [data, outgoing, room.id]);
+  const stopsShort = (messages.at(-1)?.seq ?? 0) < lastSeq;
+  const entries = useMemo<Entry[]>(
+    () => (stopsShort ? messages : [...messages, ...unsent]),
+    [messages, unsent, stopsShort],
+  );
+  const { list, onScroll, onLayout } = useStayAtEnd<Entry>(
+    !start,
+    unsent.at(-1)?.clientId,
+    goToEnd,
+  );
+  const [lowestShown, setLowestShown] = useState<Message>();
+  useMarkRead(room, marksRead ? lowestShown : undefined);
 
-  useMarkRead(room, data?.pages[0]?.items[0]);
-  useEffect(() => () => forgetOlderMessages(room.id), [room.id]);
-  const { list, onScroll, onLayout } = useStayAtEnd<Entry>(outgoing.at(-1)?.clientId);
-
-  async function loadOlder() {
-    if (!hasNextPage || isFetchNextPageError) return;
-    if (query.isRefetching) await refetch({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
+  function goToEnd() {
+    if (leaveHistory) leaveHistory();
+    else void list.current?.scrollToEnd();
   }
 
-  if (entries.length === 0) {
-    return (
-      <Column grow padding="xl" justify="center">
-        {data && <EmptyState icon="chatbubble-outline" hint={t('chat.firstMessageHint')} />}
-        {!data && (error ? <ErrorState error={error} retry={refetch} /> : <Skeletons />)}
-      </Column>
-    );
+  /** Waits for a refresh that is under way, which fetching a page would otherwise cancel. */
+  async function load(fetchPage: typeof pages.fetchNextPage) {
+    if (pages.isFetching) await pages.refetch({ cancelRefetch: false });
+    await fetchPage({ cancelRefetch: false });
   }
 
+  const startIndex = start ? messages.findIndex(({ seq }) => seq >= start.seq) : -1;
+  const failure = (retry: () => unknown) => <ErrorState error={pages.error} retry={retry} />;
   return (
     <Column grow onLayout={onLayout}>
       <FlashList
@@ -66,6 +76,7 @@ export function MessageList({ room, onReply }: Props) {
         ref={list}
         testID="messages"
         data={entries}
+        initialScrollIndex={startIndex < 0 ? undefined : startIndex}
         keyExtractor={(entry) => (isStored(entry) ? entry.id : entry.clientId)}
         getItemType={(entry) => (isStored(entry) ? entry.kind : 'unsent')}
         renderItem={({ item, index }) => {
@@ -75,21 +86,44 @@ export function MessageList({ room, onReply }: Props) {
             <MessageRow
               message={item}
               previous={isStored(previous) ? previous : undefined}
+              mark={item.seq === start?.seq ? start.mark : undefined}
               unreadBy={room.members.length - readersOf(item, room.members).length}
               isNotice={room.noticeIds.includes(item.id)}
               onReply={onReply}
             />
           );
         }}
-        ListHeaderComponent={
-          isFetchNextPageError ? <ErrorState error={error} retry={fetchNextPage} /> : null
+        ListHeaderComponent={pages.isFetchNextPageError ? failure(pages.fetchNextPage) : null}
+        ListFooterComponent={
+          pages.isFetchPreviousPageError ? failure(pages.fetchPreviousPage) : null
         }
-        maintainVisibleContentPosition={FOLLOW_THE_END}
+        maintainVisibleContentPosition={stopsShort ? KEEP_THE_PLACE : FOLLOW_THE_END}
         onStartReachedThreshold={1}
-        onStartReached={loadOlder}
+        onStartReached={() =>
+          pages.hasNextPage && !pages.isFetchNextPageError && load(pages.fetchNextPage)
+        }
+        onEndReachedThreshold={1}
+        onEndReached={() =>
+          pages.hasPreviousPage && !pages.isFetchPreviousPageError && load(pages.fetchPreviousPage)
+        }
+        viewabilityConfig={SEEN}
+        onViewableItemsChanged={({ viewableItems }) => {
+          const lowest = viewableItems
+            .map(({ item }) => item)
+            .filter(isStored)
+            .at(-1);
+          if (lowest) setLowestShown(lowest);
+        }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
+      {lowestShown && (
+        <LatestButton
+          below={lastSeq - lowestShown.seq}
+          unread={lastSeq - Math.max(room.readSeq, lowestShown.seq)}
+          onPress={goToEnd}
+        />
+      )}
     </Column>
   );
 }

@@ -21,6 +21,8 @@ import { describeUnsent } from './wording';
 interface Props {
   message: Message;
   previous: Message | undefined;
+  /** Why the list opened at it. */
+  mark?: 'linked' | 'unread';
   /** How many members have not read it. */
   unreadBy: number;
   isNotice: boolean;
@@ -29,20 +31,32 @@ interface Props {
 
 const dayOf = ({ createdAt }: Message) => localDay(new Date(createdAt));
 
-export const MessageRow = memo(function MessageRow({ previous, ...props }: Props) {
+export const MessageRow = memo(function MessageRow({ previous, mark, ...props }: Props) {
   const styles = useStyles();
   const { message } = props;
   const startsDay = !previous || dayOf(previous) !== dayOf(message);
   const continuesRun =
-    !startsDay && previous.kind === 'text' && previous.senderId === message.senderId;
+    !startsDay && !mark && previous.kind === 'text' && previous.senderId === message.senderId;
   return (
-    <View style={styles.entry}>
+    <View
+      aria-current={mark === 'linked' || undefined}
+      style={[styles.entry, mark === 'linked' && styles.linked]}
+    >
       {startsDay && (
         <View style={styles.line}>
           <Text role="heading" variant="label" color="muted">
             {formatRelativeDay(dayOf(message))}
           </Text>
         </View>
+      )}
+      {mark === 'unread' && (
+        <Row>
+          <View style={styles.rule} />
+          <Text variant="label" color="accent">
+            {t('chat.firstUnread')}
+          </Text>
+          <View style={styles.rule} />
+        </Row>
       )}
       {message.kind === 'text' ? (
         <Bubble {...props} continuesRun={continuesRun} />

@@ -12,6 +12,8 @@ import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
 import { showError } from '../../stores/toast';
 import { toggleOption, useOptionsWithMyVote } from './pendingVotes';
+import { useMemberNames } from './useMemberNames';
+import { listNames } from './wording';
 
 function everySecond(check: () => void) {
   const timer = setInterval(check, SECOND);
@@ -26,7 +28,9 @@ export function PollCard({ poll }: { poll: Poll }) {
   const myId = useIdentity().user.id;
   const options = useOptionsWithMyVote(poll, myId);
   const closed = useIsClosed(poll);
-  const voters = new Set(options.flatMap(({ votes }) => votes)).size;
+  const voterIds = options.flatMap(({ votes }) => votes);
+  const voters = new Set(voterIds).size;
+  const named = useMemberNames(poll.roomId, voterIds);
 
   const rule = t(multi ? 'chat.chooseAny' : 'chat.chooseOne');
   const deadline = closesAt && t('chat.closesAt', { when: formatInstant(closesAt) });
@@ -34,7 +38,9 @@ export function PollCard({ poll }: { poll: Poll }) {
     <Column gap="xs">
       <Text variant="strong">{poll.question}</Text>
       <Text variant="caption" color="muted">
-        {closed ? t('chat.pollClosed') : [rule, deadline].filter(Boolean).join(' · ')}
+        {closed
+          ? t('chat.pollClosed')
+          : [rule, t('chat.notSecret'), deadline].filter(Boolean).join(' · ')}
       </Text>
       {options.map(({ id, label, votes }) => {
         const checked = votes.includes(myId);
@@ -60,6 +66,11 @@ export function PollCard({ poll }: { poll: Poll }) {
                 </Text>
               </Row>
               <ProgressBar label={label} fraction={votes.length / (voters || 1)} />
+              {votes.length > 0 && (
+                <Text variant="caption" color="muted">
+                  {listNames(votes.map(named))}
+                </Text>
+              )}
             </Column>
           </Touchable>
         );

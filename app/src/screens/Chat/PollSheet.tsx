@@ -1,4 +1,4 @@
-import { MAX_POLL_OPTIONS, newPollSchema } from '@groupware/core/chat';
+import { isClosed, MAX_POLL_OPTIONS, newPollSchema } from '@groupware/core/chat';
 import { DAY, HOUR, toInstant } from '@groupware/core/time';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,26 +9,50 @@ import { TextField } from '../../components/form/TextFields';
 import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
+import { formatInstant } from '../../i18n/format';
 import { outbox } from './outbox';
+import type { Unsent } from './outbox';
 
 const MIN_OPTIONS = 2;
 
-const closingTimes = () => [
+/** A poll that is being mended keeps its closing time, unless that has passed. */
+const closingTimes = (closesAt: string | null = null) => [
+  ...(closesAt && !isClosed({ closesAt }, Date.now())
+    ? [{ value: closesAt, label: formatInstant(closesAt) }]
+    : []),
   { value: null, label: t('chat.closing.never') },
   { value: toInstant(Date.now() + HOUR), label: t('chat.closing.hour') },
   { value: toInstant(Date.now() + DAY), label: t('chat.closing.day') },
   { value: toInstant(Date.now() + 7 * DAY), label: t('chat.closing.week') },
 ];
 
-export const openPollForm = (roomId: string) =>
-  present((close) => <PollSheet roomId={roomId} close={close} />);
+/** With `queued`, the new poll takes the place of that one in the outbox. */
+export const openPollForm = (roomId: string, queued?: Unsent) =>
+  present((close) => <PollSheet roomId={roomId} queued={queued} close={close} />);
 
-function PollSheet({ roomId, close }: { roomId: string; close: () => void }) {
-  const [closings] = useState(closingTimes);
+function PollSheet({
+  roomId,
+  queued,
+  close,
+}: {
+  roomId: string;
+  queued?: Unsent;
+  close: () => void;
+}) {
+  const [closings] = useState(() => closingTimes(queued?.poll?.closesAt));
   const form = useServerForm({
     schema: newPollSchema,
-    defaultValues: { question: '', options: ['', ''], multi: false, closesAt: null },
-    send: (poll) => Promise.resolve(outbox.add({ roomId, text: '', poll })),
+    defaultValues: {
+      question: '',
+      options: ['', ''],
+      multi: false,
+      ...queued?.poll,
+      closesAt: closings[0]?.value,
+    },
+    send(poll) {
+      if (queued) outbox.discard(queued);
+      return Promise.resolve(outbox.add({ roomId, text: '', poll }));
+    },
     onSaved: () => close(),
   });
   const options = useWatch({ control: form.control, name: 'options' });

@@ -1,7 +1,9 @@
 import { excerptOf } from '@groupware/core/chat';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { messagesQuery } from '../../api/chat';
-import { itemsOf } from '../../api/paged';
+import type { Message } from '@groupware/core/chat';
+import { notifyManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { findListed } from '../../api/paged';
+import { queryClient } from '../../api/queryClient';
 import { IconButton } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -14,10 +16,14 @@ interface Props {
   onCancel: () => void;
 }
 
+const onCacheChange = (listener: () => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
+
 /** Quotes from the room, not from the draft, so that what has been edited or deleted stays so. */
 export function ReplyTarget({ roomId, id, onCancel }: Props) {
-  const { data } = useInfiniteQuery({ ...messagesQuery(roomId), enabled: false });
-  const message = itemsOf(data).find((each) => each.id === id);
+  const message = useSyncExternalStore(onCacheChange, () =>
+    findListed<Message>(['messages', roomId], id),
+  );
   return (
     <Row>
       <Column grow>

@@ -1,13 +1,15 @@
-import type { RoomDetail } from '@groupware/core/chat';
+import { ROOM_ALERTS } from '@groupware/core/chat';
+import type { RoomAlerts, RoomDetail } from '@groupware/core/chat';
 import { useNavigation } from '@react-navigation/native';
-import { addMembers, changeRoom } from '../../api/chat';
+import { addMembers, changeRoom, chooseAlerts } from '../../api/chat';
 import { HeaderButton } from '../../components/Button';
 import { pickPeople } from '../../components/overlays/peoplePicker';
 import { chooseOne, showMenu } from '../../components/overlays/prompts';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { openRename, showMembers } from './RoomSheets';
+import { showMembers } from './PeopleSheets';
+import { openRename } from './RoomSheets';
 import { useLeaveRoom } from './useLeaveRoom';
 
 /** The buttons in a room's header. */
@@ -20,6 +22,13 @@ export function RoomActions({ room }: { room: RoomDetail }) {
   const handOver = useAction((ownerId: string) => changeRoom(id, { ownerId }), {
     success: t('chat.handedOver'),
   });
+  const setAlerts = useAction((alerts: RoomAlerts) => chooseAlerts(id, alerts));
+
+  async function pickAlerts() {
+    const options = ROOM_ALERTS.map((value) => ({ value, label: t(`chat.alerts.${value}`) }));
+    const chosen = await chooseOne(t('chat.alertsTitle'), options, room.alerts);
+    if (chosen) setAlerts.run(chosen.value);
+  }
 
   async function pickNewcomers() {
     const people = await pickPeople({ title: t('chat.addMembers'), excluded: memberIds });
@@ -44,6 +53,14 @@ export function RoomActions({ room }: { room: RoomDetail }) {
       },
       isGroup && { label: t('chat.addMembers'), icon: 'person-add-outline', run: pickNewcomers },
       {
+        label: t('chat.said', {
+          name: t('chat.alertsTitle'),
+          text: t(`chat.alerts.${room.alerts}`),
+        }),
+        icon: 'notifications-outline',
+        run: pickAlerts,
+      },
+      {
         label: t('chat.notices'),
         icon: 'megaphone-outline',
         run: () => navigation.navigate('RoomNotices', { id }),
@@ -61,11 +78,13 @@ export function RoomActions({ room }: { room: RoomDetail }) {
 
   return (
     <>
-      <HeaderButton
-        icon="videocam-outline"
-        label={t('meetings.start')}
-        onPress={() => navigation.navigate('Meeting', { id })}
-      />
+      {!room.closed && (
+        <HeaderButton
+          icon="videocam-outline"
+          label={t('meetings.start')}
+          onPress={() => navigation.navigate('Meeting', { id })}
+        />
+      )}
       <HeaderButton icon="ellipsis-vertical" label={t('chat.roomMenu')} onPress={openMenu} />
     </>
   );

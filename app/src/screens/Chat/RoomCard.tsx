@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Avatar } from '../../components/Avatar';
 import { CountBadge } from '../../components/CountBadge';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
@@ -29,6 +30,11 @@ export function RoomCard({ room }: { room: Room }) {
               <Text variant="strong" numberOfLines={1} grow>
                 {room.title}
               </Text>
+              {room.alerts === 'none' && (
+                <Column role="img" aria-label={t('chat.muted')}>
+                  <Icon name="volume-mute-outline" size={16} />
+                </Column>
+              )}
               {lastMessage && (
                 <Text variant="caption" color="muted">
                   {formatWhen(lastMessage.createdAt)}

@@ -3,22 +3,34 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 import { roomQuery } from '../../api/chat';
 import { isWithdrawn } from '../../api/queryClient';
+import { Callout } from '../../components/Callout';
+import { Dock } from '../../components/Dock';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { useHeader } from '../../hooks/useHeader';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
 import { Composer } from './Composer';
 import type { ComposerHandle } from './Composer';
-import { MessageList } from './MessageList';
 import { NoticeBar } from './NoticeBar';
 import { RoomActions } from './RoomActions';
+import { Timeline } from './Timeline';
 import { TypingLine } from './TypingLine';
+import type { RoomLink } from './useAnchor';
 
 export function RoomScreen({ route }: ScreenProps<'Room'>) {
   const query = useQuery(roomQuery(route.params.id));
   const room = isWithdrawn(query.error) ? undefined : query.data;
   useHeader({ title: room?.title, actions: room && <RoomActions room={room} /> });
-  if (room) return <Conversation key={room.id} room={room} />;
+  if (room)
+    return (
+      <Conversation
+        key={room.id}
+        room={room}
+        isRoomSettled={!query.isFetching}
+        link={route.params}
+      />
+    );
   return (
     <Page>
       <Loaded query={query}>{() => null}</Loaded>
@@ -26,15 +38,22 @@ export function RoomScreen({ route }: ScreenProps<'Room'>) {
   );
 }
 
-function Conversation({ room }: { room: RoomDetail }) {
+function Conversation(props: { room: RoomDetail; isRoomSettled: boolean; link: RoomLink }) {
+  const { room } = props;
   const composer = useRef<ComposerHandle>(null);
   const replyTo = useCallback(({ id }: MessageExcerpt) => composer.current?.replyTo(id), []);
   return (
     <>
       {room.noticeIds.length > 0 && <NoticeBar roomId={room.id} />}
-      <MessageList room={room} onReply={replyTo} />
+      <Timeline {...props} onReply={replyTo} />
       <TypingLine room={room} />
-      <Composer room={room} ref={composer} />
+      {room.closed ? (
+        <Dock>
+          <Callout>{t('chat.hasLeft', { name: room.title })}</Callout>
+        </Dock>
+      ) : (
+        <Composer room={room} ref={composer} />
+      )}
     </>
   );
 }

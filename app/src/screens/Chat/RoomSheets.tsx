@@ -1,15 +1,10 @@
 import { newRoomSchema, roomChangesSchema } from '@groupware/core/chat';
-import type { Room, RoomDetail } from '@groupware/core/chat';
+import type { Room } from '@groupware/core/chat';
 import { changeRoom, createRoom } from '../../api/chat';
-import { Avatar } from '../../components/Avatar';
-import { Chip } from '../../components/Chips';
-import { Section } from '../../components/Card';
 import { PeopleField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { ListRow } from '../../components/ListRow';
 import { present } from '../../stores/overlays';
-import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
@@ -50,21 +45,3 @@ function RenameSheet({ room, close }: { room: Room; close: () => void }) {
     </FormSheet>
   );
 }
-
-export const showMembers = ({ members, ownerId, type }: RoomDetail) =>
-  present((close) => (
-    <BottomSheet title={t('chat.members')} onClose={close}>
-      <Section>
-        {members.map(({ id, name }) => (
-          <ListRow
-            key={id}
-            title={name}
-            leading={<Avatar name={name} />}
-            trailing={
-              type === 'group' && id === ownerId && <Chip label={t('chat.owner')} tone="accent" />
-            }
-          />
-        ))}
-      </Section>
-    </BottomSheet>
-  ));

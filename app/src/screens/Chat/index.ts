@@ -8,7 +8,7 @@ export { ChatTab } from './ChatTab';
 
 declare module '../../routing/screens' {
   interface ScreenParams {
-    Room: { id: string };
+    Room: { id: string; message?: string };
     RoomNotices: { id: string };
     RoomShared: { id: string };
   }

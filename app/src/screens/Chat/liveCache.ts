@@ -1,7 +1,13 @@
 import { excerptOf } from '@groupware/core/chat';
-import type { Message, Poll, Room, RoomDetail } from '@groupware/core/chat';
+import type { Message, Poll, Room, RoomDetail, UnreadRooms } from '@groupware/core/chat';
 import type { QueryKey } from '@tanstack/react-query';
-import { messagesQuery, roomQuery, roomCollectionQuery, roomsQuery } from '../../api/chat';
+import {
+  messagesQuery,
+  roomQuery,
+  roomCollectionQuery,
+  roomsQuery,
+  unreadRoomsQuery,
+} from '../../api/chat';
 import { itemsOf, withItems } from '../../api/paged';
 import type { Paged } from '../../api/paged';
 import { queryClient, refresh } from '../../api/queryClient';
@@ -30,16 +36,47 @@ const withFirstPage = <Item>(data: Paged<Item>, change: (items: Item[]) => Item[
   pages: data.pages.map((page, index) => (index ? page : { ...page, items: change(page.items) })),
 });
 
+const historiesOf = (roomId: string) =>
+  queryClient.getQueryCache().findAll({ queryKey: ['messages', roomId, 'around'] });
+
+/** Every cached list that may hold one of a room's messages. */
+const listsOf = (roomId: string) => [
+  messagesQuery(roomId),
+  roomCollectionQuery(roomId, 'notices'),
+  roomCollectionQuery(roomId, 'shared'),
+  ...historiesOf(roomId),
+];
+
+function patchUnread(
+  roomId: string,
+  change: (room: UnreadRooms['rooms'][number]) => Partial<typeof room>,
+) {
+  patch<UnreadRooms>(unreadRoomsQuery, ({ rooms }) => ({
+    rooms: rooms.map((room) => (room.id === roomId ? { ...room, ...change(room) } : room)),
+  }));
+}
+
 export function addMessage(message: Message, myId: string) {
   patch<Paged<Message>>(messagesQuery(message.roomId), (data) => {
     if (itemsOf(data).some(({ id }) => id === message.id)) return undefined;
     return withFirstPage(data, (items) => [message, ...items].sort((a, b) => b.seq - a.seq));
   });
+  for (const history of historiesOf(message.roomId)) {
+    patch<Paged<Message>>(history, (data) => {
+      const followsOn = itemsOf(data)[0]?.seq === message.seq - 1;
+      if (!followsOn || message.seq > Number(data.pageParams[0])) return undefined;
+      return withFirstPage(data, (items) => [message, ...items]);
+    });
+  }
+  const added = message.senderId === myId ? 0 : 1;
+  patchUnread(message.roomId, ({ lastSeq, unreadCount }) =>
+    lastSeq < message.seq ? { lastSeq: message.seq, unreadCount: unreadCount + added } : {},
+  );
   patch<Paged<Room>>(roomsQuery, (data) => {
     const room = itemsOf(data).find(({ id }) => id === message.roomId);
-    if (!room) return void refresh('rooms', 'list');
+    if (!room) return void Promise.all([refresh('rooms', 'list'), refresh('rooms', 'unread')]);
     if ((room.lastMessage?.seq ?? 0) >= message.seq) return undefined;
-    const unreadCount = room.unreadCount + (message.senderId === myId ? 0 : 1);
+    const unreadCount = room.unreadCount + added;
     const latest = { ...room, unreadCount, lastMessage: excerptOf(message) };
     const others = withItems(data, (rooms) => rooms.filter((other) => other !== room));
     return others && withFirstPage(others, (rooms) => [latest, ...rooms]);
@@ -48,17 +85,20 @@ export function addMessage(message: Message, myId: string) {
 
 export function replaceMessage(changed: Message) {
   const excerpt = excerptOf(changed);
-  patchItems<Message>(messagesQuery(changed.roomId), (message) => {
-    if (message.id === changed.id) return changed;
-    return message.replyToId === changed.id ? { ...message, replyTo: excerpt } : message;
-  });
-  patchItems<Room>(roomsQuery, (room) =>
-    room.lastMessage?.id === changed.id ? { ...room, lastMessage: excerpt } : room,
-  );
+  for (const list of listsOf(changed.roomId)) {
+    patchItems<Message>(list, (message) => {
+      if (message.id === changed.id) return changed;
+      return message.replyToId === changed.id ? { ...message, replyTo: excerpt } : message;
+    });
+  }
+  const withExcerpt = <Shown extends Room>(room: Shown) =>
+    room.lastMessage?.id === changed.id ? { ...room, lastMessage: excerpt } : room;
+  patchItems<Room>(roomsQuery, withExcerpt);
+  patch<RoomDetail>(roomQuery(changed.roomId), withExcerpt);
 }
 
 export function replacePoll(poll: Poll) {
-  for (const list of [messagesQuery(poll.roomId), roomCollectionQuery(poll.roomId, 'notices')]) {
+  for (const list of listsOf(poll.roomId)) {
     patchItems<Message>(list, (message) =>
       message.pollId === poll.id ? { ...message, poll } : message,
     );
@@ -69,16 +109,25 @@ export function moveReadPosition(mark: LiveEvents['message.read'], myId: string)
   const { roomId, userId, seq } = mark;
   patch<RoomDetail>(roomQuery(roomId), (room) => ({
     ...room,
+    readSeq: userId === myId ? Math.max(room.readSeq, seq) : room.readSeq,
     members: room.members.map((member) =>
       member.id === userId && member.readSeq < seq ? { ...member, readSeq: seq } : member,
     ),
   }));
   if (userId !== myId) return;
-  patchItems<Room>(roomsQuery, (room) => {
-    if (room.id !== roomId) return room;
-    const later = Math.max(0, (room.lastMessage?.seq ?? 0) - seq);
-    return { ...room, unreadCount: Math.min(room.unreadCount, later) };
+  const leftOf = (unreadCount: number, lastSeq = 0) => ({
+    unreadCount: Math.max(0, Math.min(unreadCount, lastSeq - seq)),
   });
+  patchUnread(roomId, ({ unreadCount, lastSeq }) => leftOf(unreadCount, lastSeq));
+  patchItems<Room>(roomsQuery, (room) =>
+    room.id === roomId
+      ? {
+          ...room,
+          ...leftOf(room.unreadCount, room.lastMessage?.seq),
+          readSeq: Math.max(room.readSeq, seq),
+        }
+      : room,
+  );
 }
 
 /** The next visit fetches every cached page again, so only the latest is worth keeping. */

@@ -11,6 +11,8 @@ import { makeTodoItem } from '../Todos';
 import { openMessageEditor } from './EditMessageSheet';
 import { outbox } from './outbox';
 import type { Unsent } from './outbox';
+import { showVoters, unreadByItem } from './PeopleSheets';
+import { openPollForm } from './PollSheet';
 import { pickReaction, useToggleReaction } from './Reactions';
 import { useMessageAction } from './useMessageAction';
 import { asTitle, describe, describeUnsent } from './wording';
@@ -56,6 +58,13 @@ export function useMessageMenu(
         icon: 'megaphone-outline',
         run: () => run(() => setNotice(id, !isNotice)),
       },
+      unreadByItem(message),
+      poll !== null &&
+        poll.options.some(({ votes }) => votes.length > 0) && {
+          label: t('chat.voters'),
+          icon: 'people-outline',
+          run: () => showVoters(poll),
+        },
       isMine &&
         poll !== null &&
         !isClosed(poll, Date.now()) && {
@@ -86,6 +95,12 @@ export const showUnsentMenu = (message: Unsent) =>
       icon: 'refresh',
       run: () => outbox.setRefusal(message.clientId),
     },
+    message.poll !== undefined &&
+      !message.isDiscarded && {
+        label: t('common.edit'),
+        icon: 'create-outline',
+        run: () => openPollForm(message.roomId, message),
+      },
     copyItem(message.text),
     !message.isDiscarded && {
       label: t('common.discard'),

@@ -1,17 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { TOUCH_TARGET } from '../../styles/tokens';
 
 /**
- * Keeps a list's end in view when the keyboard or a growing draft takes room from it, and goes
- * there from anywhere when a message is sent.
+ * Keeps a list's end in view when the keyboard or a growing draft takes room from it, and calls
+ * `goToEnd` when a message is sent.
  */
-export function useStayAtEnd<Item>(lastSentId: string | undefined) {
+export function useStayAtEnd<Item>(
+  startsAtEnd: boolean,
+  lastSentId: string | undefined,
+  goToEnd: () => void,
+) {
   const list = useRef<FlashListRef<Item>>(null);
-  const wasAtEnd = useRef(true);
+  const wasAtEnd = useRef(startsAtEnd);
+  const followedId = useRef(lastSentId);
+  const onSent = useEffectEvent(goToEnd);
   useEffect(() => {
-    if (lastSentId) void list.current?.scrollToEnd();
+    if (lastSentId && lastSentId !== followedId.current) onSent();
+    followedId.current = lastSentId;
   }, [lastSentId]);
 
   return {

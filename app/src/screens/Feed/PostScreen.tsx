@@ -1,6 +1,8 @@
 import type { Comment, PostSummary } from '@groupware/core/feed';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { commentsQuery, postQuery, removeComment } from '../../api/feed';
+import { itemsOf } from '../../api/paged';
 import { Card } from '../../components/Card';
 import { confirm, showMenu } from '../../components/overlays/prompts';
 import { PagedList } from '../../components/PagedList';
@@ -17,18 +19,30 @@ import { PostCard } from './PostCard';
 import { useLiveCounts } from './useCounts';
 
 export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
-  const { id } = route.params;
+  const { id, comment: linkedId } = route.params;
   const comments = useInfiniteQuery(commentsQuery(id));
   useLiveCounts();
+
+  // Ids sort by time, so pages are fetched until they reach back to the linked comment.
+  const oldestId = itemsOf(comments.data).at(-1)?.id ?? '';
+  const { hasNextPage, isFetching, isError, fetchNextPage } = comments;
+  const fallsShort = linkedId !== undefined && oldestId > linkedId && hasNextPage;
+  useEffect(() => {
+    if (fallsShort && !isFetching && !isError) void fetchNextPage();
+  }, [fallsShort, isFetching, isError, fetchNextPage]);
+
   return (
     <Loaded query={useQuery(postQuery(id))}>
       {(post) => (
         <MarkupProvider key={id}>
           <PagedList
             query={comments}
+            scrollToId={linkedId}
             header={<PostCard post={post} onRemoved={() => navigation.goBack()} />}
             empty={{ icon: 'chatbubble-outline', title: t('feed.noComments') }}
-            renderItem={(comment) => <CommentCard post={post} comment={comment} />}
+            renderItem={(comment) => (
+              <CommentCard post={post} comment={comment} isLinked={comment.id === linkedId} />
+            )}
           />
           <CommentComposer post={post} />
         </MarkupProvider>
@@ -37,7 +51,15 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
   );
 }
 
-function CommentCard({ post, comment }: { post: PostSummary; comment: Comment }) {
+function CommentCard({
+  post,
+  comment,
+  isLinked,
+}: {
+  post: PostSummary;
+  comment: Comment;
+  isLinked: boolean;
+}) {
   const { name } = comment.author;
   const remove = useAction(removeComment, { refreshes: ['comments', 'posts'] });
 
@@ -64,7 +86,7 @@ function CommentCard({ post, comment }: { post: PostSummary; comment: Comment })
     ]);
 
   return (
-    <Card>
+    <Card highlighted={isLinked}>
       <Byline of={comment} menuLabel={t('feed.commentMenu', { name })} onMenu={openMenu} />
       <Text>{comment.text}</Text>
     </Card>

@@ -8,7 +8,7 @@ export { FeedTab } from './FeedTab';
 
 declare module '../../routing/screens' {
   interface ScreenParams {
-    Post: { id: string };
+    Post: { id: string; comment?: string };
     Communities: undefined;
     Community: { id: string };
     CommunityMembers: { id: string };
