@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import { withBackgroundWork } from './src/navigations/withBackgroundWork';
 
-registerRootComponent(App);
+registerRootComponent(withBackgroundWork(App));

@@ -54,12 +54,14 @@ test('replies, reactions, mentions, files, notices and mending', async ({ server
   await expect(text(a, 'Nothing here yet')).toBeVisible();
 });
 
-test('a long room opens at its end and pages back; a swipe leaves it', async ({
+test('a long room that was read opens at its end and pages back; a swipe leaves it', async ({
   server,
   phone,
 }) => {
   const { ada, ben, room } = await launchRoom(server);
   for (let line = 1; line <= 120; line++) await say(ben, room, `Line ${line}`);
+  ada.socket.emitEvent('read', { roomId: room.id });
+  await ada.socket.next('message.read');
   const a = await phone(ada, '/', { viewport: { width: 320, height: 640 } });
   await button(a, 'Launch').click();
   await expect(bubble(a, 'Line 120')).toBeInViewport();

@@ -27,6 +27,12 @@ export async function scheduleNotificationAsync(request) {
 
 export const getAllScheduledNotificationsAsync = async () => [...scheduled.values()];
 export const cancelScheduledNotificationAsync = async (id) => void scheduled.delete(id);
+export const getPresentedNotificationsAsync = async () => rung.map((request) => ({ request }));
+export const dismissNotificationAsync = async (id) =>
+  void rung.splice(
+    rung.findIndex(({ identifier }) => identifier === id),
+    1,
+  );
 export const dismissAllNotificationsAsync = async () => void rung.splice(0);
 
 export const getLastNotificationResponse = () => lastResponse;

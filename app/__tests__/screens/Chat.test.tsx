@@ -37,7 +37,8 @@ test('from the list to a room, its poll, notices and links', async () => {
 
   await press(/^Message menu/);
   await press(/Add to notices/);
-  await press(/^Notices: See/);
+  await screen.findByRole('link', { name: /^Notice: See/ });
+  await press('Notices');
   await press('Remove from notices');
   await screen.findByText('Tap a message in the room to add it to the notices.');
   screen.unmount();
@@ -72,6 +73,23 @@ test('a refused message says why, and holds up no other', async () => {
   await press('Lost reply');
   await press(/Discard/);
   await waitFor(async () => expect(await savedOutbox(ada)).toEqual([]));
+});
+
+test('a poll that was queued past its closing time can be mended', async () => {
+  const { ada, room, path } = await launchRoom();
+  const poll = { question: 'Lunch?', options: ['Soup', 'Rice'], closesAt: '2020-01-01T12:00:00Z' };
+  await saveOutbox(ada, { clientId: '1', roomId: room.id, text: '', poll });
+  await launch(ada, path);
+  await screen.findByText('This poll’s closing time has passed.');
+  await press('Lunch?');
+  await press(/Edit/);
+  await type({ 'Option 2': 'soup' });
+  await press('Send poll');
+  await screen.findByText('Two options are the same.');
+  await type({ 'Option 2': 'Noodles' });
+  await press('Send poll');
+  await screen.findByRole('checkbox', { name: 'Noodles, 0 votes' });
+  expect(await savedOutbox(ada)).toEqual([]);
 });
 
 test.each([429, 503])('a %i is tried again, and keeps its place', async (status) => {

@@ -1,6 +1,8 @@
 import { HOUR, localTime, MINUTE, toInstant } from '@groupware/core/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { wake } from 'expo-background-task';
 import { rung, scheduled, tap } from 'expo-notifications';
+import { groupOf, say } from '../../../server/test/chat/talk';
 import { useConnection } from '../../src/api/connection';
 import { socket } from '../../src/api/socket';
 import {
@@ -9,6 +11,7 @@ import {
   keepRemindersOutOf,
   scheduleLocalReminders,
 } from '../../src/helpers/localReminders';
+import { withBackgroundWork } from '../../src/navigations/withBackgroundWork';
 import { launch, newCompany, press } from '../support/app';
 
 const reminder = (id, inMs) => ({
@@ -45,6 +48,39 @@ test('a notification rings, except in quiet hours, and a tap marks it read', asy
 
   act(() => tap(rung[0]));
   await waitFor(async () => expect(await omar.get('/notifications/unread')).toEqual({ count: 1 }));
+});
+
+test('a closed app that is woken rings what is new, once, and drops stale reminders', async () => {
+  const company = await newCompany();
+  const [ada, omar] = [company.admin, await company.hire('Omar Haddad')];
+  const [room, muted] = [await groupOf(ada, omar), await groupOf(ada, omar)];
+  await omar.patch(`/rooms/${muted.id}/me`, { alerts: 'none' });
+  const assign = (title, more) => ada.post('/todos', { title, assigneeId: omar.id, ...more });
+  const call = await assign('Call', { due: '2099-01-05', dueTime: '10:00' });
+  withBackgroundWork(() => null);
+  await launch(omar);
+  await waitFor(() => expect([socket.isOpen, scheduled.size]).toEqual([true, 1]));
+  screen.unmount();
+  // As when the system has ended the process.
+  useConnection.setState({ token: null });
+
+  await omar.patch(`/todos/${call.id}`, { status: 'done' });
+  ada.socket = await ada.connect();
+  await say(ada, room, 'Lunch?');
+  await say(ada, muted, '@Omar hush');
+  ada.socket.close();
+  await assign('Book a room');
+  await wake();
+  await wake();
+  expect(rung.map(({ content }) => content.body)).toEqual(['Lunch?', 'Book a room']);
+  expect(scheduled.size).toBe(0);
+});
+
+test('the mail about what I miss has a switch', async () => {
+  const { admin } = await newCompany();
+  await launch(admin, '/more');
+  await press('Mail me what I miss', 'switch');
+  await waitFor(async () => expect(await admin.get('/me')).toMatchObject({ missedMail: false }));
 });
 
 test('quiet hours start as 22:00 to 07:00', async () => {

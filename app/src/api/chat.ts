@@ -8,6 +8,7 @@ import type {
   RoomDetail,
 } from '@groupware/core/chat';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import type { Query } from '@tanstack/react-query';
 import { call } from './client';
 import { offlineError } from './errors';
 import { findListed, pagedQuery } from './paged';
@@ -35,17 +36,14 @@ export const unreadRoomsQuery = queryOptions({
 
 /** What was fetched since the question may be of a room that is newer than its answer. */
 function forgetRoomsBut(myIds: Set<unknown>, askedAt: number) {
-  for (const topic of ['rooms', 'messages'] as const) {
-    queryClient.removeQueries({
-      queryKey: [topic],
-      predicate: ({ queryKey: [, id], state }) =>
-        id !== 'list' &&
-        id !== 'unread' &&
-        !myIds.has(id) &&
-        state.data !== undefined &&
-        state.dataUpdatedAt <= askedAt,
-    });
-  }
+  const predicate = ({ queryKey: [topic, id], state }: Query) =>
+    (topic === 'messages' || (topic === 'rooms' && id !== 'list' && id !== 'unread')) &&
+    !myIds.has(id) &&
+    state.data !== undefined &&
+    state.dataUpdatedAt <= askedAt;
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  // A screen would not notice its query's removal. The server's refusal clears it and its saved copy.
+  void queryClient.refetchQueries({ predicate, type: 'active' });
 }
 
 /** Starts from the list, so that a room never opened before can be written to offline. */

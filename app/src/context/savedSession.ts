@@ -17,6 +17,14 @@ export const lastSignIn = stored<{ workspaceCode: string; email: string }>('last
 
 export const saveToken = (token: string) => vault.write(TOKEN_KEY, token);
 
+/** Enough of the saved session to call the server while no screen is up. False if there is none. */
+export async function restoreToken() {
+  if (useConnection.getState().token) return true;
+  const [token] = await Promise.all([vault.read(TOKEN_KEY), restoreServer()]);
+  if (token) useConnection.setState({ token });
+  return Boolean(token);
+}
+
 export async function restoreSession(): Promise<Identity | null> {
   const [token, identity] = await Promise.all([
     vault.read(TOKEN_KEY),

@@ -44,6 +44,13 @@ export const alerts: Alerts = {
 
   cancel: Notifications.cancelScheduledNotificationAsync,
 
+  async dismiss(link) {
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      if (request.content.data?.link === link)
+        await Notifications.dismissNotificationAsync(request.identifier);
+    }
+  },
+
   dismissAll: Notifications.dismissAllNotificationsAsync,
 
   onTap(listener) {

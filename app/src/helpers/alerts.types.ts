@@ -21,6 +21,8 @@ export interface Alerts {
   /** The ids of those that have yet to ring. */
   pending(): Promise<string[]>;
   cancel(id: string): Promise<void>;
+  /** Removes those that have rung and lead to this link. */
+  dismiss(link: string): Promise<void>;
   /** Removes those that have rung from the device's list. */
   dismissAll(): Promise<void>;
   /** Also hears of the tap that started the app. Gives the function that stops listening. */

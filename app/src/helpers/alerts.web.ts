@@ -1,7 +1,7 @@
 import type { Alerts, AlertSubject } from './alerts.types';
 
 const listeners = new Set<(subject: AlertSubject) => void>();
-const shown = new Set<Notification>();
+const shown = new Map<Notification, AlertSubject>();
 
 /** Undefined where the browser has no notifications for pages, as on an iPhone. */
 const permission = () => ('Notification' in window ? Notification.permission : undefined);
@@ -24,7 +24,7 @@ export const alerts: Alerts = {
   ring({ id, title, body, subject }) {
     if (permission() !== 'granted') return done();
     const notification = new Notification(title, { body, tag: id });
-    shown.add(notification);
+    shown.set(notification, subject);
     notification.onclose = () => shown.delete(notification);
     notification.onclick = () => {
       window.focus();
@@ -34,8 +34,13 @@ export const alerts: Alerts = {
     return done();
   },
 
+  dismiss(link) {
+    for (const [notification, subject] of shown) if (subject.link === link) notification.close();
+    return done();
+  },
+
   dismissAll() {
-    for (const notification of shown) notification.close();
+    for (const notification of shown.keys()) notification.close();
     return done();
   },
 

@@ -2,6 +2,7 @@ import type { QuietHours } from '@groupware/core/notifications';
 import { isQuietAt } from '@groupware/core/notifications';
 import type { Instant } from '@groupware/core/time';
 import { DAY, localTime, MINUTE } from '@groupware/core/time';
+import type { UpcomingReminder } from '@groupware/core/todos';
 import { t } from '../i18n';
 import { alerts } from './alerts';
 import { stored } from './storage';
@@ -13,6 +14,13 @@ export interface LocalReminder {
   title: string;
   link: string;
 }
+
+export const toLocalReminder = ({ todoId: id, title, at }: UpcomingReminder): LocalReminder => ({
+  id,
+  title,
+  at,
+  link: `/todos/${id}`,
+});
 
 /** iOS keeps no more than 64. */
 const MAX_SCHEDULED = 60;

@@ -14,7 +14,7 @@ export function useServerSync() {
   // An upgrade restarts the server, and so ends in a new socket.
   useLiveEvent('open', () => checkServerVersion().catch(() => undefined));
   useLiveEvent('stale', ({ key }) => refresh(...key));
-  useLiveEvent('notification.new', () => refresh('notifications'));
+  useLiveEvent('notification.new', ({ listed }) => listed && refresh('notifications'));
 
   // On connecting, not on every change: two devices in two zones must not take turns for ever.
   const { user } = useIdentity();

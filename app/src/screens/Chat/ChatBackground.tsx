@@ -1,6 +1,8 @@
+import { messagePath } from '@groupware/core/chat';
 import { useEffect } from 'react';
 import { showToast } from '../../stores/toast';
 import { useIdentity } from '../../context/session';
+import { alerts } from '../../helpers/alerts';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 import { addMessage, moveReadPosition, replaceMessage, replacePoll } from './liveCache';
 import { outbox } from './outbox';
@@ -10,7 +12,12 @@ import { forgetVotes, resendVotes, settleVotes } from './pendingVotes';
 export function ChatBackground() {
   const userId = useIdentity().user.id;
   useLiveEvent('message.new', (message) => addMessage(message, userId));
-  useLiveEvent('message.updated', replaceMessage);
+  useLiveEvent('message.updated', (message) => {
+    replaceMessage(message);
+    // Its banner still holds the words that were taken back.
+    if (message.deleted || message.editedAt)
+      alerts.dismiss(messagePath(message)).catch(() => undefined);
+  });
   useLiveEvent('message.read', (mark) => moveReadPosition(mark, userId));
   useLiveEvent('poll.updated', (poll) => {
     replacePoll(poll);

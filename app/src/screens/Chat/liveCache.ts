@@ -10,7 +10,7 @@ import {
 } from '../../api/chat';
 import { itemsOf, withItems } from '../../api/paged';
 import type { Paged } from '../../api/paged';
-import { queryClient, refresh } from '../../api/queryClient';
+import { isWithdrawn, queryClient, refresh } from '../../api/queryClient';
 import type { LiveEvents } from '../../api/socket';
 
 /**
@@ -132,8 +132,11 @@ export function moveReadPosition(mark: LiveEvents['message.read'], myId: string)
 
 /** The next visit fetches every cached page again, so only the latest is worth keeping. */
 export function forgetOlderMessages(roomId: string) {
+  const { queryKey } = messagesQuery(roomId);
+  if (isWithdrawn(queryClient.getQueryState(queryKey)?.error))
+    return queryClient.removeQueries({ queryKey });
   queryClient.setQueryData(
-    messagesQuery(roomId).queryKey,
+    queryKey,
     (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
   );
 }

@@ -7,7 +7,7 @@ import { Page } from '../../components/Page';
 import { WorkspaceAddress } from '../../components/WorkspaceAddress';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import { ExactAlarmsRow, QuietHoursRow } from '../Notifications';
+import { ExactAlarmsRow, MissedMailRow, QuietHoursRow } from '../Notifications';
 import { AccountSection, SignOutRow } from '../Security';
 import { Administration } from './Administration';
 import { StatusRow } from './StatusRow';
@@ -29,6 +29,7 @@ export function MoreTab() {
       <Section>
         <StatusRow />
         <QuietHoursRow />
+        <MissedMailRow />
         <ExactAlarmsRow />
         <ListRow
           icon="ribbon-outline"

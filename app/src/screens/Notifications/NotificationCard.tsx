@@ -25,15 +25,20 @@ const LOOKS: Record<string, Look> = {
 const PLAIN: Look = { icon: 'notifications', tone: 'muted' };
 
 export function NotificationCard({ notification }: { notification: Notification }) {
-  const { title, body, link, read, createdAt } = notification;
+  const { title, body, link, read, gone, createdAt } = notification;
   const open = useOpenNotification();
   return (
-    <Card onPress={() => open(notification)}>
+    <Card onPress={gone ? undefined : () => open(notification)}>
       <Row align="flex-start" gap="md">
-        <Emblem {...(LOOKS[link.split('/')[1] ?? ''] ?? PLAIN)} />
+        <Emblem {...((!gone && LOOKS[link.split('/')[1] ?? '']) || PLAIN)} />
         <Column grow gap="xxs">
           <Text variant={read ? 'body' : 'strong'}>{title}</Text>
           {body !== '' && <Text variant="small">{body}</Text>}
+          {gone && (
+            <Text variant="small" color="muted">
+              {t('notifications.gone')}
+            </Text>
+          )}
           <Row justify="space-between">
             <Text variant="caption" color="muted">
               {formatInstant(createdAt)}

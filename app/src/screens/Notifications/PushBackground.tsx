@@ -1,26 +1,22 @@
-import type { Notification } from '@groupware/core/notifications';
+import { toInstant } from '@groupware/core/time';
 import { useEffect, useEffectEvent } from 'react';
 import { useConnection } from '../../api/connection';
+import { renewSavedNotifications } from '../../api/notifications';
 import { useIdentity } from '../../context/session';
 import { alerts } from '../../helpers/alerts';
 import type { AlertSubject } from '../../helpers/alerts.types';
-import {
-  claimReminder,
-  clearLocalReminders,
-  keepRemindersOutOf,
-} from '../../helpers/localReminders';
+import { backgroundTask } from '../../helpers/backgroundTask';
+import { clearLocalReminders, keepRemindersOutOf } from '../../helpers/localReminders';
+import { useLiveEvent } from '../../hooks/useLiveEvent';
 import { useOpenLink } from '../../routing/links';
 import { useExactAlarmOffer } from './ExactAlarms';
 import { localPushGateway } from './pushGateway';
+import { heardUpTo, ring } from './ringing';
+import { leadsToShownRoom, useReadShownRecord } from './shownRecord';
 import { useOpenNotification } from './useOpenNotification';
 
 /** A device that will not ring is no fault of the user's: the in-app list has it all. */
 const ignore = () => undefined;
-
-async function ring({ id, kind, refId, title, body, link }: Notification) {
-  if (kind === 'todo_reminder' && !(await claimReminder(refId))) return;
-  await alerts.ring({ id, title, body, subject: { link, notificationId: id } });
-}
 
 /** Rings for new notifications, and opens the subject of one that is tapped. */
 export function PushBackground() {
@@ -33,8 +29,17 @@ export function PushBackground() {
 
   useEffect(() => {
     localPushGateway.register().catch(ignore);
-    return localPushGateway.onReceive((notification) => void ring(notification).catch(ignore));
+    backgroundTask.start().catch(ignore);
+    return localPushGateway.onReceive((notification) => {
+      heardUpTo.write(notification.createdAt).catch(ignore);
+      if (!leadsToShownRoom(notification.link)) ring(notification).catch(ignore);
+    });
   }, []);
+  useLiveEvent('open', () => heardUpTo.write(toInstant(Date.now())).catch(ignore));
+
+  useReadShownRecord();
+  useLiveEvent('open', renewSavedNotifications);
+  useLiveEvent('stale', ({ key }) => key[0] === 'notifications' && renewSavedNotifications());
 
   useExactAlarmOffer();
 
@@ -48,7 +53,10 @@ export function PushBackground() {
   useEffect(
     () =>
       useConnection.subscribe(({ token }) => {
-        if (token === null) Promise.all([clearLocalReminders(), alerts.dismissAll()]).catch(ignore);
+        if (token === null)
+          Promise.all([clearLocalReminders(), alerts.dismissAll(), backgroundTask.stop()]).catch(
+            ignore,
+          );
       }),
     [],
   );

@@ -2,6 +2,8 @@ import type { Screens } from '../../routing/screens';
 import { NotificationsScreen } from './NotificationsScreen';
 
 export { ExactAlarmsRow } from './ExactAlarms';
+export { catchUp } from './catchUp';
+export { MissedMailRow } from './MissedMailRow';
 export { NotificationBell } from './NotificationBell';
 export { PushBackground } from './PushBackground';
 export { QuietHoursRow } from './QuietHoursRow';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { receiveTodos } from '../../api/todoCache';
 import { reloadTodos } from '../../api/todoLists';
 import { remindersQuery } from '../../api/todos';
-import { scheduleLocalReminders } from '../../helpers/localReminders';
+import { scheduleLocalReminders, toLocalReminder } from '../../helpers/localReminders';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 
 /** Keeps the cached to-dos live, and the phone's own reminders equal to the server's. */
@@ -16,10 +16,7 @@ export function TodosBackground() {
 
   const { data: reminders, dataUpdatedAt: syncedAt } = useQuery(remindersQuery);
   useEffect(() => {
-    if (!reminders) return;
-    void scheduleLocalReminders(
-      reminders.map(({ todoId: id, title, at }) => ({ id, title, at, link: `/todos/${id}` })),
-    );
+    if (reminders) void scheduleLocalReminders(reminders.map(toLocalReminder));
   }, [reminders, syncedAt]);
   return null;
 }
