@@ -54,17 +54,19 @@ test('replies, reactions, mentions, files, notices and mending', async ({ server
   await expect(text(a, 'Nothing here yet')).toBeVisible();
 });
 
-test('a long room that was read opens at its end and pages back; a swipe leaves it', async ({
+test('a long room with little unread opens at its end and pages back; a swipe leaves it', async ({
   server,
   phone,
 }) => {
   const { ada, ben, room } = await launchRoom(server);
-  for (let line = 1; line <= 120; line++) await say(ben, room, `Line ${line}`);
+  for (let line = 1; line <= 118; line++) await say(ben, room, `Line ${line}`);
   ada.socket.emitEvent('read', { roomId: room.id });
   await ada.socket.next('message.read');
+  for (const line of [119, 120]) await say(ben, room, `Line ${line}`);
   const a = await phone(ada, '/', { viewport: { width: 320, height: 640 } });
   await button(a, 'Launch').click();
   await expect(bubble(a, 'Line 120')).toBeInViewport();
+  await expect(bubble(a, 'Line 115')).toBeInViewport();
   await say(ben, room, 'Line 121');
   await expect(bubble(a, 'Line 121')).toBeInViewport({ ratio: 1 });
   // As an opening keyboard does.

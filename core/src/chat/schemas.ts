@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import type { InferType, TestContext } from 'yup';
 import { pageFields } from '../api';
 import { attachmentIds } from '../files';
 import { canonical } from '../text';
@@ -46,18 +46,21 @@ const instant = () => textThat(isInstant, 'Enter a moment, such as 2027-03-01T09
 export const ringsQuerySchema = shape({ since: instant().required() });
 
 /** Accents tell words apart, and letter case and spacing do not. */
-function areDistinct(labels: unknown[] = []) {
-  const filled = labels
-    .map((label) => canonical(String(label).normalize().replace(/\s+/g, ' ')))
-    .filter(Boolean);
-  return new Set(filled).size === filled.length;
+function refuseRepeat(labels: unknown[] | undefined, { path, createError }: TestContext) {
+  const read = (labels ?? []).map((label) =>
+    canonical(String(label).normalize().replace(/\s+/g, ' ')),
+  );
+  const index = read.findIndex((label, at) => label !== '' && read.indexOf(label) < at);
+  return (
+    index < 0 || createError({ path: `${path}[${index}]`, message: 'Two options are the same.' })
+  );
 }
 
 export const newPollSchema = shape({
   question: filledText(300).required(),
   options: listOf(filledText(100).required(), MAX_POLL_OPTIONS)
     .min(2, 'Give at least two options.')
-    .test({ message: 'Two options are the same.', skipAbsent: true, test: areDistinct })
+    .test(refuseRepeat)
     .required(),
   multi: flag(),
   closesAt: instant().nullable(),

@@ -258,6 +258,6 @@ test('a poll refuses two options that read the same', async () => {
   const { id: roomId } = await groupOf(ada, ben);
   const poll = { question: 'Lunch?', options: ['Miso soup', 'Rice', ' miso  SOUP'] };
   expect(await refusalOf(ada, 'message.send', { clientId: 'a', roomId, poll })).toMatchObject({
-    fields: { 'poll.options': 'Two options are the same.' },
+    fields: { 'poll.options[2]': 'Two options are the same.' },
   });
 });

@@ -49,7 +49,10 @@ export function Timeline({ room, isRoomSettled, link, onReply }: Props) {
     return (
       <Column grow padding="xl" justify="center">
         {anchor && data ? (
-          <EmptyState icon="chatbubble-outline" hint={t('chat.firstMessageHint')} />
+          <EmptyState
+            icon="chatbubble-outline"
+            hint={room.closed ? undefined : t('chat.firstMessageHint')}
+          />
         ) : error ? (
           <ErrorState error={error} retry={refetch} />
         ) : (
