@@ -3,7 +3,10 @@ import type { IncomingMessage } from 'node:http';
 import type { Socket } from 'node:net';
 import concurrently from 'concurrently';
 import { createProxyServer } from 'httpxy';
+import buildReplySchemas from './replySchemas';
 import { EXPO_ENV } from './run';
+
+await buildReplySchemas();
 
 // The web app calls the address that served it, so one port stands in front of both.
 const port = Number(process.env.PORT ?? 4000);

@@ -4,8 +4,10 @@ import { startGroupware } from '../groupware';
 import type { Settings } from '../platform/settings';
 import { scopeOf } from '../platform/work';
 
-/** A path in `dist/`, found from the bundle, `dist/server/main.js`. */
-const built = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+/** This runs as `dist/server/main.js`, or under `npm run dev` as source. */
+const DIST = import.meta.url.endsWith('.ts') ? '../../../dist' : '..';
+
+const built = (path: string) => fileURLToPath(new URL(`${DIST}/${path}`, import.meta.url));
 
 export async function serve(settings: Settings) {
   const server = await startGroupware({
