@@ -1,7 +1,17 @@
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// An answer that comes after its test is kept for weeks, and that timer would keep Jest running.
+const timers = require('node:timers');
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delay) => timers.setTimeout(run, delay).unref(),
+  setInterval: (run, delay) => timers.setInterval(run, delay).unref(),
+  clearTimeout: timers.clearTimeout,
+  clearInterval: timers.clearInterval,
+});
 
 // The server answers when it likes, which no `act` can wrap.
 beforeEach(() => {

@@ -1,3 +1,4 @@
+import { aboutRoutes } from './about';
 import { appointmentRoutes } from './appointments';
 import { approvalRoutes } from './approvals';
 import { attendanceRoutes } from './attendance';
@@ -14,7 +15,6 @@ import { onboardingRoutes } from './onboarding';
 import { payrollRoutes } from './payroll';
 import { peopleRoutes } from './people';
 import { securityRoutes } from './security';
-import { serverRoutes } from './server';
 import { staffImportRoutes } from './staffImport';
 import { todoListRoutes } from './todoLists';
 import { todoTransferRoutes } from './todoTransfer';
@@ -24,6 +24,7 @@ import { workspaceRoutes } from './workspace';
 
 /** Every route of the API, by its method and path. */
 export const ROUTES = {
+  ...aboutRoutes,
   ...appointmentRoutes,
   ...approvalRoutes,
   ...attendanceRoutes,
@@ -40,7 +41,6 @@ export const ROUTES = {
   ...payrollRoutes,
   ...peopleRoutes,
   ...securityRoutes,
-  ...serverRoutes,
   ...staffImportRoutes,
   ...todoListRoutes,
   ...todoTransferRoutes,

@@ -5,7 +5,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { savedChallenge } from '../../context/savedChallenge';
 import type { SavedChallenge } from '../../context/savedChallenge';
 import { t } from '../../i18n';
-import { showAftermath } from './aftermath';
+import { showSignInNews } from './shownOnce';
 import { ChallengeFlow } from './ChallengeFlow';
 
 /** Runs a challenge for someone who is signed in. Resolves to whether they finished it. */
@@ -21,6 +21,6 @@ export async function presentChallenge(start: Challenge | SavedChallenge) {
   await savedChallenge.remove();
   if (!signedIn) return false;
   for (const key of ['me', 'account'] as const) void refresh(key);
-  await showAftermath(signedIn);
+  await showSignInNews(signedIn);
   return true;
 }

@@ -1,4 +1,4 @@
-export { showAftermath, showRecoveryCodes } from './aftermath';
+export { showSignInNews, showRecoveryCodes } from './shownOnce';
 export { ChallengeFlow } from './ChallengeFlow';
 export { presentChallenge } from './ChallengeSheet';
 export { ClockWarning } from './ClockWarning';

@@ -6,7 +6,7 @@ import { savedChallenge } from '../../context/savedChallenge';
 import type { SavedChallenge } from '../../context/savedChallenge';
 import { useSession } from '../../context/session';
 import { t } from '../../i18n';
-import { ChallengeFlow, LockCallout, showAftermath, useLock } from '../SecondFactor';
+import { ChallengeFlow, LockCallout, showSignInNews, useLock } from '../SecondFactor';
 
 /**
  * Takes someone from a right password to a session. `secondStep` is the page to show in place of
@@ -22,7 +22,7 @@ export function useAdmission() {
 
   async function enter(signedIn: SignedIn) {
     await begin(signedIn, signedIn.usedRecoveryCode ? '/recovered' : undefined);
-    void showAftermath(signedIn);
+    void showSignInNews(signedIn);
   }
 
   async function admit(call: () => Promise<SignInAnswer>) {

@@ -12,9 +12,9 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 
 /** Shows what a sign-in tells only once. The session has begun, so leaving the app loses no more. */
-export async function showAftermath({ recoveryCodes, notice }: SignedIn) {
+export async function showSignInNews({ recoveryCodes, notice }: SignedIn) {
   if (recoveryCodes) await showRecoveryCodes(recoveryCodes);
-  if (notice) await showResetNotice(notice);
+  if (notice) await showResetWarning(notice);
 }
 
 export function showRecoveryCodes(codes: string[]) {
@@ -58,7 +58,7 @@ export function showRecoveryCodes(codes: string[]) {
   ));
 }
 
-const showResetNotice = (notice: string) =>
+const showResetWarning = (notice: string) =>
   present((close) => (
     <BottomSheet
       title={t('security.noticeTitle')}

@@ -2,7 +2,7 @@ import type { About } from '../api';
 import { replyOf } from './route';
 import type { RouteSpecs } from './route';
 
-export const serverRoutes = {
+export const aboutRoutes = {
   'GET /health': {
     summary: 'Answers 200 once ready',
     public: true,
