@@ -71,7 +71,7 @@ export async function seedStaff(url: string, timeZone: string) {
     hana,
     lena,
     diego,
-    omar: await designer('Omar Haddad', 'Product designer', 'Deck layouts and brochures'),
+    omar: await designer('Omar Haddad', 'Senior product designer', 'Deck layouts and brochures'),
     priya: await designer('Priya Nair', 'Naval architect', 'Hulls and certification'),
     tom: await builder('Tom Okafor', 'Boat builder', 'Fit-out and sea trials'),
     minji: await builder('Minji Kim', 'Electrical engineer', 'Batteries and motors'),

@@ -73,6 +73,24 @@ describe('an appointment', () => {
     ]);
   });
 
+  test('never overrides a profile that was edited after its day', async () => {
+    const { company, admin, appoint, profileOf } = await office();
+    const [sales, design] = await Promise.all(
+      ['Sales', 'Design'].map((name) => admin.post('/departments', { name })),
+    );
+    const lena = await company.hire('Lena Fischer', { departmentId: design.id });
+    await admin.patch(`/people/${lena.id}`, { position: 'Head' });
+    await appoint(lena, 'hire', '2018-01-08', { newDepartmentId: sales.id, newPosition: 'Intern' });
+    await appoint(lena, 'promotion', '2019-06-01', { newPosition: 'Buyer' });
+    expect(await profileOf(lena)).toMatchObject({ departmentId: design.id, position: 'Head' });
+
+    // Recorded late, yet newer than the edit, and than each other.
+    await runJobsAt('2027-03-10T00:00:00Z');
+    await appoint(lena, 'promotion', '2027-03-04', { newPosition: 'Director' });
+    await appoint(lena, 'promotion', '2027-03-08', { newPosition: 'Partner' });
+    expect((await profileOf(lena)).position).toBe('Partner');
+  });
+
   test('can be cancelled only before it applies', async () => {
     const { admin, omar, appoint, profileOf } = await office();
     const past = await appoint(omar, 'promotion', '2027-02-01', { newPosition: 'Lead' });
@@ -191,6 +209,17 @@ describe('an exit', () => {
       position: null,
       role: 'employee',
     });
+  });
+
+  test('cancels later appointments as it takes effect, until it is reversed', async () => {
+    const { admin, omar, appoint } = await office();
+    await appoint(omar, 'promotion', '2027-06-01', { newPosition: 'Head' });
+    const exit = await appoint(omar, 'exit', '2027-03-01');
+    const states = async () =>
+      (await admin.list(`/appointments?userId=${omar.id}`)).map(({ state }) => state);
+    expect(await states()).toEqual(['cancelled', 'applied']);
+    await admin.post(`/appointments/${exit.id}/reverse`);
+    expect(await states()).toEqual(['scheduled', 'reversed']);
   });
 
   test('is never left following another exit', async () => {

@@ -53,6 +53,7 @@ const TABLE = `
   GET /leave/settings                   ok   ok   ok      ok  ok    ok      ok
   PATCH /leave/settings                 403  403  403     ok  ok    ok      ok
   POST /leave/requests                  ok   ok   ok      ok  ok    ok      ok
+  GET /leave/away?from=2027-02-01&to=2027-02-01 ok ok ok  ok  ok    none    none
   GET /leave/waiting                    ok   ok   ok      ok  ok    ok      ok
   GET /leave/requests?userId=:userId    ok   404  ok      ok  ok    404     404
   GET /leave/requests?view=pending      403  403  403     ok  ok    ok      ok

@@ -33,6 +33,26 @@ test.each([
   expect(days).not.toContain(workingDay);
 });
 
+test('a region brings its own holidays, and goes with its country', async () => {
+  const { admin } = await server.company({ country: 'GB' });
+  expect(await admin.list('/holidays/regions')).toContainEqual({ code: 'ENG', name: 'England' });
+  await admin.patch('/workspace', { region: 'ENG' });
+  expect(await namesIn(admin)).toHaveProperty('2027-08-30', 'Summer bank holiday');
+  expect(await admin.send('PATCH', '/workspace', { region: 'ON' })).toMatchObject(refusal(422));
+
+  expect(await admin.patch('/workspace', { country: 'CA' })).toMatchObject({ region: null });
+  await admin.patch('/workspace', { region: 'ON' });
+  expect(await namesIn(admin)).toHaveProperty('2027-02-15', 'Family Day');
+});
+
+test('days off for children, youth, women or soldiers are working days', async () => {
+  const { admin } = await server.company({ country: 'CN' });
+  const days = Object.keys(await namesIn(admin));
+  expect(days).toContain('2027-10-01');
+  expect(days.filter((day) => /03-08|05-04|06-01|08-01/.test(day))).toEqual([]);
+  expect(await admin.list('/holidays/regions')).toEqual([]);
+});
+
 test('a change of country keeps own holidays, and changes to public ones wait for its return', async () => {
   const { admin } = await server.company({ country: 'DE' });
   await admin.post('/holidays', { date: '2027-07-02', name: ' Founders’ day ' });

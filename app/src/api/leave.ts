@@ -4,7 +4,7 @@ import type {
   LeaveDecision,
   LeaveQuery,
   LeaveRequest,
-  LeaveSettings,
+  LeaveSettingsChanges,
   NewLeaveRequest,
 } from '@groupware/core/leave';
 import { queryOptions } from '@tanstack/react-query';
@@ -68,5 +68,5 @@ export const changeBalance = ({ userId, year }: LeaveBalance, changes: BalanceCh
     body: changes,
   });
 
-export const changeLeaveSettings = (settings: LeaveSettings) =>
+export const changeLeaveSettings = (settings: LeaveSettingsChanges) =>
   call('PATCH /leave/settings', { body: settings });

@@ -7,17 +7,17 @@ interface Sections {
   account: 'lock' | 'calendarFeed' | 'factors' | 'devices' | 'activity';
   appointments: 'list';
   approvals: 'list' | 'one' | 'waiting';
-  attendance: 'today' | 'month' | 'forgotten';
+  attendance: 'today' | 'month' | 'total' | 'removed' | 'forgotten' | 'present';
   /** By post. */
   comments: string;
   communities: 'list' | 'mine' | 'one' | 'members';
   departments: never;
   drive: 'list' | 'folder' | 'file';
   events: 'list' | 'one';
-  /** By year. */
-  holidays: number;
+  /** `regions`, or by year. */
+  holidays: 'regions' | number;
   invites: 'list';
-  leave: 'list' | 'one' | 'waiting' | 'balance' | 'settings';
+  leave: 'list' | 'one' | 'waiting' | 'balance' | 'settings' | 'away';
   /** What an invite's or an account's link leads to. */
   links: 'invite' | 'account';
   mail: 'list' | 'one' | 'unread';
@@ -25,7 +25,16 @@ interface Sections {
   /** By room. */
   messages: string;
   notifications: 'list' | 'unread';
-  payroll: 'mine' | 'list' | 'payslip' | 'published' | 'run' | 'profile' | 'status';
+  payroll:
+    | 'mine'
+    | 'list'
+    | 'payslip'
+    | 'published'
+    | 'run'
+    | 'profile'
+    | 'history'
+    | 'settings'
+    | 'status';
   people: 'list' | 'one' | 'namesakes';
   posts: 'list' | 'one';
   /** By file. */

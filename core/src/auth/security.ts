@@ -18,7 +18,27 @@ export interface Device extends Origin {
 
 export type AttemptKind = 'signed_in' | 'wrong_password' | 'wrong_code' | 'link_not_sent';
 
+/** Changes to someone's work records. They are for the audit log, and never hold an amount. */
+export const RECORD_CHANGE_KINDS = [
+  'name_changed',
+  'exit_recorded',
+  'exit_cancelled',
+  'exit_reversed',
+  'attendance_corrected',
+  'attendance_removed',
+  'balance_changed',
+  'leave_settings_changed',
+  'pay_changed',
+  'break_changed',
+  'payslip_changed',
+  'payslip_discarded',
+  'payslip_reopened',
+  'payroll_published',
+] as const;
+export type RecordChangeKind = (typeof RECORD_CHANGE_KINDS)[number];
+
 export type ChangeKind =
+  | RecordChangeKind
   | 'locked'
   | 'recovery_only'
   | 'unlocked'
@@ -57,6 +77,8 @@ export interface SecurityEvent {
   role: Role | null;
   /** The address that an invite or a link was for. */
   email: string | null;
+  /** The day, month or year of a changed record, or someone's former name. */
+  detail: string | null;
   device: string | null;
   address: string | null;
   at: Instant;

@@ -1,12 +1,13 @@
 import type { Count, Page } from '../api';
 import {
+  awayQuerySchema,
   balanceChangesSchema,
   leaveDecisionSchema,
   leaveQuerySchema,
   leaveSettingsSchema,
   newLeaveRequestSchema,
 } from '../leave';
-import type { LeaveBalance, LeaveRequest, LeaveSettings } from '../leave';
+import type { Absence, LeaveBalance, LeaveRequest, LeaveSettings } from '../leave';
 import { STAFF_ROLES } from '../people';
 import { replyOf } from './route';
 import type { RouteSpecs } from './route';
@@ -22,12 +23,20 @@ export const leaveRoutes = {
     body: balanceChangesSchema,
     reply: replyOf<LeaveBalance>(),
   },
-  'GET /leave/settings': { summary: 'The yearly grant', reply: replyOf<LeaveSettings>() },
+  'GET /leave/settings': {
+    summary: 'The yearly grant, and what draws on it',
+    reply: replyOf<LeaveSettings>(),
+  },
   'PATCH /leave/settings': {
-    summary: 'Change the yearly grant',
+    summary: 'Change the yearly grant, or what draws on it',
     roles: STAFF_ROLES,
     body: leaveSettingsSchema,
     reply: replyOf<LeaveSettings>(),
+  },
+  'GET /leave/away': {
+    summary: 'Who is off on some days, never with the type',
+    query: awayQuerySchema,
+    reply: replyOf<Page<Absence>>(),
   },
   'GET /leave/waiting': { summary: 'How many requests wait for me', reply: replyOf<Count>() },
   'GET /leave/requests': {

@@ -1,7 +1,7 @@
 import type { Page } from '../api';
 import { STAFF_ROLES } from '../people';
 import { holidayChangesSchema, holidayQuerySchema, newHolidaySchema } from '../workdays';
-import type { Holiday } from '../workdays';
+import type { Holiday, Region } from '../workdays';
 import { replyOf } from './route';
 import type { RouteSpecs } from './route';
 
@@ -10,6 +10,10 @@ export const workdayRoutes = {
     summary: 'A year’s holidays, all on one page',
     query: holidayQuerySchema,
     reply: replyOf<Page<Holiday>>(),
+  },
+  'GET /holidays/regions': {
+    summary: 'The regions of the workspace’s country, all on one page',
+    reply: replyOf<Page<Region>>(),
   },
   'POST /holidays': {
     summary: 'Add a holiday',

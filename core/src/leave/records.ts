@@ -4,6 +4,9 @@ import type { Day, Instant } from '../time';
 export const LEAVE_TYPES = ['annual', 'sick', 'unpaid', 'other'] as const;
 export type LeaveType = (typeof LEAVE_TYPES)[number];
 
+export const HALVES = ['morning', 'afternoon'] as const;
+export type Half = (typeof HALVES)[number];
+
 export type LeaveState = 'pending' | 'approved' | 'rejected' | 'cancelled';
 
 /** Both days are included. */
@@ -18,6 +21,8 @@ export interface LeaveRequest extends DayRange {
   user: PersonRef;
   type: LeaveType;
   halfDay: boolean;
+  /** Which half, if a half day says so. */
+  half: Half | null;
   days: number;
   reason: string;
   state: LeaveState;
@@ -35,4 +40,16 @@ export interface LeaveBalance {
   year: number;
   granted: number;
   used: number;
+}
+
+export interface LeaveSettings {
+  yearlyGrant: number;
+  /** The types whose days come off the balance. */
+  drawsOnBalance: LeaveType[];
+}
+
+/** All that colleagues learn of someone's approved leave. */
+export interface Absence extends DayRange {
+  user: PersonRef;
+  half?: Half;
 }

@@ -1,8 +1,11 @@
-import { yearOf } from '../months';
 import type { Day } from '../time';
-import type { LeaveBalance, LeaveType } from './records';
+import type { LeaveBalance, LeaveSettings } from './records';
 
-export const DEFAULT_YEARLY_GRANT = 15;
+/** Unpaid leave is docked from pay, and would otherwise cost twice. */
+export const DEFAULT_LEAVE_SETTINGS: LeaveSettings = {
+  yearlyGrant: 15,
+  drawsOnBalance: ['annual', 'sick', 'other'],
+};
 
 /** Days are kept to hundredths, so that sums of them compare exactly. */
 export const roundDays = (days: number) => Math.round(days * 100) / 100;
@@ -10,10 +13,3 @@ export const roundDays = (days: number) => Math.round(days * 100) / 100;
 export const daysLeft = ({ granted, used }: LeaveBalance) => roundDays(granted - used);
 
 export const countDays = (dates: Day[], halfDay: boolean) => dates.length * (halfDay ? 0.5 : 1);
-
-/** What leave on these working days takes from a year's balance. Unpaid leave is docked instead. */
-export function drawOn(year: number, leave: { type: LeaveType; dates: Day[]; halfDay: boolean }) {
-  if (leave.type === 'unpaid') return 0;
-  const dates = leave.dates.filter((date) => yearOf(date) === year);
-  return countDays(dates, leave.halfDay);
-}

@@ -1,8 +1,8 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
 import { daysBetween, isDay } from '../time';
-import { choice, day, decimal, flag, id, shape, text, textThat } from '../validation';
-import { LEAVE_TYPES } from './records';
+import { choice, day, decimal, flag, id, listOf, shape, text, textThat } from '../validation';
+import { HALVES, LEAVE_TYPES } from './records';
 import { roundDays } from './rules';
 
 const DAYS_IN_A_YEAR = 366;
@@ -25,6 +25,13 @@ export const newLeaveRequestSchema = shape({
       return !message || createError({ message });
     }),
   halfDay: flag(),
+  half: choice(HALVES)
+    .nullable()
+    .test({
+      message: 'Only a half day has a morning or an afternoon.',
+      skipAbsent: true,
+      test: (_, { parent }) => (parent as { halfDay?: unknown }).halfDay === true,
+    }),
   reason: text(1000).nullable(),
 });
 export type NewLeaveRequest = InferType<typeof newLeaveRequestSchema>;
@@ -58,5 +65,15 @@ export const balanceKeySchema = shape({
 export const balanceChangesSchema = shape({ granted: numberOfDays(), used: numberOfDays() });
 export type BalanceChanges = InferType<typeof balanceChangesSchema>;
 
-export const leaveSettingsSchema = shape({ yearlyGrant: numberOfDays().required() });
-export type LeaveSettings = InferType<typeof leaveSettingsSchema>;
+export const leaveSettingsSchema = shape({
+  yearlyGrant: numberOfDays(),
+  drawsOnBalance: listOf(choice(LEAVE_TYPES).required(), LEAVE_TYPES.length),
+});
+export type LeaveSettingsChanges = InferType<typeof leaveSettingsSchema>;
+
+export const awayQuerySchema = shape({
+  ...pageFields,
+  from: day().required(),
+  to: day().required(),
+});
+export type AwayQuery = InferType<typeof awayQuerySchema>;

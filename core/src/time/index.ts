@@ -43,6 +43,10 @@ export const addDays = (day: Day, count: number): Day => dayAt(midnightUtc(day) 
 
 export const daysBetween = (from: Day, to: Day) => (midnightUtc(to) - midnightUtc(from)) / DAY;
 
+/** Every day from one to another, both included. */
+export const eachDay = (from: Day, to: Day) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
 /** 0 is Sunday, the first day of the week. */
 export const weekdayOf = (day: Day) => new Date(midnightUtc(day)).getUTCDay();
 

@@ -13,6 +13,12 @@ export interface Holiday {
   country: string | null;
 }
 
+/** A part of a country that has public holidays of its own. */
+export interface Region {
+  code: string;
+  name: string;
+}
+
 export const holidayChangesSchema = shape({ date: day(), name: filledText(100) });
 export type HolidayChanges = InferType<typeof holidayChangesSchema>;
 

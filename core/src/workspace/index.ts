@@ -37,6 +37,8 @@ export interface Workspace {
   workingDays: number[];
   timeZone: string;
   country: string | null;
+  /** The part of the country whose public holidays apply, such as `ENG`. */
+  region: string | null;
   currency: string | null;
 }
 
@@ -58,6 +60,7 @@ const workspaceSettingsSchema = shape({
   workingDays: listOf(wholeNumber(0, 6).required(), 7).min(1),
   timeZone: timeZone(),
   country: countryCode().nullable(),
+  region: filledText(20).nullable(),
   currency: currencyCode().nullable(),
 });
 export type WorkspaceSettings = InferType<typeof workspaceSettingsSchema>;

@@ -27,8 +27,8 @@ describe('balances', () => {
     });
   });
 
-  test('the yearly grant opens missing balances, and leaves open ones alone', async () => {
-    const { hr, omar } = await newTeam(server);
+  test('a new yearly grant reaches all whose grant was not set by hand, from this year on', async () => {
+    const { hr, manager, omar, colleague } = await newTeam(server);
     expect(await omar.get(balancePath(omar))).toEqual({
       userId: omar.id,
       year: 2027,
@@ -36,8 +36,13 @@ describe('balances', () => {
       used: 0,
     });
     await hr.patch(balancePath(omar), { used: 2 });
+    await hr.patch(balancePath(colleague), { granted: 15 });
+    await approvedLeave(manager, hr, leaveOn('2026-12-31', '2027-01-01'));
     await hr.patch('/leave/settings', { yearlyGrant: 20 });
-    expect(await omar.get(balancePath(omar))).toMatchObject({ granted: 15, used: 2 });
+    expect(await hr.get(balancePath(colleague))).toMatchObject({ granted: 15 });
+    expect(await hr.get(balancePath(manager))).toMatchObject({ granted: 20, used: 1 });
+    expect(await hr.get(balancePath(manager, 2026))).toMatchObject({ granted: 15, used: 1 });
+    expect(await omar.get(balancePath(omar))).toMatchObject({ granted: 20, used: 2 });
     expect(await omar.get(balancePath(omar, 2028))).toMatchObject({ granted: 20, used: 0 });
     expect(await omar.send('GET', balancePath(omar, '1e9'))).toMatchObject(refusal(422));
   });
@@ -60,6 +65,24 @@ describe('balances', () => {
     await approvedLeave(omar, hr, leaveOn('2027-03-10', '2027-03-11', { type: 'unpaid' }));
     expect(await usedBy(omar)).toBe(2);
     expect((await ask(omar, '2027-03-12', '2027-03-12', { type: 'other' })).status).toBe(422);
+  });
+
+  test('HR chooses the types that draw, and cancelling returns just what was taken', async () => {
+    const { hr, omar } = await newTeam(server);
+    const sick = (day) => leaveOn(day, day, { type: 'sick' });
+    await hr.patch(balancePath(omar), { granted: 1 });
+    const drawn = await approvedLeave(omar, hr, sick('2027-03-09'));
+    expect((await omar.send('POST', '/leave/requests', sick('2027-03-10'))).status).toBe(422);
+
+    expect(await hr.patch('/leave/settings', { drawsOnBalance: ['annual'] })).toEqual({
+      yearlyGrant: 15,
+      drawsOnBalance: ['annual'],
+    });
+    const free = await approvedLeave(omar, hr, sick('2027-03-10'));
+    await cancel(omar, free);
+    expect(await usedBy(omar)).toBe(1);
+    await cancel(omar, drawn);
+    expect(await usedBy(omar)).toBe(0);
   });
 
   test('leave over New Year draws on each year', async () => {
@@ -109,6 +132,92 @@ describe('days', () => {
     expect(await ask(omar, '2027-03-11', '2027-03-15')).toMatchObject(
       refusal(422, 'no_working_day'),
     );
+  });
+
+  test('a morning and an afternoon share a day, and nothing else does', async () => {
+    const { hr, omar } = await newTeam(server);
+    const half = (which, halfDay = true) => ['2027-03-10', '2027-03-10', { halfDay, half: which }];
+    expect(await ask(omar, ...half('morning', false))).toMatchObject(refusal(422, 'invalid'));
+    await approvedLeave(omar, hr, leaveOn(...half('morning')));
+    expect(await ask(omar, ...half('morning'))).toMatchObject(refusal(422, 'overlap'));
+    expect(await ask(omar, '2027-03-10')).toMatchObject(refusal(422, 'overlap'));
+    await approvedLeave(omar, hr, leaveOn(...half('afternoon')));
+    expect(await ask(omar, ...half(null))).toMatchObject(refusal(422, 'overlap'));
+    expect(await usedBy(omar)).toBe(1);
+  });
+
+  test('a pending request can be withdrawn on its day, and after it', async () => {
+    const { omar } = await newTeam(server);
+    for (const day of ['2027-03-01', '2027-02-26']) {
+      expect((await cancel(omar, await request(omar, day))).body.state).toBe('cancelled');
+    }
+  });
+
+  test('a holiday inside approved leave gives the day back, and the person is told', async () => {
+    const { hr, omar } = await newTeam(server);
+    await hr.post('/holidays', { date: '2027-03-08', name: 'Known before' });
+    const { id } = await approvedLeave(omar, hr, leaveOn('2027-03-08', '2027-03-12'));
+    const cost = async () => [(await omar.get(`/leave/requests/${id}`)).days, await usedBy(omar)];
+    await hr.post('/holidays', { date: '2027-03-10', name: 'Works outing' });
+    expect(await cost()).toEqual([3, 3]);
+    expect((await noticesOf(omar, 'leave'))[0]).toMatchObject({
+      title: 'A holiday falls in your leave, so you get 1 day back',
+      link: `/leave/requests/${id}`,
+    });
+
+    await hr.patch('/holidays/2027-03-10', { date: '2027-03-11' });
+    expect(await cost()).toEqual([3, 3]);
+    await hr.delete('/holidays/2027-03-11');
+    expect(await cost()).toEqual([4, 4]);
+    // Never more than the four days that were approved.
+    await hr.delete('/holidays/2027-03-08');
+    expect(await cost()).toEqual([4, 4]);
+    expect(await noticesOf(omar, 'leave_recounted')).toHaveLength(2);
+  });
+
+  test('a region’s holiday is given back too', async () => {
+    const { admin, hr, omar } = await newTeam(server, { country: 'GB' });
+    await approvedLeave(omar, hr, leaveOn('2027-08-30', '2027-09-03'));
+    await admin.patch('/workspace', { region: 'ENG' });
+    expect(await usedBy(omar)).toBe(4);
+  });
+
+  test('an exit cuts leave at the last working day, and its reversal puts it back', async () => {
+    const { hr, omar } = await newTeam(server);
+    await approvedLeave(omar, hr, leaveOn('2027-03-03', '2027-03-09'));
+    await approvedLeave(omar, hr, leaveOn('2027-03-15', '2027-03-16'));
+    await request(omar, '2027-03-22');
+    const standing = async () => [
+      (await hr.get(balancePath(omar))).used,
+      ...(await hr.list(`/leave/requests?userId=${omar.id}`)).map(
+        ({ end, days, state }) => `${end} ${days} ${state}`,
+      ),
+    ];
+    const before = await standing();
+    const exit = { userId: omar.id, kind: 'exit', effective: '2027-03-05' };
+    const { id } = await hr.post('/appointments', exit);
+    expect(await standing()).toEqual(before);
+
+    server.clock.set('2027-03-05T00:00:00Z');
+    await server.runJobs();
+    expect(await standing()).toEqual([
+      2,
+      '2027-03-22 1 cancelled',
+      '2027-03-16 2 cancelled',
+      '2027-03-04 2 approved',
+    ]);
+    await hr.post(`/appointments/${id}/reverse`);
+    expect(await standing()).toEqual(before);
+  });
+
+  test('everyone sees who is off, and never the type or the reason', async () => {
+    const { hr, manager, omar, colleague } = await newTeam(server);
+    await approvedLeave(omar, hr, leaveOn('2027-03-08', '2027-03-10', { type: 'sick' }));
+    await approvedLeave(omar, hr, leaveOn('2027-03-15'));
+    await request(manager, '2027-03-10');
+    expect(await colleague.list('/leave/away?from=2027-03-10&to=2027-03-14')).toEqual([
+      { user: { id: omar.id, name: 'Omar Haddad' }, start: '2027-03-08', end: '2027-03-10' },
+    ]);
   });
 
   test('impossible ranges are refused at the last day', async () => {

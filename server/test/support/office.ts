@@ -1,5 +1,6 @@
 import { addMonths } from '@groupware/core/months';
 import { addDays } from '@groupware/core/time';
+import { approvedLeave, leaveOn } from '../hr/team';
 
 /** Two workspaces with someone in every role, and a valid call for each route of the role table. */
 export async function staffOffice(server) {
@@ -112,6 +113,8 @@ function needsOfRoutes({ self, manager, hr }, company) {
     'PATCH /leave/balances/:userId/:year': sending({ granted: 20 }),
     'PATCH /leave/settings': sending({ yearlyGrant: 20 }),
     'POST /leave/requests': () => ({ body: dayOff() }),
+    'GET /leave/away?from=2027-02-01&to=2027-02-01': () =>
+      approvedLeave(self, hr, leaveOn('2027-02-01')),
     'GET /leave/requests?userId=:userId': leave,
     'GET /leave/requests?view=pending': leave,
     'GET /leave/requests/:id': leave,

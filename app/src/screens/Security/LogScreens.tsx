@@ -56,7 +56,7 @@ const joined = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
 function EventRow({ event, whose }: { event: SecurityEvent; whose?: string }) {
-  const { kind, user, by, method, role, email, device, address, at } = event;
+  const { kind, user, by, method, role, email, detail, device, address, at } = event;
   const isAlarming = ALARMING.includes(kind);
   const who = joined(whose, email, by && by.id !== user?.id && t('security.by', { name: by.name }));
   return (
@@ -68,6 +68,7 @@ function EventRow({ event, whose }: { event: SecurityEvent; whose?: string }) {
           t(`security.events.${kind}`),
           method && t(`security.methods.${method}`),
           role && t(`people.roles.${role}`),
+          detail,
         )}
         subtitle={`${who}\n${joined(formatInstant(at), device, address)}`.trim()}
       />

@@ -1,14 +1,21 @@
 import type { User } from '@groupware/core/people';
+import type { Day } from '@groupware/core/time';
 import type { Workspace } from '@groupware/core/workspace';
 import { momentOf } from '../../platform/clock';
+import { defineEvent } from '../../platform/events';
 import { defineJob } from '../../platform/jobs/define';
 import type { Work } from '../../platform/work';
 import { activeUsers, changeUser, exitUser, getUser, isLastAdmin, reinstateUser } from '../people';
 import { lockWorkspace, workspaceChanged } from '../workspace';
 import { tellOfRefusedExit } from './notifications';
+import { place } from './placing';
 import { historyOf, standingAppointments } from './reading';
 import { setState, staffIds } from './states';
 import type { AppointmentRow } from './tables';
+
+export const exitApplied = defineEvent<{ exit: AppointmentRow; rehiredOn?: Day }>('exit.applied');
+
+export const exitReversed = defineEvent<{ exit: AppointmentRow }>('exit.reversed');
 
 const startOf = ({ effective }: AppointmentRow, { timeZone }: Workspace) =>
   momentOf(effective, '00:00', timeZone);
@@ -39,20 +46,26 @@ export const followWorkspaceZone = workspaceChanged.on(async (work, { before, af
 
 /** Applies, in order, those of someone's appointments whose day has begun. Needs the lock. */
 export async function applyDue(work: Work, workspace: Workspace, userId: string) {
-  const history = await historyOf(work, userId);
-  for (const [index, row] of history.entries()) {
-    if (row.state !== 'scheduled' || startOf(row, workspace) > work.now) continue;
-    const later = history.slice(index + 1).filter(({ state }) => state === 'applied');
-    await apply(work, row, later);
+  for (;;) {
+    // Read afresh each time, since an exit cancels others.
+    const history = await historyOf(work, userId);
+    const row = history.find(({ state }) => state === 'scheduled');
+    if (!row || startOf(row, workspace) > work.now) return;
+    await apply(work, workspace, row, history.slice(history.indexOf(row) + 1));
     await applyJob.cancel(work, row.id);
   }
 }
 
-/** `later` have applied already: a backdated appointment never undoes them. */
-async function apply(work: Work, row: AppointmentRow, later: AppointmentRow[]) {
+async function apply(
+  work: Work,
+  workspace: Workspace,
+  row: AppointmentRow,
+  following: AppointmentRow[],
+) {
   const user = await getUser(work, row.userId);
-  if (row.kind === 'exit') return applyExit(work, row, user);
+  if (row.kind === 'exit') return applyExit(work, row, user, following);
 
+  const later = following.filter(({ state }) => state === 'applied');
   const present = await activeUsers(work.db).where('id', '=', user.id).executeTakeFirst();
   if (!present) {
     if (later.some(({ kind }) => kind === 'exit')) return setState(work, row, 'applied');
@@ -61,17 +74,19 @@ async function apply(work: Work, row: AppointmentRow, later: AppointmentRow[]) {
     await changeUser(work, user.id, { role: 'employee' });
     await reinstateUser(work, user.id);
   }
-  const departmentId = later.some((next) => next.newDepartmentId) ? null : row.newDepartmentId;
-  const position = later.some((next) => next.newPosition) ? null : row.newPosition;
-  await changeUser(work, user.id, {
-    ...(departmentId && { departmentId }),
-    ...(position && { position }),
-  });
+  await place(work, workspace.timeZone, row, later);
   return setState(work, row, 'applied');
 }
 
-async function applyExit(work: Work, row: AppointmentRow, user: User) {
+async function applyExit(work: Work, row: AppointmentRow, user: User, following: AppointmentRow[]) {
   if (!(await isLastAdmin(work, user))) {
+    // From a re-hire on, they belong to the next stretch of employment.
+    const rehire = following.find(({ kind }) => kind === 'hire');
+    for (const next of rehire ? following.slice(0, following.indexOf(rehire)) : following) {
+      await applyJob.cancel(work, next.id);
+      await setState(work, { ...next, cancelledById: row.id }, 'cancelled');
+    }
+    await work.emit(exitApplied, { exit: row, rehiredOn: rehire?.effective });
     const handover = JSON.stringify(await exitUser(work, user));
     return setState(work, { ...row, handover }, 'applied');
   }

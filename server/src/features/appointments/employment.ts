@@ -12,6 +12,8 @@ export interface Employment {
   hiredOn: Day | null;
   /** Their last working day, if it is in the month. */
   lastDay: Day | null;
+  /** Whether they are employed on a day of the month. A scheduled exit counts. */
+  covers: (day: Day) => boolean;
 }
 
 /**
@@ -46,7 +48,9 @@ export async function employedIn(
     if (spells.length === 0) return [];
     const hiredOn = spells.map(({ first }) => inMonth(first)).find(Boolean) ?? null;
     const lastDay = spells.map(({ last }) => inMonth(last)).find(Boolean) ?? null;
-    return [{ user, hiredOn, lastDay }];
+    const covers = (day: Day) =>
+      spells.some(({ first = day, last = day }) => first <= day && day <= last);
+    return [{ user, hiredOn, lastDay, covers }];
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { applyJob, followWorkspaceZone } from './applying';
+import { editListeners } from './placing';
 import { routes } from './routes';
 import { migrations } from './tables';
 import { keepAwaitedDepartment } from './writing';
@@ -8,9 +9,10 @@ export const appointments: Feature = {
   migrations,
   routes,
   jobs: [applyJob],
-  listeners: [followWorkspaceZone, keepAwaitedDepartment],
+  listeners: [followWorkspaceZone, keepAwaitedDepartment, ...editListeners],
 };
 
+export { exitApplied, exitReversed } from './applying';
 export { employedIn } from './employment';
 export type { Employment } from './employment';
 export { standingAppointments } from './reading';

@@ -57,7 +57,12 @@ async function presenter(scope: Scope, rows: AppointmentRow[]) {
     scope,
     rows.map(({ newDepartmentId }) => newDepartmentId),
   );
-  return ({ workspaceId: _, handover: __, ...row }: AppointmentRow): Appointment => ({
+  return ({
+    workspaceId: _,
+    handover: __,
+    cancelledById: ___,
+    ...row
+  }: AppointmentRow): Appointment => ({
     ...row,
     user: nameOf(row.userId),
     newDepartmentName: departmentOf(row.newDepartmentId),

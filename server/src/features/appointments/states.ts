@@ -3,6 +3,7 @@ import { STAFF_ROLES } from '@groupware/core/people';
 import { markStale } from '../../platform/sockets/signals';
 import type { Work } from '../../platform/work';
 import { markOrgChartStale, usersWithRole } from '../people';
+import { workTimeChanged } from '../workdays';
 import type { AppointmentRow } from './tables';
 
 export const staffIds = async (work: Work, { workspaceId }: AppointmentRow) =>
@@ -11,14 +12,17 @@ export const staffIds = async (work: Work, { workspaceId }: AppointmentRow) =>
 export async function setState(work: Work, row: AppointmentRow, state: AppointmentState) {
   await work.db
     .updateTable('appointments')
-    .set({ state, handover: row.handover })
+    .set({ state, handover: row.handover, cancelledById: row.cancelledById })
     .where('id', '=', row.id)
     .execute();
-  await markAppointmentsStale(work, row);
+  await announceChange(work, row);
   if (state !== 'cancelled') markOrgChartStale(work, row.workspaceId);
   return { ...row, state };
 }
 
-export async function markAppointmentsStale(work: Work, row: AppointmentRow) {
+export async function announceChange(work: Work, row: AppointmentRow) {
   markStale(work, [row.userId, ...(await staffIds(work, row))], 'appointments');
+  if (row.kind === 'hire' || row.kind === 'exit') {
+    await work.emit(workTimeChanged, { workspaceId: row.workspaceId, from: row.effective });
+  }
 }

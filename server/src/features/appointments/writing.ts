@@ -3,14 +3,15 @@ import { describeDay } from '../../platform/dayWording';
 import { refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
+import { logRecordChange } from '../auth';
 import { departmentDeleted, reinstateUser, trimmedOrNull } from '../people';
 import type { Handover } from '../people';
-import { lockWorkspace } from '../workspace';
-import { applyDue, applyJob, schedule } from './applying';
+import { getWorkspace, lockWorkspace } from '../workspace';
+import { applyDue, applyJob, exitReversed, schedule } from './applying';
 import { tellPerson } from './notifications';
 import { findAppointment, historyOf, standingAppointments } from './reading';
 import { checkAppointment, hireReplacedBy, requireUndoable } from './rules';
-import { markAppointmentsStale, setState } from './states';
+import { announceChange, setState } from './states';
 import type { AppointmentRow } from './tables';
 
 export async function createAppointment(work: Acting<Work>, details: NewAppointment) {
@@ -23,6 +24,7 @@ export async function createAppointment(work: Acting<Work>, details: NewAppointm
     workspaceId: workspace.id,
     state: 'scheduled',
     handover: '[]',
+    cancelledById: null,
   };
   const history = await historyOf(work, row.userId);
   await checkAppointment(work, row, history);
@@ -31,7 +33,8 @@ export async function createAppointment(work: Acting<Work>, details: NewAppointm
 
   await work.db.insertInto('appointments').values(row).execute();
   await tellPerson(work, row, 'recorded');
-  await markAppointmentsStale(work, row);
+  if (row.kind === 'exit') await logRecordChange(work, row.userId, 'exit_recorded', row.effective);
+  await announceChange(work, row);
   await schedule(work, workspace, [row]);
   await applyDue(work, workspace, row.userId);
   return findAppointment(work, row.id);
@@ -44,6 +47,7 @@ export async function cancelAppointment(work: Acting<Work>, id: string) {
   }
   await applyJob.cancel(work, id);
   await tellPerson(work, row, 'cancelled');
+  if (row.kind === 'exit') await logRecordChange(work, row.userId, 'exit_cancelled', row.effective);
   return setState(work, row, 'cancelled');
 }
 
@@ -54,7 +58,23 @@ export async function reverseExit(work: Acting<Work>, id: string) {
   }
   await reinstateUser(work, row.userId, JSON.parse(row.handover) as Handover);
   await tellPerson(work, row, 'reversed');
-  return setState(work, row, 'reversed');
+  await logRecordChange(work, row.userId, 'exit_reversed', row.effective);
+  const reversed = await setState(work, row, 'reversed');
+  await work.emit(exitReversed, { exit: row });
+  await reviveCancelledBy(work, row);
+  return reversed;
+}
+
+async function reviveCancelledBy(work: Work, { id, userId, workspaceId }: AppointmentRow) {
+  const workspace = await getWorkspace(work, workspaceId);
+  const revived = await work.db
+    .updateTable('appointments')
+    .set({ state: 'scheduled', cancelledById: null })
+    .where((row) => row.and({ userId, cancelledById: id }))
+    .returningAll()
+    .execute();
+  await schedule(work, workspace, revived);
+  await applyDue(work, workspace, userId);
 }
 
 async function appointmentForUpdate(work: Acting<Work>, id: string) {

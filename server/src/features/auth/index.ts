@@ -46,7 +46,7 @@ export { addressClaimed } from './links/emailChange';
 export { hasSender } from './messages/delivery';
 export { defineMailQueue } from './messages/mailQueue';
 export { tellRoles } from './messages/notifications';
-export { logChanges } from './messages/securityLog';
+export { logChanges, logRecordChange } from './messages/securityLog';
 export { hashNewPassword } from './passwords/hashing';
 export { signedOutEverywhere } from './revocation';
 export { authenticator } from './sessions/authenticator';

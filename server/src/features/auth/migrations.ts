@@ -159,4 +159,6 @@ export const migrations: Migrations = {
     });
     await schema.createIndex('endedSessions', ['expiresAt']);
   },
+
+  '330-log-detail': (schema) => schema.addColumn('securityEvents', 'detail', 'text'),
 };

@@ -1,9 +1,14 @@
 import type { Feature } from '../../platform/feature';
-import { listeners } from './rerouting';
+import { recountListeners } from './recounting';
+import { rerouteListeners } from './rerouting';
 import { routes } from './routes';
 import { migrations } from './tables';
 
-export const leave: Feature = { migrations, routes, listeners };
+export const leave: Feature = {
+  migrations,
+  routes,
+  listeners: [...rerouteListeners, ...recountListeners],
+};
 
 export { approvedAbsences, unpaidDaysIn } from './absences';
 export { changeBalance } from './balances';

@@ -21,7 +21,8 @@ export const mayDecide = (actor: Actor, row: LeaveRow) =>
   row.approverId === actor.id || (isStaff(actor.role) && row.userId !== actor.id);
 
 export const mayCancel = (actor: Actor, row: LeaveRow, today: Day) =>
-  isStaff(actor.role) || (row.userId === actor.id && today < row.start);
+  isStaff(actor.role) ||
+  (row.userId === actor.id && (row.state === 'pending' || today < row.start));
 
 export async function workspaceToday(scope: Acting<Scope>) {
   const { timeZone } = await getWorkspace(scope, scope.actor.workspaceId);
@@ -35,10 +36,10 @@ async function presenter(scope: Acting<Scope>, rows: LeaveRow[]) {
   );
   const today = await workspaceToday(scope);
   return (row: LeaveRow): LeaveRequest => {
-    const { workspaceId: _, dates: __, ...fields } = row;
+    const { id, userId, type, start, end, half, reason, state, approverId, comment } = row;
     const { dates, halfDay } = leaveOf(row);
     return {
-      ...fields,
+      ...{ id, userId, type, start, end, half, reason, state, approverId, comment },
       user: nameOf(row.userId),
       approver: nameOf(row.approverId),
       halfDay,

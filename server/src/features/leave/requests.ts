@@ -1,43 +1,47 @@
-import type { DayRange, LeaveDecision, NewLeaveRequest } from '@groupware/core/leave';
-import { addDays, daysBetween } from '@groupware/core/time';
+import type { DayRange, LeaveDecision, LeaveType, NewLeaveRequest } from '@groupware/core/leave';
+import { eachDay } from '@groupware/core/time';
 import { bit } from '../../platform/database';
+import { noChangeTo } from '../../platform/database/updates';
 import { describeDays } from '../../platform/dayWording';
 import { conflict, forbidden, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { findStandIn, getUser } from '../people';
 import { workingCalendar } from '../workdays';
-import { announceChange, book, balancesForUpdate, requireEnough } from './balances';
+import { announceChange, balancesForUpdate, requireEnough } from './balances';
 import { askApprovers, tellOfState } from './notifications';
 import { findRequest, mayCancel, mayDecide, stands, workspaceToday } from './reading';
+import { revise } from './revising';
+import { readSettings } from './settings';
 import type { LeaveRow } from './tables';
 
-/** Anyone may be choosing a day for this person's to-do just now. */
-const markWarningsStale = (work: Acting<Work>) =>
-  markStaleForWorkspace(work, work.actor.workspaceId, 'todos', 'warnings');
-
-async function workingDates(work: Acting<Work>, { start, end }: DayRange) {
+/** What a request costs if it is approved now. */
+async function costOf(work: Acting<Work>, { type, start, end }: DayRange & { type: LeaveType }) {
   const { isWorkingDay } = await workingCalendar(work, work.actor.workspaceId, start, end);
-  const length = daysBetween(start, end) + 1;
-  const dates = Array.from({ length }, (_, index) => addDays(start, index)).filter(isWorkingDay);
+  const dates = eachDay(start, end).filter(isWorkingDay);
   if (dates.length === 0) throw refused('no_working_day', 'None of these days is a working day.');
-  return JSON.stringify(dates);
+  const { drawsOnBalance } = await readSettings(work);
+  return { dates: JSON.stringify(dates), draws: bit(drawsOnBalance.includes(type)) };
 }
 
-async function refuseOverlap({ db }: Work, { userId, start, end }: LeaveRow) {
-  const other = await db
+async function refuseOverlap({ db }: Work, row: LeaveRow) {
+  const [other, third] = await db
     .selectFrom('leaveRequests')
-    .select(['start', 'end', 'state'])
-    .where('userId', '=', userId)
-    .where('end', '>=', start)
-    .where('start', '<=', end)
+    .selectAll()
+    .where('userId', '=', row.userId)
+    .where('end', '>=', row.start)
+    .where('start', '<=', row.end)
     .where('state', 'in', ['pending', 'approved'])
-    .executeTakeFirst();
-  if (!other) return;
+    .limit(2)
+    .execute();
+  if (!other || (!third && canShareDay(row, other))) return;
   const days = describeDays(other.start, other.end);
   throw refused('overlap', `These days overlap your ${other.state} leave of ${days}.`);
 }
+
+/** Two half days share a day if they are not the same half. One of them may leave it unsaid. */
+const canShareDay = (one: LeaveRow, other: LeaveRow) =>
+  one.halfDay === 1 && other.halfDay === 1 && one.half !== other.half;
 
 export async function requestLeave(work: Acting<Work>, details: NewLeaveRequest) {
   const { actor } = work;
@@ -47,7 +51,11 @@ export async function requestLeave(work: Acting<Work>, details: NewLeaveRequest)
     workspaceId: actor.workspaceId,
     userId: actor.id,
     halfDay: bit(details.halfDay ?? false),
-    dates: await workingDates(work, details),
+    half: details.half ?? null,
+    ...(await costOf(work, details)),
+    approvedLength: null,
+    cutById: null,
+    beforeCut: null,
     reason: details.reason?.trim() ?? '',
     state: 'pending',
     approverId: ((await findStandIn(work, actor)) ?? actor).id,
@@ -63,18 +71,24 @@ export async function requestLeave(work: Acting<Work>, details: NewLeaveRequest)
   return row;
 }
 
-const update = ({ db }: Work, id: string, changes: Partial<LeaveRow>) =>
-  db
-    .updateTable('leaveRequests')
-    .set(changes)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-
 /** Of two calls at once, the second waits here and then sees what the first did. */
 async function requestForUpdate(work: Acting<Work>, id: string) {
   await findRequest(work, id);
-  return update(work, id, { id });
+  return work.db
+    .updateTable('leaveRequests')
+    .set(noChangeTo('comment'))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function settle(work: Work, before: LeaveRow, changes: Partial<LeaveRow>) {
+  // Someone has now ruled on it as it stands, so reversing an exit leaves it alone.
+  const after = { ...before, ...changes, cutById: null, beforeCut: null };
+  await revise(work, after.workspaceId, [{ before, after }]);
+  await tellOfState(work, after, after.userId);
+  await announceChange(work, after.userId);
+  return after;
 }
 
 const alreadySettled = ({ state }: LeaveRow) => conflict(`This request is already ${state}.`);
@@ -84,39 +98,28 @@ export async function decide(work: Acting<Work>, id: string, answer: LeaveDecisi
   if (waiting.state !== 'pending') throw alreadySettled(waiting);
   if (!mayDecide(work.actor, waiting)) throw forbidden('Someone else decides this request.');
 
-  const approved = answer.decision === 'approved';
-  const row = await update(work, id, {
+  const changes = {
     state: answer.decision,
     approverId: work.actor.id,
     comment: answer.comment?.trim() ?? '',
-    // A holiday may have been added or removed while it waited.
-    dates: approved ? await workingDates(work, waiting) : waiting.dates,
-  });
-  if (approved) {
-    const balances = await balancesForUpdate(work, row);
-    requireEnough(balances, row);
-    await book(work, balances, row, 1);
-  }
-  await tellOfState(work, row, row.userId);
-  markWarningsStale(work);
-  await announceChange(work, row.userId);
-  return row;
+  };
+  if (answer.decision === 'rejected') return settle(work, waiting, changes);
+  // The working week or the settings may have changed while it waited.
+  const cost = await costOf(work, waiting);
+  requireEnough(await balancesForUpdate(work, waiting), { ...waiting, ...cost });
+  return settle(work, waiting, { ...changes, ...cost });
 }
 
 export async function cancel(work: Acting<Work>, id: string) {
   const before = await requestForUpdate(work, id);
   if (!stands(before)) throw alreadySettled(before);
   if (!mayCancel(work.actor, before, await workspaceToday(work))) {
-    throw forbidden('Only HR can cancel someone else’s leave, or leave that has begun.');
+    throw forbidden('Only HR can cancel someone else’s leave, or approved leave that has begun.');
   }
-  const row = await update(work, id, { state: 'cancelled' });
+  const row = await settle(work, before, { state: 'cancelled' });
   if (before.state === 'approved') {
-    await book(work, await balancesForUpdate(work, row), row, -1);
     const standIn = await findStandIn(work, await getUser(work, row.userId));
     if (standIn) await tellOfState(work, row, standIn.id);
   }
-  await tellOfState(work, row, row.userId);
-  markWarningsStale(work);
-  await announceChange(work, row.userId);
   return row;
 }

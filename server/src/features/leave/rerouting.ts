@@ -68,7 +68,7 @@ const rerouteAround = (work: Work, user: User) => reroute(work, user.workspaceId
 const onArrival = (work: Work, { user }: { user: User }) =>
   isStaff(user.role) && rerouteAround(work, user);
 
-export const listeners = [
+export const rerouteListeners = [
   userExited.on((work, { user }) => rerouteAround(work, user)),
   managersChanged.on(async (work, { workspaceId, userIds }) => {
     for (const batch of inBatches(userIds)) await reroute(work, workspaceId, batch);

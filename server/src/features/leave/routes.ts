@@ -1,9 +1,11 @@
 import { balanceKeySchema } from '@groupware/core/leave';
 import { route, writeRoute } from '../../platform/http/route';
 import { validate } from '../../platform/validate';
-import { changeBalance, changeSettings, readBalance, readSettings } from './balances';
+import { listAway } from './absences';
+import { changeBalance, readBalance } from './balances';
 import { countWaiting, findRequest, listRequests, presentRequest } from './reading';
 import { cancel, decide, requestLeave } from './requests';
+import { changeSettings, readSettings } from './settings';
 
 const yearIn = (params: object) => Number(validate(balanceKeySchema, { ...params }).year);
 
@@ -19,6 +21,8 @@ export const routes = [
   route('GET /leave/settings', readSettings),
 
   writeRoute('PATCH /leave/settings', (work, { body }) => changeSettings(work, body)),
+
+  route('GET /leave/away', (scope, { query }) => listAway(scope, query)),
 
   route('GET /leave/waiting', countWaiting),
 

@@ -14,14 +14,18 @@ export type MonthFacts = Awaited<ReturnType<typeof loadFacts>>;
 export async function loadFacts(scope: Acting<Scope>, month: Month, userId?: string) {
   const { workspaceId } = scope.actor;
   const whose = userId ? { userId } : { workspaceId };
-  const employed = await employedIn(scope, whose, month);
+  const employed = new Map(
+    (await employedIn(scope, whose, month)).map((each) => [each.user.id, each]),
+  );
   const attendance = await attendanceTotals(scope, whose, month);
-  const unpaidDays = await unpaidDaysIn(scope, whose, month);
+  const unpaidDays = await unpaidDaysIn(scope, whose, month, (id, day) =>
+    Boolean(employed.get(id)?.covers(day)),
+  );
   const profiles = await profilesOf(scope, workspaceId)
     .where((profile) => profile.and(whose))
     .execute();
   return {
-    employed: new Map(employed.map((employment) => [employment.user.id, employment])),
+    employed,
     rates: new Map(profiles.map(({ userId: id, ...rates }) => [id, rates])),
     attendance,
     timeOf: (id: string): TimeTotals => ({

@@ -1,6 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import { weekdayOf } from '@groupware/core/time';
 import type { Holiday } from '@groupware/core/workdays';
+import type { Workspace } from '@groupware/core/workspace';
 import type { Scope } from '../../platform/work';
 import { getWorkspace } from '../workspace';
 import { publicHolidaysOf } from './publicHolidays';
@@ -14,14 +15,17 @@ export interface WorkingCalendar {
  * A workspace's days from `from` to `to`, both included: its country's public holidays under the
  * company's own changes. It only reads, so it works inside a transaction and outside one.
  */
-export async function workingCalendar(
+export const workingCalendar = async (scope: Scope, workspaceId: string, from: Day, to: Day) =>
+  calendarOf(scope, await getWorkspace(scope, workspaceId), from, to);
+
+export async function calendarOf(
   scope: Scope,
-  workspaceId: string,
+  workspace: Workspace,
   from: Day,
   to: Day,
 ): Promise<WorkingCalendar> {
-  const { country, workingDays } = await getWorkspace(scope, workspaceId);
-  const publicName = await publicHolidaysOf(country);
+  const { id: workspaceId, country, workingDays } = workspace;
+  const publicName = await publicHolidaysOf(workspace);
   const rows = await scope.db
     .selectFrom('holidays')
     .select(['date', 'name', 'country'])

@@ -41,4 +41,6 @@ export const migrations: Migrations = {
   },
 
   '320-factor-required-from': (schema) => schema.addColumn('workspaces', 'mfaRequiredFrom', 'text'),
+
+  '331-region': (schema) => schema.addColumn('workspaces', 'region', 'text'),
 };

@@ -23,6 +23,7 @@ const DEFAULTS = {
   mfaRequiredFrom: null,
   ownMobileEditable: false,
   workSites: [],
+  region: null,
   payDay: 25,
   workingDays: [1, 2, 3, 4, 5],
 };
@@ -112,7 +113,13 @@ export async function changeWorkspace(work: Acting<Work>, given: WorkspaceChange
   const { expected: _, ...changes } = given;
   const before = await lockWorkspace(work, work.actor.workspaceId);
   requireAsExpected(before, given, 'Someone else has just changed this setting.');
-  const { id, ...columns } = toRow({ ...before, ...changes, ...nextPolicy(work, before, changes) });
+  const { country = before.country } = changes;
+  const { id, ...columns } = toRow({
+    ...before,
+    ...(country !== before.country && { region: null }),
+    ...changes,
+    ...nextPolicy(work, before, changes),
+  });
   const row = await work.db
     .updateTable('workspaces')
     .set(columns)

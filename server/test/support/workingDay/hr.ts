@@ -31,6 +31,8 @@ export async function* takingLeave({ hr, manager, worker, day }) {
   yield ask(manager, 'GET /leave/waiting');
   yield ask(manager, 'GET /leave/requests/:id', { id });
   yield ask(manager, 'POST /leave/requests/:id/decision', { id, body: { decision: 'approved' } });
+  yield ask(hr, 'GET /leave/away', { query: { from: day(), to: day(30) } });
+  yield ask(worker, 'GET /holidays/regions');
   yield ask(worker, 'POST /leave/requests/:id/cancel', { id });
 }
 

@@ -46,6 +46,11 @@ export const staffListeners = [
     if (before.role === 'admin') await closeDoorsOf(work, after);
   }),
 
+  userChanged.on(async (work, { before, after, by }) => {
+    if (before.name === after.name) return;
+    await logChange({ ...work, actor: by }, after, 'name_changed', { detail: before.name });
+  }),
+
   userExited.on(async (work, { user }) => {
     await signOutEverywhere(work, user.id, 'ended');
     await voidLinks(work, user.id, 'password', 'enroll', 'email');

@@ -3,9 +3,11 @@ import type {
   AttemptKind,
   ChangeKind,
   Origin,
+  RecordChangeKind,
   SecurityEvent,
   SecurityLogQuery,
 } from '@groupware/core/auth';
+import { RECORD_CHANGE_KINDS } from '@groupware/core/auth';
 import { DAY, toInstant } from '@groupware/core/time';
 import { inBatches } from '../../../platform/database';
 import { mapPage, NEWEST_FIRST, paginate } from '../../../platform/database/paging';
@@ -22,7 +24,7 @@ export type Witness = Work & { actor?: Actor; origin?: Origin };
 
 /** A user, or with no `id` the workspace itself. */
 type Subject = { workspaceId: string; id?: string };
-type Details = Partial<Pick<SecurityEvent, 'method' | 'role' | 'email'>>;
+type Details = Partial<Pick<SecurityEvent, 'method' | 'role' | 'email' | 'detail'>>;
 type Entry = Details & Pick<SecurityEventRow, 'kind' | 'category' | 'byId' | 'expiresAt'>;
 
 async function record({ db, now, origin }: Witness, { workspaceId, id }: Subject, all: Entry[]) {
@@ -40,6 +42,17 @@ export async function logAttempt(work: Witness, user: Subject, kind: AttemptKind
 
 export const logChange = (work: Witness, subject: Subject, kind: ChangeKind, of: Details = {}) =>
   logChanges(work, subject, kind, [of]);
+
+/** With a null `userId`, the change concerns the whole workspace. */
+export const logRecordChange = (
+  work: Acting<Work>,
+  userId: string | null,
+  kind: RecordChangeKind,
+  detail?: string,
+) =>
+  logChange(work, { workspaceId: work.actor.workspaceId, id: userId ?? undefined }, kind, {
+    detail,
+  });
 
 /** Several of one kind, such as a round of invites. */
 export async function logChanges(work: Witness, subject: Subject, kind: ChangeKind, of: Details[]) {
@@ -59,21 +72,32 @@ export async function logChanges(work: Witness, subject: Subject, kind: ChangeKi
   if (subject.id) markStale(work, [subject.id], 'account');
 }
 
+const eventsWhere = ({ db }: Scope, filter: Partial<SecurityEventRow>) =>
+  db
+    .selectFrom('securityEvents')
+    .select(['id', 'kind', 'userId', 'byId', 'method', 'role', 'email', 'detail'])
+    .select(['device', 'address', 'at'])
+    .where((event) => event.and(filter));
+
+/** About sign-in alone: a draft payslip, for one, is not its owner's to know of. */
 export const listOwnEvents = (scope: Acting<Scope>, page: PageQuery) =>
-  listEvents(scope, { userId: scope.actor.id }, page);
+  listEvents(
+    scope,
+    eventsWhere(scope, { userId: scope.actor.id }).where('kind', 'not in', RECORD_CHANGE_KINDS),
+    page,
+  );
 
 export const listWorkspaceEvents = (scope: Acting<Scope>, query: SecurityLogQuery) =>
   listEvents(
     scope,
-    { workspaceId: scope.actor.workspaceId, category: query.category ?? 'change' },
+    eventsWhere(scope, {
+      workspaceId: scope.actor.workspaceId,
+      category: query.category ?? 'change',
+    }),
     query,
   );
 
-async function listEvents(scope: Scope, filter: Partial<SecurityEventRow>, query: PageQuery) {
-  const events = scope.db
-    .selectFrom('securityEvents')
-    .select(['id', 'kind', 'userId', 'byId', 'method', 'role', 'email', 'device', 'address', 'at'])
-    .where((event) => event.and(filter));
+async function listEvents(scope: Scope, events: ReturnType<typeof eventsWhere>, query: PageQuery) {
   const page = await paginate(scope, events, NEWEST_FIRST, query);
   const ids = page.items.flatMap(({ userId, byId }) => [userId, byId]).filter((id) => id !== null);
   const named = await loadNames(scope, ids);
