@@ -48,7 +48,9 @@ try {
   const { people, ids } = await seedSampleCompany(server.url);
   const page = await browser.newPage({ viewport: PHONE, locale: 'en-GB', timezoneId: 'UTC' });
   await signIn(page, people.omar);
-  await saveStrip(page, 'overview', ['/services', '/todos', `/rooms/${ids.room}`, '/calendar']);
+  const list = `/todo-lists/${ids.list}`;
+  await saveStrip(page, 'overview', ['/services', list, `/rooms/${ids.room}`, '/calendar']);
+  await saveStrip(page, 'lists', ['/todos/lists', list, `${list}/review`, '/todos']);
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveStrip(page, 'dark', ['/feed', `/todos/${ids.todo}`, '/leave', '/people']);
 } finally {

@@ -3,6 +3,7 @@ import { seedCalendar } from './calendar';
 import { seedChat } from './chat';
 import { seedDrive } from './drive';
 import { seedFeed } from './feed';
+import { seedLaunchList } from './launchList';
 import { seedMail } from './mail';
 import { readCalendar } from './office';
 import { seedStaff } from './staff';
@@ -36,5 +37,6 @@ export async function seedSampleCompany(url: string, timeZone = 'UTC') {
     ...(await seedTodos(office)),
     ...(await seedChat(office)),
   };
-  return { workspace: people.ada.workspace, people, ids };
+  const list = await seedLaunchList(office, ids.room);
+  return { workspace: people.ada.workspace, people, ids: { ...ids, ...list } };
 }

@@ -1,6 +1,7 @@
 import type { CacheKey } from '@groupware/core/api';
 import { DAY, MINUTE, SECOND } from '@groupware/core/time';
 import { focusManager, QueryClient } from '@tanstack/react-query';
+import type { DataTag } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { failedWith } from './errors';
 
@@ -32,5 +33,22 @@ AppState.addEventListener('change', (state) => focusManager.setFocused(state ===
 
 /** Fetches again everything whose query key starts like this. */
 export const refresh = (...queryKey: CacheKey) => queryClient.invalidateQueries({ queryKey });
+
+/**
+ * Applies news to a cached answer. Unlike `setQueryData` it leaves a stale answer stale, and it is
+ * applied again to one that is on its way, which may be older than the news.
+ */
+export function patchCached<Data>(
+  queryKey: DataTag<CacheKey, Data, Error>,
+  change: (data: Data) => Data | undefined,
+) {
+  const query = queryClient.getQueryCache().find<Data>({ queryKey });
+  function patch() {
+    const data = query?.state.data && change(query.state.data);
+    if (data) query?.setState({ data });
+  }
+  patch();
+  if (query?.state.fetchStatus === 'fetching') query.promise?.then(patch, () => undefined);
+}
 
 export const refreshEverything = () => queryClient.invalidateQueries();

@@ -1,6 +1,7 @@
 import type { Todo } from '@groupware/core/todos';
 import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { queryClient, refresh } from './queryClient';
 import { isLatest, placeInLists, supersedes } from './todoLists';
 
@@ -23,6 +24,14 @@ export function useWithPendingChange(todo: Todo): Todo {
   const pending = usePendingChanges((changes) => changes[todo.id]);
   return pending ? { ...todo, ...pending } : todo;
 }
+
+/** The pending changes that move a to-do within its list, by its id. */
+export const usePendingPlaces = () =>
+  usePendingChanges(
+    useShallow((changes) =>
+      Object.fromEntries(Object.entries(changes).filter(([, change]) => change?.position)),
+    ),
+  );
 
 /** For each to-do with a pending change: its last write, and the news that waits for that to end. */
 const underWay = new Map<string, { write: Promise<unknown>; news?: Todo | null }>();

@@ -5,7 +5,7 @@ import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
 import { call } from './client';
 import { itemsOf } from './paged';
-import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
+import { patchCached, queryClient, refresh, SAVED_OFFLINE } from './queryClient';
 
 const LISTS = ['todos', 'list'] as const;
 /** How much of a list is loaded again when changes may have been missed. */
@@ -36,25 +36,22 @@ export function todosQuery(filter: TodoQuery) {
   });
 }
 
+export const listedTodos = () =>
+  queryClient.getQueriesData<TodoPages>({ queryKey: LISTS }).flatMap(([, list]) => itemsOf(list));
+
 export const findListedTodo = (id: string) =>
-  queryClient
-    .getQueriesData<TodoPages>({ queryKey: LISTS })
-    .flatMap(([, list]) => itemsOf(list).filter((todo) => todo.id === id))
+  listedTodos()
+    .filter((todo) => todo.id === id)
     .sort((a, b) => b.version - a.version)[0];
 
 /** Puts each to-do where it now belongs in every cached list; null takes it out of them all. */
 export function placeInLists(updates: Map<string, Todo | null>) {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: LISTS })) {
-    const filter = query.queryKey.at(-1) as TodoQuery;
-    const patch = () => {
-      const list = query.state.data as TodoPages | undefined;
-      const pages = list && withUpdates(list.pages, filter, updates);
-      // Not `setQueryData`, which would pass off a list that awaits its refetch as fresh.
-      if (pages) query.setState({ data: { ...list, pages } });
-    };
-    patch();
-    // An answer that is on its way may be older than these updates.
-    if (query.state.fetchStatus === 'fetching') query.promise?.then(patch, () => undefined);
+  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: LISTS })) {
+    const filter = queryKey.at(-1) as TodoQuery;
+    patchCached(todosQuery(filter).queryKey, (list) => {
+      const pages = withUpdates(list.pages, filter, updates);
+      return pages && { ...list, pages };
+    });
   }
 }
 

@@ -6,6 +6,7 @@ import type {
   ExtensionDecision,
   NewExtension,
   NewTodo,
+  Place,
   ProgressInput,
   StepChanges,
   Todo,
@@ -114,6 +115,18 @@ export const moveOverdueToToday = () => receivedMany(call('POST /todos/move-over
 
 export const emptyTrash = () => call('DELETE /todos/trash');
 
+export const takeTodo = (id: string) => received(call('POST /todos/:id/take', { params: { id } }));
+
+export const placeTodo = (id: string, place: Place) =>
+  received(call('POST /todos/:id/place', { params: { id }, body: place }));
+
+export const followTodo = (id: string, follows: boolean) =>
+  received(call(`${follows ? 'POST' : 'DELETE'} /todos/:id/follow`, { params: { id } }));
+
+/** Who would gain and lose sight of a to-do in this list, or with null outside its own. */
+export const fetchSightChange = (id: string, listId: string | null) =>
+  call('GET /todos/:id/sight', { params: { id }, query: { listId: listId ?? undefined } });
+
 export const addStep = (id: string, title: string, idempotencyKey: string) =>
   received(call('POST /todos/:id/steps', { params: { id }, body: { title }, idempotencyKey }));
 
@@ -144,17 +157,25 @@ export const askForTime = (id: string, request: NewExtension, idempotencyKey: st
     call('POST /todos/:id/extensions', { params: { id }, body: request, idempotencyKey }),
   );
 
-export const decideExtension = ({ id, todoId }: Extension, decision: ExtensionDecision) =>
+export const decideExtension = (
+  { id, todoId }: Extension,
+  decision: ExtensionDecision,
+  idempotencyKey: string,
+) =>
   touching(
     todoId,
     call('POST /todos/:id/extensions/:extensionId/decision', {
       params: { id: todoId, extensionId: id },
       body: { decision },
+      idempotencyKey,
     }),
   );
 
-export const withdrawExtension = ({ id, todoId }: Extension) =>
+export const withdrawExtension = ({ id, todoId }: Extension, idempotencyKey: string) =>
   touching(
     todoId,
-    call('DELETE /todos/:id/extensions/:extensionId', { params: { id: todoId, extensionId: id } }),
+    call('DELETE /todos/:id/extensions/:extensionId', {
+      params: { id: todoId, extensionId: id },
+      idempotencyKey,
+    }),
   );

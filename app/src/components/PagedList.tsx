@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
 import { itemsOf } from '../api/paged';
 import type { Paged } from '../api/paged';
@@ -28,15 +28,35 @@ interface Props<Item> {
 
 /** A cursor-paged list, with its loading, empty and error states and pull to refresh. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>) {
-  const { query, renderItem, empty, skeleton = <CardSkeleton />, header, scrollToId } = props;
+  const { data } = props.query;
+  return <PagedRows {...props} rows={useMemo(() => itemsOf(data), [data])} />;
+}
+
+interface RowsProps<Row>
+  extends Omit<Props<Row>, 'query'>, Pick<FlashListProps<Row>, 'getItemType'> {
+  query: UseInfiniteQueryResult<Paged<unknown>>;
+  rows: Row[];
+  listRef?: RefObject<FlashListRef<Row> | null>;
+}
+
+/** The same for rows that are made from a query's items, such as those with headings between. */
+export function PagedRows<Row extends { id: string }>({
+  query,
+  rows,
+  getItemType,
+  listRef,
+  ...props
+}: RowsProps<Row>) {
+  const { renderItem, empty, skeleton = <CardSkeleton />, header, scrollToId } = props;
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchNextPageError } =
     query;
   const [pulled, setPulled] = useState(false);
   const withdrawn = isWithdrawn(error);
-  const items = useMemo(() => (withdrawn ? [] : itemsOf(data)), [data, withdrawn]);
+  const items = withdrawn ? [] : rows;
   const paddingBottom = useBottomInset() + foot.room;
 
-  const list = useRef<FlashListRef<Item>>(null);
+  const ownRef = useRef<FlashListRef<Row>>(null);
+  const list = listRef ?? ownRef;
   const [isDrawn, setDrawn] = useState(scrollToId === undefined);
   const index = scrollToId === undefined ? -1 : items.findIndex(({ id }) => id === scrollToId);
   const scrollToItem = useEffectEvent(() =>
@@ -63,6 +83,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
       ref={list}
       onLoad={() => setDrawn(true)}
       data={items}
+      getItemType={getItemType}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <ListRowId value={item.id}>

@@ -1,4 +1,9 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import { createContext, useState } from 'react';
 import type { ReactNode } from 'react';
 import { usePalette } from '../styles/theme';
@@ -16,8 +21,23 @@ export interface TopTab {
   content: ReactNode;
 }
 
+/** The name of the tab that this screen shows. Undefined until one has been chosen. */
+export function useShownTab() {
+  const { key } = useRoute();
+  return useNavigationState(({ routes }) => {
+    const route = routes.find((other) => other.key === key);
+    return route && getFocusedRouteNameFromRoute(route);
+  });
+}
+
+interface Props {
+  tabs: TopTab[];
+  /** Each is as wide as its title, for titles too unequal to share the width evenly. */
+  fitted?: boolean;
+}
+
 /** Swipeable tabs under the header. Each is mounted when it is first shown. */
-export function TopTabs({ tabs }: { tabs: TopTab[] }) {
+export function TopTabs({ tabs, fitted }: Props) {
   const colors = usePalette();
   const [held, setHeld] = useState(false);
   return (
@@ -30,7 +50,10 @@ export function TopTabs({ tabs }: { tabs: TopTab[] }) {
           tabBarActiveTintColor: colors.accent,
           tabBarInactiveTintColor: colors.muted,
           tabBarIndicatorStyle: { height: 3, backgroundColor: colors.accent },
-          tabBarItemStyle: { paddingHorizontal: space.xxs },
+          tabBarScrollEnabled: fitted,
+          tabBarItemStyle: fitted
+            ? { width: 'auto', paddingHorizontal: space.xl }
+            : { paddingHorizontal: space.xxs },
           tabBarLabelStyle: { ...typography.label, margin: 0 },
         }}
       >

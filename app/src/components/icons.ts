@@ -116,6 +116,7 @@ export const ICON_NAMES = [
   'pulse',
   'receipt-outline',
   'refresh',
+  'reorder-three',
   'repeat',
   'return-up-back',
   'ribbon-outline',

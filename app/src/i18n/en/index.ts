@@ -20,6 +20,7 @@ import { security } from './security';
 import { settings } from './settings';
 import { signIn } from './signIn';
 import { staffImport } from './staffImport';
+import { todoLists } from './todoLists';
 import { todoTransfer } from './todoTransfer';
 import { todos } from './todos';
 import { unsent } from './unsent';
@@ -48,6 +49,7 @@ export const en = {
   settings,
   signIn,
   staffImport,
+  todoLists,
   todoTransfer,
   todos,
   unsent,

@@ -9,7 +9,7 @@ export const todos = {
     today: '%{count} today',
     overdue: '%{count} overdue',
   },
-  tabs: { mine: 'Mine', assigned: 'Assigned by me', done: 'Done' },
+  tabs: { mine: 'Mine', assigned: 'Assigned by me', lists: 'Lists', done: 'Done' },
   sections: {
     overdue: 'Overdue',
     today: 'Today',
@@ -77,6 +77,7 @@ export const todos = {
     reopen: counted('Reopened', 'Reopened %{count} to-dos'),
     move: counted('Moved to %{to}', 'Moved %{count} to-dos to %{to}'),
     assign: counted('Assigned to %{to}', 'Assigned %{count} to-dos to %{to}'),
+    unassign: counted('Unassigned', 'Unassigned %{count} to-dos'),
     delete: counted('Moved to the trash', 'Moved %{count} to-dos to the trash'),
     restore: counted('Restored', 'Restored %{count} to-dos'),
     next: 'Finished. Next: %{when}',
@@ -125,6 +126,7 @@ export const todos = {
     conflict: '%{field} is now: %{value}',
     conflictHint: 'Changed while you were editing. Save again to keep yours.',
     discard: 'Discard my changes',
+    dayIsFixed: 'Only its creator or the list’s owner can change its day.',
     takeTheirs: 'Use that instead',
   },
   warnings: {
@@ -224,6 +226,7 @@ export const todos = {
   },
   teamwork: {
     givenBy: 'Given by',
+    addedBy: 'Added by',
     blockedBy: 'Blocked by: %{reason}',
     postUpdate: 'Post an update',
     post: 'Post',
@@ -242,6 +245,7 @@ export const todos = {
     waiting: 'More time for to-dos',
     handBack: 'Hand back',
     handedBack: 'Handed back to %{name}',
+    leftToTake: 'Handed back, for anyone in the list to take',
   },
   timeline: {
     title: 'Activity',

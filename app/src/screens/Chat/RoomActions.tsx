@@ -8,6 +8,7 @@ import { chooseOne, showMenu } from '../../components/overlays/prompts';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { useRoomListItem } from '../Todos';
 import { showMembers } from './PeopleSheets';
 import { openRename } from './RoomSheets';
 import { useLeaveRoom } from './useLeaveRoom';
@@ -18,6 +19,7 @@ export function RoomActions({ room }: { room: RoomDetail }) {
   const navigation = useNavigation();
   const myId = useIdentity().user.id;
   const leave = useLeaveRoom(() => navigation.goBack());
+  const listItem = useRoomListItem(room);
   const add = useAction((ids: string[]) => addMembers(id, ids));
   const handOver = useAction((ownerId: string) => changeRoom(id, { ownerId }), {
     success: t('chat.handedOver'),
@@ -46,6 +48,7 @@ export function RoomActions({ room }: { room: RoomDetail }) {
   const isOwner = isGroup && room.ownerId === myId;
   const openMenu = () =>
     showMenu(room.title, [
+      listItem,
       {
         label: t('chat.memberCount', { count: memberIds.length }),
         icon: 'people-outline',

@@ -10,6 +10,7 @@ import { Loaded } from '../../components/States';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
+import { RoomListBar } from '../Todos';
 import { Composer } from './Composer';
 import type { ComposerHandle } from './Composer';
 import { NoticeBar } from './NoticeBar';
@@ -44,6 +45,7 @@ function Conversation(props: { room: RoomDetail; isRoomSettled: boolean; link: R
   const replyTo = useCallback(({ id }: MessageExcerpt) => composer.current?.replyTo(id), []);
   return (
     <>
+      <RoomListBar room={room} />
       {room.noticeIds.length > 0 && <NoticeBar roomId={room.id} />}
       <Timeline {...props} onReply={replyTo} />
       <TypingLine room={room} />

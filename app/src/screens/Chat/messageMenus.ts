@@ -52,7 +52,7 @@ export function useMessageMenu(
       { label: t('chat.reply'), icon: 'arrow-undo-outline', run: () => onReply(excerpt) },
       { label: t('chat.react'), icon: 'happy-outline', run: addReaction },
       copyItem(message.text),
-      makeTodoItem({ kind: 'message', id }, excerpt.text),
+      makeTodoItem({ kind: 'message', id }, excerpt.text, message.roomId),
       {
         label: t(isNotice ? 'chat.removeNotice' : 'chat.addNotice'),
         icon: 'megaphone-outline',

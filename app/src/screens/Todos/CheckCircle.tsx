@@ -17,9 +17,10 @@ interface Props {
   tone?: Tone;
   /** For selecting, which must not look like finishing. */
   square?: boolean;
+  disabled?: boolean;
 }
 
-export function CheckCircle({ label, checked, onPress, tone, square }: Props) {
+export function CheckCircle({ label, checked, onPress, tone, square, disabled }: Props) {
   const styles = useStyles();
   const colors = usePalette();
   const filled = colors[square ? 'accent' : 'success'];
@@ -31,6 +32,7 @@ export function CheckCircle({ label, checked, onPress, tone, square }: Props) {
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
+      disabled={disabled}
       onPress={() => onPress()}
       style={styles.circleTarget}
     >
@@ -46,6 +48,7 @@ export const FinishCircle = ({ todo }: { todo: Todo }) => (
     label={t('todos.card.finish', { title: todo.title })}
     checked={todo.status === 'done'}
     tone={todo.priority ? PRIORITY_TONES[todo.priority] : undefined}
+    disabled={!todo.can.work}
     onPress={() => toggleStatus(todo)}
   />
 );

@@ -10,7 +10,7 @@ import { t } from '../../i18n';
 import { openAskForTime } from './detail/teamworkSheets';
 import { showMoveSheet } from './MoveSheet';
 import { useDueTodos } from './useDueTodos';
-import { describeDue, describeRequest } from './wording';
+import { describeDue, describeRequest, isGivenToMe } from './wording';
 
 /** As these are moved, the next ones come up. */
 const SHOWN = 20;
@@ -41,7 +41,7 @@ function DueRow({ todo, suggested }: { todo: Todo; suggested?: Day }) {
   const { title, can, creator, extension } = todo;
   const subtitle = [
     describeDue(todo),
-    !can.edit && t('todos.card.from', { name: creator.name }),
+    isGivenToMe(todo) && t('todos.card.from', { name: creator.name }),
     extension && describeRequest(todo, extension),
   ];
   const action = can.edit

@@ -1,18 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { forgetLostLists } from '../../api/lostLists';
+import { receiveCounts } from '../../api/sharedLists';
 import { receiveTodos } from '../../api/todoCache';
 import { reloadTodos } from '../../api/todoLists';
 import { remindersQuery } from '../../api/todos';
 import { scheduleLocalReminders, toLocalReminder } from '../../helpers/localReminders';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 
+function reload() {
+  void reloadTodos();
+  // If the connection fails, the next one tries again.
+  forgetLostLists().catch(() => undefined);
+}
+
 /** Keeps the cached to-dos live, and the phone's own reminders equal to the server's. */
 export function TodosBackground() {
-  useLiveEvent('todos.changed', ({ todos, goneIds, lists = [] }) =>
-    receiveTodos([...todos, ...lists.flatMap((list) => list.todos)], goneIds),
-  );
-  useLiveEvent('todos.reload', reloadTodos);
-  useLiveEvent('open', reloadTodos);
+  useLiveEvent('todos.changed', ({ todos, goneIds, lists = [] }) => {
+    receiveTodos([...todos, ...lists.flatMap((list) => list.todos)], goneIds);
+    lists.forEach(receiveCounts);
+  });
+  useLiveEvent('todos.reload', reload);
+  useLiveEvent('open', reload);
 
   const { data: reminders, dataUpdatedAt: syncedAt } = useQuery(remindersQuery);
   useEffect(() => {

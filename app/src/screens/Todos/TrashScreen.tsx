@@ -13,10 +13,12 @@ import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
+import type { ScreenProps } from '../../routing/screens';
 import { restoreTodos } from './actions';
 
-export function TrashScreen() {
-  const query = useInfiniteQuery(todosQuery({ view: 'trash' }));
+export function TrashScreen({ route }: ScreenProps<'TodoTrash'>) {
+  const listId = route.params?.listId;
+  const query = useInfiniteQuery(todosQuery({ view: 'trash', listId }));
   const empty = useAction(emptyTrash, { onDone: () => query.refetch() });
   const hasItems = itemsOf(query.data).length > 0;
   const hint = t('todos.trash.hint', { count: TODO_LIMITS.trashDays });
@@ -28,7 +30,7 @@ export function TrashScreen() {
     }
   }
   useHeader({
-    actions: hasItems && (
+    actions: hasItems && !listId && (
       <HeaderButton icon="trash-outline" label={t('todos.trash.empty')} onPress={askToEmpty} />
     ),
   });

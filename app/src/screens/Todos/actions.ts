@@ -1,7 +1,12 @@
-import type { PersonRef } from '@groupware/core/people';
 import type { Day } from '@groupware/core/time';
 import { localDate, localTime } from '@groupware/core/time';
-import type { BulkChange, BulkResult, Todo, TodoStatus } from '@groupware/core/todos';
+import type {
+  BulkChange,
+  BulkResult,
+  Todo,
+  TodoPermissions,
+  TodoStatus,
+} from '@groupware/core/todos';
 import { selectionAsync } from 'expo-haptics';
 import { optimistically, pendingChangeOf } from '../../api/todoCache';
 import {
@@ -11,10 +16,10 @@ import {
   moveOverdueToToday,
   undoChange,
 } from '../../api/todos';
-import { pickPerson } from '../../components/overlays/peoplePicker';
 import { showError, showToast } from '../../stores/toast';
 import { t } from '../../i18n';
 import { currentDay, formatRelativeDay } from '../../i18n/format';
+import { pickAssignee } from './pickAssignee';
 import { showRefused } from './RefusedSheet';
 import { checkAssignment } from './warnings/AssignSheet';
 import { describeDue } from './wording';
@@ -32,13 +37,24 @@ interface Plan {
   reverse?: Request['action'];
   /** Where they go, for the toast. */
   to?: string;
+  /** What the toast says, if not the action's own outcome. */
+  outcome?: 'unassign';
 }
+
+const NEEDS = {
+  finish: 'work',
+  reopen: 'work',
+  assign: 'revise',
+  move: 'edit',
+  delete: 'edit',
+  restore: 'restore',
+} as const satisfies Record<Request['action'], keyof TodoPermissions>;
 
 const idsOf = (todos: Todo[]) => todos.map(({ id }) => id);
 
-async function carryOut(todos: Todo[], { request, pending, reverse, to = '' }: Plan) {
+async function carryOut(todos: Todo[], { request, pending, reverse, to = '', outcome }: Plan) {
   const isTick = request.action === 'finish' || request.action === 'reopen';
-  const allowed = todos.filter(({ can }) => isTick || can.edit || can.restore);
+  const allowed = todos.filter(({ can }) => can[NEEDS[request.action]]);
   const changes = Object.fromEntries(allowed.map((todo) => [todo.id, pending(todo)]));
   async function send() {
     // A tick that a later tap has overruled need not be sent, nor told to anyone.
@@ -53,7 +69,7 @@ async function carryOut(todos: Todo[], { request, pending, reverse, to = '' }: P
     const next = todos.length === 1 ? result.items[1] : undefined;
     const message = next
       ? t('todos.outcomes.next', { when: describeDue(next) ?? '' })
-      : t(`todos.outcomes.${request.action}`, { count: changed.length, to });
+      : t(`todos.outcomes.${outcome ?? request.action}`, { count: changed.length, to });
     await report(
       result,
       changed.length > 0 && message,
@@ -109,14 +125,21 @@ export const moveTodos = (todos: Todo[], due: Day) =>
     to: formatRelativeDay(due),
   });
 
-export async function assignTodos(todos: Todo[], chosen: PersonRef[] = []) {
-  const assignee = await pickPerson({ title: t('todos.fields.assigneeId'), chosen });
-  const moves = assignee && (await checkAssignment(todos, assignee));
-  if (!assignee || !moves) return false;
+/** The list that all of these are in, if there is one. */
+export const commonListOf = ([first, ...others]: Todo[]) =>
+  first && others.every(({ listId }) => listId === first.listId) ? first.listId : null;
+
+export async function assignTodos(todos: Todo[]) {
+  const current = todos.length === 1 ? todos[0]?.assignee : undefined;
+  const assignee = await pickAssignee(commonListOf(todos), current);
+  if (assignee === undefined) return false;
+  const moves = assignee ? await checkAssignment(todos, assignee) : [];
+  if (!moves) return false;
+  const assigneeId = assignee?.id ?? null;
   void carryOut(todos, {
-    request: { action: 'assign', assigneeId: assignee.id, moves },
-    pending: () => ({ assignee, assigneeId: assignee.id }),
-    to: assignee.name,
+    request: { action: 'assign', assigneeId, moves },
+    pending: () => ({ assignee, assigneeId }),
+    ...(assignee ? { to: assignee.name } : { outcome: 'unassign' }),
   });
   return true;
 }

@@ -16,6 +16,11 @@ export const PRIORITY_TONES = {
 
 export const assigneeName = ({ assignee }: Todo) => assignee?.name ?? t('todos.unassigned');
 
+export const isMine = ({ views }: Todo) => views.includes('mine');
+
+/** Someone else gave it to the user. */
+export const isGivenToMe = (todo: Todo) => isMine(todo) && todo.creatorId !== todo.assigneeId;
+
 export const priorityName = (priority: Priority) => t(`todos.priorities.${priority}`);
 
 export const priorityOptions = () =>
@@ -30,7 +35,7 @@ export const describeOtherDay = (todo: Todo, day: Day) =>
   formatDay(addDays(day, daysAheadHere(todo)));
 
 export const describeRequest = (todo: Todo, { due }: Extension) =>
-  t(todo.can.decide ? 'todos.teamwork.request' : 'todos.teamwork.myRequest', {
+  t(isMine(todo) ? 'todos.teamwork.myRequest' : 'todos.teamwork.request', {
     name: assigneeName(todo),
     day: describeOtherDay(todo, due),
   });

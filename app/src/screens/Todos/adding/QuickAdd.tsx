@@ -25,8 +25,18 @@ function statusOf(outcome: Outcome | undefined, doubts: Doubt[], chips: Chip[]) 
   return { message: t(`todos.quickAdd.${hint}`), color: 'muted' } as const;
 }
 
+interface Props extends Place {
+  /** Replaces the example, to say where the to-dos go. */
+  placeholder?: string;
+  onClose: () => void;
+}
+
 /** One line that stays open for the next to-do, with the list still in view above it. */
-export function QuickAdd({ onClose, ...place }: Place & { onClose: () => void }) {
+export function QuickAdd({
+  onClose,
+  placeholder = t('todos.quickAdd.placeholder'),
+  ...place
+}: Props) {
   const styles = useStyles();
   const { text, setText, readings, readAsOne, doubts, context, outcome, add, tap, discard } =
     useQuickAdd(place);
@@ -52,7 +62,7 @@ export function QuickAdd({ onClose, ...place }: Place & { onClose: () => void })
       <PlanCallout plans={readings.map(({ todo }) => todo)} onPick={pickDay} />
       <Input
         aria-label={t('todos.quickAdd.line')}
-        placeholder={t('todos.quickAdd.placeholder')}
+        placeholder={placeholder}
         value={text}
         onChangeText={setText}
         autoFocus

@@ -6,8 +6,10 @@ import { MentionSuggestions } from '../../../components/MentionSuggestions';
 import { MessageBox } from '../../../components/MessageBox';
 import { Callout } from '../../../components/Callout';
 import { DraftStatus } from '../../../components/form/DraftStatus';
+import { useIdentity } from '../../../context/session';
 import { useEntryBox } from '../../../hooks/useEntryBox';
 import { t } from '../../../i18n';
+import { useSharedList } from '../sharedLists/useSharedList';
 
 export function CommentBox({ todo }: { todo: Todo }) {
   const { text, setText, isEmpty, failure, draft, submit } = useEntryBox({
@@ -15,8 +17,9 @@ export function CommentBox({ todo }: { todo: Todo }) {
     send: (entry, key) => addComment(todo.id, { text: entry.text }, key),
     draft: `todo/${todo.id}/comment`,
   });
-  const isShared = todo.assigneeId !== todo.creatorId;
-  const people = isShared ? [(todo.can.edit && todo.assignee) || todo.creator] : [];
+  const { user } = useIdentity();
+  const viewers = useSharedList(todo.listId)?.members ?? [todo.creator, todo.assignee ?? []].flat();
+  const people = viewers.filter(({ id }) => id !== user.id);
   return (
     <Dock>
       <MentionSuggestions text={text} people={people} onPick={(completed) => setText(completed)} />

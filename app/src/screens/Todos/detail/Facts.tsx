@@ -6,6 +6,7 @@ import { Chip } from '../../../components/Chips';
 import { Section } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { chooseOne } from '../../../components/overlays/prompts';
+import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
 import { useOpenLink } from '../../../routing/links';
 import { assignTodos, setOwnFields } from '../actions';
@@ -13,7 +14,14 @@ import { openEditForm } from '../form/EditTodoSheet';
 import { showMoveSheet } from '../MoveSheet';
 import { describeRepeat } from '../repeatWording';
 import { useDueState } from '../useDueState';
-import { assigneeName, describeOtherDay, describeReminder, reminderOptions } from '../wording';
+import {
+  assigneeName,
+  describeOtherDay,
+  describeReminder,
+  isGivenToMe,
+  reminderOptions,
+} from '../wording';
+import { FollowRow, ListFact } from './ListFacts';
 import { openAskForTime } from './teamworkSheets';
 
 const SOURCE_ICONS = {
@@ -38,8 +46,11 @@ export function Facts({ todo }: { todo: Todo }) {
   const { can, originalDue, repeat, assignee, creator } = todo;
   const due = useDueState(todo);
   const { data: source } = useQuery(sourceQuery(todo.id));
+  const { user } = useIdentity();
+  const isBystander = can.follow && ![creator.id, assignee?.id].includes(user.id);
   const openLink = useOpenLink();
-  const name = can.edit ? assigneeName(todo) : creator.name;
+  const showsAssignee = can.revise || todo.list !== null;
+  const showsCreator = todo.list ? creator.id !== assignee?.id : isGivenToMe(todo);
   const move = () => showMoveSheet({ todos: [todo] });
   const askForTime = can.askForTime ? () => openAskForTime(todo) : undefined;
   const dueNotes = [
@@ -69,15 +80,28 @@ export function Facts({ todo }: { todo: Todo }) {
           icon={hasPassed(todo) ? 'notifications-off-outline' : 'notifications-outline'}
           title={describeReminder(todo.remindBeforeMin, todo.dueAt !== null)}
           subtitle={t(hasPassed(todo) ? 'todos.reminders.passed' : 'todos.fields.remindBeforeMin')}
-          onPress={() => chooseReminder(todo)}
+          onPress={can.work ? () => chooseReminder(todo) : undefined}
         />
       )}
-      <ListRow
-        leading={<Avatar name={name} size={24} />}
-        title={name}
-        subtitle={t(can.edit ? 'todos.fields.assigneeId' : 'todos.teamwork.givenBy')}
-        onPress={can.edit ? () => assignTodos([todo], assignee ? [assignee] : []) : undefined}
-      />
+      {showsAssignee && (
+        <ListRow
+          {...(assignee
+            ? { leading: <Avatar name={assignee.name} size={24} /> }
+            : { icon: 'person-outline' })}
+          title={assigneeName(todo)}
+          subtitle={t('todos.fields.assigneeId')}
+          onPress={can.revise ? () => assignTodos([todo]) : undefined}
+        />
+      )}
+      {showsCreator && (
+        <ListRow
+          leading={<Avatar name={creator.name} size={24} />}
+          title={creator.name}
+          subtitle={t(todo.list ? 'todos.teamwork.addedBy' : 'todos.teamwork.givenBy')}
+        />
+      )}
+      {todo.list && <ListFact list={todo.list} sectionId={todo.sectionId} />}
+      {isBystander && <FollowRow todo={todo} />}
       {source && (
         <ListRow
           icon={SOURCE_ICONS[source.kind]}

@@ -23,14 +23,17 @@ export function Files({ todo }: { todo: Todo }) {
     pickAttachments(readyIds.length + unfinishedIds.length, (files) =>
       uploadFiles(files, { kind: 'todo', id: todo.id }),
     );
+  if (!todo.can.work && readyIds.length === 0) return null;
   return (
     <Column gap="xs">
       <Row justify="space-between" style={styles.sectionHeading}>
         <SectionTitle>{t('todos.fields.attachmentIds')}</SectionTitle>
-        <Button kind="plain" icon="attach" label={t('files.attach')} onPress={attach} />
+        {todo.can.work && (
+          <Button kind="plain" icon="attach" label={t('files.attach')} onPress={attach} />
+        )}
       </Row>
       {readyIds.map((id) => (
-        <AttachedFile key={id} id={id} onRemove={() => void detachFile(todo, id)} />
+        <AttachedFile key={id} todo={todo} id={id} />
       ))}
       {unfinishedIds.map((id) => (
         <UploadRow key={id} id={id} />
@@ -39,19 +42,21 @@ export function Files({ todo }: { todo: Todo }) {
   );
 }
 
-function AttachedFile({ id, onRemove }: { id: string; onRemove: () => void }) {
+function AttachedFile({ todo, id }: { todo: Todo; id: string }) {
   const { navigate } = useNavigation();
   const { user } = useIdentity();
   const { data: file } = useQuery(fileQuery(id));
   if (!file) return <CardSkeleton />;
   const title = t('files.removeNamed', { name: file.name });
   const remove = async () =>
-    (await confirm({ title, confirmLabel: t('common.delete'), destructive: true })) && onRemove();
+    (await confirm({ title, confirmLabel: t('common.delete'), destructive: true })) &&
+    detachFile(todo, id);
   return (
     <FileRow
       file={file}
       onPress={() => navigate('File', { id })}
       action={
+        todo.can.work &&
         file.ownerId === user.id && <IconButton icon="close" label={title} onPress={remove} />
       }
     />

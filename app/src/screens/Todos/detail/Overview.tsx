@@ -11,8 +11,9 @@ import { Text } from '../../../components/Text';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
 import { FinishCircle } from '../CheckCircle';
+import { isUpForTaking, TakeButton } from '../sharedLists/taking';
 import { useStyles } from '../todos.styles';
-import { assigneeName, describeRequest, PRIORITY_TONES, priorityName } from '../wording';
+import { assigneeName, describeRequest, isMine, PRIORITY_TONES, priorityName } from '../wording';
 import { styles } from './detail.styles';
 
 /** What the to-do is, and whatever holds it up. */
@@ -22,6 +23,7 @@ export function Overview({ todo }: { todo: Todo }) {
   const isDone = todo.status === 'done';
   return (
     <Column gap="md">
+      {todo.list?.archived && <Callout>{t('todoLists.isArchived')}</Callout>}
       <Row gap="xxs" align="flex-start" style={styles.titleRow}>
         <FinishCircle todo={todo} />
         <Text
@@ -50,15 +52,19 @@ export function Overview({ todo }: { todo: Todo }) {
         <Callout tone="danger">{t('todos.teamwork.blockedBy', { reason: blockedBy })}</Callout>
       )}
       {extension && <RequestCard todo={todo} extension={extension} />}
+      {isUpForTaking(todo) && <TakeButton todo={todo} />}
     </Column>
   );
 }
 
 function RequestCard({ todo, extension }: { todo: Todo; extension: Extension }) {
-  const decide = useAction((decision: ExtensionDecision) => decideExtension(extension, decision), {
-    success: (decision) => t(`todos.teamwork.decided.${decision}`, { name: assigneeName(todo) }),
-  });
-  const withdraw = useAction(() => withdrawExtension(extension));
+  const decide = useAction(
+    (decision: ExtensionDecision, key) => decideExtension(extension, decision, key),
+    {
+      success: (decision) => t(`todos.teamwork.decided.${decision}`, { name: assigneeName(todo) }),
+    },
+  );
+  const withdraw = useAction((_: void, key) => withdrawExtension(extension, key));
   const deciding = (decision: ExtensionDecision) => {
     return { grow: true, disabled: decide.busy, onPress: () => decide.run(decision) };
   };
@@ -77,12 +83,14 @@ function RequestCard({ todo, extension }: { todo: Todo; extension: Extension }) 
           <Button label={t('todos.teamwork.approve')} {...deciding('approved')} />
         </Row>
       ) : (
-        <Button
-          kind="secondary"
-          label={t('todos.teamwork.withdraw')}
-          busy={withdraw.busy}
-          onPress={withdraw.run}
-        />
+        isMine(todo) && (
+          <Button
+            kind="secondary"
+            label={t('todos.teamwork.withdraw')}
+            busy={withdraw.busy}
+            onPress={withdraw.run}
+          />
+        )
       )}
     </Card>
   );

@@ -23,11 +23,7 @@ import { useStyles } from '../todos.styles';
 import { styles } from './detail.styles';
 
 export function Steps({ todo }: { todo: Todo }) {
-  const { text, setText, isEmpty, failure, draft, submit } = useEntryBox({
-    rule: stepTitle().required(),
-    send: (entry, key) => addStep(todo.id, entry.text, key),
-    draft: `todo/${todo.id}/step`,
-  });
+  if (!todo.can.work && todo.steps.length === 0) return null;
   return (
     <Column gap="sm">
       <SectionTitle>{t('todos.fields.steps')}</SectionTitle>
@@ -37,6 +33,19 @@ export function Steps({ todo }: { todo: Todo }) {
           <StepRow key={step.id} todo={todo} step={step} />
         ))}
       </Section>
+      {todo.can.work && <NewStep todo={todo} />}
+    </Column>
+  );
+}
+
+function NewStep({ todo }: { todo: Todo }) {
+  const { text, setText, isEmpty, failure, draft, submit } = useEntryBox({
+    rule: stepTitle().required(),
+    send: (entry, key) => addStep(todo.id, entry.text, key),
+    draft: `todo/${todo.id}/step`,
+  });
+  return (
+    <>
       <Input
         aria-label={t('todos.steps.add')}
         placeholder={t('todos.steps.add')}
@@ -60,7 +69,7 @@ export function Steps({ todo }: { todo: Todo }) {
       />
       <DraftStatus draft={draft} />
       {failure !== null && <Callout tone="danger">{failure}</Callout>}
-    </Column>
+    </>
   );
 }
 
@@ -111,7 +120,12 @@ function StepRow({ todo, step }: StepProps) {
 
   return (
     <Row gap="xxs">
-      <CheckCircle label={title} checked={done} onPress={() => change({ done: !done })} />
+      <CheckCircle
+        label={title}
+        checked={done}
+        disabled={!todo.can.work}
+        onPress={() => change({ done: !done })}
+      />
       <Text color={done ? 'muted' : 'text'} grow style={[styles.stepTitle, done && struck]}>
         {title}
       </Text>
@@ -119,6 +133,7 @@ function StepRow({ todo, step }: StepProps) {
         icon="ellipsis-horizontal"
         color="outline"
         label={t('todos.card.actions', { title })}
+        disabled={!todo.can.work}
         onPress={openMenu}
       />
     </Row>

@@ -20,12 +20,14 @@ export function Timeline({ todo }: { todo: Todo }) {
     <Column gap="md">
       <Row wrap justify="space-between" style={styles.sectionHeading}>
         <SectionTitle>{t('todos.timeline.title')}</SectionTitle>
-        <Button
-          kind="plain"
-          icon="pulse"
-          label={t('todos.teamwork.postUpdate')}
-          onPress={() => openProgress(todo)}
-        />
+        {todo.can.work && (
+          <Button
+            kind="plain"
+            icon="pulse"
+            label={t('todos.teamwork.postUpdate')}
+            onPress={() => openProgress(todo)}
+          />
+        )}
       </Row>
       {!data && (error ? <Callout>{messageOf(error)}</Callout> : <CardSkeleton />)}
       {itemsOf(data).map((entry) => (

@@ -83,7 +83,7 @@ async function askToDelete(comment: TodoEntry) {
 export function TimelineEntry({ todo, entry }: { todo: Todo; entry: TodoEntry }) {
   const { user } = useIdentity();
   if (entry.kind === 'comment') {
-    const remove = entry.authorId === user.id && (
+    const remove = todo.can.work && entry.authorId === user.id && (
       <IconButton
         icon="close"
         color="outline"

@@ -26,7 +26,7 @@ export function TodoScreen({ route, navigation }: ScreenProps<'Todo'>) {
   useHeader({
     actions: todo && (
       <>
-        {todo.can.edit && (
+        {todo.can.revise && (
           <HeaderButton
             icon="create-outline"
             label={t('todos.form.edit')}
@@ -48,7 +48,7 @@ export function TodoScreen({ route, navigation }: ScreenProps<'Todo'>) {
       <Page>
         <Loaded query={query}>{(loaded) => <Body key={loaded.id} saved={loaded} />}</Loaded>
       </Page>
-      {todo && <CommentBox key={todo.id} todo={todo} />}
+      {todo?.can.work && <CommentBox key={todo.id} todo={todo} />}
     </>
   );
 }

@@ -103,7 +103,8 @@ function HandBackSheet({ todo, close }: Props) {
     defaultValues: { reason: '' },
     send: ({ reason }, key) => handBack(todo.id, reason, key),
     onSaved() {
-      showToast(t('todos.teamwork.handedBack', { name: todo.creator.name }));
+      const { name } = todo.creator;
+      showToast(t(`todos.teamwork.${todo.list ? 'leftToTake' : 'handedBack'}`, { name }));
       close(true);
     },
     draft: `todo/${todo.id}/hand-back`,

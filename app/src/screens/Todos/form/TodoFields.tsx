@@ -1,10 +1,10 @@
 import type { Day } from '@groupware/core/time';
 import type { FormField, Todo } from '@groupware/core/todos';
 import { useWatch } from 'react-hook-form';
+import { Callout } from '../../../components/Callout';
 import { ChipsField, DateTimeField } from '../../../components/form/ChoiceFields';
 import { Field, useField } from '../../../components/form/Field';
 import type { FieldProps } from '../../../components/form/Field';
-import { PersonField } from '../../../components/form/PeopleFields';
 import { PickerBox } from '../../../components/form/PickerBox';
 import { TextField } from '../../../components/form/TextFields';
 import { chooseOne } from '../../../components/overlays/prompts';
@@ -18,23 +18,25 @@ import { describeReminder, priorityOptions, reminderOptions } from '../wording';
 import { wrappingLine } from '../wrappingLine';
 import type { TodoFormValues } from './editing';
 import { LabelsField } from './LabelsField';
+import { AssigneeField, ListFields } from './PlaceFields';
 import { RepeatField } from './RepeatField';
 
 /** `todo` is the one being edited; its reminder is then set on its own screen. */
 export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; todo?: Todo }) {
   const styles = useStyles();
   const { control } = form;
-  const [due, dueTime, repeat, assigneeId, remindBeforeMin] = useWatch({
+  const [due, dueTime, repeat, assigneeId, remindBeforeMin, listId = todo?.listId] = useWatch({
     control,
-    name: ['due', 'dueTime', 'repeat', 'assigneeId', 'remindBeforeMin'],
+    name: ['due', 'dueTime', 'repeat', 'assigneeId', 'remindBeforeMin', 'listId'],
   });
+  const setsDay = todo?.can.edit ?? true;
   const field = (name: FormField | 'remindBeforeMin') => {
     return { form, name, label: t(`todos.fields.${name}`) };
   };
   const isElsewhere = todo?.dueTime && todo.timeZone !== deviceTimeZone();
   const zone = isElsewhere ? t('todos.form.zone', { zone: todo.timeZone }) : undefined;
   const timeZone = isElsewhere ? todo.timeZone : deviceTimeZone();
-  const plan = { assigneeId, due, dueTime, timeZone, repeat, remindBeforeMin };
+  const plan = { listId, assigneeId, due, dueTime, timeZone, repeat, remindBeforeMin };
   const isDated = Boolean(due ?? repeat);
   // Not offered for a repeat, whose whole series would count from the new day.
   const setDue = (day: Day) => form.setValue('due', day, { shouldDirty: true });
@@ -47,19 +49,24 @@ export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; t
         autoFocus={!todo}
         style={styles.line}
       />
+      {!todo && <ListFields form={form} />}
       <TextField {...field('notes')} multiline nullable />
-      <PersonField {...field('assigneeId')} />
-      <DateTimeField {...field('due')} mode="date" nullable />
-      {todo?.status !== 'done' && (
-        <PlanCallout plans={[plan]} onPick={repeat ? undefined : setDue} />
+      <AssigneeField {...field('assigneeId')} listId={listId ?? null} />
+      {setsDay ? (
+        <DateTimeField {...field('due')} mode="date" nullable />
+      ) : (
+        <Callout>{t('todos.form.dayIsFixed')}</Callout>
       )}
-      {(isDated || Boolean(dueTime)) && (
+      {todo?.status !== 'done' && (
+        <PlanCallout plans={[plan]} onPick={setsDay && !repeat ? setDue : undefined} />
+      )}
+      {setsDay && (isDated || Boolean(dueTime)) && (
         <DateTimeField {...field('dueTime')} mode="time" hint={zone} nullable />
       )}
       {isDated && !todo && (
         <ReminderField {...field('remindBeforeMin')} isTimed={Boolean(dueTime)} />
       )}
-      <RepeatField {...field('repeat')} day={due ?? currentDay()} />
+      {setsDay && <RepeatField {...field('repeat')} day={due ?? currentDay()} />}
       <ChipsField {...field('priority')} options={priorityOptions()} nullable />
       <LabelsField {...field('labels')} />
     </>

@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { labelsQuery } from '../../../api/todos';
+import { HeaderButton } from '../../../components/Button';
 import { ChoiceChip } from '../../../components/Chips';
 import { pickPerson } from '../../../components/overlays/peoplePicker';
 import { chooseOne } from '../../../components/overlays/prompts';
@@ -15,8 +16,10 @@ import { useStyles } from './list.styles';
 
 export type Filter = Pick<TodoQuery, 'q' | 'label' | 'priority' | 'personId'>;
 
-/** Narrows all three tabs. It keeps what is typed to itself, so that typing renders no list. */
-export function FilterBar({ onChange }: { onChange: (filter: Filter) => void }) {
+export const isNarrowed = (filter: Filter) => Object.values(filter).some(Boolean);
+
+/** Narrows whatever is under it. It keeps what is typed to itself, so that typing renders no list. */
+function FilterBar({ onChange }: { onChange: (filter: Filter) => void }) {
   const styles = useStyles();
   const search = useSearch();
   const [label, setLabel] = useState<string>();
@@ -66,6 +69,19 @@ export function FilterBar({ onChange }: { onChange: (filter: Filter) => void }) 
       </ScrollView>
     </View>
   );
+}
+
+/** The filter that a screen has in force, with the header's button that opens its bar, and the bar. */
+export function useFilter() {
+  const [filter, setFilter] = useState<Filter | null>(null);
+  const button = (
+    <HeaderButton
+      icon={filter ? 'close' : 'search'}
+      label={t(filter ? 'todos.filters.hide' : 'todos.filters.show')}
+      onPress={() => setFilter(filter ? null : {})}
+    />
+  );
+  return { filter: filter ?? {}, button, bar: filter && <FilterBar onChange={setFilter} /> };
 }
 
 interface ChipProps<Value> {

@@ -1,5 +1,5 @@
 import type { PersonRef } from '@groupware/core/people';
-import type { DueSection } from '@groupware/core/todos';
+import type { DueSection, Workload } from '@groupware/core/todos';
 import { useQuery } from '@tanstack/react-query';
 import { workloadsQuery } from '../../../api/todos';
 import { Row } from '../../../components/Layout';
@@ -44,15 +44,19 @@ export function PersonHeading({ person }: { person: PersonRef }) {
       <Text role="heading" variant="strong" numberOfLines={1}>
         {person.name}
       </Text>
-      <Row>
-        {(['open', 'overdue', 'blocked'] as const).map((name) =>
-          workload?.[name] ? (
-            <Text key={name} variant="caption" color={COUNT_COLORS[name]}>
-              {t(`todos.workload.${name}`, { count: workload[name] })}
-            </Text>
-          ) : null,
-        )}
-      </Row>
+      {workload && <WorkloadCounts workload={workload} />}
     </Row>
   );
 }
+
+export const WorkloadCounts = ({ workload }: { workload: Workload }) => (
+  <Row wrap>
+    {(['open', 'overdue', 'blocked'] as const)
+      .filter((name) => workload[name] > 0)
+      .map((name) => (
+        <Text key={name} variant="caption" color={COUNT_COLORS[name]}>
+          {t(`todos.workload.${name}`, { count: workload[name] })}
+        </Text>
+      ))}
+  </Row>
+);

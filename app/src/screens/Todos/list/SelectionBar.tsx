@@ -8,9 +8,10 @@ import type { MenuItem } from '../../../components/overlays/prompts';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
-import { assignTodos, deleteTodos, setStatus } from '../actions';
+import { assignTodos, commonListOf, deleteTodos, setStatus } from '../actions';
 import { Dock } from '../../../components/Dock';
 import { showMoveSheet } from '../MoveSheet';
+import { moveToSection } from '../sharedLists/placing';
 import { useStyles } from './list.styles';
 import { stopSelecting, useSelectedTodos } from './selection';
 
@@ -21,6 +22,11 @@ function thenStop(started: unknown) {
 
 function actionsFor(todos: Todo[]): MenuItem[] {
   const areDone = todos.length > 0 && todos.every(({ status }) => status === 'done');
+  const toSection: MenuItem = {
+    label: t('todos.fields.sectionId'),
+    icon: 'folder-outline',
+    run: async () => (await moveToSection(todos)) && stopSelecting(),
+  };
   return [
     {
       label: t(areDone ? 'todos.actions.reopen' : 'todos.actions.finish'),
@@ -37,6 +43,7 @@ function actionsFor(todos: Todo[]): MenuItem[] {
       icon: 'person-outline',
       run: async () => (await assignTodos(todos)) && stopSelecting(),
     },
+    ...(commonListOf(todos) ? [toSection] : []),
     {
       label: t('common.delete'),
       icon: 'trash-outline',

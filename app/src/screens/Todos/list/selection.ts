@@ -1,5 +1,6 @@
 import type { Todo } from '@groupware/core/todos';
 import { TODO_LIMITS } from '@groupware/core/todos';
+import { useFocusEffect } from '@react-navigation/native';
 import { create } from 'zustand';
 import { showToast } from '../../../stores/toast';
 import { t } from '../../../i18n';
@@ -17,6 +18,14 @@ export const useIsSelected = (id: string) =>
 export const startSelecting = () => useSelection.setState({ todos: [] });
 
 export const stopSelecting = () => useSelection.setState({ todos: null });
+
+const stopOnLeaving = () => stopSelecting;
+
+/** Whether the user is selecting, for a screen of cards. A selection ends when they leave it. */
+export function useSelectingHere() {
+  useFocusEffect(stopOnLeaving);
+  return useIsSelecting();
+}
 
 export function toggleSelected(todo: Todo) {
   const selected = useSelection.getState().todos ?? [];

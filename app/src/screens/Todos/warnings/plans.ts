@@ -6,7 +6,8 @@ import { warningsQuery } from '../../../api/todoWarnings';
 import { deviceTimeZone } from '../../../helpers/region';
 
 /** A to-do on a day of this device's calendar, at the time that it has. */
-export const planOn = (due: Day | null, { assigneeId, dueAt }: Todo): Plan => ({
+export const planOn = (due: Day | null, { listId, assigneeId, dueAt }: Todo): Plan => ({
+  listId,
   assigneeId,
   due,
   dueTime: dueAt && localTime(new Date(dueAt)),

@@ -9,7 +9,7 @@ const spell = dayFormat({ day: 'numeric', month: 'long' });
 const dayNumber = (day: Day) => String(Number(day.slice(8)));
 
 /** "8–12 March" or "March 8–12". Hermes has no `formatRange`. */
-function describeDays({ start, end }: DayRange) {
+export function describeDays({ start, end }: DayRange) {
   if (start === end) return spell(start);
   if (monthOf(start) !== monthOf(end)) return `${spell(start)} – ${spell(end)}`;
   return spell(end).replace(dayNumber(end), `${dayNumber(start)}–${dayNumber(end)}`);

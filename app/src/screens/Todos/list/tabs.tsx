@@ -9,6 +9,8 @@ import { Column, Row } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
+import { ListsNamed } from '../sharedLists/ListsTab';
+import { isNarrowed } from './FilterBar';
 import type { Filter } from './FilterBar';
 import { DueHeading, PersonHeading } from './Headings';
 import { TodoCard, TodoCardSkeleton } from './TodoCard';
@@ -22,8 +24,6 @@ interface Loaded {
   todos: Todo[];
   hasMore: boolean;
 }
-
-const isNarrowed = (filter: Filter) => Object.values(filter).some(Boolean);
 
 export function MyList(props: TabProps) {
   const today = useToday();
@@ -79,9 +79,18 @@ export function DoneList(props: TabProps) {
   );
 }
 
+/** Open and done, from every tab and list, under the shared lists whose names fit. */
+export const SearchResults = (props: TabProps) => (
+  <TodoList
+    {...props}
+    query={{ view: 'all' }}
+    header={<ListsNamed words={props.filter.q ?? ''} />}
+  />
+);
+
 interface ListProps extends TabProps {
   query: TodoQuery;
-  hint: string;
+  hint?: string;
   header?: ReactNode;
   groupOf?: (todo: Todo) => string;
   /** Drawn above the first to-do of each group. */

@@ -1,22 +1,33 @@
 import type { Todo } from '@groupware/core/todos';
 import type { ComponentProps } from 'react';
-import { Chip } from '../../../components/Chips';
-import { Row } from '../../../components/Layout';
+import type { Chip } from '../../../components/Chips';
 import { t } from '../../../i18n';
 import { formatInstant } from '../../../i18n/format';
 import { useDueState } from '../useDueState';
-import { describeOtherDay, PRIORITY_TONES, priorityName } from '../wording';
+import { describeOtherDay, isGivenToMe, PRIORITY_TONES, priorityName } from '../wording';
 
 const MAX_LABELS = 3;
 
-type ChipProps = ComponentProps<typeof Chip>;
+export type Mark = ComponentProps<typeof Chip>;
+type Candidate = Mark | false | null | '';
 
-/** What a card says under its title, most pressing first. */
-export function TodoChips({ todo }: { todo: Todo }) {
+/** Where a to-do comes from, for a card outside its list. */
+export const originMarks = (todo: Todo): Candidate[] => [
+  todo.list && {
+    label: todo.list.name,
+    icon: todo.list.archived ? 'archive-outline' : 'list-outline',
+    tone: 'accent',
+  },
+  todo.assigneeId === null && { label: t('todos.unassigned') },
+  !todo.list && isGivenToMe(todo) && { label: t('todos.card.from', { name: todo.creator.name }) },
+];
+
+/** What a card says under its title, most pressing first. `own` are those of its kind of card. */
+export function useMarks(todo: Todo, own: Candidate[]): Mark[] {
   const { priority, labels, extension, originalDue, attachmentIds, commentCount, doneAt } = todo;
   const due = useDueState(todo);
   const dueIcon = due.overdue ? 'alert-circle-outline' : 'calendar-outline';
-  const candidates: (ChipProps | false | null | '')[] = [
+  const candidates: Candidate[] = [
     doneAt
       ? { label: formatInstant(doneAt), icon: 'checkmark-done', tone: 'success' }
       : due.text && { label: due.text, tone: due.tone, icon: todo.repeat ? 'repeat' : dueIcon },
@@ -28,19 +39,11 @@ export function TodoChips({ todo }: { todo: Todo }) {
     },
     priority && { label: priorityName(priority), icon: 'flag', tone: PRIORITY_TONES[priority] },
     originalDue && { label: t('todos.card.was', { day: describeOtherDay(todo, originalDue) }) },
-    !todo.can.edit && { label: t('todos.card.from', { name: todo.creator.name }) },
+    ...own,
     ...labels.slice(0, MAX_LABELS).map((label) => ({ label: `#${label}` })),
     labels.length > MAX_LABELS && { label: `+${labels.length - MAX_LABELS}` },
     attachmentIds.length > 0 && { label: String(attachmentIds.length), icon: 'attach' },
     commentCount > 0 && { label: String(commentCount), icon: 'chatbubble-outline' },
   ];
-  const chips = candidates.flatMap((chip) => chip || []);
-  if (chips.length === 0) return null;
-  return (
-    <Row wrap gap="xs">
-      {chips.map((chip, index) => (
-        <Chip key={index} {...chip} />
-      ))}
-    </Row>
-  );
+  return candidates.flatMap((mark) => mark || []);
 }

@@ -1,0 +1,70 @@
+import { themedStyles } from '../../../styles/theme';
+import { radius, space, TOUCH_TARGET } from '../../../styles/tokens';
+
+export const useStyles = themedStyles((colors) => ({
+  card: { alignItems: 'center', paddingVertical: 0 },
+  cardBody: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: 6,
+    marginRight: space.xxs,
+  },
+  cardWithoutControls: { paddingRight: space.md },
+  tightRows: { rowGap: 0 },
+  mark: { maxWidth: '100%' },
+  lifted: { opacity: 0.3 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentFill,
+  },
+  /** Its buttons keep their size, and reach into the gaps between the cards. */
+  heading: { minHeight: TOUCH_TARGET, marginTop: -space.xs, marginBottom: -space.sm },
+  summary: { marginTop: -space.sm, marginBottom: -space.sm },
+  faces: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  face: {
+    marginLeft: -space.xs,
+    borderWidth: 2,
+    borderColor: colors.page,
+    borderRadius: radius.pill,
+  },
+  stage: { flex: 1, overflow: 'hidden' },
+  floating: {
+    position: 'absolute',
+    top: 0,
+    left: space.xl,
+    right: space.xl,
+    pointerEvents: 'none',
+  },
+  ghost: {
+    justifyContent: 'center',
+    marginLeft: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.25)',
+  },
+  dropLine: {
+    top: -6,
+    height: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.attention,
+  },
+  load: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  roomBar: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  roomProgress: { width: 56 },
+}));
