@@ -1,4 +1,4 @@
-import { splitAtLinks } from '@groupware/core/chat';
+import { splitAtLinks } from '@groupware/core/links';
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 import { showError } from '../stores/toast';
@@ -8,7 +8,7 @@ const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
 
 export const openWebLink = (url: string) => openURL(url).catch(showError);
 
-/** What someone typed, with its web addresses ready to tap. */
+/** What someone typed, with its web and e-mail addresses ready to tap. */
 export const LinkedText = ({
   children,
   selectable,
@@ -17,14 +17,14 @@ export const LinkedText = ({
   selectable?: boolean;
 }) => (
   <Text selectable={selectable}>
-    {splitAtLinks(children).map(({ part, isLink }, index) =>
-      isLink ? (
+    {splitAtLinks(children).map(({ part, url }, index) =>
+      url ? (
         <Text
           key={index}
           role="link"
           color="accent"
           style={styles.link}
-          onPress={() => openWebLink(part)}
+          onPress={() => openWebLink(url)}
         >
           {part}
         </Text>

@@ -1,4 +1,3 @@
-export * from './links';
 export * from './records';
 export * from './rules';
 export * from './schemas';

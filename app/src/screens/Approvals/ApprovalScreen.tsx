@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { approvalQuery } from '../../api/approvals';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
+import { LinkedText } from '../../components/LinkedText';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -29,7 +30,7 @@ export function ApprovalScreen({ route }: ScreenProps<'Approval'>) {
                 </Text>
                 <Byline doc={doc} />
               </Column>
-              {doc.body !== '' && <Text selectable>{doc.body}</Text>}
+              {doc.body !== '' && <LinkedText selectable>{doc.body}</LinkedText>}
             </Card>
             <ApproverLine doc={doc} />
             <DecisionButtons doc={doc} />

@@ -1,11 +1,13 @@
 import type { CalendarEvent } from '@groupware/core/calendar';
 import { daysOfEvent } from '@groupware/core/calendar';
+import { webLinksIn } from '@groupware/core/links';
 import { useQuery } from '@tanstack/react-query';
 import { cancelEvent, eventQuery } from '../../api/calendar';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Column } from '../../components/Layout';
+import { openWebLink } from '../../components/LinkedText';
 import { ListRow } from '../../components/ListRow';
 import { confirm } from '../../components/overlays/prompts';
 import { Page } from '../../components/Page';
@@ -50,7 +52,7 @@ function EventFacts({ event }: { event: CalendarEvent }) {
           title={describeSpan(event)}
           subtitle={from === to ? formatRelativeDay(from) : null}
         />
-        {event.place !== null && <ListRow icon="location-outline" title={event.place} />}
+        {event.place !== null && <PlaceRow place={event.place} />}
         {event.reminderMin !== null && (
           <ListRow icon="notifications-outline" title={describeReminder(event.reminderMin)} />
         )}
@@ -70,6 +72,18 @@ function EventFacts({ event }: { event: CalendarEvent }) {
         ))}
       </Section>
     </>
+  );
+}
+
+/** A place is often a call's address. */
+function PlaceRow({ place }: { place: string }) {
+  const [url] = webLinksIn(place);
+  return (
+    <ListRow
+      icon="location-outline"
+      title={place}
+      onPress={url ? () => openWebLink(url) : undefined}
+    />
   );
 }
 

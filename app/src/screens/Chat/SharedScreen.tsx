@@ -1,4 +1,4 @@
-import { linksIn } from '@groupware/core/chat';
+import { webLinksIn } from '@groupware/core/links';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { roomCollectionQuery } from '../../api/chat';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
@@ -18,7 +18,7 @@ export function SharedScreen({ route }: ScreenProps<'RoomShared'>) {
       renderItem={(message) => (
         <CollectedMessageCard message={message}>
           <Section>
-            {linksIn(message.text).map((url) => (
+            {webLinksIn(message.text).map((url) => (
               <ListRow key={url} icon="link" title={url} onPress={() => openWebLink(url)} />
             ))}
           </Section>

@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 import { commentsQuery, postQuery, removeComment } from '../../api/feed';
 import { itemsOf } from '../../api/paged';
 import { Card } from '../../components/Card';
+import { LinkedText } from '../../components/LinkedText';
 import { confirm, showMenu } from '../../components/overlays/prompts';
 import { PagedList } from '../../components/PagedList';
 import { Loaded } from '../../components/States';
-import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
@@ -88,7 +88,7 @@ function CommentCard({
   return (
     <Card highlighted={isLinked}>
       <Byline of={comment} menuLabel={t('feed.commentMenu', { name })} onMenu={openMenu} />
-      <Text>{comment.text}</Text>
+      <LinkedText>{comment.text}</LinkedText>
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { Button, HeaderButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Callout } from '../../components/Callout';
+import { LinkedText } from '../../components/LinkedText';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -68,7 +69,7 @@ function Message({ mail }: { mail: MailMessage }) {
             formatInstant(mail.updatedAt),
           ].join('\n')}
         </Text>
-        {mail.body !== '' && <Text selectable>{mail.body}</Text>}
+        {mail.body !== '' && <LinkedText selectable>{mail.body}</LinkedText>}
       </Card>
       <AttachmentList files={mail.attachments} />
       <Answers mail={mail} />

@@ -1,4 +1,4 @@
-import { linksIn } from '@groupware/core/chat';
+import { webLinksIn } from '@groupware/core/links';
 import type { MessageKind, NewMessage } from '@groupware/core/chat';
 import { bit } from '../../platform/database';
 import { prepared } from '../../platform/database/prepared';
@@ -56,7 +56,7 @@ export const postText = (work: Acting<Work>, room: StoredRoom, text: string) =>
 export function withText(typed: string, { hasFiles, poll }: Pick<MessageRow, 'hasFiles' | 'poll'>) {
   const text = typed.trim();
   if (text === '' && !hasFiles && !poll) throw invalidField('text', 'Write a message.');
-  return { text, hasFiles, poll, shared: hasFiles || bit(linksIn(text).length > 0) };
+  return { text, hasFiles, poll, shared: hasFiles || bit(webLinksIn(text).length > 0) };
 }
 
 export const sentBefore = prepared(
