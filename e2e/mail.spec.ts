@@ -16,7 +16,7 @@ test('a mail waits for its file, is saved as a draft, and is then sent', async (
   await button(page, 'Add colleagues: To').click();
   await choice(page, /Ben Okafor/).click();
   await sheet(page).getByRole('button').last().click();
-  await expect(field(page, 'To')).toHaveValue(ben.email);
+  await expect(text(page, `Ben Okafor · ${ben.email}`)).toBeVisible();
   await fill(page, { Cc: 'olga@outside.test', Subject: 'Launch plan', Message: 'It is attached.' });
 
   let letThrough;
@@ -36,7 +36,7 @@ test('a mail waits for its file, is saved as a draft, and is then sent', async (
   await button(page, 'Save draft').click();
   await tab(page, 'Drafts').click();
   await button(page, /Launch plan/).click();
-  await fill(page, { Cc: '' });
+  await button(page, 'Remove Outside: olga@outside.test').click();
   await button(page, 'Send').click();
   await expect(text(page, 'Sent').nth(1)).toBeVisible();
   expect(await ben.list('/mail')).toMatchObject([

@@ -31,9 +31,9 @@ test('a mail is delivered once, and a slow one leaves the next alone', async ({
   await write({});
   await expect(text(page, 'Draft restored')).toBeVisible();
   await button(page, 'Discard').click();
-  await expect(field(page, 'Cc')).toHaveValue('');
+  await expect(text(page, 'boss@example.test')).toHaveCount(0);
   await button(page, 'Undo').click();
-  await expect(field(page, 'Cc')).toHaveValue('boss@example.test');
+  await expect(text(page, 'boss@example.test')).toBeVisible();
   await button(page, 'Discard').click();
 
   await loseAnswer(page, 'POST /mail');

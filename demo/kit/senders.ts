@@ -55,29 +55,36 @@ class Inbox<Message extends Received> extends EventEmitter<{ message: [Message] 
   }
 }
 
-/** Addresses at `bounce.test` are refused, as unknown mailboxes are; at `hang.test`, never answered. */
+/**
+ * Addresses at `bounce.test` are refused, as unknown mailboxes are; at `hang.test`, never answered.
+ * It hangs up on one at `drop.test`, and for one at `mute.test` once it has taken the mail.
+ */
 function smtpServer(inbox: Inbox<Mail>, options: SMTPServerOptions) {
   const failure = (message: string, responseCode: number) =>
     Object.assign(new Error(message), { responseCode });
-  return new SMTPServer({
+  const hangUp = () => server.connections.forEach((line: { close(): void }) => line.close());
+  const server: SMTPServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     ...options,
     onRcptTo({ address }, _, done) {
       if (address.endsWith('@hang.test')) return;
+      if (address.endsWith('@drop.test')) return hangUp();
       done(address.endsWith('@bounce.test') ? failure('No such mailbox', 550) : undefined);
     },
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       const sender = envelope.mailFrom && envelope.mailFrom.address;
-      const answers = { accept: done, refuse: () => done(failure('Try again later', 451)) };
+      const accept = recipients.some((address) => address.endsWith('@mute.test')) ? hangUp : done;
+      const answers = { accept, refuse: () => done(failure('Try again later', 451)) };
       simpleParser(stream).then(
         (mail) => inbox.receive({ ...mail, recipients, sender }, answers),
         done,
       );
     },
   }).on('error', () => undefined);
+  return server;
 }
 
 function smsGateway(inbox: Inbox<Sms>) {

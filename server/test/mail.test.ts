@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { replyRecipients } from '@groupware/core/mail';
 import { DAY, HOUR, MINUTE } from '@groupware/core/time';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { atOnce, ownServer, refusal, sharedServer } from './support';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { atOnce, ownServer, refusal, sharedServer, tokenOf } from './support';
 import { upload } from './support/files';
 import { startSenders } from '../../demo/kit/senders';
 
@@ -147,6 +148,92 @@ describe('between colleagues', () => {
   });
 });
 
+describe('to people, not addresses', () => {
+  const replyAll = async (member, id) => {
+    const { email: me } = await member.get('/me');
+    return replyRecipients(await member.get(`/mail/${id}`), { me, toAll: true });
+  };
+  const dismiss = (admin, { id }) =>
+    admin.post('/appointments', { userId: id, kind: 'exit', effective: '2027-03-01' });
+
+  async function move(member, email) {
+    await member.post('/auth/email/change', { email });
+    await server.runJobs();
+    await server.guest.post('/auth/email/confirm', {
+      token: tokenOf(senders.mail.lastLink(email)),
+    });
+    await server.runJobs();
+    senders.mail.reset();
+  }
+
+  test('a reply drops a leaver, and their addresses are refused, old ones too', async () => {
+    const { ada, ben, cy } = await team();
+    const { id } = await cy.post('/mail', { to: [ada.email], cc: [ben.email] });
+    await move(ben, 'b.ode@example.test');
+    await dismiss(ada, ben);
+
+    expect(await replyAll(ada, id)).toEqual({ to: [cy.email], cc: [], left: ['Ben'] });
+    for (const address of [ben.email, 'B.Ode@example.test']) {
+      const answer = await ada.send('POST', '/mail', { to: [cy.email], cc: [address] });
+      const fields = { cc: expect.stringContaining('Ben has left') };
+      expect(answer).toMatchObject(refusal(422, 'recipient_left', { fields }));
+    }
+    await server.runJobs();
+    expect([senders.mail.messages, await folder(cy, 'inbox')]).toEqual([[], []]);
+  });
+
+  test('mail to a colleague’s old address reaches them once, inside', async () => {
+    const { ada, ben } = await team();
+    await move(ben, 'second@example.test');
+    await move(ben, 'third@example.test');
+    const sent = await ada.post('/mail', { to: [ben.email], cc: ['second@example.test'] });
+    await server.runJobs();
+    expect(sent).toMatchObject({ to: ['third@example.test'], cc: [], pending: [] });
+    expect([await folder(ben, 'inbox'), senders.mail.messages]).toMatchObject([
+      [{ id: sent.id }],
+      [],
+    ]);
+  });
+
+  test('a reply follows the person, even when someone else has their address now', async () => {
+    const { ada, ben, cy } = await team();
+    const from = await ben.post('/mail', { to: [ada.email] });
+    const to = await ada.post('/mail', { to: [ben.email] });
+    await move(ben, 'b.ode@example.test');
+    await move(cy, ben.email);
+    for (const { id } of [from, to]) {
+      expect((await replyAll(ada, id)).to).toEqual(['b.ode@example.test']);
+    }
+    await ada.post('/mail', { to: [ben.email], subject: 'Typed' });
+    expect(await subjects(cy, 'inbox')).toEqual(['Typed']);
+  });
+
+  test('addresses are looked up in my own workspace alone', async () => {
+    const { ada, ben, cy } = await team();
+    await dismiss(ada, cy);
+    const addresses = [ben.email.toUpperCase(), cy.email, OUTSIDER];
+    expect((await ada.post('/mail/addresses', { addresses })).colleagues).toEqual([
+      { address: addresses[0], name: 'Ben', current: ben.email },
+      { address: cy.email, name: 'Cy', current: null },
+    ]);
+    const { admin: stranger } = await server.company();
+    expect(await stranger.post('/mail/addresses', { addresses })).toEqual({ colleagues: [] });
+  });
+
+  test('a forward passes on the files of a mail that I hold, and no others', async () => {
+    const { ada, ben, cy } = await team();
+    const attachmentIds = [await upload(ada), await upload(ada)];
+    await ada.post('/mail', { to: [ben.email], attachmentIds });
+    const forward = { to: [cy.email], attachmentIds };
+    expect(await cy.send('POST', '/mail', forward)).toMatchObject(refusal(422));
+
+    const { id: draftId } = await ben.post('/mail/drafts', forward);
+    await ben.post('/mail', { ...forward, draftId, attachmentIds: attachmentIds.slice(1) });
+    const reads = attachmentIds.map((id) => cy.send('GET', `/files/${id}/content`));
+    expect((await Promise.all(reads)).map(({ status }) => status)).toEqual([404, 200]);
+  });
+});
+
 describe('to outside addresses', () => {
   test('it leaves under the user’s name, from the users’ address, with replies to the user', async () => {
     const { ada, ben } = await team();
@@ -216,9 +303,60 @@ describe('to outside addresses', () => {
     const { ada } = await team();
     const { id } = await ada.post('/mail', { to: ['nobody@bounce.test', ...others] });
     await server.runJobs();
-    expect((await ada.get(`/mail/${id}`)).undelivered).toEqual(['nobody@bounce.test']);
+    expect(await ada.get(`/mail/${id}`)).toMatchObject({
+      undelivered: ['nobody@bounce.test'],
+      problems: [{ reason: 'The mail server answered: 550 No such mailbox' }],
+    });
     expect(await ada.list('/notifications')).toMatchObject([{ kind: 'mail_failed' }]);
     expect(senders.mail.to(OUTSIDER)).toHaveLength(others.length);
+  });
+
+  test('a wrong SMTP password is tried again, is named, and Send again mends it', async () => {
+    let password = 'changed';
+    const relay = await startSenders({
+      disabledCommands: ['STARTTLS'],
+      allowInsecureAuth: true,
+      onAuth: (given, _, done) => done(null, given.password === password ? { user: 1 } : {}),
+    });
+    onTestFinished(relay.stop);
+    const SMTP_URL = relay.env.SMTP_URL.replace('//', '//groupware:secret@');
+    const own = await ownServer({ ...relay.env, SMTP_URL, USER_MAIL_FROM });
+    const { ada, ben } = await team(own);
+    const { id } = await ada.post('/mail', { to: [OUTSIDER, ben.email] });
+    for (let tries = 0; tries < 6; tries++) {
+      expect((await ada.get(`/mail/${id}`)).pending).toEqual([OUTSIDER]);
+      await own.runJobs();
+      own.clock.advance(HOUR);
+    }
+    expect((await ada.get(`/mail/${id}`)).problems).toEqual([
+      { address: OUTSIDER, reason: expect.stringContaining('sign-in') },
+    ]);
+
+    password = 'secret';
+    expect(await ben.post(`/mail/${id}/resend`)).toMatchObject({ pending: [], problems: [] });
+    await atOnce(3, () => ada.post(`/mail/${id}/resend`));
+    await own.runJobs();
+    expect(relay.mail.to(OUTSIDER)).toHaveLength(1);
+    expect(await ada.get(`/mail/${id}`)).toMatchObject({ pending: [], undelivered: [] });
+    expect(await folder(ben, 'inbox')).toHaveLength(1);
+  });
+
+  test('a mail that was taken without an answer goes once, and is not called lost', async () => {
+    const { ada } = await team();
+    const taken = await ada.post('/mail', { to: ['olga@mute.test'] });
+    const cutEarly = await ada.post('/mail', { to: ['olga@drop.test'] });
+    for (let tries = 0; tries < 3; tries++) {
+      await server.runJobs();
+      server.clock.advance(HOUR);
+    }
+    expect(senders.mail.messages).toHaveLength(1);
+    expect(await ada.get(`/mail/${taken.id}`)).toMatchObject({
+      pending: [],
+      undelivered: [],
+      unconfirmed: ['olga@mute.test'],
+    });
+    expect(await ada.list('/notifications')).toMatchObject([{ kind: 'mail_unconfirmed' }]);
+    expect((await ada.get(`/mail/${cutEarly.id}`)).pending).toEqual(['olga@drop.test']);
   });
 
   test('files too large for a mail server are refused', async () => {

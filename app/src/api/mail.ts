@@ -1,8 +1,9 @@
 import type { MailDraft, MailFolder, MailMessage } from '@groupware/core/mail';
-import { queryOptions } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import { call } from './client';
-import { findListed, pagedQuery } from './paged';
-import { SAVED_OFFLINE } from './queryClient';
+import { findListed, pagedQuery, withItems } from './paged';
+import type { Paged } from './paged';
+import { queryClient, SAVED_OFFLINE } from './queryClient';
 
 const LISTS = ['mail', 'list'] as const;
 
@@ -27,6 +28,18 @@ export const unreadMailQuery = queryOptions({
   queryFn: () => call('GET /mail/unread'),
 });
 
+/** The answer names what was asked, since an earlier one stands in while the next loads. */
+export const addressesQuery = (addresses: string[]) =>
+  queryOptions({
+    queryKey: ['mail', 'addresses', addresses],
+    queryFn: async () => ({
+      addresses,
+      ...(await call('POST /mail/addresses', { body: { addresses } })),
+    }),
+    enabled: addresses.length > 0,
+    placeholderData: keepPreviousData,
+  });
+
 /** The saved draft that a write takes the place of, with its content as last seen. */
 interface Replaced {
   draftId: string;
@@ -49,6 +62,22 @@ export const saveDraft = (draft: MailDraft, idempotencyKey: string, replaced?: R
 
 export const markMailRead = (id: string, read: boolean) =>
   call('PATCH /mail/:id', { params: { id }, body: { read } });
+
+/** For while the server cannot be told. */
+export function showMailRead(id: string) {
+  if (findListed<MailMessage>(LISTS, id)?.read !== false) return;
+  queryClient.setQueriesData<Paged<MailMessage>>({ queryKey: LISTS }, (list) =>
+    withItems(list, (mails) =>
+      mails.map((mail) => (mail.id === id ? { ...mail, read: true } : mail)),
+    ),
+  );
+  queryClient.setQueryData(
+    unreadMailQuery.queryKey,
+    (unread) => unread && { count: Math.max(0, unread.count - 1) },
+  );
+}
+
+export const resendMail = (id: string) => call('POST /mail/:id/resend', { params: { id } });
 
 export const trashMail = (id: string) => call('DELETE /mail/:id', { params: { id } });
 

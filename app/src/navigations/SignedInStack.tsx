@@ -9,7 +9,7 @@ import { ChatBackground, chatScreens } from '../screens/Chat';
 import { driveScreens, UploadsBackground } from '../screens/Drive';
 import { feedScreens } from '../screens/Feed';
 import { leaveScreens } from '../screens/Leave';
-import { mailScreens } from '../screens/Mail';
+import { MailBackground, mailScreens } from '../screens/Mail';
 import { meetingScreens } from '../screens/Meeting';
 import { notificationScreens, PushBackground } from '../screens/Notifications';
 import { onboardingScreens } from '../screens/Onboarding';
@@ -58,6 +58,7 @@ export function SignedInStack() {
         <PushBackground />
         <TodosBackground />
         <ChatBackground />
+        <MailBackground />
         <UploadsBackground />
       </ScreenStack>
     </GestureHandlerRootView>

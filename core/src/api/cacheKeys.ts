@@ -20,7 +20,7 @@ interface Sections {
   leave: 'list' | 'one' | 'waiting' | 'balance' | 'settings' | 'away';
   /** What an invite's or an account's link leads to. */
   links: 'invite' | 'account';
-  mail: 'list' | 'one' | 'unread';
+  mail: 'list' | 'one' | 'unread' | 'addresses';
   me: never;
   /** By room. */
   messages: string;

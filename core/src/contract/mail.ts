@@ -1,12 +1,13 @@
 import type { Count, Page } from '../api';
 import {
+  addressLookupSchema,
   draftChangesSchema,
   draftSchema,
   mailChangesSchema,
   mailQuerySchema,
   newMailSchema,
 } from '../mail';
-import type { MailMessage } from '../mail';
+import type { AddressHolder, MailMessage } from '../mail';
 import { DONE, replyOf } from './route';
 import type { RouteSpecs } from './route';
 
@@ -22,6 +23,11 @@ export const mailRoutes = {
     body: newMailSchema,
     creates: true,
     reply: replyOf<MailMessage>(),
+  },
+  'POST /mail/addresses': {
+    summary: 'Say which addresses are those of colleagues, present or former; changes nothing',
+    body: addressLookupSchema,
+    reply: replyOf<{ colleagues: AddressHolder[] }>(),
   },
   'POST /mail/drafts': {
     summary: 'Save a draft',
@@ -41,6 +47,10 @@ export const mailRoutes = {
     reply: replyOf<MailMessage>(),
   },
   'DELETE /mail/:id': { summary: 'Move a mail to the trash', reply: replyOf<MailMessage>() },
+  'POST /mail/:id/resend': {
+    summary: 'Send my mail again to the addresses that it may not have reached',
+    reply: replyOf<MailMessage>(),
+  },
   'POST /mail/:id/restore': {
     summary: 'Take a mail out of the trash',
     reply: replyOf<MailMessage>(),

@@ -1,13 +1,26 @@
 import type { MailMessage } from './records';
 
-/** Who a reply goes to. One to my own mail goes to the people that it went to. */
+/**
+ * Who a reply goes to, each at the address that they have now. One to my own mail goes to the
+ * people that it went to. `left` names those whom it would have reached, had they not left.
+ */
 export function replyRecipients(
-  { from, to, cc }: Pick<MailMessage, 'from' | 'to' | 'cc'>,
+  mail: Pick<MailMessage, 'from' | 'to' | 'cc' | 'colleagues'>,
   { me, toAll }: { me: string; toAll: boolean },
 ) {
-  const everyone = [...new Set([from, ...to])].filter((address) => address !== me);
-  const others = toAll || from === me ? everyone : [from];
-  const addressed = others.length > 0 ? others : [me];
-  const copied = cc.filter((address) => address !== me && !addressed.includes(address));
-  return { to: addressed, cc: toAll ? copied : [] };
+  const holders = new Map(mail.colleagues.map((holder) => [holder.address, holder]));
+  const follow = (address: string) => holders.get(address)?.current ?? address;
+  const followAll = (addresses: string[]) =>
+    [...new Set(addresses.map(follow))].filter((address) => address !== me);
+
+  const from = follow(mail.from);
+  const others = toAll || from === me ? followAll([mail.from, ...mail.to]) : [from];
+  const to = others.length > 0 ? others : [me];
+  const cc = toAll ? followAll(mail.cc).filter((address) => !to.includes(address)) : [];
+
+  const leavers = mail.colleagues.filter(
+    ({ address, current }) => current === null && [...to, ...cc].includes(address),
+  );
+  const isHere = (address: string) => !leavers.some((leaver) => leaver.address === address);
+  return { to: to.filter(isHere), cc: cc.filter(isHere), left: leavers.map(({ name }) => name) };
 }

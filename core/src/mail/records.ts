@@ -4,6 +4,20 @@ import type { Instant } from '../time';
 export const MAIL_FOLDERS = ['inbox', 'sent', 'draft', 'trash'] as const;
 export type MailFolder = (typeof MAIL_FOLDERS)[number];
 
+/** A colleague, or a former one, who has or had an address. */
+export interface AddressHolder {
+  address: string;
+  name: string;
+  /** Their address now. Null once they have left. */
+  current: string | null;
+}
+
+/** Why a mail may not have reached an outside address. */
+export interface DeliveryProblem {
+  address: string;
+  reason: string;
+}
+
 /** The sender and every recipient know a mail by the same id. */
 export interface MailMessage {
   id: string;
@@ -12,6 +26,8 @@ export interface MailMessage {
   fromName: string;
   to: string[];
   cc: string[];
+  /** Whose the addresses above are. The rest are outside ones. */
+  colleagues: AddressHolder[];
   subject: string;
   body: string;
   attachmentIds: string[];
@@ -23,4 +39,7 @@ export interface MailMessage {
   /** For the sender: outside addresses that it has yet to reach, and those that it never will. */
   pending: string[];
   undelivered: string[];
+  /** For the sender: the mail server was given it for these, and never said whether it took it. */
+  unconfirmed: string[];
+  problems: DeliveryProblem[];
 }

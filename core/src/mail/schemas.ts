@@ -40,6 +40,8 @@ export const newMailSchema = shape({
 });
 export type NewMail = InferType<typeof newMailSchema>;
 
+export const addressLookupSchema = shape({ addresses: unfinishedAddresses().required() });
+
 export const mailChangesSchema = shape({ read: flag().required() });
 
 export const mailQuerySchema = shape({ ...pageFields, folder: choice(MAIL_FOLDERS) });

@@ -46,5 +46,5 @@ function ChosenFile({ id, tray }: { id: string; tray: Attachments }) {
       </Card>
     );
   }
-  return <FileRow file={file} action={(tray.onePhoto || file.ownerId === user.id) && remove} />;
+  return <FileRow file={file} action={(tray.mayRemoveAny || file.ownerId === user.id) && remove} />;
 }

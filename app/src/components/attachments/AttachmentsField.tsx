@@ -13,15 +13,15 @@ import { useAttachments } from './useAttachments';
  * a draft, which owns the uploads.
  */
 export function AttachmentsField<Values extends FieldValues>(
-  props: FieldProps<Values> & { photo?: boolean },
+  props: FieldProps<Values> & { photo?: boolean; soleAuthor?: boolean },
 ) {
-  const { form, name, photo = false } = props;
+  const { form, name, photo = false, soleAuthor } = props;
   if (!form.draft) throw new Error('A form with attachments needs a draft');
   const { value, setValue, frame } = useField<string[] | string, Values>(props);
   const tray = useAttachments(
     [value ?? []].flat(),
     (ids) => setValue(photo ? (ids[0] ?? null) : ids),
-    { onePhoto: photo },
+    { onePhoto: photo, soleAuthor },
   );
 
   const { blockers } = form;

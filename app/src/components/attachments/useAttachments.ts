@@ -32,7 +32,7 @@ export type Attachments = ReturnType<typeof useAttachments>;
 export function useAttachments(
   ids: string[],
   setIds: (ids: string[]) => void,
-  { onePhoto = false } = {},
+  { onePhoto = false, soleAuthor = false } = {},
 ) {
   const unfinishedIds = useUploadIds(({ id }) => ids.includes(id));
   const add = (files: PickedFile[]) =>
@@ -40,7 +40,8 @@ export function useAttachments(
   return {
     ids,
     unfinishedIds,
-    onePhoto,
+    /** Otherwise, files that others attached stay. */
+    mayRemoveAny: onePhoto || soleAuthor,
     busy: unfinishedIds.length > 0,
     pick: () => (onePhoto ? pickPhotos().then(add, showError) : pickAttachments(ids.length, add)),
     remove: (id: string) => setIds(ids.filter((other) => other !== id)),

@@ -1,5 +1,6 @@
 import { readAddresses } from '@groupware/core/addresses';
 import type { MailDraft } from '@groupware/core/mail';
+import { isEmail } from '@groupware/core/validation';
 import { useState } from 'react';
 import { personQuery } from '../../api/people';
 import { queryClient } from '../../api/queryClient';
@@ -11,22 +12,46 @@ import { EMAIL_INPUT } from '../../components/form/TextFields';
 import { pickPeople } from '../../components/overlays/peoplePicker';
 import { showError } from '../../stores/toast';
 import { t } from '../../i18n';
+import { AddressChips } from './AddressChips';
 
-/** The form's value is a list of addresses, typed with commas between or picked by name. */
+const NOTHING_TYPED = { text: '', before: [] as string[] };
+
+const joined = (addresses: string[], more: string[]) => [...new Set([...addresses, ...more])];
+
+/** A separator after an address ends it, and so does pasting. One after `Smith` does not. */
+function isFinished(text: string, previous: string) {
+  const entries = readAddresses(text);
+  const isPasted = text.length > previous.length + 1;
+  return isPasted ? entries.some(isEmail) : /[,;\s]$/.test(text) && isEmail(entries.at(-1) ?? '');
+}
+
+/** The form's value is a list of addresses, of which the last may still be in the box. */
 export function AddressField(props: FieldProps<MailDraft>) {
   const { label } = props;
   const { value, setValue, focusTarget, frame } = useField<string[], MailDraft>(props);
   const addresses = value ?? [];
-  // What was typed stays as it is, until the value changes in some other way.
-  const [typed, setTyped] = useState('');
-  const isAsTyped = readAddresses(typed).join() === addresses.join();
+  // What was typed stays in the box, until the value changes in some other way.
+  const [typed, setTyped] = useState(NOTHING_TYPED);
+  const isTyping = joined(typed.before, readAddresses(typed.text)).join() === addresses.join();
+  const { text, before } = isTyping ? typed : { text: '', before: addresses };
+  const finish = () => setTyped(NOTHING_TYPED);
+
+  function type(next: string) {
+    setTyped(isFinished(next, text) ? NOTHING_TYPED : { text: next, before });
+    setValue(joined(before, readAddresses(next)));
+  }
 
   async function addColleagues() {
     const picked = (await pickPeople({ title: label })) ?? [];
     const people = await Promise.all(
       picked.map(({ id }) => queryClient.ensureQueryData(personQuery(id))),
     );
-    setValue([...new Set([...addresses, ...people.map(({ email }) => email)])]);
+    setValue(
+      joined(
+        addresses,
+        people.map(({ email }) => email),
+      ),
+    );
   }
 
   return (
@@ -36,11 +61,10 @@ export function AddressField(props: FieldProps<MailDraft>) {
         ref={focusTarget}
         aria-label={label}
         invalid={Boolean(frame.error)}
-        value={isAsTyped ? typed : addresses.join(', ')}
-        onChangeText={(text) => {
-          setTyped(text);
-          setValue(readAddresses(text));
-        }}
+        value={text}
+        onChangeText={type}
+        onBlur={finish}
+        onSubmitEditing={finish}
         action={
           <IconButton
             icon="person-add-outline"
@@ -49,6 +73,11 @@ export function AddressField(props: FieldProps<MailDraft>) {
             onPress={() => addColleagues().catch(showError)}
           />
         }
+      />
+      {/* A chip shows as soon as its address is whole, so that leaving the box moves nothing. */}
+      <AddressChips
+        addresses={addresses.filter((address) => before.includes(address) || isEmail(address))}
+        onRemove={(removed) => setValue(addresses.filter((address) => address !== removed))}
       />
     </Field>
   );

@@ -1,3 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({ body: { minHeight: 180 } });
+export const styles = StyleSheet.create({
+  body: { minHeight: 180 },
+  chips: { rowGap: 0 },
+  chip: { maxWidth: '100%' },
+});

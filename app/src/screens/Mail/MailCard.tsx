@@ -49,7 +49,8 @@ export function MailCard({ mail }: { mail: MailMessage }) {
   );
 }
 
-function Marks({ mail: { read, attachments, pending, undelivered } }: { mail: MailMessage }) {
+function Marks({ mail }: { mail: MailMessage }) {
+  const { read, attachments, pending, undelivered, unconfirmed } = mail;
   return (
     <Row wrap gap="xs">
       {!read && <Chip tone="accent" label={t('mail.unread')} />}
@@ -57,6 +58,7 @@ function Marks({ mail: { read, attachments, pending, undelivered } }: { mail: Ma
         <Chip icon="attach" label={t('mail.fileCount', { count: attachments.length })} />
       )}
       {pending.length > 0 && <Chip tone="warning" label={t('mail.sending')} />}
+      {unconfirmed.length > 0 && <Chip tone="warning" label={t('mail.unconfirmed')} />}
       {undelivered.length > 0 && <Chip tone="danger" label={t('mail.undelivered')} />}
     </Row>
   );

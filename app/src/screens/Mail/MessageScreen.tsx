@@ -2,36 +2,32 @@ import type { MailMessage } from '@groupware/core/mail';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { mailQuery, markMailRead } from '../../api/mail';
-import { refresh } from '../../api/queryClient';
+import { mailQuery } from '../../api/mail';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Avatar } from '../../components/Avatar';
 import { Button, HeaderButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
-import { Callout } from '../../components/Callout';
 import { LinkedText } from '../../components/LinkedText';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
+import { useIdentity } from '../../context/session';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/format';
-import type { ScreenProps } from '../../routing/screens';
+import type { ScreenParams, ScreenProps } from '../../routing/screens';
 import { makeTodoItem } from '../Todos';
+import { DeliveryStatus } from './DeliveryStatus';
+import { markOpened } from './readMarks';
 import { useMailActions } from './useMailActions';
 
 const listed = (addresses: string[]) => ({ addresses: addresses.join(', ') });
 
 export function MessageScreen({ route }: ScreenProps<'MailMessage'>) {
   const { id } = route.params;
-  // Offline it stays unread, which needs no message.
-  useEffect(() => {
-    markMailRead(id, true).then(
-      () => refresh('mail'),
-      () => undefined,
-    );
-  }, [id]);
+  const { user } = useIdentity();
+  useEffect(() => void markOpened(user.id, id), [user.id, id]);
   return (
     <Page>
       <Loaded query={useQuery(mailQuery(id))}>{(mail) => <Message mail={mail} />}</Loaded>
@@ -40,7 +36,7 @@ export function MessageScreen({ route }: ScreenProps<'MailMessage'>) {
 }
 
 function Message({ mail }: { mail: MailMessage }) {
-  const { to, cc, pending, undelivered } = mail;
+  const { to, cc } = mail;
   const toDo = makeTodoItem({ kind: 'mail', id: mail.id }, mail.subject);
   useHeader({ actions: <Filing mail={mail} /> });
   return (
@@ -48,10 +44,7 @@ function Message({ mail }: { mail: MailMessage }) {
       <Text role="heading" variant="title" selectable>
         {mail.subject || t('mail.noSubject')}
       </Text>
-      {undelivered.length > 0 && (
-        <Callout tone="danger">{t('mail.undeliveredTo', listed(undelivered))}</Callout>
-      )}
-      {pending.length > 0 && <Callout>{t('mail.sendingTo', listed(pending))}</Callout>}
+      <DeliveryStatus mail={mail} />
       <Card>
         <Row gap="md">
           <Avatar name={mail.fromName} />
@@ -111,15 +104,18 @@ function Filing({ mail: { id, folder } }: { mail: MailMessage }) {
 
 function Answers({ mail: { id, sentAt, to, cc } }: { mail: MailMessage }) {
   const { navigate } = useNavigation();
-  const compose = (mode: 'draft' | 'reply' | 'replyAll') => () =>
+  const compose = (mode: NonNullable<ScreenParams['MailCompose']>['mode']) => () =>
     navigate('MailCompose', { mode, id });
   if (sentAt === null) return <Button label={t('mail.editDraft')} onPress={compose('draft')} />;
   return (
-    <Row>
-      <Button grow icon="arrow-undo" label={t('mail.reply')} onPress={compose('reply')} />
-      {to.length + cc.length > 1 && (
-        <Button grow kind="secondary" label={t('mail.replyAll')} onPress={compose('replyAll')} />
-      )}
-    </Row>
+    <Column gap="sm">
+      <Button icon="arrow-undo" label={t('mail.reply')} onPress={compose('reply')} />
+      <Row>
+        {to.length + cc.length > 1 && (
+          <Button grow kind="secondary" label={t('mail.replyAll')} onPress={compose('replyAll')} />
+        )}
+        <Button grow kind="secondary" label={t('mail.forward')} onPress={compose('forward')} />
+      </Row>
+    </Column>
   );
 }

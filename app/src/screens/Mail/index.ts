@@ -5,13 +5,14 @@ import { MailboxScreen } from './MailboxScreen';
 import { MessageScreen } from './MessageScreen';
 
 export { MailTile } from './MailTile';
+export { MailBackground } from './readMarks';
 
 declare module '../../routing/screens' {
   interface ScreenParams {
     Mailbox: undefined;
     MailMessage: { id: string };
-    /** `id` is the draft to go on with, or the mail to answer. */
-    MailCompose: { mode: 'draft' | 'reply' | 'replyAll'; id: string } | undefined;
+    /** `id` is the draft to go on with, or the mail to answer or pass on. */
+    MailCompose: { mode: 'draft' | 'reply' | 'replyAll' | 'forward'; id: string } | undefined;
   }
 }
 

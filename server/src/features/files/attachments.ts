@@ -78,6 +78,25 @@ export function defineAttachments(kind: string, canSee: CanSee) {
     return files;
   }
 
+  /** For a record with one author, who may pass on the files of others of its kind that they see. */
+  async function replace(work: Acting<Work>, recordId: string, fileIds: string[]) {
+    const ids = [...new Set(fileIds)];
+    const seenIds = new Set<string>();
+    for (const fileId of ids) {
+      const uses = work.db
+        .selectFrom('attachments')
+        .select('recordId')
+        .where((use) => use.and({ kind, fileId }));
+      for (const use of await uses.execute()) {
+        if (!seenIds.has(fileId) && (await canSee(work, use.recordId))) seenIds.add(fileId);
+      }
+    }
+    const files = await attachableFilesForUpdate(work, ids, 'attachmentIds', seenIds);
+    await detach(work, [recordId]);
+    await link(work, [{ id: recordId, files }]);
+    return files;
+  }
+
   /** Gives new records the files of others. */
   async function copy(work: Work, pairs: { fromId: string; toId: string }[]) {
     const filesOf = await load(
@@ -90,18 +109,27 @@ export function defineAttachments(kind: string, canSee: CanSee) {
     );
   }
 
-  return { attach, load, detach, copy };
+  return { attach, replace, load, detach, copy };
 }
 
 /** Holds the rows, so that none is deleted between this check and the commit. */
-async function attachableFilesForUpdate({ db, actor }: Acting<Work>, ids: string[], field: string) {
+async function attachableFilesForUpdate(
+  { db, actor }: Acting<Work>,
+  ids: string[],
+  field: string,
+  passedOn = new Set<string>(),
+) {
   if (ids.length === 0) return [];
   const rows = await db
     .updateTable('files')
     .set(noChangeTo('uploadState'))
     .where('id', 'in', ids)
-    .where('ownerId', '=', actor.id)
-    .where('place', '!=', 'deleted')
+    .where((file) =>
+      file.or([
+        file('ownerId', '=', actor.id).and('place', '!=', 'deleted'),
+        ...[...passedOn].map((id) => file('id', '=', id)),
+      ]),
+    )
     .returningAll()
     .execute();
   return ids.map((id) => {

@@ -1,8 +1,14 @@
 import type { Feature } from '../../platform/feature';
 import { deliverOutside } from './outside';
+import { rememberAddress } from './recipients';
 import { routes } from './routes';
 import { migrations } from './tables';
 
-export const mail: Feature = { migrations, routes, jobs: [deliverOutside] };
+export const mail: Feature = {
+  migrations,
+  routes,
+  jobs: [deliverOutside],
+  listeners: [rememberAddress],
+};
 
 export { canSeeMail } from './reading';

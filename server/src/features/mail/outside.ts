@@ -8,8 +8,10 @@ import { transact } from '../../platform/work';
 import type { Acting, Work } from '../../platform/work';
 import { eraseIfUnheld } from './mailbox';
 import { aboutMail } from './notifications';
+import { addressOf } from './recipients';
 import { handOver, outsideRoute } from './smtp';
-import { addressesIn } from './tables';
+import type { Failure } from './smtp';
+import { addressesIn, problemsOf } from './tables';
 
 const DAILY_RECIPIENTS = 200;
 const MAX_TRIES = 6;
@@ -52,22 +54,32 @@ export const deliverOutside = defineSlowJob<string>('mail.deliver', async (scope
   if (!mail || addressesIn(mail.pending).length === 0) return;
 
   const failures = await handOver(scope, mail);
-  const retried = failures.filter(({ isFinal }) => !isFinal && attempt < MAX_TRIES);
-  const lost = failures.filter((failure) => !retried.includes(failure)).map(addressOf);
+  const ending = (...kinds: Failure['kind'][]) =>
+    failures.filter(({ kind }) => kinds.includes(kind));
+  const retried = attempt < MAX_TRIES ? ending('passing') : [];
+  const lost = attempt < MAX_TRIES ? ending('final') : ending('final', 'passing');
+  // Another try could deliver a second copy.
+  const unanswered = ending('unanswered');
+  const joined = (column: string, more: Failure[]) =>
+    JSON.stringify([...addressesIn(column), ...more.map(addressOf)]);
+  const problems = [...lost, ...unanswered].map(({ address, reason }) => ({ address, reason }));
   await transact(scope.platform, async (work) => {
-    const undelivered = JSON.stringify([...addressesIn(mail.undelivered), ...lost]);
     await work.db
       .updateTable('mails')
-      .set({ pending: JSON.stringify(retried.map(addressOf)), undelivered })
+      .set({
+        pending: JSON.stringify(retried.map(addressOf)),
+        undelivered: joined(mail.undelivered, lost),
+        unconfirmed: joined(mail.unconfirmed, unanswered),
+        problems: JSON.stringify([...problemsOf(mail), ...problems]),
+      })
       .where('id', '=', id)
       .execute();
     markStale(work, [mail.senderId], 'mail');
-    if (lost.length > 0) {
-      await aboutMail.notify(work, [mail.senderId], { kind: 'mail_failed', refId: id });
+    if (problems.length > 0) {
+      const kind = lost.length > 0 ? 'mail_failed' : 'mail_unconfirmed';
+      await aboutMail.notify(work, [mail.senderId], { kind, refId: id });
     }
     await eraseIfUnheld(work, id);
   });
   if (retried.length > 0) throw new Error('The mail server has not taken a mail yet');
 });
-
-const addressOf = ({ address }: { address: string }) => address;

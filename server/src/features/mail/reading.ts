@@ -5,7 +5,8 @@ import { notFound } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 import { defineAttachments } from '../files';
 import { loadNames } from '../people';
-import { addressesIn } from './tables';
+import { loadColleagues } from './recipients';
+import { addressesIn, problemsOf } from './tables';
 import type { MailCopyRow, MailRow } from './tables';
 
 const ownCopies = ({ db, actor }: Acting<Scope>) =>
@@ -50,7 +51,7 @@ export const countUnread = (scope: Acting<Scope>) =>
     .where((copy) => copy.and({ folder: 'inbox', read: 0 }))
     .executeTakeFirstOrThrow();
 
-async function presenter(scope: Scope, rows: MailRow[]) {
+async function presenter(scope: Acting<Scope>, rows: MailRow[]) {
   const nameOf = await loadNames(
     scope,
     rows.map(({ senderId }) => senderId),
@@ -59,6 +60,7 @@ async function presenter(scope: Scope, rows: MailRow[]) {
     scope,
     rows.map(({ id }) => id),
   );
+  const colleaguesOn = await loadColleagues(scope, rows);
   return (row: MailRow & MailCopyRow): MailMessage => ({
     id: row.id,
     folder: row.folder,
@@ -66,6 +68,7 @@ async function presenter(scope: Scope, rows: MailRow[]) {
     fromName: nameOf(row.senderId).name,
     to: addressesIn(row.to),
     cc: addressesIn(row.cc),
+    colleagues: colleaguesOn(row),
     subject: row.subject,
     body: row.body,
     attachmentIds: filesOf(row.id).map(({ id }) => id),
@@ -75,5 +78,7 @@ async function presenter(scope: Scope, rows: MailRow[]) {
     updatedAt: toInstant(row.updatedAt),
     pending: row.outgoing ? addressesIn(row.pending) : [],
     undelivered: row.outgoing ? addressesIn(row.undelivered) : [],
+    unconfirmed: row.outgoing ? addressesIn(row.unconfirmed) : [],
+    problems: row.outgoing ? problemsOf(row) : [],
   });
 }

@@ -1,7 +1,8 @@
 import { route, writeRoute } from '../../platform/http/route';
 import { eraseCopy, markRead, restoreMail, trashMail } from './mailbox';
 import { countUnread, getMail, listMail } from './reading';
-import { saveDraft, sendMail } from './writing';
+import { lookUpAddresses } from './recipients';
+import { saveDraft, sendAgain, sendMail } from './writing';
 
 export const routes = [
   route('GET /mail', (scope, { query }) => listMail(scope, query)),
@@ -9,6 +10,10 @@ export const routes = [
   route('GET /mail/unread', countUnread),
 
   writeRoute('POST /mail', async (work, { body }) => getMail(work, await sendMail(work, body))),
+
+  route('POST /mail/addresses', async (scope, { body }) => ({
+    colleagues: await lookUpAddresses(scope, body.addresses),
+  })),
 
   writeRoute('POST /mail/drafts', async (work, { body }) =>
     getMail(work, (await saveDraft(work, body)).id),
@@ -26,6 +31,10 @@ export const routes = [
 
   writeRoute('DELETE /mail/:id', async (work, { params }) =>
     getMail(work, (await trashMail(work, params.id)).mailId),
+  ),
+
+  writeRoute('POST /mail/:id/resend', async (work, { params }) =>
+    getMail(work, await sendAgain(work, params.id)),
   ),
 
   writeRoute('POST /mail/:id/restore', async (work, { params }) =>

@@ -1,8 +1,9 @@
-import type { MailFolder } from '@groupware/core/mail';
-import type { Bit } from '../../platform/database';
+import type { DeliveryProblem, MailFolder } from '@groupware/core/mail';
+import type { Bit, Db } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
+import { recoverFormerAddresses } from './recoverAddresses';
 
-/** What was written, stored once for all who hold it. Lists of addresses are JSON. */
+/** What was written, stored once for all who hold it. Lists are JSON. */
 export interface MailRow {
   id: string;
   senderId: string;
@@ -14,6 +15,10 @@ export interface MailRow {
   sentAt: number | null;
   pending: string;
   undelivered: string;
+  unconfirmed: string;
+  problems: string;
+  /** Pairs of an address and the id of the colleague who had it when the mail was sent. */
+  holderIds: string;
 }
 
 /** One person's hold on a mail. */
@@ -33,10 +38,17 @@ declare module '../../platform/database' {
   interface Tables {
     mails: MailRow;
     mailCopies: MailCopyRow;
+    /** Who last gave up an address. */
+    formerAddresses: { workspaceId: string; address: string; userId: string };
   }
 }
 
 export const addressesIn = (column: string) => JSON.parse(column) as string[];
+
+export const problemsOf = (mail: MailRow) => JSON.parse(mail.problems) as DeliveryProblem[];
+
+export const holderIdsOf = ({ holderIds, from, senderId }: MailRow) =>
+  new Map([...(JSON.parse(holderIds) as [string, string][]), [from, senderId]]);
 
 export const migrations: Migrations = {
   async '100-mail'(schema) {
@@ -68,5 +80,21 @@ export const migrations: Migrations = {
     await schema.createIndex('mailCopies', ['userId', 'folder', 'updatedAt', 'mailId']);
     await schema.createIndex('mailCopies', ['userId', 'outgoing', 'updatedAt', 'mailId']);
     await schema.createIndex('mailCopies', ['userId', 'folder', 'read']);
+  },
+
+  async '380-mail-recipients'(schema) {
+    for (const list of ['unconfirmed', 'problems', 'holderIds']) {
+      await schema.addColumn('mails', list, "text not null default '[]'");
+    }
+    await schema.createTable(
+      'formerAddresses',
+      {
+        workspaceId: 'text not null references workspaces',
+        address: 'text not null',
+        userId: 'text not null references users',
+      },
+      { primaryKey: ['workspaceId', 'address'] },
+    );
+    await recoverFormerAddresses(schema.db as Db);
   },
 };

@@ -14,9 +14,11 @@ export async function* writingMail({ manager, worker, colleague, photoId }) {
     body: 'See the photo.',
     attachmentIds: [photoId],
   };
+  yield ask(worker, 'POST /mail/addresses', { body: { addresses: body.to } });
   const draft = yield ask(worker, 'POST /mail/drafts', { body });
   yield ask(worker, 'PUT /mail/drafts/:id', { id: draft.id, body });
   const { id } = yield ask(worker, 'POST /mail', { body: { ...body, draftId: draft.id } });
+  yield ask(worker, 'POST /mail/:id/resend', { id });
   yield ask(colleague, 'GET /mail/:id', { id });
   yield ask(colleague, 'PATCH /mail/:id', { id, body: { read: true } });
   yield ask(colleague, 'DELETE /mail/:id', { id });
