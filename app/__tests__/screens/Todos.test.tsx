@@ -5,7 +5,7 @@ import { queryClient } from '../../src/api/queryClient';
 import { socket } from '../../src/api/socket';
 import { receiveTodos } from '../../src/api/todoCache';
 import { todosQuery } from '../../src/api/todoLists';
-import { describeRepeat } from '../../src/screens/Todos/repeatWording';
+import { describeRepeat } from '../../src/components/repeats/wording';
 import { goOffline, launch, newCompany, press, type } from '../support/app';
 
 /** The title of each card, every time that it renders. */

@@ -1,5 +1,6 @@
 import type { AnySchema, InferType } from 'yup';
 import { attachmentIds } from '../files';
+import { repeatSchema } from '../repeats';
 import {
   choice,
   day,
@@ -9,34 +10,12 @@ import {
   listOf,
   shape,
   text,
-  textThat,
   timeOfDay,
   timeZone,
   wholeNumber,
 } from '../validation';
-import {
-  NON_WORKING_DAY_CHOICES,
-  PRIORITIES,
-  REPEAT_BASES,
-  TODO_LIMITS as LIMITS,
-} from './records';
+import { PRIORITIES, TODO_LIMITS as LIMITS } from './records';
 import type { TodoFields, TodoPermissions } from './records';
-import { asksForNoDay, parseRule } from './repeatRule';
-
-export const repeatSchema = shape({
-  rule: textThat(
-    (rule) => parseRule(rule) !== null,
-    'Use a daily, weekly, monthly or yearly rule, such as FREQ=WEEKLY;BYDAY=MO.',
-  )
-    .test('comesRound', 'This repeat never comes round.', (rule) => {
-      const parts = typeof rule === 'string' && parseRule(rule);
-      return !parts || !asksForNoDay(parts);
-    })
-    .required(),
-  from: choice(REPEAT_BASES),
-  nonWorkingDay: choice(NON_WORKING_DAY_CHOICES),
-});
-export type RepeatInput = InferType<typeof repeatSchema>;
 
 export const stepTitle = () => filledText(LIMITS.title);
 

@@ -4,6 +4,5 @@ export * from './links';
 export * from './listing';
 export * from './lists';
 export * from './records';
-export * from './repeatRule';
 export * from './schemas';
 export * from './sections';

@@ -1,4 +1,5 @@
 import type { PersonRef } from '../people';
+import type { Repeat } from '../repeats';
 import type { Day, Instant, TimeOfDay } from '../time';
 
 export const TODO_STATUSES = ['open', 'done'] as const;
@@ -10,9 +11,6 @@ export type TodoView = (typeof TODO_VIEWS)[number];
 /** Most pressing first. */
 export const PRIORITIES = ['urgent', 'high', 'medium', 'low'] as const;
 export type Priority = (typeof PRIORITIES)[number];
-
-export const REPEAT_BASES = ['due', 'done'] as const;
-export const NON_WORKING_DAY_CHOICES = ['keep', 'skip', 'before', 'after'] as const;
 
 export const TODO_LIMITS = {
   title: 500,
@@ -26,14 +24,6 @@ export const TODO_LIMITS = {
   remindBeforeMin: 60 * 24 * 365,
   trashDays: 30,
 } as const;
-
-export interface Repeat {
-  /** An iCalendar rule, such as `FREQ=WEEKLY;BYDAY=MO`. */
-  rule: string;
-  /** Which day the next one is counted from. */
-  from: (typeof REPEAT_BASES)[number];
-  nonWorkingDay: (typeof NON_WORKING_DAY_CHOICES)[number];
-}
 
 export interface Step {
   id: string;

@@ -1,7 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import { isDay } from '@groupware/core/time';
-import type { RuleParts } from '@groupware/core/todos';
-import { asksForNoDay, formatRule } from '@groupware/core/todos';
+import type { RuleParts } from '@groupware/core/repeats';
+import { asksForNoDay, formatRule } from '@groupware/core/repeats';
 import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
 

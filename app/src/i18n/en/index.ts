@@ -16,6 +16,7 @@ import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { payroll } from './payroll';
 import { people } from './people';
+import { repeats } from './repeats';
 import { security } from './security';
 import { settings } from './settings';
 import { signIn } from './signIn';
@@ -45,6 +46,7 @@ export const en = {
   onboarding,
   payroll,
   people,
+  repeats,
   security,
   settings,
   signIn,

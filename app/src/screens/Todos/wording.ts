@@ -5,7 +5,7 @@ import { daysAheadHere, PRIORITIES } from '@groupware/core/todos';
 import { t } from '../../i18n';
 import { formatDay, formatInstant, formatRelativeDay, formatTimeOfDay } from '../../i18n/format';
 import type { Tone } from '../../styles/palettes';
-import { describeRepeat } from './repeatWording';
+import { describeRepeat } from '../../components/repeats/wording';
 
 export const PRIORITY_TONES = {
   urgent: 'danger',

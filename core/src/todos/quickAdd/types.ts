@@ -1,5 +1,6 @@
 import type { Day, TimeOfDay } from '../../time';
-import type { Priority, Repeat } from '../records';
+import type { Repeat } from '../../repeats';
+import type { Priority } from '../records';
 
 /** A colleague or a list. */
 export interface Named {

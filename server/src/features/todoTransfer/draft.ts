@@ -1,7 +1,8 @@
 import type { DateOrder, Skipped } from '@groupware/core/imports';
 import type { Day } from '@groupware/core/time';
-import { parseRule, TODO_LIMITS } from '@groupware/core/todos';
-import type { RepeatInput } from '@groupware/core/todos';
+import { parseRule } from '@groupware/core/repeats';
+import { TODO_LIMITS } from '@groupware/core/todos';
+import type { RepeatInput } from '@groupware/core/repeats';
 import { quoted } from '../../platform/sheets/cells';
 import type { ImportedTodo } from '../todos';
 

@@ -1,7 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import { addDays, daysBetween } from '@groupware/core/time';
-import { formatRule, parseRule, untilDay, WEEKDAY_CODES } from '@groupware/core/todos';
-import type { RuleParts } from '@groupware/core/todos';
+import { formatRule, parseRule, untilDay, WEEKDAY_CODES } from '@groupware/core/repeats';
+import type { RuleParts } from '@groupware/core/repeats';
 import { ruleDays } from '../../platform/ruleDays';
 import type { Draft } from './draft';
 

@@ -1,7 +1,7 @@
 import type { Chip, Doubt, QuickAddContext } from '@groupware/core/todos/quickAdd';
 import { t } from '../../../i18n';
 import { formatDay, formatRelativeDay, formatTimeOfDay } from '../../../i18n/format';
-import { describeRepeat } from '../repeatWording';
+import { describeRepeat } from '../../../components/repeats/wording';
 import { priorityName } from '../wording';
 
 /** What a chip makes of its words: "Monthly on the 1st, from Mon 1 Feb". */

@@ -12,7 +12,7 @@ import { useOpenLink } from '../../../routing/links';
 import { assignTodos, setOwnFields } from '../actions';
 import { openEditForm } from '../form/EditTodoSheet';
 import { showMoveSheet } from '../MoveSheet';
-import { describeRepeat } from '../repeatWording';
+import { describeRepeat } from '../../../components/repeats/wording';
 import { useDueState } from '../useDueState';
 import {
   assigneeName,

@@ -19,7 +19,7 @@ import { wrappingLine } from '../wrappingLine';
 import type { TodoFormValues } from './editing';
 import { LabelsField } from './LabelsField';
 import { AssigneeField, ListFields } from './PlaceFields';
-import { RepeatField } from './RepeatField';
+import { RepeatField } from '../../../components/repeats/RepeatField';
 
 /** `todo` is the one being edited; its reminder is then set on its own screen. */
 export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; todo?: Todo }) {
@@ -66,7 +66,7 @@ export function TodoFields({ form, todo }: { form: ServerForm<TodoFormValues>; t
       {isDated && !todo && (
         <ReminderField {...field('remindBeforeMin')} isTimed={Boolean(dueTime)} />
       )}
-      {setsDay && <RepeatField {...field('repeat')} day={due ?? currentDay()} />}
+      {setsDay && <RepeatField {...field('repeat')} kind="todo" day={due ?? currentDay()} />}
       <ChipsField {...field('priority')} options={priorityOptions()} nullable />
       <LabelsField {...field('labels')} />
     </>

@@ -1,8 +1,7 @@
 import type { Day } from '../../../time';
 import { addDays } from '../../../time';
-import type { Repeat } from '../../records';
-import type { Frequency, RuleParts } from '../../repeatRule';
-import { formatRule, WEEKDAY_CODES } from '../../repeatRule';
+import type { Frequency, Repeat, RuleParts } from '../../../repeats';
+import { formatRule, WEEKDAY_CODES } from '../../../repeats';
 import type { Schedule } from '../types';
 import { dayOf, firstDayOf } from './day';
 import type { Calendar, DayPattern, Facts, Span, Unit } from './facts';

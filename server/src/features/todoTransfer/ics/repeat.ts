@@ -6,7 +6,7 @@ import {
   parseRule,
   REPEAT_BASES,
   untilDay,
-} from '@groupware/core/todos';
+} from '@groupware/core/repeats';
 import { ruleDays } from '../../../platform/ruleDays';
 import type { Draft } from '../draft';
 import type { Component } from './components';

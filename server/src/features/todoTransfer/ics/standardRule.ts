@@ -1,7 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import { toInstant } from '@groupware/core/time';
-import type { RuleParts } from '@groupware/core/todos';
-import { formatRule, untilDay } from '@groupware/core/todos';
+import type { RuleParts } from '@groupware/core/repeats';
+import { formatRule, untilDay } from '@groupware/core/repeats';
 import ICAL from 'ical.js';
 import { momentOf } from '../../../platform/clock';
 import { withShortMonths } from '../../../platform/ruleDays';

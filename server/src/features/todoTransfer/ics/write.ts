@@ -1,6 +1,6 @@
 import { DAY, toInstant } from '@groupware/core/time';
 import type { Step } from '@groupware/core/todos';
-import { parseRule } from '@groupware/core/todos';
+import { parseRule } from '@groupware/core/repeats';
 import { moment, serialised, text, verbatim } from '../../../platform/ical';
 import type { Property } from '../../../platform/ical';
 import type { ExportedTodo, TodoExport } from '../../todos';

@@ -1,4 +1,4 @@
-import { NON_WORKING_DAY_CHOICES, REPEAT_BASES } from '@groupware/core/todos';
+import { NON_WORKING_DAY_CHOICES, REPEAT_BASES } from '@groupware/core/repeats';
 import type { Schedule } from '@groupware/core/todos/quickAdd';
 import { quoted, saysNothing } from '../../../platform/sheets/cells';
 import { readDate, readTime } from '../../../platform/sheets/dates';

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PersonRef } from '@groupware/core/people';
 import type { TimeOfDay } from '@groupware/core/time';
+import type { Repeat } from '@groupware/core/repeats';
 import type {
   FieldChange,
   FieldName,
-  Repeat,
   Step,
   StepInput,
   TodoEdits,

@@ -1,7 +1,9 @@
 import type { Day } from '@groupware/core/time';
 import { addDays, daysBetween, isDay } from '@groupware/core/time';
-import type { ListCopy, Repeat } from '@groupware/core/todos';
-import { formatRule, LIST_LIMITS, parseRule, TODO_STATUSES, untilDay } from '@groupware/core/todos';
+import type { Repeat } from '@groupware/core/repeats';
+import type { ListCopy } from '@groupware/core/todos';
+import { formatRule, parseRule, untilDay } from '@groupware/core/repeats';
+import { LIST_LIMITS, TODO_STATUSES } from '@groupware/core/todos';
 import { invalidField, refused } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Acting, Scope, Work } from '../../../platform/work';

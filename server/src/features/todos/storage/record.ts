@@ -1,5 +1,6 @@
 import type { Day } from '@groupware/core/time';
-import type { Extension, Repeat, TodoFields, TodoStatus } from '@groupware/core/todos';
+import type { Repeat } from '@groupware/core/repeats';
+import type { Extension, TodoFields, TodoStatus } from '@groupware/core/todos';
 import { FIELD_NAMES, fieldTraits } from '@groupware/core/todos';
 import type { Bit } from '../../../platform/database';
 import { newId } from '../../../platform/ids';

@@ -1,8 +1,8 @@
 import { yearOf } from '@groupware/core/months';
 import type { Day, TimeOfDay } from '@groupware/core/time';
 import { addDays } from '@groupware/core/time';
-import type { Repeat, RepeatInput, RuleParts } from '@groupware/core/todos';
-import { formatRule, parseRule, untilDay } from '@groupware/core/todos';
+import type { Repeat, RepeatInput, RuleParts } from '@groupware/core/repeats';
+import { formatRule, parseRule, untilDay } from '@groupware/core/repeats';
 import { wallClock } from '../../../platform/clock';
 import { ruleDays } from '../../../platform/ruleDays';
 import type { Acting, Scope } from '../../../platform/work';

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Day } from '@groupware/core/time';
-import type { NewTodo, Repeat, TodoStatus } from '@groupware/core/todos';
+import type { Repeat } from '@groupware/core/repeats';
+import type { NewTodo, TodoStatus } from '@groupware/core/todos';
 import type { Acting, Scope } from '../../../platform/work';
 import type { Change } from '../editing/change';
 import { makeReady } from '../editing/commit';

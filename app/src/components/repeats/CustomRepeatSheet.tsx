@@ -1,4 +1,4 @@
-import type { RepeatInput } from '@groupware/core/todos';
+import type { RepeatInput } from '@groupware/core/repeats';
 import {
   formatRule,
   FREQUENCIES,
@@ -8,20 +8,20 @@ import {
   repeatSchema,
   untilDay,
   WEEKDAY_CODES,
-} from '@groupware/core/todos';
+} from '@groupware/core/repeats';
 import { choice, day, listOf, text, wholeNumber } from '@groupware/core/validation';
 import { useWatch } from 'react-hook-form';
 import type { InferType } from 'yup';
-import { ChoiceChip } from '../../../components/Chips';
-import { ChipsField, DateTimeField, SelectField } from '../../../components/form/ChoiceFields';
-import { Field } from '../../../components/form/Field';
-import { NumberField } from '../../../components/form/NumberField';
-import { FormSheet } from '../../../components/form/Submit';
-import { Row } from '../../../components/Layout';
-import { present } from '../../../stores/overlays';
-import { useServerForm } from '../../../hooks/useServerForm';
-import { t } from '../../../i18n';
-import { weekdayName } from '../repeatWording';
+import { ChoiceChip } from '../Chips';
+import { ChipsField, DateTimeField, SelectField } from '../form/ChoiceFields';
+import { Field } from '../form/Field';
+import { NumberField } from '../form/NumberField';
+import { FormSheet } from '../form/Submit';
+import { Row } from '../Layout';
+import { present } from '../../stores/overlays';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import { weekdayName } from './wording';
 
 const schema = repeatSchema.omit(['rule']).shape({
   frequency: choice(FREQUENCIES).required(),
@@ -61,18 +61,26 @@ function toRepeat(
   return { rule, ...options };
 }
 
-export const openCustomRepeat = (start?: RepeatInput | null) =>
+/** An event's repeat is its rule alone. A to-do's may also count from its end, or avoid days off. */
+export type RepeatKind = 'todo' | 'event';
+
+export const openCustomRepeat = (kind: RepeatKind, start?: RepeatInput | null) =>
   present<RepeatInput>((close) => (
-    <CustomRepeatSheet start={start ?? { rule: 'FREQ=WEEKLY' }} close={close} />
+    <CustomRepeatSheet kind={kind} start={start ?? { rule: 'FREQ=WEEKLY' }} close={close} />
   ));
 
-function CustomRepeatSheet(props: { start: RepeatInput; close: (repeat?: RepeatInput) => void }) {
-  const { start, close } = props;
+interface Props {
+  kind: RepeatKind;
+  start: RepeatInput;
+  close: (repeat?: RepeatInput) => void;
+}
+
+function CustomRepeatSheet({ kind, start, close }: Props) {
   const form = useServerForm({
     schema,
     defaultValues: toValues(start),
     send: (values) => Promise.resolve(toRepeat(values, start)),
-    onSaved: close,
+    onSaved: (repeat) => close(kind === 'todo' ? repeat : { rule: repeat.rule }),
   });
   const [frequency, weekdays] = useWatch({
     control: form.control,
@@ -85,21 +93,16 @@ function CustomRepeatSheet(props: { start: RepeatInput; close: (repeat?: RepeatI
     );
 
   return (
-    <FormSheet
-      form={form}
-      title={t('todos.fields.repeat')}
-      label={t('common.done')}
-      onClose={close}
-    >
-      <NumberField form={form} name="interval" label={t('todos.repeats.interval')} />
+    <FormSheet form={form} title={t('repeats.title')} label={t('common.done')} onClose={close}>
+      <NumberField form={form} name="interval" label={t('repeats.interval')} />
       <ChipsField
         form={form}
         name="frequency"
-        label={t('todos.repeats.unit')}
-        options={FREQUENCIES.map((value) => ({ value, label: t(`todos.repeats.units.${value}`) }))}
+        label={t('repeats.unit')}
+        options={FREQUENCIES.map((value) => ({ value, label: t(`repeats.units.${value}`) }))}
       />
       {frequency === 'WEEKLY' && (
-        <Field label={t('todos.repeats.weekdays')}>
+        <Field label={t('repeats.weekdays')}>
           <Row wrap style={{ rowGap: 0 }}>
             {WEEKDAY_CODES.map((code) => (
               <ChoiceChip
@@ -112,21 +115,25 @@ function CustomRepeatSheet(props: { start: RepeatInput; close: (repeat?: RepeatI
           </Row>
         </Field>
       )}
-      <ChipsField
-        form={form}
-        name="from"
-        label={t('todos.repeats.from')}
-        options={REPEAT_BASES.map((value) => ({ value, label: t(`todos.repeats.bases.${value}`) }))}
-      />
-      <SelectField
-        form={form}
-        name="nonWorkingDay"
-        label={t('todos.repeats.nonWorkingDay')}
-        options={NON_WORKING_DAY_CHOICES.map((value) => {
-          return { value, label: t(`todos.repeats.choices.${value}`) };
-        })}
-      />
-      <DateTimeField form={form} name="until" mode="date" label={t('todos.repeats.end')} nullable />
+      {kind === 'todo' && (
+        <>
+          <ChipsField
+            form={form}
+            name="from"
+            label={t('repeats.from')}
+            options={REPEAT_BASES.map((value) => ({ value, label: t(`repeats.bases.${value}`) }))}
+          />
+          <SelectField
+            form={form}
+            name="nonWorkingDay"
+            label={t('repeats.nonWorkingDay')}
+            options={NON_WORKING_DAY_CHOICES.map((value) => {
+              return { value, label: t(`repeats.choices.${value}`) };
+            })}
+          />
+        </>
+      )}
+      <DateTimeField form={form} name="until" mode="date" label={t('repeats.end')} nullable />
     </FormSheet>
   );
 }

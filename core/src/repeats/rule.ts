@@ -10,7 +10,7 @@ export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'] as const
 const listOf = (item: string) => new RegExp(`^(${item})(,(${item}))*$`);
 const WEEKDAY = WEEKDAY_CODES.join('|');
 
-/** The parts of an iCalendar rule that choose days. A to-do's time of day is its own field. */
+/** The parts of an iCalendar rule that choose days. The time of day is its record's own. */
 const PART_PATTERNS = {
   FREQ: new RegExp(`^(${FREQUENCIES.join('|')})$`),
   INTERVAL: /^[1-9]\d{0,2}$/,
@@ -28,7 +28,7 @@ export type RuleParts = Partial<Record<PartName, string>> & { FREQ: Frequency };
 
 const isPartName = (name: string): name is PartName => Object.keys(PART_PATTERNS).includes(name);
 
-/** A rule's parts, or null if it is not one that a to-do can follow. */
+/** A rule's parts, or null if it is not one that can be followed. */
 export function parseRule(rule: string): RuleParts | null {
   const parts: Partial<Record<PartName, string>> = {};
   const bare = rule.toUpperCase().replace(/^RRULE:|;$/g, '');

@@ -1,6 +1,6 @@
 import { twoDigits } from '@groupware/core/time';
-import type { Repeat, RuleParts } from '@groupware/core/todos';
-import { parseRule, untilDay, WEEKDAY_CODES } from '@groupware/core/todos';
+import type { Repeat, RuleParts } from '@groupware/core/repeats';
+import { parseRule, untilDay, WEEKDAY_CODES } from '@groupware/core/repeats';
 import { t } from '../../i18n';
 import { dayFormat, formatDay, formatWeekday } from '../../i18n/format';
 
@@ -23,7 +23,7 @@ export function describeRepeat(repeat: Partial<Repeat> & Pick<Repeat, 'rule'>): 
     const known = WORKING_DAY_REPEATS[key];
     return known.rule === rule && known.from === from && known.nonWorkingDay === nonWorkingDay;
   });
-  if (name) return t(`todos.repeats.${name}`);
+  if (name) return t(`repeats.${name}`);
   const parts = parseRule(rule);
   if (!parts) return rule;
 
@@ -33,16 +33,16 @@ export function describeRepeat(repeat: Partial<Repeat> & Pick<Repeat, 'rule'>): 
     monthName(`2023-${twoDigits(Number(month))}-01`),
   );
   const rhythm = [
-    t(`todos.repeats.every.${parts.FREQ}`, { count: Number(parts.INTERVAL ?? 1) }),
-    days && t('todos.repeats.on', { days }),
-    months && t('todos.repeats.in', { months: months.join(', ') }),
-    from === 'done' && t('todos.repeats.afterDone'),
+    t(`repeats.every.${parts.FREQ}`, { count: Number(parts.INTERVAL ?? 1) }),
+    days && t('repeats.on', { days }),
+    months && t('repeats.in', { months: months.join(', ') }),
+    from === 'done' && t('repeats.afterDone'),
   ];
   const clauses = [
     rhythm.filter(Boolean).join(' '),
-    nonWorkingDay !== 'keep' && t(`todos.repeats.shifts.${nonWorkingDay}`),
-    parts.UNTIL && t('todos.repeats.until', { day: formatDay(untilDay(parts.UNTIL)) }),
-    parts.COUNT && t('todos.repeats.left', { count: Number(parts.COUNT) }),
+    nonWorkingDay !== 'keep' && t(`repeats.shifts.${nonWorkingDay}`),
+    parts.UNTIL && t('repeats.until', { day: formatDay(untilDay(parts.UNTIL)) }),
+    parts.COUNT && t('repeats.left', { count: Number(parts.COUNT) }),
   ];
   return clauses.filter(Boolean).join(', ');
 }
@@ -59,10 +59,10 @@ function describeDays({ BYDAY, BYMONTHDAY, BYSETPOS }: RuleParts) {
 const ENDINGS = ['th', 'st', 'nd', 'rd'] as const;
 
 function describeMonthDay(day: number) {
-  if (day === -1) return t('todos.repeats.lastDay');
-  if (day < 0) return t('todos.repeats.fromEnd', { day: -day });
+  if (day === -1) return t('repeats.lastDay');
+  if (day < 0) return t('repeats.fromEnd', { day: -day });
   const ending = day > 10 && day < 20 ? 'th' : (ENDINGS[day % 10] ?? 'th');
-  return t(`todos.repeats.monthDay.${ending}`, { day });
+  return t(`repeats.monthDay.${ending}`, { day });
 }
 
 const PLACES = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
@@ -70,8 +70,8 @@ const PLACES = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
 function placed(position: string, day: string) {
   if (!position) return day;
   const place = position === '-1' ? 'last' : PLACES[Number(position) - 1];
-  return t('todos.repeats.nth', {
+  return t('repeats.nth', {
     day,
-    place: place ? t(`todos.repeats.places.${place}`) : position,
+    place: place ? t(`repeats.places.${place}`) : position,
   });
 }
