@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { tools } from '../../scripts/tools';
 import { atOnce } from '../test/support';
@@ -80,3 +82,15 @@ test.runIf(tools.PostgreSQL)(
     expect(await after.next('notification.new')).toMatchObject({ body: 'After the restart' });
   },
 );
+
+test('a second server on one SQLite folder is refused, until the first has died', async () => {
+  const { server } = await start('SQLite');
+  const env = { ...process.env, ...server.environment, PORT: '0' };
+  const second = promisify(execFile)(process.execPath, ['dist/server/main.js'], { env });
+  await expect(second).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Another Groupware server is using'),
+  });
+  await server.stop('SIGKILL');
+  expect(await (await server.listen()).guest.get('/health')).toEqual({ status: 'ok' });
+});

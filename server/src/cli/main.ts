@@ -3,6 +3,7 @@ import { StartupError } from '../platform/errors';
 import { readSettings } from '../platform/settings';
 import type { Settings } from '../platform/settings';
 import { backup, restore } from './backup';
+import { copyTo } from './copyTo';
 import { recoverAdmin } from './recoverAdmin';
 import { serve } from './serve';
 
@@ -10,6 +11,7 @@ const commands = new Map<string, (settings: Settings, args: string[]) => Promise
   ['serve', serve],
   ['backup', backup],
   ['restore', restore],
+  ['copy-to', copyTo],
   ['recover-admin', recoverAdmin],
 ]);
 
@@ -19,7 +21,7 @@ try {
   if (!command) throw new StartupError(`Usage: groupware [${[...commands.keys()].join(' | ')}]`);
   await command(readSettings(process.env), args);
 } catch (error) {
-  if (!(error instanceof StartupError)) throw error;
-  console.error(error.message);
+  // Left uncaught, it would be printed under a line of the bundle.
+  console.error(error instanceof StartupError ? error.message : error);
   process.exitCode = 1;
 }

@@ -1,3 +1,4 @@
+import { MINUTE } from '@groupware/core/time';
 import { sql } from 'kysely';
 import type { Db } from './database';
 
@@ -12,7 +13,8 @@ export interface Counting {
  * `windowMs` after its first hit.
  */
 export function countHits({ db, now }: Counting, key: string, windowMs: number, hits = 1) {
-  const expired = sql`counters."expiresAt" <= ${now}`;
+  // One that ends further off than two windows was begun before the clock was set back.
+  const expired = sql`counters."expiresAt" not between ${now + 1} and ${now + 2 * Math.max(windowMs, MINUTE)}`;
   return db
     .insertInto('counters')
     .values({ key, count: hits, expiresAt: now + windowMs })

@@ -29,6 +29,9 @@ export const forbidden = (message = 'Your role does not allow this.') =>
 export const notFound = (what: string) =>
   new ApiError(404, 'not_found', `This ${what} does not exist, or is not yours to see.`);
 
+export const diskFull = () =>
+  new ApiError(507, 'disk_full', 'The server’s disk is full. Tell your administrator.');
+
 export const conflict = (message: string, details?: object) =>
   new ApiError(409, 'conflict', message, details);
 

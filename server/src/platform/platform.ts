@@ -8,7 +8,8 @@ import { systemClock } from './clock';
 import { openDatabase } from './database/open';
 import { migrate } from './database/migrations';
 import type { Migrations } from './database/migrations';
-import { blameSetting } from './errors';
+import { isDiskFull } from './disk';
+import { blameSetting, StartupError } from './errors';
 import type { Feature } from './feature';
 import { RateLimiter } from './http/rateLimiter';
 import { loadSecrets } from './secrets';
@@ -26,19 +27,33 @@ export interface PlatformOptions {
   logTo?: DestinationStream;
 }
 
+export const migrationsOf = (features: Feature[]) =>
+  features.reduce<Migrations>(
+    (all, { migrations }) => ({ ...all, ...migrations }),
+    platformMigrations,
+  );
+
+async function upgrade(settings: Settings, features: Feature[]) {
+  const db = openDatabase(settings, { patient: true });
+  await migrate(db, migrationsOf(features)).finally(() => db.destroy());
+}
+
+const blameDatabase =
+  ({ databaseUrl, dataDir }: Settings) =>
+  async (cause: unknown) => {
+    // SQLite reports a full disk as any of several I/O errors.
+    if (!databaseUrl && (await isDiskFull(dataDir)))
+      throw new StartupError(`The disk that holds ${dataDir} is full.`);
+    blameSetting(databaseUrl ? 'DATABASE_URL' : 'DATA_DIR')(cause);
+  };
+
 /** Opens the data folder and the database, and brings the schema up to date. */
 export async function openPlatform(options: PlatformOptions): Promise<Platform> {
   const { settings, features, authenticator, clock = systemClock, logTo } = options;
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch(blameSetting('DATA_DIR'));
+  await upgrade(settings, features).catch(blameDatabase(settings));
   const db = openDatabase(settings);
   try {
-    const migrations = features.reduce<Migrations>(
-      (all, feature) => ({ ...all, ...feature.migrations }),
-      platformMigrations,
-    );
-    await migrate(db, migrations).catch(
-      blameSetting(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'),
-    );
     const stored = await Promise.all(features.map(async (feature) => feature.storedSecret?.(db)));
     return {
       settings,

@@ -2,6 +2,7 @@ import type { PersonRef, Role, User } from '@groupware/core/people';
 import { canonical } from '@groupware/core/text';
 import { inBatches } from '../../platform/database';
 import type { Db } from '../../platform/database';
+import { keptAsRead } from '../../platform/database/updates';
 import { invalidField } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 
@@ -70,6 +71,8 @@ export async function requireColleagues(scope: Acting<Scope>, ids: string[], fie
   const found = await activeUsers(scope.db)
     .where('workspaceId', '=', scope.actor.workspaceId)
     .where('id', 'in', ids)
+    // Or work given during someone's exit would miss its hand-over.
+    .$call(keptAsRead(scope.db))
     .execute();
   const byId = new Map<string, User>(found.map((user) => [user.id, user]));
   return [...new Set(ids)].map((id) => byId.get(id) ?? refuseStranger(field));

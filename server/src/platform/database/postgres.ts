@@ -1,3 +1,4 @@
+import { SECOND } from '@groupware/core/time';
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
@@ -12,8 +13,15 @@ export const postgresOptions = (connectionString: string) => ({
   types,
 });
 
-export function postgresDialect(url: string) {
-  const pool = new pg.Pool(postgresOptions(url));
+/** Without these, one paused process that has a row locked ties up every other's connections. */
+const TIME_LIMITS = {
+  lock_timeout: 5 * SECOND,
+  idle_in_transaction_session_timeout: 15 * SECOND,
+  statement_timeout: 60 * SECOND,
+};
+
+export function postgresDialect(url: string, patient: boolean) {
+  const pool = new pg.Pool({ ...postgresOptions(url), ...(!patient && TIME_LIMITS) });
   // A dropped connection fails its own query and is replaced; unheard, it would end the process.
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

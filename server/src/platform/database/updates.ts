@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { PostgresAdapter, sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { inBatches } from './batches';
 import type { Db, Tables } from '.';
@@ -15,6 +15,17 @@ const eachOf = <Column extends string>(columns: Column[], source: (column: Colum
  */
 export const noChangeTo = <Column extends string>(column: Column) =>
   eachOf([column], (name) => name);
+
+/**
+ * For `$call`: inside a transaction, the rows that a query reads stay as they are until it ends.
+ * SQLite has no such clause and needs none, since it runs one transaction at a time.
+ */
+export const keptAsRead =
+  (db: Db) =>
+  <Query extends { forShare(): Query }>(query: Query) =>
+    db.isTransaction && db.getExecutor().adapter instanceof PostgresAdapter
+      ? query.forShare()
+      : query;
 
 /** For `doUpdateSet`: these columns take the values of the row that was to be inserted. */
 export const asInserted = <Column extends string>(columns: Column[]) =>

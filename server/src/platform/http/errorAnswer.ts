@@ -1,8 +1,9 @@
 import type { Logger } from 'pino';
-import { ApiError } from '../errors';
+import { ApiError, diskFull } from '../errors';
 
-/** Connection failures, and PostgreSQL's "connection" and "shutting down" classes. */
-const DATABASE_DOWN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY|08\w{3}|57P0\d)$/;
+/** Connection failures, PostgreSQL's "connection" and "shutting down" classes, and its time-outs. */
+const DATABASE_DOWN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY|08\w{3}|57P0\d|55P03|57014|25P03)$/;
 const UNREACHABLE = ['connect', 'getaddrinfo'];
 const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when|Client has encountered)/;
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
@@ -29,9 +30,7 @@ export function errorAnswer(error: unknown, log: Logger): ApiError {
 
   log.error({ err: error }, 'A request failed');
   if (code === DEADLOCK) return new ApiError(409, 'conflict', 'This changed meanwhile. Try again.');
-  if (DISK_FULL.test(code)) {
-    return new ApiError(507, 'disk_full', 'The server’s disk is full. Tell your administrator.');
-  }
+  if (DISK_FULL.test(code)) return diskFull();
   if (DATABASE_DOWN.test(code) || UNREACHABLE.includes(syscall) || CONNECTION_LOST.test(message)) {
     return new ApiError(503, 'unavailable', 'The server is busy. Try again in a moment.');
   }

@@ -22,7 +22,8 @@ export class RateLimiter {
   async admit(scope: Counting, caller: string) {
     if (this.limit === 0) return;
     let tally = this.tallies.get(caller);
-    if (!tally || tally.expiresAt <= scope.now) {
+    // It ends too far off if the clock has been set back.
+    if (!tally || tally.expiresAt <= scope.now || tally.expiresAt > scope.now + 2 * MINUTE) {
       tally = { shared: 0, unreported: 0, expiresAt: scope.now + MINUTE };
       this.tallies.set(caller, tally);
     }
@@ -32,7 +33,10 @@ export class RateLimiter {
     const hits = tally.unreported;
     tally.shared += hits;
     tally.unreported = 0;
-    const total = await countHits(scope, `rate:${caller}`, tally.expiresAt - scope.now, hits);
+    const windowMs = tally.expiresAt - scope.now;
+    // If it cannot be written, as on a full disk, this process's own count stands and reads go on.
+    const total = await countHits(scope, `rate:${caller}`, windowMs, hits).catch(() => undefined);
+    if (!total) return;
     tally.shared = Math.max(tally.shared, total.count);
     tally.expiresAt = total.expiresAt;
     if (total.count > this.limit) throw tooFast(tally.expiresAt - scope.now);

@@ -1,5 +1,7 @@
 import { toInstant } from '@groupware/core/time';
 import manifest from '../../../../package.json' with { type: 'json' };
+import { isDiskFull } from '../disk';
+import { diskFull } from '../errors';
 import { openApiDocument } from './openApi';
 import { publicRoute } from './route';
 import type { Route } from './route';
@@ -8,8 +10,9 @@ import type { Route } from './route';
 export function withServerRoutes(featureRoutes: Route[], replySchemasFile?: string) {
   const routes: Route[] = [
     ...featureRoutes,
-    publicRoute('GET /health', async ({ db }) => {
+    publicRoute('GET /health', async ({ db, platform }) => {
       await db.selectFrom('jobs').select('key').limit(1).execute();
+      if (await isDiskFull(platform.settings.dataDir)) throw diskFull();
       return { status: 'ok' } as const;
     }),
     publicRoute('GET /about', ({ now }) => ({ version: manifest.version, time: toInstant(now) })),

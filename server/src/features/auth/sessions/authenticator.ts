@@ -43,7 +43,9 @@ async function findActor({ db, now }: Scope, column: keyof typeof lookUps, value
       .updateTable('sessions')
       .set({ lastSeenAt: now })
       .where('id', '=', actor.sessionId)
-      .execute();
+      .execute()
+      // On a full disk, reading must go on.
+      .catch(() => undefined);
   }
   return actor;
 }
