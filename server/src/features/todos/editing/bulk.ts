@@ -22,6 +22,8 @@ import { undoTokenFor } from './undo';
 
 /** Changes those that the caller may change. */
 export async function changeMany(work: Acting<Work>, { ids, ...request }: BulkChange) {
+  // The person before the to-dos, which is the order in which an exit locks them.
+  if (request.assigneeId) await requireColleague(work, request.assigneeId, 'assigneeId');
   const visible = await visibleTodosForUpdate(work, ids);
   const todos = visible.filter((todo) =>
     request.action === 'restore' ? isRestorable(todo, work.now) : todo.deletedAt === null,

@@ -1,7 +1,7 @@
 import type { SightChange, TodoFields } from '@groupware/core/todos';
 import { invalidField } from '../../../platform/errors';
 import type { Acting, Scope, Work } from '../../../platform/work';
-import { loadNames, requireColleague } from '../../people';
+import { getUser, loadNames, requireColleague } from '../../people';
 import { peopleOf, requireAllowed } from '../policy';
 import { withoutAssignee } from '../storage/record';
 import type { StoredTodo } from '../storage/record';
@@ -65,8 +65,11 @@ export async function withPlacement(
 }
 
 async function requireAssignee(work: Acting<Work>, listId: string | null, id: string | null) {
+  const isAllowed = await isAssignable(work, id, { listId });
+  // A member's exit waits for this list's lock, so waiting here for their row would deadlock.
+  if (isAllowed && listId && id) return getUser(work, id);
   const assignee = id === null ? undefined : await requireColleague(work, id, 'assigneeId');
-  if (await isAssignable(work, id, { listId })) return assignee;
+  if (isAllowed) return assignee;
   const reason = assignee
     ? `${assignee.name} is not a member of this list.`
     : 'Only a to-do in a list can be unassigned.';
