@@ -14,7 +14,7 @@ export function idempotencyKeyOf({ headers, method }: FastifyRequest) {
 export async function claimKey({ db, now, platform }: Work, key: string): Promise<unknown> {
   const { answer } = await db
     .insertInto('idempotencyKeys')
-    .values({ key, answer: '', expiresAt: now + DAY })
+    .values({ key, answer: '', expiresAt: now + KEPT_MS })
     .onConflict((existing) => existing.column('key').doUpdateSet({ key }))
     .returning('answer')
     .executeTakeFirstOrThrow();
