@@ -45,6 +45,12 @@ const TABLE = `
   GET /attendance/today                 ok   ok   ok      ok  ok    ok      ok
   GET /attendance?userId=:userId        ok   404  ok      ok  ok    404     404
   GET /attendance/forgotten             403  403  403     ok  ok    none    none
+  GET /attendance/present               none none ok      ok  ok    ok      ok
+  GET /attendance/total?month=:month&userId=:userId ok 404 ok ok ok 404     404
+  GET /attendance/removed?month=:month&userId=:userId ok 404 ok ok ok 404   404
+  GET /attendance/export?month=:month   403  403  403     ok  ok    ok      ok
+  POST /attendance/:id/proposal         ok   404  404     404 404   404     404
+  POST /attendance/:id/accept           403  403  403     ok  ok    404     404
   POST /attendance/corrections          403  403  403     ok  ok    404     404
   DELETE /attendance/:id                403  403  403     ok  ok    404     404
 
@@ -62,14 +68,22 @@ const TABLE = `
   POST /leave/requests/:id/cancel       ok   404  403     ok  ok    404     404
 
   GET /payroll/status                   403  403  403     ok  ok    ok      ok
+  GET /payroll/settings                 403  403  403     ok  403   ok      403
+  PATCH /payroll/settings               403  403  403     ok  403   ok      403
+  GET /pay-profiles/:userId/history     ok   403  403     ok  403   404     404
   GET /pay-profiles/:userId             ok   403  403     ok  403   404     404
   PATCH /pay-profiles/:userId           403  403  403     ok  403   404     403
   POST /payroll/runs                    403  403  403     ok  403   ok      403
   GET /payroll/runs/:month              403  403  403     ok  403   ok      403
   POST /payroll/runs/:month/publish     403  403  403     ok  403   422     403
+  POST /payroll/runs/:month/restore     403  403  403     ok  403   404     403
+  GET /payroll/runs/:month/export       403  403  403     ok  403   ok      403
   GET /payslips?userId=:userId          ok   none none    ok  none  none    none
   GET /payslips/:id                     ok   404  404     ok  404   404     404
   GET /payslips/:id#draft               404  404  404     ok  404   404     404
+  GET /payslips/:id/file                ok   404  404     ok  404   404     404
+  GET /payslips/:id/file#draft          404  404  404     ok  404   404     404
+  POST /payslips/:id/write-off          403  403  403     ok  403   404     403
   PATCH /payslips/:id                   403  403  403     ok  403   404     403
   DELETE /payslips/:id                  403  403  403     ok  403   404     403
   POST /payslips/:id/reopen             403  403  403     ok  403   404     403

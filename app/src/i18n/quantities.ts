@@ -1,5 +1,4 @@
-import { shiftPoint } from '@groupware/core/numbers';
-import { decimalsOf } from '@groupware/core/payroll';
+import { decimalsOf, majorUnits } from '@groupware/core/payroll';
 import { t } from '.';
 import { deviceLocale } from './format';
 
@@ -18,7 +17,7 @@ export function formatMoney(amount: number, currency: string | null) {
       maximumFractionDigits: decimals,
     });
   moneyFormats.set(currency, format);
-  return format.format(shiftPoint(amount, -decimals));
+  return format.format(majorUnits(amount, currency));
 }
 
 export const formatPercent = (fraction: number) => percent.format(fraction);

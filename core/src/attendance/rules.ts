@@ -4,6 +4,9 @@ import type { WorkSite } from '../workspace';
 /** How long after a clock-in its clock-out is still taken. */
 export const LONGEST_SHIFT_MS = 16 * HOUR;
 
+/** Until a shift is this old, a clock-in after midnight is taken for a slip, not for a new day. */
+export const NIGHT_SHIFT_MS = 8 * HOUR;
+
 const EARTH_RADIUS_METRES = 6_371_000;
 
 interface Point {

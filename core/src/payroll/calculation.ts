@@ -1,6 +1,8 @@
 import type { PayLines, PayRates, TimeTotals } from './records';
 
 export const REGULAR_MINUTES_A_DAY = 8 * 60;
+/** The unpaid break comes off a day that is longer than this. */
+export const BREAK_AFTER_MINUTES = 6 * 60;
 export const LONG_DAY_MINUTES = 12 * 60;
 export const PAID_DAYS_A_MONTH = 22;
 
@@ -33,4 +35,10 @@ export function calculatePay(
   const deductions = share(base + overtime, deductionRate);
   const net = base + overtime - unpaidLeaveDeduction - deductions;
   return { base, overtime, unpaidLeaveDeduction, deductions, net };
+}
+
+/** Forgives a net below zero, by no more than HR has agreed to. */
+export function withWriteOff(lines: PayLines, agreed: number) {
+  const writeOff = Math.min(agreed, Math.max(0, -lines.net));
+  return { ...lines, writeOff, net: lines.net + writeOff };
 }

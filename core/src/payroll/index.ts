@@ -1,4 +1,5 @@
 export * from './calculation';
 export * from './currencies';
+export * from './items';
 export * from './records';
 export * from './schemas';

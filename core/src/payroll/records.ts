@@ -14,6 +14,31 @@ export interface PayProfile extends PayRates {
   userId: string;
 }
 
+/** One setting of pay items. An item that it left alone is null. */
+export interface PayChange {
+  id: string;
+  /** The first month that it applies to; null for all months. */
+  from: Month | null;
+  currency: string | null;
+  baseMonthly: number | null;
+  hourlyOvertimeRate: number | null;
+  deductionRate: number | null;
+  /** Null, like `at`, for what was set before changes were kept. */
+  by: PersonRef | null;
+  at: Instant | null;
+}
+
+export interface PayHistory {
+  /** In the order made. */
+  changes: PayChange[];
+  /** The `from` of a change that names none. */
+  defaultFrom: Month | null;
+}
+
+export interface PayrollSettings {
+  unpaidBreakMin: number;
+}
+
 /** What attendance and leave bring to a payslip. */
 export interface TimeTotals {
   overtimeMinutes: number;
@@ -38,6 +63,8 @@ export interface Payslip extends PayLines, PayRates, TimeTotals {
   state: 'draft' | 'published';
   /** Why `base` is not `baseMonthly`. */
   baseNote: string | null;
+  /** The shortfall that HR forgave. It is included in `net`. */
+  writeOff: number;
   publishedAt: Instant | null;
   /** The payslip that this one corrects. */
   replacesId: string | null;
@@ -67,9 +94,16 @@ export interface PayrollRun {
   drafts: number;
   published: number;
   totalNet: number;
-  flagged: Pick<FlaggedPayslip, 'id' | 'user' | 'state' | 'flags'>[];
+  /** `totalNet` by the currency of its payslips, which may not be today's. */
+  totals: { currency: string | null; net: number }[];
+  /** The month's own, and then published payslips of earlier months that need correcting. */
+  flagged: Pick<FlaggedPayslip, 'id' | 'user' | 'month' | 'state' | 'flags'>[];
+  /** People whose draft was discarded, and whom a run leaves out. */
+  discarded: PersonRef[];
   /** People employed in the month who have no pay profile. */
   withoutProfile: PersonRef[];
   /** People employed in the month whom the next run would add. */
   notYetRun: number;
+  /** Whether HR has ever said how long the unpaid break is. */
+  isBreakSet: boolean;
 }

@@ -1,10 +1,10 @@
 import { number } from 'yup';
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
-import { choice, filledText, id, month, shape } from '../validation';
+import { choice, filledText, id, month, shape, wholeNumber } from '../validation';
 
 /** Keeps every line of a payslip among the integers that JSON carries exactly. */
-const MAX_AMOUNT = 1e12;
+export const MAX_AMOUNT = 1e12;
 
 // Forms show these in major units and as a percentage, so no message quotes the stored figure.
 const amount = () =>
@@ -17,10 +17,16 @@ export const payProfileChangesSchema = shape({
   baseMonthly: amount(),
   hourlyOvertimeRate: amount(),
   deductionRate: number().min(0).max(1, 'Deductions cannot be more than the whole pay.'),
+  /** By default the month after their latest published payslip, and with none, all months. */
+  from: month().nullable(),
 });
 export type PayProfileChanges = InferType<typeof payProfileChangesSchema>;
 
 export const payrollMonthSchema = shape({ month: month().required() });
+
+export const payrollSettingsSchema = shape({ unpaidBreakMin: wholeNumber(0, 240).required() });
+
+export const restoreDraftSchema = shape({ userId: id().required() });
 
 export const baseChangeSchema = shape({
   base: amount().required(),

@@ -7,3 +7,12 @@ export const describeDay = (day: Day) => format.format(new Date(day));
 
 export const describeDays = (first: Day, last: Day) =>
   format.formatRange(new Date(first), new Date(last));
+
+const monthFormat = new Intl.DateTimeFormat('en', {
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
+
+/** "January 2027" for `2027-01`. */
+export const describeMonth = (month: string) => monthFormat.format(new Date(month));

@@ -98,6 +98,93 @@ test('after 16 hours a shift is forgotten: HR sees it, and it blocks nothing', a
   ]);
 });
 
+test('its owner hears of a forgotten clock-out once, proposes the time, and HR accepts it', async () => {
+  const { hr, omar, colleague } = await newTeam(server);
+  server.clock.set('2027-03-01T06:00:30Z');
+  const { body: shift } = await clockIn(omar);
+  await clockIn(colleague);
+  server.clock.advance(HOUR);
+  await clockOut(colleague);
+  server.clock.advance(15 * HOUR + MINUTE);
+  await server.runJobs();
+  expect(await omar.get('/attendance/today')).toMatchObject({ record: { forgotten: true } });
+  expect((await clockOut(omar)).body.message).toMatch(/1 Mar 2027 was left open/);
+  expect(await noticesOf(omar, 'attendance')).toMatchObject([
+    { title: 'You did not clock out on 1 Mar 2027' },
+  ]);
+  expect(await noticesOf(colleague, 'attendance')).toEqual([]);
+
+  const answer = (member, step, outTime) =>
+    member.send('POST', `/attendance/${shift.id}/${step}`, { outTime });
+  expect(await answer(omar, 'proposal', '23:00')).toMatchObject(refusal(422));
+  expect((await answer(omar, 'proposal', '15:00')).body).toMatchObject({ minutes: null });
+  expect(await noticesOf(hr, 'attendance')).toMatchObject([{ link: '/attendance/company' }]);
+  expect(await hr.list('/attendance/forgotten')).toMatchObject([{ proposedOutTime: '15:00' }]);
+  expect(await answer(hr, 'accept', '14:00')).toMatchObject(refusal(409));
+  expect((await answer(hr, 'accept', '15:00')).body).toMatchObject({
+    clockIn: shift.clockIn,
+    minutes: 539,
+    proposedOutTime: null,
+    earlier: [{ clockOut: null }],
+  });
+});
+
+test('an evening shift left open does not block the next morning', async () => {
+  const { hr, manager, omar } = await newTeam(server);
+  server.clock.set('2027-03-01T19:00:00Z');
+  await clockIn(omar);
+  server.clock.set('2027-03-02T08:00:00Z');
+  expect(await manager.list('/attendance/present')).toMatchObject([{ date: '2027-03-01' }]);
+  expect(await omar.get('/attendance/today')).toMatchObject({ mayClockIn: true });
+  expect((await clockIn(omar)).status).toBe(201);
+  expect(await hr.list('/attendance/present')).toMatchObject([{ date: '2027-03-02' }]);
+  expect(await hr.list('/attendance/forgotten')).toMatchObject([{ date: '2027-03-01' }]);
+  server.clock.advance(4 * HOUR);
+  await server.runJobs();
+  expect((await clockOut(omar)).body).toMatchObject({ date: '2027-03-02', minutes: 240 });
+  expect(await noticesOf(omar, 'attendance')).toHaveLength(1);
+});
+
+test('every earlier value of a corrected or removed day is kept for its owner', async () => {
+  const { admin, hr, omar } = await newTeam(server);
+  const { body: real } = await clockIn(omar);
+  server.clock.advance(10 * HOUR);
+  const adding = {
+    userId: omar.id,
+    date: real.date,
+    inTime: '08:00',
+    note: 'New',
+    onlyIfNew: true,
+  };
+  expect(await hr.send('POST', '/attendance/corrections', adding)).toMatchObject(
+    refusal(409, 'conflict', { current: real }),
+  );
+  await setDay(hr, omar, real.date, '08:00', '16:00');
+  await setDay(admin, omar, real.date, '08:30', '17:00');
+  const earlier = [
+    { clockIn: real.clockIn, clockOut: null, by: { id: hr.id }, note: 'Timesheet' },
+    { inTime: '08:00', outTime: '16:00', by: { id: admin.id }, at: '2027-03-01T19:00:00.000Z' },
+  ];
+  expect(await omar.list('/attendance')).toMatchObject([{ inTime: '08:30', earlier }]);
+  expect(await omar.list('/attendance/removed?month=2027-03')).toEqual([]);
+
+  await hr.delete(`/attendance/${real.id}`);
+  expect(await omar.list('/attendance/removed?month=2027-03')).toMatchObject([
+    { date: real.date, earlier: [...earlier, { inTime: '08:30', by: { id: hr.id } }] },
+  ]);
+});
+
+test('a change of time zone shifts no past record, nor a correction of one', async () => {
+  const { admin, hr, omar } = await newTeam(server, { timeZone: 'Europe/London' });
+  const { body: before } = await setDay(hr, omar, '2027-02-08', '09:00', '17:00');
+  await admin.patch('/workspace', { timeZone: 'Asia/Seoul' });
+  expect(await omar.list('/attendance?month=2027-02')).toEqual([before]);
+  expect((await setDay(hr, omar, '2027-02-08', '09:00', '18:00')).body).toMatchObject({
+    clockIn: before.clockIn,
+    outTime: '18:00',
+  });
+});
+
 test('a correction can add a day, and counts real minutes when clocks change', async () => {
   const { admin, hr, omar } = await newTeam(server, { timeZone: 'Europe/Berlin' });
   const { body: night } = await setDay(admin, omar, '2026-10-24', '22:00', '06:00');

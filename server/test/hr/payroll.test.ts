@@ -1,36 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { atOnce, refusal, sharedServer } from '../support';
-import { approvedLeave, leaveOn, newTeam, noticesOf, setDay, statusesOf } from './team';
+import { flagsByName, MONTH, newPayroll, RATES, unpaid } from './payrollTeam';
+import { approvedLeave, leaveOn, noticesOf, setDay, statusesOf } from './team';
 
 const server = await sharedServer();
 
-const MONTH = '2027-02';
-const RATES = { baseMonthly: 2_200_000, hourlyOvertimeRate: 15_000, deductionRate: 0.1 };
-const unpaid = (start, end, details) => leaveOn(start, end, { type: 'unpaid', ...details });
-
-/** A team in which Omar has pay items, with shorthands for HR's calls. */
-async function newPayroll(details) {
-  const team = await newTeam(server, details);
-  const { hr, omar } = team;
-  const setPay = (member, rates = RATES) => hr.patch(`/pay-profiles/${member.id}`, rates);
-  await setPay(omar);
-  return {
-    ...team,
-    setPay,
-    run: (month = MONTH) => hr.post('/payroll/runs', { month }),
-    review: () => hr.get(`/payroll/runs/${MONTH}`),
-    publish: () => hr.post(`/payroll/runs/${MONTH}/publish`),
-    payslip: async (month = MONTH) =>
-      (await hr.list(`/payslips?month=${month}&userId=${omar.id}`)).at(-1),
-  };
-}
-
-const flagsByName = ({ flagged }) =>
-  Object.fromEntries(flagged.map(({ user, flags }) => [user.name, flags]));
-
 describe('the calculation', () => {
   test('check 8: two unpaid days and a tenth in deductions leave 1,780,000', async () => {
-    const { manager, omar, run, publish } = await newPayroll();
+    const { manager, omar, run, publish } = await newPayroll(server);
     await approvedLeave(omar, manager, unpaid('2027-02-10', '2027-02-11'));
     await run();
     expect(await omar.list('/payslips')).toEqual([]);
@@ -49,7 +26,7 @@ describe('the calculation', () => {
   });
 
   test('overtime is the minutes beyond eight hours on each clock-in day', async () => {
-    const { hr, omar, run, payslip } = await newPayroll({ timeZone: 'Asia/Seoul' });
+    const { hr, omar, run, payslip } = await newPayroll(server, { timeZone: 'Asia/Seoul' });
     for (const day of [
       ['2027-01-31', '14:00', '02:00'],
       ['2027-02-01', '09:00', '17:01'],
@@ -70,7 +47,7 @@ describe('the calculation', () => {
   });
 
   test('only the month’s approved unpaid working days are docked', async () => {
-    const { hr, omar, run, payslip } = await newPayroll();
+    const { hr, omar, run, payslip } = await newPayroll(server);
     await approvedLeave(omar, hr, unpaid('2027-02-26', '2027-03-02'));
     await approvedLeave(omar, hr, unpaid('2027-02-01', '2027-02-01', { halfDay: true }));
     await approvedLeave(omar, hr, leaveOn('2027-02-02'));
@@ -85,7 +62,7 @@ describe('the calculation', () => {
 
 describe('a run', () => {
   test('covers those employed that month, lists those without pay items, and flags', async () => {
-    const { company, hr, manager, omar, colleague, setPay, run } = await newPayroll();
+    const { company, hr, manager, omar, colleague, setPay, run } = await newPayroll(server);
     const [gone, future] = await Promise.all([company.hire('Gus Left'), company.hire('Fay Soon')]);
     for (const member of [manager, colleague, gone, future]) await setPay(member);
     for (const [{ id: userId }, kind, effective] of [
@@ -116,7 +93,7 @@ describe('a run', () => {
   });
 
   test('again replaces drafts, and never a published payslip', async () => {
-    const { hr, omar, colleague, setPay, run, review, publish, payslip } = await newPayroll();
+    const { hr, omar, colleague, setPay, run, review, publish, payslip } = await newPayroll(server);
     await run();
     await setPay(omar, { baseMonthly: 3_000_000 });
     expect(flagsByName(await review())).toEqual({ 'Omar Haddad': ['rates_changed'] });
@@ -139,7 +116,7 @@ describe('a run', () => {
   });
 
   test('keeps a base that HR changed, which needs a note and a draft', async () => {
-    const { hr, omar, run, publish, payslip } = await newPayroll();
+    const { hr, omar, run, publish, payslip } = await newPayroll(server);
     await run();
     const path = `/payslips/${(await payslip()).id}`;
     const change = { base: 1_100_000, note: 'Half a month' };
@@ -154,7 +131,7 @@ describe('a run', () => {
   });
 
   test('a published payslip is flagged by later changes, and can be corrected', async () => {
-    const { hr, omar, setPay, run, review, publish, payslip } = await newPayroll();
+    const { hr, omar, setPay, run, review, publish, payslip } = await newPayroll(server);
     await run();
     await publish();
     const first = await payslip();
@@ -184,7 +161,7 @@ describe('a run', () => {
 
 describe('pay items and privacy', () => {
   test('only HR sees or sets someone else’s pay', async () => {
-    const { admin, hr, manager, omar, colleague, run, publish, payslip } = await newPayroll();
+    const { admin, hr, manager, omar, colleague, run, publish, payslip } = await newPayroll(server);
     const stranger = await (await server.company()).hire('Sam Other', { role: 'hr' });
     await run();
     const [one, profile] = [`/payslips/${(await payslip()).id}`, `/pay-profiles/${omar.id}`];
@@ -213,7 +190,7 @@ describe('pay items and privacy', () => {
   });
 
   test('pay items are whole amounts and a rate up to 1, starting with a base', async () => {
-    const { hr, colleague } = await newPayroll();
+    const { hr, colleague } = await newPayroll(server);
     const path = `/pay-profiles/${colleague.id}`;
     for (const rates of [
       { deductionRate: 0.1 },

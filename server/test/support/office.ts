@@ -23,7 +23,7 @@ export async function staffOffice(server) {
   async function prepare(route) {
     const { body, ...params } = (await needs[route]?.()) ?? {};
     const [method, pattern] = route.replace(/#.*/, '').split(' ');
-    const values = { userId: self.id, year: 2027, ...params };
+    const values = { userId: self.id, year: 2027, month: '2027-02', ...params };
     return [method, pattern.replace(/:(\w+)/g, (_, name) => values[name]), body];
   }
   return { people, prepare };
@@ -57,6 +57,11 @@ function needsOfRoutes({ self, manager, hr }, company) {
 
   const shift = { userId: self.id, date: '2027-03-01', inTime: '06:00', note: 'Forgot' };
   const attendance = () => hr.post('/attendance/corrections', { ...shift, outTime: '07:00' });
+
+  const openShift = (date = '2027-02-01') => hr.post('/attendance/corrections', { ...shift, date });
+  const proposal = { outTime: '15:00' };
+  const proposed = async () =>
+    self.post(`/attendance/${(await openShift()).id}/proposal`, proposal);
 
   // Each on a Monday of its own, since requests may not overlap.
   const dayOff = () => {
@@ -105,8 +110,11 @@ function needsOfRoutes({ self, manager, hr }, company) {
     'POST /approvals/:id/decision': sending({ decision: 'approved' }, submitted),
 
     'GET /attendance?userId=:userId': attendance,
-    'GET /attendance/forgotten': () =>
-      hr.post('/attendance/corrections', { ...shift, date: '2027-02-01' }),
+    'GET /attendance/forgotten': openShift,
+    'GET /attendance/removed?month=:month&userId=:userId': async () =>
+      hr.delete(`/attendance/${(await openShift('2027-02-10')).id}`),
+    'POST /attendance/:id/proposal': sending(proposal, openShift),
+    'POST /attendance/:id/accept': sending(proposal, proposed),
     'POST /attendance/corrections': sending({ ...shift, outTime: '08:00' }),
     'DELETE /attendance/:id': attendance,
 
@@ -123,7 +131,12 @@ function needsOfRoutes({ self, manager, hr }, company) {
 
     'PATCH /pay-profiles/:userId': sending({ baseMonthly: 2000 }),
     'POST /payroll/runs': sending({ month: '2027-01' }),
+    'PATCH /payroll/settings': sending({ unpaidBreakMin: 30 }),
     'GET /payroll/runs/:month': run,
+    'POST /payroll/runs/:month/restore': sending({ userId: self.id }, run),
+    'GET /payslips/:id/file': published,
+    'GET /payslips/:id/file#draft': run,
+    'POST /payslips/:id/write-off': run,
     'POST /payroll/runs/:month/publish': run,
     'GET /payslips?userId=:userId': published,
     'GET /payslips/:id': published,

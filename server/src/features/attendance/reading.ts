@@ -1,81 +1,96 @@
 import type { Page, PageQuery } from '@groupware/core/api';
 import type {
   AttendanceQuery,
-  AttendanceRecord,
   AttendanceToday,
+  PersonMonth,
+  RemovedDay,
 } from '@groupware/core/attendance';
-import { LONGEST_SHIFT_MS } from '@groupware/core/attendance';
+import { NIGHT_SHIFT_MS } from '@groupware/core/attendance';
 import { daysOfMonth, monthOf } from '@groupware/core/months';
+import { isStaff } from '@groupware/core/people';
 import type { Day } from '@groupware/core/time';
-import { addDays, toInstant, toInstantOrNull } from '@groupware/core/time';
-import { wallClock } from '../../platform/clock';
+import { addDays } from '@groupware/core/time';
 import { mapPage, paginate } from '../../platform/database/paging';
 import type { Acting, Scope } from '../../platform/work';
-import { findOverseen, loadNames } from '../people';
-import { getWorkspace } from '../workspace';
+import { activeUsers, findOverseen } from '../people';
+import { workspaceToday } from '../workspace';
+import { loadEarlier, presenter, presentRecord } from './presenting';
+import { forgottenAt, isForgotten, recordsOf } from './stored';
 import type { AttendanceRow } from './tables';
 
-export const recordsOf = ({ db }: Scope, userId: string) =>
-  db.selectFrom('attendanceRecords').selectAll().where('userId', '=', userId);
-
-/** The caller's shift that a clock-out would close now. */
-export const findOpenShift = (scope: Acting<Scope>, today: Day) =>
-  recordsOf(scope, scope.actor.id)
+/** Where the caller stands now. `open` is the shift that a clock-out would close. */
+export async function standingOn(scope: Acting<Scope>, today: Day) {
+  const recent = await recordsOf(scope, scope.actor.id)
     .where('date', '>=', addDays(today, -2))
-    .where('clockOut', 'is', null)
-    .where('clockIn', '>=', scope.now - LONGEST_SHIFT_MS)
     .orderBy('date', 'desc')
-    .executeTakeFirst();
-
-async function presenter(scope: Scope, timeZone: string, rows: AttendanceRow[]) {
-  const ids = rows.flatMap(({ userId, correctedById }) => [userId, correctedById ?? userId]);
-  const nameOf = await loadNames(scope, ids);
-  return ({ workspaceId: _, correctedById, correctionNote, ...row }: AttendanceRow) =>
-    ({
-      ...row,
-      user: nameOf(row.userId),
-      clockIn: toInstant(row.clockIn),
-      clockOut: toInstantOrNull(row.clockOut),
-      inTime: wallClock(row.clockIn, timeZone).time,
-      outTime: row.clockOut === null ? null : wallClock(row.clockOut, timeZone).time,
-      forgotten: row.clockOut === null && row.clockIn < scope.now - LONGEST_SHIFT_MS,
-      outsideSite: row.outsideSite === 1,
-      correction: correctedById ? { by: nameOf(correctedById), note: correctionNote ?? '' } : null,
-    }) satisfies AttendanceRecord;
+    .execute();
+  const open = recent.find((row) => row.clockOut === null && !isForgotten(row, scope.now));
+  const todays = recent.find(({ date }) => date === today);
+  const mayClockIn = !todays && (!open || open.clockIn < scope.now - NIGHT_SHIFT_MS);
+  return { latest: recent.at(0), open, todays, mayClockIn };
 }
 
-export const presentRecord = async (scope: Scope, timeZone: string, row: AttendanceRow) =>
-  (await presenter(scope, timeZone, [row]))(row);
-
-const presentPage = async (scope: Scope, timeZone: string, page: Page<AttendanceRow>) =>
-  mapPage(page, await presenter(scope, timeZone, page.items));
+const presentPage = async (scope: Scope, page: Page<AttendanceRow>) =>
+  mapPage(page, await presenter(scope, page.items));
 
 export async function readToday(scope: Acting<Scope>): Promise<AttendanceToday> {
-  const { timeZone } = await getWorkspace(scope, scope.actor.workspaceId);
-  const date = wallClock(scope.now, timeZone).day;
-  const row =
-    (await findOpenShift(scope, date)) ??
-    (await recordsOf(scope, scope.actor.id).where('date', '=', date).executeTakeFirst());
-  return { date, record: row ? await presentRecord(scope, timeZone, row) : null };
+  const date = await workspaceToday(scope);
+  const { open, todays, mayClockIn } = await standingOn(scope, date);
+  const row = open ?? todays;
+  return { date, record: row ? await presentRecord(scope, row) : null, mayClockIn };
 }
+
+/** By default the caller's own. */
+export const whoseRecords = async (scope: Acting<Scope>, userId?: string) =>
+  userId ? (await findOverseen(scope, userId)).id : scope.actor.id;
 
 export async function listMonth(scope: Acting<Scope>, query: AttendanceQuery) {
-  const person = query.userId ? await findOverseen(scope, query.userId) : scope.actor;
-  const { timeZone } = await getWorkspace(scope, scope.actor.workspaceId);
-  const { first, last } = daysOfMonth(query.month ?? monthOf(wallClock(scope.now, timeZone).day));
-  const records = recordsOf(scope, person.id).where('date', '>=', first).where('date', '<=', last);
+  const { first, last } = daysOfMonth(query.month ?? monthOf(await workspaceToday(scope)));
+  const records = recordsOf(scope, await whoseRecords(scope, query.userId))
+    .where('date', '>=', first)
+    .where('date', '<=', last);
   const page = await paginate(scope, records, { by: ['date'], direction: 'desc' }, query);
-  return presentPage(scope, timeZone, page);
+  return presentPage(scope, page);
 }
 
+export async function listRemoved(scope: Acting<Scope>, query: PersonMonth): Promise<RemovedDay[]> {
+  const userId = await whoseRecords(scope, query.userId);
+  const { first, last } = daysOfMonth(query.month);
+  const standing = recordsOf(scope, userId).where('date', '>=', first).where('date', '<=', last);
+  const days = await scope.db
+    .selectFrom('attendanceVersions')
+    .select(['userId', 'date'])
+    .distinct()
+    .where('userId', '=', userId)
+    .where('date', '>=', first)
+    .where('date', '<=', last)
+    .where('date', 'not in', standing.clearSelect().select('date'))
+    .orderBy('date', 'desc')
+    .execute();
+  const earlierOf = await loadEarlier(scope, days);
+  return days.map(({ date }) => ({ date, earlier: earlierOf(userId, date) }));
+}
+
+const companyRecords = ({ db, actor }: Acting<Scope>) =>
+  db.selectFrom('attendanceRecords').selectAll().where('workspaceId', '=', actor.workspaceId);
+
+const LATEST_FIRST = { by: ['clockIn', 'id'], direction: 'desc' as const };
+
 export async function listForgotten(scope: Acting<Scope>, query: PageQuery) {
-  const { id, timeZone } = await getWorkspace(scope, scope.actor.workspaceId);
-  const records = scope.db
-    .selectFrom('attendanceRecords')
-    .selectAll()
-    .where('workspaceId', '=', id)
-    .where('clockOut', 'is', null)
-    .where('clockIn', '<', scope.now - LONGEST_SHIFT_MS);
-  const page = await paginate(scope, records, { by: ['clockIn', 'id'], direction: 'desc' }, query);
-  return presentPage(scope, timeZone, page);
+  const records = companyRecords(scope).where(forgottenAt(scope.now));
+  return presentPage(scope, await paginate(scope, records, LATEST_FIRST, query));
+}
+
+/** Today's records, and night shifts that still run. */
+export async function listPresent(scope: Acting<Scope>, query: PageQuery) {
+  const { db, actor, now } = scope;
+  const today = await workspaceToday(scope);
+  const reports = activeUsers(db).clearSelect().select('id').where('managerId', '=', actor.id);
+  const records = companyRecords(scope)
+    .where('date', 'in', [addDays(today, -1), today])
+    .where(({ eb, or, and, not }) =>
+      or([eb('date', '=', today), and([eb('clockOut', 'is', null), not(forgottenAt(now))])]),
+    )
+    .$if(!isStaff(actor.role), (all) => all.where('userId', 'in', reports));
+  return presentPage(scope, await paginate(scope, records, LATEST_FIRST, query));
 }

@@ -3,12 +3,11 @@ import { countDays } from '@groupware/core/leave';
 import { isStaff } from '@groupware/core/people';
 import type { Day } from '@groupware/core/time';
 import { toInstant } from '@groupware/core/time';
-import { wallClock } from '../../platform/clock';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { forbidden, notFound } from '../../platform/errors';
 import type { Acting, Actor, Scope } from '../../platform/work';
 import { findOverseen, getUsers, loadNames, oversees } from '../people';
-import { getWorkspace } from '../workspace';
+import { workspaceToday } from '../workspace';
 import type { LeaveRow } from './tables';
 import { leaveOf } from './tables';
 
@@ -23,11 +22,6 @@ export const mayDecide = (actor: Actor, row: LeaveRow) =>
 export const mayCancel = (actor: Actor, row: LeaveRow, today: Day) =>
   isStaff(actor.role) ||
   (row.userId === actor.id && (row.state === 'pending' || today < row.start));
-
-export async function workspaceToday(scope: Acting<Scope>) {
-  const { timeZone } = await getWorkspace(scope, scope.actor.workspaceId);
-  return wallClock(scope.now, timeZone).day;
-}
 
 async function presenter(scope: Acting<Scope>, rows: LeaveRow[]) {
   const nameOf = await loadNames(

@@ -1,10 +1,5 @@
+import { describeMonth } from '../../platform/dayWording';
 import { defineNotifications } from '../notifications';
-
-const monthName = new Intl.DateTimeFormat('en', {
-  month: 'long',
-  year: 'numeric',
-  timeZone: 'UTC',
-});
 
 const STATES = { payslip_published: 'is ready', payslip_corrected: 'was corrected' };
 
@@ -14,7 +9,7 @@ export const aboutPayslip = defineNotifications<{ kind: keyof typeof STATES }>('
   describe:
     () =>
     ({ kind, refId: month }) => ({
-      title: `Your payslip for ${monthName.format(new Date(month))} ${STATES[kind]}`,
+      title: `Your payslip for ${describeMonth(month)} ${STATES[kind]}`,
       link: `/payroll/mine/${month}`,
     }),
 });

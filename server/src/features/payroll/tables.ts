@@ -1,7 +1,8 @@
 import type { Month } from '@groupware/core/months';
-import type { PayProfile, Payslip } from '@groupware/core/payroll';
+import type { PayChange, PayrollSettings, Payslip } from '@groupware/core/payroll';
 import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
+import { datePayItems } from './datingMigration';
 
 export interface PayslipRow extends Omit<Payslip, 'user' | 'publishedAt' | 'replaced'> {
   workspaceId: string;
@@ -11,11 +12,30 @@ export interface PayslipRow extends Omit<Payslip, 'user' | 'publishedAt' | 'repl
   replaced: Bit;
 }
 
+export interface PayChangeRow extends Omit<PayChange, 'by' | 'at'> {
+  workspaceId: string;
+  userId: string;
+  byId: string | null;
+  at: number | null;
+}
+
+interface MonthRow {
+  workspaceId: string;
+  month: Month;
+  ranAt: number;
+  /** What its last run took off. It is final once the month has a published payslip. */
+  unpaidBreakMin: number;
+  /** Its published payslips were found right, and nothing has changed since. */
+  settled: Bit;
+}
+
 declare module '../../platform/database' {
   interface Tables {
-    payProfiles: PayProfile & { workspaceId: string };
-    payrollMonths: { workspaceId: string; month: Month; ranAt: number };
+    payChanges: PayChangeRow;
+    payrollSettings: PayrollSettings & { workspaceId: string };
+    payrollMonths: MonthRow;
     payslips: PayslipRow;
+    discardedDrafts: { workspaceId: string; month: Month; userId: string };
   }
 }
 
@@ -60,4 +80,23 @@ export const migrations: Migrations = {
     await schema.createIndex('payslips', ['userId', 'month', 'id']);
     await schema.createIndex('payslips', ['workspaceId', 'month', 'sortName', 'id']);
   },
+
+  async '335-payroll-runs'(schema) {
+    const workspaceId = 'text not null references workspaces';
+    await schema.addColumn('payslips', 'writeOff', 'bigint not null default 0');
+    await schema.addColumn('payrollMonths', 'unpaidBreakMin', 'smallint not null default 0');
+    await schema.addColumn('payrollMonths', 'settled', 'smallint not null default 0');
+    await schema.createTable(
+      'payrollSettings',
+      { workspaceId, unpaidBreakMin: 'smallint not null' },
+      { primaryKey: ['workspaceId'] },
+    );
+    await schema.createTable(
+      'discardedDrafts',
+      { workspaceId, month: 'text not null', userId: 'text not null references users' },
+      { primaryKey: ['workspaceId', 'month', 'userId'] },
+    );
+  },
+
+  '336-pay-changes': datePayItems,
 };

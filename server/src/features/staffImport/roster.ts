@@ -6,7 +6,7 @@ import type { Acting, Scope } from '../../platform/work';
 import { standingAppointments } from '../appointments';
 import { loadBalances } from '../leave';
 import { openInvites } from '../onboarding';
-import { profilesOf } from '../payroll';
+import { loadPayItems } from '../payroll';
 import { everyUser, ownDepartments } from '../people';
 import { DepartmentTree } from './departmentTree';
 import type { Details } from './tables';
@@ -85,12 +85,11 @@ async function loadUsers(scope: Acting<Scope>, departments: DepartmentTree, toda
   );
   const exited = new Set(turns.flatMap(({ kind, userId }) => (kind === 'exit' ? userId : [])));
   const balanceOf = await loadBalances(scope, yearOf(today));
-  const profiles = role === 'hr' ? await profilesOf(scope, workspaceId).execute() : [];
-  const payOf = new Map(profiles.map(({ userId, ...pay }) => [userId, pay]));
+  const payOf = role === 'hr' ? await loadPayItems(scope, { workspaceId }) : undefined;
 
   return users.map((user): Known => {
     const { id, email, name, position, duties, mobile, extension } = user;
-    const [balance, pay] = [balanceOf(id), payOf.get(id)];
+    const [balance, pay] = [balanceOf(id), payOf?.(id)];
     const values = withoutNulls({
       ...{ name, position, duties, mobile, extension, ...pay },
       department: departments.pathById(user.departmentId),

@@ -14,4 +14,5 @@ export {
   signupClosed,
   workspaceChanged,
   workspaceCreated,
+  workspaceToday,
 } from './workspaces';

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { canonical, fold } from '@groupware/core/text';
 import type { Workspace, WorkspaceChanges, WorkSite } from '@groupware/core/workspace';
+import { wallClock } from '../../platform/clock';
 import { bit } from '../../platform/database';
 import { noChangeTo } from '../../platform/database/updates';
 import { ApiError } from '../../platform/errors';
@@ -48,6 +49,12 @@ const toRow = (workspace: Workspace) => ({
 export async function getWorkspace({ db }: Scope, id: string): Promise<Workspace> {
   const query = db.selectFrom('workspaces').selectAll().where('id', '=', id);
   return fromRow(await query.executeTakeFirstOrThrow());
+}
+
+/** The day that it is in the caller's workspace. */
+export async function workspaceToday(scope: Acting<Scope>) {
+  const { timeZone } = await getWorkspace(scope, scope.actor.workspaceId);
+  return wallClock(scope.now, timeZone).day;
 }
 
 /** Reads a workspace and holds its row, so that workspace-wide rules are checked one at a time. */
