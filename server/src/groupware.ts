@@ -15,6 +15,7 @@ import { notifications } from './features/notifications';
 import { onboarding } from './features/onboarding';
 import { payroll } from './features/payroll';
 import { people } from './features/people';
+import { search } from './features/search';
 import { staffImport } from './features/staffImport';
 import { todoTransfer } from './features/todoTransfer';
 import { todos } from './features/todos';
@@ -49,6 +50,7 @@ export const groupware = {
     payroll,
     missedMail,
     staffImport,
+    search,
   ],
 };
 

@@ -41,6 +41,8 @@ interface Sections {
   previews: string;
   /** `list`, `unread`, or by room. */
   rooms: string;
+  /** By what was typed. */
+  search: string;
   security: 'summary' | 'people' | 'person' | 'log';
   /** By server. */
   signup: string;

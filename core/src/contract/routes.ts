@@ -14,6 +14,7 @@ import { notificationRoutes } from './notifications';
 import { onboardingRoutes } from './onboarding';
 import { payrollRoutes } from './payroll';
 import { peopleRoutes } from './people';
+import { searchRoutes } from './search';
 import { securityRoutes } from './security';
 import { staffImportRoutes } from './staffImport';
 import { todoListRoutes } from './todoLists';
@@ -40,6 +41,7 @@ export const ROUTES = {
   ...onboardingRoutes,
   ...payrollRoutes,
   ...peopleRoutes,
+  ...searchRoutes,
   ...securityRoutes,
   ...staffImportRoutes,
   ...todoListRoutes,

@@ -4,6 +4,7 @@ import { attachmentIds } from '../files';
 import { choice, filledText, id, listOf, shape, text } from '../validation';
 import { MEMBER_STATES } from './records';
 
+export const MAX_POST_LENGTH = 10_000;
 export const MAX_MENTIONS = 50;
 
 /** People picked by id, for names that the text alone leaves in doubt. */
@@ -33,7 +34,11 @@ export type MemberQuery = InferType<typeof memberQuerySchema>;
 export const joinDecisionSchema = shape({ decision: choice(['approved', 'rejected']).required() });
 export type JoinDecision = InferType<typeof joinDecisionSchema>['decision'];
 
-const postFields = { body: text(10_000), attachmentIds: attachmentIds(), mentions: mentions() };
+const postFields = {
+  body: text(MAX_POST_LENGTH),
+  attachmentIds: attachmentIds(),
+  mentions: mentions(),
+};
 
 export const newPostSchema = shape({ ...postFields, communityId: id().required() });
 export type NewPost = InferType<typeof newPostSchema>;

@@ -12,3 +12,4 @@ export const calendar: Feature = {
 };
 
 export { listEvents } from './reading';
+export { searchableEvents } from './search';

@@ -4,17 +4,16 @@ import { addDays, DAY } from '@groupware/core/time';
 import { momentOf } from '../../platform/clock';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { invalidField, notFound } from '../../platform/errors';
-import type { Acting, Scope } from '../../platform/work';
+import type { Acting, Actor, Scope } from '../../platform/work';
 import { loadNames } from '../people';
 import { timesOf } from './span';
 import { attendeesOf, participantsOf } from './tables';
 import type { EventRow } from './tables';
 
+export const calendarsOf = (actor: Actor) => [actor.id, actor.workspaceId];
+
 const onMyCalendars = ({ db, actor }: Acting<Scope>) =>
-  db
-    .selectFrom('eventPlacements')
-    .select('eventId')
-    .where('calendarId', 'in', [actor.id, actor.workspaceId]);
+  db.selectFrom('eventPlacements').select('eventId').where('calendarId', 'in', calendarsOf(actor));
 
 export const visibleEvents = (scope: Acting<Scope>, ids: string[]) =>
   scope.db

@@ -1,3 +1,4 @@
+import { fold } from '@groupware/core/text';
 import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 
@@ -29,7 +30,7 @@ interface PlacementRow extends Span {
 
 declare module '../../platform/database' {
   interface Tables {
-    events: EventRow;
+    events: EventRow & { searchText: string };
     eventPlacements: PlacementRow;
   }
 }
@@ -60,8 +61,18 @@ export const migrations: Migrations = {
     );
     await schema.createIndex('eventPlacements', ['calendarId', 'endsAt', 'startsAt', 'eventId']);
   },
+
+  async '403-search-events'(schema) {
+    await schema.addColumn('events', 'searchText', "text not null default ''");
+    await schema.fill('events', (event) => ({ searchText: searchTextOf(event) }));
+  },
 };
 
 export const attendeesOf = (event: EventRow) => JSON.parse(event.attendeeIds) as string[];
 
 export const participantsOf = (event: EventRow) => [event.ownerId, ...attendeesOf(event)];
+
+/** What a search finds an event by, besides its title. */
+export const detailsOf = ({ place }: EventRow) => place ?? '';
+
+export const searchTextOf = (event: EventRow) => fold(`${event.title}\n${detailsOf(event)}`);

@@ -10,7 +10,7 @@ import { placeOnCalendars, refreshCalendars } from './placements';
 import { findEvent } from './reading';
 import { placeReminder, reminder } from './reminders';
 import { spanOf, timesOf } from './span';
-import { attendeesOf, participantsOf } from './tables';
+import { attendeesOf, participantsOf, searchTextOf } from './tables';
 import type { EventRow } from './tables';
 
 export async function createEvent(work: Acting<Work>, details: NewEvent) {
@@ -101,10 +101,13 @@ async function checkAttendees(work: Acting<Work>, ids: string[], present: string
 
 async function save(work: Acting<Work>, draft: EventRow, before?: EventRow) {
   const event = { ...draft, title: draft.title.trim(), place: draft.place?.trim() || null };
-  const { id, ...details } = event;
+  const { id, ...details } = { ...event, searchText: searchTextOf(event) };
   await (before
     ? work.db.updateTable('events').set(details).where('id', '=', id).execute()
-    : work.db.insertInto('events').values(event).execute());
+    : work.db
+        .insertInto('events')
+        .values({ id, ...details })
+        .execute());
   await placeOnCalendars(work, [event]);
   refreshCalendars(work, [event, before ?? event]);
   await placeReminder(work, event, before);

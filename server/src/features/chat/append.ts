@@ -7,6 +7,7 @@ import type { MessageRow, StoredRoom } from './tables';
 /** What a message holds until it is written, and again once it is deleted. */
 export const NO_CONTENT = {
   text: '',
+  searchText: '',
   replyToId: null,
   mentions: '[]',
   reactions: '{}',

@@ -16,3 +16,4 @@ export const chat: Feature = {
 export { roomForUpdate, roomIdOfMessage } from './access';
 export { roomJoined, roomsLeft } from './membership';
 export { postLine, postText } from './posting';
+export { searchableMessages } from './search';

@@ -1,5 +1,6 @@
 import { webLinksIn } from '@groupware/core/links';
 import type { MessageKind, NewMessage } from '@groupware/core/chat';
+import { fold } from '@groupware/core/text';
 import { bit } from '../../platform/database';
 import { prepared } from '../../platform/database/prepared';
 import { invalidField, refused } from '../../platform/errors';
@@ -11,6 +12,7 @@ import { publishMessage } from './live';
 import { resolveMentions } from './mentions';
 import { tellMentioned, tellOfDirectMessage } from './notifications';
 import { newPoll } from './polls';
+import { wordsOf } from './tables';
 import type { MessageRow, StoredRoom } from './tables';
 
 export async function sendMessage(work: Acting<Work>, details: NewMessage) {
@@ -56,7 +58,8 @@ export const postText = (work: Acting<Work>, room: StoredRoom, text: string) =>
 export function withText(typed: string, { hasFiles, poll }: Pick<MessageRow, 'hasFiles' | 'poll'>) {
   const text = typed.trim();
   if (text === '' && !hasFiles && !poll) throw invalidField('text', 'Write a message.');
-  return { text, hasFiles, poll, shared: hasFiles || bit(webLinksIn(text).length > 0) };
+  const searchText = fold(wordsOf({ text, poll }));
+  return { text, searchText, hasFiles, poll, shared: hasFiles || bit(webLinksIn(text).length > 0) };
 }
 
 export const sentBefore = prepared(

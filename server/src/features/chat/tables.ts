@@ -1,4 +1,5 @@
 import type { Message, MessageKind, Poll, Room, RoomAlerts } from '@groupware/core/chat';
+import { fold } from '@groupware/core/text';
 import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 
@@ -37,6 +38,8 @@ export interface MessageRow {
   clientId: string | null;
   senderId: string;
   text: string;
+  /** Its words, folded. Empty in a line that nobody wrote. */
+  searchText: string;
   replyToId: string | null;
   /** These three are JSON, changed only while the room is held. */
   mentions: string;
@@ -63,7 +66,15 @@ export const parseRoom = <Row extends RoomRow>({ memberIds, noticeIds, ...row }:
 
 export const mentionsOf = (row: MessageRow) => JSON.parse(row.mentions) as string[];
 export const reactionsOf = (row: MessageRow) => JSON.parse(row.reactions) as Message['reactions'];
-export const pollOf = (row: MessageRow) => JSON.parse(row.poll ?? 'null') as Poll | null;
+export const pollOf = (row: Pick<MessageRow, 'poll'>) =>
+  JSON.parse(row.poll ?? 'null') as Poll | null;
+
+/** What a search finds a message by: its text, and its poll's question and options. */
+export function wordsOf(row: Pick<MessageRow, 'text' | 'poll'>) {
+  const poll = pollOf(row);
+  if (!poll) return row.text;
+  return [row.text, poll.question, ...poll.options.map(({ label }) => label)].join('\n');
+}
 
 declare module '../../platform/database' {
   interface Tables {
@@ -126,5 +137,12 @@ export const migrations: Migrations = {
   async '251-room-alerts'(schema) {
     await schema.addColumn('roomMembers', 'alerts', 'text');
     await schema.createIndex('roomMembers', ['roomId', 'alerts'], { onlyWith: 'alerts' });
+  },
+
+  async '400-search-messages'(schema) {
+    await schema.addColumn('messages', 'searchText', "text not null default ''");
+    await schema.fill('messages', (row) => ({
+      searchText: row.kind === 'text' ? fold(wordsOf(row)) : '',
+    }));
   },
 };

@@ -16,3 +16,4 @@ export const feed: Feature = {
 
 export { canSeePost } from './access';
 export { setLike } from './likes';
+export { searchablePosts } from './search';

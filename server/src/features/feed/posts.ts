@@ -1,5 +1,5 @@
 import type { NewPost, Post, PostChanges, PostQuery, PostSummary } from '@groupware/core/feed';
-import { excerpt } from '@groupware/core/text';
+import { excerpt, fold } from '@groupware/core/text';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
 import { mapPage } from '../../platform/database/paging';
 import { forbidden, invalidField } from '../../platform/errors';
@@ -52,7 +52,7 @@ async function presenter(scope: Acting<Scope>, posts: SeenPost[]) {
   const filesOf = await postFiles.load(scope, ids);
   const liked = await likedAmong(scope, ids);
   return (post: SeenPost): PostSummary => {
-    const { communityOwnerId: _, ...row } = post;
+    const { communityOwnerId: _, searchText: _folded, ...row } = post;
     const { html, plain } = readMarkup(post.body);
     const attachments = filesOf(post.id);
     return {
@@ -78,6 +78,7 @@ export async function createPost(work: Acting<Work>, { communityId, ...content }
     communityId,
     authorId: work.actor.id,
     body: '',
+    searchText: '',
     mentions: '[]',
     likeCount: 0,
     commentCount: 0,
@@ -111,9 +112,10 @@ async function takeContent(work: Acting<Work>, post: PostRow, changes: PostChang
   if (!body && files.length === 0) throw invalidField('body', 'Write something, or attach a file.');
   const told = mentionsOf(post);
   const picked = changes.mentions ?? (body === post.body ? told : []);
-  const mentions = await mentionMembers(work, post, { text: readMarkup(body).plain, picked, told });
+  const text = readMarkup(body).plain;
+  const mentions = await mentionMembers(work, post, { text, picked, told });
   markStaleForMembers(work, post.communityId, 'posts');
-  return { body, mentions: JSON.stringify(mentions) };
+  return { body, searchText: fold(text), mentions: JSON.stringify(mentions) };
 }
 
 export async function removePost(work: Acting<Work>, id: string) {

@@ -1,6 +1,8 @@
 import type { MemberState } from '@groupware/core/feed';
+import { fold } from '@groupware/core/text';
 import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
+import { readMarkup } from './markup';
 
 export interface CommunityRow {
   id: string;
@@ -35,6 +37,8 @@ interface Writing {
 export interface PostRow extends Writing {
   communityId: string;
   body: string;
+  /** The words that its body shows, folded. */
+  searchText: string;
   likeCount: number;
   commentCount: number;
 }
@@ -105,6 +109,11 @@ export const migrations: Migrations = {
     );
     await schema.createTable('postComments', { ...writing, postId, text: 'text not null' });
     await schema.createIndex('postComments', ['postId', 'id']);
+  },
+
+  async '402-search-posts'(schema) {
+    await schema.addColumn('posts', 'searchText', "text not null default ''");
+    await schema.fill('posts', ({ body }) => ({ searchText: fold(readMarkup(body).plain) }));
   },
 };
 

@@ -14,3 +14,4 @@ export const files: Feature = {
 
 export { defineAttachments } from './attachments';
 export { contentPath } from './storage';
+export { searchableFiles } from './search';

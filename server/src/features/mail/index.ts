@@ -12,3 +12,4 @@ export const mail: Feature = {
 };
 
 export { canSeeMail } from './reading';
+export { searchableMail } from './search';

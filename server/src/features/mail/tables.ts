@@ -1,4 +1,5 @@
 import type { DeliveryProblem, MailFolder } from '@groupware/core/mail';
+import { fold } from '@groupware/core/text';
 import type { Bit, Db } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 import { recoverFormerAddresses } from './recoverAddresses';
@@ -12,6 +13,7 @@ export interface MailRow {
   cc: string;
   subject: string;
   body: string;
+  searchText: string;
   sentAt: number | null;
   pending: string;
   undelivered: string;
@@ -49,6 +51,9 @@ export const problemsOf = (mail: MailRow) => JSON.parse(mail.problems) as Delive
 
 export const holderIdsOf = ({ holderIds, from, senderId }: MailRow) =>
   new Map([...(JSON.parse(holderIds) as [string, string][]), [from, senderId]]);
+
+export const searchTextOf = (mail: Pick<MailRow, 'subject' | 'body' | 'from' | 'to' | 'cc'>) =>
+  fold([mail.subject, mail.body, mail.from, ...[mail.to, mail.cc].flatMap(addressesIn)].join('\n'));
 
 export const migrations: Migrations = {
   async '100-mail'(schema) {
@@ -96,5 +101,10 @@ export const migrations: Migrations = {
       { primaryKey: ['workspaceId', 'address'] },
     );
     await recoverFormerAddresses(schema.db as Db);
+  },
+
+  async '401-search-mail'(schema) {
+    await schema.addColumn('mails', 'searchText', "text not null default ''");
+    await schema.fill('mails', (mail) => ({ searchText: searchTextOf(mail) }));
   },
 };

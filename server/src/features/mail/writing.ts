@@ -13,6 +13,7 @@ import { sendOutside } from './outside';
 import { getMail, mailFiles } from './reading';
 import { addressOf, resolveRecipients } from './recipients';
 import type { Recipient } from './recipients';
+import { searchTextOf } from './tables';
 import type { MailCopyRow } from './tables';
 
 const NOTHING_MISSED = { undelivered: '[]', unconfirmed: '[]', problems: '[]' };
@@ -22,13 +23,14 @@ export async function saveDraft(work: Acting<Work>, draft: MailDraftChanges, dra
   const { db, actor, now } = work;
   const { to = [], cc = [], subject = '', body = '', attachmentIds = [] } = draft;
   const id = draftId ?? newId();
-  const content = {
+  const written = {
     from: actor.email,
     to: JSON.stringify(to),
     cc: JSON.stringify(cc),
     subject: subject.replace(/\s+/g, ' ').trim(),
     body,
   };
+  const content = { ...written, searchText: searchTextOf(written) };
   if (draftId) {
     const { home } = await changeCopy(work, id, { mailId: id });
     if (home !== 'draft') throw conflict('This mail has been sent already.');

@@ -41,3 +41,4 @@ export {
   userJoined,
   userReturned,
 } from './users';
+export { searchablePeople } from './search';

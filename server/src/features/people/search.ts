@@ -1,13 +1,16 @@
 import type { PeopleQuery, Profile, SearchField, User } from '@groupware/core/people';
 import { isStaff } from '@groupware/core/people';
 import { fold } from '@groupware/core/text';
+import { expressionBuilder } from 'kysely';
 import type { ExpressionBuilder } from 'kysely';
 import { containsWords, searchWords } from '../../platform/database';
 import type { Tables } from '../../platform/database';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { forbidden } from '../../platform/errors';
+import { rangeOf } from '../../platform/searchable';
+import type { Searchable } from '../../platform/searchable';
 import type { Acting, Scope } from '../../platform/work';
-import { PERSON_COLUMNS } from './directory';
+import { activeUsers, getUsers, PERSON_COLUMNS } from './directory';
 import { digitsOf, looksDialled } from './phoneNumbers';
 import { colleaguesAmong, fewWhoMayMatch } from './searchIndex';
 
@@ -55,3 +58,27 @@ export async function listPeople(scope: Acting<Scope>, query: PeopleQuery) {
   const page = await paginate(scope, people, { by: ['sortName', 'id'] }, query);
   return mapPage(page, ({ sortName: _, ...person }): Profile => ({ ...person, hasLeft }));
 }
+
+export const searchablePeople: Searchable = {
+  async ranges(scope, search) {
+    const user = expressionBuilder<Tables, 'users'>();
+    const people = activeUsers(scope.db)
+      .clearSelect()
+      .select('id')
+      .where(colleaguesAmong(scope, await fewWhoMayMatch(scope, search)));
+    const matches = user.and(searchWords(search).map((word) => matchesWord(word, undefined)(user)));
+    return [rangeOf(people, { by: ['sortName', 'id'], matches, longestText: 2000 })];
+  },
+
+  async describe(scope, ids) {
+    return (await getUsers(scope, ids, activeUsers)).map(
+      ({ id, name, position, email, duties }) => ({
+        id,
+        title: name,
+        text: [position, email, duties].filter(Boolean).join(' · '),
+        link: `/people/${id}`,
+        when: null,
+      }),
+    );
+  },
+};

@@ -42,3 +42,4 @@ export type { ImportedTodo } from './transfer/importing';
 export { Staging } from './transfer/staging';
 export type { StoredTodo } from './storage/record';
 export { listTodos } from './views/reading';
+export { searchableTodos } from './views/search';

@@ -1,7 +1,8 @@
 import { Migrator, PostgresAdapter, sql } from 'kysely';
 import type { Kysely } from 'kysely';
 import { StartupError } from '../errors';
-import type { Db } from '.';
+import type { Db, Tables } from '.';
+import { updateEach } from './updates';
 
 /** Column names with their SQL definitions, in the words that both databases share. */
 type Columns = Record<string, string>;
@@ -19,6 +20,21 @@ export class Schema {
   async addColumn(table: string, name: string, definition: string) {
     const column = this.column(name, definition);
     await sql`alter table ${sql.id(table)} add column ${column}`.execute(this.db);
+  }
+
+  /** Gives every stored row the values that `derive` works out from it. */
+  async fill<Table extends keyof Tables>(
+    table: Table,
+    derive: (row: Tables[Table]) => Partial<Tables[Table]>,
+  ) {
+    type Row = Tables[Table] & { id: string };
+    for (let after: string | undefined = ''; after !== undefined;) {
+      const { rows }: { rows: Row[] } = await sql<Row>`
+        select * from ${sql.id(table)} where id > ${after} order by id limit 1000`.execute(this.db);
+      const derived = rows.map((row) => ({ ...derive(row), id: row.id }));
+      await updateEach(this.db as Db, table, derived);
+      after = rows.at(-1)?.id;
+    }
   }
 
   /** `onlyWith` leaves out the rows in which that column is null, so writing them costs less. */

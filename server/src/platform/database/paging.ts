@@ -17,6 +17,10 @@ export const NEWEST_FIRST: Order = { by: ['id'], direction: 'desc' };
 const signed = ({ platform }: Scope, by: string[], position: string) =>
   `${position}.${platform.secrets.sign('cursor', position, ...by).slice(0, 16)}`;
 
+/** A cursor past the row that has these values in the columns `by`. */
+export const cursorAt = (scope: Scope, by: string[], values: unknown[]) =>
+  signed(scope, by, Buffer.from(JSON.stringify(values)).toString('base64url'));
+
 /** The values of the columns `by` in the last row of the page before. */
 export function readCursor(scope: Scope, by: string[], cursor: string) {
   const [position = ''] = cursor.split('.');
@@ -49,8 +53,7 @@ export async function paginate<Db, Table extends keyof Db, Row>(
   if (items.splice(size).length === 0) return { items, nextCursor: null };
   const last = items[size - 1] as Record<string, unknown>;
   const values = by.map((column) => last[column.slice(column.indexOf('.') + 1)]);
-  const position = Buffer.from(JSON.stringify(values)).toString('base64url');
-  return { items, nextCursor: signed(scope, by, position) };
+  return { items, nextCursor: cursorAt(scope, by, values) };
 }
 
 export const mapPage = <Row, Item>(page: Page<Row>, present: (row: Row) => Item): Page<Item> => ({

@@ -36,3 +36,8 @@ export async function* uploading({ worker }) {
   yield ask(worker, 'DELETE /files/:id', { id });
   yield ask(worker, 'DELETE /folders/:id', { id: folderId });
 }
+
+export async function* searching({ worker }) {
+  yield ask(worker, 'GET /search', { query: { q: 'fair' } });
+  yield ask(worker, 'GET /search', { query: { q: 'stand', kind: 'file' } });
+}

@@ -102,7 +102,7 @@ async function expectNothingFor(outsider, { list, made, params, fileId }) {
       `/todos?view=${view}&status=done`,
     ]),
     ...['active', 'archived', 'trash'].map((view) => `/todo-lists?view=${view}`),
-    ...['/todos/labels', '/todos/reminders', '/notifications'],
+    ...['/todos/labels', '/todos/reminders', '/notifications', `/search?q=${SECRET}`],
   ];
   const exported = async (query) =>
     String((await outsider.send('GET', `/todos/export?${query}`)).bytes);
