@@ -204,7 +204,7 @@ test('a drop shows before the server answers, and a drag scrolls a long list', a
   await button(page, 'Undo').click();
   await expectOrder(page, 'Alpha', 'Beta', 'Print');
 
-  const todos = Array.from({ length: 70 }, (_, n) => ({
+  const todos = Array.from({ length: 110 }, (_, n) => ({
     title: `Sheet ${n}`,
     listId: list.id,
     sectionId,
@@ -220,7 +220,7 @@ test('a drop shows before the server answers, and a drag scrolls a long list', a
   await page.mouse.move(x, page.viewportSize().height - 10, { steps: 5 });
   await expect(button(page, 'Add a section')).toBeInViewport({ timeout: 60_000 });
   await page.mouse.up();
-  await expect.poll(async () => (await order()).slice(-2)).toEqual(['Sheet 69', 'Alpha']);
+  await expect.poll(async () => (await order()).slice(-2)).toEqual(['Sheet 109', 'Alpha']);
   await expect(sheet(page)).toHaveCount(0);
 });
 
@@ -236,7 +236,7 @@ test('a to-do moves into a list after a warning, and one search finds it', async
 
   await choose(page, handle(page, 'Draft the budget'), 'Move to a list');
   await choice(sheet(page), 'Spring launch').click();
-  await expect(text(page, /^Omar Haddad, Priya Nair will see it/)).toBeVisible();
+  await expect(text(page, /^Omar Haddad and Priya Nair will see it/)).toBeVisible();
   await scene(page, 'relist');
   await button(sheet(page), 'Move').click();
   await expect(button(page, /^Draft the budget.*Spring launch/)).toBeVisible();

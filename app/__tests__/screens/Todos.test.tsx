@@ -10,9 +10,10 @@ import { goOffline, launch, newCompany, press, type } from '../support/app';
 
 /** The title of each card, every time that it renders. */
 const mockRendered = [];
-jest.mock('../../src/screens/Todos/list/TodoChips', () => {
-  const { TodoChips } = jest.requireActual('../../src/screens/Todos/list/TodoChips');
-  return { TodoChips: (props) => mockRendered.push(props.todo.title) && TodoChips(props) };
+jest.mock('../../src/screens/Todos/list/marks', () => {
+  const marks = jest.requireActual('../../src/screens/Todos/list/marks');
+  const useMarks = (todo, own) => mockRendered.push(todo.title) && marks.useMarks(todo, own);
+  return { ...marks, useMarks };
 });
 
 const settled = () =>

@@ -1,9 +1,10 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
 import { choice, day, filledText, flag, id, listOf, shape, text, wholeNumber } from '../validation';
-import { fieldTraits, stepTitle } from './fields';
+import { fieldTraits, stepTitle, TODO_FIELDS } from './fields';
 import { SOURCE_KINDS } from './links';
 import { PRIORITIES, TODO_LIMITS as LIMITS, TODO_STATUSES, TODO_VIEWS } from './records';
+import type { TodoPermissions } from './records';
 
 const editableFields = fieldTraits('schema');
 
@@ -90,6 +91,16 @@ export const bulkChangeSchema = shape({
   moves: listOf(shape({ id: id().required(), due: day().required() }), LIMITS.bulk),
 });
 export type BulkChange = InferType<typeof bulkChangeSchema>;
+
+/** What someone must be allowed, for each kind of change to many. */
+export const BULK_NEEDS: Record<BulkChange['action'], keyof TodoPermissions> = {
+  finish: 'work',
+  reopen: 'work',
+  move: TODO_FIELDS.due.needs,
+  assign: TODO_FIELDS.assigneeId.needs,
+  delete: 'edit',
+  restore: 'restore',
+};
 
 export const undoSchema = shape({ token: filledText(1_000_000).required() });
 

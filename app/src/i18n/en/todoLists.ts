@@ -11,7 +11,8 @@ export const todoLists = {
     unassigned: '%{count} unassigned',
   },
   ofRoom: 'Room',
-  andMore: 'and %{count} more',
+  and: '%{first} and %{last}',
+  more: '%{count} more',
   shelves: { active: 'Active', archived: 'Archived', trash: 'Deleted' },
   emptyHints: {
     active: 'A list holds the to-dos of one project, for everyone who works on it.',
@@ -100,6 +101,7 @@ export const todoLists = {
     blocked: 'Blocked',
     away: 'Due while away, in the next %{count} days',
     awayDays: 'Away %{days}',
+    loads: 'Each member’s load',
     free: 'Nothing open',
     done: 'Done in the last %{count} days',
     part: '%{name} (%{count})',

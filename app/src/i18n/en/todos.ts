@@ -82,6 +82,8 @@ export const todos = {
     restore: counted('Restored', 'Restored %{count} to-dos'),
     next: 'Finished. Next: %{when}',
     missing: counted('That to-do is no longer there.', '%{count} to-dos are no longer there.'),
+    notAssigned: counted('This one was not assigned', 'These %{count} were not assigned'),
+    notMember: '%{name} is not a member of %{list}',
     refused: counted(
       'Only its creator can change this one',
       'Only their creators can change these %{count}',

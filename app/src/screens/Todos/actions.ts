@@ -1,12 +1,7 @@
 import type { Day } from '@groupware/core/time';
 import { localDate, localTime } from '@groupware/core/time';
-import type {
-  BulkChange,
-  BulkResult,
-  Todo,
-  TodoPermissions,
-  TodoStatus,
-} from '@groupware/core/todos';
+import type { BulkChange, BulkResult, Todo, TodoStatus } from '@groupware/core/todos';
+import { BULK_NEEDS } from '@groupware/core/todos';
 import { selectionAsync } from 'expo-haptics';
 import { optimistically, pendingChangeOf } from '../../api/todoCache';
 import {
@@ -41,20 +36,11 @@ interface Plan {
   outcome?: 'unassign';
 }
 
-const NEEDS = {
-  finish: 'work',
-  reopen: 'work',
-  assign: 'revise',
-  move: 'edit',
-  delete: 'edit',
-  restore: 'restore',
-} as const satisfies Record<Request['action'], keyof TodoPermissions>;
-
 const idsOf = (todos: Todo[]) => todos.map(({ id }) => id);
 
 async function carryOut(todos: Todo[], { request, pending, reverse, to = '', outcome }: Plan) {
   const isTick = request.action === 'finish' || request.action === 'reopen';
-  const allowed = todos.filter(({ can }) => can[NEEDS[request.action]]);
+  const allowed = todos.filter(({ can }) => can[BULK_NEEDS[request.action]]);
   const changes = Object.fromEntries(allowed.map((todo) => [todo.id, pending(todo)]));
   async function send() {
     // A tick that a later tap has overruled need not be sent, nor told to anyone.
@@ -74,6 +60,7 @@ async function carryOut(todos: Todo[], { request, pending, reverse, to = '', out
       result,
       changed.length > 0 && message,
       reverse && (() => takeBack(changed, reverse)),
+      request.action === 'assign' ? to : undefined,
     );
   } catch (error) {
     showError(error);
@@ -89,10 +76,11 @@ async function report(
   result: BulkResult,
   message: string | false,
   reverse?: () => Promise<unknown>,
+  assigneeName?: string,
 ) {
   const { refused, missingIds, undo: token } = result;
   const undo = token ? () => undoChange(token) : reverse;
-  if (refused.length > 0) await showRefused(refused);
+  if (refused.length > 0) await showRefused(refused, assigneeName);
   if (message) {
     showToast(message, {
       action: undo && { label: t('common.undo'), onPress: () => undo().catch(showError) },

@@ -95,7 +95,7 @@ function Review({ name, review }: { name?: string; review: ListReview }) {
         )}
       </Part>
       <Part
-        name={t('todoLists.members.title')}
+        name={t('todoLists.review.loads')}
         part={{ count: loads.length, items: loads.slice(0, REVIEW.shown) }}
       >
         {(load) => <LoadRow key={load.id} load={load} most={most} />}
@@ -120,7 +120,7 @@ const Part = <Item,>({ name, part: { count, items }, children }: PartProps<Item>
   <Section title={t('todoLists.review.part', { name, count })}>
     {items.map(children)}
     {count > items.length && (
-      <ListRow color="muted" title={t('todoLists.andMore', { count: count - items.length })} />
+      <ListRow color="muted" title={t('todos.warnings.more', { count: count - items.length })} />
     )}
   </Section>
 );

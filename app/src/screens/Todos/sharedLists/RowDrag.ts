@@ -29,6 +29,7 @@ export class RowDrag {
 
   private rows: ListRow[] = [];
   private onMove?: (index: number, gap: number) => void;
+  private touchedAt = 0;
   private startTop = 0;
   private travel = 0;
   private gap = 0;
@@ -53,18 +54,23 @@ export class RowDrag {
     return canStep ? () => this.move(id, gapFrom(this.indexOf(id))) : undefined;
   }
 
+  /** A finger's place is measured on the screen, since its row moves as the list scrolls. */
+  touch(screenY: number) {
+    if (!this.isBusy) this.touchedAt = screenY;
+  }
+
   lift(todo: Todo) {
     const index = this.indexOf(todo.id);
     const layout = this.list?.getLayout(index);
-    if (!layout) return;
+    if (!layout || this.isBusy) return;
     [this.startTop, this.travel, this.gap] = [layout.y - this.scrolled(), 0, index];
     this.store.setState({ lifted: { todo, height: layout.height } });
     void selectionAsync();
     this.everyFrame();
   }
 
-  follow(travel: number) {
-    this.travel = travel;
+  follow(screenY: number) {
+    this.travel = screenY - this.touchedAt;
     this.aim();
   }
 

@@ -1,5 +1,5 @@
 import type { Todo } from '@groupware/core/todos';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import type { PropsWithChildren } from 'react';
 import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -42,14 +42,12 @@ export function DragStage({ drag, children }: PropsWithChildren<{ drag: RowDrag 
 
 /** Dragged, it moves its card. Tapped, it opens the card's menu, which has the same moves. */
 export function DragHandle({ drag, todo }: { drag: RowDrag; todo: Todo }) {
-  const startY = useRef(0);
-  // Measured on the screen, since the row is recycled and moved as the list scrolls.
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_START, DRAG_START])
-    .onBegin(({ absoluteY }) => (startY.current = absoluteY))
+    .onBegin(({ absoluteY }) => drag.touch(absoluteY))
     .onStart(() => drag.lift(todo))
-    .onUpdate(({ absoluteY }) => drag.follow(absoluteY - startY.current))
+    .onUpdate(({ absoluteY }) => drag.follow(absoluteY))
     .onEnd((_, isDropped) => drag.end(isDropped));
 
   function openMenu() {

@@ -47,7 +47,7 @@ export function RoomListBar({ room }: { room: Room }) {
       style={styles.roomBar}
     >
       <Row>
-        <Icon name="list-outline" size={20} color="accent" />
+        <Icon name="checkbox-outline" size={20} color="accent" />
         <Text variant="label" grow numberOfLines={1}>
           {list.name}
         </Text>

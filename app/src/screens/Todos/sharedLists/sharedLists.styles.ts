@@ -60,7 +60,7 @@ export const useStyles = themedStyles((colors) => ({
   },
   load: { paddingHorizontal: space.lg, paddingVertical: space.md },
   roomBar: {
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderColor: colors.border,

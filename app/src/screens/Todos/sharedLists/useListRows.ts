@@ -13,9 +13,17 @@ import type { ListRow } from './rows';
 export const LIST_VIEWS = ['hand', 'person', 'day', 'done'] as const;
 export type ListView = (typeof LIST_VIEWS)[number];
 
+/** The device keeps a list's first page, and most lists should be readable offline to their end. */
+const PAGE_SIZE = '100';
+
 export function listTodosQuery(listId: string, view: ListView = 'hand', filter: Filter = {}) {
   const shown: TodoQuery = view === 'done' ? { status: 'done' } : { order: view };
-  return todosQuery({ listId, ...filter, ...(filter.q ? { view: 'all' } : shown) });
+  return todosQuery({
+    listId,
+    limit: PAGE_SIZE,
+    ...filter,
+    ...(filter.q ? { view: 'all' } : shown),
+  });
 }
 
 /** A list's rows in one of its views. A search finds open and done alike, in whichever view. */

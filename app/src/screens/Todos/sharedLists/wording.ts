@@ -16,8 +16,9 @@ export const byName = (people: PersonRef[]) =>
 export function describePeople(people: PersonRef[]) {
   const names = byName(people).map(({ name }) => name);
   const count = names.length - MOST_NAMED;
-  const named = names.slice(0, MOST_NAMED).join(', ');
-  return count > 0 ? `${named} ${t('todoLists.andMore', { count })}` : named;
+  if (count > 0) names.splice(MOST_NAMED, count, t('todoLists.more', { count }));
+  const last = names.pop() ?? '';
+  return names.length > 0 ? t('todoLists.and', { first: names.join(', '), last }) : last;
 }
 
 const optionsWith = (none: string, named: ListSection[]): Option<string | null>[] => [

@@ -1,13 +1,12 @@
 import type { Day } from '@groupware/core/time';
 import { addDays, daysBetween } from '@groupware/core/time';
 import type { BulkChange, BulkResult } from '@groupware/core/todos';
-import { TODO_FIELDS } from '@groupware/core/todos';
+import { BULK_NEEDS } from '@groupware/core/todos';
 import { wallClock } from '../../../platform/clock';
 import type { Acting, Work } from '../../../platform/work';
 import { requireColleague } from '../../people';
 import { loadAssignable } from '../lists/moving';
 import { inView, isSeenByMember, permissionsOf } from '../policy';
-import type { Permission } from '../policy';
 import type { StoredTodo } from '../storage/record';
 import { lockTodos, visibleTodosForUpdate } from '../storage/stored';
 import { todayOf } from '../timing/moments';
@@ -43,15 +42,6 @@ export async function moveOverdueToToday(work: Acting<Work>) {
 
 type Request = Omit<BulkChange, 'ids'>;
 
-const NEEDS: Record<Request['action'], Permission> = {
-  finish: 'work',
-  reopen: 'work',
-  move: TODO_FIELDS.due.needs,
-  assign: TODO_FIELDS.assigneeId.needs,
-  delete: 'edit',
-  restore: 'restore',
-};
-
 const moveOf = (todo: StoredTodo, { moves }: Request) => moves?.find(({ id }) => id === todo.id);
 
 async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Request) {
@@ -61,7 +51,11 @@ async function applyToMany(work: Acting<Work>, todos: StoredTodo[], request: Req
       : () => true;
   function isAllowed(todo: StoredTodo) {
     const can = permissionsOf(todo, work.actor.id);
-    return can[NEEDS[request.action]] && fits(todo) && (!moveOf(todo, request) || can[NEEDS.move]);
+    return (
+      can[BULK_NEEDS[request.action]] &&
+      fits(todo) &&
+      (!moveOf(todo, request) || can[BULK_NEEDS.move])
+    );
   }
   const changes = await plan(work, todos.filter(isAllowed), request);
   const saved = await commit(
