@@ -1,5 +1,10 @@
 import { View } from 'react-native';
 
-export const useCameraPermissions = jest.fn(() => [{ granted: true }]);
+const allow = async () => ({ granted: true });
+
+export const Camera = {
+  requestCameraPermissionsAsync: allow,
+  requestMicrophonePermissionsAsync: allow,
+};
 
 export const CameraView = () => <View testID="camera" />;

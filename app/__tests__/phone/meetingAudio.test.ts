@@ -8,15 +8,28 @@ import { onAndroid } from '../support/platforms';
 jest.mock('../../src/helpers/webrtc', () => ({
   prepareWebRtc: async () => undefined,
   releaseStream: () => undefined,
+  releaseTrack: (track) => (track.isReleased = true),
 }));
 
 let media;
+let given;
 
 /** Opens the devices of a phone that allows only these kinds. */
 function open(...kinds) {
-  const stream = { getTracks: () => kinds.map((kind) => ({ kind })) };
-  globalThis.navigator = { mediaDevices: { getUserMedia: async () => stream } };
-  media = new OwnMedia();
+  given = [];
+  async function getUserMedia(constraints) {
+    const [kind] = Object.keys(constraints);
+    if (!kinds.includes(kind)) throw new Error('Not allowed');
+    const track = { kind };
+    given.push(track);
+    return { getTracks: () => [track] };
+  }
+  globalThis.navigator = { mediaDevices: { getUserMedia } };
+  globalThis.MediaStream = class {
+    addTrack() {}
+    removeTrack() {}
+  };
+  media = new OwnMedia(() => undefined);
   return media.open();
 }
 
@@ -41,6 +54,16 @@ test('leaving while the phone still asks for permission starts nothing', async (
   media.close();
   await opening;
   expect([sound.output, service.types]).toEqual(['earpiece', null]);
+});
+
+test('a refused device is off, and a camera that comes after it was switched off is released', async () => {
+  await open('video');
+  expect([media.devices, media.lacks]).toEqual([{ camera: true, mic: false }, ['mic']]);
+  media.set('camera', false);
+  media.set('camera', true);
+  await Promise.resolve();
+  media.set('camera', false);
+  await waitFor(() => expect(given.map(({ isReleased }) => isReleased)).toEqual([true, true]));
 });
 
 onAndroid(() => {

@@ -11,6 +11,11 @@ export const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xl,
     backgroundColor: colors.warningFill,
   },
+  callBar: {
+    paddingVertical: space.xs,
+    paddingHorizontal: space.xl,
+    backgroundColor: colors.successFill,
+  },
   emblem: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.accentFill },
   bone: { borderRadius: radius.control, backgroundColor: colors.border },
 }));

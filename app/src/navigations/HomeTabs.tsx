@@ -3,6 +3,7 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CallBar } from '../components/CallBar';
 import { Icon } from '../components/Icon';
 import { ConnectionBanner, ScreenFrame } from '../components/Page';
 import { t } from '../i18n';
@@ -75,6 +76,7 @@ function HomeTabs() {
       }}
       screenLayout={({ children }) => (
         <ScreenFrame>
+          <CallBar />
           <ConnectionBanner />
           <SecurityBanner />
           <FaultBoundary>{children}</FaultBoundary>

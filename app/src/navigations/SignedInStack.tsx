@@ -10,7 +10,7 @@ import { driveScreens, UploadsBackground } from '../screens/Drive';
 import { feedScreens } from '../screens/Feed';
 import { leaveScreens } from '../screens/Leave';
 import { MailBackground, mailScreens } from '../screens/Mail';
-import { meetingScreens } from '../screens/Meeting';
+import { MeetingBackground, MeetingBar, meetingScreens } from '../screens/Meeting';
 import { notificationScreens, PushBackground } from '../screens/Notifications';
 import { onboardingScreens } from '../screens/Onboarding';
 import { payrollScreens } from '../screens/Payroll';
@@ -48,17 +48,25 @@ const screens = {
   ...workdayScreens,
 };
 
+const banners = (
+  <>
+    <MeetingBar />
+    <ConnectionBanner />
+  </>
+);
+
 /** The `…Background` parts draw nothing: each runs its feature's live work while someone is signed in. */
 export function SignedInStack() {
   useServerSync();
   return (
     <GestureHandlerRootView>
-      <ScreenStack screens={screens} nestedLinks={homeLinks} banner={<ConnectionBanner />}>
+      <ScreenStack screens={screens} nestedLinks={homeLinks} banner={banners}>
         <SecurityBackground />
         <PushBackground />
         <TodosBackground />
         <ChatBackground />
         <MailBackground />
+        <MeetingBackground />
         <UploadsBackground />
       </ScreenStack>
     </GestureHandlerRootView>

@@ -23,6 +23,8 @@ interface Sections {
   mail: 'list' | 'one' | 'unread' | 'addresses';
   me: never;
   /** By room. */
+  meetings: string;
+  /** By room. */
   messages: string;
   notifications: 'list' | 'unread';
   payroll:

@@ -10,6 +10,7 @@ import { feedRoutes } from './feed';
 import { fileRoutes } from './files';
 import { leaveRoutes } from './leave';
 import { mailRoutes } from './mail';
+import { meetingRoutes } from './meetings';
 import { notificationRoutes } from './notifications';
 import { onboardingRoutes } from './onboarding';
 import { payrollRoutes } from './payroll';
@@ -37,6 +38,7 @@ export const ROUTES = {
   ...fileRoutes,
   ...leaveRoutes,
   ...mailRoutes,
+  ...meetingRoutes,
   ...notificationRoutes,
   ...onboardingRoutes,
   ...payrollRoutes,

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import type { PersonRef } from '../people';
 import { SECOND } from '../time';
 import { choice, flag, id, shape, text, wholeNumber } from '../validation';
 
@@ -18,6 +19,12 @@ export interface Seat extends Devices {
   id: string;
   userId: string;
   name: string;
+}
+
+export interface RoomMeeting {
+  participants: PersonRef[];
+  /** A meeting whose line has this `seq`, or an earlier one, is over. */
+  endedUpToSeq: number;
 }
 
 export interface IceServer {

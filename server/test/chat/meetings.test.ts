@@ -92,6 +92,33 @@ test('a second device takes the seat over, and a resumed meeting posts no line',
   expect(await textsIn(ada, room)).toEqual([]);
 });
 
+test('members learn who is in a meeting, and that it has ended', async () => {
+  const [ada, ben, cy] = await connectedTeam(server, 'Ben Okafor', 'Cy Tanaka');
+  const room = await groupOf(ada, ben);
+  const path = `/rooms/${room.id}/meeting`;
+  const changed = () => heard(ben.socket, 'stale', ({ key }) => key[0] === 'meetings');
+  await join(ada, room);
+  await changed();
+  const participants = [{ id: ada.id, name: 'Ada Admin' }];
+  expect(await ben.get(path)).toMatchObject({ participants, endedUpToSeq: 0 });
+  expect(await cy.send('GET', path)).toMatchObject({ status: 404 });
+
+  ada.socket.emitEvent('meeting.leave', {});
+  await changed();
+  expect(await ben.get(path)).toEqual({ participants: [], endedUpToSeq: 1 });
+  await join(ada, room);
+  expect(await ben.get(path)).toMatchObject({ participants, endedUpToSeq: 1 });
+  server.clock.advance(90_000);
+  expect(await ben.get(path)).toEqual({ participants: [], endedUpToSeq: 2 });
+});
+
+test('joining another room’s meeting on a second device ends the first call', async () => {
+  const [ada, ben] = await connectedTeam(server, 'Ben Okafor');
+  await join(ada, await groupOf(ada, ben));
+  await join({ socket: await ada.connect() }, await groupOf(ada, ben));
+  expect(await seated(ada, 0)).toEqual([]);
+});
+
 test.runIf(inject('postgresUrl'))('two processes hold one meeting', async () => {
   const [ada, ben] = await connectedTeam(server, 'Ben Okafor');
   const room = await groupOf(ada, ben);

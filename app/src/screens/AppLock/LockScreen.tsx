@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import { BrandPage } from '../../components/BrandPage';
 import { Button } from '../../components/Button';
+import { CallBar } from '../../components/CallBar';
 import { Icon } from '../../components/Icon';
 import { askPhoneUnlock } from '../../helpers/phoneUnlock';
 import { t } from '../../i18n';
@@ -23,6 +24,7 @@ export function LockScreen({ onUnlocked }: { onUnlocked: () => void }) {
       intro={t('appLock.lockedHint')}
       emblem={<Icon name="lock-closed" size={48} color="text" />}
     >
+      <CallBar onPress={unlock} />
       <Button label={t('appLock.unlock')} onPress={unlock} />
     </BrandPage>
   );

@@ -1,16 +1,15 @@
 import type { Message, MessageExcerpt } from '@groupware/core/chat';
 import { localDay } from '@groupware/core/time';
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { formatRelativeDay, formatTime } from '../../i18n/format';
+import { MeetingStatus } from '../Meeting';
 import { AVATAR_SIZE, useStyles } from './Message.styles';
 import { MessageContent } from './MessageContent';
 import { showUnsentMenu, useMessageMenu } from './messageMenus';
@@ -126,22 +125,14 @@ function Bubble(props: Omit<Props, 'previous'> & { continuesRun: boolean }) {
   );
 }
 
-function RoomLine({ message: { kind, text, roomId } }: { message: Message }) {
+function RoomLine({ message }: { message: Message }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   return (
     <View style={styles.line}>
       <Text variant="small" color="muted" centered>
-        {text}
+        {message.text}
       </Text>
-      {kind === 'meeting' && (
-        <Button
-          kind="secondary"
-          icon="videocam-outline"
-          label={t('chat.joinMeeting')}
-          onPress={() => navigation.navigate('Meeting', { id: roomId })}
-        />
-      )}
+      {message.kind === 'meeting' && <MeetingStatus line={message} />}
     </View>
   );
 }

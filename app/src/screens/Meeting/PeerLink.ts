@@ -1,14 +1,19 @@
-import type { IceServer, PeerSignal } from '@groupware/core/meetings';
+import type { Devices, IceServer, PeerSignal } from '@groupware/core/meetings';
 import { SECOND } from '@groupware/core/time';
-import type { LinkState } from './MeetingClient';
+import { releaseStream } from '../../helpers/webrtc';
+import type { LinkState } from '../../stores/call';
+import { DEVICES } from './MeetingClient';
+import type { OwnMedia } from './OwnMedia';
 
 const CONNECT_TIMEOUT_MS = 15 * SECOND;
+
+const KINDS = { camera: 'video', mic: 'audio' };
 
 type Signal = Omit<PeerSignal, 'to'>;
 
 interface Options {
   iceServers: IceServer[];
-  ownStream: MediaStream | undefined;
+  media: OwnMedia;
   /** Of each two participants, exactly one makes the offer. */
   offers: boolean;
   send: (signal: Signal) => void;
@@ -18,17 +23,16 @@ interface Options {
 /** The WebRTC connection to one other participant. */
 export class PeerLink {
   state: LinkState = 'connecting';
-  stream?: MediaStream;
+  readonly stream = new MediaStream();
   private readonly connection: RTCPeerConnection;
   private readonly timeout = setTimeout(() => this.setState('failed'), CONNECT_TIMEOUT_MS);
   /** Handshake steps run in turn: a candidate is refused before its description is set. */
   private steps: Promise<void> = Promise.resolve();
 
   constructor(private readonly options: Options) {
-    const { iceServers, ownStream, offers, send } = options;
+    const { iceServers, offers, send } = options;
     const connection = (this.connection = new RTCPeerConnection({ iceServers }));
-    ownStream?.getTracks().forEach((track) => connection.addTrack(track, ownStream));
-    connection.ontrack = ({ streams }) => void (this.stream = streams[0]);
+    connection.ontrack = ({ track }) => this.stream.addTrack(track);
     connection.onicecandidate = ({ candidate: found }) => {
       if (!found) return;
       const { candidate, sdpMid, sdpMLineIndex } = found;
@@ -50,19 +54,57 @@ export class PeerLink {
     });
   }
 
+  /** Sends the devices that are on, and nothing at all of the others. */
+  followDevices() {
+    this.inTurn(() => this.replaceTracks());
+  }
+
   close() {
     clearTimeout(this.timeout);
     this.connection.close();
+    releaseStream(this.stream);
   }
 
   private async describe(type: 'offer' | 'answer') {
     const { connection } = this;
-    // Someone with no camera or microphone still wants to see and hear.
+    this.openChannels();
+    await this.replaceTracks();
     const { sdp = '' } = await (type === 'offer'
-      ? connection.createOffer({ offerToReceiveAudio: true, offerToReceiveVideo: true })
+      ? connection.createOffer()
       : connection.createAnswer());
     await connection.setLocalDescription({ type, sdp });
     this.options.send({ description: { type, sdp } });
+  }
+
+  /** A channel for each device, even one that is off, so that switching needs no new handshake. */
+  private openChannels() {
+    const { stream, tracks } = this.options.media;
+    if (!stream) return;
+    for (const device of DEVICES) {
+      const track = tracks[device];
+      if (track) this.connection.addTrack(track, stream);
+      const channel =
+        this.channelOf(device) ??
+        this.connection.addTransceiver(KINDS[device], { streams: [stream] });
+      channel.direction = 'sendrecv';
+      // Apps of 0.1.0 play only tracks that name their stream. Phones lack the method.
+      if (!track && 'setStreams' in channel.sender) channel.sender.setStreams(stream);
+    }
+  }
+
+  private channelOf(device: keyof Devices) {
+    return this.connection
+      .getTransceivers()
+      .find(({ sender, receiver }) => (sender.track ?? receiver.track).kind === KINDS[device]);
+  }
+
+  private async replaceTracks() {
+    const { media } = this.options;
+    for (const device of DEVICES) {
+      const sender = this.channelOf(device)?.sender;
+      const track = (media.devices[device] && media.tracks[device]) || null;
+      if (sender && sender.track !== track) await sender.replaceTrack(track);
+    }
   }
 
   private inTurn(step: () => Promise<void> | void) {

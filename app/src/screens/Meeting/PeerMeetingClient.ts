@@ -1,27 +1,29 @@
 import { SEAT_RENEWAL_MS } from '@groupware/core/meetings';
-import type { Devices, IceServer, Seat } from '@groupware/core/meetings';
+import type { IceServer, Seat } from '@groupware/core/meetings';
 import { randomUUID } from 'expo-crypto';
 import { useConnection } from '../../api/connection';
 import { socket } from '../../api/socket';
 import { t } from '../../i18n';
-import type { MeetingClient, Participant } from './MeetingClient';
+import type { Participant } from '../../stores/call';
+import type { MeetingClient, ParticipantsListener } from './MeetingClient';
 import { OwnMedia } from './OwnMedia';
 import { PeerLink } from './PeerLink';
 
 /** Plain WebRTC from everyone to everyone, signalled over the app's own socket. */
 export class PeerMeetingClient implements MeetingClient {
   private readonly clientId = randomUUID();
-  private readonly media = new OwnMedia();
+  private readonly media = new OwnMedia(() => this.followDevices());
   private readonly links = new Map<string, PeerLink>();
   private seats: Seat[] = [];
   /** Set while this socket has a seat. */
   private joined?: { seatId: string; iceServers: IceServer[] };
   private cleanUps: (() => void)[] = [];
   private hasLeft = false;
-  private participantsListener?: (participants: Participant[]) => void;
+  private participantsListener?: ParticipantsListener;
   private endedListener?: (reason: string) => void;
 
   async join(roomId: string) {
+    this.report();
     await this.media.open();
     if (this.hasLeft) return;
     const { clientId } = this;
@@ -30,7 +32,7 @@ export class PeerMeetingClient implements MeetingClient {
       socket.send('meeting.join', { ...this.media.devices, clientId, roomId, resume });
     if (!takeSeat() && !useConnection.getState().online) return this.end(t('common.offline'));
 
-    const renewal = setInterval(() => this.setDevices({}), SEAT_RENEWAL_MS);
+    const renewal = setInterval(() => this.followDevices(), SEAT_RENEWAL_MS);
     this.cleanUps = [
       () => clearInterval(renewal),
       socket.on('meeting.joined', (joined) => {
@@ -64,14 +66,14 @@ export class PeerMeetingClient implements MeetingClient {
   }
 
   setCamera(camera: boolean) {
-    this.setDevices({ camera });
+    this.media.set('camera', camera);
   }
 
   setMic(mic: boolean) {
-    this.setDevices({ mic });
+    this.media.set('mic', mic);
   }
 
-  onParticipants(listener: (participants: Participant[]) => void) {
+  onParticipants(listener: ParticipantsListener) {
     this.participantsListener = listener;
   }
 
@@ -83,10 +85,9 @@ export class PeerMeetingClient implements MeetingClient {
     return this.cleanUps.length > 0;
   }
 
-  private setDevices(changes: Partial<Devices>) {
-    this.media.set(changes);
-    if (!this.isUnderWay) return;
-    socket.send('meeting.update', this.media.devices);
+  private followDevices() {
+    for (const link of this.links.values()) link.followDevices();
+    if (this.isUnderWay) socket.send('meeting.update', this.media.devices);
     this.report();
   }
 
@@ -100,7 +101,7 @@ export class PeerMeetingClient implements MeetingClient {
       if (this.links.has(id)) continue;
       const link = new PeerLink({
         iceServers,
-        ownStream: this.media.stream,
+        media: this.media,
         offers: seatId > id,
         send: (signal) => socket.send('meeting.signal', { ...signal, to: id }),
         onChange: () => this.report(),
@@ -132,20 +133,26 @@ export class PeerMeetingClient implements MeetingClient {
 
   private report() {
     if (this.hasLeft) return;
-    const { devices, stream, lacks } = this.media;
+    const { devices, stream, tracks, lacks } = this.media;
     const me: Participant = {
       ...devices,
       id: this.clientId,
       name: t('meetings.you'),
       isMe: true,
       state: this.joined ? 'connected' : 'connecting',
-      stream,
+      stream: tracks.camera && stream,
       lacks,
     };
     const others = this.seats.map((seat): Participant => {
       const link = this.links.get(seat.id);
-      return { ...seat, isMe: false, state: link?.state ?? 'connecting', stream: link?.stream };
+      const state = link?.state ?? 'connecting';
+      return {
+        ...seat,
+        isMe: false,
+        state,
+        stream: state === 'connected' ? link?.stream : undefined,
+      };
     });
-    this.participantsListener?.([me, ...others]);
+    this.participantsListener?.(me, others);
   }
 }

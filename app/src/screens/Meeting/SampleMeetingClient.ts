@@ -1,10 +1,10 @@
 import { t } from '../../i18n';
-import type { MeetingClient, Participant } from './MeetingClient';
+import type { MeetingClient, ParticipantsListener } from './MeetingClient';
 
 /** For builds without WebRTC. It calls nobody, and its participants are made up. */
 export class SampleMeetingClient implements MeetingClient {
   private readonly devices = { camera: true, mic: true };
-  private listener?: (participants: Participant[]) => void;
+  private listener?: ParticipantsListener;
 
   join() {
     this.report();
@@ -25,7 +25,7 @@ export class SampleMeetingClient implements MeetingClient {
     this.report();
   }
 
-  onParticipants(listener: (participants: Participant[]) => void) {
+  onParticipants(listener: ParticipantsListener) {
     this.listener = listener;
   }
 
@@ -34,11 +34,13 @@ export class SampleMeetingClient implements MeetingClient {
   }
 
   private report() {
-    const samples = [1, 2].map((number) => {
-      const name = t('meetings.sample', { number });
-      return { name, isMe: false, camera: false, mic: true };
-    });
-    const everyone = [{ name: t('meetings.you'), isMe: true, ...this.devices }, ...samples];
-    this.listener?.(everyone.map((one) => ({ ...one, id: one.name, state: 'connected' })));
+    const seated = (name: string) => ({ id: name, name, state: 'connected' as const });
+    const samples = [1, 2].map((number) => ({
+      ...seated(t('meetings.sample', { number })),
+      isMe: false,
+      camera: false,
+      mic: true,
+    }));
+    this.listener?.({ ...seated(t('meetings.you')), isMe: true, ...this.devices }, samples);
   }
 }

@@ -5,19 +5,20 @@ import { Chip } from '../../components/Chips';
 import { Row } from '../../components/Layout';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
+import type { Participant } from '../../stores/call';
 import { useStyles } from './Meeting.styles';
-import type { Participant } from './MeetingClient';
 
 type Props = PropsWithChildren<Pick<Participant, 'name' | 'isMe' | 'state' | 'camera' | 'mic'>>;
 
-/** One participant. Their picture is covered, not removed, since it also plays their sound. */
+/** One participant: their picture, or their initials while there is none. */
 export function Tile({ name, isMe, state, camera, mic, children }: Props) {
   const styles = useStyles();
   const { user } = useIdentity();
   return (
     <View role="group" aria-label={name} style={styles.tile}>
-      {children}
-      {!(camera && children && state === 'connected') && (
+      {camera && children && state === 'connected' ? (
+        children
+      ) : (
         <View style={styles.cover}>
           <Avatar name={isMe ? user.name : name} size={72} />
         </View>

@@ -11,3 +11,7 @@ declare module '../../routing/screens' {
 export const meetingScreens: Screens = {
   Meeting: { component: MeetingScreen, path: 'rooms/:id/meeting', title: 'meetings.title' },
 };
+
+export { MeetingBackground } from './MeetingBackground';
+export { MeetingBar } from './MeetingBar';
+export { MeetingStatus } from './MeetingStatus';

@@ -13,7 +13,7 @@ export const chat: Feature = {
   receivers,
 };
 
-export { roomForUpdate, roomIdOfMessage } from './access';
+export { findRoom, roomForUpdate, roomIdOfMessage } from './access';
 export { roomJoined, roomsLeft } from './membership';
-export { postLine, postText } from './posting';
+export { lastLineSeq, postLine, postText } from './posting';
 export { searchableMessages } from './search';

@@ -5,7 +5,7 @@ import { bit } from '../../platform/database';
 import { prepared } from '../../platform/database/prepared';
 import { invalidField, refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import type { Acting, Work } from '../../platform/work';
+import type { Acting, Scope, Work } from '../../platform/work';
 import { roomForUpdate, messageFiles } from './access';
 import { append } from './append';
 import { publishMessage } from './live';
@@ -48,6 +48,15 @@ export async function postLine(
   deed: string,
 ) {
   await append(work, room, { kind, text: `${work.actor.name} ${deed}` });
+}
+
+/** The place of a room's latest line of one kind. */
+export async function lastLineSeq({ db }: Scope, roomId: string, kind: MessageKind) {
+  const lines = db
+    .selectFrom('messages')
+    .select('seq')
+    .where((line) => line.and({ roomId, kind }));
+  return (await lines.orderBy('seq', 'desc').limit(1).executeTakeFirst())?.seq;
 }
 
 /** Posts text that was written for the actor, so an `@` in it mentions nobody. */

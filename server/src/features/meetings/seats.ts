@@ -4,6 +4,7 @@ import { bit } from '../../platform/database';
 import { refused } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Connection } from '../../platform/sockets/hub';
+import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { roomForUpdate, postLine } from '../chat';
 import { loadNames } from '../people';
@@ -18,8 +19,11 @@ const renewed = ({ now }: Scope, { camera, mic }: Devices) => ({
   expiresAt: now + SEAT_LIFE_MS,
 });
 
-const seatsIn = ({ db }: Scope, roomId: string) =>
+export const seatsIn = ({ db }: Scope, roomId: string) =>
   db.selectFrom('meetingSeats').selectAll().where('roomId', '=', roomId).orderBy('id').execute();
+
+const seatsOfUser = ({ db }: Scope, userId: string) =>
+  db.selectFrom('meetingSeats').selectAll().where('userId', '=', userId).execute();
 
 const seatOf = ({ db }: Scope, { id }: Connection) =>
   db
@@ -28,11 +32,14 @@ const seatOf = ({ db }: Scope, { id }: Connection) =>
     .where('connectionId', '=', id)
     .executeTakeFirstOrThrow(() => refused('not_in_meeting', 'You are no longer in this meeting.'));
 
-/** A socket has one seat, and so has a person in a room: a second device takes it over. */
+/** A person has one seat: joining on a second device, or in another room, moves them there. */
 export async function join(work: Acting<Work>, details: JoinMeeting, connection: Connection) {
   const { clientId, roomId } = details;
   const userId = work.actor.id;
-  await vacate(work, { connectionId: connection.id });
+  for (const seat of await seatsOfUser(work, userId)) {
+    if (seat.roomId !== roomId || seat.connectionId === connection.id)
+      await vacate(work, { id: seat.id });
+  }
   const room = await roomForUpdate(work, roomId);
   const lapsed = await dropLapsed(work, roomId);
   const taken = await seatsIn(work, roomId);
@@ -52,6 +59,7 @@ export async function join(work: Acting<Work>, details: JoinMeeting, connection:
   const { iceServers } = work.platform.settings;
   tell(work, [userId], 'meeting.joined', { clientId, seatId: seat.id, iceServers });
   await announce(work, roomId, lapsed);
+  markStale(work, room.memberIds, 'meetings', roomId);
 }
 
 export async function updateSeat(work: Acting<Work>, devices: Devices, connection: Connection) {
@@ -79,20 +87,17 @@ export async function vacate(work: Work, which: Partial<SeatRow>) {
     .where((row) => row.and(which))
     .executeTakeFirst();
   if (!seat) return;
-  await roomForUpdate({ ...work, actor: { id: seat.userId } }, seat.roomId);
+  const room = await roomForUpdate({ ...work, actor: { id: seat.userId } }, seat.roomId);
   await work.db.deleteFrom('meetingSeats').where('id', '=', seat.id).execute();
   await announce(work, seat.roomId, [seat]);
+  markStale(work, room.memberIds, 'meetings', room.id);
 }
 
 export async function vacateRooms(
   work: Work,
   { roomIds, userId }: { roomIds: string[]; userId: string },
 ) {
-  const seats = work.db
-    .selectFrom('meetingSeats')
-    .select(['id', 'roomId'])
-    .where('userId', '=', userId);
-  for (const { id, roomId } of await seats.execute()) {
+  for (const { id, roomId } of await seatsOfUser(work, userId)) {
     if (roomIds.includes(roomId)) await vacate(work, { id });
   }
 }

@@ -62,6 +62,7 @@ export async function* meeting({ worker, colleague, room }) {
   try {
     const { seatId: to } = yield emit(host, 'meeting.join#start', seat, 'meeting.joined');
     yield emit(visitor, 'meeting.join', { ...seat, resume: false }, 'meeting.joined');
+    yield ask(colleague, 'GET /rooms/:id/meeting', { id: room.id });
     yield emit(visitor, 'meeting.signal', {
       to,
       description: { type: 'offer', sdp: 'v=0' },
