@@ -104,3 +104,26 @@ test('a community gets a cover, and a post a picture', async ({ server, phone })
   await expect(button(page, /harbour\.png/)).toBeVisible();
   await scene(page, 'community-cover');
 });
+
+test('a post is styled and previewed, and a tap opens it', async ({ server, phone }) => {
+  const page = await phone((await server.company()).admin, '/feed');
+  await button(page, 'New post').click();
+  const body = field(page, 'Text');
+  const typed = 'A big box, 2*3*4 m\n\n3. Lift\n7. Drop';
+  await body.fill(typed);
+  await body.press('Control+Home');
+  for (const key of ['ArrowRight', 'ArrowRight', ...Array(7).fill('Shift+ArrowRight')])
+    await body.press(key);
+  await button(page, 'Bold').click();
+  await expect(body).toHaveValue(typed.replace('big box', '**big box**'));
+  await button(page, 'Bold').click();
+  await expect(body).toHaveValue(typed);
+  await button(page, 'Preview').click();
+  await expect(sheet(page).getByText('7.', { exact: true })).toBeVisible();
+  await expect(text(page, 'Seen by everyone')).toBeVisible();
+  await scene(page, 'post-preview');
+  await button(page, 'Post').click();
+  await expect(body).toHaveCount(0);
+  await text(page, 'A big box, 2*3*4 m').click();
+  await expect(field(page, 'Comment')).toBeVisible();
+});

@@ -44,6 +44,13 @@ export const membersQuery = (id: string, filter: MemberQuery) => ({
   ...SAVED_OFFLINE,
 });
 
+export const postPreviewQuery = (body: string) =>
+  queryOptions({
+    queryKey: ['posts', 'preview', body],
+    queryFn: () => call('POST /posts/preview', { body: { body } }),
+    gcTime: 0,
+  });
+
 export const createCommunity = (details: NewCommunity, idempotencyKey: string) =>
   call('POST /communities', { body: details, idempotencyKey });
 

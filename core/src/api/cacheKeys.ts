@@ -38,7 +38,7 @@ interface Sections {
     | 'settings'
     | 'status';
   people: 'list' | 'one' | 'namesakes';
-  posts: 'list' | 'one';
+  posts: 'list' | 'one' | 'preview';
   /** By file. */
   previews: string;
   /** `list`, `unread`, or by room. */

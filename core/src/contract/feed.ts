@@ -9,6 +9,7 @@ import {
   newCommunitySchema,
   newPostSchema,
   postChangesSchema,
+  postPreviewSchema,
   postQuerySchema,
 } from '../feed';
 import type {
@@ -69,6 +70,11 @@ export const feedRoutes = {
     body: newPostSchema,
     creates: true,
     reply: replyOf<Post>(),
+  },
+  'POST /posts/preview': {
+    summary: 'How a text would look as a post',
+    body: postPreviewSchema,
+    reply: replyOf<Pick<Post, 'html'>>(),
   },
   'GET /posts/:id': { summary: 'One post', reply: replyOf<Post>() },
   'PATCH /posts/:id': { summary: 'Edit my post', body: postChangesSchema, reply: replyOf<Post>() },

@@ -46,6 +46,8 @@ export type NewPost = InferType<typeof newPostSchema>;
 export const postChangesSchema = shape(postFields);
 export type PostChanges = InferType<typeof postChangesSchema>;
 
+export const postPreviewSchema = shape({ body: postFields.body.defined() });
+
 export const postQuerySchema = shape({ ...pageFields, communityId: id() });
 export type PostQuery = InferType<typeof postQuerySchema>;
 

@@ -1,8 +1,6 @@
 import type { PersonRef } from '../people';
-import { fold } from '../text';
+import { fold, UNSPACED } from '../text';
 
-/** Scripts in which a name runs straight into the words or the honorific around it. */
-const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{M}\p{N}_]/u;
 
 const continuesWord = (character = '') =>

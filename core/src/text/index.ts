@@ -10,8 +10,14 @@ export const fold = (text: string) =>
 
 const UNDECOMPOSED: Record<string, string> = { ß: 'ss', ς: 'σ', ø: 'o', ł: 'l', đ: 'd' };
 
+/** Scripts in which a word runs straight into the words, or the particle, around it. */
+export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}ー]/u;
+
 /** E-mail addresses and workspace codes ignore letter case and outer spaces. */
 export const canonical = (typed: string) => typed.trim().toLowerCase();
+
+/** Drops the spacing that would let two names look the same. */
+export const tidyName = (typed: string) => typed.replace(/[\s\u200b\u2060]+/g, ' ').trim();
 
 export const plural = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

@@ -142,3 +142,23 @@ test('deleting a community takes its posts, also those written at that moment', 
   expect(await ben.list('/posts')).toEqual([]);
   expect(await ben.list('/communities')).toHaveLength(1);
 });
+
+test('two communities cannot share a name, though twins from before keep theirs', async () => {
+  const { ben, cho, cycling, path } = await club();
+  const taken = refusal(422, 'name_taken');
+  for (const name of ['general ', 'CYCLING', 'General\u200b'])
+    expect(await cho.send('POST', '/communities', { name })).toMatchObject(taken);
+  expect(await ben.send('PATCH', path, { name: 'General' })).toMatchObject(taken);
+  const answers = await atOnce(4, () => cho.send('POST', '/communities', { name: 'Chess' }));
+  expect(answers.filter(({ status }) => status < 300)).toHaveLength(1);
+
+  const twin = { name: 'General', sortName: 'general' };
+  await server.platform.db
+    .updateTable('communities')
+    .set(twin)
+    .where('id', '=', cycling.id)
+    .execute();
+  expect(await ben.patch(path, { name: 'General', coverFileId: null })).toMatchObject({
+    name: 'General',
+  });
+});

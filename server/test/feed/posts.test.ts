@@ -98,7 +98,7 @@ test('markup gives a few tags, and never live HTML or a remote image', async () 
 
 test('a mention tells members only, once, even if the post is edited', async () => {
   const { ada, ben, cho, dee, write } = await club();
-  const post = await write(ben, '_@Cho Min_ and @Ada, see ben@dee.test', { mentions: [ada.id] });
+  const post = await write(ben, '*@Cho Min* and @Ada, see ben@dee.test', { mentions: [ada.id] });
   expect(post.mentions).toEqual([cho.id]);
   const edited = await ben.patch(`/posts/${post.id}`, { body: '@cho and @Dee Eclair' });
   expect(edited).toMatchObject({ mentions: [cho.id, dee.id], editedAt: expect.any(String) });

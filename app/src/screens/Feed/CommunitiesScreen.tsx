@@ -12,7 +12,7 @@ import { t } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import type { ScreenProps } from '../../routing/screens';
 import { openCommunityForm } from './CommunityFormSheet';
-import { describeSize } from './describeSize';
+import { describeSize } from './wording';
 import { useStyles } from './Feed.styles';
 
 export function CommunitiesScreen({ navigation }: ScreenProps<'Communities'>) {

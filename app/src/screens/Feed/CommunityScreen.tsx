@@ -17,7 +17,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
 import { CommunityMenuButton } from './CommunityMenuButton';
-import { describeSize } from './describeSize';
+import { describeSize } from './wording';
 import { useStyles } from './Feed.styles';
 import { JoinRequests } from './JoinRequests';
 import { PostList } from './PostList';

@@ -9,6 +9,7 @@ import { Row } from '../../components/Layout';
 import { t } from '../../i18n';
 import { useStyles } from './Feed.styles';
 import { PostList } from './PostList';
+import { distinctName } from './wording';
 
 export function FeedTab() {
   const styles = useStyles();
@@ -17,6 +18,7 @@ export function FeedTab() {
   const [pickedId, setPickedId] = useState<string>();
   // The user may have left the one that they picked.
   const communityId = communities.find(({ id }) => id === pickedId)?.id;
+  const choices = communities.map((one) => ({ id: one.id, name: distinctName(one, communities) }));
   const filters = (
     <Row gap="xs" style={styles.filterBar}>
       <ScrollView
@@ -24,7 +26,7 @@ export function FeedTab() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.filters}
       >
-        {[{ id: undefined, name: t('feed.all') }, ...communities].map(({ id, name }) => (
+        {[{ id: undefined, name: t('feed.all') }, ...choices].map(({ id, name }) => (
           <View key={id ?? 'all'} style={styles.filter}>
             <ChoiceChip label={name} chosen={id === communityId} onPress={() => setPickedId(id)} />
           </View>

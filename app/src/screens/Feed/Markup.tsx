@@ -4,11 +4,10 @@ import {
   TRenderEngineProvider,
 } from '@native-html/render';
 import type { MixedStyleRecord } from '@native-html/render';
-import { openURL } from 'expo-linking';
 import { useMemo } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { showError } from '../../stores/toast';
+import { openWebLink } from '../../components/LinkedText';
 import type { Palette } from '../../styles/palettes';
 import { usePalette } from '../../styles/theme';
 import { radius, space, typography } from '../../styles/tokens';
@@ -19,7 +18,7 @@ const LIST = { markerBoxStyle: { paddingRight: space.xs } };
 const RENDERERS = {
   ul: LIST,
   ol: LIST,
-  a: { onPress: (_: unknown, url: string) => void openURL(url).catch(showError) },
+  a: { onPress: (_: unknown, url: string) => void openWebLink(url) },
 };
 
 function looks(colors: Palette) {

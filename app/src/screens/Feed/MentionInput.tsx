@@ -1,5 +1,5 @@
-import type { TextSelection } from '@groupware/core/feed';
-import { applyStyle, TEXT_STYLES } from '@groupware/core/feed';
+import type { TextSelection, TextStyle } from '@groupware/core/feed';
+import { TEXT_STYLES, toggleStyle } from '@groupware/core/feed';
 import { mentionBeingTyped } from '@groupware/core/mentions';
 import type { PersonRef } from '@groupware/core/people';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
@@ -36,6 +36,8 @@ export function MentionInput({ communityId, onPickPerson, rich, send, ...box }: 
   const input = useRef<TextInput>(null);
   // Null until the box reports one, and then the caret is taken to be at the end.
   const [reported, setReported] = useState<TextSelection | null>(null);
+  // Set from a style's button until the box next reports, since new text would move the caret.
+  const [placed, setPlaced] = useState<TextSelection>();
   const selection = reported ?? { start: box.value.length, end: box.value.length };
   const { end } = selection;
 
@@ -52,15 +54,27 @@ export function MentionInput({ communityId, onPickPerson, rich, send, ...box }: 
     input.current?.focus();
   }
 
+  function restyle(style: TextStyle) {
+    const styled = toggleStyle(box.value, selection, style);
+    rewrite(styled.text);
+    setReported(styled.selection);
+    setPlaced(styled.selection);
+  }
+
   const typing = {
     ...box,
+    selection: placed,
     onChangeText(text) {
       // The caret keeps its distance from the end, and its own report may come late.
       const caret = Math.max(0, text.length - (box.value.length - end));
       setReported({ start: caret, end: caret });
+      setPlaced(undefined);
       box.onChangeText(text);
     },
-    onSelectionChange: ({ nativeEvent }) => setReported(nativeEvent.selection),
+    onSelectionChange({ nativeEvent }) {
+      setReported(nativeEvent.selection);
+      setPlaced(undefined);
+    },
   } satisfies InputProps;
 
   return (
@@ -86,7 +100,7 @@ export function MentionInput({ communityId, onPickPerson, rich, send, ...box }: 
               key={style}
               kind="plain"
               label={t(`feed.styles.${style}`)}
-              onPress={() => rewrite(applyStyle(box.value, selection, style))}
+              onPress={() => restyle(style)}
             />
           ))}
         </Row>

@@ -21,7 +21,7 @@ const isLong = (body: string) => body.length > 600 || body.split('\n').length > 
 
 interface Props {
   post: PostSummary;
-  /** In a list, where a long post is cut short and its comments are a tap away. */
+  /** In a list, where a long post is cut short and a tap opens it. */
   onOpen?: () => void;
   onRemoved?: () => void;
 }
@@ -33,7 +33,7 @@ export function PostCard({ post, onOpen, onRemoved }: Props) {
   const clipped = onOpen !== undefined && isLong(post.body);
   const comments = <Count icon="chatbubble-outline" count={post.commentCount} />;
   const commentsLabel = t('feed.comments', { total: formatCount(post.commentCount) });
-  return (
+  const card = (
     <Card>
       <Byline
         of={post}
@@ -78,6 +78,13 @@ export function PostCard({ post, onOpen, onRemoved }: Props) {
         )}
       </Row>
     </Card>
+  );
+  if (!onOpen) return card;
+  // Not a button, since it holds others. A keyboard or screen reader opens it by its comments.
+  return (
+    <Touchable role="none" accessible={false} tabIndex={-1} onPress={onOpen}>
+      {card}
+    </Touchable>
   );
 }
 

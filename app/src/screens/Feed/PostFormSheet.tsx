@@ -12,6 +12,8 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { useStyles } from './Feed.styles';
 import { MentionField } from './MentionField';
+import { PostPreview } from './PostPreview';
+import { describeAudience, distinctName } from './wording';
 
 /** Resolves to the post, if one was made. It starts in General unless a community is given. */
 export const writePost = (communityId = '') =>
@@ -49,6 +51,8 @@ function PostFormSheet({ post, communityId, close }: Props) {
     draft: post ? `post/${post.id}/edit` : `post/${communityId}`,
     editsRecord: post !== undefined,
   });
+  const [chosenId, body] = useWatch({ control: form.control, name: ['communityId', 'body'] });
+  const chosen = communities.find(({ id }) => id === chosenId);
   return (
     <FormSheet
       form={form}
@@ -61,7 +65,11 @@ function PostFormSheet({ post, communityId, close }: Props) {
           form={form}
           name="communityId"
           label={t('feed.community')}
-          options={communities.map(({ id, name }) => ({ value: id, label: name }))}
+          hint={chosen && t('feed.seenBy', { audience: describeAudience(chosen) })}
+          options={communities.map((one) => ({
+            value: one.id,
+            label: distinctName(one, communities),
+          }))}
         />
       )}
       <MentionField
@@ -71,8 +79,9 @@ function PostFormSheet({ post, communityId, close }: Props) {
         rich
         placeholder={t('feed.bodyPlaceholder')}
         style={useStyles().postInput}
-        communityId={useWatch({ control: form.control, name: 'communityId' })}
+        communityId={chosenId}
       />
+      <PostPreview body={body} />
       <AttachmentsField form={form} name="attachmentIds" label={t('feed.attachments')} />
     </FormSheet>
   );

@@ -6,7 +6,7 @@ import type {
   NewCommunity,
 } from '@groupware/core/feed';
 import type { User } from '@groupware/core/people';
-import { fold } from '@groupware/core/text';
+import { fold, tidyName } from '@groupware/core/text';
 import { bit } from '../../platform/database';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { invalidField, refused } from '../../platform/errors';
@@ -14,7 +14,7 @@ import { newId } from '../../platform/ids';
 import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { rewordNotifications } from '../notifications';
-import { workspaceCreated } from '../workspace';
+import { lockWorkspace, workspaceCreated } from '../workspace';
 import {
   coverFiles,
   findCommunity,
@@ -32,7 +32,19 @@ import type { CommunityRow } from './tables';
 
 const MAX_MEMBERS_LISTED = 200;
 
-const named = (name: string) => ({ name: name.trim(), sortName: fold(name.trim()) });
+const named = (typed: string) => ({ name: tidyName(typed), sortName: fold(tidyName(typed)) });
+
+/** With two of one name, a private post could go to everyone. Needs the workspace's lock. */
+async function requireFreeName({ db, actor }: Acting<Work>, name: string) {
+  const { sortName } = named(name);
+  const twin = await db
+    .selectFrom('communities')
+    .select('name')
+    .where((community) => community.and({ workspaceId: actor.workspaceId, sortName }))
+    .executeTakeFirst();
+  if (twin)
+    throw invalidField('name', `There is already a community called ${twin.name}.`, 'name_taken');
+}
 
 export async function listCommunities(scope: Acting<Scope>, query: CommunityQuery) {
   const listed = query.view === 'mine' ? myCommunities(scope) : visibleCommunities(scope);
@@ -104,6 +116,8 @@ export async function joinGeneral(work: Work, { user }: { user: User }) {
 
 export async function createCommunity(work: Acting<Work>, { name, coverFileId }: NewCommunity) {
   const { workspaceId, id: ownerId } = work.actor;
+  await lockWorkspace(work, workspaceId);
+  await requireFreeName(work, name);
   const id = await insertCommunity(work, workspaceId, name, ownerId);
   await setMembership(work, [id], ownerId, 'member');
   if (coverFileId) await setCover(work, id, coverFileId);
@@ -112,9 +126,14 @@ export async function createCommunity(work: Acting<Work>, { name, coverFileId }:
 }
 
 export async function changeCommunity(work: Acting<Work>, id: string, changes: CommunityChanges) {
-  requireManager(work.actor, await communityForUpdate(work, id));
+  await lockWorkspace(work, work.actor.workspaceId);
+  const community = await communityForUpdate(work, id);
+  requireManager(work.actor, community);
   if (changes.coverFileId !== undefined) await setCover(work, id, changes.coverFileId);
   if (changes.name) {
+    // Twins from 0.1.0 may keep their name.
+    if (named(changes.name).sortName !== named(community.name).sortName)
+      await requireFreeName(work, changes.name);
     const row = work.db.updateTable('communities').where('id', '=', id);
     await row.set(named(changes.name)).execute();
     markStaleForMembers(work, id, 'posts');

@@ -1,20 +1,24 @@
+import { linkifier } from '@groupware/core/links';
 import MarkdownIt from 'markdown-it';
+import { keepPlainText } from './plainText';
 
 // From nothing, so that only what is listed works: HTML, images and headings stay text.
-const markdown = new MarkdownIt('zero', { breaks: true, linkify: true }).enable([
-  'backticks',
-  'blockquote',
-  'emphasis',
-  'fence',
-  'link',
-  'linkify',
-  'list',
-  'newline',
-  'strikethrough',
-]);
+const markdown = new MarkdownIt('zero', { breaks: true, linkify: true })
+  .enable([
+    'backticks',
+    'blockquote',
+    'emphasis',
+    'fence',
+    'link',
+    'linkify',
+    'list',
+    'newline',
+    'strikethrough',
+  ])
+  .use(keepPlainText);
 markdown.validateLink = (address) => /^(https?:\/\/|mailto:)/i.test(address);
-// "notes.md" is a file, not an address.
-markdown.linkify.set({ fuzzyLink: false });
+markdown.normalizeLinkText = (address) => address;
+markdown.linkify = linkifier;
 
 /** A post's body as safe HTML, and as the words that it shows. */
 export function readMarkup(body: string) {

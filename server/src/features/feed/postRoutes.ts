@@ -1,12 +1,15 @@
 import { route, writeRoute } from '../../platform/http/route';
 import { addComment, editComment, listComments, removeComment } from './comments';
 import { setLike } from './likes';
+import { readMarkup } from './markup';
 import { changePost, createPost, listPosts, readPost, removePost } from './posts';
 
 export const postRoutes = [
   route('GET /posts', (scope, { query }) => listPosts(scope, query)),
 
   writeRoute('POST /posts', async (work, { body }) => readPost(work, await createPost(work, body))),
+
+  route('POST /posts/preview', (_, { body }) => ({ html: readMarkup(body.body).html })),
 
   route('GET /posts/:id', (scope, { params }) => readPost(scope, params.id)),
 

@@ -14,6 +14,7 @@ export async function* readingTheFeed({ worker, general, post }) {
 }
 
 export async function* posting({ worker, colleague, general, photoId }) {
+  yield ask(worker, 'POST /posts/preview', { body: { body: '**Our stand** is up' } });
   const { id } = yield ask(worker, 'POST /posts', {
     body: {
       communityId: general.id,
