@@ -3,7 +3,7 @@ import type { Word } from './words';
 import { anyOf } from './words';
 
 const isAboutTime = anyOf(`
-  midnight lunchtime teatime noonish hourly nightly bimonthly twice thrice yesterday o'clock am pm
+  midnight lunchtime teatime noonish hourly bimonthly twice thrice yesterday o'clock am pm
   utc gmt bst cet cest est edt cst cdt mst pst pdt et pt ist jst kst aest
 `);
 const isClockFigure = ({ plain }: Word) => /^\d\d?:\d\d$|^\d[\d:.]*-?(ish|[ap]m)$/.test(plain);
@@ -34,7 +34,21 @@ function isLoose(word: Word, before: Word | undefined, after: Word | undefined) 
   return isNumber(word) && (places(before) || relates(before));
 }
 
+const HOUR = /(?:[01]?\d|2[0-3])(?:\.[0-5][05])?/.source;
+const RANGE = `${HOUR}(?:-| (?:-|to|till|til|until|and) )${HOUR}`;
+const LED_RANGE = new RegExp(`(^| )(between|from) ${RANGE}$`);
+const BARE_TIME = new RegExp(`(^| )(${RANGE}|\\d\\d?\\.[0-5][05]|0\\d[0-5][05]|half \\w+)$`);
+
+/** "2-4" and "2.30" could be anything, but straight before a day they may well be its time. */
+function endsBareTime(words: Word[], place: number, isBeforePhrase: boolean) {
+  const latest = words.slice(Math.max(place - 3, 0), place + 1);
+  return (isBeforePhrase ? BARE_TIME : LED_RANGE).test(latest.map(({ plain }) => plain).join(' '));
+}
+
 export const hasLooseEnds = (words: Word[], isAccountedFor: (place: number) => boolean) =>
   words.some(
-    (word, place) => !isAccountedFor(place) && isLoose(word, words[place - 1], words[place + 1]),
+    (word, place) =>
+      !isAccountedFor(place) &&
+      (isLoose(word, words[place - 1], words[place + 1]) ||
+        endsBareTime(words, place, isAccountedFor(place + 1))),
   );

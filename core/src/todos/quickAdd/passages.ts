@@ -1,4 +1,4 @@
-import { either } from './grammar';
+import { either, sequence } from './grammar';
 import { DAY_PHRASES } from './phrases/days';
 import type { Phrase } from './phrases/phrase';
 import { REPEAT_PHRASES } from './phrases/repeats';
@@ -7,7 +7,16 @@ import { combined } from './schedule/facts';
 import type { Word } from './words';
 import { tokensOf } from './words';
 
-const PHRASES = either(REPEAT_PHRASES, DAY_PHRASES, TIME_PHRASES);
+const BARE_PHRASES = either(REPEAT_PHRASES, DAY_PHRASES, TIME_PHRASES);
+
+/** "The deadline *is* 15 March". Unlike "on", it makes no phrase surer: "the score is 2-1". */
+const STATEMENTS = sequence(['is|are', BARE_PHRASES], (phrase) =>
+  phrase.weight === 'plain' || phrase.weight === 'firm'
+    ? { ...phrase, cueLength: (phrase.cueLength ?? 0) + 1 }
+    : undefined,
+);
+
+const PHRASES = either(BARE_PHRASES, STATEMENTS);
 
 /** `start` is the place of its first word, and `end` that of the first word after it. */
 interface Stretch {

@@ -61,6 +61,13 @@ const isPast = (word: Word) => /^[a-z]{2,}[a-df-z]ed$/.test(word.typed) || isIrr
 const startsTopic = (word: Word, place: number, words: Word[]) =>
   opensClause(word) || (opensTopic(word) && /ing$/.test(words[place + 1]?.plain ?? ''));
 
+const isVerb = anyOf('is are');
+const reports = anyOf('that know say note mention explain confirm inform warn notify message sure');
+
+/** "Rent is due Friday" says when. "Tell Pat the rent is due Friday" does not. */
+const isReported = (earlier: Word[]) =>
+  isCommand(earlier[0]) || isCommandOrNoun(earlier[0]) || earlier.some(reports);
+
 /** Whether the words before a phrase make it a part of what the to-do is about. */
 function isTopic({ kind, weight }: Phrase, cue: string | undefined, earlier: Word[]) {
   const [first, before] = [earlier[0], earlier.at(-1)];
@@ -83,7 +90,8 @@ function standingByWordBefore({ start, phrases }: Passage, words: Word[]): Stand
   if (leavesItOpen(before)) return 'unclear';
 
   const cue = first.cueLength ? words[start]?.plain : undefined;
-  if (isTopic(first, cue, words.slice(0, start))) return 'named';
+  const earlier = words.slice(0, start);
+  if (isTopic(first, cue, earlier) || (isVerb(words[start]) && isReported(earlier))) return 'named';
   // "3 weeks friday" is counted from that day, and "for 3 weeks on friday" is not.
   if (isLength(before) && words[start - 3]?.plain !== 'for') return 'unclear';
   if (cue) return 'meant';

@@ -20,8 +20,9 @@ export function readWhen(words: Word[], calendar: Calendar, tapped: readonly str
   const judged = passages
     .filter(({ phrases }) => phrases.some(isKept))
     .map((passage) => ({ ...passage, standing: standingOf(passage, words) }));
+  const sure = passages.filter((passage) => weightOf(passage) !== 'weak');
   const isInPassage = (place: number) =>
-    passages.some(({ start, end }) => start <= place && place < end);
+    sure.some(({ start, end }) => start <= place && place < end);
   if (judged.some(({ standing }) => standing === 'unclear')) return [];
   if (hasLooseEnds(words, isInPassage)) return [];
 

@@ -1,6 +1,8 @@
 import { either, maybe, sequence, several, table } from '../grammar';
 import type { Facts, Span } from '../schedule/facts';
 import { combined } from '../schedule/facts';
+import type { Word } from '../words';
+import { mentioning } from '../words';
 import { WRITTEN_DATE } from './dates';
 import { BOUNDARY } from './days';
 import { ledBy, phrasesOf } from './phrase';
@@ -17,6 +19,7 @@ import {
   QUARTER_ENDS,
   spanOf,
   WEEKDAY,
+  WEEKDAY_RANGE,
   WEEKDAYS,
   WORKING_DAY,
 } from './vocabulary';
@@ -28,7 +31,6 @@ const MONTHLY: Span = { count: 1, unit: 'month' };
 const QUARTERLY: Span = { count: 3, unit: 'month' };
 const YEARLY: Span = { count: 1, unit: 'year' };
 
-const WHOLE_WEEK = [0, 1, 2, 3, 4, 5, 6];
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const FRIDAY = 5;
 const SATURDAY = 6;
@@ -86,10 +88,17 @@ const SOME_DAYS = either<Facts>(
 );
 const PLURAL_DAYS = either<Facts>(
   sequence([several(PLURAL_WEEKDAY, AND, 7)], (weekdays) => ({ weekdays })),
-  table({ weekdays: { weekdays: MONDAY_TO_FRIDAY } }),
+  table({ weekdays: { weekdays: MONDAY_TO_FRIDAY }, weekends: { weekdays: [SATURDAY] } }),
 );
+const PLURAL_PART = table<Facts>({
+  mornings: { partOfDay: 'morning' },
+  afternoons: { partOfDay: 'afternoon' },
+  'evenings|nights': { partOfDay: 'evening' },
+});
+const EXCEPT = 'except|but|but not|not|excluding|apart from|other than|bar';
 const DAYS_OFF = either<number[]>(
   several(either(WEEKDAY, PLURAL_WEEKDAY), AND, 6),
+  sequence([WEEKDAY_RANGE], ({ weekdays }) => weekdays),
   table({ 'weekends|the weekend': [0, SATURDAY] }),
 );
 
@@ -117,12 +126,20 @@ const ROUTINE = either<Facts>(
 
 const repeat = phrasesOf('repeat');
 
+const mentionsStart = mentioning('start starts begin begins resume resumes restart commence');
+const mentionsRecord = mentioning('notes minutes actions feedback email emails mail messages list');
+/** "Start the diet from Monday" looks ahead, and "the notes from Monday" back. */
+const mayLookBack = (line: Word[]) => !mentionsStart(line) || mentionsRecord(line);
+const STARTING = 'starting|starting from|beginning|commencing|effective|effective from|as from';
+
 const RHYTHM = either(
   repeat('firm', [ROUTINE, MONTHLY_DAY]),
   repeat('plain', [
     SHORT_MONTHLY_DAY,
     sequence([ADVERB], (every) => ({ every })),
+    table<Facts>({ nightly: { every: DAILY, partOfDay: 'evening' } }),
     sequence([PLURAL_DAYS], (days) => ({ ...days, recurs: true })),
+    sequence([SOME_DAYS, PLURAL_PART], (days, part) => ({ ...days, ...part, recurs: true })),
   ]),
 );
 
@@ -130,17 +147,16 @@ export const REPEAT_PHRASES = either(
   RHYTHM,
   ledBy(table({ 'on|at|by|due|due on|due by|repeat|repeats|repeating|recurring': true }), RHYTHM),
   repeat('plain', [
-    sequence(['starting|starting from|beginning|commencing', BOUNDARY], (starts) => ({ starts })),
+    sequence([STARTING, BOUNDARY], (starts) => ({ starts })),
+    sequence(['from', BOUNDARY, 'onwards|onward|on'], (starts) => ({ starts })),
   ]),
+  repeat('plain', [sequence(['from|as of', BOUNDARY], (starts) => ({ starts }))], mayLookBack),
   repeat('trailing', [
     sequence(['from|start|starts|as of', BOUNDARY], (starts) => ({ starts })),
     sequence(['until|till|til|through|ending|ends', BOUNDARY], (ends) => ({ ends })),
     sequence(['from|starting', BOUNDARY, 'to|-', BOUNDARY], (starts, ends) => ({ starts, ends })),
     sequence(['for|for the next', spanOf(COUNT)], (lasts) => ({ lasts })),
     sequence(['for?', NUMBER, 'times'], (turns) => ({ turns })),
-    sequence(['except|but|but not|excluding', 'on|for?', DAYS_OFF], (off) => ({
-      weekdays: WHOLE_WEEK.filter((day) => !off.includes(day)),
-      recurs: true,
-    })),
+    sequence([EXCEPT, 'on|for?', DAYS_OFF], (daysOff) => ({ daysOff })),
   ]),
 );

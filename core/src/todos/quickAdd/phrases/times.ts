@@ -13,7 +13,7 @@ const isMeasuring = mentioning(`
 `);
 /** "Dinner at 7" is not in the morning, but "book dinner at 9" may be. */
 const suggestsEvening = mentioning('dinner supper drinks party pub cinema concert bed bedtime');
-const settlesHalf = mentioning('morning evening night tonight');
+const settlesHalf = mentioning('morning evening night nightly tonight');
 
 function clockAt(typedHour: string, typedMinute = '0'): Clock | undefined {
   const [hour, minute] = [Number(typedHour), Number(typedMinute)];
@@ -76,11 +76,13 @@ function startOf(start: Clock, end: Clock): Facts {
 
 const SURE_CLOCK = either(WITH_HALF, WITH_COLON, NOON);
 const ANY_CLOCK = either(SURE_CLOCK, FIGURES);
-const rangeOf = (start: Parser<Clock>, end: Parser<Clock>) =>
+const ledRangeOf = (start: Parser<Clock>, end: Parser<Clock>) =>
   either(
-    sequence(['from?', start, THROUGH, end], startOf),
-    sequence(['between', start, 'and|-', end], startOf),
+    sequence(['from', start, THROUGH, end], startOf),
+    sequence(['between|sometime between', start, 'and|&|-', end], startOf),
   );
+const rangeOf = (start: Parser<Clock>, end: Parser<Clock>) =>
+  either(ledRangeOf(start, end), sequence([start, THROUGH, end], startOf));
 
 export const PART_OF_DAY = table<Facts>({
   morning: { partOfDay: 'morning' },
@@ -99,6 +101,7 @@ const MINUTES_AHEAD = either<number>(
 const time = phrasesOf('time');
 const isAmiss = (line: Word[]) =>
   isMeasuring(line) || (suggestsEvening(line) && !settlesHalf(line));
+const isOtherRange = (line: Word[]) => isMoving(line) || isAmiss(line);
 
 /** Figures without am or pm, which other words in the line can put in doubt. */
 const bare = (
@@ -117,7 +120,8 @@ const CLOCK_TIME = either(
   bare('plain', either(WITH_COLON, SPOKEN), looksLikeTime),
   bare('trailing', either(WITH_COLON, WITH_POINT, RUN_TOGETHER, WITH_LETTER)),
   time('weak', [clockIf(NOON)]),
-  time('trailing', [rangeOf(FIGURES, FIGURES)], (line) => isMoving(line) || isAmiss(line)),
+  time('weak', [ledRangeOf(FIGURES, FIGURES)], isOtherRange),
+  time('trailing', [rangeOf(FIGURES, FIGURES)], isOtherRange),
 );
 
 const CUE = table({ 'at|@|by|before|around|at around|at about|due|due at|due by': true });

@@ -51,6 +51,8 @@ export interface Facts extends DayPattern {
   every?: Span;
   /** "Mondays": weekly, unless `every` says otherwise. */
   recurs?: true;
+  /** The weekdays after "except". */
+  daysOff?: number[];
   afterDone?: true;
   starts?: Facts;
   ends?: Facts;

@@ -4,11 +4,14 @@ import type { Schedule } from '../types';
 import { dayOf } from './day';
 import type { Calendar, Facts } from './facts';
 import { isRepeat, namesDay } from './facts';
+import { withRoutine } from './routine';
 import { seriesOf } from './series';
 import { namesTime, timeOf } from './time';
 
 /** What facts add up to, or nothing if any of them would go unused. */
-export function scheduleOf(facts: Facts, calendar: Calendar): Schedule | undefined {
+export function scheduleOf(said: Facts, calendar: Calendar): Schedule | undefined {
+  const facts = withRoutine(said);
+  if (!facts) return undefined;
   if (facts.minutesAhead) {
     const clock = Object.keys(facts).length === 1 && calendar.clockIn?.(facts.minutesAhead);
     return clock ? { due: clock.day, dueTime: clock.time } : undefined;

@@ -17,10 +17,14 @@ const likelyHalf = ({ hour, isPadded }: Clock) =>
 export const namesTime = ({ clock, partOfDay }: Facts) => Boolean(clock ?? partOfDay);
 
 /** Nothing for facts that disagree, such as "tonight at 9am". */
-export function timeOf({ clock, partOfDay, isTonight }: Facts): TimeOfDay | undefined {
+export function timeOf({ clock, partOfDay, isTonight, every }: Facts): TimeOfDay | undefined {
   const partName = partOfDay ?? (isTonight && 'evening');
   const part = partName && PARTS[partName];
   if (!clock) return part?.usual;
+
+  // "Nightly at 2am" is every day. For one night, it would leave open which day.
+  const isSmallHour = clock.hour < 6 && (clock.half === 'am' || (!clock.half && clock.isPadded));
+  if (part === PARTS.evening && isSmallHour && every?.unit === 'day') return timeOf({ clock });
 
   const half = clock.half ?? part?.half ?? likelyHalf(clock);
   const hour = (clock.hour % 12) + (half === 'pm' ? 12 : 0);
