@@ -22,10 +22,15 @@ const countsFrom = anyOf('after before from ago later earlier early ahead prior 
 const places = anyOf('at by in');
 const isMeal = anyOf('breakfast lunch dinner');
 
+const opensSpokenTime = anyOf(
+  'half quarter one two three four five six seven eight nine ten eleven twelve twenty',
+);
+
 const isNumber = (word: Word | undefined) => /^\d[\d./-]*[a-z]?$/.test(word?.plain ?? '');
 
 function isLoose(word: Word, before: Word | undefined, after: Word | undefined) {
   if (word.plain === 'am') return isNumber(before);
+  if (opensSpokenTime(word) && before?.plain === 'at') return true;
   if (isAboutTime(word) || isClockFigure(word)) return true;
   // How long or how much is no part of when: "for 2 hours", "3 months supply".
   if (isUnits(word) && isNumber(before)) return countsFrom(after);

@@ -158,6 +158,7 @@ const ENDING = either<Facts>(
     ],
     (facts) => facts,
   ),
+  sequence(['end of|the end of', NEAR_DAY], (day) => day),
   table({ eow: endOfWeekAhead(0), 'eom|month end|month - end': { dates: [-1] } }),
 );
 

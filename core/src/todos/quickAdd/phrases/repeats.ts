@@ -127,9 +127,11 @@ const ROUTINE = either<Facts>(
 const repeat = phrasesOf('repeat');
 
 const mentionsStart = mentioning('start starts begin begins resume resumes restart commence');
-const mentionsRecord = mentioning('notes minutes actions feedback email emails mail messages list');
+const mentionsTopic = mentioning(
+  'about on with of for notes minutes actions feedback email emails mail messages list slides',
+);
 /** "Start the diet from Monday" looks ahead, and "the notes from Monday" back. */
-const mayLookBack = (line: Word[]) => !mentionsStart(line) || mentionsRecord(line);
+const mayLookBack = (line: Word[]) => !mentionsStart(line) || mentionsTopic(line);
 const STARTING = 'starting|starting from|beginning|commencing|effective|effective from|as from';
 
 const RHYTHM = either(

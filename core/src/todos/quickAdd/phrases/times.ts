@@ -41,6 +41,19 @@ const SPOKEN = either<Clock>(
     (minute, clock) => ({ ...clock, minute }),
   ),
 );
+const FEW_MINUTES = table({ five: 5, ten: 10, twenty: 20, 'twenty five|twenty - five': 25 });
+/** "Half 3", "ten to three" and "ten thirty" could also be amounts. */
+const CLIPPED = either<Clock>(
+  sequence([FEW_MINUTES, table({ past: 1, to: -1 }), HOUR], (minutes, sign, clock) => ({
+    ...clock,
+    minute: sign * minutes,
+  })),
+  sequence(['half', HOUR], (clock) => ({ ...clock, minute: 30 })),
+  sequence(
+    [NUMBER_WORD, table({ fifteen: 15, thirty: 30, 'forty five|forty - five': 45 })],
+    (hour, minute) => ({ hour, minute }),
+  ),
+);
 const FIGURES = either(HOUR, WITH_COLON, WITH_POINT, SPOKEN);
 
 const withHalf = (halves: Parser<'am' | 'pm'>) =>
@@ -118,7 +131,7 @@ const CLOCK_TIME = either(
   time('plain', [clockIf(WITH_HALF)]),
   time('plain', [rangeOf(SURE_CLOCK, ANY_CLOCK), rangeOf(ANY_CLOCK, SURE_CLOCK)], isMoving),
   bare('plain', either(WITH_COLON, SPOKEN), looksLikeTime),
-  bare('trailing', either(WITH_COLON, WITH_POINT, RUN_TOGETHER, WITH_LETTER)),
+  bare('trailing', either(WITH_COLON, WITH_POINT, RUN_TOGETHER, WITH_LETTER, CLIPPED)),
   time('weak', [clockIf(NOON)]),
   time('weak', [ledRangeOf(FIGURES, FIGURES)], isOtherRange),
   time('trailing', [rangeOf(FIGURES, FIGURES)], isOtherRange),

@@ -24,7 +24,11 @@ export const MONTH = numbered(
 export const NUMBER_WORD = numbered(
   'one two three four five six seven eight nine ten eleven twelve',
 );
-export const NUMBER = either(token(/^([1-9]\d{0,2})$/, Number), NUMBER_WORD);
+export const NUMBER = either(
+  token(/^([1-9]\d{0,2})$/, Number),
+  NUMBER_WORD,
+  table({ fourteen: 14, fifteen: 15, twenty: 20, thirty: 30, forty: 40, sixty: 60, ninety: 90 }),
+);
 export const COUNT = either(NUMBER, table({ 'a|an': 1, 'a couple of|a couple|couple of': 2 }));
 
 const ORDINAL_WORD = numbered(
