@@ -146,3 +146,12 @@ test.each([
     expect([named.A.remindBeforeMin, fieldsOf(body)]).toEqual([minutes, reported]);
   },
 );
+
+test.each(['2027-03-25T00:00:00Z', '2027-03-24T20:00:00-04:00', '2027-03-25T00:00:00+09:00'])(
+  'Google Tasks’ due day %s is 25 March',
+  async (due) => {
+    const file = fixture('google-tasks.json').replace(/"due": "[^"]+"/g, `"due": "${due}"`);
+    const { todos } = await imported(file);
+    expect([...new Set(todos.flatMap((todo) => todo.due ?? []))]).toEqual(['2027-03-25']);
+  },
+);

@@ -1,4 +1,4 @@
-import { isDay } from '@groupware/core/time';
+import { DAY, isDay } from '@groupware/core/time';
 import { IMPORT_LIMITS } from '@groupware/core/todos/transfer';
 import { refused } from '../../platform/errors';
 import { quoted } from '../../platform/sheets/cells';
@@ -9,6 +9,13 @@ import type { Reading } from './draft';
 import { foldSubTasks } from './subTasks';
 
 type Fields = Record<string, unknown>;
+
+/** Google writes a day as midnight in UTC, which a tool may have respelled in another zone. */
+function dayOf(due: string) {
+  const moment = Date.parse(due);
+  const isRespelled = /[+-]\d\d:?\d\d$/.test(due) && moment % DAY === 0;
+  return (isRespelled ? new Date(moment).toISOString() : due).slice(0, 10);
+}
 
 const READ = ['id', 'parent', 'title', 'notes', 'due', 'status', 'completed', 'deleted', 'links'];
 /** Google's own bookkeeping, which nobody would miss. */
@@ -72,9 +79,8 @@ function readTask(task: Fields, place: number) {
   const { todo } = draft;
   if (task.deleted === true) draft.refuse(`${quoted(todo.title)} was deleted.`);
 
-  // A day, whatever time it carries.
   const due = textOf(task.due);
-  if (isDay(due.slice(0, 10))) todo.due = due.slice(0, 10);
+  if (isDay(due.slice(0, 10))) todo.due = dayOf(due);
   else if (due) draft.keepInNotes('Due', due, 'cannot be read as a day');
 
   const status = textOf(task.status) || (task.completed ? 'completed' : 'needsAction');
