@@ -118,7 +118,8 @@ test('an attachment that fails out of sight is notified, and Discard cancels ano
 }) => {
   const { admin } = await server.company();
   const page = await phone(admin, '/feed');
-  const mend = await cutCalls(page, CHUNK);
+  // Not even their start arrives, so the server knows nothing of these files.
+  const mend = await cutCalls(page, 'POST /files');
   await button(page, 'New post').click();
   await attach(page, 'Attach a file', filesNamed('Poster.txt', 'Leaflet.txt', 'Flyer.txt'));
   await button(sheet(page), 'Close').click();

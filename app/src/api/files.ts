@@ -45,8 +45,8 @@ export const contentAddress = (id: string) => addressOf('GET /files/:id/content'
 export const previewAddress = (id: string, size: PreviewSize, page: number) =>
   `${addressOf('GET /files/:id/preview', { id })}?size=${size}&page=${page}`;
 
-export const markUploadFailed = (id: string) =>
-  call('PATCH /files/:id', { params: { id }, body: { uploadState: 'failed' } });
+export const reportFailedUpload = (key: string, idempotencyKey: string) =>
+  call('POST /files/failures', { body: { key }, idempotencyKey });
 
 export const deleteFile = (id: string) => call('DELETE /files/:id', { params: { id } });
 

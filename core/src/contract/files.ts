@@ -2,6 +2,7 @@ import type { Count, Page } from '../api';
 import {
   downloadQuerySchema,
   driveQuerySchema,
+  failedUploadSchema,
   fileChangesSchema,
   folderChangesSchema,
   newFolderSchema,
@@ -9,7 +10,7 @@ import {
 } from '../files';
 import type { DriveEntry, Folder, StoredFile } from '../files';
 import type { Instant } from '../time';
-import { FILE, replyOf, TUS } from './route';
+import { DONE, FILE, replyOf, TUS } from './route';
 import type { RouteSpecs } from './route';
 
 export const fileRoutes = {
@@ -17,6 +18,11 @@ export const fileRoutes = {
   'POST /files': { summary: 'Start an upload, by tus 1.0', creates: true, reply: TUS },
   'HEAD /files/uploads/:id': { summary: 'An upload’s offset, by tus 1.0', reply: TUS },
   'PATCH /files/uploads/:id': { summary: 'Send a chunk, by tus 1.0', reply: TUS },
+  'POST /files/failures': {
+    summary: 'Report that my device has given up on an upload, begun or not',
+    body: failedUploadSchema,
+    reply: DONE,
+  },
   'GET /files': {
     summary: 'The folders and files in one folder of my Drive',
     query: driveQuerySchema,

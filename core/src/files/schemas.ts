@@ -26,6 +26,9 @@ export const fileChangesSchema = shape({
 });
 export type FileChanges = InferType<typeof fileChangesSchema>;
 
+/** `key` is the upload's `Idempotency-Key`, which names it even if its start never arrived. */
+export const failedUploadSchema = shape({ key: filledText(200).required() });
+
 export const folderChangesSchema = shape({ name: entryName(), parentId: id().nullable() });
 export type FolderChanges = InferType<typeof folderChangesSchema>;
 

@@ -181,6 +181,20 @@ test('a full disk is named, harms no other file, and fails the upload until it r
   await holds(admin, file.id, bytes);
 });
 
+test('a device that gives up is told once for each upload, also of one that never began', async () => {
+  const { admin } = await server.company();
+  const headers = { ...uploadHeaders(10, { filename: 'plan.txt' }), 'idempotency-key': 'begun' };
+  await admin.send('POST', '/files', undefined, headers);
+  await admin.post('/files/failures', { key: 'begun' });
+  await admin.post('/files/failures', { key: 'begun' });
+  await admin.post('/files/failures', { key: 'lost' });
+  expect(await admin.list('/files')).toMatchObject([{ uploadState: 'failed' }]);
+  expect(await admin.list('/notifications')).toMatchObject([
+    { kind: 'upload_failed', body: expect.stringContaining('on the device'), read: false },
+    { kind: 'upload_failed', body: expect.stringContaining('plan.txt') },
+  ]);
+});
+
 test('an upload that would leave the database no room is refused before it starts', async () => {
   const { admin } = await server.company();
   vi.spyOn(disk, 'statfs').mockResolvedValueOnce({ bavail: 100, bsize: MB });

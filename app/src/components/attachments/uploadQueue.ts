@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
+import { randomUUID } from 'expo-crypto';
 import { failedWith, messageOf } from '../../api/errors';
-import { deleteFile, markUploadFailed } from '../../api/files';
+import { deleteFile, reportFailedUpload } from '../../api/files';
 import { withTries } from '../../api/tries';
 import { sendFile } from '../../api/uploads';
 import { t } from '../../i18n';
@@ -62,7 +63,7 @@ function startWaiting() {
   if (next && transfers.size < AT_ONCE) void run(next);
 }
 
-async function run({ id, file }: QueuedUpload) {
+async function run({ id, file, idempotencyKey }: QueuedUpload) {
   const transfer = new AbortController();
   const { signal } = transfer;
   transfers.set(id, transfer);
@@ -77,8 +78,10 @@ async function run({ id, file }: QueuedUpload) {
     transfers.delete(id);
     changeUpload(id, { failure: reason });
     showToast(t('files.failedNamed', { name: file.name, reason }), { isError: true });
-    // This makes the notification. If it is lost, the server does the same after a silence.
-    await markUploadFailed(id).catch(() => undefined);
+    // This makes the notification.
+    const reportKey = randomUUID();
+    const report = () => reportFailedUpload(idempotencyKey, reportKey);
+    await withTries(report, session.signal).catch(() => undefined);
   }
 }
 

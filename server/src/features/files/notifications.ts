@@ -1,13 +1,22 @@
 import { byId, defineNotifications, gone, refIdsOf } from '../notifications';
 import { ownFiles } from './access';
 
-export const aboutUpload = defineNotifications<{ kind: 'upload_failed' }>('upload', {
+interface News {
+  kind: 'upload_failed';
+  /** The server had no file for it, so only the device knows its name. */
+  neverBegan?: true;
+}
+
+export const aboutUpload = defineNotifications<News>('upload', {
   home: '/drive',
   async describe(scope, rows) {
     const files = byId(await ownFiles(scope).where('id', 'in', refIdsOf(rows)).execute());
-    return ({ refId }) => {
+    return ({ refId, neverBegan }) => {
       const title = 'An upload failed';
       const file = files.get(refId);
+      if (!file && neverBegan) {
+        return { title, body: 'Resume it in Drive, on the device that has it.', link: '/drive' };
+      }
       if (!file) return gone(title);
       const link = file.folderId ? `/drive/${file.folderId}` : '/drive';
       return { title, body: `Resume “${file.name}” in Drive.`, link };

@@ -5,6 +5,7 @@ import { changeFile, deleteFile, listDrive } from './drive';
 import { changeFolder, createFolder, deleteFolder, findFolder, toFolder } from './folders';
 import { ensurePreview } from './previews';
 import { toFile } from './tables';
+import { reportFailure } from './uploadState';
 import { answerTus, createUpload } from './uploads';
 
 const uploadRoutes = [
@@ -12,6 +13,7 @@ const uploadRoutes = [
   route('POST /files', createUpload),
   route('HEAD /files/uploads/:id', answerTus),
   route('PATCH /files/uploads/:id', answerTus),
+  writeRoute('POST /files/failures', (work, { body }) => reportFailure(work, body.key)),
 ];
 
 const fileRoutes = [

@@ -1,4 +1,4 @@
-import { MAX_UPLOAD_FAILURES } from '@groupware/core/files';
+import { MAX_UPLOAD_FAILURES, uploadId } from '@groupware/core/files';
 import type { UploadMetadata } from '@groupware/core/files';
 import { DAY, HOUR } from '@groupware/core/time';
 import { defineJob } from '../../platform/jobs/define';
@@ -88,7 +88,16 @@ export async function markFailed(work: Work, id: string) {
     .executeTakeFirst();
   if (!file || file.place === 'deleted') return;
   markDriveStale(work, file.ownerId);
-  // With no actor, since it is the owner's device that reports it, and the owner must still be told.
-  const unattended = { ...work, actor: undefined };
-  await aboutUpload.notify(unattended, [file.ownerId], { kind: 'upload_failed', refId: id });
+  await tellOfFailure(work, file.ownerId, { refId: id });
 }
+
+export async function reportFailure(work: Acting<Work>, key: string) {
+  const id = uploadId(work.actor.id, key);
+  const begun = await work.db.selectFrom('files').select('id').where('id', '=', id).execute();
+  if (begun.length > 0) await markFailed(work, id);
+  else await tellOfFailure(work, work.actor.id, { refId: id, neverBegan: true });
+}
+
+/** With no actor, since it is the owner's device that reports it, and the owner must still be told. */
+const tellOfFailure = (work: Work, ownerId: string, facts: { refId: string; neverBegan?: true }) =>
+  aboutUpload.notify({ ...work, actor: undefined }, [ownerId], { kind: 'upload_failed', ...facts });

@@ -22,6 +22,7 @@ export async function* uploading({ worker }) {
     body: { name: 'Meetings', parentId: null },
   });
   yield ask(worker, 'OPTIONS /files');
+  yield ask(worker, 'POST /files/failures', { body: { key: 'never-sent' } });
   const started = yield ask(worker, 'POST /files', {
     headers: uploadHeaders(body.length, { filename: 'minutes.txt', folderId }),
   });
