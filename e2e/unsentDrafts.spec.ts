@@ -96,6 +96,37 @@ test('an old edit does not replace what another device has saved', async ({ serv
     ]);
 });
 
+test('an edit of a post, community or document meets a newer version with a choice', async ({
+  server,
+  phone,
+}) => {
+  const { admin } = await server.company();
+  const club = await admin.post('/communities', { name: 'First' });
+  const post = await admin.post('/posts', { communityId: club.id, body: 'First' });
+  const doc = await admin.post('/approvals', { title: 'First' });
+  const page = await phone(admin, '/');
+  for (const [path, opening, label, name] of [
+    [`/posts/${post.id}`, ['More for the post', 'Edit'], 'Text', 'body'],
+    [`/communities/${club.id}`, ['More for this community', 'Edit'], 'Name', 'name'],
+    [`/approvals/${doc.id}`, ['Edit'], 'Title', 'title'],
+  ]) {
+    await page.goto(`${server.url}/app${path}`);
+    for (const step of opening) await button(page, step).click();
+    await fill(page, { [label]: 'Mine' });
+    const slow = await holdCalls(page, `PATCH ${path}`);
+    await button(sheet(page), 'Save').click();
+    await slow.held;
+    await admin.patch(path, { [name]: 'Newer' });
+    slow.release();
+    await expect(text(sheet(page), /^Newer/)).toBeVisible();
+    await scene(page, `unsent-newer-${name}`);
+    expect((await admin.get(path))[name]).toBe('Newer');
+    await button(sheet(page), 'Apply my changes to it').click();
+    await button(sheet(page), 'Save').click();
+    await expect.poll(async () => (await admin.get(path))[name]).toBe('Mine');
+  }
+});
+
 test('a slow comment leaves the next one alone, and a failed one comes back', async ({
   server,
   phone,

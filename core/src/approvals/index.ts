@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { pageFields } from '../api';
 import type { PersonRef } from '../people';
 import type { Instant } from '../time';
-import { choice, filledText, id, listOf, shape, text } from '../validation';
+import { asLastSeen, choice, filledText, id, listOf, shape, text } from '../validation';
 
 export type ApprovalState = 'draft' | 'in_review' | 'approved' | 'rejected' | 'withdrawn';
 
@@ -54,7 +54,10 @@ export const newApprovalSchema = shape({
 });
 export type NewApproval = InferType<typeof newApprovalSchema>;
 
-export const approvalChangesSchema = shape(documentFields);
+export const approvalChangesSchema = shape({
+  ...documentFields,
+  expected: asLastSeen(documentFields),
+});
 export type ApprovalChanges = InferType<typeof approvalChangesSchema>;
 
 export const approvalDecisionSchema = shape({
@@ -68,3 +71,14 @@ export type ApprovalView = (typeof APPROVAL_VIEWS)[number];
 
 export const approvalQuerySchema = shape({ ...pageFields, view: choice(APPROVAL_VIEWS) });
 export type ApprovalQuery = InferType<typeof approvalQuerySchema>;
+
+/** What a document's form holds. */
+export const contentOf = (doc: {
+  title: string;
+  body: string;
+  steps: { approverId: string }[];
+}) => ({
+  title: doc.title,
+  body: doc.body,
+  approverIds: [...new Set(doc.steps.map(({ approverId }) => approverId))],
+});

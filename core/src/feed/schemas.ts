@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
 import { attachmentIds } from '../files';
-import { choice, filledText, id, listOf, shape, text } from '../validation';
+import { asLastSeen, choice, filledText, id, listOf, shape, text } from '../validation';
 import { MEMBER_STATES } from './records';
 
 export const MAX_POST_LENGTH = 10_000;
@@ -18,7 +18,10 @@ export const newCommunitySchema = shape({
 });
 export type NewCommunity = InferType<typeof newCommunitySchema>;
 
-export const communityChangesSchema = shape(communityFields);
+export const communityChangesSchema = shape({
+  ...communityFields,
+  expected: asLastSeen(communityFields),
+});
 export type CommunityChanges = InferType<typeof communityChangesSchema>;
 
 export const communityQuerySchema = shape({ ...pageFields, view: choice(['all', 'mine']) });
@@ -34,16 +37,13 @@ export type MemberQuery = InferType<typeof memberQuerySchema>;
 export const joinDecisionSchema = shape({ decision: choice(['approved', 'rejected']).required() });
 export type JoinDecision = InferType<typeof joinDecisionSchema>['decision'];
 
-const postFields = {
-  body: text(MAX_POST_LENGTH),
-  attachmentIds: attachmentIds(),
-  mentions: mentions(),
-};
+const postContent = { body: text(MAX_POST_LENGTH), attachmentIds: attachmentIds() };
+const postFields = { ...postContent, mentions: mentions() };
 
 export const newPostSchema = shape({ ...postFields, communityId: id().required() });
 export type NewPost = InferType<typeof newPostSchema>;
 
-export const postChangesSchema = shape(postFields);
+export const postChangesSchema = shape({ ...postFields, expected: asLastSeen(postContent) });
 export type PostChanges = InferType<typeof postChangesSchema>;
 
 export const postPreviewSchema = shape({ body: postFields.body.defined() });

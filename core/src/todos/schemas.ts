@@ -1,6 +1,17 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
-import { choice, day, filledText, flag, id, listOf, shape, text, wholeNumber } from '../validation';
+import {
+  asLastSeen,
+  choice,
+  day,
+  filledText,
+  flag,
+  id,
+  listOf,
+  shape,
+  text,
+  wholeNumber,
+} from '../validation';
 import { fieldTraits, stepTitle, TODO_FIELDS } from './fields';
 import { SOURCE_KINDS } from './links';
 import { PRIORITIES, TODO_LIMITS as LIMITS, TODO_STATUSES, TODO_VIEWS } from './records';
@@ -32,8 +43,7 @@ const changeableFields = { ...editableFields, status: choice(TODO_STATUSES) };
 
 export const todoChangesSchema = shape({
   ...changeableFields,
-  /** Fields as the caller last saw them. */
-  expected: shape(changeableFields).optional().default(undefined),
+  expected: asLastSeen(changeableFields),
 });
 export type TodoChanges = InferType<typeof todoChangesSchema>;
 export type TodoEdits = Partial<Omit<NewTodo, 'source'>>;

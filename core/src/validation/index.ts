@@ -75,3 +75,7 @@ export const shape = <Fields extends ObjectShape>(fields: Fields) =>
     .exact(({ properties }: { properties: string }) => `Unknown field: ${properties}.`)
     .strict()
     .required('Send a JSON object.');
+
+/** For a change's `expected`: these fields as its sender last saw them. */
+export const asLastSeen = <Fields extends ObjectShape>(fields: Fields) =>
+  shape(fields).optional().default(undefined);

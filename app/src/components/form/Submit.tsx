@@ -7,6 +7,7 @@ import { Column } from '../Layout';
 import { Callout } from '../Callout';
 import { confirm } from '../overlays/prompts';
 import { BottomSheet } from '../overlays/BottomSheet';
+import { Text } from '../Text';
 import { DraftStatus } from './DraftStatus';
 
 interface Props<Values extends FieldValues> {
@@ -29,6 +30,8 @@ export function Submit<Values extends FieldValues>({
 
 interface FormSheetProps<Values extends FieldValues> extends Props<Values>, PropsWithChildren {
   title: string;
+  /** What the record says now, to show if it has changed under the form. */
+  savedText?: string;
   onClose: () => unknown;
 }
 
@@ -37,6 +40,7 @@ export function FormSheet<Values extends FieldValues>({
   form,
   label,
   title,
+  savedText,
   onClose,
   children,
 }: FormSheetProps<Values>) {
@@ -51,7 +55,7 @@ export function FormSheet<Values extends FieldValues>({
   }
   return (
     <BottomSheet title={title} onClose={close} footer={<Submit form={form} label={label} />}>
-      <DraftStatus draft={form.draft} />
+      <DraftStatus draft={form.draft}>{!!savedText && <Text>{savedText}</Text>}</DraftStatus>
       {children}
     </BottomSheet>
   );

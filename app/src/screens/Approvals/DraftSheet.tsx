@@ -1,7 +1,7 @@
 import type { ApprovalDoc, NewApproval } from '@groupware/core/approvals';
-import { newApprovalSchema } from '@groupware/core/approvals';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { changeDraft, createDraft } from '../../api/approvals';
+import { contentOf, newApprovalSchema } from '@groupware/core/approvals';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { approvalQuery, changeDraft, createDraft } from '../../api/approvals';
 import { itemsOf } from '../../api/paged';
 import { peopleQuery } from '../../api/people';
 import { PeopleField } from '../../components/form/PeopleFields';
@@ -19,14 +19,18 @@ export interface DraftSheetProps {
   close: (saved?: ApprovalDoc) => void;
 }
 
-export function DraftSheet({ content, id, close }: DraftSheetProps) {
+export function DraftSheet({ content: opened, id, close }: DraftSheetProps) {
+  const { data: saved } = useQuery({ ...approvalQuery(id ?? ''), enabled: id !== undefined });
+  const content = saved ? contentOf(saved) : opened;
   const { user } = useIdentity();
   const worksAlone = itemsOf(useInfiniteQuery(peopleQuery({})).data).length === 1;
   const form = useServerForm({
     schema: newApprovalSchema,
     defaultValues: content,
     send: (values, key) =>
-      id ? changeDraft(id, changesFrom(content, values)) : createDraft(values, key),
+      id
+        ? changeDraft(id, { ...changesFrom(content, values), expected: content })
+        : createDraft(values, key),
     refreshes: ['approvals'],
     onSaved: close,
     draft: `approval/${id ?? `new/${content.title}`}`,
@@ -37,6 +41,7 @@ export function DraftSheet({ content, id, close }: DraftSheetProps) {
       form={form}
       title={t(id ? 'approvals.editDraft' : 'approvals.new')}
       label={t('approvals.saveDraft')}
+      savedText={`${content.title}\n${content.body ?? ''}`}
       onClose={close}
     >
       <TextField form={form} name="title" label={t('approvals.titleField')} />

@@ -1,4 +1,5 @@
 import type { ApprovalDoc } from '@groupware/core/approvals';
+import { contentOf } from '@groupware/core/approvals';
 import { useNavigation } from '@react-navigation/native';
 import { present } from '../../stores/overlays';
 import { showMenu } from '../../components/overlays/prompts';
@@ -13,12 +14,6 @@ const TEMPLATES = [
   { key: 'trip', icon: 'airplane-outline' },
   { key: 'overtime', icon: 'time-outline' },
 ] as const;
-
-const contentOf = ({ title, body, steps }: ApprovalDoc) => ({
-  title,
-  body,
-  approverIds: [...new Set(steps.map(({ approverId }) => approverId))],
-});
 
 /** The ways into the draft form. A saved draft opens as a document, ready to submit. */
 export function useDrafting() {

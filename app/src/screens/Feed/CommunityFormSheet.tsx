@@ -1,6 +1,7 @@
 import type { Community } from '@groupware/core/feed';
 import { newCommunitySchema } from '@groupware/core/feed';
-import { changeCommunity, createCommunity } from '../../api/feed';
+import { useQuery } from '@tanstack/react-query';
+import { changeCommunity, communityQuery, createCommunity } from '../../api/feed';
 import { AttachmentsField } from '../../components/attachments/AttachmentsField';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
@@ -17,13 +18,18 @@ interface Props {
   close: (community?: Community) => void;
 }
 
-function CommunityFormSheet({ community, close }: Props) {
+function CommunityFormSheet({ community: opened, close }: Props) {
+  const query = useQuery({ ...communityQuery(opened?.id ?? ''), enabled: opened !== undefined });
+  const community = query.data ?? opened;
   const { name = '', coverFileId = null } = community ?? {};
+  const start = { name, coverFileId };
   const form = useServerForm({
     schema: newCommunitySchema,
-    defaultValues: { name, coverFileId },
+    defaultValues: start,
     send: (values, key) =>
-      community ? changeCommunity(community.id, values) : createCommunity(values, key),
+      community
+        ? changeCommunity(community.id, { ...values, expected: start })
+        : createCommunity(values, key),
     refreshes: ['communities'],
     onSaved: close,
     draft: `community/${community?.id ?? 'new'}`,
@@ -31,7 +37,7 @@ function CommunityFormSheet({ community, close }: Props) {
   });
   const title = t(community ? 'feed.editCommunity' : 'feed.newCommunity');
   return (
-    <FormSheet form={form} title={title} onClose={close}>
+    <FormSheet form={form} title={title} savedText={name} onClose={close}>
       <TextField form={form} name="name" label={t('feed.name')} autoFocus={!community} />
       <AttachmentsField form={form} name="coverFileId" label={t('feed.cover')} photo />
     </FormSheet>

@@ -2,7 +2,7 @@ import type { PostSummary } from '@groupware/core/feed';
 import { newPostSchema } from '@groupware/core/feed';
 import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
-import { changePost, createPost, myCommunitiesQuery } from '../../api/feed';
+import { changePost, createPost, myCommunitiesQuery, postQuery } from '../../api/feed';
 import { AttachmentsField } from '../../components/attachments/AttachmentsField';
 import { SelectField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/Submit';
@@ -32,19 +32,20 @@ interface Props {
   close: (post?: PostSummary) => void;
 }
 
-function PostFormSheet({ post, communityId, close }: Props) {
+function PostFormSheet({ post: opened, communityId, close }: Props) {
+  const query = useQuery({ ...postQuery(opened?.id ?? ''), enabled: opened !== undefined });
+  const post = query.data ?? opened;
+  const start = { body: post?.body ?? '', attachmentIds: post?.attachmentIds ?? [] };
   const { data: communities = [] } = useQuery(myCommunitiesQuery);
   const generalId = communities.find(({ isGeneral }) => isGeneral)?.id ?? '';
   const form = useServerForm({
     schema: formSchema,
-    defaultValues: {
-      communityId: communityId || generalId,
-      body: post?.body ?? '',
-      attachmentIds: post?.attachmentIds ?? [],
-    },
+    defaultValues: { communityId: communityId || generalId, ...start },
     send({ communityId, picked, ...typed }, key) {
       const content = { ...typed, mentions: stillNamed(typed.body, picked) };
-      return post ? changePost(post.id, content) : createPost({ ...content, communityId }, key);
+      return post
+        ? changePost(post.id, { ...content, expected: start })
+        : createPost({ ...content, communityId }, key);
     },
     refreshes: ['posts'],
     onSaved: close,
@@ -58,6 +59,7 @@ function PostFormSheet({ post, communityId, close }: Props) {
       form={form}
       title={t(post ? 'feed.editPost' : 'feed.newPost')}
       label={t(post ? 'common.save' : 'feed.publish')}
+      savedText={start.body}
       onClose={close}
     >
       {!post && (

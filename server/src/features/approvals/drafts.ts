@@ -1,5 +1,7 @@
 import type { ApprovalChanges, NewApproval } from '@groupware/core/approvals';
+import { contentOf } from '@groupware/core/approvals';
 import { conflict, forbidden, invalidField } from '../../platform/errors';
+import { requireAsExpected } from '../../platform/expected';
 import { newId } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
@@ -25,6 +27,7 @@ export async function createDraft(work: Acting<Work>, details: NewApproval) {
 
 export async function changeDraft(work: Acting<Work>, id: string, changes: ApprovalChanges) {
   const draft = await draftForUpdate(work, id);
+  requireAsExpected(contentOf(draft), changes, 'This draft was changed on another device.');
   const { title = draft.title, body = draft.body, approverIds } = changes;
   const steps = approverIds ? await lineOf(work, approverIds) : draft.steps;
   return saveDoc(work, { ...draft, title: title.trim(), body, steps });

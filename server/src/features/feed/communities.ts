@@ -10,6 +10,7 @@ import { fold, tidyName } from '@groupware/core/text';
 import { bit } from '../../platform/database';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { invalidField, refused } from '../../platform/errors';
+import { requireAsExpected } from '../../platform/expected';
 import { newId } from '../../platform/ids';
 import { markStaleForWorkspace } from '../../platform/sockets/signals';
 import type { Acting, Scope, Work } from '../../platform/work';
@@ -129,6 +130,10 @@ export async function changeCommunity(work: Acting<Work>, id: string, changes: C
   await lockWorkspace(work, work.actor.workspaceId);
   const community = await communityForUpdate(work, id);
   requireManager(work.actor, community);
+  if (changes.expected) {
+    const current = await readCommunity(work, id);
+    requireAsExpected(current, changes, 'Someone has just changed this community.');
+  }
   if (changes.coverFileId !== undefined) await setCover(work, id, changes.coverFileId);
   if (changes.name) {
     // Twins from 0.1.0 may keep their name.

@@ -3,6 +3,7 @@ import { excerpt, fold } from '@groupware/core/text';
 import { toInstant, toInstantOrNull } from '@groupware/core/time';
 import { mapPage } from '../../platform/database/paging';
 import { forbidden, invalidField } from '../../platform/errors';
+import { requireAsExpected } from '../../platform/expected';
 import { newId } from '../../platform/ids';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { rewordNotifications } from '../notifications';
@@ -93,6 +94,13 @@ export async function createPost(work: Acting<Work>, { communityId, ...content }
 export async function changePost(work: Acting<Work>, id: string, changes: PostChanges) {
   const post = await postForUpdate(work, id);
   if (!rightsOver(work.actor, post).edit) throw forbidden('Only its author can edit a post.');
+  if (changes.expected) {
+    requireAsExpected(
+      await readPost(work, id),
+      changes,
+      'This post was changed on another device.',
+    );
+  }
   await rewordNotifications(work, [id]);
   const content = await takeContent(work, post, changes);
   await work.db
