@@ -8,8 +8,9 @@ export interface Toast {
   action?: { label: string; onPress: () => unknown };
 }
 
-/** A control at the foot of the screen. */
+/** What toasts keep clear of, and how far it reaches in from its edge of the screen. */
 interface Obstacle {
+  edge: 'top' | 'bottom';
   height: number;
 }
 
@@ -22,9 +23,8 @@ export const useToast = create<{ toast: Toast | null; obstacles: Obstacle[] }>((
   obstacles: [],
 }));
 
-/** Keeps toasts above this height, and gives the function that lowers them again. */
-export function raiseToasts(height: number) {
-  const obstacle = { height };
+/** Gives the function that takes it away again. One at the top brings toasts up there. */
+export function addObstacle(obstacle: Obstacle) {
   useToast.setState(({ obstacles }) => ({ obstacles: [...obstacles, obstacle] }));
   return () =>
     useToast.setState(({ obstacles }) => ({

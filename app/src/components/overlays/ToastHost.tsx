@@ -16,17 +16,20 @@ interface Props {
 }
 
 /**
- * A toast stands above the controls at the foot of the screen, or at the top when a sheet is open.
- * It appears in place: on its way in, it would pass over them and take their taps.
+ * A toast stands above the controls at the foot of the screen, or at the top when a sheet is open
+ * or the screen asks. It appears in place: on its way in, it would take those controls' taps.
  */
 export function ToastHost({ isInFront, overSheet }: Props) {
   const styles = useStyles();
   const { toast, obstacles } = useToast();
   const { top, bottom } = useSafeAreaInsets();
+  const header = obstacles.find(({ edge }) => edge === 'top');
+  const ceiling = overSheet ? top : header?.height;
   const clearance = Math.max(foot.createButton, ...obstacles.map(({ height }) => height));
-  const place = overSheet
-    ? { marginTop: top + space.sm, marginBottom: 'auto' as const }
-    : { marginBottom: bottom + clearance + space.sm };
+  const place =
+    ceiling === undefined
+      ? { marginBottom: bottom + clearance + space.sm }
+      : { marginTop: ceiling + space.sm, marginBottom: 'auto' as const };
   // Mounted even when it is empty, so that it hears the keyboard open.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.toastStage}>

@@ -8,6 +8,7 @@ import { Dock } from '../../components/Dock';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { useHeader } from '../../hooks/useHeader';
+import { useToastsAtTop } from '../../hooks/useToastsAtTop';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
 import { RoomListBar } from '../Todos';
@@ -41,6 +42,7 @@ export function RoomScreen({ route }: ScreenProps<'Room'>) {
 
 function Conversation(props: { room: RoomDetail; isRoomSettled: boolean; link: RoomLink }) {
   const { room } = props;
+  useToastsAtTop();
   const composer = useRef<ComposerHandle>(null);
   const replyTo = useCallback(({ id }: MessageExcerpt) => composer.current?.replyTo(id), []);
   return (
