@@ -2,7 +2,7 @@ import { groupOf, say } from '../server/test/chat/talk';
 import { generalOf } from '../server/test/feed/steps';
 import { approvedLeave, leaveOn, newTeam } from '../server/test/hr/team';
 import { button, choice, expect, field, fill, scene, sheet, test, text } from './support';
-import { bubble, fromMenu } from './support/chat';
+import { bubble, fromMenu, launchRoom } from './support/chat';
 import { workplace } from './support/workplace';
 
 const AWAY = 'Omar Haddad is away 15–19 March';
@@ -64,6 +64,14 @@ test('quick add, the form, moving and assigning warn, and offer the day before',
   await scene(page, 'warning-move');
   await button(sheet(page), 'Move').click();
   await expect.poll(given).toMatchObject({ 'Count stock': '2027-03-15' });
+
+  const early = { title: 'Book the hall', due: '2027-04-20', remindBeforeMin: 7 * 24 * 60 };
+  const { id } = await manager.post('/todos', early);
+  await page.goto(`${server.url}/app/todos/${id}`);
+  await button(page, /20 Apr Due/).click();
+  await button(page, /Tomorrow Past/).click();
+  await expect(text(page, 'Its reminder would already be past')).toBeVisible();
+  await scene(page, 'warning-reminder');
 });
 
 test('the leave form lists what falls due, to move or ask about there', async ({
@@ -128,6 +136,18 @@ test('a message becomes a to-do that links back for the room alone', async ({ se
   expect(await (await answered).json()).toEqual({ source: null });
   await expect(text(outsider, 'Given by')).toBeVisible();
   await expect(button(outsider, 'Open the chat')).toHaveCount(0);
+});
+
+test('a toast in a room leaves the last message in view', async ({ server, phone }) => {
+  const { ada, ben, room, path } = await launchRoom(server);
+  for (let line = 1; line <= 20; line++) await say(ben, room, `Line ${line}`);
+  const page = await phone(ada, path);
+  await fromMenu(page, button(page, 'Message menu').first(), 'Make a to-do');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Title')).toBeHidden();
+  const toast = await page.getByRole('status').filter({ hasText: 'To-do added' }).boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await bubble(page, 'Line 19').boundingBox()).y);
+  await scene(page, 'toast-in-room');
 });
 
 test('a mail gives its subject and nothing else', async ({ server, phone }) => {

@@ -14,6 +14,7 @@ import {
   text,
 } from './support';
 import { chooseFile } from './support/files';
+import { holdAnswers } from './support/link';
 
 const day = (offset) => addDays(wallClock(Date.now(), 'Europe/London').day, offset);
 const titles = async (member, query = '') =>
@@ -125,7 +126,24 @@ test('quick add shows chips, gives words back, stays open and takes a pasted lis
   await expect(button(page, 'Repeat: Every 2 weeks on Thu')).toBeVisible();
   await field(page, 'New label').fill('reports');
   await scene(page, 'form');
+  await fill(page, { Notes: 'For the board' });
+  await button(sheet(page), 'Close').click();
+  await line.fill('Something else tomorrow !high');
+  await button(page, 'Open the full form').click();
+  await expect(field(page, 'Title')).toHaveValue('Something else');
+  await button(sheet(page), 'Show').click();
+  await expect(field(page, 'Title')).toHaveValue('Weekly report');
+  await page.reload();
+  await button(page, 'New to-do').click();
+  await line.fill('Weekly report');
+  await button(page, 'Open the full form').click();
+  await expect(field(page, 'Notes')).toHaveValue('For the board');
+  await scene(page, 'form-restored');
+  const slow = await holdAnswers(page, 'POST /todos');
   await button(page, 'Save').click();
+  await slow.held;
+  await button(sheet(page), 'Close').click();
+  slow.release();
   await expect(line).toHaveValue('');
   expect(await ada.list('/todos?label=reports')).toMatchObject([
     { title: 'Weekly report', repeat: { rule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=TH' } },

@@ -34,6 +34,7 @@ export class DraftBinding<Values extends FieldValues> {
   constructor(
     private readonly form: Form<Values>,
     private readonly name: string,
+    private readonly isPrefilled: boolean,
   ) {}
 
   private get id() {
@@ -127,7 +128,9 @@ export class DraftBinding<Values extends FieldValues> {
   }
 
   private takeWaiting() {
-    const [draft] = waitingDrafts(this.name);
+    const draft = waitingDrafts(this.name).find(
+      ({ base = {} }) => !this.isPrefilled || areAlike(base, this.start),
+    );
     if (draft) this.shown.setState({ id: draft.id, isRestored: true });
     else if (this.shown.getState().isRestored) this.shown.setState(blank());
     return draft;

@@ -10,6 +10,8 @@ export interface DraftOptions {
   draft?: string;
   /** The form starts from a record, and offers a choice if that has changed under its draft. */
   editsRecord?: boolean;
+  /** The form starts from something just typed, which only a draft with that start may replace. */
+  isPrefilled?: boolean;
 }
 
 export type FormDraft = NonNullable<ReturnType<typeof useDraft<FieldValues>>>;
@@ -20,11 +22,11 @@ const subscribeToNothing = () => () => undefined;
 export function useDraft<Values extends FieldValues>(
   { getValues, reset, subscribe }: UseFormReturn<Values>,
   start: Values,
-  { draft: name = '', editsRecord = false }: DraftOptions,
+  { draft: name = '', editsRecord = false, isPrefilled = false }: DraftOptions,
 ) {
   const binding = useMemo(
-    () => (name ? new DraftBinding({ getValues, reset, subscribe }, name) : undefined),
-    [getValues, reset, subscribe, name],
+    () => (name ? new DraftBinding({ getValues, reset, subscribe }, name, isPrefilled) : undefined),
+    [getValues, reset, subscribe, name, isPrefilled],
   );
   const startJson = JSON.stringify(start);
   useEffect(() => binding?.startFrom(JSON.parse(startJson) as Values), [binding, startJson]);
@@ -38,11 +40,14 @@ export function useDraft<Values extends FieldValues>(
       const sending = all.drafts.filter(({ id }) => all.sendingIds.includes(id));
       const waiting = waitingDrafts(name, all);
       const own = waiting.find(({ id }) => id === shown?.id);
-      const hasMoved = own && !areAlike(own.base ?? {}, start) && !areAlike(own.values, start);
+      const beganElsewhere = own !== undefined && !areAlike(own.base ?? {}, start);
+      const hasMoved = beganElsewhere && !areAlike(own.values, start);
       return {
         isRestored: Boolean(shown?.isRestored),
+        /** The draft was begun from another start than the form has now. */
+        beganElsewhere,
         /** The record has changed since this draft was begun. */
-        isOutdated: editsRecord && Boolean(hasMoved),
+        isOutdated: editsRecord && hasMoved,
         mayHaveArrived: own?.attempt !== undefined,
         isEarlierOnItsWay: sending.some((draft) => draft.name === name && draft.id !== shown?.id),
         hasOthers: waiting.some((draft) => draft !== own),

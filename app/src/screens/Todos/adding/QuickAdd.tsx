@@ -38,8 +38,8 @@ export function QuickAdd({
   ...place
 }: Props) {
   const styles = useStyles();
-  const { text, setText, readings, readAsOne, doubts, context, outcome, add, tap, discard } =
-    useQuickAdd(place);
+  const box = useQuickAdd(place);
+  const { text, setText, readings, doubts, context, outcome, add, tap, discard } = box;
   const count = readings.length;
   const only = count === 1 ? readings[0] : undefined;
   const chips = only?.chips ?? [];
@@ -49,9 +49,8 @@ export function QuickAdd({
     only && !only.todo.repeat ? (day: Day) => setText(withDay(text, only, day)) : undefined;
   const status = statusOf(outcome, doubts, chips);
 
-  async function openFullForm() {
-    if (await openNewForm(count > 0 || place.listId ? readAsOne() : undefined)) setText('');
-  }
+  const openFullForm = () =>
+    openNewForm(count > 0 || place.listId ? box.readAsOne() : undefined, box.dropText);
 
   return (
     <Dock>

@@ -93,6 +93,10 @@ export function useQuickAdd(place: Place) {
       changeBox(id, { text: typed, ...(typed === '' && { refused: [] }) });
       setOutcome(undefined);
     },
+    /** Empties the box of the text that it holds now, but not of any typed by the time it is called. */
+    dropText: () => {
+      if (readBox(id).text === text) changeBox(id, { text: '', refused: [] });
+    },
     tap({ keys }: Chip) {
       const others = refused.filter((key) => !keys.includes(key));
       // Only an offer can be tapped twice: any other chip is gone after the first tap.

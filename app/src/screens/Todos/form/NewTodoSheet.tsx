@@ -11,19 +11,42 @@ import { formSchema } from './editing';
 import type { TodoFormValues } from './editing';
 import { TodoFields } from './TodoFields';
 
-/** Resolves to the to-do once it is saved. */
-export const openNewForm = (start?: NewTodo) =>
-  present<Todo>((close) => <NewTodoSheet start={start} close={close} />);
+/** Every field that a start can fill, so that none of one start shows in the draft of another. */
+const BLANK = {
+  title: '',
+  notes: null,
+  due: null,
+  dueTime: null,
+  repeat: null,
+  priority: null,
+  labels: [],
+  listId: null,
+  sectionId: null,
+} satisfies NewTodo;
 
-function NewTodoSheet({ start, close }: { start?: NewTodo; close: (saved?: Todo) => void }) {
+interface Props {
+  start?: NewTodo;
+  /** Runs once `start` has become a to-do, even if the sheet was closed meanwhile. */
+  onUsed?: () => void;
+  close: (saved?: Todo) => void;
+}
+
+/** Resolves to the to-do once it is saved. */
+export const openNewForm = (start?: NewTodo, onUsed?: () => void) =>
+  present<Todo>((close) => <NewTodoSheet start={start} onUsed={onUsed} close={close} />);
+
+function NewTodoSheet({ start, onUsed, close }: Props) {
   const { user } = useIdentity();
   const form = useServerForm<TodoFormValues, Todo>({
     schema: formSchema,
-    defaultValues: { title: '', assigneeId: start?.listId ? null : user.id, ...start },
+    defaultValues: { ...BLANK, assigneeId: start?.listId ? null : user.id, ...start },
     send: (values, key) => createTodo({ ...values, timeZone: deviceTimeZone() }, key),
-    onSaved: close,
-    // A line from quick add must not be replaced by an older draft.
-    draft: start ? undefined : 'todo',
+    onSaved(saved): void {
+      if (!form.draft?.beganElsewhere) onUsed?.();
+      close(saved);
+    },
+    draft: start?.source ? `todo/from/${start.source.id}` : 'todo',
+    isPrefilled: start !== undefined && !start.source,
   });
   return (
     <FormSheet form={form} title={t('todos.quickAdd.open')} onClose={close}>

@@ -15,7 +15,8 @@ import { planOn } from './plans';
 type Moves = NonNullable<BulkChange['moves']>;
 
 /**
- * Asks only if a to-do would fall due on a holiday, in this person's leave or in the past.
+ * Asks only if a to-do would fall due on a holiday, in this person's leave or in the past, or
+ * if its reminder would never reach them.
  * Resolves to the moves to make with it, often none, or to undefined if the user thinks better of it.
  */
 export async function checkAssignment(

@@ -5,13 +5,14 @@ import { useQuery } from '@tanstack/react-query';
 import { warningsQuery } from '../../../api/todoWarnings';
 import { deviceTimeZone } from '../../../helpers/region';
 
-/** A to-do on a day of this device's calendar, at the time that it has. */
-export const planOn = (due: Day | null, { listId, assigneeId, dueAt }: Todo): Plan => ({
-  listId,
-  assigneeId,
+/** A to-do on a day of this device's calendar, with the time and reminder that it has. */
+export const planOn = (due: Day | null, todo: Todo): Plan => ({
+  listId: todo.listId,
+  assigneeId: todo.assigneeId,
   due,
-  dueTime: dueAt && localTime(new Date(dueAt)),
+  dueTime: todo.dueAt && localTime(new Date(todo.dueAt)),
   timeZone: deviceTimeZone(),
+  remindBeforeMin: todo.remindBeforeMin,
 });
 
 const hasDay = ({ due, repeat }: Plan) => (due ? isDay(due) : Boolean(repeat));
