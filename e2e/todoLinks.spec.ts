@@ -69,7 +69,7 @@ test('quick add, the form, moving and assigning warn, and offer the day before',
   const { id } = await manager.post('/todos', early);
   await page.goto(`${server.url}/app/todos/${id}`);
   await button(page, /20 Apr Due/).click();
-  await button(page, /Tomorrow Past/).click();
+  await button(page, /Tomorrow No reminder/).click();
   await expect(text(page, 'Its reminder would already be past')).toBeVisible();
   await scene(page, 'warning-reminder');
 });
@@ -139,13 +139,14 @@ test('a message becomes a to-do that links back for the room alone', async ({ se
 });
 
 test('a toast in a room leaves the last message in view', async ({ server, phone }) => {
-  const { ada, ben, room, path } = await launchRoom(server);
-  for (let line = 1; line <= 20; line++) await say(ben, room, `Line ${line}`);
+  const { ada, room, path } = await launchRoom(server);
+  for (let line = 1; line <= 20; line++) await say(ada, room, `Line ${line}`);
   const page = await phone(ada, path);
   await fromMenu(page, button(page, 'Message menu').first(), 'Make a to-do');
   await button(page, 'Save').click();
   await expect(field(page, 'Title')).toBeHidden();
   const toast = await page.getByRole('status').filter({ hasText: 'To-do added' }).boundingBox();
+  await expect(bubble(page, 'Line 20')).toBeInViewport();
   expect(toast.y + toast.height).toBeLessThan((await bubble(page, 'Line 19').boundingBox()).y);
   await scene(page, 'toast-in-room');
 });

@@ -137,7 +137,7 @@ export const todos = {
     meAway: 'You are away %{days}',
     past: { due: 'It would be overdue at once', reminder: 'Its reminder would already be past' },
     more: 'And %{count} more',
-    marks: { holiday: 'Holiday', away: 'Away', past: 'Past' },
+    marks: { holiday: 'Holiday', away: 'Away', due: 'Past', reminder: 'No reminder' },
     useDayBefore: 'Make it %{day}',
     assignTitle: 'Assign to %{name}?',
     assignAnyway: 'Assign anyway',

@@ -38,4 +38,4 @@ export function describeWarnings(warnings: PlanWarning[], viewerId: string) {
 
 /** A warning in one word. */
 export const markOf = ({ holiday, past }: PlanWarning) =>
-  t(`todos.warnings.marks.${holiday ? 'holiday' : past ? 'past' : 'away'}`);
+  t(`todos.warnings.marks.${holiday ? 'holiday' : (past ?? 'away')}`);
