@@ -54,6 +54,7 @@ export const TOUR = {
     '/attendance': [],
     '/attendance/months/:month': [],
     '/leave': ['Request leave'],
+    '/leave/away': [],
     '/payroll': [],
     '/payroll/mine/:paidMonth': [],
     '/appointments': [],
@@ -76,6 +77,7 @@ export const TOUR = {
   },
   'hana keeping records': {
     '/attendance': ['Company'],
+    '/attendance/present': [],
     '/attendance/people/:omar': ['Add a day'],
     '/leave': ['Company'],
     '/leave/people/:omar': ['Edit balance'],

@@ -18,3 +18,14 @@ test('an admin changes the working days, and renames and removes a holiday', asy
   await waitFor(() => expect(screen.queryByText('May Day')).toBeNull());
   expect((await admin.list('/holidays')).map(({ date }) => date.slice(5))).not.toContain('05-01');
 });
+
+test('a founder is led to the holidays, chooses a region and confirms them', async () => {
+  const { admin } = await newCompany({ country: 'GB' });
+  await launch(admin, '/invites');
+  await press(/^Check the public holidays/);
+  await press(/^Region/);
+  await press('England', 'checkbox');
+  await screen.findByText('Summer bank holiday');
+  await press('These are right');
+  expect(await admin.get('/workspace')).toMatchObject({ region: 'ENG' });
+});

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { addDays } from '@groupware/core/time';
+import { screen, waitFor } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
-import { leaveOn, newTeam, setDay } from '../../../server/test/hr/team';
+import { approvedLeave, leaveOn, newTeam, setDay } from '../../../server/test/hr/team';
+import { currentDay } from '../../src/i18n/format';
 import { goOffline, launch, newCompany, press, type } from '../support/app';
 
 const team = () => newTeam({ company: newCompany });
@@ -35,7 +37,7 @@ test('HR removes a day from someone’s month', async () => {
   await press(/8 h 30 min/);
   await press('Remove this day');
   await press('Delete');
-  await screen.findByText('Nothing here yet');
+  await screen.findByText('Removed days');
   expect(await omar.list('/attendance?month=2024-05')).toEqual([]);
 });
 
@@ -59,6 +61,47 @@ test('a manager opens waiting leave and rejects it with a comment', async () => 
   await press('Reject');
   await screen.findByText('Rejected');
   expect(await omar.list('/leave/requests')).toMatchObject([{ comment: 'Audit week' }]);
+});
+
+test('who else is off shows beside a request to decide, never with the type', async () => {
+  const { hr, manager, omar, colleague } = await team();
+  await approvedLeave(
+    colleague,
+    hr,
+    leaveOn(addDays(currentDay(), -7), addDays(currentDay(), 7), { type: 'sick' }),
+  );
+  await omar.post('/leave/requests', leaveOn(currentDay(), addDays(currentDay(), 6)));
+  await launch(manager, '/leave');
+  await screen.findByText('Also off then: Chen Wei');
+  await press(/Today: Chen Wei/);
+  await screen.findByText('Chen Wei');
+  expect(screen.queryByText(/Sick/)).toBeNull();
+});
+
+test('the calendar names who is off', async () => {
+  const { hr, omar, colleague } = await team();
+  await approvedLeave(colleague, hr, leaveOn(currentDay(), addDays(currentDay(), 6)));
+  await launch(omar, '/calendar');
+  expect(await screen.findByRole('button', { name: /Chen Wei.*On leave/ })).toBeTruthy();
+});
+
+test('HR stops sick leave from drawing on the balance', async () => {
+  const { hr } = await team();
+  await launch(hr, '/leave/company');
+  await press('Sick', 'checkbox');
+  await waitFor(async () =>
+    expect((await hr.get('/leave/settings')).drawsOnBalance).toEqual(['annual', 'other']),
+  );
+});
+
+test('an employee reads their own pay items, and cannot edit them', async () => {
+  const { hr, omar } = await team();
+  await hr.patch(`/pay-profiles/${omar.id}`, { baseMonthly: 2_200_000 });
+  await launch(omar, '/payroll');
+  await press('My pay items');
+  await screen.findByText('2,200,000');
+  await screen.findByText(/^Set by Hana Ito/);
+  expect(screen.queryByText('Edit pay items')).toBeNull();
 });
 
 test('a balance takes only numbers', async () => {

@@ -1,8 +1,8 @@
-import type { ClockIn, Correction } from '@groupware/core/attendance';
+import type { ClockIn, Correction, Proposal } from '@groupware/core/attendance';
 import type { Month } from '@groupware/core/months';
 import { MINUTE } from '@groupware/core/time';
 import { queryOptions } from '@tanstack/react-query';
-import { call } from './client';
+import { AS_FILE, call } from './client';
 import { pagedQuery } from './paged';
 import { SAVED_OFFLINE } from './queryClient';
 
@@ -21,6 +21,21 @@ export const attendanceMonthQuery = (month: Month, userId?: string) => ({
   ...(!userId && SAVED_OFFLINE),
 });
 
+export const monthTotalQuery = (month: Month, userId?: string) =>
+  queryOptions({
+    queryKey: ['attendance', 'total', month, userId],
+    queryFn: () => call('GET /attendance/total', { query: { month, userId } }),
+  });
+
+export const removedDaysQuery = (month: Month, userId?: string) =>
+  queryOptions({
+    queryKey: ['attendance', 'removed', month, userId],
+    queryFn: async () =>
+      (await call('GET /attendance/removed', { query: { month, userId } })).items,
+  });
+
+export const presentQuery = pagedQuery(['attendance', 'present'], 'GET /attendance/present');
+
 export const forgottenShiftsQuery = pagedQuery(
   ['attendance', 'forgotten'],
   'GET /attendance/forgotten',
@@ -36,3 +51,12 @@ export const correctDay = (correction: Correction, idempotencyKey: string) =>
   call('POST /attendance/corrections', { body: correction, idempotencyKey });
 
 export const deleteAttendance = (id: string) => call('DELETE /attendance/:id', { params: { id } });
+
+export const proposeClockOut = (id: string, proposal: Proposal) =>
+  call('POST /attendance/:id/proposal', { params: { id }, body: proposal });
+
+export const acceptProposal = (id: string, proposal: Proposal, idempotencyKey: string) =>
+  call('POST /attendance/:id/accept', { params: { id }, body: proposal, idempotencyKey });
+
+export const exportAttendance = (month: Month) =>
+  call('GET /attendance/export', { query: { month }, ...AS_FILE });

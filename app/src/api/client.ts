@@ -14,6 +14,9 @@ const client = create({ timeout: 20_000 });
 /** For a call that carries ten megabytes on a slow network. */
 export const FILE_TIMEOUT = 5 * MINUTE;
 
+/** For a call whose answer is a file to save. */
+export const AS_FILE = { responseType: 'arraybuffer', timeout: FILE_TIMEOUT } as const;
+
 /** Calls under way that may replace the token. */
 let tokenChange: Promise<unknown> = Promise.resolve();
 

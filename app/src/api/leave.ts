@@ -1,5 +1,6 @@
 import type {
   BalanceChanges,
+  DayRange,
   LeaveBalance,
   LeaveDecision,
   LeaveQuery,
@@ -9,7 +10,7 @@ import type {
 } from '@groupware/core/leave';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
-import { itemsOf, pagedQuery } from './paged';
+import { fetchAll, itemsOf, pagedQuery } from './paged';
 import type { Paged } from './paged';
 import { queryClient, SAVED_OFFLINE } from './queryClient';
 
@@ -39,6 +40,12 @@ export const waitingLeaveCountQuery = queryOptions({
   queryKey: ['leave', 'waiting'],
   queryFn: () => call('GET /leave/waiting'),
 });
+
+export const awayQuery = ({ start, end }: DayRange) =>
+  queryOptions({
+    queryKey: ['leave', 'away', start, end],
+    queryFn: () => fetchAll('GET /leave/away', { query: { from: start, to: end } }),
+  });
 
 export const leaveBalanceQuery = (userId: string, year: number) =>
   queryOptions({

@@ -3,11 +3,12 @@ import type {
   BaseChange,
   FlaggedPayslip,
   PayProfileChanges,
+  PayrollSettings,
   Payslip,
   PayslipQuery,
 } from '@groupware/core/payroll';
 import { queryOptions } from '@tanstack/react-query';
-import { call } from './client';
+import { AS_FILE, call } from './client';
 import { failedWith } from './errors';
 import { fetchAll, itemsOf, pagedQuery } from './paged';
 import type { Paged } from './paged';
@@ -69,6 +70,18 @@ export const payProfileQuery = (userId: string) =>
       }),
   });
 
+export const payHistoryQuery = (userId: string) =>
+  queryOptions({
+    ...ALWAYS_FETCHED,
+    queryKey: ['payroll', 'history', userId],
+    queryFn: () => call('GET /pay-profiles/:userId/history', { params: { userId } }),
+  });
+
+export const payrollSettingsQuery = queryOptions({
+  queryKey: ['payroll', 'settings'],
+  queryFn: () => call('GET /payroll/settings'),
+});
+
 export const payrollStatusQuery = queryOptions({
   ...SAVED_OFFLINE,
   queryKey: ['payroll', 'status'],
@@ -89,3 +102,17 @@ export const changeBase = (id: string, change: BaseChange) =>
 export const discardDraft = (id: string) => call('DELETE /payslips/:id', { params: { id } });
 
 export const reopenPayslip = (id: string) => call('POST /payslips/:id/reopen', { params: { id } });
+
+export const restoreDraft = (month: Month, userId: string) =>
+  call('POST /payroll/runs/:month/restore', { params: { month }, body: { userId } });
+
+export const writeOff = (id: string) => call('POST /payslips/:id/write-off', { params: { id } });
+
+export const changePayrollSettings = (settings: PayrollSettings) =>
+  call('PATCH /payroll/settings', { body: settings });
+
+export const exportPayroll = (month: Month) =>
+  call('GET /payroll/runs/:month/export', { params: { month }, ...AS_FILE });
+
+export const exportPayslip = (id: string) =>
+  call('GET /payslips/:id/file', { params: { id }, ...AS_FILE });

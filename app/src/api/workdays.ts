@@ -18,3 +18,9 @@ export const changeHoliday = (id: string, changes: HolidayChanges) =>
   call('PATCH /holidays/:id', { params: { id }, body: changes });
 
 export const removeHoliday = (id: string) => call('DELETE /holidays/:id', { params: { id } });
+
+export const regionsQuery = (country: string | null) =>
+  queryOptions({
+    queryKey: ['holidays', 'regions', country],
+    queryFn: () => fetchAll('GET /holidays/regions'),
+  });

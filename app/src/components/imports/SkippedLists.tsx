@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import type { TextKey } from '../../i18n';
 import { Column } from '../Layout';
 import { Text } from '../Text';
-import { LongSection } from './LongSection';
+import { LongSection } from '../LongSection';
 
 const NAMED_ROWS = 8;
 

@@ -15,6 +15,7 @@ export const common = {
   none: 'None',
   rename: 'Rename',
   retry: 'Try again',
+  showMore: 'Show more',
   save: 'Save',
   search: 'Search',
   undo: 'Undo',

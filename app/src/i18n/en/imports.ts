@@ -6,7 +6,6 @@ export const imports = {
   skippedValues: 'Values that do not fit (%{total})',
   rows: { one: 'Row %{numbers}', other: 'Rows %{numbers}' },
   manyRows: 'Rows %{numbers} and %{others} more',
-  showMore: 'Show more',
   ignoredColumns: 'These columns are not imported: %{names}.',
   sheet: 'Sheet',
   sheetHint: 'Only 1 of %{total} is read',

@@ -2,6 +2,13 @@ export const workdays = {
   title: 'Holidays',
   workingDays: 'Working days',
   workingDaysHint: 'Leave and repeating to-dos count these days, apart from holidays.',
+  region: 'Region',
+  nationwide: 'None: nationwide holidays only',
+  checkTitle: 'Check the public holidays',
+  checkHint: 'Choose your region, and confirm the days off',
+  check:
+    'Leave and pay count these as days off. Remove any that your company works, and add any that are missing.',
+  checked: 'These are right',
   new: 'New holiday',
   edit: 'Edit holiday',
   name: 'Name',
@@ -9,9 +16,8 @@ export const workdays = {
   own: 'Company',
   remove: 'Remove holiday',
   removeQuestion: 'Remove %{name}?',
-  removeHint: 'Leave that was already requested keeps its count of days.',
+  removeHint: 'Approved leave never costs more days than it was approved with.',
   removeConfirm: 'Remove',
   emptyHint: 'Add the company’s days off. Public holidays follow the workspace’s country.',
-  credit:
-    'Public holidays are from date-holidays, under CC BY-SA 4.0. Regional ones are not included.',
+  credit: 'Public holidays are from date-holidays, under CC BY-SA 4.0.',
 };

@@ -8,7 +8,7 @@ import { formatTimeOfDay } from '../../i18n/format';
 export function AttendanceTile() {
   const { navigate } = useNavigation();
   const record = useQuery(todayQuery).data?.record;
-  const since = record && !record.clockOut && formatTimeOfDay(record.inTime);
+  const since = record && !record.clockOut && !record.forgotten && formatTimeOfDay(record.inTime);
   return (
     <ServiceTile
       title={t('attendance.title')}

@@ -21,17 +21,28 @@ import { usePalette } from '../../styles/theme';
 import { useStyles } from './ClockCard.styles';
 import { useClockIn } from './useClockIn';
 
-const STATE_TONES = { notIn: 'muted', working: 'success', done: 'info' } as const;
+const STATE_TONES = {
+  notIn: 'muted',
+  working: 'success',
+  done: 'info',
+  forgotten: 'danger',
+} as const;
 
 export const ClockCard = () => (
   <Loaded query={useQuery(watchedTodayQuery)}>{(today) => <Clock {...today} />}</Loaded>
 );
 
-function Clock({ date, record }: AttendanceToday) {
+function stateOf(record: AttendanceToday['record']) {
+  if (!record) return 'notIn';
+  if (record.forgotten) return 'forgotten';
+  return record.clockOut ? 'done' : 'working';
+}
+
+function Clock({ date, record, mayClockIn }: AttendanceToday) {
   const { user, workspace } = useIdentity();
   const arrive = useClockIn();
   const depart = useAction((_: void, key) => clockOut(key), { refreshes: ['attendance'] });
-  const state = !record ? 'notIn' : record.clockOut ? 'done' : 'working';
+  const state = stateOf(record);
 
   async function askToClockOut() {
     const question = {
@@ -62,7 +73,7 @@ function Clock({ date, record }: AttendanceToday) {
           <ClockButton
             label={t('attendance.clockIn')}
             icon="log-in-outline"
-            ready={state === 'notIn'}
+            ready={mayClockIn}
             busy={arrive.busy}
             onPress={() => arrive.run()}
           />
@@ -74,6 +85,9 @@ function Clock({ date, record }: AttendanceToday) {
             onPress={askToClockOut}
           />
         </Row>
+        {state === 'working' && mayClockIn && (
+          <Callout tone="warning">{t('attendance.stillOpen')}</Callout>
+        )}
         {record?.outsideSite && (
           <Callout tone="warning">
             {t(record.lat === null ? 'attendance.noPositionNote' : 'attendance.outsideNote')}

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import { useClockIn } from './useClockIn';
 
-export const useMayClockIn = () => useQuery(watchedTodayQuery).data?.record === null;
+export const useMayClockIn = () => useQuery(watchedTodayQuery).data?.mayClockIn === true;
 
 /** Clocks in from outside Attendance. The row then goes, so a toast says how it went. */
 export function ClockInRow() {

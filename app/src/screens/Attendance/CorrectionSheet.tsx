@@ -1,6 +1,7 @@
-import type { AttendanceRecord } from '@groupware/core/attendance';
+import type { AttendanceRecord, Correction } from '@groupware/core/attendance';
 import { correctionSchema } from '@groupware/core/attendance';
 import { correctDay, deleteAttendance } from '../../api/attendance';
+import { failedWith } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/form/ChoiceFields';
 import { FormSheet } from '../../components/form/Submit';
@@ -13,12 +14,33 @@ import { useAction } from '../../hooks/useAction';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
+import { formatShift, isMeant } from './shiftTimes';
 
 const refreshes = ['attendance', 'payroll'] as const;
 
 /** Corrects a record, or without one adds a day. */
 export const openCorrection = (userId: string, record?: AttendanceRecord) =>
   present((close) => <CorrectionSheet userId={userId} record={record} close={() => close()} />);
+
+/** Gives nothing if a question was answered with no. */
+async function saveAfterAsking(correction: Correction, idempotencyKey: string) {
+  const { date, inTime, outTime } = correction;
+  if (!(await isMeant(date, inTime, outTime))) return undefined;
+  try {
+    return await correctDay(correction, idempotencyKey);
+  } catch (error) {
+    if (!failedWith(error, 'conflict') || !('current' in error.body)) throw error;
+    const question = {
+      title: t('attendance.replaceTitle', { day: formatDay(date) }),
+      message: t('attendance.replace', {
+        times: formatShift(error.body.current as AttendanceRecord),
+      }),
+      confirmLabel: t('attendance.replaceConfirm'),
+    };
+    if (!(await confirm(question))) return undefined;
+    return correctDay({ ...correction, onlyIfNew: false }, idempotencyKey);
+  }
+}
 
 interface Props {
   userId: string;
@@ -27,14 +49,15 @@ interface Props {
 }
 
 function CorrectionSheet({ userId, record, close }: Props) {
-  const { timeZone } = useIdentity().workspace;
+  const { workspace } = useIdentity();
+  const { timeZone } = record ?? workspace;
   const { date, inTime, outTime = null } = record ?? {};
   const form = useServerForm({
     schema: correctionSchema,
-    defaultValues: { userId, date, inTime, outTime, note: '' },
-    send: correctDay,
+    defaultValues: { userId, date, inTime, outTime, note: '', onlyIfNew: !record },
+    send: saveAfterAsking,
     refreshes,
-    onSaved: close,
+    onSaved: (saved) => saved && close(),
   });
   const remove = useAction(deleteAttendance, { refreshes, onDone: close });
 

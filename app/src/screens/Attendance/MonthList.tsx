@@ -9,6 +9,7 @@ import { PagedList } from '../../components/PagedList';
 import { MonthStepper } from '../../components/PeriodStepper';
 import { t } from '../../i18n';
 import { currentDay } from '../../i18n/format';
+import { MonthFacts } from './MonthFacts';
 import { RecordCard } from './RecordCard';
 
 interface Props {
@@ -32,6 +33,7 @@ export function MonthList({ userId, firstMonth, header }: Props) {
         <>
           {header}
           <MonthStepper value={month} onChange={choose} />
+          <MonthFacts month={month} userId={userId} />
         </>
       }
       empty={{ icon: 'time-outline', hint: t('attendance.emptyHint') }}

@@ -4,36 +4,52 @@ import { Chip } from '../../components/Chips';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
-import { formatDay, formatTimeOfDay } from '../../i18n/format';
+import { formatDay } from '../../i18n/format';
 import { formatMetres, formatMinutes } from '../../i18n/quantities';
 import { openCorrection } from './CorrectionSheet';
+import { EarlierLines } from './EarlierLines';
+import { ProposalButtons } from './Proposals';
+import { formatShift } from './shiftTimes';
 
 const POSITION_DIGITS = 4;
 
-function timesOf({ inTime, outTime }: AttendanceRecord) {
-  const from = formatTimeOfDay(inTime);
-  if (outTime === null) return t('attendance.rangeOpen', { from });
-  const range = outTime < inTime ? 'attendance.rangeOvernight' : 'attendance.range';
-  return t(range, { from, to: formatTimeOfDay(outTime) });
+interface Props {
+  record: AttendanceRecord;
+  named?: boolean;
 }
 
 /** One day. HR and admins tap it to correct it. */
-export function RecordCard({ record, named }: { record: AttendanceRecord; named?: boolean }) {
-  const { date, minutes, lat, lng, accuracy, correction } = record;
-  const mayCorrect = isStaff(useIdentity().user.role);
+export function RecordCard(props: Props) {
+  const { record } = props;
+  const summary = <Summary {...props} />;
+  return (
+    <Card flush>
+      {isStaff(useIdentity().user.role) ? (
+        <Touchable onPress={() => openCorrection(record.userId, record)}>{summary}</Touchable>
+      ) : (
+        summary
+      )}
+      {record.forgotten && <ProposalButtons record={record} />}
+    </Card>
+  );
+}
+
+function Summary({ record, named }: Props) {
+  const { date, inTime, minutes, lat, lng, accuracy, correction, proposedOutTime } = record;
   const position = lat !== null &&
     lng !== null && { lat: lat.toFixed(POSITION_DIGITS), lng: lng.toFixed(POSITION_DIGITS) };
   return (
-    <Card onPress={mayCorrect ? () => openCorrection(record.userId, record) : undefined}>
+    <Column padding="md" gap="sm">
       <Row>
         <Column grow>
           <Text variant="strong" numberOfLines={2}>
             {named ? record.user.name : formatDay(date)}
           </Text>
           <Text variant="small" color="muted">
-            {named ? `${formatDay(date)} · ${timesOf(record)}` : timesOf(record)}
+            {named ? `${formatDay(date)} · ${formatShift(record)}` : formatShift(record)}
           </Text>
         </Column>
         {minutes !== null && <Text variant="label">{formatMinutes(minutes)}</Text>}
@@ -55,11 +71,17 @@ export function RecordCard({ record, named }: { record: AttendanceRecord; named?
           )}
         </Row>
       )}
+      {proposedOutTime !== null && (
+        <Text variant="small">
+          {t('attendance.proposed', { times: formatShift({ inTime, outTime: proposedOutTime }) })}
+        </Text>
+      )}
       {correction && (
         <Text variant="caption" color="muted">
           {t('attendance.corrected', { name: correction.by.name, note: correction.note })}
         </Text>
       )}
-    </Card>
+      <EarlierLines earlier={record.earlier} />
+    </Column>
   );
 }

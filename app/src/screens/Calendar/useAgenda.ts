@@ -6,6 +6,7 @@ import { eventsQuery } from '../../api/calendar';
 import { holidaysQuery } from '../../api/workdays';
 import { t } from '../../i18n';
 import { formatTime } from '../../i18n/format';
+import { useAwayDays } from '../Leave';
 import { useDueTodos } from '../Todos';
 import type { AgendaSource, EntriesOn } from './agenda';
 import { describeSpan } from './eventText';
@@ -67,9 +68,12 @@ function useTodos({ from, to }: DayRange): AgendaSource {
   };
 }
 
+/** The calendar does not wait for it. */
+const useAway = (range: DayRange): AgendaSource => ({ queries: [], entries: useAwayDays(range) });
+
 /** Everything on some days. The marks and all three views draw whatever `sources` lists. */
 export function useAgenda(range: DayRange) {
-  const sources = [useHolidays(range), useEvents(range), useTodos(range)];
+  const sources = [useHolidays(range), useEvents(range), useTodos(range), useAway(range)];
   const startOf = (startsAt: string | null) => (startsAt ? Date.parse(startsAt) : 0);
   const entries = sources
     .flatMap((source) => source.entries)

@@ -4,6 +4,7 @@ import { changeBalance, changeLeaveSettings } from '../../api/leave';
 import { NumberField } from '../../components/form/NumberField';
 import { FormSheet } from '../../components/form/Submit';
 import { present } from '../../stores/overlays';
+import { changesFrom } from '../../helpers/formValues';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 
@@ -17,9 +18,8 @@ function BalanceSheet({ balance, close }: { balance: LeaveBalance; close: () => 
   const form = useServerForm({
     schema: balanceChangesSchema,
     defaultValues: { granted: balance.granted, used: balance.used },
-    // An untouched `used` is left out, or it would undo an approval made while the form was open.
-    send: ({ granted, used }) =>
-      changeBalance(balance, { granted, used: used === balance.used ? undefined : used }),
+    // An untouched `used` would undo an approval made meanwhile, and `granted` count as set by hand.
+    send: (values) => changeBalance(balance, changesFrom(balance, values)),
     refreshes: ['leave'],
     onSaved: close,
   });
@@ -34,7 +34,7 @@ function BalanceSheet({ balance, close }: { balance: LeaveBalance; close: () => 
 function GrantSheet({ settings, close }: { settings: LeaveSettings; close: () => void }) {
   const form = useServerForm({
     schema: leaveSettingsSchema,
-    defaultValues: settings,
+    defaultValues: { yearlyGrant: settings.yearlyGrant },
     send: changeLeaveSettings,
     refreshes: ['leave'],
     onSaved: close,

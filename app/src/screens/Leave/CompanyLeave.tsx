@@ -7,6 +7,7 @@ import { PagedList } from '../../components/PagedList';
 import { PickPersonRow } from '../../components/PickPersonRow';
 import { t } from '../../i18n';
 import { openGrantForm } from './BalanceSheets';
+import { DrawingTypesCard } from './DrawingTypesCard';
 import { UndecidedLeaveCard } from './LeaveCard';
 
 export function CompanyLeave() {
@@ -32,6 +33,7 @@ export function CompanyLeave() {
               />
             )}
           </Section>
+          {settings && <DrawingTypesCard settings={settings} />}
           <SectionTitle>{t('leave.pending')}</SectionTitle>
         </>
       }

@@ -1,4 +1,4 @@
-import type { DayRange, LeaveRequest, LeaveState } from '@groupware/core/leave';
+import type { LeaveRequest, LeaveState } from '@groupware/core/leave';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chips';
@@ -6,8 +6,9 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
-import { formatDay } from '../../i18n/format';
+import { AlsoAway } from './Away';
 import { DecisionButtons } from './DecisionButtons';
+import { formatRange } from './leaveText';
 
 const STATE_TONES = {
   pending: 'warning',
@@ -19,11 +20,6 @@ const STATE_TONES = {
 export const StateChip = ({ state }: { state: LeaveState }) => (
   <Chip tone={STATE_TONES[state]} label={t(`leave.states.${state}`)} />
 );
-
-export const formatRange = ({ start, end }: DayRange) =>
-  start === end
-    ? formatDay(start)
-    : t('leave.range', { from: formatDay(start), to: formatDay(end) });
 
 const summaryOf = ({ type, days }: LeaveRequest) =>
   `${t(`leave.types.${type}`)} · ${t('leave.days', { count: days })}`;
@@ -54,7 +50,8 @@ export function UndecidedLeaveCard({ request }: { request: LeaveRequest }) {
         onPress={() => navigate('LeaveRequest', { id: request.id })}
       />
       {request.can.decide && (
-        <Column padding="md" style={{ paddingTop: 0 }}>
+        <Column padding="md" gap="sm" style={{ paddingTop: 0 }}>
+          <AlsoAway request={request} />
           <DecisionButtons request={request} />
         </Column>
       )}

@@ -1,4 +1,4 @@
-import { LEAVE_TYPES, newLeaveRequestSchema } from '@groupware/core/leave';
+import { HALVES, LEAVE_TYPES, newLeaveRequestSchema } from '@groupware/core/leave';
 import { isDay } from '@groupware/core/time';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -18,7 +18,14 @@ function LeaveFormSheet({ close }: { close: () => void }) {
   const today = currentDay();
   const form = useServerForm({
     schema: newLeaveRequestSchema,
-    defaultValues: { type: 'annual', start: today, end: today, halfDay: false, reason: '' },
+    defaultValues: {
+      type: 'annual',
+      start: today,
+      end: today,
+      halfDay: false,
+      half: null,
+      reason: '',
+    },
     send: requestLeave,
     refreshes: ['leave'],
     onSaved: close,
@@ -38,6 +45,9 @@ function LeaveFormSheet({ close }: { close: () => void }) {
     lastStart.current = start;
   }, [start, halfDay, getValues, setValue]);
 
+  useEffect(() => setValue('half', halfDay ? 'morning' : null), [halfDay, setValue]);
+
+  const halves = HALVES.map((value) => ({ value, label: t(`leave.halves.${value}`) }));
   const types = LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }));
   return (
     <FormSheet form={form} title={t('leave.request')} label={t('leave.send')} onClose={close}>
@@ -56,6 +66,7 @@ function LeaveFormSheet({ close }: { close: () => void }) {
       />
       {!halfDay && <DateTimeField form={form} name="end" mode="date" label={t('leave.end')} />}
       <SwitchField form={form} name="halfDay" label={t('leave.halfDay')} />
+      {halfDay && <ChipsField form={form} name="half" label={t('leave.half')} options={halves} />}
       <TextField form={form} name="reason" label={t('leave.reason')} hint={t('leave.reasonHint')} />
       {isDay(start) && isDay(end) && <DueDuringLeave start={start} end={end} />}
     </FormSheet>

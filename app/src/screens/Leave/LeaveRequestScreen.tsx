@@ -14,8 +14,10 @@ import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
+import { OthersAway } from './Away';
 import { DecisionButtons } from './DecisionButtons';
-import { formatRange, StateChip } from './LeaveCard';
+import { StateChip } from './LeaveCard';
+import { formatRange } from './leaveText';
 
 export function LeaveRequestScreen({ route }: ScreenProps<'LeaveRequest'>) {
   const query = useQuery(leaveRequestQuery(route.params.id));
@@ -65,6 +67,7 @@ function Details({ request }: { request: LeaveRequest }) {
         <Button kind="danger" label={t('leave.cancel')} busy={cancel.busy} onPress={askToCancel} />
       )}
       {isMine && stands && !can.cancel && <Callout>{t('leave.askHr')}</Callout>}
+      {can.decide && <OthersAway request={request} />}
     </>
   );
 }

@@ -2,13 +2,14 @@ import { isStaff } from '@groupware/core/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { myLeaveQuery, othersLeaveQuery } from '../../api/leave';
 import { CreateButton } from '../../components/Button';
-import { SectionTitle } from '../../components/Card';
+import { Section, SectionTitle } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { PersonHeading } from '../../components/PersonHeading';
 import { TopTabs } from '../../components/TopTabs';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
+import { AwayRow } from './Away';
 import { BalanceCard } from './BalanceCard';
 import { CompanyLeave } from './CompanyLeave';
 import { LeaveCard } from './LeaveCard';
@@ -39,6 +40,9 @@ function MyLeave() {
           <>
             <BalanceCard userId={user.id} />
             <WaitingLeave />
+            <Section>
+              <AwayRow />
+            </Section>
             <SectionTitle>{t('leave.history')}</SectionTitle>
           </>
         }

@@ -29,7 +29,7 @@ function WaitingList() {
       {query.hasNextPage && (
         <Button
           kind="plain"
-          label={t('leave.showMore')}
+          label={t('common.showMore')}
           busy={query.isFetchingNextPage}
           onPress={query.fetchNextPage}
         />

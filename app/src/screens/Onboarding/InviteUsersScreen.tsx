@@ -16,6 +16,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
+import { CheckHolidaysRow } from '../Workdays';
 import { inviteAfterWarning, inviteFormSchema } from './inviteForm';
 import { InviteRow } from './InviteRow';
 import { SaveLinksRow } from './SaveLinksRow';
@@ -24,6 +25,7 @@ export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
   const { workspace } = useIdentity();
   const query = useInfiniteQuery(invitesQuery);
   const hasLinks = query.data?.pages.some(({ items }) => items.some(({ link }) => link));
+  const isNew = query.data?.pages[0]?.items.length === 0;
   useHeader({
     actions: <HeaderButton icon="checkmark" label={t('common.done')} onPress={navigation.goBack} />,
   });
@@ -34,7 +36,10 @@ export function InviteUsersScreen({ navigation }: ScreenProps<'InviteUsers'>) {
         <>
           <WorkspaceAddress code={workspace.code} />
           <InviteForm />
-          <Section>{hasLinks && <SaveLinksRow />}</Section>
+          <Section>
+            {hasLinks && <SaveLinksRow />}
+            {isNew && workspace.country !== null && <CheckHolidaysRow />}
+          </Section>
           <SectionTitle>{t('onboarding.invites')}</SectionTitle>
         </>
       }

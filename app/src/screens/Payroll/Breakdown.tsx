@@ -1,10 +1,12 @@
 import type { Payslip } from '@groupware/core/payroll';
 import { PAID_DAYS_A_MONTH } from '@groupware/core/payroll';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { exportPayslip } from '../../api/payroll';
 import { Card, Section } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Callout } from '../../components/Callout';
+import { ShareFileRow } from '../../components/ShareFileRow';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatMonth } from '../../i18n/format';
@@ -67,18 +69,27 @@ export function Breakdown({ payslip }: { payslip: Payslip }) {
           -payslip.deductions,
           t('payroll.deductionsDetail', { rate: formatPercent(payslip.deductionRate) }),
         )}
+        {payslip.writeOff > 0 && line(t('payroll.writtenOff'), payslip.writeOff, null)}
         {line(t('payroll.net'), payslip.net, null)}
       </Section>
       {baseNote !== null && <Callout>{baseNote}</Callout>}
-      {replacesId !== null && (
-        <Section>
+      <Section>
+        <ShareFileRow
+          icon="download-outline"
+          title={t('payroll.saveFile')}
+          name={`payslip-${payslip.month}-saved`}
+          extension="html"
+          mimeType="text/html"
+          load={() => exportPayslip(payslip.id)}
+        />
+        {replacesId !== null && (
           <ListRow
             icon="document-text-outline"
             title={t('payroll.earlier')}
             onPress={() => dispatch(StackActions.push('Payslip', { id: replacesId }))}
           />
-        </Section>
-      )}
+        )}
+      </Section>
     </>
   );
 }

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { myPayslipsQuery, payrollStatusQuery } from '../../api/payroll';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, Section } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
 import { TopTabs } from '../../components/TopTabs';
@@ -25,12 +26,20 @@ export function PayrollScreen() {
 
 function MyPayslips() {
   const { user, workspace } = useIdentity();
+  const { navigate } = useNavigation();
   return (
     <PagedList
       query={useInfiniteQuery(myPayslipsQuery(user.id))}
       header={
         <>
           {user.role === 'admin' && <MissingHr />}
+          <Section>
+            <ListRow
+              icon="wallet-outline"
+              title={t('payroll.myPayItems')}
+              onPress={() => navigate('PersonPay', { userId: user.id })}
+            />
+          </Section>
           <Text variant="small" color="muted">
             {t('payroll.payDay', { day: workspace.payDay })}
           </Text>

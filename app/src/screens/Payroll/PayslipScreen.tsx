@@ -6,6 +6,7 @@ import {
   payslipQuery,
   publishedPayslipQuery,
   reopenPayslip,
+  writeOff,
 } from '../../api/payroll';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
@@ -17,9 +18,10 @@ import { EmptyState, Loaded } from '../../components/States';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { formatMoney } from '../../i18n/quantities';
 import type { ScreenProps } from '../../routing/screens';
+import { openBaseForm } from './BaseSheet';
 import { Breakdown } from './Breakdown';
-import { openBaseForm } from './PaySheets';
 
 export function PayslipScreen({ route }: ScreenProps<'Payslip'>) {
   const isHr = useIdentity().user.role === 'hr';
@@ -61,6 +63,7 @@ function HrActions({ payslip }: { payslip: Payslip }) {
   const { navigate, dispatch, goBack } = useNavigation();
   const refreshes = ['payroll'] as const;
   const discard = useAction(() => discardDraft(id), { refreshes, onDone: () => goBack() });
+  const forgive = useAction(() => writeOff(id), { refreshes });
   const reopen = useAction(() => reopenPayslip(id), {
     refreshes,
     onDone: (draft) => dispatch(StackActions.replace('Payslip', { id: draft.id })),
@@ -69,6 +72,15 @@ function HrActions({ payslip }: { payslip: Payslip }) {
   async function askToDiscard() {
     const question = { title: t('payroll.discardTitle'), confirmLabel: t('common.discard') };
     if (await confirm({ ...question, destructive: true })) discard.run();
+  }
+
+  async function askToWriteOff() {
+    const amount = formatMoney(-payslip.net, payslip.currency);
+    const question = {
+      title: t('payroll.writeOffTitle', { amount }),
+      message: t('payroll.writeOffMessage'),
+    };
+    if (await confirm({ ...question, confirmLabel: t('payroll.writeOffConfirm') })) forgive.run();
   }
 
   async function askToReopen() {
@@ -87,6 +99,9 @@ function HrActions({ payslip }: { payslip: Payslip }) {
       </Section>
       {payslip.state === 'draft' ? (
         <>
+          {payslip.net < 0 && (
+            <Button label={t('payroll.writeOff')} busy={forgive.busy} onPress={askToWriteOff} />
+          )}
           <Button
             kind="secondary"
             label={t('payroll.changeBase')}

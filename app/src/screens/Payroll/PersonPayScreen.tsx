@@ -12,11 +12,14 @@ import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { formatMoney, formatPercent } from '../../i18n/quantities';
 import type { ScreenProps } from '../../routing/screens';
-import { openPayProfileForm } from './PaySheets';
+import { PayHistorySection } from './PayHistorySection';
+import { openPayItemsForm } from './PayItemsSheet';
 import { PayslipCard } from './PayslipCard';
 
+/** For HR, anyone's; for everyone else, their own. */
 export function PersonPayScreen({ route: { params } }: ScreenProps<'PersonPay'>) {
   const { userId } = params;
+  const isHr = useIdentity().user.role === 'hr';
   const profile = useQuery(payProfileQuery(userId));
   return (
     <PagedList
@@ -28,14 +31,17 @@ export function PersonPayScreen({ route: { params } }: ScreenProps<'PersonPay'>)
             {(rates) => (
               <>
                 {rates ? <Rates {...rates} /> : <Callout>{t('payroll.noProfile')}</Callout>}
-                <Button
-                  kind={rates ? 'secondary' : 'primary'}
-                  label={t(rates ? 'payroll.editPayItems' : 'payroll.setPayItems')}
-                  onPress={() => openPayProfileForm(userId, rates ?? undefined)}
-                />
+                {isHr && (
+                  <Button
+                    kind={rates ? 'secondary' : 'primary'}
+                    label={t(rates ? 'payroll.editPayItems' : 'payroll.setPayItems')}
+                    onPress={() => openPayItemsForm(userId)}
+                  />
+                )}
               </>
             )}
           </Loaded>
+          <PayHistorySection userId={userId} />
           <SectionTitle>{t('payroll.payslips')}</SectionTitle>
         </>
       }

@@ -11,8 +11,9 @@ import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { formatInstant } from '../../i18n/format';
+import { formatInstant, formatMonth } from '../../i18n/format';
 import { formatMoney } from '../../i18n/quantities';
+import { FirstRunForm } from './UnpaidBreak';
 
 /** Asks with the month as it stands now, since attendance may have moved while HR was reading. */
 async function publishIfConfirmed(month: string) {
@@ -20,7 +21,7 @@ async function publishIfConfirmed(month: string) {
   const count = flagged.filter(({ state }) => state === 'draft').length;
   const warning = count > 0 ? `${t('payroll.publishFlagged', { count })} ` : '';
   const question = {
-    title: t('payroll.publishTitle', { count: drafts }),
+    title: t('payroll.publishTitle', { count: drafts, month: formatMonth(month) }),
     message: warning + t('payroll.publishMessage'),
     confirmLabel: t('payroll.publish'),
   };
@@ -38,14 +39,23 @@ export function RunCard({ run }: { run: PayrollRun }) {
     return (
       <Card>
         <Text color="muted">{t('payroll.runHint')}</Text>
-        <Button label={t('payroll.run')} {...runButton} />
+        {run.isBreakSet ? (
+          <Button label={t('payroll.run')} {...runButton} />
+        ) : (
+          <FirstRunForm month={month} />
+        )}
       </Card>
     );
   }
+  const totals = run.totals.length > 0 ? run.totals : [{ currency, net: 0 }];
   return (
     <Card>
       <SectionTitle>{t('payroll.totalNet')}</SectionTitle>
-      <Text variant="display">{formatMoney(run.totalNet, currency)}</Text>
+      {totals.map((total) => (
+        <Text key={total.currency} variant="display">
+          {formatMoney(total.net, total.currency)}
+        </Text>
+      ))}
       <Row wrap>
         {drafts > 0 && <Chip tone="warning" label={t('payroll.drafts', { count: drafts })} />}
         {published > 0 && (

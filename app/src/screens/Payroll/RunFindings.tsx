@@ -1,64 +1,65 @@
 import type { PayrollRun } from '@groupware/core/payroll';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Card';
+import { restoreDraft } from '../../api/payroll';
+import { LongSection } from '../../components/LongSection';
 import { ListRow } from '../../components/ListRow';
+import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { openPayProfileForm } from './PaySheets';
-
-const FIRST_ROWS = 5;
-const MORE_ROWS = 25;
+import { formatMonth } from '../../i18n/format';
+import { openPayItemsForm } from './PayItemsSheet';
 
 /** What HR should look at before publishing. */
-export function RunFindings({ run: { flagged, withoutProfile } }: { run: PayrollRun }) {
+export function RunFindings({ run }: { run: PayrollRun }) {
+  const { month, flagged, discarded, withoutProfile } = run;
   const { navigate } = useNavigation();
+  const restore = useAction((userId: string) => restoreDraft(month, userId), {
+    refreshes: ['payroll'],
+  });
+  const own = flagged.filter((payslip) => payslip.month === month);
+  const earlier = flagged.filter((payslip) => payslip.month !== month);
+
+  const flaggedRow = ({ id, user, flags, month: paid }: PayrollRun['flagged'][number]) => (
+    <ListRow
+      key={id}
+      icon="flag-outline"
+      title={paid === month ? user.name : `${user.name} · ${formatMonth(paid)}`}
+      subtitle={flags.map((flag) => t(`payroll.flags.${flag}`)).join('\n')}
+      onPress={() => navigate('Payslip', { id })}
+    />
+  );
   return (
     <>
-      <ShortSection
-        title={t('payroll.flagged', { count: flagged.length })}
-        items={flagged}
-        renderRow={({ id, user, flags }) => (
-          <ListRow
-            key={id}
-            icon="flag-outline"
-            title={user.name}
-            subtitle={flags.map((flag) => t(`payroll.flags.${flag}`)).join('\n')}
-            onPress={() => navigate('Payslip', { id })}
-          />
-        )}
-      />
-      <ShortSection
+      <LongSection title={t('payroll.flagged', { count: own.length })} items={own}>
+        {flaggedRow}
+      </LongSection>
+      <LongSection title={t('payroll.outdated', { count: earlier.length })} items={earlier}>
+        {flaggedRow}
+      </LongSection>
+      <LongSection
         title={t('payroll.withoutProfile', { count: withoutProfile.length })}
         items={withoutProfile}
-        renderRow={({ id, name }) => (
+      >
+        {({ id, name }) => (
           <ListRow
             key={id}
             icon="add-circle-outline"
             title={name}
-            onPress={() => openPayProfileForm(id)}
+            onPress={() => openPayItemsForm(id)}
           />
         )}
-      />
+      </LongSection>
+      <LongSection title={t('payroll.discarded', { count: discarded.length })} items={discarded}>
+        {({ id, name }) => (
+          <ListRow
+            key={id}
+            icon="arrow-undo-outline"
+            title={name}
+            subtitle={t('payroll.restore')}
+            trailing={null}
+            onPress={() => restore.run(id)}
+          />
+        )}
+      </LongSection>
     </>
-  );
-}
-
-interface ShortSectionProps<Item> {
-  title: string;
-  items: Item[];
-  renderRow: (item: Item) => ReactNode;
-}
-
-/** A whole company can be on one of these lists, so it starts with a few rows. */
-function ShortSection<Item>({ title, items, renderRow }: ShortSectionProps<Item>) {
-  const [shown, setShown] = useState(FIRST_ROWS);
-  const more = () => setShown(shown + MORE_ROWS);
-  return (
-    <Section title={title}>
-      {items.slice(0, shown).map(renderRow)}
-      {items.length > shown && <Button kind="plain" label={t('payroll.showMore')} onPress={more} />}
-    </Section>
   );
 }

@@ -10,17 +10,17 @@ import { changesFrom } from '../../helpers/formValues';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 
-export function CompanySheet({ close }: { close: () => void }) {
+export function CompanySheet({ close }: { close: (hasNewCountry?: boolean) => void }) {
   const { name, payDay, timeZone, country, currency } = useIdentity().workspace;
   const [opened] = useState({ name, payDay, timeZone, country, currency });
   const form = useServerForm({
     schema: workspaceChangesSchema,
     defaultValues: opened,
     send: (values) => changeWorkspace(changesFrom(opened, values)),
-    onSaved: close,
+    onSaved: (_, sent) => close(Boolean(sent.country) && sent.country !== opened.country),
   });
   return (
-    <FormSheet form={form} title={t('settings.editCompany')} onClose={close}>
+    <FormSheet form={form} title={t('settings.editCompany')} onClose={() => close()}>
       <TextField form={form} name="name" label={t('onboarding.companyName')} />
       <NumberField
         form={form}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../stores/overlays';
@@ -11,6 +12,13 @@ import { WorkSites } from './WorkSites';
 
 export function SettingsScreen() {
   const { user, workspace } = useIdentity();
+  const { navigate } = useNavigation();
+
+  async function edit() {
+    const hasNewCountry = await present<boolean>((close) => <CompanySheet close={close} />);
+    if (hasNewCountry) navigate('Holidays', { check: 'true' });
+  }
+
   if (user.role !== 'admin')
     return <EmptyState icon="lock-closed-outline" title={t('settings.adminsOnly')} />;
   return (
@@ -30,7 +38,7 @@ export function SettingsScreen() {
           color="accent"
           title={t('settings.editCompany')}
           trailing={null}
-          onPress={() => present((close) => <CompanySheet close={close} />)}
+          onPress={edit}
         />
       </Section>
       <WorkSites sites={workspace.workSites} />

@@ -1,7 +1,7 @@
 import { STAFF_FIELDS } from '@groupware/core/staffImport';
 import type { StaffChange, StaffField, StaffImportResult } from '@groupware/core/staffImport';
 import { Callout } from '../../components/Callout';
-import { LongSection } from '../../components/imports/LongSection';
+import { LongSection } from '../../components/LongSection';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';

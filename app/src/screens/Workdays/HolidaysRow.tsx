@@ -12,3 +12,16 @@ export function HolidaysRow() {
     />
   );
 }
+
+/** For the founder of a workspace, who has just given it a country. */
+export function CheckHolidaysRow() {
+  const { navigate } = useNavigation();
+  return (
+    <ListRow
+      icon="sunny-outline"
+      title={t('workdays.checkTitle')}
+      subtitle={t('workdays.checkHint')}
+      onPress={() => navigate('Holidays', { check: 'true' })}
+    />
+  );
+}

@@ -4,6 +4,8 @@ import type { Holiday } from '@groupware/core/workdays';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { holidaysQuery } from '../../api/workdays';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { present } from '../../stores/overlays';
@@ -14,13 +16,17 @@ import { Text } from '../../components/Text';
 import { useIdentity } from '../../context/session';
 import { t } from '../../i18n';
 import { currentDay, formatDay } from '../../i18n/format';
+import type { ScreenProps } from '../../routing/screens';
 import { HolidaySheet } from './HolidaySheet';
+import { RegionRow } from './RegionRow';
 import { WorkingDaysCard } from './WorkingDaysCard';
 
-export function HolidaysScreen() {
+/** With `check`, it asks an admin who has just set the country to go through the list. */
+export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>) {
   const { user, workspace } = useIdentity();
   const [year, setYear] = useState(() => yearOf(currentDay()));
   const query = useQuery(holidaysQuery(year));
+  const isCheck = Boolean(route.params?.check);
   const mayEdit = isStaff(user.role);
 
   async function edit(holiday?: Holiday) {
@@ -33,7 +39,9 @@ export function HolidaysScreen() {
 
   return (
     <Page create={add}>
-      {user.role === 'admin' && <WorkingDaysCard />}
+      {isCheck && <Callout>{t('workdays.check')}</Callout>}
+      {!isCheck && user.role === 'admin' && <WorkingDaysCard />}
+      <RegionRow />
       <YearStepper value={year} onChange={setYear} />
       <Loaded query={query}>
         {(holidays) =>
@@ -54,6 +62,7 @@ export function HolidaysScreen() {
           )
         }
       </Loaded>
+      {isCheck && <Button label={t('workdays.checked')} onPress={navigation.goBack} />}
       {workspace.country !== null && (
         <Text variant="caption" color="muted" centered>
           {t('workdays.credit')}

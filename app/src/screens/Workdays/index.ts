@@ -1,11 +1,11 @@
 import type { Screens } from '../../routing/screens';
 import { HolidaysScreen } from './HolidaysScreen';
 
-export { HolidaysRow } from './HolidaysRow';
+export { CheckHolidaysRow, HolidaysRow } from './HolidaysRow';
 
 declare module '../../routing/screens' {
   interface ScreenParams {
-    Holidays: undefined;
+    Holidays: { check?: 'true' } | undefined;
   }
 }
 

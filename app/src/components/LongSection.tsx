@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { t } from '../../i18n';
-import { Section } from '../Card';
-import { ListRow } from '../ListRow';
+import { t } from '../i18n';
+import { Section } from './Card';
+import { ListRow } from './ListRow';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 50;
@@ -23,7 +23,7 @@ export function LongSection<Item>({ title, items, children }: Props<Item>) {
       {items.length > shown && (
         <ListRow
           color="accent"
-          title={t('imports.showMore')}
+          title={t('common.showMore')}
           trailing={null}
           onPress={() => setShown(shown + MORE_SHOWN)}
         />
