@@ -4,11 +4,15 @@ import { Member } from '../support/Company';
 import { restoreRelease, withDatabase } from './restore';
 import { FIXTURES } from './stores';
 
+// PostgreSQL moves a row that a migration updates. Every table starts with its key.
+const keyOf = (row) => Object.values(row).slice(0, 2).join();
+const sorted = (rows) => rows.sort((one, other) => keyOf(one).localeCompare(keyOf(other)));
+
 async function rowsByTable(db) {
   const rows = {};
   // The jobs table is left out, since a start reschedules its own work.
   for (const { name } of await db.introspection.getTables()) {
-    if (name !== 'jobs') rows[name] = await db.selectFrom(name).selectAll().execute();
+    if (name !== 'jobs') rows[name] = sorted(await db.selectFrom(name).selectAll().execute());
   }
   return rows;
 }

@@ -22,7 +22,7 @@ export async function setState(work: Work, row: AppointmentRow, state: Appointme
 
 export async function announceChange(work: Work, row: AppointmentRow) {
   markStale(work, [row.userId, ...(await staffIds(work, row))], 'appointments');
-  if (row.kind === 'hire' || row.kind === 'exit') {
+  if (row.kind === 'exit') {
     await work.emit(workTimeChanged, { workspaceId: row.workspaceId, from: row.effective });
   }
 }

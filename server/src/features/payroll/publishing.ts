@@ -4,7 +4,7 @@ import { refused } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
 import { logRecordChange } from '../auth';
 import { loadNames } from '../people';
-import { announceChange, monthForUpdate, requireBegun, unsettleFrom } from './months';
+import { announceChange, monthForUpdate, requireBegun } from './months';
 import { aboutPayslip } from './notifications';
 import { visiblePayslips } from './payslips';
 import { reviewMonth } from './review';
@@ -42,7 +42,11 @@ export async function publishMonth(work: Acting<Work>, month: Month) {
   for (const ids of inBatches(published.flatMap(({ replacesId }) => replacesId ?? []))) {
     await db.updateTable('payslips').set({ replaced: 1 }).where('id', 'in', ids).execute();
   }
-  await unsettleFrom(work, actor.workspaceId, month);
+  await db
+    .updateTable('payrollMonths')
+    .set({ settled: 0 })
+    .where((row) => row.and({ workspaceId: actor.workspaceId, month }))
+    .execute();
   if (published.length > 0) await logRecordChange(work, null, 'payroll_published', month);
 
   const ownersOf = (corrections: boolean) =>

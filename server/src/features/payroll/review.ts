@@ -1,4 +1,5 @@
 import type { Month } from '@groupware/core/months';
+import { addMonths } from '@groupware/core/months';
 import type { PayrollRun } from '@groupware/core/payroll';
 import { toInstantOrNull } from '@groupware/core/time';
 import type { Acting, Scope } from '../../platform/work';
@@ -9,6 +10,9 @@ import { monthsOf } from './months';
 import { visiblePayslips } from './payslips';
 import { findSettings } from './settings';
 import type { PayslipRow } from './tables';
+
+/** An older payslip is flagged only on its own month's page. */
+const MONTHS_LOOKED_BACK = 12;
 
 const payslipsIn = (scope: Acting<Scope>, month: Month) =>
   visiblePayslips(scope)
@@ -44,13 +48,16 @@ const flaggedAmong = (payslips: PayslipRow[], facts: MonthFacts) =>
 export async function checkEarlierMonths(scope: Acting<Scope>, before: Month) {
   const months = await monthsOf(scope)
     .where('month', '<', before)
+    .where('month', '>=', addMonths(before, -MONTHS_LOOKED_BACK))
     .where('settled', '=', 0)
     .orderBy('month', 'desc')
     .execute();
   const checked = [];
   for (const { month } of months) {
     const published = await payslipsIn(scope, month).where('state', '=', 'published').execute();
-    checked.push({ month, outdated: flaggedAmong(published, await loadFacts(scope, month)) });
+    const outdated =
+      published.length > 0 ? flaggedAmong(published, await loadFacts(scope, month)) : [];
+    checked.push({ month, outdated });
   }
   return checked;
 }
