@@ -89,7 +89,7 @@ test('HR sets the break, dates a raise, writes a shortfall off and saves the fil
   await button(sheet(office), 'Write off').click();
   await expect(text(office, 'Shortfall written off')).toBeVisible();
   await scene(office, 'payslip-written-off');
-  expect(await savedBy(office, 'Save as a file')).toContain('Shortfall written off');
+  expect(await savedBy(office, 'Download as a file')).toContain('Shortfall written off');
   await office.goBack();
   await button(office, 'Publish').click();
   await expect(text(office, 'Publish 1 payslip for March 2027?')).toBeVisible();

@@ -19,7 +19,7 @@ export const payroll = {
   deductionsDetail: '%{rate} of base and overtime',
   writtenOff: 'Shortfall written off',
   net: 'Net pay',
-  saveFile: 'Save as a file',
+  saveFile: 'Download as a file',
   writeOff: 'Write off the shortfall',
   writeOffTitle: 'Write off %{amount}?',
   writeOffMessage: 'It shows as its own line on the payslip, and net pay becomes zero.',

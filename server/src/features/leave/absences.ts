@@ -3,9 +3,10 @@ import { countDays } from '@groupware/core/leave';
 import type { Month } from '@groupware/core/months';
 import { daysOfMonth, monthOf } from '@groupware/core/months';
 import type { Day } from '@groupware/core/time';
+import { sql } from 'kysely';
 import { mapPage, paginate } from '../../platform/database/paging';
 import type { Acting, Scope } from '../../platform/work';
-import { loadNames } from '../people';
+import { activeUsers, loadNames } from '../people';
 import { leaveOf } from './tables';
 
 type Whose = { workspaceId: string } | { userId: string };
@@ -34,6 +35,9 @@ export const approvedAbsences = (
 export async function listAway(scope: Acting<Scope>, query: AwayQuery) {
   const absences = approvedLeave(scope, query.from, query.to)
     .where('workspaceId', '=', scope.actor.workspaceId)
+    .where(({ exists }) =>
+      exists(activeUsers(scope.db).where('users.id', '=', sql.ref<string>('leaveRequests.userId'))),
+    )
     .select(['id', 'userId', 'start', 'end', 'half']);
   const page = await paginate(scope, absences, { by: ['end', 'id'] }, query);
   const nameOf = await loadNames(
