@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   // A test spends much of its time waiting, so two pay even on two cores.
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

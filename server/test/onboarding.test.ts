@@ -17,7 +17,12 @@ test('a workspace starts in UTC, with its creator as admin', async () => {
     country: null,
     mfaRequired: false,
   });
-  expect(await admin.get('/me')).toEqual({ ...admin.user, role: 'admin', timeZone: 'UTC' });
+  expect(await admin.get('/me')).toEqual({
+    ...admin.user,
+    role: 'admin',
+    timeZone: 'UTC',
+    missedMail: true,
+  });
 });
 
 test('by default only the first workspace can be created, even by requests at once', async () => {
