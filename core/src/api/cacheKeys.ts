@@ -12,7 +12,7 @@ interface Sections {
   comments: string;
   communities: 'list' | 'mine' | 'one' | 'members';
   departments: never;
-  drive: 'list' | 'folder' | 'file';
+  drive: 'list' | 'folder' | 'file' | 'trash';
   events: 'list' | 'one';
   /** `regions`, or by year. */
   holidays: 'regions' | number;

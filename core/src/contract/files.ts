@@ -1,4 +1,5 @@
-import type { Count, Page } from '../api';
+import { pageQuerySchema } from '../api';
+import type { Page } from '../api';
 import {
   downloadQuerySchema,
   driveQuerySchema,
@@ -6,9 +7,17 @@ import {
   fileChangesSchema,
   folderChangesSchema,
   newFolderSchema,
+  pagesQuerySchema,
   previewQuerySchema,
 } from '../files';
-import type { DriveEntry, Folder, StoredFile } from '../files';
+import type {
+  DriveEntry,
+  Folder,
+  PreviewPages,
+  StoredFile,
+  TextPreview,
+  TrashedEntry,
+} from '../files';
 import type { Instant } from '../time';
 import { DONE, FILE, replyOf, TUS } from './route';
 import type { RouteSpecs } from './route';
@@ -24,9 +33,18 @@ export const fileRoutes = {
     reply: DONE,
   },
   'GET /files': {
-    summary: 'The folders and files in one folder of my Drive',
+    summary: 'The folders and files in one folder, or at the top of my Drive',
     query: driveQuerySchema,
     reply: replyOf<Page<DriveEntry>>(),
+  },
+  'GET /files/trash': {
+    summary: 'The folders and files in my trash, last deleted first',
+    query: pageQuerySchema,
+    reply: replyOf<Page<TrashedEntry>>(),
+  },
+  'DELETE /files/trash/:id': {
+    summary: 'Erase a file or folder that is in the trash',
+    reply: DONE,
   },
   'GET /files/:id': { summary: 'One file', reply: replyOf<StoredFile>() },
   'PATCH /files/:id': {
@@ -34,7 +52,11 @@ export const fileRoutes = {
     body: fileChangesSchema,
     reply: replyOf<StoredFile>(),
   },
-  'DELETE /files/:id': { summary: 'Delete a file', reply: replyOf<StoredFile>() },
+  'DELETE /files/:id': { summary: 'Move a file to the trash', reply: replyOf<StoredFile>() },
+  'POST /files/:id/restore': {
+    summary: 'Take a file out of the trash',
+    reply: replyOf<StoredFile>(),
+  },
   'GET /files/:id/content': { summary: 'A file’s bytes, with ranges', reply: FILE },
   'POST /files/:id/address': {
     summary: 'A short-lived address that downloads a file with no header',
@@ -47,11 +69,16 @@ export const fileRoutes = {
     reply: FILE,
   },
   'GET /files/:id/preview': {
-    summary: 'A picture of an image, or of one page of a PDF',
+    summary: 'A picture of an image, of one page of a PDF, or of the start of a text',
     query: previewQuerySchema,
     reply: FILE,
   },
-  'GET /files/:id/pages': { summary: 'How many pages a preview has', reply: replyOf<Count>() },
+  'GET /files/:id/pages': {
+    summary: 'How many pages a preview has, and whether one of them lacks text',
+    query: pagesQuerySchema,
+    reply: replyOf<PreviewPages>(),
+  },
+  'GET /files/:id/text': { summary: 'The start of a text file', reply: replyOf<TextPreview>() },
   'POST /folders': {
     summary: 'Make a folder',
     body: newFolderSchema,
@@ -60,12 +87,16 @@ export const fileRoutes = {
   },
   'GET /folders/:id': { summary: 'One folder', reply: replyOf<Folder>() },
   'PATCH /folders/:id': {
-    summary: 'Rename or move a folder',
+    summary: 'Rename, move or share a folder',
     body: folderChangesSchema,
     reply: replyOf<Folder>(),
   },
   'DELETE /folders/:id': {
-    summary: 'Delete a folder and all that is in it',
+    summary: 'Move a folder to the trash, with all of mine that is in it',
+    reply: replyOf<Folder>(),
+  },
+  'POST /folders/:id/restore': {
+    summary: 'Take a folder out of the trash',
     reply: replyOf<Folder>(),
   },
 } satisfies RouteSpecs;

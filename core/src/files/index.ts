@@ -1,3 +1,4 @@
+export * from './names';
 export * from './records';
 export * from './schemas';
 export * from './uploadId';

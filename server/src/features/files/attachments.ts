@@ -3,7 +3,7 @@ import { inBatches } from '../../platform/database';
 import { noChangeTo } from '../../platform/database/updates';
 import { invalidField } from '../../platform/errors';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { viewers } from './access';
+import { KEPT, viewers } from './access';
 import type { CanSee } from './access';
 import { release } from './cleanUp';
 import { toFile } from './tables';
@@ -126,7 +126,7 @@ async function attachableFilesForUpdate(
     .where('id', 'in', ids)
     .where((file) =>
       file.or([
-        file('ownerId', '=', actor.id).and('place', '!=', 'deleted'),
+        file('ownerId', '=', actor.id).and('place', 'in', KEPT),
         ...[...passedOn].map((id) => file('id', '=', id)),
       ]),
     )

@@ -6,7 +6,7 @@ export const discardIfUnused = defineSlowJob<string>('files.discard', async (sco
   await scope.db
     .deleteFrom('files')
     .where('id', '=', id)
-    .where('place', '!=', 'drive')
+    .where('place', 'in', ['attachment', 'deleted'])
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('attachments').select('fileId').where('fileId', '=', id))),
     )
@@ -20,7 +20,7 @@ export async function removeContentIfOrphaned({ db, platform }: Scope, id: strin
   if (!kept) await removeContent(platform, id);
 }
 
-/** Has these files removed at `runAt`, unless they are then in a Drive or attached to anything. */
+/** Has these files removed at `runAt`, unless they are then in a Drive, in its trash or attached to anything. */
 export const release = (work: Work, fileIds: string[], runAt = work.now) =>
   discardIfUnused.schedule(
     work,

@@ -1,5 +1,5 @@
 import { byId, defineNotifications, gone, refIdsOf } from '../notifications';
-import { ownFiles } from './access';
+import { ownFiles, visibleFolder } from './access';
 
 interface News {
   kind: 'upload_failed';
@@ -23,3 +23,22 @@ export const aboutUpload = defineNotifications<News>('upload', {
     };
   },
 });
+
+export const aboutFolder = defineNotifications<{ kind: 'folder_shared' | 'folder_inherited' }>(
+  'folder',
+  {
+    home: '/drive',
+    async describe(scope, rows) {
+      const found = await Promise.all(refIdsOf(rows).map((id) => visibleFolder(scope, id)));
+      const folders = byId(found.filter((folder) => folder !== undefined));
+      return ({ kind, refId, by }) => {
+        const title =
+          kind === 'folder_shared'
+            ? `${by} shared a folder with you`
+            : 'A shared folder has passed to you';
+        const folder = folders.get(refId);
+        return folder ? { title, body: folder.name, link: `/drive/${refId}` } : gone(title);
+      };
+    },
+  },
+);

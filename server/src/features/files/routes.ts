@@ -1,10 +1,11 @@
 import { publicRoute, route, writeRoute } from '../../platform/http/route';
-import { findFile, findReadyFile } from './access';
+import { findFile, findFolder, findReadyFile } from './access';
 import { issueAddress, redeemTicket, sendContent, sendFile } from './downloads';
-import { changeFile, deleteFile, listDrive } from './drive';
-import { changeFolder, createFolder, deleteFolder, findFolder, toFolder } from './folders';
-import { ensurePreview } from './previews';
+import { changeFile, changeFolder, createFolder } from './editing';
+import { listDrive, presentFolder } from './listing';
+import { ensurePreview, previewText } from './previews';
 import { toFile } from './tables';
+import { deleteFile, deleteFolder, eraseNow, listTrash, restoreFile, restoreFolder } from './trash';
 import { reportFailure } from './uploadState';
 import { answerTus, createUpload } from './uploads';
 
@@ -23,8 +24,6 @@ const fileRoutes = [
 
   writeRoute('PATCH /files/:id', (work, { params, body }) => changeFile(work, params.id, body)),
 
-  writeRoute('DELETE /files/:id', (work, { params }) => deleteFile(work, params.id)),
-
   route('GET /files/:id/content', (scope, input) => sendContent(scope, input.params.id, input)),
 
   route('POST /files/:id/address', (scope, { params }) => issueAddress(scope, params.id)),
@@ -41,22 +40,34 @@ const fileRoutes = [
     return sendFile(input, { path, name: 'preview.webp', mime: 'image/webp' });
   }),
 
-  route('GET /files/:id/pages', async (scope, { params }) => {
+  route('GET /files/:id/pages', async (scope, { params, query: { page = '1' } }) => {
     const file = await findReadyFile(scope, params.id);
-    return { count: (await ensurePreview(scope, file, 1, 'large')).pageCount };
+    const { count, lacksText } = await ensurePreview(scope, file, Number(page), 'large');
+    return { count, lacksText };
   }),
+
+  route('GET /files/:id/text', async (scope, { params }) =>
+    previewText(scope, await findReadyFile(scope, params.id)),
+  ),
 ];
 
 const folderRoutes = [
   writeRoute('POST /folders', (work, { body }) => createFolder(work, body)),
 
   route('GET /folders/:id', async (scope, { params }) =>
-    toFolder(await findFolder(scope, params.id)),
+    presentFolder(scope, await findFolder(scope, params.id)),
   ),
 
   writeRoute('PATCH /folders/:id', (work, { params, body }) => changeFolder(work, params.id, body)),
-
-  writeRoute('DELETE /folders/:id', (work, { params }) => deleteFolder(work, params.id)),
 ];
 
-export const routes = [...uploadRoutes, ...fileRoutes, ...folderRoutes];
+const trashRoutes = [
+  route('GET /files/trash', (scope, { query }) => listTrash(scope, query)),
+  writeRoute('DELETE /files/:id', (work, { params }) => deleteFile(work, params.id)),
+  writeRoute('DELETE /folders/:id', (work, { params }) => deleteFolder(work, params.id)),
+  writeRoute('POST /files/:id/restore', (work, { params }) => restoreFile(work, params.id)),
+  writeRoute('POST /folders/:id/restore', (work, { params }) => restoreFolder(work, params.id)),
+  writeRoute('DELETE /files/trash/:id', (work, { params }) => eraseNow(work, params.id)),
+];
+
+export const routes = [...uploadRoutes, ...fileRoutes, ...folderRoutes, ...trashRoutes];

@@ -1,19 +1,37 @@
+import { sortNameOf } from '@groupware/core/files';
 import type { StoredFile, UploadState } from '@groupware/core/files';
 import { fold } from '@groupware/core/text';
 import { toInstant } from '@groupware/core/time';
+import { sql } from 'kysely';
+import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 
 /** The top of a Drive. Not null, which PostgreSQL cannot page by through an index. */
 export const TOP = '';
 
-export interface FileRow {
+/** A folder, or the top of someone's Drive. */
+export type Container = Pick<FolderRow, 'id' | 'ownerId'>;
+
+export const topOf = (ownerId: string): Container => ({ id: TOP, ownerId });
+
+interface Trashable {
+  /** In the trash: the id of what was deleted, which is this or a folder above it. */
+  trashId: string | null;
+  /** Only on what was deleted itself. */
+  deletedAt: number | null;
+}
+
+export const NOT_TRASHED: Trashable = { trashId: null, deletedAt: null };
+
+export interface FileRow extends Trashable {
   id: string;
   ownerId: string;
   /** A `deleted` file lives on only for what it is attached to. */
-  place: 'drive' | 'attachment' | 'deleted';
+  place: 'drive' | 'attachment' | 'trash' | 'deleted';
   folderId: string;
   name: string;
   sortName: string;
+  searchText: string;
   mime: string;
   size: number;
   received: number;
@@ -23,12 +41,13 @@ export interface FileRow {
   /** The one request that may write its bytes now. */
   writer: string | null;
   fingerprint: string | null;
-  /** Null until a preview is first asked for; 0 if it has none. */
+  /** Null until a preview has been drawn. */
   pageCount: number | null;
   createdAt: number;
 }
 
-export interface FolderRow {
+/** A folder has the owner of the folder that it is in, whoever made it. */
+export interface FolderRow extends Trashable {
   id: string;
   ownerId: string;
   parentId: string;
@@ -36,15 +55,29 @@ export interface FolderRow {
   sortName: string;
 }
 
+export interface ShareRow {
+  folderId: string;
+  /** A user's id, or the workspace's. */
+  audienceId: string;
+  isEveryone: Bit;
+}
+
 declare module '../../platform/database' {
   interface Tables {
     files: FileRow;
     folders: FolderRow;
+    folderShares: ShareRow;
+    /** Rows that are only ever locked. */
+    driveLocks: { workspaceId: string };
     attachments: { kind: string; recordId: string; fileId: string; position: number };
   }
 }
 
-export const nameColumns = (name: string) => ({ name: name.trim(), sortName: fold(name.trim()) });
+export const folderNamed = (name: string) => ({ name, sortName: sortNameOf(name) });
+
+export const fileNamed = (name: string) => ({ ...folderNamed(name), searchText: fold(name) });
+
+export const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 export const toFile = (row: FileRow): StoredFile => ({
   id: row.id,
@@ -99,5 +132,39 @@ export const migrations: Migrations = {
       { primaryKey: ['kind', 'recordId', 'fileId'] },
     );
     await schema.createIndex('attachments', ['fileId']);
+  },
+
+  async '410-shared-folders'(schema) {
+    await schema.createTable(
+      'folderShares',
+      {
+        folderId: 'text not null references folders on delete cascade',
+        audienceId: 'text not null',
+        isEveryone: 'smallint not null',
+      },
+      { primaryKey: ['folderId', 'audienceId'] },
+    );
+    await schema.createIndex('folderShares', ['audienceId', 'folderId']);
+    await schema.createIndex('files', ['folderId', 'place', 'sortName', 'id']);
+    await schema.createTable('driveLocks', { workspaceId: 'text primary key' });
+  },
+
+  async '411-drive-trash'(schema) {
+    for (const table of ['folders', 'files']) {
+      await schema.addColumn(table, 'trashId', 'text');
+      await schema.addColumn(table, 'deletedAt', 'bigint');
+      await schema.createIndex(table, ['trashId'], { onlyWith: 'trashId' });
+      await schema.createIndex(table, ['ownerId', 'deletedAt', 'id'], { onlyWith: 'deletedAt' });
+    }
+  },
+
+  async '412-names-in-natural-order'(schema) {
+    await schema.addColumn('files', 'searchText', "text not null default ''");
+    await schema.fill('folders', ({ name }) => folderNamed(name));
+    await schema.fill('files', ({ name }) => fileNamed(name));
+  },
+
+  async '413-previews-tried-again'(schema) {
+    await sql`update files set "pageCount" = null where "pageCount" = 0`.execute(schema.db);
   },
 };

@@ -1,12 +1,16 @@
-import { MAX_UPLOAD_FAILURES, uploadId } from '@groupware/core/files';
+import { MAX_UPLOAD_FAILURES, tidyName, uploadId } from '@groupware/core/files';
 import type { UploadMetadata } from '@groupware/core/files';
 import { DAY, HOUR } from '@groupware/core/time';
 import { defineJob } from '../../platform/jobs/define';
+import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
+import { findDestination } from './access';
+import { markDriveStale } from './audience';
 import { release } from './cleanUp';
-import { destinationForUpdate, markDriveStale } from './folders';
+import { freeName } from './naming';
 import { aboutUpload } from './notifications';
-import { nameColumns } from './tables';
+import { fileNamed, TOP } from './tables';
+import { lockDrives } from './tree';
 
 /** How long an upload may hear nothing from its device before it counts as failed. */
 const SILENCE_MS = HOUR;
@@ -24,14 +28,16 @@ export async function beginUpload(
   file: { id: string; size: number; mime: string },
   { filename, folderId, purpose = 'drive', fingerprint }: UploadMetadata,
 ) {
+  const name = tidyName(filename.replace(/[/\\]/g, '_'));
   await work.db
     .insertInto('files')
     .values({
       ...file,
-      ...nameColumns(filename.replace(/[/\\]/g, '_')),
+      ...(purpose === 'drive'
+        ? await spotInDrive(work, name, folderId)
+        : { ...fileNamed(name), folderId: TOP }),
       ownerId: work.actor.id,
       place: purpose,
-      folderId: await destinationForUpdate(work, folderId, 'folderId'),
       received: 0,
       uploadState: 'uploading',
       failures: 0,
@@ -41,8 +47,14 @@ export async function beginUpload(
     .onConflict((repeated) => repeated.doNothing())
     .execute();
   await expectMore(work, file.id);
-  if (purpose === 'drive') markDriveStale(work, work.actor.id);
+  if (purpose === 'drive') markStale(work, [work.actor.id], 'drive');
   else await release(work, [file.id], work.now + UNATTACHED_MS);
+}
+
+async function spotInDrive(work: Acting<Work>, name: string, folderId: string | undefined) {
+  await lockDrives(work, work.actor);
+  const folder = await findDestination(work, folderId, 'folderId');
+  return { ...fileNamed(await freeName(work, 'file', folder, name)), folderId: folder.id };
 }
 
 export interface ChunkProgress {
@@ -69,7 +81,7 @@ export async function recordChunk(work: Work, { id, writer, received, outcome }:
   if (received === file.size) {
     await update.set({ uploadState: 'ready', fingerprint: null }).execute();
     await failIfSilent.cancel(work, id);
-    markDriveStale(work, file.ownerId);
+    await markDriveStale(work, { id: file.folderId, ownerId: file.ownerId });
   } else if (whole) {
     await update.set({ uploadState: 'uploading' }).execute();
     await expectMore(work, id);
@@ -86,8 +98,8 @@ export async function markFailed(work: Work, id: string) {
     .where((row) => row.and({ id, uploadState: 'uploading' }))
     .returningAll()
     .executeTakeFirst();
-  if (!file || file.place === 'deleted') return;
-  markDriveStale(work, file.ownerId);
+  if (!file || file.place === 'deleted' || file.place === 'trash') return;
+  markStale(work, [file.ownerId], 'drive');
   await tellOfFailure(work, file.ownerId, { refId: id });
 }
 
