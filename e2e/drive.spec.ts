@@ -3,6 +3,7 @@ import { open } from 'node:fs/promises';
 import { mock } from 'node:test';
 import { redPhoto } from '../demo/kit/documents';
 import { download, upload } from '../server/test/support/files';
+import { pdfWithoutFont } from '../server/test/files/pdfWithoutFont';
 import { button, expect, fill, scene, sheet, test, text } from './support';
 import { chooseFile } from './support/files';
 import { MB, pictureWidth, saved, uploadFromDevice } from './support/drive';
@@ -65,7 +66,7 @@ test('a chunk that the disk cannot take is explained, not called offline', async
   await expect(button(page, /Video\.mp4 6 MB/)).toBeVisible();
 });
 
-test('files are filed in folders, renamed and deleted', async ({ server, phone }) => {
+test('files are filed in folders, renamed, deleted and restored', async ({ server, phone }) => {
   const { admin } = await server.company();
   await upload(admin, '현장 사진.jpg', await redPhoto(900, 600).toBuffer());
   await upload(admin, 'Budget for the second half of the year, with notes from the board.xlsx');
@@ -91,8 +92,10 @@ test('files are filed in folders, renamed and deleted', async ({ server, phone }
   await expect(text(page, 'Moved')).toBeVisible();
   await button(page, 'Projects').click();
   await act('현장 사진.jpg', 'Rename');
-  await fill(page, { Name: 'Site.jpg' });
+  await fill(page, { Name: 'Site' });
   await button(page, 'Save').click();
+  await expect(text(page, 'Remove “.jpg” from the name?')).toBeVisible();
+  await button(page, 'Keep .jpg').click();
   await button(page, 'Site.jpg').click();
   await expect.poll(() => pictureWidth(page, 'Site.jpg')).toBe(900);
   await page.goBack();
@@ -100,4 +103,65 @@ test('files are filed in folders, renamed and deleted', async ({ server, phone }
   await expect(text(page, 'Delete “Site.jpg”?')).toBeVisible();
   await button(sheet(page), 'Delete').click();
   await expect(text(page, 'Nothing here yet')).toBeVisible();
+
+  await page.goBack();
+  await button(page, 'Trash').click();
+  await expect(button(page, 'Restore Site.jpg')).toBeVisible();
+  await scene(page, 'drive-trash');
+  await button(page, 'Restore Site.jpg').click();
+  await expect(text(page, 'The trash is empty')).toBeVisible();
+  await page.goBack();
+  await button(page, 'Projects').click();
+  await expect(button(page, 'Actions for Site.jpg')).toBeVisible();
+});
+
+test('a shared folder is read, searched and attached from', async ({ server, phone }) => {
+  const company = await server.company();
+  const [ada, ben] = [company.admin, await company.hire('Ben Okafor')];
+  const { id: folderId } = await ada.post('/folders', { name: 'Handbook' });
+  await upload(ada, 'Crème rules.txt', 'Be kind. 친절하게.', { folderId });
+  const pdfId = await upload(ben, 'Report.pdf', await pdfWithoutFont());
+  const room = await ada.post('/rooms', { name: 'Kitchen', memberIds: [ben.id] });
+  await (
+    await ada.connect()
+  ).say(room, 'Who left the crème fraîche out of the fridge all weekend?');
+  await ben.post('/todos', { title: 'Buy creme eggs' });
+
+  const owner = await phone(ada, `/drive/${folderId}`);
+  await button(owner, 'Share').click();
+  await button(sheet(owner), 'People').click();
+  await owner.getByRole('checkbox', { name: 'Ben Okafor' }).click();
+  await button(owner, /^Done|chosen/).click();
+  await scene(owner, 'drive-share');
+  await button(owner, 'Save').click();
+  await expect(text(owner, 'Shared with 1 person')).toBeVisible();
+
+  const page = await phone(ben, '/drive');
+  await expect(button(page, 'Handbook Shared by Ada Admin')).toBeVisible();
+  await scene(page, 'drive-shared');
+  await page.goto(`${server.url}/app/files/${pdfId}`);
+  await button(page, 'Next page').click();
+  await expect(text(page, 'Some text on this page is missing')).toBeVisible();
+  await scene(page, 'drive-lacks-text');
+
+  await page.goto(`${server.url}/app/chat`);
+  await button(page, 'Search everything').click();
+  await fill(page, { 'Search everything': 'CREME' });
+  await expect(button(page, 'Buy creme eggs')).toBeVisible();
+  await scene(page, 'search');
+  await button(page, 'Crème rules.txt').click();
+  await expect(text(page, 'Be kind. 친절하게.')).toBeVisible();
+  await scene(page, 'drive-text');
+  await page.goBack();
+  await page.getByRole('checkbox', { name: 'Messages' }).click();
+  await expect(button(page, 'Buy creme eggs')).toBeHidden();
+  await button(page, 'Ada Admin in Kitchen').click();
+
+  await button(page, /^Attach/).click();
+  await button(page, 'Choose from Drive').click();
+  await page.getByRole('checkbox', { name: 'Report.pdf' }).click();
+  await scene(page, 'drive-attach');
+  await button(page, 'Attach 1 file').click();
+  await button(page, 'Send').click();
+  await expect.poll(async () => (await download(ada, pdfId)).status).toBe(200);
 });

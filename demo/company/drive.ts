@@ -9,7 +9,7 @@ const PRICES = 'Model,Seats,Price\nSkiff 4,4,18500000\nTern 6,6,32000000\nHeron 
 export const attachment = (member: Client, name: string, content: string | Buffer) =>
   upload(member, name, content, { purpose: 'attachment' });
 
-export async function seedDrive({ people: { ada, hana, lena, omar } }: Office) {
+export async function seedDrive({ people: { hana, omar } }: Office) {
   const folder = await omar.post('/folders', { name: 'Tern 6 launch' });
   const brochure = await makePdf({ title: 'Tern 6 brochure', pages: 3 });
   const file = await upload(omar, 'Brochure.pdf', brochure, { folderId: folder.id });
@@ -17,6 +17,8 @@ export async function seedDrive({ people: { ada, hana, lena, omar } }: Office) {
   await upload(omar, 'Sea trial.png', await boatByDay());
 
   const handbook = await makePdf({ title: 'Staff handbook', pages: 2 });
-  for (const owner of [ada, hana, lena]) await upload(owner, 'Staff handbook.pdf', handbook);
+  const policies = await hana.post('/folders', { name: 'Company policies' });
+  await upload(hana, 'Staff handbook.pdf', handbook, { folderId: policies.id });
+  await hana.patch(`/folders/${policies.id}`, { sharedWith: { everyone: true } });
   return { folder: folder.id, file };
 }

@@ -3,7 +3,9 @@ import type {
   DriveQuery,
   NewFolder,
   PreviewSize,
+  Sharing,
   StoredFile,
+  TrashedEntry,
 } from '@groupware/core/files';
 import { MINUTE } from '@groupware/core/time';
 import { queryOptions } from '@tanstack/react-query';
@@ -33,11 +35,24 @@ export const fileQuery = (id: string) =>
     queryFn: () => call('GET /files/:id', { params: { id } }),
   });
 
-/** Waits while the server draws the first page. */
-export const pageCountQuery = (id: string) =>
+export const driveTrashQuery = pagedQuery(['drive', 'trash'], 'GET /files/trash');
+
+/** Waits while the server draws that page. */
+export const pagesQuery = (id: string, page: number) =>
   queryOptions({
-    queryKey: ['previews', id],
-    queryFn: () => call('GET /files/:id/pages', { params: { id }, timeout: 2 * MINUTE }),
+    queryKey: ['previews', id, page],
+    queryFn: () =>
+      call('GET /files/:id/pages', {
+        params: { id },
+        query: { page: String(page) },
+        timeout: 2 * MINUTE,
+      }),
+  });
+
+export const textPreviewQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['previews', id, 'text'],
+    queryFn: () => call('GET /files/:id/text', { params: { id } }),
   });
 
 export const contentAddress = (id: string) => addressOf('GET /files/:id/content', { id });
@@ -63,6 +78,15 @@ export const moveEntry = ({ kind, id }: DriveEntry, folderId: string | null): Pr
 
 export const deleteEntry = ({ kind, id }: DriveEntry) =>
   call(`DELETE /${kind}s/:id`, { params: { id } });
+
+export const restoreEntry = ({ kind, id }: TrashedEntry) =>
+  call(`POST /${kind}s/:id/restore`, { params: { id } });
+
+export const eraseEntry = ({ id }: TrashedEntry) =>
+  call('DELETE /files/trash/:id', { params: { id } });
+
+export const shareFolder = (id: string, sharedWith: Sharing) =>
+  call('PATCH /folders/:id', { params: { id }, body: { sharedWith } });
 
 export async function downloadFile({ id, name, mime }: StoredFile) {
   const { url } = await call('POST /files/:id/address', { params: { id } });

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CallBar } from '../components/CallBar';
 import { Icon } from '../components/Icon';
+import { Row } from '../components/Layout';
 import { ConnectionBanner, ScreenFrame } from '../components/Page';
 import { t } from '../i18n';
 import { formatCount } from '../i18n/format';
@@ -13,6 +14,7 @@ import { ChatTab } from '../screens/Chat';
 import { FeedTab } from '../screens/Feed';
 import { MoreTab } from '../screens/More';
 import { NotificationBell } from '../screens/Notifications';
+import { SearchButton } from '../screens/Search';
 import { SecurityBanner } from '../screens/Security';
 import { ServicesTab, useNeedsMeCount } from '../screens/Services';
 import type { Palette } from '../styles/palettes';
@@ -64,7 +66,12 @@ function HomeTabs() {
       screenOptions={{
         ...headerOptions(colors),
         headerTitleAlign: 'left',
-        headerRight: () => <NotificationBell />,
+        headerRight: () => (
+          <Row gap="xxs">
+            <SearchButton />
+            <NotificationBell />
+          </Row>
+        ),
         headerRightContainerStyle: { paddingRight: space.sm },
         ...(isWide ? railOptions(colors) : { tabBarStyle: { height: TAB_BAR_HEIGHT + bottom } }),
         tabBarButton: (props) => <TabButton {...props} />,

@@ -15,6 +15,7 @@ import { notificationScreens, PushBackground } from '../screens/Notifications';
 import { onboardingScreens } from '../screens/Onboarding';
 import { payrollScreens } from '../screens/Payroll';
 import { peopleScreens } from '../screens/People';
+import { searchScreens } from '../screens/Search';
 import { SecurityBackground, securityScreens } from '../screens/Security';
 import { settingsScreens } from '../screens/Settings';
 import { staffImportScreens } from '../screens/StaffImport';
@@ -40,6 +41,7 @@ const screens = {
   ...onboardingScreens,
   ...payrollScreens,
   ...peopleScreens,
+  ...searchScreens,
   ...securityScreens,
   ...settingsScreens,
   ...todoTransferScreens,

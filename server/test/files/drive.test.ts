@@ -1,25 +1,15 @@
-import { existsSync } from 'node:fs';
 import { MINUTE } from '@groupware/core/time';
 import { parse } from 'content-disposition';
 import { describe, expect, test } from 'vitest';
-import { contentPath, defineAttachments } from '../../src/features/files';
+import { defineAttachments } from '../../src/features/files';
 import { transact } from '../../src/platform/work';
 import { refusal, sharedServer } from '../support';
 import { download, startUpload, upload } from '../support/files';
+import { isOnDisk, team } from './steps';
 
 const server = await sharedServer();
 const names = async (member, query = '') =>
   (await member.list(`/files${query}`)).map(({ name }) => name);
-
-async function isOnDisk(id) {
-  await server.runJobs();
-  return existsSync(contentPath(server.platform, id));
-}
-
-async function team() {
-  const company = await server.company();
-  return { ada: company.admin, ben: await company.hire('Ben'), cy: await company.hire('Cy') };
-}
 
 describe('folders', () => {
   test('a folder lists its folders, then its files, by name and across pages', async () => {
@@ -74,13 +64,14 @@ describe('folders', () => {
     expect(await names(admin)).toEqual(['kept.txt']);
     expect(await admin.send('GET', `/folders/${inner.id}`)).toMatchObject(refusal(404));
     expect(await download(admin, deep)).toMatchObject(refusal(404));
-    expect(await isOnDisk(deep)).toBe(false);
+    await admin.delete(`/files/trash/${outer.id}`);
+    expect(await isOnDisk(server, deep)).toBe(false);
   });
 });
 
 describe('access', () => {
   test('a Drive is its owner’s alone, even from an admin', async () => {
-    const { ada, ben } = await team();
+    const { ada, ben } = await team(server);
     const folder = await ben.post('/folders', { name: 'Private' });
     const id = await upload(ben);
     expect(await names(ada)).toEqual([]);
@@ -98,7 +89,7 @@ describe('access', () => {
   });
 
   test('an attached file is read by those who see the record, and changed by none of them', async () => {
-    const { ada, ben, cy } = await team();
+    const { ada, ben, cy } = await team(server);
     const id = await upload(ada, 'plan.txt', 'The plan');
     await ada.post('/mail', { to: [ben.email], attachmentIds: [id] });
     expect(String((await download(ben, id)).bytes)).toBe('The plan');
@@ -117,23 +108,24 @@ describe('access', () => {
   });
 
   test('a deleted file’s bytes stay for as long as anything is attached to them', async () => {
-    const { ada, ben } = await team();
+    const { ada, ben } = await team(server);
     const id = await upload(ada);
     const mail = await ada.post('/mail', { to: [ben.email], attachmentIds: [id] });
     await ada.delete(`/files/${id}`);
+    await ada.delete(`/files/trash/${id}`);
     expect(await names(ada)).toEqual([]);
     for (const holder of [ada, ben]) {
-      expect(await isOnDisk(id)).toBe(true);
+      expect(await isOnDisk(server, id)).toBe(true);
       expect((await download(holder, id)).status).toBe(200);
       await holder.delete(`/mail/${mail.id}`);
       await holder.delete(`/mail/trash/${mail.id}`);
       expect(await download(holder, id)).toMatchObject(refusal(404));
     }
-    expect(await isOnDisk(id)).toBe(false);
+    expect(await isOnDisk(server, id)).toBe(false);
   });
 
   test('replacing a record’s files keeps those that others attached', async () => {
-    const { ada, ben } = await team();
+    const { ada, ben } = await team(server);
     const notes = defineAttachments('note', () => false);
     const attach = async ({ user: actor }, ids) => {
       const files = await transact(server.platform, (work) =>
@@ -148,7 +140,7 @@ describe('access', () => {
     await attach(ada, [first, first]);
     expect(await attach(ben, [his])).toEqual([first, his]);
     expect(await attach(ada, [his, second])).toEqual([his, second]);
-    expect([await isOnDisk(first), await isOnDisk(his)]).toEqual([false, true]);
+    expect([await isOnDisk(server, first), await isOnDisk(server, his)]).toEqual([false, true]);
   });
 });
 

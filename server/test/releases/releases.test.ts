@@ -32,6 +32,8 @@ test.each(readdirSync(FIXTURES))('what release %s stored opens whole', async (re
   delete stored.todoLabels;
   // Pay items have become changes from a month, which pay.test.ts compares with them.
   delete stored.payProfiles;
+  // Names have a new key to sort by.
+  for (const row of [...stored.files, ...stored.folders]) delete row.sortName;
   // Sentences are worded from references, which notifications.test.ts compares with them.
   stored.notifications = stored.notifications.map(({ title, body, link, ...row }) => row);
   for (const told of answers['/notifications'].items)

@@ -11,6 +11,7 @@ import { formatSize } from './formatSize';
 const LOOKS = {
   pdf: { icon: 'document-text', tone: 'danger' },
   image: { icon: 'image', tone: 'success' },
+  text: { icon: 'document-text', tone: 'info' },
   other: { icon: 'document', tone: 'info' },
 } as const;
 

@@ -7,21 +7,30 @@ import { showError, showToast } from '../../stores/toast';
 import { useUploads } from '../../stores/uploads';
 import type { QueuedUpload } from '../../stores/uploads';
 import { showMenu } from '../overlays/prompts';
+import { pickFromDrive } from './drivePicker';
 import { fileSources, uploadFiles } from './picking';
 
 export const useUploadIds = (matches: (upload: QueuedUpload) => boolean) =>
   useUploads(useShallow(({ uploads }) => uploads.filter(matches).map(({ id }) => id)));
 
-/** Asks for more files for a record that has `count` of them. */
-export const pickAttachments = (count: number, add: (files: PickedFile[]) => void) =>
-  showMenu(
-    t('files.attach'),
-    fileSources((files) =>
-      count + files.length > MAX_ATTACHMENTS
-        ? showToast(t('files.tooMany', { count: MAX_ATTACHMENTS }), { isError: true })
-        : add(files),
-    ),
-  );
+/** Asks for more files for a record that has these: to `upload`, or to `link` from Drive. */
+export function pickAttachments(
+  ids: string[],
+  add: { upload: (files: PickedFile[]) => void; link: (ids: string[]) => unknown },
+) {
+  const ifRoom = <Item>(items: Item[], take: (items: Item[]) => unknown) =>
+    ids.length + items.length > MAX_ATTACHMENTS
+      ? showToast(t('files.tooMany', { count: MAX_ATTACHMENTS }), { isError: true })
+      : take(items);
+  async function fromDrive() {
+    const added = (await pickFromDrive())?.filter((id) => !ids.includes(id));
+    if (added?.length) ifRoom(added, add.link);
+  }
+  return showMenu(t('files.attach'), [
+    ...fileSources((files) => ifRoom(files, add.upload)),
+    { label: t('files.chooseFromDrive'), icon: 'folder-outline', run: fromDrive },
+  ]);
+}
 
 export type Attachments = ReturnType<typeof useAttachments>;
 
@@ -35,15 +44,16 @@ export function useAttachments(
   { onePhoto = false, soleAuthor = false } = {},
 ) {
   const unfinishedIds = useUploadIds(({ id }) => ids.includes(id));
-  const add = (files: PickedFile[]) =>
-    uploadFiles(files, { kind: 'draft' }, (added) => setIds(onePhoto ? added : [...ids, ...added]));
+  const link = (added: string[]) => setIds(onePhoto ? added : [...ids, ...added]);
+  const upload = (files: PickedFile[]) => uploadFiles(files, { kind: 'draft' }, link);
   return {
     ids,
     unfinishedIds,
     /** Otherwise, files that others attached stay. */
     mayRemoveAny: onePhoto || soleAuthor,
     busy: unfinishedIds.length > 0,
-    pick: () => (onePhoto ? pickPhotos().then(add, showError) : pickAttachments(ids.length, add)),
+    pick: () =>
+      onePhoto ? pickPhotos().then(upload, showError) : pickAttachments(ids, { upload, link }),
     remove: (id: string) => setIds(ids.filter((other) => other !== id)),
   };
 }

@@ -17,6 +17,7 @@ import { onboarding } from './onboarding';
 import { payroll } from './payroll';
 import { people } from './people';
 import { repeats } from './repeats';
+import { search } from './search';
 import { security } from './security';
 import { settings } from './settings';
 import { signIn } from './signIn';
@@ -47,6 +48,7 @@ export const en = {
   payroll,
   people,
   repeats,
+  search,
   security,
   settings,
   signIn,

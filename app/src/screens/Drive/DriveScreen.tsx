@@ -4,11 +4,13 @@ import { withItems } from '../../api/paged';
 import { fileSources, uploadFiles } from '../../components/attachments/picking';
 import { UploadRow } from '../../components/attachments/UploadRow';
 import { useUploadIds } from '../../components/attachments/useAttachments';
-import { CreateButton } from '../../components/Button';
+import { CreateButton, HeaderButton } from '../../components/Button';
 import { SectionTitle } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { showMenu } from '../../components/overlays/prompts';
 import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
+import { useIdentity } from '../../context/session';
 import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
@@ -16,10 +18,32 @@ import { isStopped } from '../../stores/uploads';
 import type { QueuedUpload } from '../../stores/uploads';
 import { EntryRow } from './EntryRow';
 import { askForNewFolder } from './NameSheet';
+import { askWhomToShareWith } from './ShareSheet';
+import { describeSharing } from './sharingText';
 
 export function DriveScreen({ route, navigation }: ScreenProps<'Drive'>) {
   const folderId = route.params?.folderId;
-  useHeader({ title: useQuery(folderQuery(folderId)).data?.name });
+  const { user } = useIdentity();
+  const folder = useQuery(folderQuery(folderId)).data;
+  const sharing = folder && describeSharing(folder, user.id);
+  useHeader({
+    title: folder?.name,
+    actions: folderId ? (
+      folder?.ownerId === user.id && (
+        <HeaderButton
+          icon="person-add-outline"
+          label={t('files.share')}
+          onPress={() => askWhomToShareWith(folder)}
+        />
+      )
+    ) : (
+      <HeaderButton
+        icon="trash-outline"
+        label={t('files.trash')}
+        onPress={() => navigation.navigate('DriveTrash')}
+      />
+    ),
+  });
 
   // Uploads from this device are shown above the list, with their progress.
   const isHere = ({ owner }: QueuedUpload) => owner.kind === 'folder' && owner.id === folderId;
@@ -45,8 +69,13 @@ export function DriveScreen({ route, navigation }: ScreenProps<'Drive'>) {
       <PagedList
         query={query}
         header={
-          isUploading && (
+          (isUploading || Boolean(sharing)) && (
             <Column gap="sm">
+              {sharing ? (
+                <Text variant="small" color="muted">
+                  {sharing}
+                </Text>
+              ) : null}
               {uploadingIds.map((id) => (
                 <UploadRow key={id} id={id} />
               ))}

@@ -1,3 +1,4 @@
+import { DRIVE_TRASH_DAYS } from '@groupware/core/files';
 import type { DriveEntry, StoredFile } from '@groupware/core/files';
 import { useNavigation } from '@react-navigation/native';
 import { deleteEntry } from '../../api/files';
@@ -9,17 +10,22 @@ import { Card } from '../../components/Card';
 import { Emblem } from '../../components/Emblem';
 import { ListRow } from '../../components/ListRow';
 import { confirm, showMenu } from '../../components/overlays/prompts';
+import { useIdentity } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatWhen } from '../../i18n/format';
 import { addUpload } from '../../stores/uploads';
 import { askWhereToMove } from './MoveSheet';
 import { askForName } from './NameSheet';
+import { askWhomToShareWith } from './ShareSheet';
+import { describeSharing } from './sharingText';
 import { useDownload } from './useDownload';
 
 export function EntryRow({ entry, openFolder }: { entry: DriveEntry; openFolder: () => void }) {
   const { navigate } = useNavigation();
-  const showActions = useEntryMenu(entry);
+  const { user } = useIdentity();
+  const isMine = entry.ownerId === user.id;
+  const showActions = useEntryMenu(entry, isMine);
   const action = (
     <IconButton
       icon="ellipsis-horizontal"
@@ -28,10 +34,16 @@ export function EntryRow({ entry, openFolder }: { entry: DriveEntry; openFolder:
     />
   );
   if (entry.kind === 'folder') {
-    const emblem = <Emblem icon="folder" tone="warning" />;
+    const emblem = <Emblem icon={entry.isShared ? 'people' : 'folder'} tone="warning" />;
     return (
       <Card flush>
-        <ListRow title={entry.name} leading={emblem} action={action} onPress={openFolder} />
+        <ListRow
+          title={entry.name}
+          subtitle={describeSharing(entry, user.id)}
+          leading={emblem}
+          action={isMine && action}
+          onPress={openFolder}
+        />
       </Card>
     );
   }
@@ -39,7 +51,7 @@ export function EntryRow({ entry, openFolder }: { entry: DriveEntry; openFolder:
   return (
     <FileRow
       file={entry}
-      subtitle={statusOf(entry)}
+      subtitle={isMine ? statusOf(entry) : `${statusOf(entry)} · ${entry.owner.name}`}
       color={entry.uploadState === 'failed' ? 'danger' : undefined}
       action={action}
       onPress={() => (isReady ? navigate('File', { id: entry.id }) : resumeFromSource(entry))}
@@ -60,14 +72,20 @@ function statusOf({ uploadState, size, received, createdAt }: StoredFile) {
   return t(`files.stopped.${uploadState}`, { sent: formatSize(received), size: formatSize(size) });
 }
 
-function useEntryMenu(entry: DriveEntry) {
+function useEntryMenu(entry: DriveEntry, isMine: boolean) {
+  const isUnfinished = entry.kind === 'file' && entry.uploadState !== 'ready';
   const download = useDownload();
-  const remove = useAction(deleteEntry, { refreshes: ['drive'], success: t('files.deleted') });
+  const remove = useAction(deleteEntry, {
+    refreshes: ['drive'],
+    success: isUnfinished ? undefined : t('files.deleted'),
+  });
 
   async function askToDelete() {
     const agreed = await confirm({
       title: t('files.deleteTitle', { name: entry.name }),
-      message: t(`files.deleteMessage.${entry.kind}`),
+      message: t(`files.deleteMessage.${isUnfinished ? 'unfinished' : entry.kind}`, {
+        days: DRIVE_TRASH_DAYS,
+      }),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
@@ -80,8 +98,22 @@ function useEntryMenu(entry: DriveEntry) {
         (entry.uploadState === 'ready'
           ? { label: t('files.download'), icon: 'share-outline', run: () => download.run(entry) }
           : { label: t('files.resume'), icon: 'refresh', run: () => resumeFromSource(entry) }),
-      { label: t('common.rename'), icon: 'pencil-outline', run: () => askForName(entry) },
-      { label: t('files.move'), icon: 'folder-open-outline', run: () => askWhereToMove(entry) },
-      { label: t('common.delete'), icon: 'trash-outline', destructive: true, run: askToDelete },
+      entry.kind === 'folder' && {
+        label: t('files.share'),
+        icon: 'person-add-outline',
+        run: () => askWhomToShareWith(entry),
+      },
+      isMine && { label: t('common.rename'), icon: 'pencil-outline', run: () => askForName(entry) },
+      isMine && {
+        label: t('files.move'),
+        icon: 'folder-open-outline',
+        run: () => askWhereToMove(entry),
+      },
+      isMine && {
+        label: t('common.delete'),
+        icon: 'trash-outline',
+        destructive: true,
+        run: askToDelete,
+      },
     ]);
 }

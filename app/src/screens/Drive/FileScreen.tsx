@@ -13,6 +13,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
 import { RenderedPages } from './RenderedPages';
+import { TextStart } from './TextStart';
 import { useDownload } from './useDownload';
 
 export function FileScreen({ route }: ScreenProps<'File'>) {
@@ -44,6 +45,7 @@ function FilePreview({ file }: { file: StoredFile }) {
   );
   const kind = previewKind(file);
   if (!kind) return noPreview;
+  if (kind === 'text') return <TextStart fileId={file.id} fallback={noPreview} />;
   const pages = <RenderedPages file={file} fallback={noPreview} />;
   return kind === 'pdf' ? <PdfView source={source} fallback={pages} /> : pages;
 }

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { failedWith } from '../../api/errors';
-import { pageCountQuery } from '../../api/files';
+import { pagesQuery } from '../../api/files';
 import { FileImage } from '../../components/attachments/FileImage';
 import { IconButton } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Column, Row } from '../../components/Layout';
 import { ErrorState } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -16,8 +17,9 @@ import { usePalette } from '../../styles/theme';
 
 /** The server's pictures of a file, a page at a time. */
 export function RenderedPages({ file, fallback }: { file: StoredFile; fallback: ReactNode }) {
-  const { data, error, refetch } = useQuery(pageCountQuery(file.id));
+  const { data, error, refetch } = useQuery(pagesQuery(file.id, 1));
   const [page, setPage] = useState(1);
+  const lacksText = useQuery(pagesQuery(file.id, page)).data?.lacksText;
   const [shown, setShown] = useState<{ page: number; failed: boolean }>();
   const marginBottom = useBottomInset();
   const { accent } = usePalette();
@@ -29,6 +31,7 @@ export function RenderedPages({ file, fallback }: { file: StoredFile; fallback: 
   const outcome = shown?.page === page ? shown : undefined;
   return (
     <Column grow padding="md" gap="sm" style={{ marginBottom }}>
+      {lacksText && <Callout tone="warning">{t('files.lacksText')}</Callout>}
       <Column grow justify="center">
         {!outcome && <ActivityIndicator color={accent} aria-label={t('common.loading')} />}
         {outcome?.failed && fallback}

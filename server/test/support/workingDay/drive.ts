@@ -11,7 +11,7 @@ export async function* browsingTheDrive({ guest, worker, photoId: id }) {
   yield ask(guest, 'GET /files/:id/download', { id, query: { ticket: url.split('ticket=')[1] } });
 }
 
-export async function* uploading({ worker }) {
+export async function* uploading({ worker, colleague }) {
   const body = Buffer.from('Minutes of the meeting');
   const { id: folderId } = yield ask(worker, 'POST /folders', {
     body: { name: 'Minutes', parentId: null },
@@ -19,7 +19,11 @@ export async function* uploading({ worker }) {
   yield ask(worker, 'GET /folders/:id', { id: folderId });
   yield ask(worker, 'PATCH /folders/:id', {
     id: folderId,
-    body: { name: 'Meetings', parentId: null },
+    body: {
+      name: 'Meetings',
+      parentId: null,
+      sharedWith: { everyone: false, userIds: [colleague.id] },
+    },
   });
   yield ask(worker, 'OPTIONS /files');
   yield ask(worker, 'POST /files/failures', { body: { key: 'never-sent' } });
@@ -34,8 +38,14 @@ export async function* uploading({ worker }) {
     headers: { ...CHUNK_HEADERS, 'upload-offset': 0 },
   });
   yield ask(worker, 'PATCH /files/:id', { id, body: { name: 'march.txt', folderId } });
+  yield ask(colleague, 'GET /files/:id/text', { id });
   yield ask(worker, 'DELETE /files/:id', { id });
+  yield ask(worker, 'POST /files/:id/restore', { id });
   yield ask(worker, 'DELETE /folders/:id', { id: folderId });
+  yield ask(worker, 'POST /folders/:id/restore', { id: folderId });
+  yield ask(worker, 'DELETE /folders/:id', { id: folderId });
+  yield ask(worker, 'GET /files/trash');
+  yield ask(worker, 'DELETE /files/trash/:id', { id: folderId });
 }
 
 export async function* searching({ worker }) {

@@ -2,6 +2,7 @@ import type { Todo } from '@groupware/core/todos';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { fileQuery } from '../../../api/files';
+import { changeTodoFiles } from '../../../api/todos';
 import { FileRow } from '../../../components/attachments/FileRow';
 import { uploadFiles } from '../../../components/attachments/picking';
 import { UploadRow } from '../../../components/attachments/UploadRow';
@@ -13,6 +14,7 @@ import { confirm } from '../../../components/overlays/prompts';
 import { CardSkeleton } from '../../../components/States';
 import { useIdentity } from '../../../context/session';
 import { t } from '../../../i18n';
+import { showError } from '../../../stores/toast';
 import { detachFile } from '../actions';
 import { styles } from './detail.styles';
 
@@ -20,9 +22,10 @@ export function Files({ todo }: { todo: Todo }) {
   const unfinishedIds = useUploadIds(({ owner }) => owner.kind === 'todo' && owner.id === todo.id);
   const readyIds = todo.attachmentIds.filter((id) => !unfinishedIds.includes(id));
   const attach = () =>
-    pickAttachments(readyIds.length + unfinishedIds.length, (files) =>
-      uploadFiles(files, { kind: 'todo', id: todo.id }),
-    );
+    pickAttachments([...readyIds, ...unfinishedIds], {
+      upload: (files) => uploadFiles(files, { kind: 'todo', id: todo.id }),
+      link: (added) => changeTodoFiles(todo.id, (ids) => [...ids, ...added]).catch(showError),
+    });
   if (!todo.can.work && readyIds.length === 0) return null;
   return (
     <Column gap="xs">
