@@ -86,8 +86,9 @@ describe('matching', () => {
     const poll = { question: 'Lunch?', options: ['Ramen', 'Tacos'] };
     const { id } = await say(lena, room, '', { poll });
     expect(await idsFound(lena, 'tacos')).toEqual([id]);
-    await lena.post('/posts', { communityId: community.id, body: '**Un**believable' });
-    expect(await search(lena, 'unbelievable')).toMatchObject([{ excerpt: 'Unbelievable' }]);
+    await lena.post('/posts', { communityId: community.id, body: 'Hardly **believable**' });
+    expect(await search(lena, 'believable')).toMatchObject([{ excerpt: 'Hardly believable' }]);
+    expect(await search(lena, '**')).toEqual([]);
   });
 
   test.each([

@@ -95,9 +95,13 @@ describe('access', () => {
     expect(String((await download(ben, id)).bytes)).toBe('The plan');
     expect(await download(cy, id)).toMatchObject(refusal(404));
     expect(await ben.send('DELETE', `/files/${id}`)).toMatchObject(refusal(403));
-    const passedOn = await ben.send('POST', '/mail', { to: [cy.email], attachmentIds: [id] });
+    const passedOn = await ben.send('POST', '/todos', {
+      title: 'Read',
+      assigneeId: cy.id,
+      attachmentIds: [id],
+    });
     expect(passedOn.body.fields).toHaveProperty('attachmentIds');
-    expect(await cy.list('/mail')).toEqual([]);
+    expect(await cy.list('/todos')).toEqual([]);
   });
 
   test('an unfinished file cannot be attached', async () => {
