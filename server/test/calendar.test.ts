@@ -124,7 +124,9 @@ test('attendees are told when it is made, moved and cancelled, on their own cloc
   });
   await ada.patch(`/events/${id}`, { attendeeIds: [ben.id] });
   await ben.patch('/me', { timeZone: 'Europe/Berlin' });
-  expect((await news(ben))[1]).toMatchObject({ body: '2 Mar 2027, 11:30 · Dock' });
+  expect((await news(ben))[1]).toMatchObject({
+    body: 'Now 2 Mar 2027, 11:30 (was 2 Mar 2027, 11:00)',
+  });
   await ada.delete(`/events/${id}`);
 
   expect(await news(ben)).toMatchObject([
@@ -135,6 +137,32 @@ test('attendees are told when it is made, moved and cancelled, on their own cloc
   expect(await kinds(cho)).toEqual(['event_invited', 'event_cancelled']);
   expect(await kinds(ada)).toEqual([]);
   expect(await titlesOn(ben, '2027-03-02')).toEqual([]);
+});
+
+test.each([
+  [{ place: 'Attic' }, 'Now at Attic'],
+  [{ place: null }, 'It has no place now'],
+  [{ end: '2027-03-02T11:30:00Z' }, 'Now ends 2 Mar 2027, 11:30 (was 2 Mar 2027, 11:00)'],
+  [
+    { allDay: true, start: '2027-03-02', end: '2027-03-02' },
+    'Now 2 Mar 2027, all day (was 2 Mar 2027, 10:00)',
+  ],
+  [{ repeat: { rule: 'FREQ=WEEKLY' }, place: 'Attic' }, 'Now at Attic · Now repeats'],
+])('a move by %j says what changed', async (changes, body) => {
+  const { ada, ben } = await team();
+  const { id } = await ada.post('/events', { ...REVIEW, place: 'Dock', attendeeIds: [ben.id] });
+  await ada.patch(`/events/${id}`, changes);
+  expect((await news(ben))[1]).toMatchObject({ kind: 'event_moved', body });
+});
+
+test('an event made at 09:00 in Kathmandu is renamed and moved from London', async () => {
+  const { admin } = await server.company({ timeZone: 'Asia/Kathmandu' });
+  const times = { start: '2027-03-02T09:00:00+05:45', end: '2027-03-02T10:00:00+05:45' };
+  const path = `/events/${(await admin.post('/events', { title: 'Call', ...times })).id}`;
+  await admin.patch('/me', { timeZone: 'Europe/London' });
+  expect((await admin.patch(path, { title: 'Sales call', ...times })).title).toBe('Sales call');
+  await admin.patch(path, { start: '2027-03-03T03:15:00Z', end: '2027-03-03T04:15:00Z' });
+  expect((await admin.send('PATCH', path, { start: '2027-03-03T03:17:00Z' })).status).toBe(422);
 });
 
 test('a reminder rings once, moves with its event and goes with it', async () => {
@@ -177,5 +205,9 @@ test('a leaver comes off coming events, and theirs pass to someone who can chang
   expect(await cho.get(`/events/${owned.id}`)).toMatchObject({ ownerId: cho.id, attendeeIds: [] });
   expect(await cho.get(`/events/${party.id}`)).toMatchObject({ ownerId: ada.id });
   expect(await ada.get(`/events/${attended.id}`)).toMatchObject({ attendeeIds: [cho.id] });
+  expect((await news(cho)).filter(({ kind }) => kind === 'event_passed')).toMatchObject([
+    { refId: owned.id, title: 'Ben Ode has left, and you now organise “Review”' },
+  ]);
+  expect(await news(ada)).toMatchObject([{ kind: 'event_passed', refId: party.id }]);
   expect(await ada.send('GET', `/events/${personal.id}`)).toMatchObject(refusal(404));
 });

@@ -1,6 +1,7 @@
 import type { PersonRef } from '../people';
-import type { Instant } from '../time';
+import type { Day, Instant } from '../time';
 
+/** An event, or one turn of a series. Every turn has the series' id. */
 export interface CalendarEvent {
   id: string;
   ownerId: string;
@@ -11,6 +12,13 @@ export interface CalendarEvent {
   end: string;
   allDay: boolean;
   place: string | null;
+  notes: string | null;
+  /** An iCalendar rule, such as `FREQ=WEEKLY;BYDAY=MO`. */
+  repeat: { rule: string } | null;
+  /** This turn's first day in the series' zone; null if the event does not repeat. */
+  occurrence: Day | null;
+  /** The times of the first turn, which are what a change sets, and the zone that all keep to. */
+  series: { start: string; end: string; timeZone: string } | null;
   /** Never holds the owner. */
   attendeeIds: string[];
   attendees: PersonRef[];

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
+import { repeatSchema } from '../repeats';
 import { isDay } from '../time';
 import {
   day,
@@ -17,6 +18,7 @@ export const EVENT_STEP_MIN = 10;
 export const MAX_EVENT_DAYS = 366;
 export const OFF_STEP = `Choose a time in ${EVENT_STEP_MIN}-minute steps.`;
 
+const MAX_NOTES_LENGTH = 5000;
 const FOUR_WEEKS_MIN = 4 * 7 * 24 * 60;
 const TIME_WITH_OFFSET =
   /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
@@ -34,6 +36,8 @@ export const eventFields = {
   end: dayOrInstant(),
   allDay: flag(),
   place: text(200).nullable(),
+  notes: text(MAX_NOTES_LENGTH).nullable(),
+  repeat: repeatSchema.pick(['rule']).optional().nullable().default(undefined),
   attendeeIds: listOf(id().required(), 200),
   reminderMin: wholeNumber(0, FOUR_WEEKS_MIN).nullable(),
   workspaceWide: flag(),
@@ -49,6 +53,9 @@ export type NewEvent = InferType<typeof newEventSchema>;
 
 export const eventChangesSchema = shape(eventFields);
 export type EventChanges = InferType<typeof eventChangesSchema>;
+
+/** Names one turn of a series. */
+export const turnQuerySchema = shape({ occurrence: day() });
 
 export const eventQuerySchema = shape({
   ...pageFields,

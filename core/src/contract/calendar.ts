@@ -1,12 +1,12 @@
 import type { Page } from '../api';
-import { eventChangesSchema, eventQuerySchema, newEventSchema } from '../calendar';
+import { eventChangesSchema, eventQuerySchema, newEventSchema, turnQuerySchema } from '../calendar';
 import type { CalendarEvent } from '../calendar';
 import { replyOf } from './route';
 import type { RouteSpecs } from './route';
 
 export const calendarRoutes = {
   'GET /events': {
-    summary: 'List the events that overlap some days',
+    summary: 'List the events, and turns of series, that overlap some days',
     query: eventQuerySchema,
     reply: replyOf<Page<CalendarEvent>>(),
   },
@@ -16,11 +16,19 @@ export const calendarRoutes = {
     creates: true,
     reply: replyOf<CalendarEvent>(),
   },
-  'GET /events/:id': { summary: 'One event', reply: replyOf<CalendarEvent>() },
+  'GET /events/:id': {
+    summary: 'One event, or one turn of it',
+    query: turnQuerySchema,
+    reply: replyOf<CalendarEvent>(),
+  },
   'PATCH /events/:id': {
-    summary: 'Change or move my event',
+    summary: 'Change or move my event, with all its turns',
     body: eventChangesSchema,
     reply: replyOf<CalendarEvent>(),
   },
-  'DELETE /events/:id': { summary: 'Cancel my event', reply: replyOf<CalendarEvent>() },
+  'DELETE /events/:id': {
+    summary: 'Cancel my event, or one turn of it',
+    query: turnQuerySchema,
+    reply: replyOf<CalendarEvent>(),
+  },
 } satisfies RouteSpecs;

@@ -1,9 +1,10 @@
 import type { Day } from '@groupware/core/time';
 import { isDay } from '@groupware/core/time';
 import type { RuleParts } from '@groupware/core/repeats';
-import { asksForNoDay, formatRule } from '@groupware/core/repeats';
+import { asksForNoDay, formatRule, untilDay } from '@groupware/core/repeats';
 import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
+import { wallClock } from './clock';
 
 /** Enough to reach the next 29 February; they also end the search for a day that never comes. */
 const MAX_PERIODS = { DAILY: 1500, WEEKLY: 220, MONTHLY: 400, YEARLY: 50 };
@@ -13,11 +14,18 @@ const SHORTEST_MONTH = 28;
 export function* ruleDays(rule: RuleParts, anchor: Day, after: Day): Generator<Day> {
   if (asksForNoDay(rule)) return;
   const endless = { ...withShortMonths(rule, anchor), COUNT: undefined, UNTIL: undefined };
-  // Whole days in UTC, where clocks never change; a to-do keeps its own time and zone.
+  // Whole days in UTC, where clocks never change; each record keeps its own time and zone.
   const rruleString = `DTSTART:${anchor.replaceAll('-', '')}T000000Z\nRRULE:${formatRule(endless)}`;
   const options = { rruleString, maxIterations: MAX_PERIODS[rule.FREQ] };
   const next = (day: Day) => searches.memo(`${rruleString} ${day}`, { context: { options, day } });
   for (let day = next(after); day; day = next(day)) yield day;
+}
+
+/** The day in a zone on which a rule's `UNTIL` falls. */
+export function lastDayOf({ UNTIL }: RuleParts, timeZone: string) {
+  if (!UNTIL?.endsWith('Z')) return UNTIL && untilDay(UNTIL);
+  const time = `${UNTIL.slice(9, 11)}:${UNTIL.slice(11, 13)}`;
+  return wallClock(Date.parse(`${untilDay(UNTIL)}T${time}Z`), timeZone).day;
 }
 
 interface Search {

@@ -1,8 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { releaseLeaver } from './leavers';
 import { reminder } from './reminders';
 import { routes } from './routes';
 import { migrations } from './tables';
-import { releaseLeaver } from './writing';
 
 export const calendar: Feature = {
   migrations,
@@ -11,5 +11,5 @@ export const calendar: Feature = {
   listeners: [releaseLeaver],
 };
 
-export { listEvents } from './reading';
+export { listEvents } from './listing';
 export { searchableEvents } from './search';

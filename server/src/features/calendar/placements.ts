@@ -3,6 +3,7 @@ import { markStale, markStaleForWorkspace } from '../../platform/sockets/signals
 import type { Work } from '../../platform/work';
 import { participantsOf } from './tables';
 import type { EventRow } from './tables';
+import { endOfSeries } from './turns';
 
 /** Puts events on the calendars that show them now, and takes them off the rest. */
 export async function placeOnCalendars({ db }: Work, events: EventRow[]) {
@@ -11,9 +12,10 @@ export async function placeOnCalendars({ db }: Work, events: EventRow[]) {
   }
   const placements = events.flatMap((event) => {
     const { id: eventId, startsAt, endsAt } = event;
+    const seriesEndsAt = endOfSeries(event);
     return participantsOf(event)
       .concat(event.workspaceWide ? [event.workspaceId] : [])
-      .map((calendarId) => ({ eventId, calendarId, startsAt, endsAt }));
+      .map((calendarId) => ({ eventId, calendarId, startsAt, endsAt, seriesEndsAt }));
   });
   for (const batch of inBatches(placements)) {
     await db.insertInto('eventPlacements').values(batch).execute();

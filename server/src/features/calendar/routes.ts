@@ -1,5 +1,6 @@
 import { route, writeRoute } from '../../platform/http/route';
-import { findEvent, listEvents, presentEvent } from './reading';
+import { listEvents } from './listing';
+import { findEvent, presentEvent, presentTurn, requireTurn } from './reading';
 import { cancelEvent, changeEvent, createEvent } from './writing';
 
 export const routes = [
@@ -9,15 +10,15 @@ export const routes = [
     presentEvent(work, await createEvent(work, body)),
   ),
 
-  route('GET /events/:id', async (scope, { params }) =>
-    presentEvent(scope, await findEvent(scope, params.id)),
+  route('GET /events/:id', async (scope, { params, query }) =>
+    presentTurn(scope, requireTurn(await findEvent(scope, params.id), query.occurrence)),
   ),
 
   writeRoute('PATCH /events/:id', async (work, { params, body }) =>
     presentEvent(work, await changeEvent(work, params.id, body)),
   ),
 
-  writeRoute('DELETE /events/:id', async (work, { params }) =>
-    presentEvent(work, await cancelEvent(work, params.id)),
+  writeRoute('DELETE /events/:id', async (work, { params, query }) =>
+    presentTurn(work, await cancelEvent(work, params.id, query.occurrence)),
   ),
 ];

@@ -14,8 +14,8 @@ export const timesOf = ({ allDay, startsAt, endsAt }: EventRow): Times =>
     ? { allDay: true, start: dayAt(startsAt), end: dayAt(endsAt - DAY) }
     : { allDay: false, start: toInstant(startsAt), end: toInstant(endsAt) };
 
-/** Checks the times that someone in `timeZone` gave an event. */
-export function spanOf(times: Times, timeZone: string): Span {
+/** Checks the times that someone in `timeZone` gave an event. One may keep the minute that it had `before`. */
+export function spanOf(times: Times, timeZone: string, before?: Span): Span {
   const read = (field: 'start' | 'end') => {
     if (isDay(times[field]) !== times.allDay) {
       const message = times.allDay
@@ -24,7 +24,8 @@ export function spanOf(times: Times, timeZone: string): Span {
       throw invalidField(field, message);
     }
     const moment = Date.parse(times[field]);
-    if (!isOnStep(moment, timeZone)) throw invalidField(field, OFF_STEP);
+    const isInStep = before && (moment - before[`${field}sAt`]) % (EVENT_STEP_MIN * MINUTE) === 0;
+    if (!isInStep && !isOnStep(moment, timeZone)) throw invalidField(field, OFF_STEP);
     return moment;
   };
   const startsAt = read('start');
@@ -42,8 +43,3 @@ const isOnStep = (moment: number, timeZone: string) =>
   ['UTC', timeZone].some(
     (zone) => Number(wallClock(moment, zone).time.slice(3)) % EVENT_STEP_MIN === 0,
   );
-
-export const hasMoved = (before: EventRow, after: EventRow) =>
-  before.startsAt !== after.startsAt ||
-  before.endsAt !== after.endsAt ||
-  before.allDay !== after.allDay;

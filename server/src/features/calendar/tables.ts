@@ -1,4 +1,5 @@
 import { fold } from '@groupware/core/text';
+import type { Day } from '@groupware/core/time';
 import type { Bit } from '../../platform/database';
 import type { Migrations } from '../../platform/database/migrations';
 
@@ -8,6 +9,7 @@ export interface Span {
   endsAt: number;
 }
 
+/** The span of a series is its first turn's. */
 export interface EventRow extends Span {
   id: string;
   workspaceId: string;
@@ -15,6 +17,13 @@ export interface EventRow extends Span {
   title: string;
   allDay: Bit;
   place: string | null;
+  notes: string | null;
+  /** These three are null unless it repeats, and `lastDay` also if it never ends. */
+  rule: string | null;
+  timeZone: string | null;
+  lastDay: Day | null;
+  /** JSON. */
+  cancelledDays: string;
   /** JSON. */
   attendeeIds: string;
   reminderMin: number | null;
@@ -26,6 +35,8 @@ interface PlacementRow extends Span {
   eventId: string;
   /** A user's id, or the workspace's for an event that everyone sees. */
   calendarId: string;
+  /** Null unless it repeats. */
+  seriesEndsAt: number | null;
 }
 
 declare module '../../platform/database' {
@@ -62,6 +73,17 @@ export const migrations: Migrations = {
     await schema.createIndex('eventPlacements', ['calendarId', 'endsAt', 'startsAt', 'eventId']);
   },
 
+  async '385-repeating-events'(schema) {
+    for (const column of ['notes', 'rule', 'timeZone', 'lastDay']) {
+      await schema.addColumn('events', column, 'text');
+    }
+    await schema.addColumn('events', 'cancelledDays', "text not null default '[]'");
+    await schema.addColumn('eventPlacements', 'seriesEndsAt', 'bigint');
+    await schema.createIndex('eventPlacements', ['calendarId', 'seriesEndsAt'], {
+      onlyWith: 'seriesEndsAt',
+    });
+  },
+
   async '403-search-events'(schema) {
     await schema.addColumn('events', 'searchText', "text not null default ''");
     await schema.fill('events', (event) => ({ searchText: searchTextOf(event) }));
@@ -70,9 +92,11 @@ export const migrations: Migrations = {
 
 export const attendeesOf = (event: EventRow) => JSON.parse(event.attendeeIds) as string[];
 
+export const cancelledDaysOf = (event: EventRow) => JSON.parse(event.cancelledDays) as Day[];
+
 export const participantsOf = (event: EventRow) => [event.ownerId, ...attendeesOf(event)];
 
 /** What a search finds an event by, besides its title. */
-export const detailsOf = ({ place }: EventRow) => place ?? '';
+export const detailsOf = ({ place, notes }: EventRow) => [place, notes].filter(Boolean).join('\n');
 
 export const searchTextOf = (event: EventRow) => fold(`${event.title}\n${detailsOf(event)}`);

@@ -1,17 +1,19 @@
 import type { EventChanges, NewEvent } from '@groupware/core/calendar';
+import type { Day } from '@groupware/core/time';
 import { bit } from '../../platform/database';
-import { noChangeTo, updateEach } from '../../platform/database/updates';
+import { noChangeTo } from '../../platform/database/updates';
 import { forbidden } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Acting, Work } from '../../platform/work';
-import { requireColleagues, userExited } from '../people';
-import { tellAttendees } from './notifications';
+import { requireColleagues, trimmedOrNull } from '../people';
+import { tellAttendees, tellOfCancelledTurn } from './notifications';
 import { placeOnCalendars, refreshCalendars } from './placements';
-import { findEvent } from './reading';
+import { findEvent, requireTurn } from './reading';
 import { placeReminder, reminder } from './reminders';
 import { spanOf, timesOf } from './span';
-import { attendeesOf, participantsOf, searchTextOf } from './tables';
+import { attendeesOf, cancelledDaysOf, searchTextOf } from './tables';
 import type { EventRow } from './tables';
+import { turnsFrom, withCheckedRule } from './turns';
 
 export async function createEvent(work: Acting<Work>, details: NewEvent) {
   const { actor } = work;
@@ -24,6 +26,11 @@ export async function createEvent(work: Acting<Work>, details: NewEvent) {
     allDay: bit(allDay),
     ...spanOf({ allDay, start, end }, actor.timeZone),
     place: details.place ?? null,
+    notes: details.notes ?? null,
+    rule: details.repeat?.rule ?? null,
+    timeZone: actor.timeZone,
+    lastDay: null,
+    cancelledDays: '[]',
     attendeeIds: await checkAttendees(work, details.attendeeIds ?? []),
     reminderMin,
     workspaceWide: bit(workspaceWide),
@@ -32,56 +39,45 @@ export async function createEvent(work: Acting<Work>, details: NewEvent) {
 
 export async function changeEvent(work: Acting<Work>, id: string, changes: EventChanges) {
   const before = await ownEventForUpdate(work, id);
-  const { title, place, reminderMin, workspaceWide } = { ...before, ...changes };
-  const after = { ...before, title, place, reminderMin, workspaceWide: bit(!!workspaceWide) };
+  const { title, place, notes, reminderMin, workspaceWide } = { ...before, ...changes };
+  const after = {
+    ...before,
+    title,
+    place,
+    notes,
+    reminderMin,
+    workspaceWide: bit(!!workspaceWide),
+  };
+  if (changes.repeat !== undefined) {
+    after.rule = changes.repeat?.rule ?? null;
+    after.timeZone ??= work.actor.timeZone;
+  }
   if (changes.attendeeIds) {
     after.attendeeIds = await checkAttendees(work, changes.attendeeIds, attendeesOf(before));
   }
   if ('start' in changes || 'end' in changes || 'allDay' in changes) {
     const times = { ...timesOf(before), ...changes };
-    Object.assign(after, spanOf(times, work.actor.timeZone), { allDay: bit(times.allDay) });
+    Object.assign(after, spanOf(times, work.actor.timeZone, before), { allDay: bit(times.allDay) });
   }
   return save(work, after, before);
 }
 
-export async function cancelEvent(work: Acting<Work>, id: string) {
+/** With `occurrence`, that turn alone. A series goes with the last turn that it has. */
+export async function cancelEvent(work: Acting<Work>, id: string, occurrence?: Day) {
   const event = await ownEventForUpdate(work, id);
-  await work.db.deleteFrom('events').where('id', '=', id).execute();
-  await reminder.cancel(work, id);
-  await tellAttendees(work, event);
+  const turn = requireTurn(event, occurrence);
+  const cancelledDays = JSON.stringify([...cancelledDaysOf(event), turn.occurrence]);
+  if (occurrence && !turnsFrom({ ...event, cancelledDays }, event.startsAt).next().done) {
+    await work.db.updateTable('events').set({ cancelledDays }).where('id', '=', id).execute();
+    await tellOfCancelledTurn(work, turn);
+  } else {
+    await work.db.deleteFrom('events').where('id', '=', id).execute();
+    await reminder.cancel(work, id);
+    await tellAttendees(work, event);
+  }
   refreshCalendars(work, [event]);
-  return event;
+  return turn;
 }
-
-/** What a leaver planned passes to its first attendee, so that someone can still move it. */
-export const releaseLeaver = userExited.on(async (work, { user, successorId }) => {
-  const upcoming = work.db
-    .selectFrom('eventPlacements')
-    .select('eventId')
-    .where('calendarId', '=', user.id)
-    .where('endsAt', '>', work.now);
-  const held = work.db
-    .updateTable('events')
-    .set(noChangeTo('allDay'))
-    .where('id', 'in', upcoming)
-    .returningAll();
-  const events = await held.execute();
-  const passed = events.flatMap((event): EventRow | [] => {
-    const [heir, ...attendeeIds] = participantsOf(event).filter((id) => id !== user.id);
-    const ownerId = heir ?? (event.workspaceWide ? successorId : undefined);
-    return ownerId ? { ...event, ownerId, attendeeIds: JSON.stringify(attendeeIds) } : [];
-  });
-  await updateEach(
-    work.db,
-    'events',
-    passed.map(({ id, ownerId, attendeeIds }) => ({ id, ownerId, attendeeIds })),
-  );
-  await placeOnCalendars(work, passed);
-  refreshCalendars(work, passed);
-
-  const keptIds = new Set(passed.map(({ id }) => id));
-  await reminder.cancel(work, ...events.map(({ id }) => id).filter((id) => !keptIds.has(id)));
-});
 
 async function ownEventForUpdate(work: Acting<Work>, id: string) {
   const row = work.db.updateTable('events').where('id', '=', id);
@@ -100,7 +96,12 @@ async function checkAttendees(work: Acting<Work>, ids: string[], present: string
 }
 
 async function save(work: Acting<Work>, draft: EventRow, before?: EventRow) {
-  const event = { ...draft, title: draft.title.trim(), place: draft.place?.trim() || null };
+  const event = withCheckedRule({
+    ...draft,
+    title: draft.title.trim(),
+    place: trimmedOrNull(draft.place),
+    notes: trimmedOrNull(draft.notes),
+  });
   const { id, ...details } = { ...event, searchText: searchTextOf(event) };
   await (before
     ? work.db.updateTable('events').set(details).where('id', '=', id).execute()

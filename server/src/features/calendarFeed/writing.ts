@@ -54,8 +54,8 @@ const wholeDays = (first: Day, last: Day): Property[] => [
   ['dtend', {}, 'date', addDays(last, 1)],
 ];
 
-const ofEvent = ({ id, title, place, allDay, start, end }: CalendarEvent) => [
-  ...text('uid', `event-${id}@groupware`),
+const ofEvent = ({ id, occurrence, title, place, allDay, start, end }: CalendarEvent) => [
+  ...text('uid', `event-${occurrence ? `${id}-${occurrence}` : id}@groupware`),
   ...text('summary', title),
   ...text('location', place),
   ...(allDay ? wholeDays(start, end) : [...moment('dtstart', start), ...moment('dtend', end)]),

@@ -21,6 +21,8 @@ const signed = ({ platform }: Scope, by: string[], position: string) =>
 export const cursorAt = (scope: Scope, by: string[], values: unknown[]) =>
   signed(scope, by, Buffer.from(JSON.stringify(values)).toString('base64url'));
 
+export const pageSize = ({ limit }: PageQuery) => Number(limit ?? DEFAULT_PAGE_SIZE);
+
 /** The values of the columns `by` in the last row of the page before. */
 export function readCursor(scope: Scope, by: string[], cursor: string) {
   const [position = ''] = cursor.split('.');
@@ -39,7 +41,7 @@ export async function paginate<Db, Table extends keyof Db, Row>(
   { by, direction = 'asc' }: Order,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
-  const size = Number(limit ?? DEFAULT_PAGE_SIZE);
+  const size = pageSize({ limit });
   const columns = by.map((column) => sql.ref(column));
 
   let page = columns.reduce((sorted, column) => sorted.orderBy(column, direction), query);

@@ -10,11 +10,15 @@ export async function* planning({ worker, colleague, day }) {
       start: `${day(1)}T09:00:00Z`,
       end: `${day(1)}T10:00:00Z`,
       place: 'Room 2',
+      notes: 'Bring the figures.',
+      repeat: { rule: 'FREQ=DAILY;COUNT=3' },
       attendeeIds: [colleague.id],
       reminderMin: 10,
     },
   });
   yield ask(colleague, 'GET /events/:id', { id });
+  yield ask(colleague, 'GET /events/:id#turn', { id, query: { occurrence: day(2) } });
+  yield ask(worker, 'DELETE /events/:id#turn', { id, query: { occurrence: day(2) } });
   yield ask(worker, 'PATCH /events/:id', {
     id,
     body: { allDay: true, start: day(2), end: day(3) },

@@ -2,9 +2,9 @@ import { yearOf } from '@groupware/core/months';
 import type { Day, TimeOfDay } from '@groupware/core/time';
 import { addDays } from '@groupware/core/time';
 import type { Repeat, RepeatInput, RuleParts } from '@groupware/core/repeats';
-import { formatRule, parseRule, untilDay } from '@groupware/core/repeats';
+import { formatRule, parseRule } from '@groupware/core/repeats';
 import { wallClock } from '../../../platform/clock';
-import { ruleDays } from '../../../platform/ruleDays';
+import { lastDayOf, ruleDays } from '../../../platform/ruleDays';
 import type { Acting, Scope } from '../../../platform/work';
 import { workingCalendar } from '../../workdays';
 import type { Series } from '../storage/record';
@@ -117,12 +117,6 @@ function ruleOf({ rule, from }: Repeat): RuleParts | null {
 /** "A week after done" has no series to skip along: skipping a Saturday would end it for good. */
 const choiceOf = ({ from, nonWorkingDay }: Repeat) =>
   from === 'done' && nonWorkingDay === 'skip' ? 'after' : nonWorkingDay;
-
-function lastDayOf({ UNTIL }: RuleParts, timeZone: string) {
-  if (!UNTIL?.endsWith('Z')) return UNTIL && untilDay(UNTIL);
-  const time = `${UNTIL.slice(9, 11)}:${UNTIL.slice(11, 13)}`;
-  return wallClock(Date.parse(`${untilDay(UNTIL)}T${time}Z`), timeZone).day;
-}
 
 async function place(day: Day, choice: Repeat['nonWorkingDay'], isWorkingDay: IsWorkingDay) {
   if (choice === 'keep') return day;
