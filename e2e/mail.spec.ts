@@ -1,3 +1,4 @@
+import { DAY } from '@groupware/core/time';
 import { redPhoto } from '../demo/kit/documents';
 import { upload } from '../server/test/support/files';
 import { button, choice, expect, field, fill, scene, sheet, tab, test, text } from './support';
@@ -90,4 +91,51 @@ test('a mail arrives live, is answered to all, and goes to the trash and back', 
   await expect(card).toHaveCount(0);
   await button(page, 'Undo').click();
   await expect(card).not.toContainText('Unread');
+});
+
+test('a mail read offline is answered without its leaver, and forwarded to pasted addresses', async ({
+  server,
+  phone,
+}) => {
+  const company = await server.company();
+  const ada = company.admin;
+  const [ben, cy] = [await company.hire('Ben Okafor'), await company.hire('Cy Lee')];
+  const attachmentIds = [await upload(ben, 'Prices.txt')];
+  await ben.post('/mail', { to: [ada.email, cy.email], subject: 'Prices', attachmentIds });
+  const effective = new Date(Date.now() - DAY).toISOString().slice(0, 10);
+  await ada.post('/appointments', { userId: cy.id, kind: 'exit', effective });
+
+  const page = await phone(ada, '/mail');
+  const card = button(page, /Prices.*1 file/);
+  await expect(card).toContainText('Unread');
+  await page.context().setOffline(true);
+  await card.click();
+  await button(page, 'Back').click();
+  await expect(card).not.toContainText('Unread');
+  await page.context().setOffline(false);
+  await expect.poll(() => ada.get('/mail/unread')).toEqual({ count: 0 });
+
+  await card.click();
+  await button(page, 'Reply all').click();
+  await expect(text(page, 'Cy Lee has left the company')).toBeVisible();
+  await expect(button(page, /^Remove/)).toHaveText([/Ben Okafor/]);
+  await button(page, 'Back').click();
+
+  await button(page, 'Forward').click();
+  await fill(page, { To: `Okafor, Ben <${ben.email}>; olga@outside.test; ${cy.email}; ben@` });
+  await expect(text(page, 'Outside: olga@outside.test')).toBeVisible();
+  await scene(page, 'mail-chips');
+  for (const name of ['Outside: olga@outside.test', 'Cy Lee has left', 'Not an address: ben@']) {
+    await button(page, `Remove ${name}`).click();
+  }
+  await button(page, 'Send').click();
+  await expect
+    .poll(() => ben.list('/mail'))
+    .toMatchObject([{ subject: 'Fwd: Prices', to: [ben.email], attachmentIds }]);
+
+  await page.goto(`${server.url}/app/mail/compose`);
+  await field(page, 'To').pressSequentially(ben.email);
+  await button(page, 'Send').click();
+  await button(page, 'Send anyway').click();
+  await expect.poll(() => ben.list('/mail')).toHaveLength(2);
 });

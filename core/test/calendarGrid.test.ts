@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { daysOfEvent, monthRange, turnPage, weeksIn } from '../src/calendar';
+import { daysOfEvent, inLanes, monthRange, turnPage, weeksIn } from '../src/calendar';
 import { addDays, localDate, weekdayOf } from '../src/time';
 
 test('a month is whole weeks from Sunday, none of them outside it', () => {
@@ -34,4 +34,26 @@ test('an event that ends at midnight stays off the next day', () => {
   });
   expect(daysOfEvent(endingAt('00:00'))).toEqual({ from: '2027-03-10', to: '2027-03-10' });
   expect(daysOfEvent(endingAt('00:10'))).toEqual({ from: '2027-03-10', to: '2027-03-11' });
+});
+
+test('stretches never cover each other, and one that stands alone has the whole width', () => {
+  const stretch = fc
+    .tuple(fc.nat(1400), fc.nat(300))
+    .map(([from, length]) => ({ from, to: from + length }));
+  const endOf = ({ from, to }) => Math.max(to, from + 30);
+  const holds = fc.property(fc.array(stretch), (stretches) => {
+    const placed = inLanes(stretches, 30);
+    expect(placed).toHaveLength(stretches.length);
+    for (const one of placed) {
+      const beside = placed.filter(
+        (other) => other !== one && other.from < endOf(one) && one.from < endOf(other),
+      );
+      expect(beside.every(({ lane, lanes }) => lane !== one.lane && lanes === one.lanes)).toBe(
+        true,
+      );
+      expect(one.lane).toBeLessThan(one.lanes);
+      if (beside.length === 0) expect(one.lanes).toBe(1);
+    }
+  });
+  fc.assert(holds, { seed: 7 });
 });

@@ -1,4 +1,5 @@
 import type { CalendarEvent, DayRange, EventChanges, NewEvent } from '@groupware/core/calendar';
+import type { Day } from '@groupware/core/time';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { fetchAll } from './paged';
@@ -14,16 +15,16 @@ export const eventsQuery = (range: DayRange) =>
   });
 
 /** Starts from whichever month has already shown it, so that it also opens offline. */
-export const eventQuery = (id: string) =>
+export const eventQuery = (id: string, occurrence?: Day) =>
   queryOptions({
     ...SAVED_OFFLINE,
-    queryKey: ['events', 'one', id],
-    queryFn: () => call('GET /events/:id', { params: { id } }),
+    queryKey: ['events', 'one', id, occurrence ?? null],
+    queryFn: () => call('GET /events/:id', { params: { id }, query: { occurrence } }),
     initialData: () =>
       queryClient
         .getQueriesData<CalendarEvent[]>({ queryKey: EVENT_LISTS })
         .flatMap(([, events = []]) => events)
-        .find((event) => event.id === id),
+        .find((event) => event.id === id && event.occurrence === (occurrence ?? null)),
     initialDataUpdatedAt: 0,
   });
 
@@ -33,4 +34,6 @@ export const createEvent = (event: NewEvent, idempotencyKey: string) =>
 export const changeEvent = (id: string, changes: EventChanges) =>
   call('PATCH /events/:id', { params: { id }, body: changes });
 
-export const cancelEvent = (id: string) => call('DELETE /events/:id', { params: { id } });
+/** With `occurrence`, that turn alone. */
+export const cancelEvent = (id: string, occurrence?: Day) =>
+  call('DELETE /events/:id', { params: { id }, query: { occurrence } });

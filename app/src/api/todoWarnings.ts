@@ -1,4 +1,4 @@
-import type { Plan } from '@groupware/core/todos';
+import type { DayCheck, Plan } from '@groupware/core/todos';
 import { TODO_LIMITS } from '@groupware/core/todos';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
@@ -27,3 +27,12 @@ export function warningsQuery(given: Plan[]) {
     gcTime: 0,
   });
 }
+
+export const dayWarningsQuery = (check: DayCheck) =>
+  queryOptions({
+    queryKey: ['todos', 'warnings', check],
+    queryFn: async () => (await call('POST /todos/warnings', { body: check })).items,
+    enabled: check.days.length > 0 && check.assigneeIds.length > 0,
+    staleTime: 0,
+    gcTime: 0,
+  });

@@ -1,3 +1,4 @@
 export * from './grid';
+export * from './lanes';
 export * from './records';
 export * from './schemas';

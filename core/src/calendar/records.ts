@@ -27,6 +27,10 @@ export interface CalendarEvent {
   workspaceWide: boolean;
 }
 
+/** The app's address of one turn, which also tells it from every other. */
+export const turnPath = ({ id, occurrence }: Pick<CalendarEvent, 'id' | 'occurrence'>) =>
+  occurrence ? `/events/${id}?occurrence=${occurrence}` : `/events/${id}`;
+
 /** An all-day event has no start time, so its reminder counts back from this one. */
 export const ALL_DAY_REMINDER_TIME = '09:00';
 

@@ -22,6 +22,7 @@ import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { weekdayName } from './wording';
+import type { RepeatKind } from './wording';
 
 const schema = repeatSchema.omit(['rule']).shape({
   frequency: choice(FREQUENCIES).required(),
@@ -60,9 +61,6 @@ function toRepeat(
   });
   return { rule, ...options };
 }
-
-/** An event's repeat is its rule alone. A to-do's may also count from its end, or avoid days off. */
-export type RepeatKind = 'todo' | 'event';
 
 export const openCustomRepeat = (kind: RepeatKind, start?: RepeatInput | null) =>
   present<RepeatInput>((close) => (

@@ -10,7 +10,7 @@ import { chooseOne } from '../overlays/prompts';
 import { t } from '../../i18n';
 import { describeRepeat, WORKING_DAY_REPEATS } from './wording';
 import { openCustomRepeat } from './CustomRepeatSheet';
-import type { RepeatKind } from './CustomRepeatSheet';
+import type { RepeatKind } from './wording';
 
 /** What the picker offers for something on this day. */
 export function usualRepeats(day: Day, kind: RepeatKind): RepeatInput[] {
@@ -30,7 +30,7 @@ type Props<Values extends FieldValues> = FieldProps<Values> & { day: Day; kind: 
 export function RepeatField<Values extends FieldValues>({ day, kind, ...props }: Props<Values>) {
   const { value, setValue, frame } = useField<RepeatInput, Values>(props);
   const [never, custom] = [t('repeats.never'), t('repeats.custom')];
-  const shown = value ? describeRepeat(value) : never;
+  const shown = value ? describeRepeat(value, kind) : never;
 
   async function choose() {
     const usual = new Map(

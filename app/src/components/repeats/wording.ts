@@ -4,6 +4,9 @@ import { parseRule, untilDay, WEEKDAY_CODES } from '@groupware/core/repeats';
 import { t } from '../../i18n';
 import { dayFormat, formatDay, formatWeekday } from '../../i18n/format';
 
+/** An event's repeat is its rule alone. A to-do's may also count from its end, or avoid days off. */
+export type RepeatKind = 'todo' | 'event';
+
 const monthName = dayFormat({ month: 'long' });
 
 export const weekdayName = (code: string) =>
@@ -17,7 +20,10 @@ export const WORKING_DAY_REPEATS = {
 } satisfies Record<string, Repeat>;
 
 /** "Every 2 weeks on Mon, Thu, until 30 Jun". */
-export function describeRepeat(repeat: Partial<Repeat> & Pick<Repeat, 'rule'>): string {
+export function describeRepeat(
+  repeat: Partial<Repeat> & Pick<Repeat, 'rule'>,
+  kind: RepeatKind = 'todo',
+): string {
   const { rule, from = 'due', nonWorkingDay = 'keep' } = repeat;
   const name = (['workingDay', 'firstWorkingDay', 'lastWorkingDay'] as const).find((key) => {
     const known = WORKING_DAY_REPEATS[key];
@@ -38,11 +44,13 @@ export function describeRepeat(repeat: Partial<Repeat> & Pick<Repeat, 'rule'>): 
     months && t('repeats.in', { months: months.join(', ') }),
     from === 'done' && t('repeats.afterDone'),
   ];
+  // A to-do's count goes down as it is done; an event's covers the whole series.
+  const countWord = kind === 'todo' ? 'repeats.left' : 'repeats.times';
   const clauses = [
     rhythm.filter(Boolean).join(' '),
     nonWorkingDay !== 'keep' && t(`repeats.shifts.${nonWorkingDay}`),
     parts.UNTIL && t('repeats.until', { day: formatDay(untilDay(parts.UNTIL)) }),
-    parts.COUNT && t('repeats.left', { count: Number(parts.COUNT) }),
+    parts.COUNT && t(countWord, { count: Number(parts.COUNT) }),
   ];
   return clauses.filter(Boolean).join(', ');
 }

@@ -29,6 +29,7 @@ export const repeats = {
   afterDone: 'after done',
   until: 'until %{day}',
   left: { one: 'last time', other: '%{count} times left' },
+  times: { one: 'once', other: '%{count} times' },
   interval: 'Every',
   unit: 'Unit',
   weekdays: 'On',

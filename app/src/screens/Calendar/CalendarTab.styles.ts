@@ -5,5 +5,6 @@ export const useStyles = themedStyles((colors) => ({
   top: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
   bar: { paddingLeft: space.xl, paddingRight: space.sm, paddingTop: space.xs },
   views: { paddingLeft: space.xl, paddingRight: space.xs, paddingBottom: space.xs },
+  fixed: { flex: 1 },
   agenda: { padding: space.xl, paddingBottom: foot.room, gap: space.lg },
 }));

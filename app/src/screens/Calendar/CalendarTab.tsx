@@ -18,13 +18,12 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { formatMonth } from '../../i18n/format';
-import { DayHours, DayList, WeekList } from './AgendaViews';
 import { useStyles } from './CalendarTab.styles';
-import { DayGrid } from './DayGrid';
+import { DayGrid, DayHeading } from './DayGrid';
+import { DayList } from './DayList';
 import { planEvent } from './EventFormSheet';
+import { TimeGrid } from './TimeGrid';
 import { useAgenda } from './useAgenda';
-
-const AGENDAS = { month: DayList, week: WeekList, day: DayHours };
 
 export function CalendarTab() {
   const styles = useStyles();
@@ -35,12 +34,10 @@ export function CalendarTab() {
   // Every view reads the whole month, so that changing the view never waits.
   const range = monthRange(day);
   const { entriesOn, isComplete, error, retry } = useAgenda(range);
-  const Agenda = AGENDAS[view];
-  // A day that looks empty may only be one that has not loaded.
-  const hasAgenda = isComplete || entriesOn(day).length > 0;
+  const entries = entriesOn(day);
 
-  async function add(time?: TimeOfDay) {
-    const event = await planEvent(day, time);
+  async function add(on = day, time?: TimeOfDay) {
+    const event = await planEvent(on, time);
     if (event) setPicked(daysOfEvent(event).from);
   }
 
@@ -49,53 +46,76 @@ export function CalendarTab() {
     if (view === 'week') setView('day');
   }
 
+  const days = { chosen: day, entriesOn, onChoose: choose };
+  const failure = error && <ErrorState error={error} retry={retry} />;
+  const top = (
+    <View style={styles.top}>
+      <Row gap="xxs" style={styles.bar}>
+        <Text role="heading" aria-live="polite" variant="title" grow>
+          {formatMonth(day.slice(0, 7))}
+        </Text>
+        <IconButton
+          repeatable
+          icon="chevron-back"
+          label={t(`calendar.previous.${view}`)}
+          onPress={() => setPicked(turnPage(view, day, -1))}
+        />
+        <IconButton
+          repeatable
+          icon="chevron-forward"
+          label={t(`calendar.next.${view}`)}
+          onPress={() => setPicked(turnPage(view, day, 1))}
+        />
+      </Row>
+      <Row wrap justify="space-between" gap="xxs" style={styles.views}>
+        <Row gap="xs">
+          {CALENDAR_VIEWS.map((name) => (
+            <ChoiceChip
+              key={name}
+              label={t(`calendar.views.${name}`)}
+              chosen={name === view}
+              onPress={() => setView(name)}
+            />
+          ))}
+        </Row>
+        <Button kind="plain" label={t('common.today')} onPress={() => setPicked(undefined)} />
+      </Row>
+      {view !== 'week' && (
+        <DayGrid weeks={view === 'month' ? weeksIn(range) : [weekOf(day)]} {...days} />
+      )}
+    </View>
+  );
+
+  // A day that looks empty may only be one that has not loaded.
+  const hasAgenda = isComplete || entries.length > 0;
   return (
     <>
-      <CreateButton label={t('calendar.new')} onPress={add} />
-      <ScrollView>
-        <View style={styles.top}>
-          <Row gap="xxs" style={styles.bar}>
-            <Text role="heading" aria-live="polite" variant="title" grow>
-              {formatMonth(day.slice(0, 7))}
-            </Text>
-            <IconButton
-              repeatable
-              icon="chevron-back"
-              label={t(`calendar.previous.${view}`)}
-              onPress={() => setPicked(turnPage(view, day, -1))}
+      <CreateButton label={t('calendar.new')} onPress={() => add()} />
+      {/* One scroller in every view, so that the switch between views keeps the focus. */}
+      <ScrollView
+        scrollEnabled={view === 'month'}
+        contentContainerStyle={view !== 'month' && styles.fixed}
+      >
+        {top}
+        {view === 'month' ? (
+          <View style={styles.agenda}>
+            {failure}
+            {hasAgenda && <DayList day={day} entries={entries} onAdd={() => add()} />}
+            {!hasAgenda && !error && <Skeletons />}
+          </View>
+        ) : (
+          <>
+            {failure}
+            <TimeGrid
+              key={view}
+              days={view === 'week' ? weekOf(day) : [day]}
+              chosen={day}
+              entriesOn={entriesOn}
+              onAdd={isComplete ? add : undefined}
+              heading={view === 'week' ? (each) => <DayHeading day={each} {...days} /> : undefined}
             />
-            <IconButton
-              repeatable
-              icon="chevron-forward"
-              label={t(`calendar.next.${view}`)}
-              onPress={() => setPicked(turnPage(view, day, 1))}
-            />
-          </Row>
-          <Row wrap justify="space-between" gap="xxs" style={styles.views}>
-            <Row gap="xs">
-              {CALENDAR_VIEWS.map((name) => (
-                <ChoiceChip
-                  key={name}
-                  label={t(`calendar.views.${name}`)}
-                  chosen={name === view}
-                  onPress={() => setView(name)}
-                />
-              ))}
-            </Row>
-            <Button kind="plain" label={t('common.today')} onPress={() => setPicked(undefined)} />
-          </Row>
-          <DayGrid
-            weeks={view === 'month' ? weeksIn(range) : [weekOf(day)]}
-            chosen={day}
-            entriesOn={entriesOn}
-            onChoose={choose}
-          />
-        </View>
-        <View style={styles.agenda}>
-          {error && <ErrorState error={error} retry={retry} />}
-          {hasAgenda && <Agenda day={day} entriesOn={entriesOn} onAdd={add} />}
-          {!hasAgenda && !error && <Skeletons />}
-        </View>
+          </>
+        )}
       </ScrollView>
     </>
   );

@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { dayFormat } from '../../i18n/format';
 import { usePalette } from '../../styles/theme';
-import type { AgendaEntry, EntriesOn } from './agenda';
+import type { EntriesOn } from './agenda';
 import { useStyles } from './DayGrid.styles';
 
 const MAX_MARKS = 3;
@@ -19,44 +19,25 @@ const weekday = dayFormat({ weekday: 'short' });
 const spokenDay = dayFormat({ weekday: 'long', day: 'numeric', month: 'long' });
 
 interface Props {
-  weeks: Day[][];
   chosen: Day;
   entriesOn: EntriesOn;
   onChoose: (day: Day) => void;
 }
 
 /** A month, or one week of it, with a mark for each thing on a day. */
-export function DayGrid({ weeks, chosen, entriesOn, onChoose }: Props) {
+export function DayGrid({ weeks, ...shared }: Props & { weeks: Day[][] }) {
   const styles = useStyles();
-  const today = useToday();
   return (
     <View style={styles.grid}>
       <Row gap={undefined} aria-hidden>
-        {weekOf(chosen).map((day) => (
-          <Text
-            key={day}
-            variant="caption"
-            color="muted"
-            centered
-            grow
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
-            {weekday(day)}
-          </Text>
+        {weekOf(shared.chosen).map((day) => (
+          <Weekday key={day} day={day} />
         ))}
       </Row>
       {weeks.map((week) => (
         <Row key={week[0]} gap={undefined}>
           {week.map((day) => (
-            <DayCell
-              key={day}
-              day={day}
-              entries={entriesOn(day)}
-              isToday={day === today}
-              isChosen={day === chosen}
-              inMonth={day.slice(0, 7) === chosen.slice(0, 7)}
-              onPress={() => onChoose(day)}
-            />
+            <DayCell key={day} day={day} {...shared} />
           ))}
         </Row>
       ))}
@@ -64,17 +45,30 @@ export function DayGrid({ weeks, chosen, entriesOn, onChoose }: Props) {
   );
 }
 
-interface CellProps {
-  day: Day;
-  entries: AgendaEntry[];
-  isToday: boolean;
-  isChosen: boolean;
-  inMonth: boolean;
-  onPress: () => void;
-}
+/** One day of that grid, to stand over its column of hours. */
+export const DayHeading = (props: Props & { day: Day }) => (
+  <>
+    <Row aria-hidden>
+      <Weekday day={props.day} />
+    </Row>
+    <Row>
+      <DayCell {...props} />
+    </Row>
+  </>
+);
 
-function DayCell({ day, entries, isToday, isChosen, inMonth, onPress }: CellProps) {
+const Weekday = ({ day }: { day: Day }) => (
+  <Text variant="caption" color="muted" centered grow maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+    {weekday(day)}
+  </Text>
+);
+
+function DayCell({ day, chosen, entriesOn, onChoose }: Props & { day: Day }) {
   const styles = useStyles();
+  const entries = entriesOn(day);
+  const isToday = day === useToday();
+  const isChosen = day === chosen;
+  const inMonth = day.slice(0, 7) === chosen.slice(0, 7);
   const colors = usePalette();
   const dayOff = entries.find((entry) => entry.isDayOff);
   const count = entries.filter((entry) => !entry.isDayOff).length;
@@ -90,7 +84,7 @@ function DayCell({ day, entries, isToday, isChosen, inMonth, onPress }: CellProp
       role="radio"
       aria-checked={isChosen}
       aria-label={label.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => onChoose(day)}
       style={styles.cell}
     >
       <View style={[styles.disc, isToday && styles.today, isChosen && styles.chosen]}>

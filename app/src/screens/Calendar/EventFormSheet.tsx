@@ -1,37 +1,36 @@
 import type { CalendarEvent } from '@groupware/core/calendar';
 import { ALL_DAY_REMINDER_TIME, EVENT_STEP_MIN } from '@groupware/core/calendar';
 import type { Day, TimeOfDay } from '@groupware/core/time';
-import { useEffect } from 'react';
+import { isDay } from '@groupware/core/time';
 import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { changeEvent, createEvent } from '../../api/calendar';
+import { Callout } from '../../components/Callout';
 import { DateTimeField, SelectField, SwitchField } from '../../components/form/ChoiceFields';
 import { PeopleField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
 import { Column, Row } from '../../components/Layout';
+import { RepeatField } from '../../components/repeats/RepeatField';
 import { present } from '../../stores/overlays';
 import { useIdentity } from '../../context/session';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { formatTimeOfDay } from '../../i18n/format';
-import {
-  blankForm,
-  eventFormSchema,
-  eventOf,
-  followingEnd,
-  formOf,
-  isWholeStart,
-} from './eventForm';
+import { AbsenceCallout } from '../Todos';
+import { blankForm, changesOf, daysOf, eventFormSchema, eventOf, formOf } from './eventForm';
 import type { EventForm } from './eventForm';
 import { describeReminder } from './eventText';
+import { useLinkedTimes } from './useLinkedTimes';
 
 const USUAL_REMINDERS = [null, 0, 10, 30, 60, 24 * 60];
 
 /** Resolves to the event, if it was saved. */
-export const planEvent = (day: Day, time?: TimeOfDay) =>
-  present<CalendarEvent>((close) => <EventFormSheet values={blankForm(day, time)} close={close} />);
+export function planEvent(day: Day, time?: TimeOfDay) {
+  const values = blankForm(day, time);
+  return present<CalendarEvent>((close) => <EventFormSheet values={values} close={close} />);
+}
 
 export const editEvent = (event: CalendarEvent) =>
   present<CalendarEvent>((close) => (
@@ -47,25 +46,36 @@ interface Props {
 function EventFormSheet({ id, values, close }: Props) {
   const { user } = useIdentity();
   const form = useServerForm({
-    schema: eventFormSchema,
+    schema: eventFormSchema(values),
     defaultValues: values,
-    send: (typed, key) => (id ? changeEvent(id, eventOf(typed)) : createEvent(eventOf(typed), key)),
+    send: (typed, key) =>
+      id ? changeEvent(id, changesOf(typed, values)) : createEvent(eventOf(typed), key),
     refreshes: ['events'],
+    draft: `event/${id ?? 'new'}`,
+    editsRecord: id !== undefined,
     onSaved: close,
   });
-  useEndFollowingStart(form);
-  const [allDay, workspaceWide] = useWatch({
+  useLinkedTimes(form);
+  const [allDay, start, workspaceWide] = useWatch({
     control: form.control,
-    name: ['allDay', 'workspaceWide'],
+    name: ['allDay', 'start', 'workspaceWide'],
   });
   const reminders = [...new Set([...USUAL_REMINDERS, values.reminderMin ?? null])];
   const allDayHint = t('calendar.allDayReminder', { time: formatTimeOfDay(ALL_DAY_REMINDER_TIME) });
   return (
     <FormSheet form={form} title={t(id ? 'calendar.edit' : 'calendar.new')} onClose={close}>
+      {values.repeat && <Callout>{t('calendar.seriesNote')}</Callout>}
       <TextField form={form} name="title" label={t('calendar.title')} autoFocus={!id} />
       <SwitchField form={form} name="allDay" label={t('calendar.allDay')} />
       <MomentFields form={form} edge="start" timed={!allDay} />
       <MomentFields form={form} edge="end" timed={!allDay} />
+      <RepeatField
+        form={form}
+        name="repeat"
+        kind="event"
+        label={t('repeats.title')}
+        day={isDay(start) ? start : values.start}
+      />
       <TextField form={form} name="place" label={t('calendar.place')} nullable />
       <PeopleField
         form={form}
@@ -73,6 +83,7 @@ function EventFormSheet({ id, values, close }: Props) {
         label={t('calendar.attendees')}
         excluded={[user.id]}
       />
+      <AttendeesAway form={form} />
       <SelectField
         form={form}
         name="reminderMin"
@@ -86,6 +97,7 @@ function EventFormSheet({ id, values, close }: Props) {
         label={t('calendar.workspaceWide')}
         hint={t(workspaceWide ? 'calendar.seenByAll' : 'calendar.seenByAttendees')}
       />
+      <TextField form={form} name="notes" label={t('calendar.notes')} multiline nullable />
     </FormSheet>
   );
 }
@@ -120,21 +132,12 @@ function MomentFields({ form, edge, timed }: MomentProps) {
   );
 }
 
-function useEndFollowingStart({ getValues, setValue, subscribe }: ServerForm<EventForm>) {
-  useEffect(() => {
-    let was = { ...getValues() };
-    return subscribe({
-      name: ['start', 'startTime'],
-      exact: true,
-      formState: { values: true },
-      callback({ values }) {
-        if (!isWholeStart(values)) return;
-        const moved = followingEnd(values, was);
-        was = { ...values };
-        if (!moved) return;
-        setValue('end', moved.end, { shouldValidate: true });
-        setValue('endTime', moved.endTime, { shouldValidate: true });
-      },
-    });
-  }, [getValues, setValue, subscribe]);
+function AttendeesAway({ form }: { form: ServerForm<EventForm> }) {
+  const [allDay, start, end, endTime, attendeeIds = []] = useWatch({
+    control: form.control,
+    name: ['allDay', 'start', 'end', 'endTime', 'attendeeIds'],
+  });
+  return (
+    <AbsenceCallout days={daysOf({ allDay, start, end, endTime })} assigneeIds={attendeeIds} />
+  );
 }

@@ -26,7 +26,7 @@ export function NextEventRow({ event }: { event: CalendarEvent }) {
       icon="calendar-outline"
       title={event.title}
       subtitle={details.filter(Boolean).join(' · ')}
-      onPress={() => navigate('Event', { id: event.id })}
+      onPress={() => navigate('Event', { id: event.id, occurrence: event.occurrence ?? undefined })}
     />
   );
 }

@@ -12,6 +12,8 @@ export interface AgendaEntry {
   days: DayRange;
   /** Null for what has no time of day. */
   startsAt: Instant | null;
+  /** Absent for what takes no time, such as a deadline. */
+  endsAt?: Instant;
   icon: IconName;
   /** The colour of its icon, and of its mark in the month. */
   tone: Tone;

@@ -1,3 +1,4 @@
+import type { Day } from '@groupware/core/time';
 import type { Screens } from '../../routing/screens';
 import { EventScreen } from './EventScreen';
 
@@ -6,7 +7,8 @@ export { NextEventRow, useNextEvents } from './NextEvents';
 
 declare module '../../routing/screens' {
   interface ScreenParams {
-    Event: { id: string };
+    /** `occurrence` names one turn of a series. */
+    Event: { id: string; occurrence?: Day };
   }
 }
 

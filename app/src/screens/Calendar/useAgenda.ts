@@ -1,5 +1,5 @@
 import type { DayRange } from '@groupware/core/calendar';
-import { daysOfEvent } from '@groupware/core/calendar';
+import { daysOfEvent, turnPath } from '@groupware/core/calendar';
 import { dueDayHere } from '@groupware/core/todos';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { eventsQuery } from '../../api/calendar';
@@ -36,14 +36,15 @@ function useEvents(range: DayRange): AgendaSource {
   return {
     queries: [query],
     entries: (query.data ?? []).map((event) => ({
-      id: event.id,
+      id: turnPath(event),
       title: event.title,
       detail: [describeSpan(event), event.place].filter(Boolean).join(' · '),
       days: daysOfEvent(event),
       startsAt: event.allDay ? null : event.start,
+      endsAt: event.allDay ? undefined : event.end,
       icon: event.workspaceWide ? 'business-outline' : 'calendar-outline',
       tone: event.workspaceWide ? 'info' : 'accent',
-      link: `/events/${event.id}`,
+      link: turnPath(event),
     })),
   };
 }

@@ -13,6 +13,7 @@ export { TodosBackground } from './TodosBackground';
 export { TodosTile } from './TodosTile';
 export { useDueTodos } from './useDueTodos';
 export { useWaitingExtensionCount, WaitingExtensions } from './WaitingExtensions';
+export { AbsenceCallout } from './warnings/AbsenceCallout';
 export { priorityName } from './wording';
 
 declare module '../../routing/screens' {

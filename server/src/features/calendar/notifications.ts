@@ -1,3 +1,4 @@
+import { turnPath } from '@groupware/core/calendar';
 import type { Day } from '@groupware/core/time';
 import type { Acting, Work } from '../../platform/work';
 import { byId, defineNotifications, gone, refIdsOf, rewordNotifications } from '../notifications';
@@ -45,12 +46,12 @@ export const aboutEvent = defineNotifications<EventNews>('event', {
       const event = events.get(news.refId);
       const title = TITLES[news.kind](news.by, event?.title);
       if (!event) return gone(title);
-      const day = event.rule && news.occurrence;
+      const day = event.rule ? (news.occurrence ?? null) : null;
       const turn = day ? placedOn(event, day) : currentTurn(event, scope.now);
       const parts = news.changes
         ? describeChanges(news.changes, event, timeZone)
         : [describeStart(turn, timeZone), event.rule && !day && 'Repeats', event.place];
-      const link = `/events/${event.id}${day ? `?occurrence=${day}` : ''}`;
+      const link = turnPath({ id: event.id, occurrence: day });
       return { title, body: parts.filter(Boolean).join(' · '), link };
     };
   },
