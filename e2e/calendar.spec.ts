@@ -96,7 +96,7 @@ test('a weekly meeting warns of leave, outlives a reload as a draft, and loses o
   const year = new Date().getUTCFullYear() + 1;
   const tuesday = addDays(weekOf(`${year}-06-15`)[0], 2);
   const leave = await ben.post('/leave/requests', { type: 'unpaid', start: tuesday, end: tuesday });
-  await ada.post(`/leave/requests/${leave.id}/decision`, { decision: 'approve' });
+  await ada.post(`/leave/requests/${leave.id}/decision`, { decision: 'approved' });
   const link = `https://meet.example.test/${'room-'.repeat(30)}7`;
 
   const page = await phone(ada, '/calendar');
