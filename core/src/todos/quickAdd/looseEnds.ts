@@ -3,7 +3,7 @@ import type { Word } from './words';
 import { anyOf } from './words';
 
 const isAboutTime = anyOf(`
-  midnight lunchtime teatime noonish hourly bimonthly twice thrice yesterday o'clock am pm
+  midnight lunchtime teatime noonish hourly overnight bimonthly twice thrice yesterday o'clock am pm
   utc gmt bst cet cest est edt cst cdt mst pst pdt et pt ist jst kst aest
 `);
 const isClockFigure = ({ plain }: Word) => /^\d\d?:\d\d$|^\d[\d:.]*-?(ish|[ap]m)$/.test(plain);
@@ -20,7 +20,9 @@ const counts = anyOf('every each per few several couple other next last this all
 const relates = anyOf('after before until till by during around early late mid');
 const countsFrom = anyOf('after before from ago later earlier early ahead prior a per');
 const places = anyOf('at by in');
-const isMeal = anyOf('breakfast lunch dinner');
+const isMoment = anyOf('breakfast lunch dinner dawn dusk sunrise sunset bedtime');
+const isPartOfDay = anyOf('morning afternoon evening night');
+const adds = anyOf('and & plus');
 
 const opensSpokenTime = anyOf(
   'half quarter one two three four five six seven eight nine ten eleven twelve twenty',
@@ -30,12 +32,13 @@ const isNumber = (word: Word | undefined) => /^\d[\d./-]*[a-z]?$/.test(word?.pla
 
 function isLoose(word: Word, before: Word | undefined, after: Word | undefined) {
   if (word.plain === 'am') return isNumber(before);
-  if (opensSpokenTime(word) && before?.plain === 'at') return true;
+  if (before?.plain === 'at' && (opensSpokenTime(word) || isMoment(word))) return true;
+  if (adds(before) && (isPartOfDay(word) || (isNumber(word) && isUnits(after)))) return true;
   if (isAboutTime(word) || isClockFigure(word)) return true;
   // How long or how much is no part of when: "for 2 hours", "3 months supply".
   if (isUnits(word) && isNumber(before)) return countsFrom(after);
   if (isUnit(word) || isUnits(word)) return counts(before);
-  if (isOccasion(word)) return relates(before) || (before?.plain === 'at' && isMeal(word));
+  if (isOccasion(word)) return relates(before);
   return isNumber(word) && (places(before) || relates(before));
 }
 

@@ -1,6 +1,7 @@
 /** Tells from the words around a passage whether it says when to do the to-do. */
 import type { Passage } from './passages';
 import type { Phrase, Weight } from './phrases/phrase';
+import { MONTH } from './phrases/vocabulary';
 import type { Word } from './words';
 import { anyOf, isMarked } from './words';
 
@@ -18,10 +19,12 @@ const isArticle = anyOf('the a an my our your his their some');
 const leavesItOpen = anyOf('or nor not and but except excluding unless than is are');
 const needsWhatFollows = anyOf(`
   to until till til through before after between by at for around near every each next other early
-  late mid half
+  late mid half most following same ending w/c w/e week fortnight
 `);
 const isPartOfDay = anyOf('morning afternoon evening');
 const isLength = anyOf('days weeks fortnight months');
+const isCount = ({ plain }: Word) => /^(\d+x?|two|three|four|six|twelve)$/.test(plain);
+const isMonth = ({ plain }: Word) => MONTH([plain], 0).length > 0;
 const isParticle = anyOf('in on');
 const takesParticle = anyOf(
   'check hand sign log clock fill turn switch put bring send drop plug pop',
@@ -94,12 +97,15 @@ function standingByWordBefore({ start, phrases }: Passage, words: Word[]): Stand
   if (isTopic(first, cue, earlier) || (isVerb(words[start]) && isReported(earlier))) return 'named';
   // "3 weeks friday" is counted from that day, and "for 3 weeks on friday" is not.
   if (isLength(before) && words[start - 3]?.plain !== 'for') return 'unclear';
+  // "In March on the 3rd".
+  if (isMonth(before) && first.facts.dates && !first.facts.months) return 'unclear';
   if (cue) return 'meant';
   // The "A" of "plan A friday" is a letter, and "tomorrow" takes no article.
   const hasArticle = isArticle(before) && before.typed !== 'A' && first.weight !== 'firm';
   if (hasArticle || namesWhatFollows(before)) return 'named';
   const dangles =
     needsWhatFollows(before) ||
+    (isCount(before) && first.kind === 'repeat' && first.weight === 'plain') ||
     (isParticle(before) && !words.some(takesParticle)) ||
     (isPartOfDay(before) && phrases.every(({ kind }) => kind !== 'time'));
   return dangles ? 'unclear' : 'meant';

@@ -41,13 +41,14 @@ const SPOKEN = either<Clock>(
     (minute, clock) => ({ ...clock, minute }),
   ),
 );
-const FEW_MINUTES = table({ five: 5, ten: 10, twenty: 20, 'twenty five|twenty - five': 25 });
+const offTheHour = (minutes: Parser<number>) =>
+  sequence([minutes, table({ past: 1, to: -1 }), HOUR], (count, sign, clock) => ({
+    ...clock,
+    minute: sign * count,
+  }));
 /** "Half 3", "ten to three" and "ten thirty" could also be amounts. */
 const CLIPPED = either<Clock>(
-  sequence([FEW_MINUTES, table({ past: 1, to: -1 }), HOUR], (minutes, sign, clock) => ({
-    ...clock,
-    minute: sign * minutes,
-  })),
+  offTheHour(table({ five: 5, ten: 10, twenty: 20, 'twenty five|twenty - five': 25 })),
   sequence(['half', HOUR], (clock) => ({ ...clock, minute: 30 })),
   sequence(
     [NUMBER_WORD, table({ fifteen: 15, thirty: 30, 'forty five|forty - five': 45 })],
@@ -140,6 +141,8 @@ const CLOCK_TIME = either(
 const CUE = table({ 'at|@|by|before|around|at around|at about|due|due at|due by': true });
 
 export const TIME_PHRASES = either(
+  // First, so that it wins over the range that "10 to 3" is without its "at".
+  ledBy(table({ at: true }), bare('trailing', offTheHour(token(/^(5|10|20|25)$/, Number)))),
   CLOCK_TIME,
   ledBy(CUE, either(CLOCK_TIME, bare('trailing', HOUR))),
   ledBy(table({ for: true }), time('plain', [clockIf(WITH_HALF)])),
