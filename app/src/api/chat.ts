@@ -20,7 +20,10 @@ const LIVE = { ...SAVED_OFFLINE, staleTime: 0 };
 
 const ROOM_LIST = ['rooms', 'list'] as const;
 
-export const roomsQuery = { ...pagedQuery(ROOM_LIST, 'GET /rooms'), ...LIVE };
+export const roomsQuery = {
+  ...pagedQuery(ROOM_LIST, 'GET /rooms', { query: { memberIds: 'false' } }),
+  ...LIVE,
+};
 
 /** It names every room of mine, so it also tells which of the cached ones I am no longer in. */
 export const unreadRoomsQuery = queryOptions({
@@ -53,7 +56,7 @@ export const roomQuery = (id: string) =>
     queryFn: () => call('GET /rooms/:id', { params: { id } }),
     initialData() {
       const listed = findListed<Room>(ROOM_LIST, id);
-      return listed && { ...listed, members: [] };
+      return listed && { ...listed, memberIds: [], members: [] };
     },
     ...LIVE,
   });

@@ -4,6 +4,8 @@ import { focusManager, QueryClient } from '@tanstack/react-query';
 import type { DataTag } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { failedWith } from './errors';
+import { onceReleased } from './firstFetches';
+import { Refetcher } from './Refetcher';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -24,14 +26,32 @@ export const isWithdrawn = (error: unknown) => failedWith(error, 'not_found', 'f
 // The client refuses at once when offline, so react-query must never pause or queue a call.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', retry: false, staleTime: 15 * SECOND, gcTime: MINUTE },
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: 15 * SECOND,
+      gcTime: MINUTE,
+      persister: (fetch, context) => onceReleased(() => fetch(context)),
+    },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 
+export const refetcher = new Refetcher(queryClient.getQueryCache());
+
+/** One screen's view of the same cache, which tells whether its queries are in sight. */
+export function screenClient(isShown: () => boolean) {
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  return new QueryClient({
+    queryCache: queryClient.getQueryCache(),
+    mutationCache: queryClient.getMutationCache(),
+    defaultOptions: { mutations, queries: { ...queries, refetchOnWindowFocus: isShown } },
+  });
+}
+
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 
-/** Fetches again everything whose query key starts like this. */
+/** After the user's own write: at once fetches again everything whose query key starts like this. */
 export const refresh = (...queryKey: CacheKey) => queryClient.invalidateQueries({ queryKey });
 
 /**
@@ -50,5 +70,3 @@ export function patchCached<Data>(
   patch();
   if (query?.state.fetchStatus === 'fetching') query.promise?.then(patch, () => undefined);
 }
-
-export const refreshEverything = () => queryClient.invalidateQueries();

@@ -1,22 +1,26 @@
 import type { ServerEvents } from '@groupware/core/api';
+import { RESTART_CLOSE_CODE } from '@groupware/core/api';
 import type { ClientEvents } from '@groupware/core/contract';
 import { SECOND } from '@groupware/core/time';
 import { AppState } from 'react-native';
+import { backoffMs } from './backoff';
 import { call } from './client';
 import { useConnection } from './connection';
+import { releaseFetches } from './firstFetches';
 
-/** The server's events, and the socket's own comings and goings. */
-export type LiveEvents = ServerEvents & { open: undefined; close: undefined };
+/**
+ * The server's events, and the socket's own comings and goings. `missed` comes with an `open`, unless
+ * nothing has been fetched yet.
+ */
+export type LiveEvents = ServerEvents & { open: undefined; missed: undefined; close: undefined };
 type Listener = (data: never) => void;
 
 /** A socket that has been silent for this long is asked for a sign of life. */
 const QUIET_MS = 7 * SECOND;
 /** How long that answer, a ticket or a handshake may take. */
 const PATIENCE_MS = 7 * SECOND;
-
-/** Doubles from half a second up to 30, with jitter so that a restart is not met by a stampede. */
-export const backoffMs = (failures: number) =>
-  Math.min(30 * SECOND, 500 * 2 ** failures) * (0.75 + Math.random() / 2);
+/** How long a session's first fetches wait for it. */
+const FIRST_WAIT_MS = 2 * SECOND;
 
 /** The one connection to `/ws`, which keeps itself up while there is a session and a network. */
 class LiveSocket {
@@ -42,8 +46,10 @@ class LiveSocket {
       if (this.isOpen) this.ping();
       else this.restart();
     });
+    const firstWait = setTimeout(releaseFetches, FIRST_WAIT_MS);
     this.restart();
     return () => {
+      clearTimeout(firstWait);
       unsubscribe();
       foreground.remove();
       this.disconnect();
@@ -84,6 +90,7 @@ class LiveSocket {
     socket.onopen = () => {
       this.heard();
       this.failures = 0;
+      if (!releaseFetches()) this.emit('missed');
       this.emit('open');
     };
     socket.onmessage = (message) => {
@@ -94,7 +101,8 @@ class LiveSocket {
       };
       this.emit(event, data);
     };
-    socket.onclose = () => this.reconnectLater();
+    socket.onclose = ({ code, reason }) =>
+      this.reconnectLater(code === RESTART_CLOSE_CODE ? Number(reason) || 0 : 0);
   }
 
   private heard() {
@@ -119,9 +127,11 @@ class LiveSocket {
     this.watchdog = setTimeout(onSilence, waitMs);
   }
 
-  private reconnectLater() {
+  private reconnectLater(spreadMs = 0) {
     this.disconnect();
-    this.retry = setTimeout(() => void this.connect(), backoffMs(this.failures++));
+    releaseFetches();
+    const waitMs = backoffMs(this.failures++) + Math.random() * spreadMs;
+    this.retry = setTimeout(() => void this.connect(), waitMs);
   }
 
   private disconnect() {

@@ -5,7 +5,7 @@ import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
 import { call } from './client';
 import { itemsOf } from './paged';
-import { patchCached, queryClient, refresh, SAVED_OFFLINE } from './queryClient';
+import { patchCached, queryClient, refetcher, SAVED_OFFLINE } from './queryClient';
 
 const LISTS = ['todos', 'list'] as const;
 /** How much of a list is loaded again when changes may have been missed. */
@@ -112,5 +112,5 @@ export function reloadTodos() {
       }
     );
   });
-  return refresh('todos');
+  refetcher.markStale({ key: ['todos'] });
 }

@@ -8,6 +8,7 @@ import { createContext, useState } from 'react';
 import type { ReactNode } from 'react';
 import { usePalette } from '../styles/theme';
 import { space, typography } from '../styles/tokens';
+import { ScreenQueries } from './ScreenQueries';
 
 const Tabs = createMaterialTopTabNavigator();
 
@@ -59,7 +60,7 @@ export function TopTabs({ tabs, fitted }: Props) {
       >
         {tabs.map(({ name, title, content }) => (
           <Tabs.Screen key={name} name={name} options={{ title }}>
-            {() => content}
+            {() => <ScreenQueries>{content}</ScreenQueries>}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useConnection } from '../api/connection';
+import { holdFetches } from '../api/firstFetches';
 import { meQuery } from '../api/people';
 import { endOwnSession, keepReportingSignOuts } from '../api/signOuts';
 import { workspaceQuery } from '../api/workspace';
@@ -21,6 +22,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const deferLink = useCallback((path: string) => void (deferredLink.current = path), []);
 
   useEffect(() => {
+    holdFetches();
     restoreSession().then(
       (restored) => setState({ identity: restored }),
       () => setState({ identity: null }),
@@ -56,6 +58,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
         deferLink('/');
         useConnection.setState({ endedBecause: undefined });
         await saveSession(signedIn);
+        if (signedIn.user.id !== identity?.user.id) holdFetches();
         setState({ identity: signedIn, landing: next });
       },
       async signOut(next = '/') {

@@ -1,20 +1,26 @@
 import { useEffect } from 'react';
 import { checkServerVersion } from '../api/client';
 import { changeOwnProfile } from '../api/people';
-import { refresh, refreshEverything } from '../api/queryClient';
+import { refetcher } from '../api/queryClient';
 import { socket } from '../api/socket';
 import { useIdentity } from '../context/session';
 import { deviceTimeZone } from '../helpers/region';
 import { useLiveEvent } from './useLiveEvent';
+import { reportLooking } from './useLookingAt';
 
 /** Keeps the socket up and the cache fresh, and the user's time zone equal to the phone's. */
 export function useServerSync() {
   useEffect(() => socket.start(), []);
-  useLiveEvent('open', refreshEverything);
+  useEffect(() => () => refetcher.stop(), []);
+  useLiveEvent('missed', () => refetcher.markStale());
+  useLiveEvent('open', reportLooking);
   // An upgrade restarts the server, and so ends in a new socket.
   useLiveEvent('open', () => checkServerVersion().catch(() => undefined));
-  useLiveEvent('stale', ({ key }) => refresh(...key));
-  useLiveEvent('notification.new', ({ listed }) => listed && refresh('notifications'));
+  useLiveEvent('stale', (news) => refetcher.markStale(news));
+  useLiveEvent(
+    'notification.new',
+    ({ listed }) => listed && refetcher.markStale({ key: ['notifications'] }),
+  );
 
   // On connecting, not on every change: two devices in two zones must not take turns for ever.
   const { user } = useIdentity();

@@ -7,6 +7,7 @@ import { CallBar } from '../components/CallBar';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Layout';
 import { ConnectionBanner, ScreenFrame } from '../components/Page';
+import { ScreenQueries } from '../components/ScreenQueries';
 import { t } from '../i18n';
 import { formatCount } from '../i18n/format';
 import { CalendarTab } from '../screens/Calendar';
@@ -86,7 +87,9 @@ function HomeTabs() {
           <CallBar />
           <ConnectionBanner />
           <SecurityBanner />
-          <FaultBoundary>{children}</FaultBoundary>
+          <FaultBoundary>
+            <ScreenQueries>{children}</ScreenQueries>
+          </FaultBoundary>
         </ScreenFrame>
       )}
     >

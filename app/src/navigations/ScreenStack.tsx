@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { ScreenFrame } from '../components/Page';
+import { ScreenQueries } from '../components/ScreenQueries';
 import { useSession } from '../context/session';
 import { tabTitle } from '../helpers/browserTab';
 import { basePath } from '../helpers/host';
@@ -104,7 +105,9 @@ export function ScreenStack({ screens, nestedLinks, banner, onUnknownLink, child
           screenLayout={({ children: screen, options }) => (
             <ScreenFrame fullWidth={!options.headerShown}>
               {options.headerShown && banner}
-              <FaultBoundary>{screen}</FaultBoundary>
+              <FaultBoundary>
+                <ScreenQueries>{screen}</ScreenQueries>
+              </FaultBoundary>
             </ScreenFrame>
           )}
         >

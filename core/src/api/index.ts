@@ -4,6 +4,7 @@ import { shape, text, textThat } from '../validation';
 import type { CacheKey } from './cacheKeys';
 
 export type * from './cacheKeys';
+export { Merger } from './Merger';
 
 export interface Page<Item> {
   items: Item[];
@@ -47,8 +48,11 @@ export interface ErrorBody {
  * declaration merging.
  */
 export interface ServerEvents {
-  /** Cached data under this query key is out of date. */
-  stale: { key: CacheKey };
+  /**
+   * Cached data under this query key is out of date. With `spreadMs` the news comes from a crowd, and
+   * an app fetches at a random moment within that time.
+   */
+  stale: { key: CacheKey; spreadMs?: number };
   pong: Record<string, never>;
   /** A refusal of a client's event. */
   error: ErrorBody & { status: number; event?: string; clientId?: string };
@@ -56,3 +60,9 @@ export interface ServerEvents {
 
 /** The socket's close code once its session has ended. */
 export const SESSION_ENDED_CLOSE_CODE = 4401;
+
+/** Its close code when the server restarts. The reason is the milliseconds to spread returns over. */
+export const RESTART_CLOSE_CODE = 1012;
+
+/** How the `looking` event names a cached answer. */
+export const subjectOf = (key: CacheKey) => key.join('/');

@@ -28,8 +28,9 @@ export interface Room {
   /** Its name, or else the names of the first few other members. */
   title: string;
   ownerId: string;
-  /** Longest-standing first. */
-  memberIds: string[];
+  /** Longest-standing first. Left out of a list that was asked for without them. */
+  memberIds?: string[];
+  memberCount: number;
   noticeIds: string[];
   lastMessage: MessageExcerpt | null;
   /** Others' messages past the caller's read position. */
@@ -52,6 +53,7 @@ export interface RoomMember extends PersonRef {
 }
 
 export interface RoomDetail extends Room {
+  memberIds: string[];
   members: RoomMember[];
 }
 
@@ -100,7 +102,14 @@ declare module '../api' {
     'message.updated': Message;
     /** The answer to `message.withdraw`: the room does not show it. */
     'message.withdrawn': { roomId: string; clientId: string };
-    'message.read': { roomId: string; userId: string; messageId: string; seq: number };
+    'message.read': {
+      roomId: string;
+      userId: string;
+      messageId: string;
+      seq: number;
+      /** In a large room: the `seq` of everyone who has read since the last of these, by their id. */
+      merged?: Record<string, number>;
+    };
     'poll.updated': Poll;
     typing: { roomId: string; userId: string };
   }

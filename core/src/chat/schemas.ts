@@ -28,6 +28,9 @@ export const leaveRoomSchema = shape({ quiet: flag() });
 
 export const ownMembershipSchema = shape({ alerts: choice(ROOM_ALERTS).required() });
 
+export const roomQuerySchema = shape({ ...pageFields, memberIds: choice(['true', 'false']) });
+export type RoomQuery = InferType<typeof roomQuerySchema>;
+
 export const messageQuerySchema = shape({
   ...pageFields,
   readBy: choice(['true', 'false']),

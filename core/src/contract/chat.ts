@@ -9,6 +9,7 @@ import {
   ownMembershipSchema,
   reactionSchema,
   ringsQuerySchema,
+  roomQuerySchema,
   roomChangesSchema,
 } from '../chat';
 import type { Message, Poll, Room, RoomDetail, UnreadRooms } from '../chat';
@@ -19,7 +20,7 @@ import type { RouteSpecs } from './route';
 export const chatRoutes = {
   'GET /rooms': {
     summary: 'My rooms, the most recently active first',
-    query: pageQuerySchema,
+    query: roomQuerySchema,
     reply: replyOf<Page<Room>>(),
   },
   'POST /rooms': {

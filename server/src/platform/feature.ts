@@ -5,7 +5,7 @@ import type { Route } from './http/route';
 import type { JobHandler } from './jobs/define';
 import type { SocketEvent } from './sockets/socketEvent';
 import type { Handler } from './topic';
-import type { Platform, Scope, Work } from './work';
+import type { Delivery, Platform, Work } from './work';
 
 /** All that a feature hands to the server. */
 export interface Feature {
@@ -15,7 +15,7 @@ export interface Feature {
   /** Reactions to domain events. */
   listeners?: Handler<Work>[];
   /** Reactions to signals. */
-  receivers?: Handler<Scope>[];
+  receivers?: Handler<Delivery>[];
   jobs?: JobHandler[];
   /** Any one sealed value that it stores, which the key must open before the server starts. */
   storedSecret?(db: Db): Promise<string | undefined>;

@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import type { BusMessage } from './bus';
 import { blameSetting } from './errors';
 import type { Feature } from './feature';
 import { createHttpServer } from './http/httpServer';
@@ -9,11 +8,15 @@ import { JobRunner } from './jobs/runner';
 import { scheduleSweep, sweep } from './jobs/sweep';
 import { closePlatform, listeningUrl, openPlatform } from './platform';
 import type { PlatformOptions } from './platform';
+import { Deliveries } from './sockets/deliveries';
 import { mountSockets } from './sockets/endpoint';
 import { rollCallReceivers } from './sockets/rollCall';
 import { socketReceivers } from './sockets/signals';
 import { scopeOf, transact } from './work';
 import type { Platform } from './work';
+
+/** Connections that may wait to be accepted. A company's phones come at once, and Node allows 511. */
+const BACKLOG = 4096;
 
 export interface ServerOptions extends PlatformOptions {
   /** The folder of the web export; without it, only the API is served. */
@@ -62,32 +65,19 @@ async function serve(platform: Platform, options: ServerOptions) {
   for (const feature of features) await feature.mount?.(http, platform);
   if (webRoot) await http.register(serveWebApp, { root: webRoot });
 
-  const receivers = [
+  const deliveries = new Deliveries(platform, [
     ...socketReceivers,
     ...rollCallReceivers,
     ...all((feature) => feature.receivers),
-  ];
-  const deliver = async ({ name, payload }: BusMessage) => {
-    for (const receiver of receivers) {
-      if (receiver.name === name) await receiver.handle(scopeOf(platform), payload);
-    }
-  };
-  // One at a time, so that clients hear of changes in the order in which they were committed.
-  let deliveries = Promise.resolve();
+  ]);
   await platform.bus.subscribe({
-    receive(messages) {
-      for (const message of messages) {
-        deliveries = deliveries
-          .then(() => deliver(message))
-          .catch((err: unknown) => platform.log.error({ err }, 'A signal was not delivered'));
-      }
-    },
+    receive: (messages) => messages.forEach((message) => deliveries.receive(message)),
     missed: () => platform.sockets.restartAll(),
   });
 
   await transact(platform, (work) => scheduleSweep(work, work.now));
   await http
-    .listen({ host: settings.host, port: settings.port })
+    .listen({ host: settings.host, port: settings.port, backlog: BACKLOG })
     .catch(blameSetting('HOST or PORT'));
   const url = listeningUrl(settings.host, (http.server.address() as AddressInfo).port);
   platform.publicUrl = settings.publicUrl ?? url;
@@ -96,7 +86,7 @@ async function serve(platform: Platform, options: ServerOptions) {
 
   async function stop() {
     await Promise.all([http.close(), jobs.stop()]);
-    await deliveries;
+    await deliveries.stop();
     await closePlatform(platform);
   }
   return { url, platform, jobs, stop };

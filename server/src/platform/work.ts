@@ -1,7 +1,7 @@
 import type { SignOutReason } from '@groupware/core/auth';
 import type { User } from '@groupware/core/people';
 import type { Logger } from 'pino';
-import type { Bus, BusMessage } from './bus';
+import type { Author, Bus, BusMessage } from './bus';
 import type { Clock } from './clock';
 import type { Db } from './database';
 import type { RateLimiter } from './http/rateLimiter';
@@ -55,8 +55,18 @@ export interface Work extends Scope {
   /** Runs other features' listeners in this transaction; any of them may refuse by throwing. */
   emit<Payload>(event: Topic<Work, Payload>, payload: Payload): Promise<void>;
   /** Tells every server process, once this transaction has committed. */
-  broadcast<Payload>(signal: Topic<Scope, Payload>, payload: Payload): void;
+  broadcast<Payload>(signal: Topic<Delivery, Payload>, payload: Payload): void;
   afterCommit(callback: () => void): void;
+}
+
+/** What the receiver of a signal gets. */
+export interface Delivery extends Scope {
+  author?: Author;
+  /**
+   * Sends at once, and then gathers what follows under the same key into ever fewer sends. Of those
+   * gathered, only the last one's `send` runs.
+   */
+  merge<News>(key: string, news: News, send: (scope: Scope, all: News[]) => unknown): void;
 }
 
 export type Acting<Context> = Context & { actor: Actor };
@@ -70,6 +80,7 @@ export const scopeOf = (platform: Platform): Scope => ({
 export async function transact<Result>(
   platform: Platform,
   task: (work: Work) => Promise<Result>,
+  author?: Author,
 ): Promise<Result> {
   const messages: BusMessage[] = [];
   const callbacks: (() => void)[] = [];
@@ -83,7 +94,7 @@ export async function transact<Result>(
           if (listener.name === event.name) await listener.handle(work, payload);
         }
       },
-      broadcast: ({ name }, payload) => messages.push({ name, payload }),
+      broadcast: ({ name }, payload) => messages.push({ name, payload, author }),
       afterCommit: (callback) => callbacks.push(callback),
     };
     const outcome = await task(work);
@@ -93,3 +104,13 @@ export async function transact<Result>(
   for (const callback of callbacks) callback();
   return result;
 }
+
+/** A transaction for a signed-in user. Its signals travel in the queue of their workspace. */
+export const transactAs = <Result>(
+  { platform, actor }: Acting<Scope>,
+  task: (work: Acting<Work>) => Promise<Result>,
+) =>
+  transact(platform, (work) => task({ ...work, actor }), {
+    id: actor.id,
+    workspaceId: actor.workspaceId,
+  });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { roomsQuery, unreadRoomsQuery } from '../../api/chat';
+import { queryClient } from '../../api/queryClient';
 import { CreateButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -61,7 +62,8 @@ export function ChatTab() {
 }
 
 function useUnreadBadge() {
-  const rooms = useQuery(unreadRoomsQuery).data?.rooms ?? [];
+  // The badge shows while this screen is hidden, so it asks through the app's own client.
+  const rooms = useQuery(unreadRoomsQuery, queryClient).data?.rooms ?? [];
   const count = rooms.reduce((sum, room) => sum + room.unreadCount, 0);
   const navigation = useNavigation();
   useEffect(() => {

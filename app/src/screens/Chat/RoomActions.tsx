@@ -50,7 +50,7 @@ export function RoomActions({ room }: { room: RoomDetail }) {
     showMenu(room.title, [
       listItem,
       {
-        label: t('chat.memberCount', { count: memberIds.length }),
+        label: t('chat.memberCount', { count: room.memberCount }),
         icon: 'people-outline',
         run: () => showMembers(room),
       },

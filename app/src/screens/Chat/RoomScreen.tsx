@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { useHeader } from '../../hooks/useHeader';
 import { useToastsAtTop } from '../../hooks/useToastsAtTop';
+import { useLookingAt } from '../../hooks/useLookingAt';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routing/screens';
 import { RoomListBar } from '../Todos';
@@ -23,6 +24,7 @@ import type { RoomLink } from './useAnchor';
 export function RoomScreen({ route }: ScreenProps<'Room'>) {
   const query = useQuery(roomQuery(route.params.id));
   const room = isWithdrawn(query.error) ? undefined : query.data;
+  useLookingAt('rooms', route.params.id);
   useHeader({ title: room?.title, actions: room && <RoomActions room={room} /> });
   if (room)
     return (

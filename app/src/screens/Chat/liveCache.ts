@@ -106,15 +106,18 @@ export function replacePoll(poll: Poll) {
 }
 
 export function moveReadPosition(mark: LiveEvents['message.read'], myId: string) {
-  const { roomId, userId, seq } = mark;
+  const { roomId } = mark;
+  const positions = mark.merged ?? { [mark.userId]: mark.seq };
   patch<RoomDetail>(roomQuery(roomId), (room) => ({
     ...room,
-    readSeq: userId === myId ? Math.max(room.readSeq, seq) : room.readSeq,
-    members: room.members.map((member) =>
-      member.id === userId && member.readSeq < seq ? { ...member, readSeq: seq } : member,
-    ),
+    readSeq: Math.max(room.readSeq, positions[myId] ?? 0),
+    members: room.members.map((member) => {
+      const readSeq = positions[member.id] ?? 0;
+      return member.readSeq < readSeq ? { ...member, readSeq } : member;
+    }),
   }));
-  if (userId !== myId) return;
+  const seq = positions[myId];
+  if (seq === undefined) return;
   const leftOf = (unreadCount: number, lastSeq = 0) => ({
     unreadCount: Math.max(0, Math.min(unreadCount, lastSeq - seq)),
   });

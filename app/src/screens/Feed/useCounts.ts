@@ -4,6 +4,7 @@ import { patchCachedPost, setLike } from '../../api/feed';
 import { showError } from '../../stores/toast';
 import { useIdentity } from '../../context/session';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
+import { useLookingAt } from '../../hooks/useLookingAt';
 
 const showLikes = ({ id, likeCount, likedByMe }: PostSummary) =>
   patchCachedPost(id, { likeCount, likedByMe });
@@ -28,6 +29,7 @@ export const useLikeToggle = () =>
 /** Keeps the counts on the screen true while others like and comment. */
 export function useLiveCounts() {
   const { user } = useIdentity();
+  useLookingAt('posts');
   useLiveEvent('post.counted', ({ id, like, ...counts }) =>
     patchCachedPost(id, { ...counts, ...(like?.userId === user.id && { likedByMe: like.liked }) }),
   );

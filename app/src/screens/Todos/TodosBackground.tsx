@@ -8,11 +8,8 @@ import { remindersQuery } from '../../api/todos';
 import { scheduleLocalReminders, toLocalReminder } from '../../helpers/localReminders';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 
-function reload() {
-  void reloadTodos();
-  // If the connection fails, the next one tries again.
-  forgetLostLists().catch(() => undefined);
-}
+// If the connection fails, the next one tries again.
+const dropLostLists = () => forgetLostLists().catch(() => undefined);
 
 /** Keeps the cached to-dos live, and the phone's own reminders equal to the server's. */
 export function TodosBackground() {
@@ -20,8 +17,12 @@ export function TodosBackground() {
     receiveTodos([...todos, ...lists.flatMap((list) => list.todos)], goneIds);
     lists.forEach(receiveCounts);
   });
-  useLiveEvent('todos.reload', reload);
-  useLiveEvent('open', reload);
+  useLiveEvent('todos.reload', () => {
+    reloadTodos();
+    return dropLostLists();
+  });
+  useLiveEvent('missed', reloadTodos);
+  useLiveEvent('open', dropLostLists);
 
   const { data: reminders, dataUpdatedAt: syncedAt } = useQuery(remindersQuery);
   useEffect(() => {

@@ -4,7 +4,7 @@ import { notFound } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
 import { markSubjectRead } from '../notifications';
 import { roomForUpdate } from './access';
-import { publishActivity } from './live';
+import { publishReceipt } from './live';
 
 /** Moves the actor's read position forward, and never back. */
 export async function markRead(work: Acting<Work>, { roomId, ...mark }: ReadMark) {
@@ -33,5 +33,5 @@ export async function markRead(work: Acting<Work>, { roomId, ...mark }: ReadMark
     .where('readSeq', '<', seq)
     .returning('userId')
     .executeTakeFirst();
-  if (moved) publishActivity(work, 'message.read', { ...moved, roomId, messageId, seq });
+  if (moved) publishReceipt(work, room, { ...moved, roomId, messageId, seq });
 }

@@ -1,5 +1,5 @@
-import type { PageQuery } from '@groupware/core/api';
-import type { Room, RoomDetail, UnreadRooms } from '@groupware/core/chat';
+import type { Page } from '@groupware/core/api';
+import type { Room, RoomDetail, RoomQuery, UnreadRooms } from '@groupware/core/chat';
 import { paginate } from '../../platform/database/paging';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
@@ -24,7 +24,7 @@ async function roomPresenter(scope: Acting<Scope>, rooms: MyRoom[]) {
   const senderIds = [...lastMessages.values()].map(({ senderId }) => senderId);
   const nameOf = await loadNames(scope, [...senderIds, ...rooms.flatMap(namedAfter)]);
 
-  return (room: MyRoom): Room => {
+  return (room: MyRoom): Omit<RoomDetail, 'members'> => {
     const { id, type, name, ownerId, memberIds, noticeIds, readSeq } = room;
     const names = namedAfter(room).map((memberId) => nameOf(memberId).name);
     return {
@@ -34,6 +34,7 @@ async function roomPresenter(scope: Acting<Scope>, rooms: MyRoom[]) {
       title: name ?? (names.join(', ') || scope.actor.name),
       ownerId,
       memberIds,
+      memberCount: memberIds.length,
       noticeIds,
       lastMessage: toExcerpt(lastMessages.get(room.lastMessageId), nameOf),
       unreadCount: unreadIn(room),
@@ -44,7 +45,7 @@ async function roomPresenter(scope: Acting<Scope>, rooms: MyRoom[]) {
   };
 }
 
-export async function listRooms(scope: Acting<Scope>, query: PageQuery) {
+export async function listRooms(scope: Acting<Scope>, query: RoomQuery): Promise<Page<Room>> {
   // All of someone's rooms must be sorted, so that reads as little of each as it can.
   const shown = myRooms(scope)
     .clearSelect()
@@ -56,7 +57,9 @@ export async function listRooms(scope: Acting<Scope>, query: PageQuery) {
   const ids = page.items.map(({ id }) => id);
   const rows = ids.length > 0 ? await myRooms(scope).where('roomId', 'in', ids).execute() : [];
   const rooms = rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(parseRoom);
-  return { ...page, items: rooms.map(await roomPresenter(scope, rooms)) };
+  const items = rooms.map(await roomPresenter(scope, rooms));
+  if (query.memberIds !== 'false') return { ...page, items };
+  return { ...page, items: items.map((room) => ({ ...room, memberIds: undefined })) };
 }
 
 /** A direct room that is hidden from the list counts for nothing until it comes back. */
@@ -74,7 +77,7 @@ export async function countUnread(scope: Acting<Scope>): Promise<UnreadRooms> {
   };
 }
 
-export async function summarizeRoom(scope: Acting<Scope>, id: string): Promise<Room> {
+export async function summarizeRoom(scope: Acting<Scope>, id: string) {
   const room = await findRoom(scope, id);
   return (await roomPresenter(scope, [room]))(room);
 }

@@ -1,6 +1,6 @@
 import { socketEvent } from '../../platform/sockets/socketEvent';
 import { findRoom } from './access';
-import { publishActivity } from './live';
+import { publishTyping } from './live';
 import { vote } from './polls';
 import { sendMessage } from './posting';
 import { markRead } from './reading';
@@ -12,8 +12,6 @@ export const socketEvents = [
   socketEvent('poll.vote', vote),
   socketEvent('read', markRead),
   socketEvent('typing', async (work, { roomId }) => {
-    const userId = work.actor.id;
-    await findRoom(work, roomId);
-    publishActivity(work, 'typing', { roomId, userId }, userId);
+    publishTyping(work, await findRoom(work, roomId), { roomId, userId: work.actor.id });
   }),
 ];

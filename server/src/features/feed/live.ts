@@ -33,11 +33,24 @@ function connectedMembers(scope: Scope, communityId: string) {
   return membersAmong(scope, communityId, userIds);
 }
 
+async function sendMerged(scope: Scope, communityId: string, counts: PostCounts) {
+  const userIds = await connectedMembers(scope, communityId);
+  scope.platform.sockets.sendToLooking(userIds, ['posts'], 'post.counted', counts);
+}
+
 export const receivers = [
-  outdated.on(async (scope, { communityId, key }) =>
-    scope.platform.sockets.send(await connectedMembers(scope, communityId), 'stale', { key }),
-  ),
-  counted.on(async (scope, { communityId, counts }) =>
-    scope.platform.sockets.send(await connectedMembers(scope, communityId), 'post.counted', counts),
-  ),
+  outdated.on(async (scope, { communityId, key }) => {
+    const userIds = await connectedMembers(scope, communityId);
+    scope.platform.sockets.sendStale(userIds, key, scope.author?.id);
+  }),
+  counted.on(async (scope, { communityId, counts }) => {
+    const { author, platform } = scope;
+    const isCrowded = author && platform.sockets.isCrowded(author.workspaceId);
+    const toldAtOnce = isCrowded ? [author.id] : await connectedMembers(scope, communityId);
+    platform.sockets.send(toldAtOnce, 'post.counted', counts);
+    if (!isCrowded) return;
+    scope.merge(counts.id, counts, (later) =>
+      sendMerged(later, communityId, { ...counts, like: undefined }),
+    );
+  }),
 ];

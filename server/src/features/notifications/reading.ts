@@ -6,7 +6,7 @@ import { NEWEST_FIRST, paginate } from '../../platform/database/paging';
 import { notFound } from '../../platform/errors';
 import { sweepDue } from '../../platform/jobs/sweep';
 import { markStale } from '../../platform/sockets/signals';
-import { transact } from '../../platform/work';
+import { transactAs } from '../../platform/work';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { ON_RECORD } from './onRecord';
 import { byId } from './subjects';
@@ -34,11 +34,7 @@ export async function countUnread(scope: Acting<Scope>): Promise<number> {
   const rows = await mine(scope).where('read', '=', 0).limit(MAX_COUNTED).execute();
   const goneIds = (await present(scope, rows)).filter(({ gone }) => gone).map(({ id }) => id);
   if (goneIds.length === 0) return rows.length;
-  await transact(scope.platform, (work) =>
-    markingRead({ ...work, actor: scope.actor })
-      .where('id', 'in', goneIds)
-      .execute(),
-  );
+  await transactAs(scope, (work) => markingRead(work).where('id', 'in', goneIds).execute());
   return countUnread(scope);
 }
 

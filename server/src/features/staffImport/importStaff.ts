@@ -4,7 +4,7 @@ import type { StaffImportResult } from '@groupware/core/staffImport';
 import { wallClock } from '../../platform/clock';
 import { Reader } from '../../platform/imports/reader';
 import { spooled } from '../../platform/imports/spool';
-import { transact } from '../../platform/work';
+import { transactAs } from '../../platform/work';
 import type { Acting, Scope, Work } from '../../platform/work';
 import { lockAsAdmin } from '../onboarding';
 import { getWorkspace, lockWorkspace } from '../workspace';
@@ -53,7 +53,7 @@ export async function importStaff(
   }
 
   if (preview === 'true') return (await planIn(scope)).result;
-  return transact(platform, async (transaction) => {
+  return transactAs(scope, async (transaction) => {
     const work = { ...scope, ...withoutRepeatedSignals(transaction) };
     await (actor.role === 'admin' ? lockAsAdmin(work) : lockWorkspace(work, workspace.id));
     const { plan, result } = await planIn(work);

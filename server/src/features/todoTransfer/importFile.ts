@@ -2,7 +2,7 @@ import type { ImportQuery, ImportResult } from '@groupware/core/todos/transfer';
 import { wallClock } from '../../platform/clock';
 import { Reader } from '../../platform/imports/reader';
 import { spooled } from '../../platform/imports/spool';
-import { transact } from '../../platform/work';
+import { transactAs } from '../../platform/work';
 import type { Acting, Scope } from '../../platform/work';
 import { lockLists, Staging } from '../todos';
 import { ImportPlan } from './importPlan';
@@ -32,11 +32,11 @@ export async function importFile(
     }),
   );
   if (staging) {
-    await transact(platform, async (work) => staging.reveal(work, await plan.claim(work)));
+    await transactAs(scope, async (work) => staging.reveal(work, await plan.claim(work)));
   } else if (target && preview !== 'true') {
-    await transact(platform, async (work) => {
+    await transactAs(scope, async (work) => {
       await lockLists(work, [target.list.id]);
-      await target.add({ ...work, actor }, await plan.dropImported(work));
+      await target.add(work, await plan.dropImported(work));
       await plan.claim(work);
     });
   }

@@ -5,9 +5,16 @@ interface Transaction {
   afterCommit(callback: () => void): void;
 }
 
+/** The signed-in user whose write caused a message. */
+export interface Author {
+  id: string;
+  workspaceId: string;
+}
+
 export interface BusMessage {
   name: string;
   payload: unknown;
+  author?: Author;
 }
 
 export interface BusSubscriber {

@@ -10,7 +10,7 @@ import type {
   RouteSpec,
 } from '@groupware/core/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { transact } from '../work';
+import { transactAs } from '../work';
 import type { Acting, Actor, Scope, Work } from '../work';
 import { oncePerKey } from './idempotency';
 
@@ -62,12 +62,8 @@ export const route = routeKind<Acting<Scope>, Private>((handle) => handle);
 
 /** Needs a session, runs in one transaction and honours `Idempotency-Key`. */
 export const writeRoute = routeKind<Acting<Work>, Private>(
-  (handle) =>
-    ({ platform, actor }, input) =>
-      transact(platform, (work) => {
-        const acting = { ...work, actor };
-        return oncePerKey(acting, input.request, () => handle(acting, input));
-      }),
+  (handle) => (scope, input) =>
+    transactAs(scope, (work) => oncePerKey(work, input.request, () => handle(work, input))),
 );
 
 /** Open to anyone. */

@@ -11,7 +11,7 @@ import { scopeOf, transact } from '../work';
 import type { Actor, Platform } from '../work';
 import { encodeFrame, sendFrame } from './hub';
 import type { Connection } from './hub';
-import { socketClosed } from './socketEvent';
+import { lookingEvent, socketClosed } from './socketEvent';
 import type { SocketEvent } from './socketEvent';
 
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -30,7 +30,9 @@ export async function mountSockets(
   platform: Platform,
   events: SocketEvent[],
 ) {
-  const byName = new Map<unknown, SocketEvent>(events.map((event) => [event.name, event]));
+  const byName = new Map<unknown, SocketEvent>(
+    [lookingEvent, ...events].map((event) => [event.name, event]),
+  );
   const logFailure = (err: unknown) => platform.log.error({ err }, 'A socket task failed');
   const watchesCloses = platform.listeners.some(({ name }) => name === socketClosed.name);
 
@@ -90,7 +92,8 @@ export async function mountSockets(
     clearInterval(heartbeat);
     await queue;
     const closed = { connectionId: connection.id, userId };
-    if (watchesCloses) await transact(platform, (work) => work.emit(socketClosed, closed));
+    const author = { id: userId, workspaceId };
+    if (watchesCloses) await transact(platform, (work) => work.emit(socketClosed, closed), author);
   }
 
   const serving = new Set<Promise<unknown>>();

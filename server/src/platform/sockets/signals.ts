@@ -19,11 +19,11 @@ export function markStaleForWorkspace(work: Work, workspaceId: string, ...key: C
 }
 
 export const socketReceivers = [
-  staleForAll.on(({ platform: { sockets } }, { workspaceId, key }) =>
-    sockets.send(sockets.usersOf(workspaceId), 'stale', { key }),
+  staleForAll.on(({ platform: { sockets }, author }, { workspaceId, key }) =>
+    sockets.sendStale(sockets.usersOf(workspaceId), key, author?.id),
   ),
-  staleSignal.on(({ platform }, { userIds, key }) =>
-    platform.sockets.send(userIds, 'stale', { key }),
+  staleSignal.on(({ platform, author }, { userIds, key }) =>
+    platform.sockets.sendStale(userIds, key, author?.id),
   ),
   sessionsEnded.on(({ platform }, { sessionIds }) => platform.sockets.endSessions(sessionIds)),
 ];

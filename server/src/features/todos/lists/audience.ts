@@ -48,6 +48,6 @@ export const deliverListChange = listChanged.on(async (scope, { listId, withTodo
   const { sockets } = scope.platform;
   for (const { userIds } of await connectedMembers(scope, [listId])) {
     if (withTodos) sockets.send(userIds, 'todos.reload', {});
-    else sockets.send(userIds, 'stale', { key: ['todos', 'shared'] });
+    else sockets.sendStale(userIds, ['todos', 'shared'], scope.author?.id);
   }
 });
