@@ -52,6 +52,8 @@ test('HR builds the org chart, and a colleague finds someone in it', async ({ se
 test('an exit signs the person out, and can be reversed', async ({ server, phone }) => {
   const company = await server.company();
   const omar = await company.hire('Omar Haddad');
+  const lena = await company.hire('Lena Fischer');
+  await company.admin.patch(`/people/${lena.id}`, { managerId: omar.id });
   const leaver = await phone(omar);
   const page = await phone(company.admin, `/people/${omar.id}`);
   await button(page, 'Appointments').click();
@@ -59,8 +61,12 @@ test('an exit signs the person out, and can be reversed', async ({ server, phone
   await scene(page, 'appointment-form');
   await choice(page, 'Exit').click();
   await fill(page, { 'Last working day': '2025-01-31' });
+  await expect(text(page, /Ada Admin takes over:\s+• 1 direct report/)).toBeVisible();
   await scene(page, 'exit-form');
   await button(page, 'Record').click();
+  await expect(text(page, 'Record the exit of Omar Haddad?')).toBeVisible();
+  await scene(page, 'exit-question');
+  await button(page, 'Record exit').click();
   await expect(button(leaver, 'Sign in')).toBeVisible();
   expect(await company.admin.list('/appointments?view=all')).toMatchObject([
     { effective: '2025-02-01' },
@@ -104,4 +110,13 @@ test('an admin sets the pay day, and a work site from their position', async ({
     payDay: 15,
     workSites: [{ name: 'Quay', lat: -33.8587, lng: 151.214, radius: 200 }],
   });
+});
+
+test('an open list shows a new status', async ({ server, phone }) => {
+  const company = await server.company();
+  const omar = await company.hire('Omar Haddad');
+  const page = await phone(company.admin, '/people');
+  await expect(button(page, /Omar Haddad/)).toBeVisible();
+  await omar.patch('/me', { status: 'busy' });
+  await expect(button(page, /Omar Haddad/)).toContainText('Busy');
 });

@@ -7,6 +7,7 @@ import { calendarFeed } from './features/calendarFeed';
 import { chat } from './features/chat';
 import { feed } from './features/feed';
 import { files } from './features/files';
+import { handover } from './features/handover';
 import { leave } from './features/leave';
 import { mail } from './features/mail';
 import { meetings } from './features/meetings';
@@ -47,6 +48,7 @@ export const groupware = {
     attendance,
     leave,
     appointments,
+    handover,
     payroll,
     missedMail,
     staffImport,

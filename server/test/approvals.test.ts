@@ -130,6 +130,16 @@ describe('withdrawing', () => {
   });
 });
 
+test('approvers hear of a withdrawal', async () => {
+  const { omar, lena, tom, path } = await office();
+  await omar.post(`${path}/withdraw`);
+  for (const approver of [lena, tom])
+    expect((await approver.list('/notifications'))[0]).toMatchObject({
+      title: 'Omar Haddad withdrew a document',
+      link: path,
+    });
+});
+
 describe('a draft', () => {
   test('is private, and can be changed until it is submitted', async () => {
     const { omar, lena, tom, path } = await office({ submitted: false });
@@ -174,6 +184,41 @@ describe('when an approver leaves', () => {
     expect(steps.map(({ approver }) => approver.name)).toEqual(['Lena Fischer', 'Hana Sato']);
     expect(await toldOf(hana)).toEqual(['approval_waiting']);
     expect(await waitingFor(admin)).toEqual([]);
+  });
+
+  const lineOf = async (reader, path) =>
+    (await reader.get(path)).steps.map(({ approver }) => approver.name);
+
+  test('a successor who is in the line already decides once', async () => {
+    const { admin, omar, lena, tom, id, path, exit } = await office();
+    await admin.patch(`/people/${lena.id}`, { managerId: tom.id });
+    await exit(lena);
+    expect(await lineOf(omar, path)).toEqual(['Tom Okafor']);
+    expect([await waitingFor(tom), await toldOf(tom)]).toEqual([[id], ['approval_waiting']]);
+  });
+
+  test('a successor who has approved is passed over, so that it still takes two', async () => {
+    const { admin, omar, lena, tom, path, decide, exit } = await office();
+    await admin.patch(`/people/${tom.id}`, { managerId: lena.id });
+    await decide(lena, 'approved');
+    await exit(tom);
+    expect(await lineOf(omar, path)).toEqual(['Lena Fischer', 'Ada Admin']);
+  });
+
+  test('with nobody left to ask, the approvals that it has are enough', async () => {
+    const { admin, omar, tom, exit } = await office();
+    const { id } = await omar.post('/approvals', {
+      title: 'Desk',
+      approverIds: [admin.id, tom.id],
+    });
+    await omar.post(`/approvals/${id}/submit`);
+    await admin.post(`/approvals/${id}/decision`, { decision: 'approved' });
+    await exit(tom);
+    expect(await omar.get(`/approvals/${id}`)).toMatchObject({
+      state: 'approved',
+      steps: [{ approverId: admin.id }],
+    });
+    expect(await toldOf(omar)).toEqual(['approval_decided']);
   });
 
   test('their step does not pass to the author', async () => {

@@ -44,6 +44,41 @@ describe('search', async () => {
     expect(names(await omar.list(`/people?limit=1&${new URLSearchParams(query)}`))).toEqual(found);
   });
 
+  test('it takes any way to write a number or an apostrophe, and looks in sub-departments', async () => {
+    const company = await server.company();
+    const { admin } = company;
+    let parentId = null;
+    for (const name of ['Engineering', 'Platform', 'Storage'])
+      parentId = (await admin.post('/departments', { name, parentId })).id;
+    const sean = await company.hire('Sean O’Brien', {
+      email: 's@example.test',
+      departmentId: parentId,
+    });
+    const tara = await company.hire("Tara D'Arcy", { email: 't@example.test' });
+    await admin.patch(`/people/${sean.id}`, { mobile: '+44 7700 900123' });
+    await admin.patch(`/people/${tara.id}`, { mobile: '07800 900123' });
+    const searches = new Map([
+      [
+        sean,
+        [
+          '07700 900123',
+          '07700900123',
+          '0044 7700-900123',
+          '+44 (0)7700 900123',
+          "o'brien 0770",
+          'engineering',
+          'sean plat',
+        ],
+      ],
+      [tara, ['+44 7800 900123', '+447800900123', 'D’Arcy']],
+    ]);
+    for (const [{ id }, queries] of searches)
+      for (const q of queries)
+        expect(await admin.list(`/people?${new URLSearchParams({ q })}`), q).toMatchObject([
+          { id },
+        ]);
+  });
+
   test('it follows changes, and finds any part of any word, rare or common', async () => {
     const company = await server.company();
     const { admin } = company;
@@ -252,4 +287,22 @@ test('of two changes to the work sites from one list, the second is shown the fi
   expect(statuses(answers)).toEqual([200, 409]);
   const { workSites } = await admin.get('/workspace');
   expect(answers.find(({ status }) => status === 409).body.current).toMatchObject({ workSites });
+});
+
+test('two departments under one parent cannot share a name', async () => {
+  const { admin } = await server.company();
+  const europe = await admin.post('/departments', { name: 'Europe' });
+  await admin.post('/departments', { name: 'Sales' });
+  const sales = await admin.post('/departments', { name: 'Sales', parentId: europe.id });
+  const taken = refusal(422, 'name_taken');
+  expect(await admin.send('POST', '/departments', { name: ' SALES' })).toMatchObject(taken);
+  expect(await admin.send('PATCH', `/departments/${sales.id}`, { parentId: null })).toMatchObject(
+    taken,
+  );
+  expect(await admin.send('PATCH', `/departments/${europe.id}`, { name: 'sales' })).toMatchObject(
+    taken,
+  );
+  expect(await admin.patch(`/departments/${sales.id}`, { name: 'SALES' })).toMatchObject({
+    name: 'SALES',
+  });
 });

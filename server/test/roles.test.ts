@@ -14,6 +14,7 @@ const TABLE = `
   GET /people                           ok   ok   ok      ok  ok    ok      ok
   GET /people?view=former               403  403  403     ok  ok    none    none
   GET /people/:id                       ok   ok   ok      ok  ok    404     404
+  GET /people/:id/handover              403  403  403     ok  ok    404     404
   PATCH /people/:id                     403  403  403     ok  ok    404     404
   PATCH /people/:id#role                403  403  403     403 ok    404     404
   POST /people/import                   403  403  403     ok  ok    ok      ok

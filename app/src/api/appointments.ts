@@ -1,4 +1,5 @@
 import type { AppointmentQuery, NewAppointment } from '@groupware/core/appointments';
+import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { pagedQuery } from './paged';
 import { SAVED_OFFLINE } from './queryClient';
@@ -8,6 +9,13 @@ export const appointmentsQuery = (filter: AppointmentQuery) => ({
   ...pagedQuery(['appointments', 'list'], 'GET /appointments', { query: filter }),
   ...(filter.view === 'mine' && SAVED_OFFLINE),
 });
+
+export const handoverQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['appointments', 'handover', id],
+    queryFn: () => call('GET /people/:id/handover', { params: { id } }),
+    staleTime: 0,
+  });
 
 /** The query keys that an appointment can make stale. */
 export const APPOINTMENT_EFFECTS = ['appointments', 'people', 'departments'] as const;

@@ -1,3 +1,4 @@
+import type { CacheKey } from '@groupware/core/api';
 import type {
   DepartmentChanges,
   NewDepartment,
@@ -7,9 +8,11 @@ import type {
   Profile,
 } from '@groupware/core/people';
 import { queryOptions } from '@tanstack/react-query';
+import type { DataTag } from '@tanstack/react-query';
 import { call } from './client';
-import { fetchAll, findListed, pagedQuery } from './paged';
-import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
+import { fetchAll, findListed, itemsOf, pagedQuery, withItems } from './paged';
+import type { Paged } from './paged';
+import { patchCached, queryClient, refresh, SAVED_OFFLINE } from './queryClient';
 
 const LISTS = ['people', 'list'] as const;
 
@@ -27,6 +30,18 @@ export const peopleQuery = (filter: PeopleQuery) => ({
   ...pagedQuery(LISTS, 'GET /people', { query: filter }),
   ...(!filter.q && SAVED_OFFLINE),
 });
+
+export function applyStatus({ id, status }: Pick<Profile, 'id' | 'status'>) {
+  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: LISTS })) {
+    patchCached(queryKey as DataTag<CacheKey, Paged<Profile>, Error>, (list) =>
+      itemsOf(list).some((one) => one.id === id)
+        ? withItems(list, (people) =>
+            people.map((one) => (one.id === id ? { ...one, status } : one)),
+          )
+        : undefined,
+    );
+  }
+}
 
 /** Starts from whichever list has already shown this person. */
 export const personQuery = (id: string) =>

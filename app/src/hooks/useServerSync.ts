@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { checkServerVersion } from '../api/client';
-import { changeOwnProfile } from '../api/people';
+import { applyStatus, changeOwnProfile } from '../api/people';
 import { refetcher } from '../api/queryClient';
 import { socket } from '../api/socket';
 import { useIdentity } from '../context/session';
@@ -17,6 +17,7 @@ export function useServerSync() {
   // An upgrade restarts the server, and so ends in a new socket.
   useLiveEvent('open', () => checkServerVersion().catch(() => undefined));
   useLiveEvent('stale', (news) => refetcher.markStale(news));
+  useLiveEvent('person.status', applyStatus);
   useLiveEvent(
     'notification.new',
     ({ listed }) => listed && refetcher.markStale({ key: ['notifications'] }),

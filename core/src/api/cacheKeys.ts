@@ -5,7 +5,7 @@
 interface Sections {
   about: 'clock';
   account: 'lock' | 'calendarFeed' | 'factors' | 'devices' | 'activity';
-  appointments: 'list';
+  appointments: 'list' | 'handover';
   approvals: 'list' | 'one' | 'waiting';
   attendance: 'today' | 'month' | 'total' | 'removed' | 'forgotten' | 'present';
   /** By post. */

@@ -27,7 +27,18 @@ export interface Appointment {
   newDepartmentId: string | null;
   newDepartmentName: string | null;
   newPosition: string | null;
+  newManagerId: string | null;
+  newManagerName: string | null;
   state: AppointmentState;
+}
+
+export const HANDED_OVER = ['reports', 'approvals', 'leaveRequests', 'givenTodos'] as const;
+
+/** What someone's exit would pass on, were it to take effect now. */
+export interface HandoverPlan {
+  /** Null for an admin whom nobody can replace. */
+  successor: PersonRef | null;
+  counts: Record<(typeof HANDED_OVER)[number], number>;
 }
 
 export const newAppointmentSchema = shape({
@@ -36,6 +47,7 @@ export const newAppointmentSchema = shape({
   effective: day().required(),
   newDepartmentId: id().nullable(),
   newPosition: positionTitle().nullable(),
+  newManagerId: id().nullable(),
 });
 export type NewAppointment = InferType<typeof newAppointmentSchema>;
 

@@ -1,6 +1,6 @@
 import type { Page } from '../api';
 import { appointmentQuerySchema, newAppointmentSchema } from '../appointments';
-import type { Appointment } from '../appointments';
+import type { Appointment, HandoverPlan } from '../appointments';
 import { STAFF_ROLES } from '../people';
 import { replyOf } from './route';
 import type { RouteSpecs } from './route';
@@ -27,5 +27,10 @@ export const appointmentRoutes = {
     summary: 'Undo an exit',
     roles: STAFF_ROLES,
     reply: replyOf<Appointment>(),
+  },
+  'GET /people/:id/handover': {
+    summary: 'What someone’s exit would pass on, and to whom',
+    roles: STAFF_ROLES,
+    reply: replyOf<HandoverPlan>(),
   },
 } satisfies RouteSpecs;

@@ -123,3 +123,10 @@ export const newDepartmentSchema = shape({
   parentId: id().nullable(),
 });
 export type NewDepartment = InferType<typeof newDepartmentSchema>;
+
+declare module '../api' {
+  interface ServerEvents {
+    /** Lets open lists change a status in place, without fetching again. */
+    'person.status': Pick<Person, 'id' | 'status'>;
+  }
+}

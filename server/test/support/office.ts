@@ -35,7 +35,8 @@ function needsOfRoutes({ self, manager, hr }, company) {
   const only = ({ id }) => ({ id });
 
   const person = () => only(self);
-  const department = () => hr.post('/departments', { name: 'Sales' });
+  const freshName = () => ({ name: `Team ${++count}` });
+  const department = () => hr.post('/departments', freshName());
   const promotion = {
     userId: self.id,
     kind: 'promotion',
@@ -85,12 +86,13 @@ function needsOfRoutes({ self, manager, hr }, company) {
     'PATCH /me': sending({ status: 'busy' }),
     'GET /people?view=former': exit,
     'GET /people/:id': person,
+    'GET /people/:id/handover': person,
     'PATCH /people/:id': sending({ position: 'Buyer' }, person),
     'PATCH /people/:id#role': sending({ role: 'manager' }, newcomer),
     'POST /people/import': sending(Buffer.from('E-mail,Position\nomar@example.test,Buyer')),
     'GET /departments': department,
-    'POST /departments': sending({ name: 'Sales' }),
-    'PATCH /departments/:id': sending({ name: 'Export' }, department),
+    'POST /departments': () => ({ body: freshName() }),
+    'PATCH /departments/:id': async () => ({ ...(await department()), body: freshName() }),
     'DELETE /departments/:id': department,
     'PATCH /workspace': sending({ payDay: 20 }),
 

@@ -1,8 +1,8 @@
 import type { Department } from '@groupware/core/people';
 import { newDepartmentSchema } from '@groupware/core/people';
-import { useQuery } from '@tanstack/react-query';
 import type { FieldValues } from 'react-hook-form';
-import { createDepartment, departmentsQuery } from '../../api/people';
+import { createDepartment } from '../../api/people';
+import { useDepartmentTree } from '../../hooks/useDepartmentTree';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { present } from '../../stores/overlays';
@@ -15,10 +15,9 @@ import { TextField } from './TextFields';
 export function DepartmentField<Values extends FieldValues>(
   props: FieldProps<Values> & { noneLabel?: string },
 ) {
-  const departments = useQuery(departmentsQuery).data ?? [];
   const options = [
     { value: null, label: props.noneLabel ?? t('people.noDepartment') },
-    ...departments.map(({ id, name }) => ({ value: id, label: name })),
+    ...useDepartmentTree().options,
   ];
   const add = async () =>
     (await present<Department>((close) => <NewDepartmentSheet close={close} />))?.id;

@@ -24,8 +24,25 @@ export const appointments = {
   until: 'Last working day %{day}',
   newDepartment: 'New department',
   newPosition: 'New position',
-  exitNote:
-    'After that day they cannot sign in, and their reports and approvals pass to their manager. If the day has passed, this happens now.',
+  newManager: 'New manager',
+  reportsTo: 'Reports to %{name}',
+  passesTo: '%{name} takes over:',
+  nothingPasses:
+    '%{name} is the successor. No reports, approvals or given to-dos would pass today.',
+  noSuccessor: 'Nobody could take over. Make someone else an admin first.',
+  passing: {
+    reports: { one: '1 direct report', other: '%{count} direct reports' },
+    approvals: { one: '1 document to approve', other: '%{count} documents to approve' },
+    leaveRequests: { one: '1 leave request to decide', other: '%{count} leave requests to decide' },
+    givenTodos: { one: '1 to-do given to someone else', other: '%{count} to-dos given to others' },
+  },
+  alsoPassing:
+    'Rooms, communities, lists and events pass to someone in them. The leaver’s own to-dos and private files pass to nobody.',
+  exitQuestion: 'Record the exit of %{name}?',
+  exitNow: 'Their last working day, %{day}, has passed, so they are signed out now.',
+  exitLater:
+    'They can sign in until the end of %{day}, and are asked to hand over their to-dos and files before then.',
+  recordExit: 'Record exit',
   unchanged: 'Unchanged',
   record: 'Record',
   cancel: 'Cancel appointment',

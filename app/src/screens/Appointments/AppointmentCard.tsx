@@ -26,10 +26,12 @@ interface Props {
 }
 
 export function AppointmentCard({ appointment, managing }: Props) {
-  const { id, user, kind, state, effective, newPosition, newDepartmentName } = appointment;
+  const { id, user, kind, state, effective, newPosition, newDepartmentName, newManagerName } =
+    appointment;
   const kindName = t(`appointments.kinds.${kind}`);
   const title = managing ? `${kindName} · ${user.name}` : kindName;
-  const outcome = [newPosition, newDepartmentName].filter(Boolean).join(' · ');
+  const manager = newManagerName && t('appointments.reportsTo', { name: newManagerName });
+  const outcome = [newPosition, newDepartmentName, manager].filter(Boolean).join(' · ');
   return (
     <Card>
       <Row align="flex-start">

@@ -8,11 +8,11 @@ import { DepartmentField } from '../../components/form/DepartmentField';
 import { PersonField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
-import { Callout } from '../../components/Callout';
 import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { currentDay } from '../../i18n/format';
+import { confirmExit, HandoverCallout } from './exitQuestion';
 
 export const openAppointmentForm = (userId?: string) =>
   present((close) => <AppointmentSheet userId={userId} close={close} />);
@@ -23,9 +23,10 @@ const placesPerson = (kind: AppointmentKind) => kind !== 'exit' && kind !== 'lea
 function toAppointment({
   newDepartmentId,
   newPosition,
+  newManagerId,
   ...values
 }: NewAppointment): NewAppointment {
-  if (placesPerson(values.kind)) return { ...values, newDepartmentId, newPosition };
+  if (placesPerson(values.kind)) return { ...values, newDepartmentId, newPosition, newManagerId };
   return values.kind === 'exit' ? { ...values, effective: addDays(values.effective, 1) } : values;
 }
 
@@ -38,12 +39,16 @@ function AppointmentSheet({ userId, close }: { userId?: string; close: () => voi
       effective: currentDay(),
       newDepartmentId: null,
       newPosition: null,
+      newManagerId: null,
     },
-    send: (values, key) => createAppointment(toAppointment(values), key),
+    async send(values, key) {
+      if (values.kind === 'exit' && !(await confirmExit(values))) return undefined;
+      return createAppointment(toAppointment(values), key);
+    },
     refreshes: APPOINTMENT_EFFECTS,
-    onSaved: () => close(),
+    onSaved: (recorded) => recorded && close(),
   });
-  const kind = useWatch({ control: form.control, name: 'kind' });
+  const [kind, personId] = useWatch({ control: form.control, name: ['kind', 'userId'] });
   const kinds = APPOINTMENT_KINDS.map((value) => ({
     value,
     label: t(`appointments.kinds.${value}`),
@@ -63,7 +68,7 @@ function AppointmentSheet({ userId, close }: { userId?: string; close: () => voi
         mode="date"
         label={t(kind === 'exit' ? 'appointments.lastDay' : 'appointments.effective')}
       />
-      {kind === 'exit' && <Callout tone="warning">{t('appointments.exitNote')}</Callout>}
+      {kind === 'exit' && Boolean(personId) && <HandoverCallout userId={personId} />}
       {placesPerson(kind) && (
         <>
           <DepartmentField
@@ -77,6 +82,13 @@ function AppointmentSheet({ userId, close }: { userId?: string; close: () => voi
             name="newPosition"
             label={t('appointments.newPosition')}
             placeholder={t('appointments.unchanged')}
+            nullable
+          />
+          <PersonField
+            form={form}
+            name="newManagerId"
+            label={t('appointments.newManager')}
+            excluded={[personId]}
             nullable
           />
         </>

@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../routing/screens';
 import { openDepartmentForm } from './DepartmentSheet';
 import { PersonCard } from './PersonRow';
 import { Subdepartments } from './Subdepartments';
-import { useDepartmentTree } from './useDepartmentTree';
+import { useDepartmentTree } from '../../hooks/useDepartmentTree';
 
 export function DepartmentScreen({ route, navigation }: ScreenProps<'Department'>) {
   const { id } = route.params;

@@ -7,7 +7,7 @@ import { TextField } from '../../components/form/TextFields';
 import { present } from '../../stores/overlays';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { useDepartmentTree } from './useDepartmentTree';
+import { useDepartmentTree } from '../../hooks/useDepartmentTree';
 
 /** With an `id` it changes that department, and without one it adds a department. */
 export const openDepartmentForm = (department: Partial<Department>) =>
@@ -19,7 +19,7 @@ function DepartmentSheet({
   parentId,
   close,
 }: Partial<Department> & { close: () => void }) {
-  const { under, find } = useDepartmentTree();
+  const { under, options } = useDepartmentTree();
   const form = useServerForm({
     schema: newDepartmentSchema,
     defaultValues: { name, parentId },
@@ -28,9 +28,7 @@ function DepartmentSheet({
     onSaved: () => close(),
   });
   const withinItself = new Set(id ? [id, ...under(id).map((below) => below.id)] : []);
-  const parents = under(null)
-    .filter((other) => !withinItself.has(other.id))
-    .map((other) => ({ value: other.id, label: other.name, hint: find(other.parentId)?.name }));
+  const parents = options.filter(({ value }) => !withinItself.has(value));
   return (
     <FormSheet
       form={form}

@@ -4,7 +4,7 @@ import { Card, SectionTitle } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { StatusChip } from './StatusChip';
-import { useDepartmentTree } from './useDepartmentTree';
+import { useDepartmentTree } from '../../hooks/useDepartmentTree';
 import { useStack } from './useStack';
 
 export function PersonRow({ person }: { person: Profile }) {

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useNames } from '../../hooks/useNames';
 import { t } from '../../i18n';
 import { PersonRow } from './PersonRow';
-import { useDepartmentTree } from './useDepartmentTree';
+import { useDepartmentTree } from '../../hooks/useDepartmentTree';
 import { useStack } from './useStack';
 
 const dial = (number: string) =>

@@ -1,7 +1,7 @@
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
-import { useDepartmentTree } from './useDepartmentTree';
+import { useDepartmentTree } from '../../hooks/useDepartmentTree';
 import { useStack } from './useStack';
 
 /** One level of the tree. Each count includes the departments further down. */

@@ -7,6 +7,7 @@ import { defineJob } from '../../platform/jobs/define';
 import type { Work } from '../../platform/work';
 import { activeUsers, changeUser, exitUser, getUser, isLastAdmin, reinstateUser } from '../people';
 import { lockWorkspace, workspaceChanged } from '../workspace';
+import { tellSuccessor } from './handoverNews';
 import { tellOfRefusedExit } from './notifications';
 import { place } from './placing';
 import { historyOf, standingAppointments } from './reading';
@@ -87,8 +88,9 @@ async function applyExit(work: Work, row: AppointmentRow, user: User, following:
       await setState(work, { ...next, cancelledById: row.id }, 'cancelled');
     }
     await work.emit(exitApplied, { exit: row, rehiredOn: rehire?.effective });
-    const handover = JSON.stringify(await exitUser(work, user));
-    return setState(work, { ...row, handover }, 'applied');
+    const handover = await exitUser(work, user);
+    await tellSuccessor(work, user.id, handover);
+    return setState(work, { ...row, handover: JSON.stringify(handover) }, 'applied');
   }
   // The other admins went after this exit was scheduled.
   await tellOfRefusedExit(work, row, await staffIds(work, row));

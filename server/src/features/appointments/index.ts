@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { applyJob, followWorkspaceZone } from './applying';
+import { promptJob } from './handoverNews';
 import { editListeners } from './placing';
 import { routes } from './routes';
 import { migrations } from './tables';
@@ -8,7 +9,7 @@ import { keepAwaitedDepartment } from './writing';
 export const appointments: Feature = {
   migrations,
   routes,
-  jobs: [applyJob],
+  jobs: [applyJob, promptJob],
   listeners: [followWorkspaceZone, keepAwaitedDepartment, ...editListeners],
 };
 

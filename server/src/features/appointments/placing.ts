@@ -1,28 +1,59 @@
 import type { User } from '@groupware/core/people';
 import { wallClock } from '../../platform/clock';
+import { inBatches } from '../../platform/database';
 import type { Work } from '../../platform/work';
-import { changeUser, userChanged, userJoined } from '../people';
+import {
+  activeUsers,
+  chainOfCommand,
+  changeUser,
+  getUsers,
+  managersChanged,
+  userChanged,
+  userJoined,
+} from '../people';
 import type { AppointmentRow } from './tables';
 
 /** The profile's fields that an appointment can set, each with the column that sets it. */
-const SOURCES = { departmentId: 'newDepartmentId', position: 'newPosition' } as const;
+const SOURCES = {
+  departmentId: 'newDepartmentId',
+  position: 'newPosition',
+  managerId: 'newManagerId',
+} as const;
 type Field = keyof typeof SOURCES;
 const FIELDS = Object.keys(SOURCES) as Field[];
 
-async function noteEdits({ db, now }: Work, after: User, before?: User) {
-  const edited = FIELDS.filter((field) => after[field] !== (before?.[field] ?? null));
-  if (edited.length === 0) return;
-  await db
-    .insertInto('profileEdits')
-    .values(edited.map((field) => ({ userId: after.id, field, at: now })))
-    .onConflict((earlier) => earlier.columns(['userId', 'field']).doUpdateSet({ at: now }))
-    .execute();
+async function noteEdits({ db, now }: Work, edits: { userId: string; field: Field }[]) {
+  for (const batch of inBatches(edits)) {
+    await db
+      .insertInto('profileEdits')
+      .values(batch.map((edit) => ({ ...edit, at: now })))
+      .onConflict((earlier) => earlier.columns(['userId', 'field']).doUpdateSet({ at: now }))
+      .execute();
+  }
 }
 
+const editsOf = (after: User, before?: User) =>
+  FIELDS.filter((field) => after[field] !== (before?.[field] ?? null)).map((field) => ({
+    userId: after.id,
+    field,
+  }));
+
 export const editListeners = [
-  userJoined.on((work, { user }) => noteEdits(work, user)),
-  userChanged.on((work, { before, after }) => noteEdits(work, after, before)),
+  userJoined.on((work, { user }) => noteEdits(work, editsOf(user))),
+  userChanged.on((work, { before, after }) => noteEdits(work, editsOf(after, before))),
+  managersChanged.on((work, { userIds }) =>
+    noteEdits(
+      work,
+      userIds.map((userId) => ({ userId, field: 'managerId' })),
+    ),
+  ),
 ];
+
+/** Since the appointment was recorded, they may have left, or come to report to this person. */
+async function canManage(work: Work, managerId: string, userId: string) {
+  const [present] = await getUsers(work, [managerId], activeUsers);
+  return present !== undefined && !(await chainOfCommand(work, managerId)).has(userId);
+}
 
 /**
  * Writes an appointment into the profile, apart from what is newer than it: a field that one of
@@ -43,7 +74,12 @@ export async function place(
   const hasNewer = (field: Field) =>
     later.some((next) => next[SOURCES[field]]) ||
     edits.some((edit) => edit.field === field && wallClock(edit.at, timeZone).day > row.effective);
-  const fields = FIELDS.filter((field) => row[SOURCES[field]] && !hasNewer(field));
+  const isManagerUnfit =
+    row.newManagerId !== null && !(await canManage(work, row.newManagerId, userId));
+  const fields = FIELDS.filter(
+    (field) =>
+      row[SOURCES[field]] && !hasNewer(field) && !(field === 'managerId' && isManagerUnfit),
+  );
   if (fields.length === 0) return;
 
   const changes = fields.map((field) => [field, row[SOURCES[field]]] as const);

@@ -51,7 +51,7 @@ export const presentAppointment = async (scope: Scope, row: AppointmentRow) =>
 async function presenter(scope: Scope, rows: AppointmentRow[]) {
   const nameOf = await loadNames(
     scope,
-    rows.map(({ userId }) => userId),
+    rows.flatMap(({ userId, newManagerId }) => [userId, newManagerId ?? userId]),
   );
   const departmentOf = await loadDepartmentNames(
     scope,
@@ -65,6 +65,7 @@ async function presenter(scope: Scope, rows: AppointmentRow[]) {
   }: AppointmentRow): Appointment => ({
     ...row,
     user: nameOf(row.userId),
+    newManagerName: row.newManagerId && nameOf(row.newManagerId).name,
     newDepartmentName: departmentOf(row.newDepartmentId),
   });
 }

@@ -1,7 +1,7 @@
 import { describeDay } from '../../platform/dayWording';
 import { ApiError, invalidField, refused } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
-import { findProfile, requireDepartment, usersWithRole } from '../people';
+import { checkManager, findProfile, requireDepartment, usersWithRole } from '../people';
 import { standingAppointments } from './reading';
 import type { AppointmentRow } from './tables';
 
@@ -21,8 +21,9 @@ export async function checkAppointment(
     throw invalidField('userId', `${person.name} has left the company.`, 'has_left');
   }
   if (row.newDepartmentId) await requireDepartment(work, row.newDepartmentId, 'newDepartmentId');
-  if (row.kind === 'transfer' && !row.newDepartmentId && !row.newPosition) {
-    throw invalidField('newDepartmentId', 'Choose the new department.');
+  if (row.newManagerId) await checkManager(work, row.userId, row.newManagerId, 'newManagerId');
+  if (row.kind === 'transfer' && !row.newDepartmentId && !row.newPosition && !row.newManagerId) {
+    throw invalidField('newDepartmentId', 'Choose a new department, position or manager.');
   }
   if (row.kind === 'promotion' && !row.newPosition) {
     throw invalidField('newPosition', 'Enter the new position.');

@@ -2,7 +2,10 @@ import type { Appointment } from '@groupware/core/appointments';
 import { sql } from 'kysely';
 import type { Migrations } from '../../platform/database/migrations';
 
-export interface AppointmentRow extends Omit<Appointment, 'user' | 'newDepartmentName'> {
+export interface AppointmentRow extends Omit<
+  Appointment,
+  'user' | 'newDepartmentName' | 'newManagerName'
+> {
   workspaceId: string;
   /** JSON: the reports that an applied exit passed on. */
   handover: string;
@@ -55,5 +58,14 @@ export const migrations: Migrations = {
           where "userId" = users.id and state = 'applied' and ${sql.ref(source)} = ${value}
         )`.execute(schema.db);
     }
+  },
+
+  async '360-appointed-managers'(schema) {
+    await schema.addColumn('appointments', 'newManagerId', 'text references users');
+    // No appointment set today's managers, so they count as of today.
+    await sql`
+      insert into "profileEdits" ("userId", field, at)
+      select id, 'managerId', ${sql.lit(Date.now())} from users where "managerId" is not null
+    `.execute(schema.db);
   },
 };

@@ -8,6 +8,7 @@ import { departmentDeleted, reinstateUser, trimmedOrNull } from '../people';
 import type { Handover } from '../people';
 import { getWorkspace, lockWorkspace } from '../workspace';
 import { applyDue, applyJob, exitReversed, schedule } from './applying';
+import { promptLeaver } from './handoverNews';
 import { tellPerson } from './notifications';
 import { findAppointment, historyOf, standingAppointments } from './reading';
 import { checkAppointment, hireReplacedBy, requireUndoable } from './rules';
@@ -18,6 +19,7 @@ export async function createAppointment(work: Acting<Work>, details: NewAppointm
   const workspace = await lockWorkspace(work, work.actor.workspaceId);
   const row: AppointmentRow = {
     newDepartmentId: null,
+    newManagerId: null,
     ...details,
     newPosition: trimmedOrNull(details.newPosition),
     id: newId(),
@@ -33,7 +35,10 @@ export async function createAppointment(work: Acting<Work>, details: NewAppointm
 
   await work.db.insertInto('appointments').values(row).execute();
   await tellPerson(work, row, 'recorded');
-  if (row.kind === 'exit') await logRecordChange(work, row.userId, 'exit_recorded', row.effective);
+  if (row.kind === 'exit') {
+    await logRecordChange(work, row.userId, 'exit_recorded', row.effective);
+    await promptLeaver(work, workspace, row);
+  }
   await announceChange(work, row);
   await schedule(work, workspace, [row]);
   await applyDue(work, workspace, row.userId);

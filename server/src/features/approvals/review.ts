@@ -1,15 +1,13 @@
 import type { ApprovalDecision } from '@groupware/core/approvals';
 import { currentStep, isWithdrawable } from '@groupware/core/approvals';
-import { inBatches } from '../../platform/database';
 import { conflict, forbidden, refused } from '../../platform/errors';
 import type { Acting, Work } from '../../platform/work';
-import { findStandIn, getUser, trimmedOrNull, userExited } from '../people';
-import { withSteps } from './docs';
-import type { StoredDoc } from './docs';
+import { trimmedOrNull } from '../people';
+import { readersOf } from './docs';
 import { ownDocForUpdate } from './drafts';
 import { aboutDoc } from './notifications';
 import { findDoc } from './reading';
-import { lockDocs, saveDoc, saveDocs } from './store';
+import { lockDocs, saveDoc } from './store';
 
 export async function decide(
   work: Acting<Work>,
@@ -42,29 +40,6 @@ export async function withdraw(work: Acting<Work>, id: string) {
     const message = 'A document can be withdrawn only while its first step is pending.';
     throw refused('not_withdrawable', message);
   }
+  await aboutDoc.notify(work, readersOf(doc), { kind: 'approval_withdrawn', refId: id });
   return saveDoc(work, { ...doc, state: 'withdrawn' });
 }
-
-export const passOnSteps = userExited.on(async (work, { user, successorId }) => {
-  const open = await work.db
-    .selectFrom('approvalSteps')
-    .innerJoin('approvals', 'approvals.id', 'approvalSteps.approvalId')
-    .select('approvals.id')
-    .distinct()
-    .where((step) => step.and({ approverId: user.id, decision: 'pending' }))
-    .where('state', 'in', ['draft', 'in_review'])
-    .execute();
-  // The successor must not decide what they wrote, unless nobody stands in for them.
-  const deputy = await findStandIn(work, await getUser(work, successorId));
-  const passedOn = (doc: StoredDoc): StoredDoc => {
-    const approverId = doc.authorId === successorId && deputy ? deputy.id : successorId;
-    const steps = doc.steps.map((step) =>
-      step.approverId === user.id && step.decision === 'pending' ? { ...step, approverId } : step,
-    );
-    return { ...doc, steps };
-  };
-  for (const ids of inBatches(open.map(({ id }) => id))) {
-    const docs = await withSteps(work, await lockDocs(work, ids));
-    if (docs.length > 0) await saveDocs(work, docs.map(passedOn));
-  }
-});

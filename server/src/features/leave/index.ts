@@ -12,4 +12,5 @@ export const leave: Feature = {
 
 export { approvedAbsences, unpaidDaysIn } from './absences';
 export { changeBalance } from './balances';
+export { countLeaveToDecide } from './rerouting';
 export { loadBalances } from './standing';

@@ -2,7 +2,7 @@ import type { User } from '@groupware/core/people';
 import { isStaff } from '@groupware/core/people';
 import { inBatches } from '../../platform/database';
 import { markStale } from '../../platform/sockets/signals';
-import type { Work } from '../../platform/work';
+import type { Scope, Work } from '../../platform/work';
 import {
   activeUsers,
   getUsers,
@@ -14,6 +14,15 @@ import {
   userReturned,
 } from '../people';
 import { askApprovers } from './notifications';
+
+export async function countLeaveToDecide({ db }: Scope, approverId: string) {
+  const { count } = await db
+    .selectFrom('leaveRequests')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((request) => request.and({ approverId, state: 'pending' }))
+    .executeTakeFirstOrThrow();
+  return count;
+}
 
 /** The pending requests that a change to these people may affect. */
 function affectedBy({ db }: Work, workspaceId: string, userIds: string[]) {

@@ -112,6 +112,9 @@ async function save(
     }
     above = (await requireDepartment(work, above, 'parentId')).parentId;
   }
+  // Twins from 0.1.0 may stay as they are.
+  if (before?.parentId !== department.parentId || fold(before.name) !== fold(department.name))
+    await requireFreeName(work, department);
   const { id, ...columns } = { ...department, sortName: fold(department.name) };
   await work.db
     .insertInto('departments')
@@ -121,4 +124,16 @@ async function save(
   await indexTexts(work, id, [fold(before?.name ?? '')], [columns.sortName]);
   markStaleForWorkspace(work, department.workspaceId, 'departments');
   return department;
+}
+
+async function requireFreeName(work: Acting<Work>, { name, parentId }: Department) {
+  const twin = await ownDepartments(work)
+    .where((sibling) => sibling.and({ parentId, sortName: fold(name) }))
+    .executeTakeFirst();
+  if (twin)
+    throw invalidField(
+      'name',
+      `There is already a department called ${twin.name} here.`,
+      'name_taken',
+    );
 }

@@ -1,6 +1,6 @@
 import type { Role, User } from '@groupware/core/people';
 import type { Scope } from '../../platform/work';
-import { activeUsers, getUser, getUsers } from './directory';
+import { activeUsers, getUser, getUsers, usersWithRole } from './directory';
 
 /** The two longest-standing holders of a role: whoever asks, one of them is someone else. */
 const seniorsOf = ({ db }: Scope, workspaceId: string, role: Role) =>
@@ -46,4 +46,15 @@ export async function chainOfCommand(scope: Scope, userId: string) {
     id = (await getUser(scope, id)).managerId;
   }
   return chain;
+}
+
+/** Whom to try in turn: someone, those above them, HR, and then the admins. */
+export async function lineOfSuccession(scope: Scope, workspaceId: string, firstId: string) {
+  const chain = [...(await chainOfCommand(scope, firstId))];
+  const present = new Set((await getUsers(scope, chain, activeUsers)).map(({ id }) => id));
+  const staff = [
+    ...(await usersWithRole(scope, workspaceId, 'hr')),
+    ...(await usersWithRole(scope, workspaceId, 'admin')),
+  ];
+  return [...chain.filter((id) => present.has(id)), ...staff.map(({ id }) => id)];
 }

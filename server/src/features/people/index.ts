@@ -1,8 +1,9 @@
 import type { Feature } from '../../platform/feature';
+import { deliverStatus } from './live';
 import { routes } from './routes';
 import { migrations } from './tables';
 
-export const people: Feature = { migrations, routes };
+export const people: Feature = { migrations, routes, receivers: [deliverStatus] };
 
 export {
   createDepartment,
@@ -12,11 +13,17 @@ export {
   ownDepartments,
   requireDepartment,
 } from './departments';
-export { exitUser, reinstateUser } from './exits';
+export { exitUser, planExit, reinstateUser } from './exits';
 export type { Handover } from './exits';
-export { chainOfCommand, findStandIn, isLastAdmin, loadStandIns } from './hierarchy';
+export {
+  chainOfCommand,
+  findStandIn,
+  isLastAdmin,
+  lineOfSuccession,
+  loadStandIns,
+} from './hierarchy';
 export { findOverseen, oversees, overseersOf } from './oversight';
-export { findProfile } from './profiles';
+export { checkManager, findProfile } from './profiles';
 export { colleaguesAmong, fewWhoMayMatch } from './searchIndex';
 export {
   activeUsers,

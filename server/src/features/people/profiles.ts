@@ -42,7 +42,8 @@ export async function changeOwnProfile(
     const { ownMobileEditable } = await getWorkspace(work, actor.workspaceId);
     if (!ownMobileEditable) throw forbidden('Ask HR or an admin to change your mobile number.');
   }
-  await changeUser(work, actor.id, changes);
+  const { name } = await changeUser(work, actor.id, changes);
+  if (name !== actor.name) markOrgChartStale(work, actor.workspaceId);
   if (missedMail !== undefined) {
     await db
       .updateTable('users')
@@ -60,7 +61,7 @@ export async function changePerson(work: Acting<Work>, id: string, changes: Pers
   if (person.hasLeft) throw refused('has_left', `${person.name} has left the company.`);
   const { role, managerId, departmentId } = changes;
   if (role) await checkRole(work, id, role);
-  if (managerId) await checkManager(work, id, managerId);
+  if (managerId) await checkManager(work, id, managerId, 'managerId');
   if (departmentId) await requireDepartment(work, departmentId, 'departmentId');
   await changeUser(work, id, changes);
   markOrgChartStale(work, work.actor.workspaceId);
@@ -77,10 +78,16 @@ async function checkRole(work: Acting<Work>, id: string, role: Role) {
   }
 }
 
-async function checkManager(work: Acting<Work>, id: string, managerId: string) {
-  await requireColleagues(work, [managerId], 'managerId');
+/** Checks a manager that a caller sent in `field`. */
+export async function checkManager(
+  work: Acting<Work>,
+  id: string,
+  managerId: string,
+  field: string,
+) {
+  await requireColleagues(work, [managerId], field);
   if ((await chainOfCommand(work, managerId)).has(id)) {
     const message = 'Nobody can report to themselves, or to someone under them.';
-    throw invalidField('managerId', message, 'manager_loop');
+    throw invalidField(field, message, 'manager_loop');
   }
 }

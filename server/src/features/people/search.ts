@@ -3,7 +3,7 @@ import { isStaff } from '@groupware/core/people';
 import { fold } from '@groupware/core/text';
 import { expressionBuilder } from 'kysely';
 import type { ExpressionBuilder } from 'kysely';
-import { containsWords, searchWords } from '../../platform/database';
+import { containsWords } from '../../platform/database';
 import type { Tables } from '../../platform/database';
 import { mapPage, paginate } from '../../platform/database/paging';
 import { forbidden } from '../../platform/errors';
@@ -11,8 +11,10 @@ import { rangeOf } from '../../platform/searchable';
 import type { Searchable } from '../../platform/searchable';
 import type { Acting, Scope } from '../../platform/work';
 import { activeUsers, getUsers, PERSON_COLUMNS } from './directory';
-import { digitsOf, looksDialled } from './phoneNumbers';
-import { colleaguesAmong, fewWhoMayMatch } from './searchIndex';
+import { digitsOf } from './phoneNumbers';
+import { colleaguesAmong, fewWhoMayMatch, withSubdepartments } from './searchIndex';
+import { phrasesOf } from './searchPhrases';
+import type { Phrase } from './searchPhrases';
 
 export const searchColumns = ({ name, email, position, duties, mobile, extension }: User) => ({
   sortName: fold(name),
@@ -22,22 +24,31 @@ export const searchColumns = ({ name, email, position, duties, mobile, extension
   searchExtension: fold(extension ?? ''),
 });
 
-function matchesWord(word: string, field: SearchField | undefined) {
+const containsAny = (column: string, spellings: string[]) =>
+  expressionBuilder<Tables, 'users'>().or(
+    spellings.map((spelling) => containsWords(column, spelling)),
+  );
+
+function matchesPhrase(
+  { db, actor }: Acting<Scope>,
+  { spellings, numbers }: Phrase,
+  field?: SearchField,
+) {
+  const named = db
+    .selectFrom('departments')
+    .select('id')
+    .where('workspaceId', '=', actor.workspaceId)
+    .where(containsAny('departments.sortName', spellings));
   return (user: ExpressionBuilder<Tables, 'users'>) => {
-    const matchingDepartment = user
-      .selectFrom('departments')
-      .select('departments.id')
-      .whereRef('departments.id', '=', 'users.departmentId')
-      .where(containsWords('departments.sortName', word));
     const byField = {
-      name: containsWords('sortName', word),
-      department: user.exists(matchingDepartment),
-      duties: containsWords('searchDuties', word),
-      mobile: looksDialled(word) ? containsWords('searchMobile', digitsOf(word)) : user.or([]),
-      extension: containsWords('searchExtension', word),
+      name: containsAny('sortName', spellings),
+      department: user('departmentId', 'in', withSubdepartments(db, named)),
+      duties: containsAny('searchDuties', spellings),
+      mobile: containsAny('searchMobile', numbers),
+      extension: containsAny('searchExtension', spellings),
     };
     if (field) return byField[field];
-    return user.or([containsWords('searchText', word), byField.department, byField.mobile]);
+    return user.or([containsAny('searchText', spellings), byField.department, byField.mobile]);
   };
 }
 
@@ -52,9 +63,7 @@ export async function listPeople(scope: Acting<Scope>, query: PeopleQuery) {
     .where('exitedAt', hasLeft ? 'is not' : 'is', null);
   if (departmentId) people = people.where('departmentId', '=', departmentId);
   if (managerId) people = people.where('managerId', '=', managerId);
-  for (const word of searchWords(q).filter(Boolean)) {
-    people = people.where(matchesWord(word, field));
-  }
+  for (const phrase of phrasesOf(q)) people = people.where(matchesPhrase(scope, phrase, field));
   const page = await paginate(scope, people, { by: ['sortName', 'id'] }, query);
   return mapPage(page, ({ sortName: _, ...person }): Profile => ({ ...person, hasLeft }));
 }
@@ -66,7 +75,7 @@ export const searchablePeople: Searchable = {
       .clearSelect()
       .select('id')
       .where(colleaguesAmong(scope, await fewWhoMayMatch(scope, search)));
-    const matches = user.and(searchWords(search).map((word) => matchesWord(word, undefined)(user)));
+    const matches = user.and(phrasesOf(search).map((phrase) => matchesPhrase(scope, phrase)(user)));
     return [rangeOf(people, { by: ['sortName', 'id'], matches, longestText: 2000 })];
   },
 

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
-import type { Expression, SqlBool } from 'kysely';
+import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
 import { equalsUnindexed, inBatches, searchWords } from '../../platform/database';
+import type { Db, Tables } from '../../platform/database';
 import type { Acting, Scope, Work } from '../../platform/work';
-import { digitsOf, looksDialled } from './phoneNumbers';
+import { phrasesOf } from './searchPhrases';
 
 // A search matches anywhere in a word, which no index of whole words serves. So every ending of
 // every word is stored: what a word contains is the start of one of its endings.
@@ -45,20 +46,41 @@ export async function indexTexts(
   }
 }
 
+const longestWord = (text: string) =>
+  searchWords(text).sort((a, b) => b.length - a.length)[0] ?? '';
+
+/** The ids of some departments, and of all those under them. */
+export const withSubdepartments = (
+  db: Db,
+  tops: SelectQueryBuilder<Tables, 'departments', { id: string }>,
+) =>
+  db
+    .withRecursive('tree(id)', (recursing) =>
+      tops.union(
+        recursing
+          .selectFrom('departments')
+          .innerJoin('tree', 'tree.id', 'departments.parentId')
+          .select('departments.id'),
+      ),
+    )
+    .selectFrom('tree')
+    .select('tree.id');
+
 /**
  * A condition on `users` that an index serves, and that everyone who matches a search meets. There
  * is none where many may match.
  */
 export async function fewWhoMayMatch({ db }: Scope, search = '') {
-  const [longest] = searchWords(search).sort((a, b) => b.length - a.length);
+  const [longest] = phrasesOf(search)
+    .map(({ spellings, numbers }) => [...spellings.map(longestWord), ...numbers])
+    .sort(([a = ''], [b = '']) => b.length - a.length);
   if (!longest) return undefined;
-  const spellings = looksDialled(longest) ? [longest, digitsOf(longest)] : [longest];
   const hits = await db
     .selectFrom('searchTerms')
     .select('subjectId')
     .where(({ or, between }) =>
       or(
-        spellings
+        longest
           .map((word) => termAt([...word], 0))
           .map((term) => between('term', term, term + AFTER_ALL)),
       ),
@@ -67,8 +89,12 @@ export async function fewWhoMayMatch({ db }: Scope, search = '') {
     .execute();
   if (hits.length > MAX_HITS) return undefined;
   // A list may not be empty, and no id is.
-  const ids = sql.join(['', ...new Set(hits.map(({ subjectId }) => subjectId))]);
-  return sql<SqlBool>`(users.id in (${ids}) or users."departmentId" in (${ids}))`;
+  const ids = ['', ...new Set(hits.map(({ subjectId }) => subjectId))];
+  const tops = db.selectFrom('departments').select('id').where('id', 'in', ids);
+  const departments = await withSubdepartments(db, tops).execute();
+  if (departments.length > MAX_HITS) return undefined;
+  const departmentIds = sql.join(['', ...departments.map(({ id }) => id)]);
+  return sql<SqlBool>`(users.id in (${sql.join(ids)}) or users."departmentId" in (${departmentIds}))`;
 }
 
 /** Confines `users` to the caller's workspace, and there to `few` if that is given. */

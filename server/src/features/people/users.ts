@@ -8,6 +8,7 @@ import { markStale, markStaleForWorkspace } from '../../platform/sockets/signals
 import type { Actor, Work } from '../../platform/work';
 import { findDepartment } from './departments';
 import { getUser } from './directory';
+import { statusSignal } from './live';
 import { searchColumns } from './search';
 import { indexTexts } from './searchIndex';
 
@@ -44,7 +45,7 @@ const tidy = (user: User): User => ({
 
 const searchedTexts = (user: User) => Object.values(searchColumns(user));
 
-/** For a change that moves someone. A status changes too often to refetch everyone's lists. */
+/** For a change that moves or renames someone. */
 export function markOrgChartStale(work: Work, workspaceId: string) {
   markStaleForWorkspace(work, workspaceId, 'people', 'list');
   markStaleForWorkspace(work, workspaceId, 'departments');
@@ -94,7 +95,9 @@ export async function changeUser(work: Work & { actor?: Actor }, id: string, cha
   await indexTexts(work, id, searchedTexts(before), searchedTexts(after));
   await work.emit(userChanged, { before, after, by: work.actor });
   markStale(work, [id], 'me');
-  markStaleForWorkspace(work, after.workspaceId, 'people', 'one', id);
+  const { workspaceId, status } = after;
+  if (status !== before.status) work.broadcast(statusSignal, { id, workspaceId, status });
+  markStaleForWorkspace(work, workspaceId, 'people', 'one', id);
   return after;
 }
 

@@ -35,6 +35,7 @@ export type { ListAddition } from './lists/adding';
 export { listIsFull } from './lists/counts';
 export { lockLists, membersOf } from './lists/stored';
 export type { StoredList } from './lists/tables';
+export { countGivenTodos } from './teamwork/colleagues';
 export { heldAmong, TodoExport } from './transfer/exporting';
 export type { ExportedTodo } from './transfer/exporting';
 export { todoMaker } from './transfer/importing';

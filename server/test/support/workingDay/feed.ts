@@ -1,4 +1,4 @@
-import { ask } from './steps';
+import { ask, unique } from './steps';
 
 export async function* readingTheFeed({ worker, general, post }) {
   const { id } = general;
@@ -41,10 +41,13 @@ export async function* posting({ worker, colleague, general, photoId }) {
 
 export async function* runningACommunity({ worker, colleague, photoId }) {
   const { id } = yield ask(worker, 'POST /communities', {
-    body: { name: 'Cycling', coverFileId: photoId },
+    body: { name: unique('Cycling'), coverFileId: photoId },
   });
   const member = { id, userId: colleague.id };
-  yield ask(worker, 'PATCH /communities/:id', { id, body: { name: 'Bikes', coverFileId: null } });
+  yield ask(worker, 'PATCH /communities/:id', {
+    id,
+    body: { name: unique('Bikes'), coverFileId: null },
+  });
   yield ask(colleague, 'POST /communities/:id/join', { id });
   yield ask(worker, 'POST /communities/:id/members/:userId/decision', {
     ...member,

@@ -1,5 +1,5 @@
 import { PASSWORD, tokenOf } from '../Company';
-import { ask } from './steps';
+import { ask, unique } from './steps';
 
 export async function* starting({ guest, admin, worker }) {
   yield ask(guest, 'GET /health');
@@ -71,11 +71,11 @@ export async function* lookingUp({ hr, manager, worker, department }) {
 
 export async function* reorganising({ admin, hr, manager, department, newcomer }) {
   const team = yield ask(hr, 'POST /departments', {
-    body: { name: 'Export', parentId: department.id },
+    body: { name: unique('Export'), parentId: department.id },
   });
   yield ask(hr, 'PATCH /departments/:id', {
     id: team.id,
-    body: { name: 'Overseas', parentId: null },
+    body: { name: unique('Overseas'), parentId: null },
   });
   yield ask(hr, 'DELETE /departments/:id', { id: team.id });
   const { id } = await newcomer();
@@ -100,11 +100,13 @@ export async function* appointing({ hr, worker, department, newcomer, day }) {
       effective: day(30),
       newPosition: 'Lead',
       newDepartmentId: department.id,
+      newManagerId: worker.id,
     },
   });
   yield ask(worker, 'GET /appointments');
   yield ask(hr, 'GET /appointments#all', { query: { view: 'all' } });
   yield ask(hr, 'POST /appointments/:id/cancel', { id: promotion.id });
+  yield ask(hr, 'GET /people/:id/handover', { id: userId });
   const exit = yield ask(hr, 'POST /appointments#exit', {
     body: { userId, kind: 'exit', effective: day() },
   });

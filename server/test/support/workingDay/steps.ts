@@ -53,3 +53,6 @@ async function sendFrame({ socket, event, body, answer }) {
   await socket.next('error');
   return { status: first.status, body: first };
 }
+
+/** For what cannot share a name, since a story may be told many times, or break off half-way. */
+export const unique = (name) => `${name} ${randomUUID().slice(0, 8)}`;

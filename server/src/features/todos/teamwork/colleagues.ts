@@ -24,6 +24,17 @@ function passedOn(todo: StoredTodo, leaverId: string, successorId: string) {
   return staysAssigned ? passed : withoutAssignee(passed);
 }
 
+/** The open to-dos that someone has given to others, which their successor would get. */
+export async function countGivenTodos({ db }: Scope, creatorId: string) {
+  const { count } = await db
+    .selectFrom('todos')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((todo) => todo.and({ creatorId, state: 'open', listId: null }))
+    .where('assigneeId', '!=', creatorId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /** Outside lists, which see to their own. */
 export const passOnAtExit = userExited.on(async (work, { user, successorId }) => {
   const todos = await lockTodos(work, (todo) =>

@@ -1,6 +1,6 @@
 import type { DepartmentListing } from '@groupware/core/people';
 import { useQuery } from '@tanstack/react-query';
-import { departmentsQuery } from '../../api/people';
+import { departmentsQuery } from '../api/people';
 
 function treeOf(departments: DepartmentListing[]) {
   const byId = new Map<string | null, DepartmentListing>(departments.map((one) => [one.id, one]));
@@ -12,7 +12,17 @@ function treeOf(departments: DepartmentListing[]) {
   /** Every department under one, at any depth, each followed by its own. */
   const under = (id: string | null): DepartmentListing[] =>
     childrenOf(id).flatMap((child) => [child, ...under(child.id)]);
-  return { find: (id: string | null) => byId.get(id), childrenOf, under };
+  const pathOf = (id: string | null): string[] => {
+    const department = byId.get(id);
+    return department ? [...pathOf(department.parentId), department.name] : [];
+  };
+  /** All of them for a picker, each with those above it, since names repeat across the tree. */
+  const options = under(null).map(({ id, name, parentId }) => ({
+    value: id,
+    label: name,
+    hint: pathOf(parentId).join(' / ') || undefined,
+  }));
+  return { options, find: (id: string | null) => byId.get(id), childrenOf, under };
 }
 
 const NO_DEPARTMENTS = treeOf([]);
