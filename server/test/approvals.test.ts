@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { atOnce, refusal, sharedServer } from './support';
+import { download, upload } from './support/files';
 
 const server = await sharedServer();
 
@@ -128,6 +129,19 @@ describe('withdrawing', () => {
     ]);
     expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
   });
+});
+
+test('a receipt opens for the approvers once the document is submitted, and for nobody else', async () => {
+  const { admin, omar, lena, path } = await office({ submitted: false });
+  const id = await upload(omar, 'receipt.txt', Buffer.from('Taxi, 12.50'));
+  const statusFor = async (member) => (await download(member, id)).status;
+  const theft = { title: 'Mine', attachmentIds: [id] };
+  expect(await lena.send('POST', '/approvals', theft)).toMatchObject(refusal(422));
+  await omar.patch(path, { attachmentIds: [id], expected: { attachmentIds: [] } });
+  expect(await statusFor(lena)).toBe(404);
+  await omar.post(`${path}/submit`);
+  expect((await lena.get(path)).attachments).toMatchObject([{ name: 'receipt.txt' }]);
+  expect([await statusFor(lena), await statusFor(admin)]).toEqual([200, 404]);
 });
 
 test('approvers hear of a withdrawal', async () => {

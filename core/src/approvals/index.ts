@@ -1,5 +1,7 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
+import { attachmentIds } from '../files';
+import type { StoredFile } from '../files';
 import type { PersonRef } from '../people';
 import type { Instant } from '../time';
 import { asLastSeen, choice, filledText, id, listOf, shape, text } from '../validation';
@@ -20,6 +22,8 @@ export interface ApprovalDoc {
   author: PersonRef;
   title: string;
   body: string;
+  attachmentIds: string[];
+  attachments: StoredFile[];
   steps: ApprovalStep[];
   state: ApprovalState;
   createdAt: Instant;
@@ -41,6 +45,7 @@ export const isWithdrawable = ({ state, steps }: Progress<Pick<ApprovalStep, 'de
 const documentFields = {
   title: filledText(200),
   body: text(10_000),
+  attachmentIds: attachmentIds(),
   /** In the order in which they decide. */
   approverIds: listOf(id().required(), 10).test({
     message: 'Name each approver once.',
@@ -76,9 +81,11 @@ export type ApprovalQuery = InferType<typeof approvalQuerySchema>;
 export const contentOf = (doc: {
   title: string;
   body: string;
+  attachmentIds: string[];
   steps: { approverId: string }[];
 }) => ({
   title: doc.title,
   body: doc.body,
+  attachmentIds: doc.attachmentIds,
   approverIds: [...new Set(doc.steps.map(({ approverId }) => approverId))],
 });

@@ -26,6 +26,7 @@ export const approvals = {
   editDraft: 'Edit draft',
   titleField: 'Title',
   body: 'Details',
+  attachments: 'Attachments',
   approvers: 'Approvers',
   approversHint: 'They decide one after another, in the order you pick them.',
   saveDraft: 'Save draft',

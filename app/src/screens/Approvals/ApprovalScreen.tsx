@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { approvalQuery } from '../../api/approvals';
+import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { LinkedText } from '../../components/LinkedText';
@@ -31,6 +32,7 @@ export function ApprovalScreen({ route }: ScreenProps<'Approval'>) {
                 <Byline doc={doc} />
               </Column>
               {doc.body !== '' && <LinkedText selectable>{doc.body}</LinkedText>}
+              {doc.attachments.length > 0 && <AttachmentList files={doc.attachments} />}
             </Card>
             <ApproverLine doc={doc} />
             <DecisionButtons doc={doc} />

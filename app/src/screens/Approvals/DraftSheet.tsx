@@ -4,6 +4,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { approvalQuery, changeDraft, createDraft } from '../../api/approvals';
 import { itemsOf } from '../../api/paged';
 import { peopleQuery } from '../../api/people';
+import { AttachmentsField } from '../../components/attachments/AttachmentsField';
 import { PeopleField } from '../../components/form/PeopleFields';
 import { FormSheet } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextFields';
@@ -46,6 +47,7 @@ export function DraftSheet({ content: opened, id, close }: DraftSheetProps) {
     >
       <TextField form={form} name="title" label={t('approvals.titleField')} />
       <TextField form={form} name="body" label={t('approvals.body')} multiline numberOfLines={6} />
+      <AttachmentsField form={form} name="attachmentIds" label={t('approvals.attachments')} />
       <PeopleField
         form={form}
         name="approverIds"

@@ -26,7 +26,9 @@ export function useDrafting() {
   }
 
   const start = (title = '', body = '') =>
-    write({ content: { title, body, approverIds: managerId ? [managerId] : [] } });
+    write({
+      content: { title, body, attachmentIds: [], approverIds: managerId ? [managerId] : [] },
+    });
 
   return {
     fromTemplate: () =>

@@ -1,4 +1,5 @@
 import type { Acting, Scope } from '../../platform/work';
+import { defineAttachments } from '../files';
 import type { ApprovalRow, StepRow } from './tables';
 
 export type Step = Omit<StepRow, 'approvalId' | 'position'>;
@@ -28,3 +29,8 @@ export async function visibleDocs(scope: Acting<Scope>, ids: string[]) {
   const rows = await scope.db.selectFrom('approvals').selectAll().where('id', 'in', ids).execute();
   return (await withSteps(scope, rows)).filter((doc) => readersOf(doc).includes(scope.actor.id));
 }
+
+export const docFiles = defineAttachments(
+  'approval',
+  async (scope, id) => (await visibleDocs(scope, [id])).length > 0,
+);

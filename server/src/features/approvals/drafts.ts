@@ -6,14 +6,17 @@ import { newId } from '../../platform/ids';
 import { markStale } from '../../platform/sockets/signals';
 import type { Acting, Work } from '../../platform/work';
 import { activeUsers, requireColleagues } from '../people';
+import { docFiles } from './docs';
 import type { Step } from './docs';
-import { findDoc } from './reading';
+import { findDoc, presentDoc } from './reading';
 import { lockDocs, saveDoc } from './store';
 
 export async function createDraft(work: Acting<Work>, details: NewApproval) {
-  const { title, body = '', approverIds = [] } = details;
+  const { title, body = '', approverIds = [], attachmentIds = [] } = details;
+  const id = newId();
+  await docFiles.attach(work, id, attachmentIds);
   return saveDoc(work, {
-    id: newId(),
+    id,
     authorId: work.actor.id,
     title: title.trim(),
     body,
@@ -27,14 +30,20 @@ export async function createDraft(work: Acting<Work>, details: NewApproval) {
 
 export async function changeDraft(work: Acting<Work>, id: string, changes: ApprovalChanges) {
   const draft = await draftForUpdate(work, id);
-  requireAsExpected(contentOf(draft), changes, 'This draft was changed on another device.');
-  const { title = draft.title, body = draft.body, approverIds } = changes;
+  requireAsExpected(
+    contentOf(await presentDoc(work, draft)),
+    changes,
+    'This draft was changed on another device.',
+  );
+  const { title = draft.title, body = draft.body, approverIds, attachmentIds } = changes;
+  if (attachmentIds) await docFiles.attach(work, id, attachmentIds);
   const steps = approverIds ? await lineOf(work, approverIds) : draft.steps;
   return saveDoc(work, { ...draft, title: title.trim(), body, steps });
 }
 
 export async function deleteDraft(work: Acting<Work>, id: string) {
   const draft = await draftForUpdate(work, id);
+  await docFiles.detach(work, [id]);
   await work.db.deleteFrom('approvals').where('id', '=', id).execute();
   markStale(work, [draft.authorId], 'approvals');
   return draft;

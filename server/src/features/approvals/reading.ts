@@ -5,7 +5,7 @@ import { NEWEST_FIRST, paginate } from '../../platform/database/paging';
 import { notFound } from '../../platform/errors';
 import type { Acting, Scope } from '../../platform/work';
 import { loadNames } from '../people';
-import { visibleDocs, withSteps } from './docs';
+import { docFiles, visibleDocs, withSteps } from './docs';
 import type { StoredDoc } from './docs';
 
 export async function findDoc(scope: Acting<Scope>, id: string) {
@@ -56,8 +56,14 @@ async function presenter(scope: Scope, docs: StoredDoc[]) {
     scope,
     docs.flatMap(({ authorId, steps }) => [authorId, ...steps.map((step) => step.approverId)]),
   );
+  const filesOf = await docFiles.load(
+    scope,
+    docs.map(({ id }) => id),
+  );
   return ({ waitingOnId: _, ...doc }: StoredDoc): ApprovalDoc => ({
     ...doc,
+    attachments: filesOf(doc.id),
+    attachmentIds: filesOf(doc.id).map(({ id }) => id),
     author: nameOf(doc.authorId),
     createdAt: toInstant(doc.createdAt),
     submittedAt: toInstantOrNull(doc.submittedAt),

@@ -7,8 +7,13 @@ export async function* reviewingApprovals({ manager, worker }) {
   yield ask(manager, 'GET /approvals/waiting');
 }
 
-export async function* askingForApproval({ hr, manager, worker }) {
-  const body = { title: 'A standing desk', body: 'For my back', approverIds: [manager.id, hr.id] };
+export async function* askingForApproval({ hr, manager, worker, photoId }) {
+  const body = {
+    attachmentIds: [photoId],
+    title: 'A standing desk',
+    body: 'For my back',
+    approverIds: [manager.id, hr.id],
+  };
   const { id } = yield ask(worker, 'POST /approvals', { body });
   yield ask(worker, 'PATCH /approvals/:id', { id, body });
   yield ask(worker, 'POST /approvals/:id/submit', { id });
