@@ -7,6 +7,7 @@ type Change = Omit<PayChange, 'id' | 'by' | 'at'>;
 /**
  * Someone's pay items in a month, from their changes in the order made; undefined without a base.
  * Each item is that of the change which starts last, so a backdated one never undoes a later raise.
+ * Only one for all months replaces every change before it.
  */
 export function ratesIn(
   changes: Change[],
@@ -18,7 +19,8 @@ export function ratesIn(
     changes
       .filter((change) => change[item] !== null && startOf(change) <= month)
       .reduce<Change | undefined>(
-        (latest, change) => (latest && startOf(latest) > startOf(change) ? latest : change),
+        (latest, change) =>
+          change.from && latest && startOf(latest) > change.from ? latest : change,
         undefined,
       );
   function amountOf(item: 'baseMonthly' | 'hourlyOvertimeRate') {

@@ -98,6 +98,14 @@ describe('pay items', () => {
     expect((await hr.post(`/payslips/${flagged[0].id}/reopen`)).net).toBe(192_000);
   });
 
+  test('with nothing published, a change is for all months, and only of what it names', async () => {
+    const { omar, setPay, run, payslip } = await inPounds();
+    await setPay(omar, { baseMonthly: 300_000, deductionRate: 0.3, from: MONTH });
+    await setPay(omar, { deductionRate: 0.2 });
+    await run();
+    expect(await payslip()).toMatchObject({ base: 300_000, net: 240_000 });
+  });
+
   test('a first currency keeps every figure, and a past total keeps its currency', async () => {
     const { admin, hr, omar, setPay, run, review, publish, payslip } = await newPayroll(server);
     await setPay(omar, { baseMonthly: 2500 });

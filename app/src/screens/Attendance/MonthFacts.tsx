@@ -32,7 +32,7 @@ export function MonthFacts({ month, userId }: { month: Month; userId?: string })
       )}
       <Section title={t('attendance.removedDays')}>
         {removed.map(({ date, earlier }) => (
-          <Column key={date} padding="md" gap="xxs">
+          <Column key={date} padding="lg" gap="xxs">
             <Text>{formatDay(date)}</Text>
             <EarlierLines earlier={earlier} />
           </Column>

@@ -53,7 +53,7 @@ export function ProposalButtons({ record }: { record: AttendanceRecord }) {
   const mayAccept = isStaff(user.role) && proposedOutTime !== null;
   if (!mayAccept && userId !== user.id) return null;
   return (
-    <Column padding="md" style={{ paddingTop: 0 }}>
+    <Column padding="lg" style={{ paddingTop: 0 }}>
       {mayAccept ? (
         <Button
           label={t('attendance.accept', { time: formatTimeOfDay(proposedOutTime) })}

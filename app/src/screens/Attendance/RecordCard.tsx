@@ -42,7 +42,7 @@ function Summary({ record, named }: Props) {
   const position = lat !== null &&
     lng !== null && { lat: lat.toFixed(POSITION_DIGITS), lng: lng.toFixed(POSITION_DIGITS) };
   return (
-    <Column padding="md" gap="sm">
+    <Column padding="lg" gap="sm">
       <Row>
         <Column grow>
           <Text variant="strong" numberOfLines={2}>

@@ -24,7 +24,7 @@ export function PayHistorySection({ userId }: { userId: string }) {
   return (
     <LongSection title={t('payroll.history')} items={[...changes].reverse()}>
       {(change) => (
-        <Column key={change.id} padding="md" gap="xxs">
+        <Column key={change.id} padding="lg" gap="xxs">
           <Text>
             {change.from
               ? t('payroll.fromMonth', { month: formatMonth(change.from) })
