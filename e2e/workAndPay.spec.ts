@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { HOUR } from '@groupware/core/time';
 import { approvedLeave, leaveOn, setDay } from '../server/test/hr/team';
-import { button, expect, field, fill, scene, sheet, tab, test, text } from './support';
+import { button, expect, field, fill, scene, sheet, test, text } from './support';
 import { workplace } from './support/workplace';
 
 async function savedBy(page, label) {
