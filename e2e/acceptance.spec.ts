@@ -178,7 +178,8 @@ test('check 6: a second Clock in is blocked, and Clock out works', async ({ serv
   server.clock.advance(8.5 * HOUR);
   await button(page, 'Clock out').click();
   await button(sheet(page), 'Clock out').click();
-  await expect(text(page, /^8 h 3\d min$/)).toHaveCount(2);
+  // On the clock, in the day’s card and as the month’s total.
+  await expect(text(page, /^8 h 3\d min$/)).toHaveCount(3);
   await expect(button(page, 'Clock in')).toBeDisabled();
   await scene(page, 'attendance-done');
 });
