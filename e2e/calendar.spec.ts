@@ -104,7 +104,7 @@ test('a weekly meeting warns of leave, outlives a reload as a draft, and loses o
   await fill(page, { Title: 'Team meeting', 'Start day': addDays(tuesday, -1), Place: link });
   await fill(page, { 'Start time': '10:00' });
   await button(page, /^Repeat/).click();
-  await choice(page, 'Every week on Mon').click();
+  await choice(page, /^Every week on Mon[^,]*$/).click();
   await fill(page, { 'Start day': tuesday, Notes: 'Bring your figures.' });
   await button(page, 'Attendees').click();
   await choice(page, 'Ben Ode').click();

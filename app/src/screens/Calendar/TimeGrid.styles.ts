@@ -23,7 +23,7 @@ export const useStyles = themedStyles((colors) => ({
   hourLabel: { padding: space.xxs, textAlign: 'right' },
   slot: { borderLeftWidth: 1 },
   block: { position: 'absolute' },
-  chip: { justifyContent: 'flex-start', padding: space.xxs, paddingLeft: space.xs + 1 },
+  chip: { justifyContent: 'flex-start', padding: space.xxs, paddingLeft: space.xs + space.xxs },
   clipped: { flexShrink: 1, overflow: 'hidden' },
   fill: {
     position: 'absolute',
