@@ -61,8 +61,8 @@ function EventFacts({ event }: { event: CalendarEvent }) {
           subtitle={from === to ? formatRelativeDay(from) : null}
         />
         {event.repeat && <ListRow icon="repeat" title={describeRepeat(event.repeat, 'event')} />}
-        {event.place !== null && <Passage icon="location-outline">{event.place}</Passage>}
-        {event.notes !== null && <Passage icon="document-text-outline">{event.notes}</Passage>}
+        {event.place !== null && <Passage icon="location-outline" text={event.place} />}
+        {event.notes !== null && <Passage icon="document-text-outline" text={event.notes} />}
         {event.reminderMin !== null && (
           <ListRow icon="notifications-outline" title={describeReminder(event.reminderMin)} />
         )}
@@ -86,11 +86,11 @@ function EventFacts({ event }: { event: CalendarEvent }) {
 }
 
 /** Shown whole, since it often holds a call's address. */
-const Passage = ({ icon, children }: { icon: IconName; children: string }) => (
+const Passage = ({ icon, text }: { icon: IconName; text: string }) => (
   <Row gap="md" padding="lg" align="flex-start">
     <Icon name={icon} color="accent" />
     <Column grow>
-      <LinkedText selectable>{children}</LinkedText>
+      <LinkedText selectable>{text}</LinkedText>
     </Column>
   </Row>
 );
