@@ -19,8 +19,8 @@ test('a laptop has a rail of tabs, a readable page and a working keyboard', asyn
   expect((await boxOf(button(page, room.title))).width).toBeLessThanOrEqual(720);
   expect((await boxOf(page.getByTestId('screen').last())).width).toBeGreaterThan(1150);
 
-  // Five tabs and the bell come first.
-  for (let presses = 0; presses < 7; presses++) await page.keyboard.press('Tab');
+  // Five tabs, Search and the bell come first.
+  for (let presses = 0; presses < 8; presses++) await page.keyboard.press('Tab');
   await expect(page.getByTestId('create').filter({ visible: true })).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(sheet(page)).toHaveRole('dialog');

@@ -1,6 +1,8 @@
 import { MINUTE } from '@groupware/core/time';
-import { describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, inject, test } from 'vitest';
 import { postText, roomForUpdate } from '../src/features/chat';
+import { visibleMessages } from '../src/features/chat/access';
 import { transact } from '../src/platform/work';
 import { connectedTeam, groupOf, say } from './chat/talk';
 import { admit } from './feed/steps';
@@ -132,6 +134,15 @@ describe('order', () => {
     const found = await search(lena, 'word', { kind: 'message', limit: 90 });
     expect(found.map(({ excerpt }) => excerpt)).toEqual(texts.reverse());
   });
+});
+
+test.skipIf(inject('postgresUrl'))('a page of hits is read by id, and not by room', async () => {
+  const ids = Array.from({ length: 200 }, (_, n) => String(n));
+  const plan = await visibleMessages({ db: server.platform.db, actor: { id: 'me' } })
+    .innerJoin('rooms', 'rooms.id', 'messages.roomId')
+    .where('messages.id', 'in', ids)
+    .explain(undefined, sql`query plan`);
+  expect(plan[0].detail).toMatch(/^SEARCH messages .*\(id=\?\)/);
 });
 
 describe('what is never found', () => {

@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { pageFields } from '../api';
-import type { Day, Instant } from '../time';
+import type { Instant } from '../time';
 import { choice, filledText, shape } from '../validation';
 
 export const SEARCH_KINDS = ['todo', 'message', 'mail', 'post', 'file', 'event', 'person'] as const;
@@ -21,6 +21,6 @@ export interface SearchHit {
   excerpt: string;
   /** The record's address in the app. */
   link: string;
-  /** When it was written, or when an event starts. A person has none. */
-  when: Instant | Day | null;
+  /** When it was written, or when an event starts: only a day, if it lasts all day. A person has none. */
+  when: Instant | null;
 }

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@groupware/core/time';
 import { expect, test } from 'vitest';
-import { refusal, sharedServer } from '../support';
+import { atOnce, refusal, sharedServer } from '../support';
 import { download, startUpload } from '../support/files';
 import { addFile, addFolder, isOnDisk, namesIn, shareWith, team } from './steps';
 
@@ -18,7 +18,7 @@ test('a deleted file comes back to its folder, beside what has taken its name', 
     refusal(422),
   );
   await addFile(admin, 'Plan.txt', folder);
-  for (const _ of ['once', 'again']) await admin.post(`/files/${id}/restore`);
+  await atOnce(2, () => admin.post(`/files/${id}/restore`));
   expect(await namesIn(admin, folder)).toEqual(['Plan.txt', 'Plan (2).txt']);
   expect(await trashOf(admin)).toEqual([]);
   server.clock.advance(31 * DAY);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import { noChangeTo } from '../../platform/database/updates';
 import { notFound } from '../../platform/errors';
@@ -36,11 +37,13 @@ export async function roomForUpdate(work: Work & { actor: { id: string } }, id: 
   return room;
 }
 
-/** To be narrowed by id. */
+/** To be narrowed by id. Given many ids, SQLite would read whole rooms but for the `|| ''`. */
 export const visibleMessages = ({ db, actor }: Acting<Scope>) =>
   db
     .selectFrom('messages')
-    .innerJoin('roomMembers', 'roomMembers.roomId', 'messages.roomId')
+    .innerJoin('roomMembers', (join) =>
+      join.on('roomMembers.roomId', '=', sql<string>`messages."roomId" || ''`),
+    )
     .selectAll('messages')
     .where((message) => message.and({ userId: actor.id, deleted: 0 }));
 
