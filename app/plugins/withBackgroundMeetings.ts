@@ -10,7 +10,8 @@ const SERVICE = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
 
 const withAudioMode: ConfigPlugin = (config) =>
   withInfoPlist(config, (plist) => {
-    plist.modResults.UIBackgroundModes = ['audio'];
+    const others = (plist.modResults.UIBackgroundModes ?? []) as string[];
+    plist.modResults.UIBackgroundModes = [...new Set([...others, 'audio'])];
     return plist;
   });
 

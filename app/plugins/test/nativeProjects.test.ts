@@ -41,10 +41,13 @@ describe('as it comes', () => {
     expect(read('ios/Groupware/Groupware.entitlements')).not.toContain('<key>');
   });
 
-  test('a meeting may go on in the background', () => {
+  test('iOS may play a meeting and catch up in the background', () => {
     expect(compact('ios/Groupware/Info.plist')).toContain(
-      '<key>UIBackgroundModes</key><array><string>audio</string></array>',
+      '<key>UIBackgroundModes</key><array><string>fetch</string><string>processing</string><string>audio</string></array>',
     );
+  });
+
+  test('a meeting may go on in the background on Android', () => {
     expect(manifest()).toMatch(
       /RNBackgroundActionsTask" android:foregroundServiceType="microphone\|mediaPlayback"/,
     );
