@@ -18,8 +18,11 @@ export interface SignedIn {
   notice?: string;
 }
 
-/** Why a session ended that its device did not end: `reason` in a `session_invalid`. */
-export type SignOutReason = 'policy' | 'ended' | 'password' | 'reset' | 'expired';
+/**
+ * Why a session ended that its device did not end: `reason` in a `session_invalid`. A device hears
+ * `replaced` if the answer with its next token was lost.
+ */
+export type SignOutReason = 'policy' | 'ended' | 'password' | 'reset' | 'expired' | 'replaced';
 
 /** Times are durations, so that a wrong clock on the phone does no harm. */
 export interface SentCode {

@@ -110,7 +110,7 @@ export interface AccountState extends PersonRef {
   methods: MfaMethod[];
   lockedUntil: Instant | null;
   recoveryOnly: boolean;
-  /** After a mailed reset, until their next sign-in. */
+  /** A mailed reset has barred the only method that they could use, until their next sign-in. */
   emailCodesBarred: boolean;
   /** Reset by an admin, and not yet enrolled again. */
   awaitsEnrollment: boolean;

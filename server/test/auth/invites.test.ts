@@ -110,6 +110,19 @@ test('issuing, resending and revoking an invite are in the audit log', async () 
   );
 });
 
+test('an expired invite is not resent to an address that a colleague has since taken', async () => {
+  const { admin } = await server.company();
+  const email = 'taken@example.test';
+  const [{ id }] = (await admin.post('/invites', { emails: [email] })).items;
+  server.clock.advance(7 * DAY);
+  await (await admin.renew()).post('/auth/email/change', { email });
+  await server.runJobs();
+  await server.guest.post('/auth/email/confirm', { token: tokenOf(server.mail.lastLink(email)) });
+  expect((await admin.send('POST', `/invites/${id}/resend`)).body.message).toContain(
+    'is already in this workspace',
+  );
+});
+
 test('a change of e-mail cannot take an invited address, whichever came first', async () => {
   const company = await server.company();
   const { admin } = company;

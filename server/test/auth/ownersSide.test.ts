@@ -6,6 +6,7 @@ import {
   adminWith,
   challenged,
   enrolledAdmin,
+  enrollSent,
   guess,
   lastCode,
   lockOut,
@@ -116,6 +117,22 @@ test('a code that arrives after its gateway reported failure costs no try, and o
   expect(verify.challenge.sendError.code).toBe('send_failed');
   expect(await verify(lastCode(owner, 'sms'))).toMatchObject(refusal(401, 'code_expired'));
   expect((await verify.call('status')).body.attemptsLeft).toBe(5);
+});
+
+test('such a code costs no try after a switch to another method either', async () => {
+  const owner = await enrollSent(await enrolledAdmin(server), 'sms');
+  server.sms.mode = 'late';
+  const verify = await challenged(owner);
+  expect(await verify(lastCode(owner, 'sms'), 'totp')).toMatchObject(refusal(401, 'code_expired'));
+  expect((await verify.call('status')).body.attemptsLeft).toBe(5);
+});
+
+test('nor does our code to a number that has since been removed', async () => {
+  const owner = await enrollSent(await enrolledAdmin(server), 'sms');
+  await challenged(owner);
+  await owner.delete('/auth/factors/sms');
+  const verify = await challenged(owner);
+  expect(await verify(lastCode(owner, 'sms'))).toMatchObject(refusal(401, 'code_expired'));
 });
 
 test('wrong codes for a first, voluntary factor end that enrolment and lock nothing', async () => {

@@ -2,7 +2,7 @@ import { DAY } from '@groupware/core/time';
 import { expect, test } from 'vitest';
 import { atOnce, ownServer, PASSWORD, refusal, tokenOf } from '../support';
 import { serverWithSenders } from './servers';
-import { adminWith, challenged, enrolledAdmin, enrollSent, lastCode } from './steps';
+import { adminWith, challenged, enrolledAdmin, enrollSent, lastCode, MOBILE } from './steps';
 
 const server = await serverWithSenders();
 
@@ -98,19 +98,27 @@ test('recovery codes work at once, and count as unsaved until their owner says s
   expect(await isSaved()).toBe(false);
 });
 
-test('someone with e-mail codes alone is warned before a mailed reset, and told why after it', async () => {
-  const company = await server.company();
-  const ben = await enrollSent(await company.hire('Ben Okafor'), 'email');
-  const { password, ...account } = ben.credentials;
-  await server.runJobs();
-  await server.guest.post('/auth/password/forgot', account);
-  const token = await mailedToken(ben.email);
-  expect(server.mail.messages.at(-1).text).toContain('will then take a recovery code');
-  expect((await server.guest.post('/auth/links/preview', { token })).needsRecoveryCode).toBe(true);
-  await server.guest.post('/auth/password/reset', { token, password });
-  expect((await ben.signIn()).body).toMatchObject({ methods: [], emailCodesBarred: true });
-  expect((await company.admin.get(`/security/people/${ben.id}`)).emailCodesBarred).toBe(true);
-});
+test.each([[['email']], [['email', 'sms']]])(
+  'with %j enrolled and SMS off, a mailed reset warns before, and says why after',
+  async (methods) => {
+    const company = await server.company();
+    const ben = await company.hire('Ben Okafor');
+    await company.admin.patch(`/people/${ben.id}`, { mobile: MOBILE });
+    for (const method of methods) await enrollSent(ben, method);
+    await company.admin.patch('/security/senders/sms', { allowed: false });
+    const { password, ...account } = ben.credentials;
+    await server.runJobs();
+    await server.guest.post('/auth/password/forgot', account);
+    const token = await mailedToken(ben.email);
+    expect(server.mail.messages.at(-1).text).toContain('will then take a recovery code');
+    expect((await server.guest.post('/auth/links/preview', { token })).needsRecoveryCode).toBe(
+      true,
+    );
+    await server.guest.post('/auth/password/reset', { token, password });
+    expect((await ben.signIn()).body).toMatchObject({ methods: [], emailCodesBarred: true });
+    expect((await company.admin.get(`/security/people/${ben.id}`)).emailCodesBarred).toBe(true);
+  },
+);
 
 const otherDevice = async (member) => server.as((await member.signIn()).body.token);
 
@@ -125,6 +133,7 @@ test.each(
         password: 'quince harbour eighteen',
       }),
     reset: ({ admin }, ben) => admin.post(`/security/people/${ben.id}/reset`),
+    replaced: (_, ben) => ben.post('/auth/reauthenticate', { password: PASSWORD }),
     expired: () => server.clock.advance(30 * DAY),
   }),
 )('a forced sign-out gives its reason: %s', async (reason, force) => {

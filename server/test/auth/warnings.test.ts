@@ -45,7 +45,7 @@ test('the owner is told of a password that was reset', async () => {
     admin.credentials.password = NEW_PASSWORD;
     await admin.renew();
   });
-  expect(told).toContain('Your password was changed');
+  expect(told).toContain('Your password was reset');
 });
 
 test('the owner is told of a factor that is added, replaced or removed', async () => {

@@ -48,6 +48,8 @@ export const signIn = {
     password: 'You were signed out because your password was changed.',
     reset: 'You were signed out because an administrator reset your second factor.',
     expired: 'You were signed out because your session expired.',
+    replaced:
+      'You were signed out because the connection broke just as the server accepted your password or code. Any factor that you were setting up is now active.',
     unknown: 'Your session has ended. Sign in again.',
   },
   accountExists: 'Your account is ready. Sign in with the password that you chose.',

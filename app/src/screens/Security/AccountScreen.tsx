@@ -39,7 +39,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>) {
         {(account) => (
           <>
             <AccountRow account={account} />
-            {account.emailCodesBarred && account.methods.join() === 'email' && (
+            {account.emailCodesBarred && (
               <Callout tone="warning">{t('security.emailCodesBarred')}</Callout>
             )}
             <Section>

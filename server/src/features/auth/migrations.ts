@@ -160,5 +160,9 @@ export const migrations: Migrations = {
     await schema.createIndex('endedSessions', ['expiresAt']);
   },
 
+  async '440-digits-of-sent-codes'(schema) {
+    await schema.addColumn('sentCodes', 'digitsHash', 'text');
+  },
+
   '330-log-detail': (schema) => schema.addColumn('securityEvents', 'detail', 'text'),
 };

@@ -78,8 +78,9 @@ export interface SentCodeRow {
   challengeHash: string;
   method: SentMethod;
   codeHash: string;
-  /** Of its number or address; null for a code that an earlier release sent. */
+  /** Of its number or address, and of its digits alone; null for a code that an earlier release sent. */
   destinationHash: string | null;
+  digitsHash: string | null;
   used: Bit;
   /** One that `failed` may still arrive. One is `killed` when it is entered for another sign-in. */
   fate: 'sent' | 'failed' | 'killed';

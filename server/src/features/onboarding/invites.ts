@@ -156,6 +156,8 @@ async function openInviteForUpdate({ db, actor }: Acting<Work>, id: string) {
 export async function resendInvite(work: Acting<Work>, id: string) {
   await lockAsAdmin(work);
   const invite = await openInviteForUpdate(work, id);
+  // Someone may have moved to its address while it was expired.
+  await refuseKnownAddresses(work, [invite.email]);
   const link = newLink(work, invite);
   await work.db.updateTable('invites').set(link).where('id', '=', id).execute();
   const renewed = { ...invite, ...link };

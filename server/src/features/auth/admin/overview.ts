@@ -13,6 +13,7 @@ import { paginate } from '../../../platform/database/paging';
 import { notFound } from '../../../platform/errors';
 import type { Acting, Scope } from '../../../platform/work';
 import { activeUsers, colleaguesAmong, fewWhoMayMatch } from '../../people';
+import { leavesOnlyEmail, senderObstacles } from '../factors/availability';
 import { strongestFirst } from '../factors/factors';
 import { hasSender, sendersOf } from '../messages/delivery';
 import { isRecoveryOnly, MAX_WRONG_IN_A_ROW } from '../signIn/lockout';
@@ -62,21 +63,26 @@ const accounts = (scope: Acting<Scope>, few?: Expression<SqlBool>) =>
 
 type AccountsRow = Awaited<ReturnType<ReturnType<typeof accounts>['execute']>>[number];
 
-async function toStates({ db, now }: Scope, rows: AccountsRow[]): Promise<AccountState[]> {
+async function toStates(scope: Acting<Scope>, rows: AccountsRow[]): Promise<AccountState[]> {
   if (rows.length === 0) return [];
+  const { db, now, actor } = scope;
   const ids = rows.map(({ id }) => id);
   const query = db.selectFrom('factors').select(['userId', 'method']).where('userId', 'in', ids);
   const factors = (await query.execute()).sort(strongestFirst);
-  return rows.map(({ id, name, email, lockedUntil, ...account }) => ({
-    id,
-    name,
-    email,
-    methods: factors.filter(({ userId }) => userId === id).map(({ method }) => method),
-    lockedUntil: lockedUntil && lockedUntil > now ? toInstant(lockedUntil) : null,
-    recoveryOnly: isRecoveryOnly(account),
-    emailCodesBarred: account.emailCodesBarred === 1,
-    awaitsEnrollment: account.needsEnrollmentLink === 1,
-  }));
+  const obstacles = await senderObstacles(scope, actor.workspaceId);
+  return rows.map(({ id, name, email, lockedUntil, ...account }) => {
+    const methods = factors.filter(({ userId }) => userId === id).map(({ method }) => method);
+    return {
+      id,
+      name,
+      email,
+      methods,
+      lockedUntil: lockedUntil && lockedUntil > now ? toInstant(lockedUntil) : null,
+      recoveryOnly: isRecoveryOnly(account),
+      emailCodesBarred: account.emailCodesBarred === 1 && leavesOnlyEmail(methods, obstacles),
+      awaitsEnrollment: account.needsEnrollmentLink === 1,
+    };
+  });
 }
 
 const isLockedOut = ({ now }: Scope) =>

@@ -9,6 +9,7 @@ import { hasSender, sendersOf } from '../messages/delivery';
 import type { Holder } from '../passwords/proof';
 import type { FactorRow } from '../tables';
 import { toE164 } from './destinations';
+import { factorsOf } from './factors';
 
 const METHOD_NAMES = { sms: 'SMS', email: 'E-mail', totp: 'The authenticator' };
 
@@ -22,14 +23,31 @@ const EXPLANATIONS: Record<Obstacle, string> = {
 export const obstructed = (method: MfaMethod, obstacle: Obstacle) =>
   invalidField('method', `${METHOD_NAMES[method]} ${EXPLANATIONS[obstacle]}`, obstacle);
 
-export async function obstaclesFor(scope: Scope, { user, account }: Holder) {
-  const senders = await sendersOf(scope, user.workspaceId);
-  const obstacles: EnrollmentOptions['obstacles'] = {};
-  if (account.emailCodesBarred) obstacles.email = 'after_mailed_reset';
+type Obstacles = EnrollmentOptions['obstacles'];
+
+export async function senderObstacles(scope: Scope, workspaceId: string) {
+  const senders = await sendersOf(scope, workspaceId);
+  const obstacles: Obstacles = {};
   for (const { method, allowed } of senders) if (!allowed) obstacles[method] = 'switched_off';
   for (const method of SENT_METHODS)
     if (!hasSender(scope, method)) obstacles[method] = 'not_set_up';
   return obstacles;
+}
+
+export async function obstaclesFor(scope: Scope, { user, account }: Holder) {
+  const obstacles = await senderObstacles(scope, user.workspaceId);
+  if (account.emailCodesBarred) obstacles.email ??= 'after_mailed_reset';
+  return obstacles;
+}
+
+/** Whether, of these enrolled methods, only e-mail can be used. */
+export const leavesOnlyEmail = (methods: MfaMethod[], obstacles: Obstacles) =>
+  methods.filter((method) => !obstacles[method]).join() === 'email';
+
+/** After a mailed reset one mailbox cannot be both factors, so such a user needs a recovery code. */
+export async function hasOnlyEmailCodes(scope: Scope, { id, workspaceId }: User) {
+  const methods = (await factorsOf(scope, id)).map(({ method }) => method);
+  return leavesOnlyEmail(methods, await senderObstacles(scope, workspaceId));
 }
 
 /** Those that are allowed and set up on this server. */

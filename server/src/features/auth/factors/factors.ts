@@ -14,12 +14,6 @@ export async function factorsOf({ db }: Scope, userId: string) {
   return factors.sort(strongestFirst);
 }
 
-/** After a mailed reset one mailbox cannot be both factors, so such a user needs a recovery code. */
-export async function hasOnlyEmailCodes(scope: Scope, userId: string) {
-  const factors = await factorsOf(scope, userId);
-  return factors.length === 1 && factors[0]?.method === 'email';
-}
-
 /** Adds a factor, or replaces the one of its method. */
 export const saveFactor = ({ db }: Work, { userId, method, secret, lastStep }: FactorRow) =>
   db

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { SentCode, SentMethod } from '@groupware/core/auth';
-import { CODE_LENGTH, isSentMethod } from '@groupware/core/auth';
+import { CODE_LENGTH } from '@groupware/core/auth';
 import { MINUTE } from '@groupware/core/time';
 import type { ApiError } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
@@ -40,6 +40,9 @@ const hashCode = (scope: Scope, factor: FactorRow, code: string) =>
 
 const hashDestination = (scope: Scope, factor: FactorRow) =>
   scope.platform.secrets.sign('destination', factor.userId, destinationOf(scope, factor));
+
+const hashDigits = (scope: Scope, userId: string, code: string) =>
+  scope.platform.secrets.sign('digits', userId, code);
 
 /** False for a code that went to a number which has since been corrected. */
 const wentTo = (scope: Scope, factor: FactorRow, { method, destinationHash }: SentCodeRow) =>
@@ -96,6 +99,7 @@ export async function reserveCode(
     challengeHash: challenge.idHash,
     codeHash: hashCode(work, factor, code),
     destinationHash: hashDestination(work, factor),
+    digitsHash: hashDigits(work, userId, code),
     used: 0,
     fate: 'sent',
     sessionId,
@@ -154,19 +158,20 @@ export async function spendSentCode(
   return 'right';
 }
 
-/** Our own code for another sign-in is no guess. It is refused, and then works nowhere. */
+/**
+ * Our own code for another sign-in, or one whose sending seemed to fail, is no guess, wherever it
+ * went. It is refused, and then works nowhere.
+ */
 export async function spendStrayCode(
   work: Work,
   challenge: ChallengeRow,
-  factors: FactorRow[],
   code: string,
 ): Promise<Verdict> {
-  const hashes = factors
-    .filter(({ method }) => isSentMethod(method))
-    .map((factor) => hashCode(work, factor, code));
+  const digitsHash = hashDigits(work, challenge.userId, code);
   const strays = (await historyOf(work, challenge)).all.filter(
-    ({ codeHash, challengeHash }) =>
-      challengeHash !== challenge.idHash && hashes.includes(codeHash),
+    (sent) =>
+      sent.digitsHash === digitsHash &&
+      (sent.challengeHash !== challenge.idHash || sent.fate !== 'sent'),
   );
   if (strays.some(({ used }) => used)) return 'used';
   const stray = strays.findLast(({ sentAt }) => sentAt + STRAY_MS > work.now);

@@ -7,7 +7,7 @@ import type { Actor, Scope, Work } from '../../../platform/work';
 import { getUser, isAdmin } from '../../people';
 import { getWorkspace } from '../../workspace';
 import { accountForUpdate } from '../accounts';
-import { hasOnlyEmailCodes } from '../factors/factors';
+import { hasOnlyEmailCodes } from '../factors/availability';
 import { linkMail } from './linkMail';
 
 const LIFETIMES_MS = { password: 30 * MINUTE, email: 30 * MINUTE, enroll: DAY };
@@ -98,6 +98,6 @@ export async function previewLink(scope: Scope, token: string): Promise<LinkPrev
     purpose: link.purpose,
     email: link.mailedTo ?? user.email,
     workspaceCode: code,
-    needsRecoveryCode: isMailedReset && (await hasOnlyEmailCodes(scope, user.id)),
+    needsRecoveryCode: isMailedReset && (await hasOnlyEmailCodes(scope, user)),
   };
 }

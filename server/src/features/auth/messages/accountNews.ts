@@ -28,7 +28,9 @@ export async function announcePassword(
 ) {
   await logChange(work, user, how);
   const advice = 'tell your administrator at once';
-  await warn(work, user, 'password_changed', 'Your password was changed', advice);
+  // A link may set the same password again.
+  const title = `Your password was ${how === 'password_reset' ? 'reset' : 'changed'}`;
+  await warn(work, user, 'password_changed', title, advice);
 }
 
 export async function announceFactor(

@@ -6,7 +6,7 @@ import type { Scope } from '../../../platform/work';
 import { findUserByEmail } from '../../people';
 import { findWorkspaceByCode, getWorkspace } from '../../workspace';
 import { changeAccount } from '../accounts';
-import { hasOnlyEmailCodes } from '../factors/factors';
+import { hasOnlyEmailCodes } from '../factors/availability';
 import { linkForUpdate, mailLink, openLink } from '../links/links';
 import { announcePassword } from '../messages/accountNews';
 import { hasSender } from '../messages/delivery';
@@ -31,7 +31,7 @@ export async function forgotPassword(scope: Scope, typed: AccountName) {
     const { count } = await countHits(work, `forgot:${typedAllowance(work, typed)}`, HOUR);
     const user = await findTypedUser(work, typed);
     if (!user || count > MAILS_PER_HOUR) return;
-    const warning = (await hasOnlyEmailCodes(work, user.id)) ? NEEDS_RECOVERY_CODE : '';
+    const warning = (await hasOnlyEmailCodes(work, user)) ? NEEDS_RECOVERY_CODE : '';
     await mailLink(work, user, 'password', {
       to: user.email,
       subject: 'Reset your Groupware password',

@@ -76,7 +76,7 @@ export async function endSessions(
   return ended.length;
 }
 
-/** For a session that its own device gives up or replaces. */
+/** For a session that its own device gives up. */
 export async function endSession(work: Work, id: string) {
   await endSessions(work, null, (session) => session('id', '=', id));
 }

@@ -9,7 +9,7 @@ import { factorsOf } from '../factors/factors';
 import { announceNewDevice } from '../messages/accountNews';
 import { logAttempt } from '../messages/securityLog';
 import type { Holder } from '../passwords/proof';
-import { endSession, startSession } from '../sessions/sessions';
+import { endSessions, startSession } from '../sessions/sessions';
 import type { Visit } from '../visit';
 import { describeChallenge } from './answers';
 import { openChallenge } from './challenges';
@@ -50,7 +50,9 @@ export async function completeSignIn(
     emailCodesBarred: 0,
     notice: null,
   });
-  if (replacedSessionId) await endSession(work, replacedSessionId);
+  if (replacedSessionId) {
+    await endSessions(work, 'replaced', (session) => session('id', '=', replacedSessionId));
+  }
   await logAttempt(work, holder.user, 'signed_in', { method });
   if (holder.onNewDevice) await announceNewDevice(work, holder.user);
   const proof = { passedSecondFactor: bit(method !== null), authenticatedAt: work.now };

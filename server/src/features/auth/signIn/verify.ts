@@ -59,7 +59,7 @@ async function spendCode(
       ? spendAuthenticatorCode(work, factor, code)
       : spendSentCode(work, challenge, factor, code));
     if (verdict !== 'wrong') return verdict;
-    return spendStrayCode(work, challenge, [factor, ...held.enrolled], code);
+    return spendStrayCode(work, challenge, code);
   }
   if (challenge.purpose === 'enroll') {
     throw invalidField('method', 'Confirm the new factor with one of its own codes.');
