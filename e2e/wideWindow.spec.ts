@@ -1,5 +1,5 @@
 import { textsIn } from '../server/test/chat/talk';
-import { button, expect, field, scene, sheet, tab, test, text } from './support';
+import { button, choice, expect, field, scene, sheet, tab, test, text } from './support';
 import { faultsOf } from './support/audit';
 import { launchRoom } from './support/chat';
 
@@ -39,6 +39,14 @@ test('a laptop has a rail of tabs, a readable page and a working keyboard', asyn
   });
   await page.keyboard.press('Escape');
   await expect(sheet(page)).toBeHidden();
+
+  await tab(page, 'Calendar').press('Space');
+  await choice(page, 'Week').press('Space');
+  await expect(choice(page, 'Week')).toBeChecked();
+  await button(page, 'New event').first().press('Enter');
+  await expect(field(page, 'Title')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'New event').first()).toBeFocused();
 
   await page.goto(`${server.url}/app${path}`);
   const box = field(page, 'Message');

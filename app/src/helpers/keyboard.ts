@@ -9,3 +9,9 @@ export const sendOnEnter = (_send: () => unknown): TextInputProps['onKeyPress'] 
 
 /** An effect that keeps the Escape which cancels a composition from also closing a sheet. */
 export const leaveEscapeToInputMethod = (): void | (() => void) => undefined;
+
+/** An effect that makes Space work on whatever can be checked or selected, as it does on a button. */
+export const pressWithSpace = (): void | (() => void) => undefined;
+
+/** Notes what has the focus, and gives the function that hands it back if nothing else has it. */
+export const rememberFocus = (): (() => void) => () => undefined;

@@ -28,3 +28,25 @@ export const leaveEscapeToInputMethod: typeof native.leaveEscapeToInputMethod = 
   );
   return () => listening.abort();
 };
+
+/** A real input knows Space by itself. */
+const CHOICES = ':is([role="checkbox"], [role="radio"], [role="switch"], [role="tab"]):not(input)';
+
+export const pressWithSpace: typeof native.pressWithSpace = () => {
+  function press(key: KeyboardEvent) {
+    const { target } = key;
+    if (key.key !== ' ' || !(target instanceof HTMLElement) || !target.matches(CHOICES)) return;
+    key.preventDefault();
+    if (!key.repeat) target.click();
+  }
+  addEventListener('keydown', press);
+  return () => removeEventListener('keydown', press);
+};
+
+export const rememberFocus: typeof native.rememberFocus = () => {
+  const holder = document.activeElement;
+  return () => {
+    if (holder instanceof HTMLElement && document.activeElement === document.body)
+      holder.focus({ preventScroll: true });
+  };
+};

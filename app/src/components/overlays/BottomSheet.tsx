@@ -1,8 +1,8 @@
-import { use, useEffect, useId } from 'react';
+import { use, useEffect, useId, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { leaveEscapeToInputMethod } from '../../helpers/keyboard';
+import { leaveEscapeToInputMethod, rememberFocus } from '../../helpers/keyboard';
 import { t } from '../../i18n';
 import { space } from '../../styles/tokens';
 import { IconButton } from '../Button';
@@ -34,6 +34,9 @@ export function BottomSheet({ title, onClose, footer, bodyIsList, children }: Bo
   const isCovered = useOverlays(({ hosts }) => hosts.slice(0, -1).includes(id));
   const overlay = use(OwnOverlay);
   useEffect(leaveEscapeToInputMethod, []);
+  // The modal does this too late for a sheet that focuses a field as it opens.
+  const [returnFocus] = useState(rememberFocus);
+  useEffect(() => returnFocus, [returnFocus]);
   const close = () => onClose();
   return (
     <Modal
