@@ -56,12 +56,86 @@ test('the locked screen names the time and opens at an unlock; composed digits a
 
   await codeBox(page).focus();
   const input = await page.context().newCDPSession(page);
-  const wide = ben.code().replace(/\d/g, (digit) => String.fromCharCode(0xff10 + Number(digit)));
-  for (let length = 1; length <= 6; length++) {
-    const composed = { text: wide.slice(0, length), selectionStart: length, selectionEnd: length };
-    await input.send('Input.imeSetComposition', composed);
+  async function compose(code) {
+    // `481－902` in full width, a character at a time.
+    const wide = `${code.slice(0, 3)}-${code.slice(3)}`.replace(/./g, (character) =>
+      String.fromCharCode(character.charCodeAt(0) + 0xfee0),
+    );
+    for (let length = 1; length <= wide.length; length++) {
+      const composed = {
+        text: wide.slice(0, length),
+        selectionStart: length,
+        selectionEnd: length,
+      };
+      await input.send('Input.imeSetComposition', composed);
+    }
+    return () => input.send('Input.insertText', { text: wide });
   }
+  const sent = [];
+  page.on(
+    'request',
+    (call) => call.url().endsWith('/verify') && sent.push(call.postDataJSON().code),
+  );
+  const [wrong, right] = [ben.wrongCode(), ben.code()];
+  const endComposition = await compose(wrong);
+  await expect(text(page, 'That code is not right')).toBeVisible();
+  await endComposition();
+  await compose(right);
   await expectHome(page);
+  expect(sent).toEqual([wrong, right]);
+});
+
+test('a factor is added in one tab without signing out another, and a lost answer says so', async ({
+  server,
+  phone,
+}) => {
+  const { admin } = await server.company();
+  const page = await phone(admin, '/second-factor');
+  const other = await page.context().newPage();
+  await other.goto(`${server.url}/app/more`);
+  await expect(button(other, 'Second factor')).toContainText('Off');
+  await button(page, 'Set up e-mail').click();
+  await expect(text(page, 'Enter the code that we sent')).toBeVisible();
+  // As an Arabic number pad types it.
+  await codeBox(page).fill(lastCode(admin, 'email').replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]));
+  await button(page, 'I have saved them').click();
+  await expect(button(other, 'Second factor')).toContainText('E-mail');
+
+  await page.reload();
+  await button(page, 'Set up authenticator').click();
+  await loseAnswer(page, 'POST /auth/mfa/verify');
+  await codeBox(page).fill(authenticatorCode(await shownKey(page), server.clock.now()));
+  await expect(text(page, 'the connection broke just as the server accepted')).toBeVisible();
+});
+
+test('a joiner whose answer was lost is led to sign-in; Security and Remove offer only what works', async ({
+  server,
+  phone,
+}) => {
+  const admin = await enrolledAdmin(server);
+  await admin.patch('/workspace', { mfaRequired: true });
+  const [{ link }] = (await admin.post('/invites', { emails: ['ben@example.test'] })).items;
+  const joiner = await phone(null, pathOf(link));
+  await fill(joiner, { 'Your name': 'Ben Okafor', Password: PASSWORD });
+  await loseAnswer(joiner, 'POST /invites/accept');
+  await button(joiner, 'Accept invite').click();
+  await expect(text(joiner, 'Offline, try again')).toBeVisible();
+  await button(joiner, 'Accept invite').click();
+  await expect(field(joiner, 'Workspace code')).toHaveValue(admin.workspace.code);
+  await expect(field(joiner, 'E-mail')).toHaveValue('ben@example.test');
+
+  server.clock.advance(2 * 60_000);
+  const page = await phone(admin, '/security');
+  await expect(text(page, /clock and the server’s are about \d minutes apart/)).toBeVisible();
+  await button(page, 'People’s sign-in').click();
+  await text(page, 'ben@example.test').click();
+  await expect(button(page, 'Issue a password link')).toBeVisible();
+  await expect(button(page, 'Reset second factor')).toHaveCount(0);
+
+  await page.goto(`${server.url}/app/second-factor`);
+  await button(page, 'Authenticator').click();
+  await button(sheet(page), 'Remove').click();
+  await expect(text(page, 'Add another one before you remove this')).toBeVisible();
 });
 
 test('a founder whose answer was lost is led to sign-in, even after a reload', async ({

@@ -11,9 +11,10 @@ import type {
 } from '@groupware/core/auth';
 import { queryOptions } from '@tanstack/react-query';
 import { vault } from '../helpers/vault';
-import { call, replacingToken } from './client';
+import { call } from './client';
 import { useConnection } from './connection';
 import { requireWholeToken } from './linkToken';
+import { adoptToken, replacingToken } from './tokenChange';
 
 const DEVICE_KEY = 'device-token';
 
@@ -29,8 +30,9 @@ export async function submitPassword(credentials: Credentials) {
 const adoptingToken = <Answer extends SignInAnswer>(pending: Promise<Answer>) =>
   replacingToken(
     pending.then(async (answer) => {
-      if ('token' in answer && useConnection.getState().token) {
-        useConnection.setState({ token: answer.token });
+      const { token } = useConnection.getState();
+      if ('token' in answer && token) {
+        adoptToken(token, answer.token);
         await rememberDevice(answer.deviceToken);
       }
       return answer;

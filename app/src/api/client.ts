@@ -8,6 +8,7 @@ import { t } from '../i18n';
 import { useConnection } from './connection';
 import { failedWith, offlineError, RequestError } from './errors';
 import { FIRST_RELEASE, noteServerVersion } from './serverVersion';
+import { tokenChangesOver } from './tokenChange';
 
 const client = create({ timeout: 20_000 });
 
@@ -16,15 +17,6 @@ export const FILE_TIMEOUT = 5 * MINUTE;
 
 /** For a call whose answer is a file to save. */
 export const AS_FILE = { responseType: 'arraybuffer', timeout: FILE_TIMEOUT } as const;
-
-/** Calls under way that may replace the token. */
-let tokenChange: Promise<unknown> = Promise.resolve();
-
-/** Runs a call that ends this session and starts its successor, without signing out in between. */
-export function replacingToken<Result>(answer: Promise<Result>): Promise<Result> {
-  tokenChange = Promise.allSettled([tokenChange, answer]);
-  return answer;
-}
 
 let reauthenticate: (() => Promise<boolean>) | undefined;
 let reauthentication: Promise<boolean> | undefined;
@@ -135,7 +127,7 @@ async function requestOnce<Answer>(config: AxiosRequestConfig): Promise<Answer> 
 }
 
 async function dropToken(refused: string | null, { body }: RequestError) {
-  await tokenChange;
+  await tokenChangesOver();
   if (refused === null || useConnection.getState().token !== refused) return;
   const endedBecause = (body.reason as SignOutReason | null) ?? 'unknown';
   useConnection.setState({ token: null, endedBecause });

@@ -5,6 +5,7 @@ import { useConnection } from '../api/connection';
 import { holdFetches } from '../api/firstFetches';
 import { meQuery } from '../api/people';
 import { endOwnSession, keepReportingSignOuts } from '../api/signOuts';
+import { followOtherTabs } from '../api/tokenChange';
 import { workspaceQuery } from '../api/workspace';
 import { dismissOverlays } from '../stores/overlays';
 import { wipeUnsentWork } from '../helpers/storage';
@@ -37,6 +38,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   }, []);
 
   useEffect(keepReportingSignOuts, []);
+  useEffect(followOtherTabs, []);
 
   // The identity saved at sign-in serves until the server, or the cache, has a newer one.
   const enabled = Boolean(identity);
