@@ -1,3 +1,4 @@
+import './src/helpers/polyfills';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { withBackgroundWork } from './src/navigations/withBackgroundWork';

@@ -16,6 +16,9 @@ test.describe('a new server behind a proxy, without mail', () => {
 
   test('takes its setup code, and says at once what it cannot do', async ({ server, phone }) => {
     const page = await phone(undefined, '/create');
+    // As in a browser that reaches it over plain http.
+    await page.addInitScript(() => delete Crypto.prototype.randomUUID);
+    await page.reload();
     const founder = { 'Your name': 'Ada Admin', 'E-mail': 'ada@example.test', Password: PASSWORD };
     await fill(page, { 'Setup code': 'AAAA-AAAA', 'Company name': 'Harbour Works', ...founder });
     await button(page, 'Create workspace').click();

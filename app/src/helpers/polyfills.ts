@@ -1,0 +1,2 @@
+// Phones need none.
+export {};
