@@ -8,11 +8,11 @@ config.transformer.getTransformOptions = async (_, { platform }) => ({
 });
 
 // The web build names a font with only the icons in use (scripts/webBundle.ts).
-const { ICON_FONT } = process.env;
+const iconFont = process.env.ICON_FONT;
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,
-    ICON_FONT && name.endsWith('/Ionicons.ttf') ? ICON_FONT : name,
+    iconFont && name.endsWith('/Ionicons.ttf') ? iconFont : name,
     platform,
   );
 

@@ -1,6 +1,10 @@
+// Every runtime has these, but `core` takes the types of none.
+declare function setTimeout(run: () => void, delayMs?: number): unknown;
+declare function clearTimeout(timer: unknown): void;
+
 interface Pause<News> {
   held: News[];
-  timer: ReturnType<typeof setTimeout>;
+  timer: unknown;
 }
 
 /**

@@ -12,7 +12,7 @@ import { Deliveries } from './sockets/deliveries';
 import { mountSockets } from './sockets/endpoint';
 import { rollCallReceivers } from './sockets/rollCall';
 import { socketReceivers } from './sockets/signals';
-import { scopeOf, transact } from './work';
+import { transact } from './work';
 import type { Platform } from './work';
 
 /** Connections that may wait to be accepted. A company's phones come at once, and Node allows 511. */

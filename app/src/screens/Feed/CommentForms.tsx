@@ -57,9 +57,11 @@ function CommentSheet({ post, comment, close }: Props) {
     send: ({ text, picked }) => editComment(comment, { text, mentions: stillNamed(text, picked) }),
     refreshes: ['comments', 'posts'],
     onSaved: close,
+    draft: `comment/${comment.id}/edit`,
+    editsRecord: true,
   });
   return (
-    <FormSheet form={form} title={t('feed.editComment')} onClose={close}>
+    <FormSheet form={form} savedText={comment.text} title={t('feed.editComment')} onClose={close}>
       <MentionField
         form={form}
         name="text"
