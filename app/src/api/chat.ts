@@ -11,8 +11,8 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import type { Query } from '@tanstack/react-query';
 import { call } from './client';
 import { offlineError } from './errors';
-import { findListed, pagedQuery } from './paged';
-import { queryClient, SAVED_OFFLINE } from './queryClient';
+import { findListed, itemsOf, pagedQuery } from './paged';
+import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
 import { socket } from './socket';
 
 /** Live events patch these while the app runs, and may have been missed, so each visit asks again. */
@@ -47,6 +47,9 @@ function forgetRoomsBut(myIds: Set<unknown>, askedAt: number) {
   queryClient.removeQueries({ predicate, type: 'inactive' });
   // A screen would not notice its query's removal. The server's refusal clears it and its saved copy.
   void queryClient.refetchQueries({ predicate, type: 'active' });
+  // The list would wait until it is shown, and its saved copy quotes each room's last message.
+  const listed = itemsOf(queryClient.getQueryData(roomsQuery.queryKey));
+  if (listed.some(({ id }) => !myIds.has(id))) void refresh(...ROOM_LIST);
 }
 
 /** Starts from the list, so that a room never opened before can be written to offline. */

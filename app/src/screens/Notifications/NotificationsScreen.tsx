@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { markAllNotificationsRead, notificationsQuery } from '../../api/notifications';
+import { queryClient } from '../../api/queryClient';
 import { HeaderButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { useAction } from '../../hooks/useAction';
@@ -9,7 +10,8 @@ import { NotMeButton } from '../Security';
 import { NotificationCard } from './NotificationCard';
 
 export function NotificationsScreen() {
-  const query = useInfiniteQuery(notificationsQuery);
+  // Its saved copy may quote what has been withdrawn, so it does not wait while it is covered.
+  const query = useInfiniteQuery(notificationsQuery, queryClient);
   const markAll = useAction(markAllNotificationsRead, { refreshes: ['notifications'] });
   useHeader({
     actions: (
