@@ -33,9 +33,15 @@ function connectedMembers(scope: Scope, communityId: string) {
   return membersAmong(scope, communityId, userIds);
 }
 
-async function sendMerged(scope: Scope, communityId: string, counts: PostCounts) {
+/** Reads the counts anew, since someone may already have been sent later ones than a signal holds. */
+async function tellLooking(scope: Scope, communityId: string, postId: string) {
   const userIds = await connectedMembers(scope, communityId);
-  scope.platform.sockets.sendToLooking(userIds, ['posts'], 'post.counted', counts);
+  const counts = await scope.db
+    .selectFrom('posts')
+    .select(['id', 'likeCount', 'commentCount'])
+    .where('id', '=', postId)
+    .executeTakeFirst();
+  if (counts) scope.platform.sockets.sendToLooking(userIds, ['posts'], 'post.counted', counts);
 }
 
 export const receivers = [
@@ -48,9 +54,7 @@ export const receivers = [
     const isCrowded = author && platform.sockets.isCrowded(author.workspaceId);
     const toldAtOnce = isCrowded ? [author.id] : await connectedMembers(scope, communityId);
     platform.sockets.send(toldAtOnce, 'post.counted', counts);
-    if (!isCrowded) return;
-    scope.merge(counts.id, counts, (later) =>
-      sendMerged(later, communityId, { ...counts, like: undefined }),
-    );
+    if (isCrowded)
+      scope.merge(counts.id, null, (later) => tellLooking(later, communityId, counts.id));
   }),
 ];
