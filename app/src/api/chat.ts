@@ -12,6 +12,7 @@ import type { Query } from '@tanstack/react-query';
 import { call } from './client';
 import { offlineError } from './errors';
 import { findListed, itemsOf, pagedQuery } from './paged';
+import type { Paged } from './paged';
 import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
 import { socket } from './socket';
 
@@ -48,7 +49,7 @@ function forgetRoomsBut(myIds: Set<unknown>, askedAt: number) {
   // A screen would not notice its query's removal. The server's refusal clears it and its saved copy.
   void queryClient.refetchQueries({ predicate, type: 'active' });
   // The list would wait until it is shown, and its saved copy quotes each room's last message.
-  const listed = itemsOf(queryClient.getQueryData(roomsQuery.queryKey));
+  const listed = itemsOf(queryClient.getQueryData<Paged<Room>>(roomsQuery.queryKey));
   if (listed.some(({ id }) => !myIds.has(id))) void refresh(...ROOM_LIST);
 }
 
