@@ -1,7 +1,7 @@
 import type { Todo, TodoQuery } from '@groupware/core/todos';
 import type { Query } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
-import { shelfQuery } from './sharedLists';
+import { listsInViewQuery } from './sharedLists';
 import { listedTodos, placeInLists } from './todoLists';
 
 const cachedQueries = () =>
@@ -26,9 +26,9 @@ function listOf({ queryKey: [, section, , subject] }: Query) {
 export async function forgetLostLists() {
   const heldIds = [...cachedQueries().map(listOf), ...cachedTodos().map(({ listId }) => listId)];
   const lostIds = new Set<unknown>(heldIds.filter(Boolean));
-  for (const shelf of ['active', 'archived'] as const) {
+  for (const view of ['active', 'archived'] as const) {
     if (lostIds.size === 0) return;
-    for (const { id } of await queryClient.fetchQuery(shelfQuery(shelf))) lostIds.delete(id);
+    for (const { id } of await queryClient.fetchQuery(listsInViewQuery(view))) lostIds.delete(id);
   }
 
   const todoIds = cachedTodos().flatMap(({ id, listId }) => (lostIds.has(listId) ? id : []));

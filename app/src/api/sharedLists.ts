@@ -14,17 +14,17 @@ import { patchCached, queryClient, refresh, SAVED_OFFLINE } from './queryClient'
 
 const SHARED = ['todos', 'shared'] as const;
 
-export type Shelf = NonNullable<ListQuery['view']>;
+export type ListView = NonNullable<ListQuery['view']>;
 
 /** The lists that the user is a member of, by name. */
-export const shelfQuery = (view: Shelf) =>
+export const listsInViewQuery = (view: ListView) =>
   queryOptions({
     ...SAVED_OFFLINE,
     queryKey: [...SHARED, view],
     queryFn: () => fetchAll('GET /todo-lists', { query: { view } }),
   });
 
-export const sharedListsQuery = shelfQuery('active');
+export const sharedListsQuery = listsInViewQuery('active');
 
 /** Undefined if the room has no active list, or if that cannot be told just now. */
 export async function findRoomList(roomId: string) {

@@ -13,7 +13,7 @@ export const todoLists = {
   ofRoom: 'Room',
   and: '%{first} and %{last}',
   more: '%{count} more',
-  shelves: { active: 'Active', archived: 'Archived', trash: 'Deleted' },
+  states: { active: 'Active', archived: 'Archived', trash: 'Deleted' },
   emptyHints: {
     active: 'A list holds the to-dos of one project, for everyone who works on it.',
     archived: 'A list that is finished can be archived from its menu.',

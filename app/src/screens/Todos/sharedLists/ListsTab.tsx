@@ -4,8 +4,8 @@ import { TODO_LIMITS } from '@groupware/core/todos';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { restoreList, sharedListsQuery, shelfQuery } from '../../../api/sharedLists';
-import type { Shelf } from '../../../api/sharedLists';
+import { restoreList, sharedListsQuery, listsInViewQuery } from '../../../api/sharedLists';
+import type { ListView } from '../../../api/sharedLists';
 import { Button } from '../../../components/Button';
 import { Card, Section } from '../../../components/Card';
 import { Chip } from '../../../components/Chips';
@@ -21,30 +21,30 @@ import { startList } from './listSheets';
 import { Progress } from './Progress';
 import { describeProgress } from './wording';
 
-const SHELVES = ['active', 'archived', 'trash'] as const;
+const VIEWS = ['active', 'archived', 'trash'] as const;
 
 /** More would push the to-dos that a search found off the screen. */
 const MOST_FOUND = 3;
 
 export function ListsTab() {
-  const [shelf, setShelf] = useState<Shelf>('active');
-  const query = useQuery(shelfQuery(shelf));
+  const [view, setView] = useState<ListView>('active');
+  const query = useQuery(listsInViewQuery(view));
   const start = { label: t('todoLists.start.first'), onPress: startList };
   const empty = (
     <EmptyState
       icon="list-outline"
-      hint={t(`todoLists.emptyHints.${shelf}`, { count: TODO_LIMITS.trashDays })}
-      action={shelf === 'active' ? start : undefined}
+      hint={t(`todoLists.emptyHints.${view}`, { count: TODO_LIMITS.trashDays })}
+      action={view === 'active' ? start : undefined}
     />
   );
   return (
     <Page>
       <Column gap="sm">
         <Choices
-          names={SHELVES}
-          labelOf={(name) => t(`todoLists.shelves.${name}`)}
-          chosen={shelf}
-          onChoose={setShelf}
+          names={VIEWS}
+          labelOf={(name) => t(`todoLists.states.${name}`)}
+          chosen={view}
+          onChoose={setView}
         />
         <Loaded query={query}>
           {(lists) =>
