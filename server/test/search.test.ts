@@ -105,6 +105,28 @@ describe('matching', () => {
     expect(excerpt.isWellFormed()).toBe(true);
   });
 
+  test('a folder is found by its name, by those who can open it', async () => {
+    const [ada, lena, omar] = await connectedTeam(server, 'Lena Fischer', 'Omar Haddad');
+    const above = await lena.post('/folders', { name: 'Handbook drafts' });
+    const shared = await lena.post('/folders', { name: 'Staff', parentId: above.id });
+    const inside = await lena.post('/folders', { name: 'Handbook 2027', parentId: shared.id });
+    const shareWith = (...userIds) =>
+      lena.patch(`/folders/${shared.id}`, { sharedWith: { everyone: false, userIds } });
+    await shareWith(omar.id);
+    expect(await search(omar, 'handbook')).toMatchObject([
+      { kind: 'file', title: 'Handbook 2027', excerpt: 'Folder', link: `/drive/${inside.id}` },
+    ]);
+    expect(await idsFound(lena, 'handbook')).toEqual([inside.id, above.id]);
+    expect(await search(ada, 'handbook')).toEqual([]);
+
+    await lena.patch(`/folders/${inside.id}`, { name: 'Règles 2028' });
+    expect(await idsFound(omar, 'regles 28')).toEqual([inside.id]);
+    await shareWith();
+    expect(await search(omar, 'regles')).toEqual([]);
+    await lena.delete(`/folders/${above.id}`);
+    expect(await search(lena, 'regles')).toEqual([]);
+  });
+
   test('a blank search and an unknown kind are refused', async () => {
     const { admin } = await server.company();
     for (const query of ['', 'q=%20', 'q=a&kind=payslip', 'q=a&cursor=x'])

@@ -57,7 +57,12 @@ describe('a shared folder', () => {
     await startUpload(cy, 'Secret half.txt', 9, { folderId: inner.id });
     expect(await namesIn(ben, inner)).toEqual(['Secret idea.txt', 'Secret rules.txt']);
     for (const member of [ben, cy])
-      expect(await found(member, 'secret')).toEqual(['Secret idea.txt', 'Secret rules.txt']);
+      expect(await found(member, 'secret')).toEqual([
+        'Secret forms',
+        'Secret handbook',
+        'Secret idea.txt',
+        'Secret rules.txt',
+      ]);
 
     const own = await addFolder(cy, 'Own');
     for (const [member, ...call] of [

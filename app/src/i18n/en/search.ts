@@ -20,7 +20,7 @@ export const search = {
     message: 'Message',
     mail: 'Mail',
     post: 'Post',
-    file: 'File',
+    file: 'Drive',
     event: 'Event',
     person: 'Person',
   },

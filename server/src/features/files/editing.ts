@@ -8,7 +8,7 @@ import { isAmong, markDriveStale } from './audience';
 import { presentFolder } from './listing';
 import { freeName } from './naming';
 import { audiencesUnder, markAllStale, returnAdded, share } from './sharing';
-import { fileNamed, folderNamed, NOT_TRASHED, toFile } from './tables';
+import { nameColumns, NOT_TRASHED, toFile } from './tables';
 import type { Container, FileRow, FolderRow } from './tables';
 import { lineOf, lockDrives } from './tree';
 import { markFailed } from './uploadState';
@@ -30,7 +30,7 @@ export async function changeFile(work: Acting<Work>, id: string, changes: FileCh
   const columns =
     file.place === 'drive'
       ? await placeFile(work, file, changes)
-      : fileNamed(tidyName(changes.name ?? file.name));
+      : nameColumns(tidyName(changes.name ?? file.name));
   await work.db.updateTable('files').set(columns).where('id', '=', id).execute();
   if (changes.uploadState) await markFailed(work, id);
   return toFile(await findOwnFile(work, id));
@@ -41,7 +41,7 @@ async function placeFile(work: Acting<Work>, file: FileRow, changes: FileChanges
   const from = { place: { id: file.folderId, ownerId: file.ownerId }, name: file.name };
   const to = { place: await findDestination(work, folderId, 'folderId'), name };
   for (const { place } of [from, to]) await markDriveStale(work, place);
-  return { folderId: to.place.id, ...fileNamed(await nameAfter(work, 'file', from, to)) };
+  return { folderId: to.place.id, ...nameColumns(await nameAfter(work, 'file', from, to)) };
 }
 
 export async function createFolder(work: Acting<Work>, { name, parentId }: NewFolder) {
@@ -51,7 +51,7 @@ export async function createFolder(work: Acting<Work>, { name, parentId }: NewFo
     id: newId(),
     ownerId: parent.ownerId,
     parentId: parent.id,
-    ...folderNamed(await freeName(work, 'folder', parent, name)),
+    ...nameColumns(await freeName(work, 'folder', parent, name)),
     ...NOT_TRASHED,
   };
   await work.db.insertInto('folders').values(folder).execute();
@@ -69,7 +69,7 @@ export async function changeFolder(work: Acting<Work>, id: string, changes: Fold
   const to = { place: await findNewParent(work, id, parentId), name };
   const columns = {
     parentId: to.place.id,
-    ...folderNamed(await nameAfter(work, 'folder', from, to)),
+    ...nameColumns(await nameAfter(work, 'folder', from, to)),
   };
   await work.db.updateTable('folders').set(columns).where('id', '=', id).execute();
   if (sharedWith) await share(work, id, sharedWith);

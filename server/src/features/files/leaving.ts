@@ -7,7 +7,7 @@ import { userExited } from '../people';
 import { sharedBy } from './audience';
 import { freeNamer } from './naming';
 import { aboutFolder } from './notifications';
-import { folderNamed, idsOf, TOP, topOf } from './tables';
+import { idsOf, nameColumns, TOP, topOf } from './tables';
 import { foldersUnder, lockDrives } from './tree';
 
 /** What a leaver had shared stays in the company's reach. What they had not passes to nobody. */
@@ -30,7 +30,7 @@ async function passOnFolders(work: Work, leaverId: string, successorId: string) 
   const moved = outermost.map(({ id, name }) => ({
     id,
     parentId: TOP,
-    ...folderNamed(nameAtTop(name)),
+    ...nameColumns(nameAtTop(name)),
   }));
   await updateEach(db, 'folders', moved);
   for (const ids of inBatches([...sharedIds])) {

@@ -8,7 +8,7 @@ import { audienceOf, isAmong, markStaleFor, only } from './audience';
 import type { Audience } from './audience';
 import { freeNamer } from './naming';
 import { aboutFolder } from './notifications';
-import { fileNamed, idsOf, TOP, topOf } from './tables';
+import { idsOf, nameColumns, TOP, topOf } from './tables';
 import type { FileRow, FolderRow, ShareRow } from './tables';
 import { foldersUnder } from './tree';
 
@@ -92,7 +92,7 @@ export async function returnAdded(
     const moved = files.map(({ id, name }) => ({
       id,
       folderId: TOP,
-      ...fileNamed(nameAtTop(name)),
+      ...nameColumns(nameAtTop(name)),
     }));
     await updateEach(work.db, 'files', moved);
   }

@@ -53,6 +53,7 @@ export interface FolderRow extends Trashable {
   parentId: string;
   name: string;
   sortName: string;
+  searchText: string;
 }
 
 export interface ShareRow {
@@ -73,9 +74,11 @@ declare module '../../platform/database' {
   }
 }
 
-export const folderNamed = (name: string) => ({ name, sortName: sortNameOf(name) });
-
-export const fileNamed = (name: string) => ({ ...folderNamed(name), searchText: fold(name) });
+export const nameColumns = (name: string) => ({
+  name,
+  sortName: sortNameOf(name),
+  searchText: fold(name),
+});
 
 export const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
@@ -159,9 +162,10 @@ export const migrations: Migrations = {
   },
 
   async '412-names-in-natural-order'(schema) {
-    await schema.addColumn('files', 'searchText', "text not null default ''");
-    await schema.fill('folders', ({ name }) => folderNamed(name));
-    await schema.fill('files', ({ name }) => fileNamed(name));
+    for (const table of ['folders', 'files'] as const) {
+      await schema.addColumn(table, 'searchText', "text not null default ''");
+      await schema.fill(table, ({ name }) => nameColumns(name));
+    }
   },
 
   async '413-previews-tried-again'(schema) {

@@ -15,7 +15,7 @@ import { release } from './cleanUp';
 import { presentFolder } from './listing';
 import { freeName } from './naming';
 import { audiencesUnder, markAllStale, returnAdded } from './sharing';
-import { fileNamed, folderNamed, idsOf, NOT_TRASHED, toFile, TOP, topOf } from './tables';
+import { idsOf, nameColumns, NOT_TRASHED, toFile, TOP, topOf } from './tables';
 import { lockDrives } from './tree';
 
 /** A file's bytes go once nothing is attached to them. */
@@ -116,7 +116,7 @@ export async function restoreFile(work: Acting<Work>, id: string) {
   const trashed = await trashedForUpdate(work, id);
   if (trashed?.kind === 'file') {
     const home = (await visibleFolder(work, trashed.homeId)) ?? topOf(work.actor.id);
-    const named = fileNamed(await freeName(work, 'file', home, trashed.name));
+    const named = nameColumns(await freeName(work, 'file', home, trashed.name));
     await work.db
       .updateTable('files')
       .set({ place: 'drive', folderId: home.id, ...named, ...NOT_TRASHED })
@@ -134,7 +134,7 @@ export async function restoreFolder(work: Acting<Work>, id: string) {
   if (trashed?.kind === 'folder') {
     const parent = await visibleFolder(work, trashed.homeId);
     const home = parent?.ownerId === actor.id ? parent : topOf(actor.id);
-    const named = folderNamed(await freeName(work, 'folder', home, trashed.name));
+    const named = nameColumns(await freeName(work, 'folder', home, trashed.name));
     const folders = db.updateTable('folders');
     await folders
       .set({ parentId: home.id, ...named })

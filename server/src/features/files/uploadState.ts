@@ -9,7 +9,7 @@ import { markDriveStale } from './audience';
 import { release } from './cleanUp';
 import { freeName } from './naming';
 import { aboutUpload } from './notifications';
-import { fileNamed, TOP } from './tables';
+import { nameColumns, TOP } from './tables';
 import { lockDrives } from './tree';
 
 /** How long an upload may hear nothing from its device before it counts as failed. */
@@ -35,7 +35,7 @@ export async function beginUpload(
       ...file,
       ...(purpose === 'drive'
         ? await spotInDrive(work, name, folderId)
-        : { ...fileNamed(name), folderId: TOP }),
+        : { ...nameColumns(name), folderId: TOP }),
       ownerId: work.actor.id,
       place: purpose,
       received: 0,
@@ -54,7 +54,7 @@ export async function beginUpload(
 async function spotInDrive(work: Acting<Work>, name: string, folderId: string | undefined) {
   await lockDrives(work, work.actor);
   const folder = await findDestination(work, folderId, 'folderId');
-  return { ...fileNamed(await freeName(work, 'file', folder, name)), folderId: folder.id };
+  return { ...nameColumns(await freeName(work, 'file', folder, name)), folderId: folder.id };
 }
 
 export interface ChunkProgress {
