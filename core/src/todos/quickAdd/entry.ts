@@ -9,7 +9,8 @@ import { wordsOf } from './words';
 /** Too long for a title whatever is taken out of it, so not worth reading. */
 const LONGEST_LINE = 2 * TODO_LIMITS.title;
 
-const BULLET = /^\s*([-*•]|\d+[.)])\s+(\[ \]\s+)?/;
+/** A bullet or a number, an empty box, or both. A ticked box stays, so that it can be seen. */
+const BULLET = /^\s*(([-*+•◦▪·–]|\d+[.)])\s+)?((\[ ?\]|☐)\s*)?/;
 
 /** The entries in a pasted list, one a line and without their bullets. */
 export function splitLines(text: string) {
