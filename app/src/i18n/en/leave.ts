@@ -58,7 +58,7 @@ export const leave = {
     'Leave that is already approved stays as it is. Unpaid leave is always docked from pay.',
   away: 'Who is off',
   awayToday: 'Today: %{names}',
-  awaySoon: 'In the two weeks after',
+  awaySoon: 'In the next two weeks',
   awayHint: 'Nobody has approved leave in these two weeks.',
   alsoAway: 'Also off then: %{names}',
   othersAway: 'Also off then',
