@@ -1,5 +1,6 @@
 import type { LogCategory, SecurityEvent } from '@groupware/core/auth';
 import { LOG_CATEGORIES } from '@groupware/core/auth';
+import { isDay } from '@groupware/core/time';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { activityQuery, securityLogQuery } from '../../api/security';
@@ -9,7 +10,7 @@ import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { t } from '../../i18n';
-import { formatInstant } from '../../i18n/format';
+import { formatDay, formatInstant, formatMonth } from '../../i18n/format';
 
 const ALARMING: SecurityEvent['kind'][] = [
   'wrong_password',
@@ -55,6 +56,11 @@ export function AuditLogScreen() {
 const joined = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
+function formatDetail(detail: string) {
+  if (isDay(detail)) return formatDay(detail);
+  return isDay(`${detail}-01`) ? formatMonth(detail) : detail;
+}
+
 function EventRow({ event, whose }: { event: SecurityEvent; whose?: string }) {
   const { kind, user, by, method, role, email, detail, device, address, at } = event;
   const isAlarming = ALARMING.includes(kind);
@@ -68,7 +74,7 @@ function EventRow({ event, whose }: { event: SecurityEvent; whose?: string }) {
           t(`security.events.${kind}`),
           method && t(`security.methods.${method}`),
           role && t(`people.roles.${role}`),
-          detail,
+          detail && formatDetail(detail),
         )}
         subtitle={`${who}\n${joined(formatInstant(at), device, address)}`.trim()}
       />
