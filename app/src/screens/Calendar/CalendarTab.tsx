@@ -92,10 +92,7 @@ export function CalendarTab() {
     <>
       <CreateButton label={t('calendar.new')} onPress={() => add()} />
       {/* One scroller in every view, so that the switch between views keeps the focus. */}
-      <ScrollView
-        scrollEnabled={view === 'month'}
-        contentContainerStyle={view !== 'month' && styles.fixed}
-      >
+      <ScrollView contentContainerStyle={styles.page}>
         {top}
         {view === 'month' ? (
           <View style={styles.agenda}>
@@ -104,7 +101,7 @@ export function CalendarTab() {
             {!hasAgenda && !error && <Skeletons />}
           </View>
         ) : (
-          <>
+          <View style={styles.hours}>
             {failure}
             <TimeGrid
               key={view}
@@ -114,7 +111,7 @@ export function CalendarTab() {
               onAdd={isComplete ? add : undefined}
               heading={view === 'week' ? (each) => <DayHeading day={each} {...days} /> : undefined}
             />
-          </>
+          </View>
         )}
       </ScrollView>
     </>

@@ -62,7 +62,7 @@ export function TimeGrid({ days, chosen, entriesOn, onAdd, heading }: Props) {
     <ScrollView horizontal ref={sideways} contentContainerStyle={styles.sideways}>
       <Column style={{ flexGrow: 1, width: GUTTER + lanes * TOUCH_TARGET }}>
         {heading && <View style={styles.head}>{columns(({ day }) => heading(day))}</View>}
-        <ScrollView contentContainerStyle={styles.body}>
+        <ScrollView nestedScrollEnabled contentContainerStyle={styles.body}>
           {columns(({ day, allDay }) =>
             allDay.map((entry) => <AllDayEntry key={entry.id} day={day} entry={entry} />),
           )}
