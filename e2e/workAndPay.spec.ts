@@ -133,3 +133,25 @@ test('HR corrects a published payslip, in a currency with cents', async ({ serve
   await expect(text(page, 'A corrected payslip has replaced this one.')).toBeVisible();
   await expect(text(page, '£2,560.40').first()).toBeVisible();
 });
+
+test('Publish warns of a draft that is out of date, until it is run again', async ({
+  server,
+  phone,
+}) => {
+  const { hr, omar, open } = await workplace({ server, phone }, { currency: 'GBP' });
+  const rates = { baseMonthly: 320_000, hourlyOvertimeRate: 2450, deductionRate: 0.2 };
+  await hr.patch(`/pay-profiles/${omar.id}`, rates);
+  await hr.post('/payroll/runs', { month: '2027-03' });
+  const office = await open(hr, '/payroll');
+  await setDay(hr, omar, '2027-03-04', '08:00', '19:00');
+
+  await button(office, 'Publish').click();
+  await expect(sheet(office)).toContainText('1 is out of date');
+  await scene(office, 'payroll-out-of-date');
+  await button(sheet(office), 'Cancel').click();
+  await button(office, 'Run again').click();
+  await expect(text(office, 'To check')).toHaveCount(0);
+  await button(office, 'Publish').click();
+  await expect(sheet(office)).toContainText('Each person is told');
+  await expect(sheet(office)).not.toContainText('out of date');
+});

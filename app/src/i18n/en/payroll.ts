@@ -80,6 +80,10 @@ export const payroll = {
   },
   publishMessage: 'Each person is told, and can see their own.',
   publishFlagged: { one: '1 of them is flagged.', other: '%{count} of them are flagged.' },
+  publishStale: {
+    one: '1 is out of date, and would be paid as it was calculated. Run again first.',
+    other: '%{count} are out of date, and would be paid as they were calculated. Run again first.',
+  },
   flagged: 'To check (%{count})',
   withoutProfile: 'No pay items (%{count})',
   outdated: 'Earlier payslips to reopen (%{count})',

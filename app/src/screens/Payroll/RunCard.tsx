@@ -1,4 +1,4 @@
-import type { PayrollRun } from '@groupware/core/payroll';
+import type { PayrollRun, PayslipFlag } from '@groupware/core/payroll';
 import { payrollRunQuery, publishPayroll, runPayroll } from '../../api/payroll';
 import { queryClient } from '../../api/queryClient';
 import { Chip } from '../../components/Chips';
@@ -15,14 +15,21 @@ import { formatInstant, formatMonth } from '../../i18n/format';
 import { formatMoney } from '../../i18n/quantities';
 import { FirstRunForm } from './UnpaidBreak';
 
+const MOVED_SINCE_RUN: PayslipFlag[] = ['rates_changed', 'time_changed', 'not_employed'];
+
 /** Asks with the month as it stands now, since attendance may have moved while HR was reading. */
 async function publishIfConfirmed(month: string) {
   const { drafts, flagged } = await queryClient.fetchQuery(payrollRunQuery(month));
-  const count = flagged.filter(({ state }) => state === 'draft').length;
-  const warning = count > 0 ? `${t('payroll.publishFlagged', { count })} ` : '';
+  const toCheck = flagged.filter((payslip) => payslip.month === month && payslip.state === 'draft');
+  const stale = toCheck.filter(({ flags }) => flags.some((flag) => MOVED_SINCE_RUN.includes(flag)));
+  const sentences = [
+    toCheck.length > 0 && t('payroll.publishFlagged', { count: toCheck.length }),
+    stale.length > 0 && t('payroll.publishStale', { count: stale.length }),
+    t('payroll.publishMessage'),
+  ];
   const question = {
     title: t('payroll.publishTitle', { count: drafts, month: formatMonth(month) }),
-    message: warning + t('payroll.publishMessage'),
+    message: sentences.filter(Boolean).join(' '),
     confirmLabel: t('payroll.publish'),
   };
   if (await confirm(question)) await publishPayroll(month);
