@@ -16,8 +16,12 @@ export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\
 /** E-mail addresses and workspace codes ignore letter case and outer spaces. */
 export const canonical = (typed: string) => typed.trim().toLowerCase();
 
-/** Drops the spacing that would let two names look the same. */
-export const tidyName = (typed: string) => typed.replace(/[\s\u200b\u2060]+/g, ' ').trim();
+/** Drops the spacing, soft hyphens and direction marks that would let two names look the same. */
+export const tidyName = (typed: string) =>
+  typed
+    .replace(/[\u00ad\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\s\u200b\u2060]+/g, ' ')
+    .trim();
 
 export const plural = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

@@ -146,7 +146,7 @@ test('deleting a community takes its posts, also those written at that moment', 
 test('two communities cannot share a name, though twins from before keep theirs', async () => {
   const { ben, cho, cycling, path } = await club();
   const taken = refusal(422, 'name_taken');
-  for (const name of ['general ', 'CYCLING', 'General\u200b'])
+  for (const name of ['general ', 'CYCLING', 'General\u200b', '\u200eGene\u00adral'])
     expect(await cho.send('POST', '/communities', { name })).toMatchObject(taken);
   expect(await ben.send('PATCH', path, { name: 'General' })).toMatchObject(taken);
   const answers = await atOnce(4, () => cho.send('POST', '/communities', { name: 'Chess' }));
