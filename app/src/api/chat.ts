@@ -13,7 +13,7 @@ import { call } from './client';
 import { offlineError } from './errors';
 import { findListed, itemsOf, pagedQuery } from './paged';
 import type { Paged } from './paged';
-import { queryClient, refresh, SAVED_OFFLINE } from './queryClient';
+import { isWithdrawn, queryClient, refresh, SAVED_OFFLINE } from './queryClient';
 import { socket } from './socket';
 
 /** Live events patch these while the app runs, and may have been missed, so each visit asks again. */
@@ -38,26 +38,43 @@ export const unreadRoomsQuery = queryOptions({
   ...LIVE,
 });
 
+/** Drops cached answers about single rooms, and with them their saved copies. */
+function forget(isLost: (roomId: unknown, query: Query) => boolean) {
+  const cached = queryClient.getQueryCache().findAll({
+    predicate: ({ queryKey: [topic, id], state }) =>
+      (topic === 'messages' || (topic === 'rooms' && id !== 'list' && id !== 'unread')) &&
+      state.data !== undefined,
+  });
+  const lost = new Set(cached.filter((query) => isLost(query.queryKey[1], query)));
+  const predicate = (query: Query) => lost.has(query);
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  // A screen would not notice its query's removal, so that one is emptied and asked again.
+  void queryClient.resetQueries({ predicate });
+}
+
 /** What was fetched since the question may be of a room that is newer than its answer. */
 function forgetRoomsBut(myIds: Set<unknown>, askedAt: number) {
-  const predicate = ({ queryKey: [topic, id], state }: Query) =>
-    (topic === 'messages' || (topic === 'rooms' && id !== 'list' && id !== 'unread')) &&
-    !myIds.has(id) &&
-    state.data !== undefined &&
-    state.dataUpdatedAt <= askedAt;
-  queryClient.removeQueries({ predicate, type: 'inactive' });
-  // A screen would not notice its query's removal. The server's refusal clears it and its saved copy.
-  void queryClient.refetchQueries({ predicate, type: 'active' });
+  forget((id, { state }) => !myIds.has(id) && state.dataUpdatedAt <= askedAt);
   // The list would wait until it is shown, and its saved copy quotes each room's last message.
   const listed = itemsOf(queryClient.getQueryData<Paged<Room>>(roomsQuery.queryKey));
   if (listed.some(({ id }) => !myIds.has(id))) void refresh(...ROOM_LIST);
+}
+
+async function fetchRoom(id: string) {
+  try {
+    return await call('GET /rooms/:id', { params: { id } });
+  } catch (error) {
+    // The room's own query keeps the refusal, for its screen to show.
+    if (isWithdrawn(error)) forget((roomId, { queryKey }) => roomId === id && queryKey.length > 2);
+    throw error;
+  }
 }
 
 /** Starts from the list, so that a room never opened before can be written to offline. */
 export const roomQuery = (id: string) =>
   queryOptions({
     queryKey: ['rooms', id],
-    queryFn: () => call('GET /rooms/:id', { params: { id } }),
+    queryFn: () => fetchRoom(id),
     initialData() {
       const listed = findListed<Room>(ROOM_LIST, id);
       return listed && { ...listed, memberIds: [], members: [] };

@@ -1,6 +1,6 @@
 import { excerptOf } from '@groupware/core/chat';
 import type { Message, Poll, Room, RoomDetail, UnreadRooms } from '@groupware/core/chat';
-import type { QueryKey } from '@tanstack/react-query';
+import type { DataTag, QueryKey } from '@tanstack/react-query';
 import {
   messagesQuery,
   roomQuery,
@@ -10,23 +10,14 @@ import {
 } from '../../api/chat';
 import { itemsOf, withItems } from '../../api/paged';
 import type { Paged } from '../../api/paged';
-import { isWithdrawn, queryClient, refresh } from '../../api/queryClient';
+import { isWithdrawn, patchCached, queryClient, refresh } from '../../api/queryClient';
 import type { LiveEvents } from '../../api/socket';
 
-/**
- * Applies an event to a cached answer, and again to one that is on its way and may predate the
- * event. So every `change` must be safe to repeat.
- */
-function patch<Data>(
+/** An answer on its way is patched again, so every `change` must be safe to repeat. */
+const patch = <Data>(
   { queryKey }: { queryKey: QueryKey },
   change: (data: Data) => Data | undefined,
-) {
-  const apply = () => queryClient.setQueryData<Data>(queryKey, (data) => data && change(data));
-  apply();
-  const arriving = { queryKey, exact: true, fetchStatus: 'fetching' } as const;
-  if (queryClient.isFetching(arriving) === 0) return;
-  void queryClient.refetchQueries(arriving, { cancelRefetch: false }).then(apply);
-}
+) => patchCached(queryKey as DataTag<QueryKey, Data, Error>, change);
 
 const patchItems = <Item>(list: { queryKey: QueryKey }, change: (item: Item) => Item) =>
   patch<Paged<Item>>(list, (data) => withItems(data, (items) => items.map(change)));
