@@ -1,3 +1,4 @@
+import { say } from '../server/test/chat/talk';
 import { button, expect, field, fill, scene, tab, test, text } from './support';
 import { bubble, launchRoom, send } from './support/chat';
 
@@ -60,9 +61,9 @@ test('on a full device the cache gives way to a draft and an unsent message', as
   server,
   phone,
 }) => {
-  const { ada, ben, room, path } = await launchRoom(server);
-  for (let line = 0; line < 10; line++)
-    await ben.socket.say(room, `${line} ${'word '.repeat(600)}`);
+  const { ada, room, path } = await launchRoom(server);
+  // Her own, since a room with unread messages opens at the first of them and not at its end.
+  for (let line = 0; line < 10; line++) await say(ada, room, `${line} ${'word '.repeat(600)}`);
   const page = await phone(ada, path);
   await expect.poll(() => savedKeys(page)).toContainEqual(expect.stringContaining('messages'));
   await page.context().setOffline(true);
