@@ -132,6 +132,9 @@ test('a mail read offline is answered without its leaver, and forwarded to paste
   await expect
     .poll(() => ben.list('/mail'))
     .toMatchObject([{ subject: 'Fwd: Prices', to: [ben.email], attachmentIds }]);
+  // The form goes back once it has its answer, which would undo a navigation begun before that.
+  await expect(field(page, 'To')).toBeHidden();
+  await expect(page).not.toHaveURL(/compose/);
 
   await page.goto(`${server.url}/app/mail/compose`);
   await field(page, 'To').pressSequentially(ben.email);
